@@ -15,6 +15,7 @@ class ErrorDetail(StrEnum):
     CORRUPT_FILE = auto()
     UNSUPPORTED_FORMAT = auto()
     PASSWORD_REQUIRED = auto()
+    FILE_TOO_LARGE = auto()
     TOO_MANY_PAGES = auto()
     TOO_MANY_PIXELS = auto()
     LOW_SHARPNESS = auto()

@@ -1,0 +1,63 @@
+"""Opens and decodes JPEG, PNG, HEIC and WebP files."""
+
+import io
+import math
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+from PIL import Image, ImageOps, UnidentifiedImageError
+from pillow_heif import register_heif_opener
+
+from plainlab.analysis.errors import AnalysisError, ErrorCode, ErrorDetail
+from plainlab.analysis.limits import MAX_IMAGE_PIXELS
+
+register_heif_opener()
+
+PILLOW_FORMATS = ("JPEG", "PNG", "HEIF", "WEBP")
+# An A4 page at 400 dpi. More pixels cost memory and add no legibility.
+MAX_DECODED_PIXELS = 16_000_000
+JPEG_QUALITY = 80
+
+
+@contextmanager
+def open_image(data: bytes) -> Iterator[Image.Image]:
+    """Yield the image with only its header read. A decoder failure, also inside the block, becomes an AnalysisError."""
+    try:
+        with Image.open(io.BytesIO(data), formats=PILLOW_FORMATS) as image:
+            if image.width * image.height > MAX_IMAGE_PIXELS:
+                raise AnalysisError(ErrorCode.UNREADABLE, ErrorDetail.TOO_MANY_PIXELS)
+            yield image
+    except Image.DecompressionBombError as error:
+        raise AnalysisError(ErrorCode.UNREADABLE, ErrorDetail.TOO_MANY_PIXELS) from error
+    except (UnidentifiedImageError, OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:
+        raise AnalysisError(ErrorCode.UNREADABLE, ErrorDetail.CORRUPT_FILE) from error
+
+
+def decode_image(data: bytes) -> Image.Image:
+    """Return the image in RGB, turned by its EXIF orientation and reduced to MAX_DECODED_PIXELS."""
+    with open_image(data) as encoded_image:
+        image = reduce_bit_depth(encoded_image)
+        scale = math.sqrt(MAX_DECODED_PIXELS / (image.width * image.height))
+        if scale < 1:
+            image.thumbnail((image.width * scale, image.height * scale), Image.Resampling.BOX, reducing_gap=1)
+        return flatten_transparency(ImageOps.exif_transpose(image))
+
+
+def reduce_bit_depth(image: Image.Image) -> Image.Image:
+    """Scale 16-bit greyscale to 8 bits, which Image.convert would clip to white."""
+    return image.point(lambda level: level / 256).convert("L") if image.mode == "I;16" else image
+
+
+def flatten_transparency(image: Image.Image) -> Image.Image:
+    if not image.has_transparency_data:
+        return image.convert("RGB")
+    foreground = image.convert("RGBA")
+    background = Image.new("RGB", image.size, "white")
+    background.paste(foreground, mask=foreground)
+    return background
+
+
+def encode_jpeg(image: Image.Image) -> bytes:
+    output = io.BytesIO()
+    image.save(output, "JPEG", quality=JPEG_QUALITY)
+    return output.getvalue()

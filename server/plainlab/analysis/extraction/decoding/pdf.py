@@ -1,0 +1,43 @@
+"""Opens, unlocks and renders PDF documents."""
+
+import io
+import math
+from collections.abc import Iterator
+from contextlib import closing, contextmanager
+
+import pypdfium2 as pdfium
+import pypdfium2.raw as pdfium_c
+from PIL import Image
+
+from plainlab.analysis.errors import AnalysisError, ErrorCode, ErrorDetail
+
+POINTS_PER_INCH = 72
+# Bounds the memory of one bitmap, whatever size the page declares.
+MAX_RENDER_PIXELS = 16_000_000
+
+
+@contextmanager
+def open_pdf(data: bytes, password: str | None = None) -> Iterator[pdfium.PdfDocument]:
+    """Yield the document. A PDFium failure, also inside the block, becomes an AnalysisError."""
+    try:
+        with closing(pdfium.PdfDocument(data, password=password)) as document:
+            yield document
+    except pdfium.PdfiumError as error:
+        is_locked = error.err_code in (pdfium_c.FPDF_ERR_PASSWORD, pdfium_c.FPDF_ERR_SECURITY)
+        detail = ErrorDetail.PASSWORD_REQUIRED if is_locked else ErrorDetail.CORRUPT_FILE
+        raise AnalysisError(ErrorCode.UNREADABLE, detail) from error
+
+
+def unlock_pdf(data: bytes, password: str) -> bytes:
+    """Return a copy without encryption. A wrong password raises AnalysisError with PASSWORD_REQUIRED."""
+    output = io.BytesIO()
+    with open_pdf(data, password) as document:
+        document.save(output, flags=pdfium_c.FPDF_REMOVE_SECURITY)
+    return output.getvalue()
+
+
+def render_pdf_page(pdf_page: pdfium.PdfPage, dpi: float, *, is_grayscale: bool = False) -> Image.Image:
+    width, height = pdf_page.get_size()
+    scale = min(dpi / POINTS_PER_INCH, math.sqrt(MAX_RENDER_PIXELS / (width * height)))
+    image: Image.Image = pdf_page.render(scale=scale, grayscale=is_grayscale).to_pil()
+    return image

@@ -1,0 +1,104 @@
+"""Builds the words that a reader sees on a PDF page from its text layer."""
+
+import re
+from collections import defaultdict
+from contextlib import closing
+from dataclasses import replace
+
+import pypdfium2 as pdfium
+
+from plainlab.analysis.extraction.decoding.characters import SUPERSCRIPTS, normalize_word
+from plainlab.analysis.extraction.decoding.pdf import POINTS_PER_INCH, render_pdf_page
+from plainlab.analysis.extraction.decoding.text_runs import DESCENT, TextRun, read_runs, rotate_upright
+from plainlab.analysis.extraction.page import Box, Word
+
+SUPERSCRIPT_TEXT = re.compile(r"[(\[]?[-−+]?\d{1,2}(,\d{1,2})*[)\],]?")
+# In units of the font size of the text that the superscript is attached to.
+MAX_SUPERSCRIPT_GAP = 0.7
+MAX_SUPERSCRIPT_SIZE = 0.9
+MAX_SUPERSCRIPT_RISE = 0.65
+MIN_SUPERSCRIPT_RISE = 0.15
+MIN_FULL_SIZE_SUPERSCRIPT_RISE = 0.25
+# In units of the word's height.
+MAX_OVERPRINT_OFFSET = 0.2
+# In grey levels.
+MIN_VISIBLE_CONTRAST = 8
+
+
+def read_text_layer(pdf_page: pdfium.PdfPage) -> list[Word]:
+    """Return the visible words in points, and turn `pdf_page` so that they are upright."""
+    with closing(pdf_page.get_textpage()) as text_page:
+        rotate_upright(pdf_page, text_page)
+        runs = read_runs(pdf_page, text_page)
+    mark_superscripts(runs)
+    return drop_hidden_words(merge_overprinted_words(join_runs(runs)), pdf_page)
+
+
+def mark_superscripts(runs: list[TextRun]) -> None:
+    """Rewrite raised digits as Unicode superscripts, so that an exponent or a footnote mark joins no number."""
+    for index, run in enumerate(runs):
+        neighbors = runs[max(0, index - 1) : index] + runs[index + 1 : index + 2]
+        if SUPERSCRIPT_TEXT.fullmatch(run.text) and any(is_raised(run, neighbor) for neighbor in neighbors):
+            run.text = run.text.translate(SUPERSCRIPTS)
+
+
+def is_raised(run: TextRun, base: TextRun) -> bool:
+    font_size = base.style.font_size
+    rise = (base.style.baseline - run.style.baseline) / font_size
+    gap = max(run.left - base.right, base.left - run.right) / font_size
+    if rise > MAX_SUPERSCRIPT_RISE or gap > MAX_SUPERSCRIPT_GAP:
+        return False
+    if run.style.font_size <= MAX_SUPERSCRIPT_SIZE * font_size:
+        return rise >= MIN_SUPERSCRIPT_RISE
+    return rise >= MIN_FULL_SIZE_SUPERSCRIPT_RISE and not run.starts_word and base.text.endswith("10")
+
+
+def join_runs(runs: list[TextRun]) -> list[Word]:
+    groups: list[list[TextRun]] = []
+    for run in runs:
+        if run.starts_word:
+            groups.append([])
+        groups[-1].append(run)
+    return [word for group in groups if (word := build_word(group)).text]
+
+
+def build_word(runs: list[TextRun]) -> Word:
+    style = max((run.style for run in runs), key=lambda style: style.font_size)
+    bottom = style.baseline + DESCENT * style.font_size
+    box = Box(runs[0].left, bottom - style.font_size, max(run.right for run in runs), bottom)
+    return Word(normalize_word("".join(run.text for run in runs)), box, style.is_bold)
+
+
+def merge_overprinted_words(words: list[Word]) -> list[Word]:
+    """Keep one bold copy of a word that is printed again with a small offset to imitate a bold font."""
+    merged_words: list[Word] = []
+    indexes_by_text: dict[str, list[int]] = defaultdict(list)
+    for word in words:
+        for index in indexes_by_text[word.text]:
+            box = merged_words[index].box
+            max_offset = MAX_OVERPRINT_OFFSET * box.height
+            if abs(box.top - word.box.top) <= max_offset and abs(box.left - word.box.left) <= max_offset:
+                merged_words[index] = replace(word, is_bold=True)
+                break
+        else:
+            indexes_by_text[word.text].append(len(merged_words))
+            merged_words.append(word)
+    return merged_words
+
+
+def drop_hidden_words(words: list[Word], pdf_page: pdfium.PdfPage) -> list[Word]:
+    """Drop words that leave no mark on the rendered page: white on white, covered, clipped or off the page."""
+    if not words:
+        return []
+    image = render_pdf_page(pdf_page, POINTS_PER_INCH, is_grayscale=True)
+    width, height = pdf_page.get_size()
+    scale = image.width / width
+
+    def is_visible(box: Box) -> bool:
+        if not (0 <= box.center_x <= width and 0 <= box.center_y <= height):
+            return False
+        region = image.crop((box.left * scale, box.top * scale, box.right * scale + 1, box.bottom * scale + 1))
+        darkest, lightest = region.getextrema()
+        return bool(lightest - darkest >= MIN_VISIBLE_CONTRAST)  # type: ignore[operator]
+
+    return [word for word in words if is_visible(word.box)]
