@@ -1,0 +1,7 @@
+import { createRoot } from 'react-dom/client';
+import App from '../../App';
+import { previewServices } from './services';
+
+createRoot(document.getElementById('root')).render(
+  <App services={previewServices} />,
+);

@@ -1,0 +1,46 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { Platform, useColorScheme } from 'react-native';
+
+/**
+ * The system's date or time picker; mount it while the user is choosing.
+ * Android shows a dialog, which calls `onClose` and, if confirmed, `onChange`.
+ * iOS shows inline wheels, which call `onChange` on every turn and never `onClose`.
+ *
+ * @param {object} props
+ * @param {Date} props.value In local time.
+ * @param {'date' | 'time'} [props.mode]
+ * @param {Date} [props.minimumDate]
+ * @param {Date} [props.maximumDate]
+ * @param {string} props.language
+ * @param {string} props.accessibilityLabel
+ * @param {(value: Date) => void} props.onChange
+ * @param {() => void} props.onClose
+ */
+export function DatePicker({
+  mode = 'date',
+  language,
+  onChange,
+  onClose,
+  ...pickerProps
+}) {
+  const colorScheme = useColorScheme();
+
+  function handleValueChange(_event, value) {
+    if (Platform.OS === 'android') {
+      onClose();
+    }
+    onChange(value);
+  }
+
+  return (
+    <DateTimePicker
+      {...pickerProps}
+      mode={mode}
+      display={Platform.OS === 'ios' ? 'spinner' : 'default'}
+      locale={language}
+      themeVariant={colorScheme === 'dark' ? 'dark' : 'light'}
+      onValueChange={handleValueChange}
+      onDismiss={onClose}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import { CameraView } from './CameraView';
+import { clipboard } from './clipboard';
+import { DatePicker } from './DatePicker';
+import { files } from './files';
+import { network } from './network';
+import { notifications } from './notifications';
+import { PdfView } from './PdfView';
+import { permissions } from './permissions';
+import { pickers } from './pickers';
+import { scanner } from './scanner';
+import { share } from './share';
+import { storage } from './storage';
+import { tokenStore } from './tokenStore';
+
+/**
+ * Everything that the app needs from the device. Each adapter documents its
+ * own contract, which its stand-in follows too.
+ *
+ * @typedef {ReturnType<typeof createNativeServices>} Services
+ */
+
+/** @param {string} apiUrl The server's base URL, without a trailing slash. */
+export function createNativeServices(apiUrl) {
+  return {
+    apiUrl,
+    clipboard,
+    files,
+    network,
+    notifications,
+    permissions,
+    pickers,
+    scanner,
+    share,
+    storage,
+    tokenStore,
+    CameraView,
+    DatePicker,
+    PdfView,
+  };
+}
