@@ -1,0 +1,430 @@
+hemoglobin:
+  specimen: blood
+  unit: g/L
+  molar_mass: 16114
+  plausible: {low: 15, high: 270}
+  doctor_soon: {low: 90, high: 185}
+  critical: {low: 66, high: 199}
+  group: anemia
+  aliases:
+    any: [Hb]
+    en: [Hemoglobin, Hb concentration]
+    es: [Hemoglobina]
+    de: [Hämoglobin]
+    uk: [Гемоглобін]
+    ru: [Гемоглобин, Концентрация гемоглобина]
+
+hematocrit:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 5, high: 85}
+  group: anemia
+  aliases:
+    any: [HCT, Ht, Hkt, Hto, HK, PCV]
+    en: [Hematocrit, Haematocrit, Packed cell volume]
+    es: [Hematocrito]
+    de: [Hämatokrit]
+    uk: [Гематокрит]
+    ru: [Гематокрит]
+
+rbc:
+  specimen: blood
+  unit: 10^12/L
+  plausible: {low: 0.5, high: 10}
+  group: anemia
+  aliases:
+    any: [RBC, RCC]
+    en: [Erythrocytes]
+    es: [Hematíes]
+    de: [Erythrozyten]
+    uk: [Еритроцити]
+    ru: [Эритроциты]
+
+wbc:
+  specimen: blood
+  unit: 10^9/L
+  plausible: {low: 0.05, high: 600}
+  doctor_soon: {low: 2.5, high: 20}
+  critical: {low: 2.0, high: 37}
+  group: white_cells
+  aliases:
+    any: [WBC, WCC, TLC]
+    en: [Leukocytes, WBC (TC)]
+    es: [Leucocitos]
+    de: [Leukozyten]
+    uk: [Лейкоцити]
+    ru: [Лейкоциты]
+
+platelets:
+  specimen: blood
+  unit: 10^9/L
+  plausible: {low: 1, high: 3000}
+  doctor_soon: {low: 75, high: 600}
+  critical: {low: 37, high: 910}
+  group: platelets
+  aliases:
+    any: [PLT]
+    en: [Platelets]
+    es: [Plaquetas]
+    de: [Thrombozyten, Thrombos]
+    uk: [Тромбоцити]
+    ru: [Тромбоциты]
+
+mcv:
+  specimen: blood
+  unit: fL
+  plausible: {low: 40, high: 160}
+  has_near_bound_margin: false
+  group: anemia
+  aliases:
+    any: [MCV, VCM, VGM]
+    en: [Mean corpuscular volume, Mean cell volume, Mean RBC volume]
+    es: [Volumen corpuscular medio]
+    de: [Mittleres Ery-Volumen, Mittleres Zellvolumen, Mittleres korpuskuläres Volumen]
+    uk: [Середній об’єм еритроцитів]
+    ru: [Средний объем эритроцитов]
+
+mch:
+  specimen: blood
+  unit: pg
+  equivalents: [{unit: fmol, factor: 16.114}]
+  plausible: {low: 10, high: 55}
+  has_near_bound_margin: false
+  group: anemia
+  aliases:
+    any: [MCH, HCM]
+    en: [Mean corpuscular hemoglobin, Mean cell hemoglobin]
+    es: [Hemoglobina corpuscular media]
+    de: [Hb pro Erythrozyt, HbE, Mittlerer Hämoglobingehalt]
+    uk: [Середній вміст гемоглобіну в еритроциті]
+    ru: [Среднее содержание гемоглобина в эритроците]
+
+mchc:
+  specimen: blood
+  unit: g/L
+  molar_mass: 16114
+  equivalents: [{unit: '%', factor: 10}]
+  plausible: {low: 200, high: 450}
+  has_near_bound_margin: false
+  group: anemia
+  aliases:
+    any: [MCHC, CHCM, CCMH, CMHC, CMHG]
+    en: [Mean corpuscular hemoglobin concentration, Mean cell hemoglobin concentration, MCH concentration,
+      Mean cell haemoglobin con]
+    es: [Concentración de hemoglobina corpuscular media]
+    de: [Mittlere Hb-Konzentration]
+    uk: [Середня концентрація гемоглобіну в еритроциті]
+    ru: [Средняя концентрация гемоглобина в эритроците]
+
+rdw_cv:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 7, high: 45}
+  has_near_bound_margin: false
+  group: anemia
+  aliases:
+    any: [RDW, RDW-CV, ADE, IDE, EVB]
+    en: [Red cell distribution width, Red cell distribution width CV]
+    es: [Ancho de distribución eritrocitaria, Anchura distribución hematíes, Amplitud de distribución eritrocitaria,
+      ADE-CV]
+    de: [Erythrozytenverteilungsbreite, Ery-Verteilungsbreite]
+    uk: [Ширина розподілу еритроцитів за об’ємом]
+    ru: [Ширина распределения эритроцитов, Шир. распред. эритр, Индекс распределения эритроцитов,
+      Анизоцитоз эритроцитов]
+
+rdw_sd:
+  specimen: blood
+  unit: fL
+  plausible: {low: 20, high: 130}
+  has_near_bound_margin: false
+  group: anemia
+  aliases:
+    any: [RDW, RDW-SD, ADE, ADE-SD]
+    en: [Red cell distribution width, Red cell distribution width SD]
+    es: [Ancho de distribución eritrocitaria]
+    de: [Erythrozytenverteilungsbreite]
+    uk: [Ширина розподілу еритроцитів за об’ємом]
+    ru: [Ширина распределения эритроцитов]
+
+mpv:
+  specimen: blood
+  unit: fL
+  plausible: {low: 3, high: 20}
+  has_near_bound_margin: false
+  group: platelets
+  aliases:
+    any: [MPV, VPM, VMP, MTV]
+    en: [Mean platelet volume]
+    es: [Volumen plaquetar medio]
+    de: [Mittleres Thrombozytenvolumen]
+    uk: [Середній об’єм тромбоцитів]
+    ru: [Средний объем тромбоцитов]
+
+pdw_percent:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 5, high: 90}
+  has_near_bound_margin: false
+  group: platelets
+  aliases:
+    any: [PDW, PDW-CV, PDWc, ADP, IDP]
+    en: [Platelet distribution width]
+    es: [Ancho de distribución plaquetaria]
+    de: [Thrombozytenverteilungsbreite]
+    uk: [Ширина розподілу тромбоцитів за об’ємом]
+    ru: [Ширина распределения тромбоцитов, Индекс распределения тромбоцитов]
+
+pdw_sd:
+  specimen: blood
+  unit: fL
+  plausible: {low: 4, high: 35}
+  has_near_bound_margin: false
+  group: platelets
+  aliases:
+    any: [PDW, PDW-SD, PDWs]
+    en: [Platelet distribution width]
+    es: [Ancho de distribución plaquetaria]
+    de: [Thrombozytenverteilungsbreite]
+    uk: [Ширина розподілу тромбоцитів за об’ємом]
+    ru: [Ширина распределения тромбоцитов]
+
+plateletcrit:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 0, high: 3}
+  has_near_bound_margin: false
+  group: platelets
+  aliases:
+    any: [PCT]
+    en: [Plateletcrit, Thrombocrit]
+    es: [Plaquetocrito]
+    de: [Thrombokrit]
+    uk: [Тромбокрит]
+    ru: [Тромбокрит]
+
+p_lcr:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 1, high: 85}
+  has_near_bound_margin: false
+  group: platelets
+  aliases:
+    any: [P-LCR, PLCR]
+    en: [Platelet large cell ratio]
+    es: [Plaquetas grandes]
+    de: [Große Thrombozyten]
+    uk: [Коефіцієнт великих тромбоцитів]
+    ru: [Коэффициент больших тромбоцитов, Крупные тромбоциты]
+
+p_lcc:
+  specimen: blood
+  unit: 10^9/L
+  plausible: {low: 0, high: 800}
+  has_near_bound_margin: false
+  group: platelets
+  aliases:
+    any: [P-LCC]
+    en: [Platelet large cell count]
+    es: [Plaquetas grandes]
+    de: [Große Thrombozyten]
+    uk: [Великі тромбоцити]
+    ru: [Крупные тромбоциты]
+
+color_index:
+  specimen: blood
+  plausible: {low: 0.3, high: 1.8}
+  has_near_bound_margin: false
+  group: anemia
+  aliases:
+    en: [Color index, Colour index]
+    es: [Índice de color]
+    de: [Färbeindex]
+    uk: [Колірний показник, Кольоровий показник, КП]
+    ru: [Цветовой показатель, Цветной показатель, ЦП]
+
+mentzer_index:
+  specimen: blood
+  plausible: {low: 4, high: 80}
+  has_near_bound_margin: false
+  group: anemia
+  aliases:
+    en: [Mentzer index]
+    es: [Índice de Mentzer]
+    de: [Mentzer-Index]
+    uk: [Індекс Ментцера]
+    ru: [Индекс Ментцера]
+
+reticulocytes_percent:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 0, high: 50}
+  has_near_bound_margin: false
+  group: anemia
+  aliases:
+    any: [RET, Retic]
+    en: [Reticulocytes]
+    es: [Reticulocitos]
+    de: [Retikulozyten]
+    uk: [Ретикулоцити]
+    ru: [Ретикулоциты]
+
+reticulocytes_count:
+  specimen: blood
+  unit: 10^9/L
+  plausible: {low: 0, high: 1200}
+  has_near_bound_margin: false
+  group: anemia
+  aliases:
+    any: [RET, Retic]
+    en: [Reticulocytes]
+    es: [Reticulocitos]
+    de: [Retikulozyten]
+    uk: [Ретикулоцити]
+    ru: [Ретикулоциты]
+
+reticulocyte_hemoglobin:
+  specimen: blood
+  unit: pg
+  plausible: {low: 10, high: 55}
+  has_near_bound_margin: false
+  group: anemia
+  aliases:
+    any: [RET-He, CHr, Ret-Hb]
+    en: [Reticulocyte hemoglobin, Reticulocyte hemoglobin equivalent]
+    es: [Hemoglobina reticulocitaria]
+    de: [Retikulozyten-Hämoglobin]
+    uk: [Гемоглобін в ретикулоцитах]
+    ru: [Гемоглобин в ретикулоцитах]
+
+immature_reticulocyte_fraction:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 0, high: 100}
+  has_near_bound_margin: false
+  group: anemia
+  aliases:
+    any: [IRF]
+    en: [Immature reticulocyte fraction]
+    es: [Fracción de reticulocitos inmaduros]
+    de: [Unreife Retikulozyten]
+    uk: [Фракція незрілих ретикулоцитів]
+    ru: [Фракция незрелых ретикулоцитов]
+
+nrbc_percent:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 0, high: 500}
+  has_near_bound_margin: false
+  group: anemia
+  aliases:
+    any: [NRBC]
+    en: [Nucleated RBC, Normoblasts, Erythroblasts]
+    es: [Eritroblastos]
+    de: [Normoblasten]
+    uk: [Нормобласти]
+    ru: [Нормобласты, Ядросодержащие эритроциты]
+
+nrbc_count:
+  specimen: blood
+  unit: 10^9/L
+  plausible: {low: 0, high: 100}
+  has_near_bound_margin: false
+  group: anemia
+  aliases:
+    any: [NRBC]
+    en: [Nucleated RBC, Normoblasts, Erythroblasts]
+    es: [Eritroblastos]
+    de: [Normoblasten]
+    uk: [Нормобласти]
+    ru: [Нормобласты, Ядросодержащие эритроциты]
+
+immature_platelet_fraction:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 0, high: 80}
+  has_near_bound_margin: false
+  group: platelets
+  aliases:
+    any: [IPF]
+    en: [Immature platelet fraction]
+    es: [Fracción de plaquetas inmaduras]
+    de: [Unreife Thrombozyten]
+    uk: [Фракція незрілих тромбоцитів]
+    ru: [Фракция незрелых тромбоцитов]
+
+hemoglobin_a:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 0, high: 100}
+  has_near_bound_margin: false
+  group: hemoglobin_types
+  aliases:
+    any: [HbA, HbA0]
+    en: [Hemoglobin A, Hb adult]
+    es: [Hemoglobina A]
+    de: [Hämoglobin A]
+    uk: [Гемоглобін A]
+    ru: [Гемоглобин A]
+
+hemoglobin_a2:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 0, high: 20}
+  has_near_bound_margin: false
+  group: hemoglobin_types
+  aliases:
+    any: [HbA2]
+    en: [Hemoglobin A2]
+    es: [Hemoglobina A2]
+    de: [Hämoglobin A2]
+    uk: [Гемоглобін A2]
+    ru: [Гемоглобин A2]
+
+hemoglobin_f:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 0, high: 100}
+  has_near_bound_margin: false
+  group: hemoglobin_types
+  aliases:
+    any: [HbF]
+    en: [Hemoglobin F, Fetal hemoglobin, Foetal haemoglobin]
+    es: [Hemoglobina fetal]
+    de: [Fetales Hämoglobin]
+    uk: [Фетальний гемоглобін]
+    ru: [Фетальный гемоглобин]
+
+blood_smear:
+  specimen: blood
+  has_near_bound_margin: false
+  group: anemia
+  aliases:
+    en: [Blood smear, Peripheral smear, Blood film, RBC morphology]
+    es: [Frotis de sangre periférica, Frotis sanguíneo]
+    de: [Blutausstrich]
+    uk: [Мазок крові, Морфологія еритроцитів]
+    ru: [Мазок крови, Морфология эритроцитов]
+
+abo_group:
+  specimen: blood
+  has_near_bound_margin: false
+  group: blood_type
+  aliases:
+    any: [ABO, AB0]
+    en: [Blood group, ABO group, ABO grouping]
+    es: [Grupo ABO]
+    de: [Blutgruppe]
+    uk: [Група крові]
+    ru: [Группа крови]
+
+rh_factor:
+  specimen: blood
+  has_near_bound_margin: false
+  group: blood_type
+  aliases:
+    any: [Rh, RhD, Rh D]
+    en: [Rh factor, Rh type, Rh typing, Rhesus]
+    es: [Factor Rh]
+    de: [Rhesusfaktor]
+    uk: [Резус-фактор, Резус-належність]
+    ru: [Резус-фактор, Резус-принадлежность]

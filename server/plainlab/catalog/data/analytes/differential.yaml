@@ -1,0 +1,388 @@
+neutrophils_percent:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 0, high: 100}
+  has_near_bound_margin: false
+  group: white_cells
+  aliases:
+    any: [NEUT, NE]
+    en: [Neutrophils, Polymorphs, Neutrophil granulocytes]
+    es: [Neutrófilos]
+    de: [Neutrophile Granulozyten]
+    uk: [Нейтрофіли]
+    ru: [Нейтрофилы, Зрелые нейтрофилы]
+
+neutrophils_count:
+  specimen: blood
+  unit: 10^9/L
+  plausible: {low: 0, high: 300}
+  doctor_soon: {low: 1}
+  has_near_bound_margin: false
+  group: white_cells
+  aliases:
+    any: [ANC, NEUT, NE]
+    en: [Neutrophils, Polymorphs, Neutrophil granulocytes]
+    es: [Neutrófilos]
+    de: [Neutrophile Granulozyten]
+    uk: [Нейтрофіли]
+    ru: [Нейтрофилы, Зрелые нейтрофилы]
+
+segmented_neutrophils_percent:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 0, high: 100}
+  has_near_bound_margin: false
+  group: white_cells
+  aliases:
+    any: [Seg, Segs]
+    en: [Segmented neutrophils]
+    es: [Segmentados, Neutrófilos segmentados]
+    de: [Segmentkernige, Segmentkernige Granulozyten, Segmentkernige Neutrophile, seg. Granulozyten]
+    uk: [Сегментоядерні, Нейтрофіли сегментоядерні]
+    ru: [Сегментоядерные, Нейтрофилы сегментоядерные]
+
+segmented_neutrophils_count:
+  specimen: blood
+  unit: 10^9/L
+  plausible: {low: 0, high: 300}
+  doctor_soon: {low: 1}
+  has_near_bound_margin: false
+  group: white_cells
+  aliases:
+    any: [Seg, Segs]
+    en: [Segmented neutrophils]
+    es: [Segmentados, Neutrófilos segmentados]
+    de: [Segmentkernige, Segmentkernige Granulozyten, Segmentkernige Neutrophile, seg. Granulozyten]
+    uk: [Сегментоядерні, Нейтрофіли сегментоядерні]
+    ru: [Сегментоядерные, Нейтрофилы сегментоядерные]
+
+band_neutrophils_percent:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 0, high: 100}
+  has_near_bound_margin: false
+  group: white_cells
+  aliases:
+    any: [Bands]
+    en: [Band neutrophils, Band forms, Stab cells]
+    es: [Cayados, Bastones, Baciliformes, Neutrófilos en banda, Neutrófilos en cayado]
+    de: [Stabkernige, Stabkernige Granulozyten, Stabkernige Neutrophile]
+    uk: [Паличкоядерні, Нейтрофіли паличкоядерні]
+    ru: [Палочкоядерные, Нейтрофилы палочкоядерные]
+
+band_neutrophils_count:
+  specimen: blood
+  unit: 10^9/L
+  plausible: {low: 0, high: 100}
+  has_near_bound_margin: false
+  group: white_cells
+  aliases:
+    any: [Bands]
+    en: [Band neutrophils, Band forms, Stab cells]
+    es: [Cayados, Bastones, Baciliformes, Neutrófilos en banda, Neutrófilos en cayado]
+    de: [Stabkernige, Stabkernige Granulozyten, Stabkernige Neutrophile]
+    uk: [Паличкоядерні, Нейтрофіли паличкоядерні]
+    ru: [Палочкоядерные, Нейтрофилы палочкоядерные]
+
+lymphocytes_percent:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 0, high: 100}
+  has_near_bound_margin: false
+  group: white_cells
+  aliases:
+    any: [LYM, LY]
+    en: [Lymphocytes]
+    es: [Linfocitos]
+    de: [Lymphozyten]
+    uk: [Лімфоцити]
+    ru: [Лимфоциты]
+
+lymphocytes_count:
+  specimen: blood
+  unit: 10^9/L
+  plausible: {low: 0, high: 550}
+  has_near_bound_margin: false
+  group: white_cells
+  aliases:
+    any: [ALC, LYM, LY]
+    en: [Lymphocytes]
+    es: [Linfocitos]
+    de: [Lymphozyten]
+    uk: [Лімфоцити]
+    ru: [Лимфоциты]
+
+monocytes_percent:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 0, high: 100}
+  has_near_bound_margin: false
+  group: white_cells
+  aliases:
+    any: [MONO, MON, MO, Monos]
+    en: [Monocytes]
+    es: [Monocitos]
+    de: [Monozyten]
+    uk: [Моноцити]
+    ru: [Моноциты]
+
+monocytes_count:
+  specimen: blood
+  unit: 10^9/L
+  plausible: {low: 0, high: 100}
+  has_near_bound_margin: false
+  group: white_cells
+  aliases:
+    any: [AMC, MONO, MON, MO, Monos]
+    en: [Monocytes]
+    es: [Monocitos]
+    de: [Monozyten]
+    uk: [Моноцити]
+    ru: [Моноциты]
+
+eosinophils_percent:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 0, high: 100}
+  has_near_bound_margin: false
+  group: white_cells
+  aliases:
+    any: [EOS, EO]
+    en: [Eosinophils]
+    es: [Eosinófilos]
+    de: [Eosinophile Granulozyten]
+    uk: [Еозинофіли, Еозинофільні гранулоцити]
+    ru: [Эозинофилы]
+
+eosinophils_count:
+  specimen: blood
+  unit: 10^9/L
+  plausible: {low: 0, high: 100}
+  has_near_bound_margin: false
+  group: white_cells
+  aliases:
+    any: [AEC, EOS, EO]
+    en: [Eosinophils]
+    es: [Eosinófilos]
+    de: [Eosinophile Granulozyten]
+    uk: [Еозинофіли, Еозинофільні гранулоцити]
+    ru: [Эозинофилы]
+
+basophils_percent:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 0, high: 100}
+  has_near_bound_margin: false
+  group: white_cells
+  aliases:
+    any: [BASO, BAS, BA, Basos]
+    en: [Basophils]
+    es: [Basófilos]
+    de: [Basophile Granulozyten]
+    uk: [Базофіли, Базофільні гранулоцити]
+    ru: [Базофилы]
+
+basophils_count:
+  specimen: blood
+  unit: 10^9/L
+  plausible: {low: 0, high: 50}
+  has_near_bound_margin: false
+  group: white_cells
+  aliases:
+    any: [BASO, BAS, BA, Basos]
+    en: [Basophils]
+    es: [Basófilos]
+    de: [Basophile Granulozyten]
+    uk: [Базофіли, Базофільні гранулоцити]
+    ru: [Базофилы]
+
+immature_granulocytes_percent:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 0, high: 100}
+  has_near_bound_margin: false
+  group: white_cells
+  aliases:
+    any: [IG, IMG]
+    en: [Immature granulocytes]
+    es: [Granulocitos inmaduros]
+    de: [Unreife Granulozyten]
+    uk: [Незрілі гранулоцити]
+    ru: [Незрелые гранулоциты]
+
+immature_granulocytes_count:
+  specimen: blood
+  unit: 10^9/L
+  plausible: {low: 0, high: 200}
+  has_near_bound_margin: false
+  group: white_cells
+  aliases:
+    any: [IG, IMG]
+    en: [Immature granulocytes]
+    es: [Granulocitos inmaduros]
+    de: [Unreife Granulozyten]
+    uk: [Незрілі гранулоцити]
+    ru: [Незрелые гранулоциты]
+
+granulocytes_percent:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 0, high: 100}
+  has_near_bound_margin: false
+  group: white_cells
+  aliases:
+    any: [GRAN, GR]
+    en: [Granulocytes]
+    es: [Granulocitos]
+    de: [Granulozyten]
+    uk: [Гранулоцити]
+    ru: [Гранулоциты]
+
+granulocytes_count:
+  specimen: blood
+  unit: 10^9/L
+  plausible: {low: 0, high: 300}
+  has_near_bound_margin: false
+  group: white_cells
+  aliases:
+    any: [GRAN, GR]
+    en: [Granulocytes]
+    es: [Granulocitos]
+    de: [Granulozyten]
+    uk: [Гранулоцити]
+    ru: [Гранулоциты]
+
+mid_cells_percent:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 0, high: 100}
+  has_near_bound_margin: false
+  group: white_cells
+  aliases:
+    any: [MID, MXD]
+    en: [Mid cells, Mixed cells]
+    es: [Células medias, Células mixtas]
+    de: [Mittelgroße Zellen]
+    uk: [Середні клітини]
+    ru: [Средние клетки]
+
+mid_cells_count:
+  specimen: blood
+  unit: 10^9/L
+  plausible: {low: 0, high: 100}
+  has_near_bound_margin: false
+  group: white_cells
+  aliases:
+    any: [MID, MXD]
+    en: [Mid cells, Mixed cells]
+    es: [Células medias, Células mixtas]
+    de: [Mittelgroße Zellen]
+    uk: [Середні клітини]
+    ru: [Средние клетки]
+
+reactive_lymphocytes_percent:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 0, high: 100}
+  has_near_bound_margin: false
+  group: white_cells
+  aliases:
+    any: [ALY]
+    en: [Reactive lymphocytes, Variant lymphocytes]
+    es: [Linfocitos reactivos]
+    de: [Reaktive Lymphozyten]
+    uk: [Реактивні лімфоцити, Віроцити]
+    ru: [Реактивные лимфоциты, Атипичные мононуклеары]
+
+large_unstained_cells_percent:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 0, high: 100}
+  has_near_bound_margin: false
+  group: white_cells
+  aliases:
+    any: [LUC]
+    en: [Large unstained cells]
+    es: [Células grandes no teñidas, Células LUC]
+    de: [Große ungefärbte Zellen]
+    uk: [Великі незабарвлені клітини]
+    ru: [Большие неокрашенные клетки]
+
+myelocytes_percent:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 0, high: 100}
+  has_near_bound_margin: false
+  group: white_cells
+  aliases:
+    en: [Myelocytes]
+    es: [Mielocitos]
+    de: [Myelozyten]
+    uk: [Мієлоцити]
+    ru: [Миелоциты]
+
+metamyelocytes_percent:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 0, high: 100}
+  has_near_bound_margin: false
+  group: white_cells
+  aliases:
+    en: [Metamyelocytes]
+    es: [Metamielocitos, Juveniles]
+    de: [Metamyelozyten, Jugendliche]
+    uk: [Метамієлоцити, Юні]
+    ru: [Метамиелоциты, Юные]
+
+promyelocytes_percent:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 0, high: 100}
+  has_near_bound_margin: false
+  group: white_cells
+  aliases:
+    en: [Promyelocytes]
+    es: [Promielocitos]
+    de: [Promyelozyten]
+    uk: [Промієлоцити]
+    ru: [Промиелоциты]
+
+blasts_percent:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 0, high: 100}
+  doctor_soon: {high: 1}
+  has_near_bound_margin: false
+  group: white_cells
+  aliases:
+    en: [Blasts, Blast cells]
+    es: [Blastos]
+    de: [Blasten]
+    uk: [Бласти]
+    ru: [Бласты, Бластные клетки]
+
+plasma_cells_percent:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 0, high: 100}
+  has_near_bound_margin: false
+  group: white_cells
+  aliases:
+    en: [Plasma cells]
+    es: [Células plasmáticas]
+    de: [Plasmazellen]
+    uk: [Плазматичні клітини]
+    ru: [Плазматические клетки]
+
+neutrophil_lymphocyte_ratio:
+  specimen: blood
+  plausible: {low: 0, high: 200}
+  has_near_bound_margin: false
+  group: white_cells
+  aliases:
+    any: [NLR]
+    en: [Neutrophil/lymphocyte, Neutrophil-lymphocyte ratio]
+    es: [Neutrófilos/linfocitos]
+    de: [Neutrophile/Lymphozyten]
+    uk: [Нейтрофіли/лімфоцити]
+    ru: [Нейтрофилы/лимфоциты]

@@ -1,0 +1,52 @@
+"""Correction of damaged words in a name. Abbreviations and numbers are never edited: they tell tests apart."""
+
+import re
+from functools import cache, lru_cache
+
+from rapidfuzz import process
+from rapidfuzz.distance import Levenshtein
+
+from plainlab.catalog.alias_index import load_alias_index
+from plainlab.catalog.names import DIVISION_SIGN, NormalizedName, load_name_vocabulary, normalize_words
+from plainlab.catalog.spelling import split_words
+
+MIN_TEXT_WORD_LENGTH = 8
+MIN_OCR_WORD_LENGTH = 5
+MIN_OCR_WORD_LENGTH_FOR_TWO_EDITS = 10
+DIGIT_INSIDE_WORD = re.compile(r"(?<=[^\W\d]{2})[0158](?=[^\W\d]{2})|(?<=[^\W\d])[0158](?=[^\W\d]{3})")
+DIGIT_LETTERS = {"0": "o", "1": "l", "5": "s", "8": "b"}
+
+
+def correct_name(text: str, is_ocr: bool) -> NormalizedName:
+    if is_ocr:
+        text = DIGIT_INSIDE_WORD.sub(lambda match: DIGIT_LETTERS[match[0]], text)
+    words = [_correct_word(word, is_ocr) for word in split_words(text)]
+    return normalize_words(words, has_division_sign=bool(DIVISION_SIGN.search(text)))
+
+
+@lru_cache(maxsize=16384)
+def _correct_word(word: str, is_ocr: bool) -> str:
+    """Return the nearest known word, unless words of different meaning are equally near."""
+    known_words = _load_known_words()
+    if word in known_words or len(word) < (MIN_OCR_WORD_LENGTH if is_ocr else MIN_TEXT_WORD_LENGTH):
+        return word
+    if is_ocr and (unsplit_word := word.replace("rn", "m")) in known_words:
+        return unsplit_word
+    max_distance = 2 if is_ocr and len(word) >= MIN_OCR_WORD_LENGTH_FOR_TWO_EDITS else 1
+    similar = process.extract(word, _list_long_words(), scorer=Levenshtein.distance, score_cutoff=max_distance)
+    nearest = [candidate for candidate, distance, _ in similar if distance == similar[0][1]]
+    terms = load_name_vocabulary().terms
+    return nearest[0] if len({terms.get(candidate, candidate) for candidate in nearest}) == 1 else word
+
+
+@cache
+def _load_known_words() -> frozenset[str]:
+    vocabulary = load_name_vocabulary()
+    phrase_words = {word for phrase in vocabulary.terms for word in phrase.split()}
+    alias_terms = set().union(*load_alias_index().terms_by_code.values())
+    return frozenset(phrase_words | alias_terms | vocabulary.other_test_words)
+
+
+@cache
+def _list_long_words() -> list[str]:
+    return sorted(word for word in _load_known_words() if len(word) >= MIN_OCR_WORD_LENGTH)

@@ -1,0 +1,119 @@
+"""Parsing of printed units into a dimension and a scale. The spellings are in data/units.yaml."""
+
+import re
+import unicodedata
+from dataclasses import dataclass
+from decimal import Decimal
+from functools import cache, lru_cache
+
+from plainlab.catalog.data_files import read_data_file
+
+COUNT_PER_VOLUME = "count/volume"
+COUNT_PER_FIELD = "count/field"
+FRACTION = "fraction"
+DIMENSIONLESS = "dimensionless"
+
+MAX_UNIT_LENGTH = 60
+SUPERSCRIPTS = re.compile(r"\^?([⁰¹²³⁴⁵⁶⁷⁸⁹]+)")
+# G/l is 10^9/L and T/l is 10^12/L, while g/l is grams per litre.
+GIGA_PER_LITRE = re.compile(r"[GГ]\s*/\s*[lLл]")
+# The separator is optional because a superscript is often extracted as a plain digit: 109/L.
+POWER_OF_TEN = re.compile(r"[xх×*·]?10(?:\^|\*{1,2}|[eе]\+?)?0?(3|4|5|6|9|12)(?!\d)")
+THOUSAND = re.compile(r"[xх×*]?1,?000(?!\d)")
+IGNORED_CHARACTERS = re.compile(r"[\s.()\[\]]")
+
+
+@dataclass(frozen=True, slots=True)
+class Unit:
+    """`scale` is the size of the unit in the base units of `dimension`: mg/dL is 0.01 of "mass/volume"."""
+
+    dimension: str
+    scale: Decimal
+    # A basis that makes values incomparable with those of another basis, such as "feu" and "ddu" for D-dimer.
+    qualifier: str | None = None
+
+
+@dataclass(frozen=True, slots=True)
+class UnitVocabulary:
+    terms: dict[str, Unit]
+    multipliers: dict[str, Decimal]
+    rewrites: dict[str, str]
+    qualifiers: dict[str, str]
+    annotation_pattern: re.Pattern[str]
+    division_pattern: re.Pattern[str]
+
+
+@lru_cache(maxsize=8192)
+def parse_unit(text: str) -> Unit | None:
+    """Return None when `text` is empty or is not a unit."""
+    text = text.strip()
+    if len(text) > MAX_UNIT_LENGTH:
+        return None
+    if GIGA_PER_LITRE.fullmatch(text.strip("()[] ")):
+        return parse_unit("10^9/L")
+    vocabulary = _load_vocabulary()
+    folded = _fold_spelling(text)
+    folded = vocabulary.rewrites.get(folded) or _fold_spelling(vocabulary.division_pattern.sub("/", text))
+    qualifier = next((name for word, name in vocabulary.qualifiers.items() if word in folded), None)
+    numerator, *denominators = vocabulary.annotation_pattern.sub("", folded).split("/")
+    if not numerator and not denominators:
+        return None
+    unit = _parse_numerator(numerator, vocabulary)
+    for denominator in denominators:
+        unit = _divide_units(unit, vocabulary.terms.get(denominator))
+    return Unit(unit.dimension, unit.scale, qualifier) if unit else None
+
+
+def _fold_spelling(text: str) -> str:
+    text = unicodedata.normalize("NFKC", SUPERSCRIPTS.sub(r"^\1", text)).casefold()
+    return IGNORED_CHARACTERS.sub("", text).replace("μ", "u").replace("\\", "/")
+
+
+def _parse_numerator(text: str, vocabulary: UnitVocabulary) -> Unit | None:
+    if text in vocabulary.terms:
+        return vocabulary.terms[text]
+    multiplier, remainder = _split_multiplier(text, vocabulary)
+    term = vocabulary.terms.get(remainder) if remainder else Unit("count", Decimal(1))
+    return Unit(term.dimension, term.scale * multiplier) if term else None
+
+
+def _split_multiplier(text: str, vocabulary: UnitVocabulary) -> tuple[Decimal, str]:
+    if match := THOUSAND.match(text):
+        return Decimal(1000), text[match.end() :]
+    if match := POWER_OF_TEN.match(text):
+        return Decimal(10) ** int(match[1]), text[match.end() :]
+    if text in vocabulary.multipliers:
+        return vocabulary.multipliers[text], ""
+    return Decimal(1), text
+
+
+def _divide_units(numerator: Unit | None, denominator: Unit | None) -> Unit | None:
+    if numerator is None or denominator is None:
+        return None
+    dimension = f"{numerator.dimension}/{denominator.dimension}"
+    return Unit(FRACTION if dimension == "volume/volume" else dimension, numerator.scale / denominator.scale)
+
+
+@cache
+def _load_vocabulary() -> UnitVocabulary:
+    data = read_data_file("units.yaml")
+    terms = {
+        _fold_spelling(prefix + spelling): Unit(base["dimension"], Decimal(base["scale"]) * Decimal(scale))
+        for base in data["prefixed_terms"]
+        for spelling in base["spellings"]
+        for scale, prefixes in data["prefixes"].items()
+        for prefix in prefixes
+    }
+    for term in data["terms"]:
+        unit = Unit(term["dimension"], Decimal(term["scale"]))
+        terms.update({_fold_spelling(spelling): unit for spelling in term["spellings"]})
+    qualifiers = {word: name for name, words in data["qualifiers"].items() for word in words}
+    annotations = sorted([*data["annotations"], *qualifiers], key=len, reverse=True)
+    return UnitVocabulary(
+        terms=terms,
+        multipliers={word: Decimal(scale) for scale, words in data["multipliers"].items() for word in words},
+        rewrites={_fold_spelling(text): unit for unit, texts in data["rewrites"].items() for text in texts},
+        qualifiers=qualifiers,
+        annotation_pattern=re.compile("|".join(annotations)),
+        division_pattern=re.compile(rf"(?:^|\s)(?:{'|'.join(data['division_words'])})\s", re.IGNORECASE),
+    )
