@@ -63,7 +63,9 @@ export const files = {
       await BlobUtil.ios.excludeFromBackupKey(UPLOAD_DIRECTORY);
     }
     const path = `${UPLOAD_DIRECTORY}/${fileName}`;
-    await fs.mv(toFilePath(uri), path);
+    // fs.mv fails across Android volumes, and picked photos are on the external one.
+    await fs.cp(toFilePath(uri), path);
+    await removePath(toFilePath(uri));
     const { size } = await fs.stat(path);
     return { size: Number(size), hash: await fs.hash(path, 'sha256') };
   },

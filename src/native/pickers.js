@@ -54,7 +54,7 @@ async function copyDocuments(documents) {
 
 export const pickers = {
   /**
-   * @param {number} maxCount Enforced on iOS only.
+   * @param {number} maxCount Older Android pickers ignore it.
    * @returns {Promise<PickResult>}
    */
   async pickPhotos(maxCount) {

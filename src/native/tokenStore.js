@@ -1,6 +1,6 @@
 import * as Keychain from 'react-native-keychain';
 
-const SERVICE = 'app.plainlab.session';
+const SERVICE = 'com.plainlab.session';
 const USERNAME = 'session';
 
 /** Keeps the session token in the platform keystore, outside any backup. */
