@@ -1,0 +1,155 @@
+"""The one-line and the full explanation of a result."""
+
+from dataclasses import dataclass
+
+from plainlab.analysis.interpretation.comparisons import Change, Direction
+from plainlab.analysis.interpretation.context import PatientContext
+from plainlab.analysis.interpretation.cycle import get_cycle_status
+from plainlab.analysis.interpretation.flags import Position
+from plainlab.analysis.interpretation.formatting import (
+    format_date,
+    format_quantity,
+    format_range,
+    format_result,
+    join_sentences,
+)
+from plainlab.analysis.interpretation.qualitative import Polarity, get_polarity
+from plainlab.analysis.printed import LabFlag, PrintedRange, PrintedRow
+from plainlab.catalog.templates import render_template
+from plainlab.catalog.texts import AnalyteText, Audience
+from plainlab.enums import CyclePhase, Flag, ReproductiveState, Sex
+
+OLDER_ADULT_AGE_YEARS = 65
+MAX_MENSTRUATING_AGE_YEARS = 50
+
+
+@dataclass(frozen=True, slots=True)
+class ExplanationInput:
+    row: PrintedRow
+    context: PatientContext
+    selected_range: PrintedRange | None
+    position: Position
+    change: Change | None
+    # None for an analyte outside the catalog.
+    text: AnalyteText | None
+
+
+def write_short_explanation(facts: ExplanationInput) -> str:
+    language = facts.context.language
+    is_back_in_range = facts.change is not None and facts.change.is_back_in_range and not facts.position.is_near_bound
+    cycle_status = get_cycle_status(facts.row.analyte_code, facts.context)
+    return join_sentences(
+        [
+            facts.text and facts.text.brief,
+            render_template("change.back_in_range" if is_back_in_range else f"position.{facts.position}", language),
+            cycle_status and render_template(f"cycle.{cycle_status}", language),
+            _describe_special_condition(facts),
+        ]
+    )
+
+
+def write_full_explanation(facts: ExplanationInput) -> str:
+    """Return paragraphs separated by a blank line: the test, this result, and what it may relate to."""
+    paragraphs = [
+        facts.text.about if facts.text else render_template("explanation.outside_catalog", facts.context.language),
+        join_sentences([_describe_result(facts), *_describe_range(facts), *_describe_cycle(facts)]),
+        join_sentences(_describe_change(facts)),
+        join_sentences(_describe_meaning(facts)),
+    ]
+    return "\n\n".join(filter(None, paragraphs))
+
+
+def _describe_result(facts: ExplanationInput) -> str:
+    row, language = facts.row, facts.context.language
+    if facts.selected_range:
+        range_text = format_range(facts.selected_range, language)
+    else:
+        range_text = "; ".join(printed_range.text for printed_range in row.ranges)
+    return render_template(f"result.{facts.position}", language, value=format_result(row, language), range=range_text)
+
+
+def _describe_range(facts: ExplanationInput) -> list[str | None]:
+    selected_range, language = facts.selected_range, facts.context.language
+    if selected_range is None:
+        return []
+    keys: list[str] = [selected_range.sex] if selected_range.sex else []
+    if selected_range.min_age_years is not None or selected_range.max_age_years is not None:
+        keys = ["age"]
+    elif facts.context.is_child and facts.position.flag in (Flag.LOW, Flag.HIGH):
+        keys = ["child"]
+    return [*(render_template(f"range.{key}", language) for key in keys), _describe_special_condition(facts)]
+
+
+def _describe_special_condition(facts: ExplanationInput) -> str | None:
+    condition = facts.selected_range and facts.selected_range.special_condition
+    return condition and render_template("range.special_condition", facts.context.language, condition=condition)
+
+
+def _describe_cycle(facts: ExplanationInput) -> list[str]:
+    selected_range, state = facts.selected_range, facts.context.reproductive_state
+    range_status = selected_range and (selected_range.reproductive_state or selected_range.cycle_phase)
+    status = range_status or get_cycle_status(facts.row.analyte_code, facts.context)
+    # Pregnancy moves most values, not only the hormones of the cycle.
+    if status is None and state is ReproductiveState.PREGNANCY and not facts.position.is_inside_range:
+        status = state
+    if status is None:
+        return []
+    keys: list[str] = [status]
+    if status is CyclePhase.NONE:
+        keys.append("log_period")
+    elif selected_range:
+        keys.append("matching_range" if range_status else "general_range")
+    return [render_template(f"cycle.{key}", facts.context.language) for key in keys]
+
+
+def _describe_change(facts: ExplanationInput) -> list[str]:
+    change, language = facts.change, facts.context.language
+    if change is None or (change.direction is Direction.NOT_COMPARABLE and facts.row.value is None):
+        return []
+    previous = "" if change.previous_value is None else format_quantity(change.previous_value, facts.row.unit, language)
+    previous_date = format_date(change.previous_date, language)
+    sentences = [render_template(f"change.{change.direction}", language, previous=previous, date=previous_date)]
+    if change.is_phase_different:
+        sentences.append(render_template("cycle.different_phases", language))
+    return sentences
+
+
+def _describe_meaning(facts: ExplanationInput) -> list[str]:
+    text, side = facts.text, _get_side(facts)
+    is_finding = facts.position.flag is not Flag.UNKNOWN and not facts.position.is_inside_range
+    closing = [render_template("explanation.ask_doctor", facts.context.language)] if is_finding else []
+    if text is None:
+        return []
+    if side is None:
+        return [text.factors, *closing]
+    audiences = _list_audiences(facts.context)
+    remarks = [remark.text for remark in text.remarks if remark.flag == side and remark.audience in audiences]
+    return [text.low if side is Flag.LOW else text.high, *remarks, text.factors, *closing]
+
+
+def _get_side(facts: ExplanationInput) -> Flag | None:
+    """Return which of the catalog's two texts, low (or negative) and high (or positive), describes the result."""
+    if facts.position.flag in (Flag.LOW, Flag.HIGH):
+        return facts.position.flag
+    if facts.position is Position.LAB_MARKED and facts.row.lab_flag in (LabFlag.LOW, LabFlag.HIGH):
+        return Flag(facts.row.lab_flag)
+    if facts.position not in (Position.POSITIVE, Position.NOT_AS_EXPECTED):
+        return None
+    return Flag.LOW if get_polarity(facts.row.text_value or "") is Polarity.NEGATIVE else Flag.HIGH
+
+
+def _list_audiences(context: PatientContext) -> set[Audience]:
+    if context.age_years is None:
+        return set()
+    if context.is_child:
+        return {Audience.CHILD}
+    is_woman = context.sex is Sex.FEMALE
+    has_periods = context.reproductive_state not in (ReproductiveState.MENOPAUSE, ReproductiveState.PREGNANCY)
+    membership = {
+        Audience.ADULT: True,
+        Audience.WOMAN: is_woman,
+        Audience.MAN: context.sex is Sex.MALE,
+        Audience.MENSTRUATING_AGE: is_woman and has_periods and context.age_years < MAX_MENSTRUATING_AGE_YEARS,
+        Audience.OLDER_ADULT: context.age_years >= OLDER_ADULT_AGE_YEARS,
+    }
+    return {audience for audience, is_member in membership.items() if is_member}

@@ -1,0 +1,126 @@
+"""The summary of one report, and the overall summary of a history."""
+
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+from datetime import timedelta
+from itertools import pairwise
+
+from plainlab.analysis.interpretation.comparisons import DatedRow, Direction
+from plainlab.analysis.interpretation.formatting import format_names, join_sentences
+from plainlab.analysis.interpretation.values import InterpretedValue, interpret_value, rank_values
+from plainlab.catalog.templates import render_template
+from plainlab.enums import Flag, Language
+
+# A steady rise or fall is one across this many results.
+TREND_RESULT_COUNT = 3
+MAX_TREND_SENTENCE_COUNT = 2
+MAX_WATCHED_COUNT = 5
+# Counted back from the newest report, not from today, so that a stored summary stays true.
+SUMMARY_PERIOD = timedelta(days=730)
+
+
+@dataclass(frozen=True, slots=True)
+class Summary:
+    headline: str
+    text: str
+
+
+@dataclass(frozen=True, slots=True)
+class HistorySummary:
+    summary: Summary
+    watched_codes: list[str]
+
+
+def summarize_report(values: Sequence[InterpretedValue], language: Language) -> Summary:
+    ranked_values = rank_values(values)
+    if not ranked_values:
+        return Summary("", "")
+    sentences = _list_sentences(ranked_values, {}, language)
+    return Summary(_write_headline(ranked_values, language), join_sentences(sentences))
+
+
+def summarize_history(histories: Sequence[Sequence[DatedRow]], language: Language) -> HistorySummary:
+    """Summarize the latest result of each analyte. Each history is one analyte's results, oldest first."""
+    newest_date = max(history[-1].lab_date for history in histories)
+    current_histories = [history for history in histories if newest_date - history[-1].lab_date <= SUMMARY_PERIOD]
+    latest_values = []
+    trend_keys = {}
+    for history in current_histories:
+        steps = _interpret_last_steps(history)
+        latest_values.append(steps[-1])
+        if trend_key := _get_trend_key(steps):
+            trend_keys[steps[-1].row.analyte_code] = trend_key
+    ranked_values = rank_values(latest_values)
+    sentences = _list_sentences(ranked_values, trend_keys, language, names_near_bound=False)
+    watched_values = [value for value in ranked_values if value.is_finding or value.position.is_near_bound]
+    return HistorySummary(
+        Summary(_write_headline(ranked_values, language), join_sentences(sentences)),
+        [value.row.analyte_code for value in watched_values[:MAX_WATCHED_COUNT]],
+    )
+
+
+def _interpret_last_steps(history: Sequence[DatedRow]) -> list[InterpretedValue]:
+    if len(history) == 1:
+        return [interpret_value(history[0].row, history[0].context)]
+    pairs = pairwise(history[-TREND_RESULT_COUNT:])
+    return [interpret_value(current.row, current.context, previous) for previous, current in pairs]
+
+
+def _get_trend_key(steps: Sequence[InterpretedValue]) -> str | None:
+    changes = [step.change for step in steps if step.change and not step.change.is_phase_different]
+    if len(changes) < TREND_RESULT_COUNT - 1 or steps[-1].notice:
+        return None
+    directions = {change.direction for change in changes}
+    if directions == {Direction.FELL} and steps[-1].flag is Flag.LOW:
+        return "falling"
+    if directions == {Direction.ROSE} and steps[-1].flag is Flag.HIGH:
+        return "rising"
+    return None
+
+
+def _write_headline(ranked_values: Sequence[InterpretedValue], language: Language) -> str:
+    notice = ranked_values[0].notice
+    inside_count = sum(value.position.is_inside_range for value in ranked_values)
+    if notice:
+        key = str(notice)
+    elif inside_count == len(ranked_values):
+        key = "all_in_range"
+    elif inside_count > len(ranked_values) / 2:
+        key = "most_in_range"
+    else:
+        key = "some_outside" if ranked_values[0].is_finding else "unknown"
+    return render_template(f"headline.{key}", language)
+
+
+def _list_sentences(
+    ranked_values: Sequence[InterpretedValue],
+    trend_keys: Mapping[str, str],
+    language: Language,
+    *,
+    names_near_bound: bool = True,
+) -> list[str]:
+    trending = [value for value in ranked_values if value.row.analyte_code in trend_keys][:MAX_TREND_SENTENCE_COUNT]
+    topics = ["low", "high", "discuss", "back_in_range", *(["near_bound"] if names_near_bound else [])]
+    other_values = [value for value in ranked_values if value not in trending]
+    sentences = _describe_topic("urgent", other_values, language)
+    for value in trending:
+        key = f"summary.{trend_keys[value.row.analyte_code]}"
+        sentences.append(render_template(key, language, name=value.display_name, count=TREND_RESULT_COUNT))
+    for topic in topics:
+        sentences += _describe_topic(topic, other_values, language)
+    if unknown_count := sum(value.flag is Flag.UNKNOWN for value in ranked_values):
+        sentences.append(render_template("summary.unknown", language, count=unknown_count))
+    return sentences or [render_template("summary.nothing_stands_out", language)]
+
+
+def _describe_topic(topic: str, values: Sequence[InterpretedValue], language: Language) -> list[str]:
+    names = [value.display_name for value in values if _get_topic(value) == topic]
+    return [render_template(f"summary.{topic}", language, names=format_names(names, language))] if names else []
+
+
+def _get_topic(value: InterpretedValue) -> str:
+    if value.notice:
+        return "urgent"
+    if value.change and value.change.is_back_in_range:
+        return "back_in_range"
+    return "near_bound" if value.position.is_near_bound else value.flag

@@ -1,0 +1,82 @@
+"""The interpretation of one printed row."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass
+
+from plainlab.analysis.interpretation.comparisons import Change, DatedRow, compare_with_previous
+from plainlab.analysis.interpretation.context import PatientContext
+from plainlab.analysis.interpretation.cycle import CycleStatus, get_cycle_status
+from plainlab.analysis.interpretation.explanations import (
+    ExplanationInput,
+    write_full_explanation,
+    write_short_explanation,
+)
+from plainlab.analysis.interpretation.flags import Position, compute_position
+from plainlab.analysis.interpretation.notices import Notice, select_notice
+from plainlab.analysis.interpretation.ranges import select_range
+from plainlab.analysis.printed import PrintedRange, PrintedRow
+from plainlab.catalog.texts import get_analyte_text
+from plainlab.enums import Flag
+
+_RANK_BY_NOTICE = {Notice.CRITICAL: 0, Notice.SOON: 1}
+_RANK_BY_FLAG = {Flag.LOW: 2, Flag.HIGH: 2, Flag.DISCUSS: 4, Flag.UNKNOWN: 6, Flag.IN_RANGE: 7}
+_SLIGHTLY_OUTSIDE_RANK = 3
+_NEAR_BOUND_RANK = 5
+
+
+@dataclass(frozen=True, slots=True)
+class InterpretedValue:
+    row: PrintedRow
+    display_name: str
+    selected_range: PrintedRange | None
+    position: Position
+    explanation: str
+    full_explanation: str
+    notice: Notice | None
+    change: Change | None
+    cycle_status: CycleStatus | None
+
+    @property
+    def flag(self) -> Flag:
+        return self.position.flag
+
+    @property
+    def rank(self) -> int:
+        """The order of importance; 0 is the most important."""
+        if self.notice:
+            return _RANK_BY_NOTICE[self.notice]
+        if self.position in (Position.SLIGHTLY_BELOW, Position.SLIGHTLY_ABOVE):
+            return _SLIGHTLY_OUTSIDE_RANK
+        return _NEAR_BOUND_RANK if self.position.is_near_bound else _RANK_BY_FLAG[self.flag]
+
+    @property
+    def is_finding(self) -> bool:
+        """Whether the result stands out by itself, which a result near a bound does not."""
+        return self.rank < _NEAR_BOUND_RANK
+
+
+def interpret_value(row: PrintedRow, context: PatientContext, previous: DatedRow | None = None) -> InterpretedValue:
+    selected_range = select_range(row.ranges, context)
+    position = compute_position(row, selected_range)
+    change = compare_with_previous(row, position, context, previous) if previous else None
+    text = get_analyte_text(row.analyte_code, context.language)
+    facts = ExplanationInput(row, context, selected_range, position, change, text)
+    return InterpretedValue(
+        row=row,
+        display_name=text.name if text else row.printed_name,
+        selected_range=selected_range,
+        position=position,
+        explanation=write_short_explanation(facts),
+        full_explanation=write_full_explanation(facts),
+        notice=select_notice(row, selected_range, position, context),
+        change=change,
+        cycle_status=get_cycle_status(row.analyte_code, context),
+    )
+
+
+def rank_values(values: Iterable[InterpretedValue]) -> list[InterpretedValue]:
+    """Sort by importance, keeping one value per analyte, since a test can be printed in two units."""
+    first_by_code: dict[str, InterpretedValue] = {}
+    for value in sorted(values, key=lambda value: value.rank):
+        first_by_code.setdefault(value.row.analyte_code, value)
+    return list(first_by_code.values())
