@@ -40,7 +40,7 @@ def write_short_explanation(facts: ExplanationInput) -> str:
     cycle_status = get_cycle_status(facts.row.analyte_code, facts.context)
     return join_sentences(
         [
-            facts.text and facts.text.brief,
+            facts.text.brief if facts.text else None,
             render_template("change.back_in_range" if is_back_in_range else f"position.{facts.position}", language),
             cycle_status and render_template(f"cycle.{cycle_status}", language),
             _describe_special_condition(facts),
@@ -81,7 +81,7 @@ def _describe_range(facts: ExplanationInput) -> list[str | None]:
 
 
 def _describe_special_condition(facts: ExplanationInput) -> str | None:
-    condition = facts.selected_range and facts.selected_range.special_condition
+    condition = facts.selected_range.special_condition if facts.selected_range else None
     return condition and render_template("range.special_condition", facts.context.language, condition=condition)
 
 
@@ -116,10 +116,10 @@ def _describe_change(facts: ExplanationInput) -> list[str]:
 
 def _describe_meaning(facts: ExplanationInput) -> list[str]:
     text, side = facts.text, _get_side(facts)
-    is_finding = facts.position.flag is not Flag.UNKNOWN and not facts.position.is_inside_range
-    closing = [render_template("explanation.ask_doctor", facts.context.language)] if is_finding else []
     if text is None:
         return []
+    is_finding = facts.position.flag is not Flag.UNKNOWN and not facts.position.is_inside_range
+    closing = [render_template("explanation.ask_doctor", facts.context.language)] if is_finding else []
     if side is None:
         return [text.factors, *closing]
     audiences = _list_audiences(facts.context)

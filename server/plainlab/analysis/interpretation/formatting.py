@@ -1,5 +1,6 @@
 """Numbers, dates and lists in the explanation language."""
 
+import re
 from collections.abc import Iterable, Sequence
 from datetime import date
 from decimal import Decimal
@@ -12,6 +13,8 @@ from plainlab.catalog.templates import render_template
 from plainlab.enums import Language
 
 MAX_LISTED_NAMES = 4
+
+_DOUBLE_FULL_STOP = re.compile(r"(?<=[рг])\.\.")
 
 
 def format_number(value: Decimal, language: Language) -> str:
@@ -63,7 +66,7 @@ def format_names(names: Sequence[str], language: Language) -> str:
 
 def join_sentences(sentences: Iterable[str | None]) -> str:
     # Ukrainian and Russian dates end in an abbreviation's full stop, which also ends the sentence.
-    return " ".join(filter(None, sentences)).replace("..", ".")
+    return _DOUBLE_FULL_STOP.sub(".", " ".join(filter(None, sentences)))
 
 
 @cache

@@ -16,7 +16,8 @@ class Polarity(StrEnum):
 
 _NEGATIVE_PATTERN = re.compile(
     r"(?:[-–—]+|0|nil|nad|none|no|nr|nein|нет|ні|немає|нема)$"
-    r"|(?:neg\b|negativ|absent|ausen|non ?-?react|not (?:detect|seen|found|present|observed)|undetect|none \w+|no growth"
+    r"|(?:neg\b|negativ|absent|ausen|non ?-?react|not (?:detect|seen|found|present|observed)"
+    r"|undetect|none \w+|no growth"
     r"|no (?:se |react|detect|contiene|hay)|nicht (?:nachweis|reaktiv|nachgewiesen|vorhanden)|kein"
     r"|отр\b|отриц|отсут|не ?обнар|не ?выявл|не ?наиден|нег\b|негатив|не ?виявл|не ?знаиден|відсут)"
 )

@@ -55,7 +55,8 @@ def write_value_text(report: SharedReport, value: InterpretedValue, today: date)
 
 def _join_sections(report: SharedReport, *sections: str) -> str:
     language = report.language
-    details = [report.profile_label, report.lab_date and format_date(report.lab_date, language), report.lab_name]
+    lab_date = format_date(report.lab_date, language) if report.lab_date else None
+    details = [report.profile_label, lab_date, report.lab_name]
     title = render_template("share.title", language, details=", ".join(filter(None, details)))
     caveat = "" if report.is_confirmed else render_template("share.unconfirmed", language)
     return "\n\n".join(filter(None, [title, caveat, *sections, render_template("share.disclaimer", language)]))
