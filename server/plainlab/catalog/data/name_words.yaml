@@ -58,14 +58,15 @@ distinguishing:
   free: [free, libre, frei, freies, свободный, своб, св, вільний, вільн]
   direct: [direct, dir, conjugated, conjugada, konjugiert, прямой, связанный, конъюгированный, зв’язаний, кон’югований]
   indirect: [indirect, ind, indir, unconjugated, no conjugada, unkonjugiert, непрямой, несвязанный, неконъюгированный, некон’югований]
-  antibody: [antibody, antibodies, autoantibodies, ab, anti, anticuerpos, ac, acs, Antikörper, Autoantikörper, AK, антитела, анти, АТ, аутоантитела]
+  antibody: [antibody, antibodies, autoantibodies, ab, anti, anticuerpos, ac, acs, Antikörper, Autoantikörper, AK, антитела, анти, АТ, аутоантитела,
+    антитела к, АТ к, аутоантитела к]
   antigen: [antigen, антиген]
   ratio: [ratio, index, relación, índice, cociente, razón, Quotient, Verhältnis, соотношение, отношение, индекс, коэффициент,
     співвідношення, відношення, коефіцієнт]
-  iga: [IgA, lgA, Ig A, immunoglobulin A, inmunoglobulina A, Immunglobulin A, иммуноглобулин A]
-  igg: [IgG, lgG, Ig G, immunoglobulin G, inmunoglobulina G, Immunglobulin G, иммуноглобулин G]
-  igm: [IgM, lgM, Ig M, immunoglobulin M, inmunoglobulina M, Immunglobulin M, иммуноглобулин M]
-  ige: [IgE, lgE, Ig E, immunoglobulin E, inmunoglobulina E, Immunglobulin E, иммуноглобулин E]
+  iga: [IgA, lgA, Ig A, immunoglobulin A, inmunoglobulina A, Immunglobulin A, иммуноглобулин A, IgA к]
+  igg: [IgG, lgG, Ig G, immunoglobulin G, inmunoglobulina G, Immunglobulin G, иммуноглобулин G, IgG к]
+  igm: [IgM, lgM, Ig M, immunoglobulin M, inmunoglobulina M, Immunglobulin M, иммуноглобулин M, IgM к]
+  ige: [IgE, lgE, Ig E, immunoglobulin E, inmunoglobulina E, Immunglobulin E, иммуноглобулин E, IgE к]
   non: [non, 'no', nicht, не]
   ionized: [ionized, ionised, ionic, iónico, ionizado, ionisiert, ионизированный, іонізований]
   corrected: [corrected, adjusted, corregido, korrigiert, korr, скорректированный, скоригований]
@@ -93,7 +94,7 @@ ignored:
   [total, tot, totales, gesamt, ges, общий, общ, заг, загальний, суммарный, сумарні, count, recuento, conteo, cuenta, número, Zahl,
    Anzahl, количество, кол-во, число, кількість, содержание, содер, вміст, level, levels, value, nivel, Wert, Spiegel, уровень, рівень,
    test, screen, screening, estimation, assay, determinación, prueba, определение, визначення, анализ, исследование, method, método,
-   метод, of, in, the, to, by, for, with, using, de, del, en, la, el, por, según, contra, im, der, gegen, к, до, по, за, на, у, из,
+   метод, of, in, the, to, by, for, with, using, de, del, en, la, el, por, según, contra, im, der, gegen, до, по, за, на, у, из,
    для, класса, класу, class, virus, вирус, calculated, calc, derived, measured, calculado, berechnet, errechnet, rechnerisch, rech,
    расчет, расчетный, розрахунковий, розрахунок, estimated, est, estimado, geschätzt, fasting, random, basal, baseline, ayuno, ayunas,
    nüchtern, натощак, натще, quantitative, quant, qualitative, cuantitativa, cualitativa, количественно, колич, качественно,

@@ -1,1 +1,433 @@
-{}
+sodium:
+  specimen: blood
+  unit: mmol/L
+  molar_mass: 22.99
+  valence: 1
+  plausible: {low: 90, high: 200}
+  doctor_soon: {low: 128, high: 152}
+  critical: {low: 120, high: 158}
+  group: electrolytes
+  aliases:
+    any: [Na]
+    en: [Sodium]
+    es: [Sodio, Natremia]
+    de: [Natrium]
+    uk: [Натрій]
+    ru: [Натрий]
+
+potassium:
+  specimen: blood
+  unit: mmol/L
+  molar_mass: 39.098
+  valence: 1
+  plausible: {low: 1, high: 11}
+  doctor_soon: {low: 3.1, high: 5.8}
+  critical: {low: 2.8, high: 6.2}
+  group: electrolytes
+  aliases:
+    any: [K]
+    en: [Potassium]
+    es: [Potasio, Kalemia, Potasemia]
+    de: [Kalium]
+    uk: [Калій]
+    ru: [Калий]
+
+chloride:
+  specimen: blood
+  unit: mmol/L
+  molar_mass: 35.45
+  valence: 1
+  plausible: {low: 55, high: 160}
+  group: electrolytes
+  aliases:
+    any: [Cl]
+    en: [Chloride]
+    es: [Cloro, Cloruro, Cloremia]
+    de: [Chlorid]
+    uk: [Хлор, Хлориди]
+    ru: [Хлор, Хлориды]
+
+bicarbonate:
+  specimen: blood
+  unit: mmol/L
+  valence: 1
+  plausible: {low: 2, high: 65}
+  doctor_soon: {low: 15, high: 40}
+  group: acid_base
+  aliases:
+    any: [HCO3, CO2, TCO2]
+    en: [Bicarbonate, Carbon dioxide, Standard bicarbonate]
+    es: [Bicarbonato, Dióxido de carbono]
+    de: [Bikarbonat, Standardbikarbonat]
+    uk: [Бікарбонат]
+    ru: [Бикарбонат]
+
+anion_gap:
+  specimen: blood
+  unit: mmol/L
+  valence: 1
+  plausible: {low: -10, high: 60}
+  has_near_bound_margin: false
+  group: acid_base
+  aliases:
+    en: [Anion gap]
+    es: [Brecha aniónica, Hiato aniónico]
+    de: [Anionenlücke]
+    uk: [Аніонний проміжок, Аніонна різниця]
+    ru: [Анионный интервал, Анионная разница]
+
+osmolality:
+  specimen: blood
+  unit: mOsm/kg
+  other_units: [mmol/kg, mOsm/L]
+  plausible: {low: 190, high: 450}
+  group: electrolytes
+  aliases:
+    en: [Osmolality, Osmolarity]
+    es: [Osmolalidad, Osmolaridad]
+    de: [Osmolalität]
+    uk: [Осмоляльність]
+    ru: [Осмоляльность, Осмолярность]
+
+total_protein:
+  specimen: blood
+  unit: g/L
+  plausible: {low: 20, high: 160}
+  group: proteins
+  aliases:
+    any: [TP]
+    en: [Total protein]
+    es: [Proteínas totales, Proteinemia]
+    de: [Gesamteiweiß, Gesamtprotein]
+    uk: [Загальний білок]
+    ru: [Общий белок]
+
+albumin:
+  specimen: blood
+  unit: g/L
+  molar_mass: 66500
+  plausible: {low: 5, high: 75}
+  doctor_soon: {low: 25}
+  group: proteins
+  aliases:
+    any: [ALB]
+    en: [Albumin]
+    es: [Albúmina, Albuminemia]
+    de: [Albumin]
+    uk: [Альбумін]
+    ru: [Альбумин]
+
+globulin:
+  specimen: blood
+  unit: g/L
+  plausible: {low: 3, high: 120}
+  group: proteins
+  aliases:
+    any: [GLOB]
+    en: [Globulin]
+    es: [Globulinas]
+    de: [Globuline]
+    uk: [Глобуліни]
+    ru: [Глобулины]
+
+albumin_globulin_ratio:
+  specimen: blood
+  plausible: {low: 0.1, high: 8}
+  has_near_bound_margin: false
+  group: proteins
+  aliases:
+    any: [A/G, ALB/GLOB]
+    en: [Albumin/globulin, AG ratio]
+    es: [Albúmina/globulina]
+    de: [Albumin/Globulin]
+    uk: [Альбумін/глобулін, А/Г, Альбумін-глобуліновий коефіцієнт]
+    ru: [Альбумин/глобулин, Альбумин-глобулиновый коэффициент]
+
+prealbumin:
+  specimen: blood
+  unit: mg/L
+  plausible: {low: 10, high: 900}
+  group: proteins
+  aliases:
+    en: [Prealbumin, Transthyretin]
+    es: [Prealbúmina]
+    de: [Präalbumin]
+    uk: [Преальбумін]
+    ru: [Преальбумин]
+
+albumin_percent:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 5, high: 90}
+  has_near_bound_margin: false
+  group: proteins
+  aliases:
+    en: [Albumin]
+    es: [Albúmina]
+    de: [Albumin]
+    uk: [Альбумін]
+    ru: [Альбумин]
+
+alpha1_globulin_percent:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 0, high: 25}
+  has_near_bound_margin: false
+  group: proteins
+  aliases:
+    any: [Alpha 1]
+    en: [Alpha-1 globulin]
+    es: [Alfa-1 globulina]
+    de: [Alpha-1-Globulin]
+    uk: [Альфа-1-глобуліни]
+    ru: [Альфа-1-глобулины]
+
+alpha2_globulin_percent:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 0, high: 55}
+  has_near_bound_margin: false
+  group: proteins
+  aliases:
+    any: [Alpha 2]
+    en: [Alpha-2 globulin]
+    es: [Alfa-2 globulina]
+    de: [Alpha-2-Globulin]
+    uk: [Альфа-2-глобуліни]
+    ru: [Альфа-2-глобулины]
+
+beta_globulin_percent:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 0, high: 70}
+  has_near_bound_margin: false
+  group: proteins
+  aliases:
+    any: [Beta]
+    en: [Beta globulin]
+    es: [Beta globulina]
+    de: [Beta-Globulin]
+    uk: [Бета-глобуліни]
+    ru: [Бета-глобулины]
+
+gamma_globulin_percent:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 0, high: 85}
+  has_near_bound_margin: false
+  group: proteins
+  aliases:
+    any: [Gamma]
+    en: [Gamma globulin]
+    es: [Gammaglobulina]
+    de: [Gamma-Globulin]
+    uk: [Гамма-глобуліни]
+    ru: [Гамма-глобулины]
+
+alpha1_globulin:
+  specimen: blood
+  unit: g/L
+  plausible: {low: 0, high: 20}
+  has_near_bound_margin: false
+  group: proteins
+  aliases:
+    any: [Alpha 1]
+    en: [Alpha-1 globulin]
+    es: [Alfa-1 globulina]
+    de: [Alpha-1-Globulin]
+    uk: [Альфа-1-глобуліни]
+    ru: [Альфа-1-глобулины]
+
+alpha2_globulin:
+  specimen: blood
+  unit: g/L
+  plausible: {low: 0, high: 40}
+  has_near_bound_margin: false
+  group: proteins
+  aliases:
+    any: [Alpha 2]
+    en: [Alpha-2 globulin]
+    es: [Alfa-2 globulina]
+    de: [Alpha-2-Globulin]
+    uk: [Альфа-2-глобуліни]
+    ru: [Альфа-2-глобулины]
+
+beta_globulin:
+  specimen: blood
+  unit: g/L
+  plausible: {low: 0, high: 80}
+  has_near_bound_margin: false
+  group: proteins
+  aliases:
+    any: [Beta]
+    en: [Beta globulin]
+    es: [Beta globulina]
+    de: [Beta-Globulin]
+    uk: [Бета-глобуліни]
+    ru: [Бета-глобулины]
+
+gamma_globulin:
+  specimen: blood
+  unit: g/L
+  plausible: {low: 0, high: 120}
+  has_near_bound_margin: false
+  group: proteins
+  aliases:
+    any: [Gamma]
+    en: [Gamma globulin]
+    es: [Gammaglobulina]
+    de: [Gamma-Globulin]
+    uk: [Гамма-глобуліни]
+    ru: [Гамма-глобулины]
+
+ldh:
+  specimen: blood
+  unit: U/L
+  plausible: {low: 10, high: 30000}
+  doctor_soon: {high_multiple: 4}
+  group: ldh
+  aliases:
+    any: [LDH, LD, DHL]
+    en: [Lactate dehydrogenase, Lactic dehydrogenase]
+    es: [Lactato deshidrogenasa, Deshidrogenasa láctica]
+    de: [Laktatdehydrogenase]
+    uk: [Лактатдегідрогеназа, ЛДГ]
+    ru: [Лактатдегидрогеназа, ЛДГ]
+
+amylase:
+  specimen: blood
+  unit: U/L
+  plausible: {low: 0}
+  doctor_soon: {high_multiple: 3}
+  group: pancreas
+  aliases:
+    any: [AMY]
+    en: [Amylase, Alpha-amylase]
+    es: [Amilasa, Amilasemia]
+    de: [Alpha-Amylase]
+    uk: [Амілаза, Альфа-амілаза]
+    ru: [Амилаза, Альфа-амилаза]
+
+pancreatic_amylase:
+  specimen: blood
+  unit: U/L
+  plausible: {low: 0, high: 20000}
+  doctor_soon: {high_multiple: 3}
+  group: pancreas
+  aliases:
+    any: [P-amylase]
+    en: [Pancreatic amylase]
+    es: [Amilasa pancreática]
+    de: [Pankreas-Amylase]
+    uk: [Амілаза панкреатична, Альфа-амілаза панкреатична]
+    ru: [Амилаза панкреатическая, Альфа-амилаза панкреатическая]
+
+lipase:
+  specimen: blood
+  unit: U/L
+  plausible: {low: 0, high: 50000}
+  doctor_soon: {high_multiple: 3}
+  group: pancreas
+  aliases:
+    en: [Lipase]
+    es: [Lipasa]
+    de: [Lipase]
+    uk: [Ліпаза]
+    ru: [Липаза]
+
+lactate:
+  specimen: blood
+  unit: mmol/L
+  molar_mass: 90.08
+  valence: 1
+  plausible: {low: 0.1, high: 35}
+  doctor_soon: {high: 4}
+  group: acid_base
+  aliases:
+    en: [Lactate, Lactic acid]
+    es: [Lactato, Ácido láctico]
+    de: [Laktat]
+    uk: [Лактат, Молочна кислота]
+    ru: [Лактат, Молочная кислота]
+
+ammonia:
+  specimen: blood
+  unit: µmol/L
+  molar_mass: 17.03
+  plausible: {low: 1, high: 3000}
+  doctor_soon: {high_multiple: 2}
+  group: liver
+  aliases:
+    any: [NH3]
+    en: [Ammonia]
+    es: [Amonio, Amoníaco]
+    de: [Ammoniak]
+    uk: [Аміак]
+    ru: [Аммиак]
+
+blood_ph:
+  specimen: blood
+  plausible: {low: 6.5, high: 8}
+  doctor_soon: {low: 7.25, high: 7.55}
+  has_near_bound_margin: false
+  group: acid_base
+  aliases:
+    en: [Blood pH]
+    es: [pH sanguíneo]
+    de: [pH Blut]
+    uk: [pH крові]
+    ru: [pH крови]
+
+pco2:
+  specimen: blood
+  unit: mmHg
+  plausible: {low: 5, high: 200}
+  group: acid_base
+  aliases:
+    any: [pCO2, PaCO2]
+    en: [Partial pressure of carbon dioxide]
+    es: [Presión parcial de CO2]
+    de: [Kohlendioxidpartialdruck]
+    uk: [Парціальний тиск вуглекислого газу]
+    ru: [Парциальное давление углекислого газа]
+
+po2:
+  specimen: blood
+  unit: mmHg
+  plausible: {low: 5, high: 700}
+  group: acid_base
+  aliases:
+    any: [pO2, PaO2]
+    en: [Partial pressure of oxygen]
+    es: [Presión parcial de oxígeno]
+    de: [Sauerstoffpartialdruck]
+    uk: [Парціальний тиск кисню]
+    ru: [Парциальное давление кислорода]
+
+base_excess:
+  specimen: blood
+  unit: mmol/L
+  valence: 1
+  plausible: {low: -40, high: 40}
+  has_near_bound_margin: false
+  group: acid_base
+  aliases:
+    any: [BE, BEecf]
+    en: [Base excess]
+    es: [Exceso de base]
+    de: [Basenüberschuss, Basenabweichung]
+    uk: [Надлишок основ]
+    ru: [Избыток оснований]
+
+ace:
+  specimen: blood
+  unit: U/L
+  plausible: {low: 0, high: 1000}
+  group: ace
+  aliases:
+    any: [ACE, ECA]
+    en: [Angiotensin converting enzyme]
+    es: [Enzima convertidora de angiotensina]
+    de: [Angiotensin-Converting-Enzym]
+    uk: [Ангіотензинперетворювальний фермент, АПФ]
+    ru: [Ангиотензинпревращающий фермент, АПФ]

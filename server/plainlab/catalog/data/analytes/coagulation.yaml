@@ -1,1 +1,255 @@
-{}
+prothrombin_time:
+  specimen: blood
+  unit: s
+  plausible: {low: 5, high: 200}
+  group: clotting
+  aliases:
+    any: [PT, TP, PTZ, TPZ]
+    en: [Prothrombin time, Protime]
+    es: [Tiempo de protrombina]
+    de: [Prothrombinzeit, Prothrombinz., Thromboplastinzeit]
+    uk: [Протромбіновий час, ПЧ, ПТЧ]
+    ru: [Протромбиновое время, ПВ, ПТВ]
+
+prothrombin_activity:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 2, high: 200}
+  group: clotting
+  aliases:
+    any: [Quick, PT, TP, PTZ, TPZ]
+    en: [Prothrombin activity, Prothrombin time]
+    es: [Actividad de protrombina, Índice de Quick, Tiempo de protrombina, Tasa de protrombina]
+    de: [Quick-Wert, Prothrombinzeit, Prothrombinz., Thromboplastinzeit]
+    uk: [Протромбін за Квіком, Протромбін]
+    ru: [Протромбин по Квику, Протромбин]
+
+prothrombin_index:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 5, high: 200}
+  group: clotting
+  aliases:
+    any: [PTI]
+    en: [Prothrombin index]
+    es: [Índice de protrombina]
+    de: [Prothrombinindex]
+    uk: [Протромбіновий індекс, ПТІ]
+    ru: [Протромбиновый индекс, ПТИ]
+
+inr:
+  specimen: blood
+  plausible: {low: 0.5, high: 20}
+  doctor_soon: {high: 4.5}
+  has_near_bound_margin: false
+  group: clotting
+  aliases:
+    any: [INR, PT INR, RIN]
+    en: [International normalized ratio, International normalised ratio]
+    es: [Razón internacional normalizada]
+    de: [INR-Wert]
+    uk: [Міжнародне нормалізоване відношення, МНВ, МНС]
+    ru: [Международное нормализованное отношение, МНО]
+
+aptt:
+  specimen: blood
+  unit: s
+  plausible: {low: 10, high: 300}
+  doctor_soon: {high_multiple: 2}
+  group: clotting
+  aliases:
+    any: [aPTT, PTT, TTPa, TPT, KPTT, TTPK, TTP]
+    en: [Activated partial thromboplastin time, Partial thromboplastin time]
+    es: [Tiempo de tromboplastina parcial activada, Tiempo de tromboplastina parcial, Tiempo de cefalina]
+    de: [Aktivierte partielle Thromboplastinzeit, Partielle Thromboplastinzeit]
+    uk: [Активований частковий тромбопластиновий час, АЧТЧ]
+    ru: [Активированное частичное тромбопластиновое время, АЧТВ, АПТВ]
+
+aptt_ratio:
+  specimen: blood
+  plausible: {low: 0.3, high: 10}
+  has_near_bound_margin: false
+  group: clotting
+  aliases:
+    any: [aPTT ratio, APTR]
+    en: [PTT ratio]
+    es: [Ratio TTPa, Ratio de cefalina]
+    de: [aPTT-Ratio]
+    uk: [Індекс АЧТЧ]
+    ru: [Индекс АЧТВ]
+
+thrombin_time:
+  specimen: blood
+  unit: s
+  plausible: {low: 5, high: 300}
+  group: clotting
+  aliases:
+    any: [TT, TZ]
+    en: [Thrombin time]
+    es: [Tiempo de trombina]
+    de: [Thrombinzeit]
+    uk: [Тромбіновий час, ТЧ]
+    ru: [Тромбиновое время, ТВ]
+
+fibrinogen:
+  specimen: blood
+  unit: g/L
+  plausible: {low: 0.1, high: 16}
+  doctor_soon: {low: 1}
+  group: clotting
+  aliases:
+    any: [FIB, FBG]
+    en: [Fibrinogen]
+    es: [Fibrinógeno, Fibrinógeno derivado]
+    de: [Fibrinogen]
+    uk: [Фібриноген]
+    ru: [Фибриноген]
+
+d_dimer:
+  specimen: blood
+  unit: mg/L
+  needs_unit_qualifier: true
+  plausible: {low: 0, high: 200}
+  doctor_soon: {high_multiple: 2}
+  group: clotting
+  aliases:
+    en: [D-dimer]
+    es: [Dímero D]
+    de: [D-Dimere]
+    uk: [D-димер]
+    ru: [Д-димер]
+
+antithrombin:
+  specimen: blood
+  unit: '%'
+  other_units: [mg/dL]
+  plausible: {low: 5, high: 200}
+  group: clotting
+  aliases:
+    any: [AT III, AT3]
+    en: [Antithrombin, Antithrombin III, Antithrombin activity]
+    es: [Antitrombina III]
+    de: [AT III Aktivität, Antithrombin-Aktivität]
+    uk: [Антитромбін III]
+    ru: [Антитромбин III, Антитромбин]
+
+protein_c:
+  specimen: blood
+  unit: '%'
+  other_units: [IU/mL]
+  plausible: {low: 0, high: 300}
+  group: clotting
+  aliases:
+    en: [Protein C, Protein C activity]
+    es: [Proteína C funcional]
+    de: [Protein C Aktivität]
+    uk: [Протеїн C]
+    ru: [Протеин C]
+
+protein_s:
+  specimen: blood
+  unit: '%'
+  other_units: [IU/mL]
+  plausible: {low: 0, high: 300}
+  group: clotting
+  aliases:
+    en: [Protein S, Protein S activity, Free protein S]
+    es: [Proteína S funcional]
+    de: [Protein S Aktivität]
+    uk: [Протеїн S]
+    ru: [Протеин S]
+
+factor_vii:
+  specimen: blood
+  unit: '%'
+  equivalents: [{unit: IU/dL, factor: 1}]
+  plausible: {low: 0, high: 500}
+  group: clotting
+  aliases:
+    any: [FVII]
+    en: [Factor VII, Factor VII activity]
+    es: [Factor VII]
+    de: [Faktor VII Aktivität, Faktor VII Akt.]
+    uk: [Фактор VII]
+    ru: [Фактор VII]
+
+factor_viii:
+  specimen: blood
+  unit: '%'
+  equivalents: [{unit: IU/dL, factor: 1}]
+  plausible: {low: 0, high: 800}
+  group: clotting
+  aliases:
+    any: [FVIII]
+    en: [Factor VIII, Factor VIII activity]
+    es: [Factor VIII]
+    de: [Faktor VIII Aktivität, Faktor VIII Akt.]
+    uk: [Фактор VIII]
+    ru: [Фактор VIII]
+
+factor_ix:
+  specimen: blood
+  unit: '%'
+  equivalents: [{unit: IU/dL, factor: 1}]
+  plausible: {low: 0, high: 500}
+  group: clotting
+  aliases:
+    any: [FIX]
+    en: [Factor IX, Factor IX activity]
+    es: [Factor IX]
+    de: [Faktor IX Aktivität, Faktor IX Akt.]
+    uk: [Фактор IX]
+    ru: [Фактор IX]
+
+von_willebrand_antigen:
+  specimen: blood
+  unit: '%'
+  equivalents: [{unit: IU/dL, factor: 1}]
+  plausible: {low: 0, high: 1000}
+  group: clotting
+  aliases:
+    any: [vWF Ag, vWF antigen]
+    en: [Von Willebrand factor antigen, Von Willebrand factor]
+    es: [Antígeno del factor von Willebrand]
+    de: [Von-Willebrand-Faktor-Antigen]
+    uk: [Фактор Віллебранда]
+    ru: [Фактор Виллебранда, Антиген фактора Виллебранда]
+
+lupus_anticoagulant:
+  specimen: blood
+  other_units: [s]
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: antiphospholipid
+  aliases:
+    any: [dRVVT]
+    en: [Lupus anticoagulant]
+    es: [Anticoagulante lúpico]
+    de: [Lupus-Antikoagulans]
+    uk: [Вовчаковий антикоагулянт]
+    ru: [Волчаночный антикоагулянт]
+
+bleeding_time:
+  specimen: blood
+  unit: min
+  plausible: {low: 0.2, high: 40}
+  group: clotting
+  aliases:
+    any: [BT]
+    en: [Bleeding time]
+    es: [Tiempo de sangría, Tiempo de sangrado]
+    de: [Blutungszeit]
+    uk: [Тривалість кровотечі, Час кровотечі]
+    ru: [Время кровотечения, Длительность кровотечения]
+
+clotting_time:
+  specimen: blood
+  unit: min
+  plausible: {low: 0.5, high: 60}
+  group: clotting
+  aliases:
+    en: [Clotting time, Coagulation time]
+    es: [Tiempo de coagulación]
+    de: [Gerinnungszeit]
+    uk: [Час згортання]
+    ru: [Время свертывания]

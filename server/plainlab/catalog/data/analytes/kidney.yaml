@@ -1,1 +1,143 @@
-{}
+creatinine:
+  specimen: blood
+  unit: µmol/L
+  molar_mass: 113.12
+  plausible: {low: 5, high: 3500}
+  doctor_soon: {high_multiple: 2}
+  group: kidney
+  aliases:
+    any: [CREA]
+    en: [Creatinine]
+    es: [Creatinina, Creatininemia]
+    de: [Kreatinin]
+    uk: [Креатинін]
+    ru: [Креатинин]
+
+egfr:
+  specimen: blood
+  unit: mL/min/1.73m²
+  other_units: [mL/min]
+  plausible: {low: 1, high: 250}
+  doctor_soon: {low: 30}
+  has_near_bound_margin: false
+  group: kidney
+  aliases:
+    any: [eGFR, GFR, CKD-EPI, MDRD, eGFRcr, eGFR creatinine]
+    en: [Glomerular filtration rate, eGFR using creatinine (CKD-EPI) per 1.73 square metres, eGFR non-African American,
+      eGFR if NonAfricn Am, eGFR CKD-EPI 2021]
+    es: [Filtrado glomerular, Tasa de filtración glomerular, Velocidad de filtración glomerular, VFG, TFG, TFGe, FG,
+      FGe, VFGe]
+    de: [Glomeruläre Filtrationsrate, GFR nach CKD-EPI, GFR MDRD-Formel]
+    uk: [Швидкість клубочкової фільтрації, ШКФ, рШКФ]
+    ru: [Скорость клубочковой фильтрации, СКФ, рСКФ, Клубочковая фильтрация]
+
+egfr_cystatin_c:
+  specimen: blood
+  unit: mL/min/1.73m²
+  other_units: [mL/min]
+  plausible: {low: 1, high: 250}
+  doctor_soon: {low: 30}
+  has_near_bound_margin: false
+  group: kidney
+  aliases:
+    any: [eGFRcys, eGFR cystatin C, GFR cystatin C, eGFR CKD-EPI cystatin C]
+    en: [Glomerular filtration rate cystatin C]
+    es: [Filtrado glomerular cistatina C]
+    de: [GFR (Cystatin C)]
+    uk: [ШКФ за цистатином C]
+    ru: [СКФ по цистатину C]
+
+cystatin_c:
+  specimen: blood
+  unit: mg/L
+  plausible: {low: 0.1, high: 12}
+  group: kidney
+  aliases:
+    en: [Cystatin C]
+    es: [Cistatina C]
+    de: [Cystatin C]
+    uk: [Цистатин C]
+    ru: [Цистатин C]
+
+urea:
+  specimen: blood
+  unit: mmol/L
+  molar_mass: 60.06
+  plausible: {low: 0.2, high: 120}
+  doctor_soon: {high_multiple: 3}
+  group: kidney
+  aliases:
+    en: [Urea]
+    es: [Urea, Uremia, Azoemia]
+    de: [Harnstoff]
+    uk: [Сечовина]
+    ru: [Мочевина]
+
+bun:
+  specimen: blood
+  unit: mg/dL
+  molar_mass: 28.014
+  plausible: {low: 0.5, high: 330}
+  doctor_soon: {high_multiple: 3}
+  group: kidney
+  aliases:
+    any: [BUN]
+    en: [Blood urea nitrogen, Urea nitrogen]
+    es: [Nitrógeno ureico, Nitrógeno de urea]
+    de: [Harnstoff-N, Harnstoff-Stickstoff]
+    uk: [Азот сечовини]
+    ru: [Азот мочевины]
+
+bun_creatinine_ratio:
+  specimen: blood
+  plausible: {low: 1, high: 150}
+  has_near_bound_margin: false
+  group: kidney
+  aliases:
+    any: [BUN/creatinine]
+    en: [Urea nitrogen/creatinine]
+    es: [Nitrógeno ureico/creatinina]
+    de: [BUN/Kreatinin]
+    uk: [Азот сечовини/креатинін]
+    ru: [Азот мочевины/креатинин]
+
+urea_creatinine_ratio:
+  specimen: blood
+  plausible: {low: 1, high: 500}
+  has_near_bound_margin: false
+  group: kidney
+  aliases:
+    en: [Urea/creatinine]
+    es: [Urea/creatinina]
+    de: [Harnstoff/Kreatinin]
+    uk: [Сечовина/креатинін]
+    ru: [Мочевина/креатинин]
+
+uric_acid:
+  specimen: blood
+  unit: µmol/L
+  molar_mass: 168.11
+  plausible: {low: 5, high: 2500}
+  group: uric_acid
+  aliases:
+    any: [UA]
+    en: [Uric acid, Urate]
+    es: [Ácido úrico, Ac. úrico, Uricemia, Urato]
+    de: [Harnsäure]
+    uk: [Сечова кислота]
+    ru: [Мочевая кислота]
+
+creatinine_clearance:
+  specimen: blood
+  unit: mL/min
+  other_units: [mL/min/1.73m²]
+  plausible: {low: 0, high: 350}
+  doctor_soon: {low: 30}
+  group: kidney
+  aliases:
+    any: [CrCl]
+    en: [Creatinine clearance]
+    es: [Aclaramiento de creatinina]
+    de: [Kreatinin-Clearance]
+    uk: [Кліренс креатиніну]
+    ru: [Клиренс креатинина, Проба Реберга]

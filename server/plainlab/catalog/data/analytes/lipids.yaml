@@ -1,1 +1,202 @@
-{}
+total_cholesterol:
+  specimen: blood
+  unit: mmol/L
+  molar_mass: 386.65
+  plausible: {low: 0.4, high: 40}
+  doctor_soon: {high: 9}
+  group: lipids
+  aliases:
+    any: [TC]
+    en: [Total cholesterol]
+    es: [Colesterol total, Colesterolemia]
+    de: [Gesamtcholesterin]
+    uk: [Холестерин загальний]
+    ru: [Холестерин общий, ОХС]
+
+ldl_cholesterol:
+  specimen: blood
+  unit: mmol/L
+  molar_mass: 386.65
+  plausible: {low: 0, high: 30}
+  doctor_soon: {high: 6.5}
+  group: lipids
+  aliases:
+    any: [LDL, LDL-C, LDLc, cLDL]
+    en: [LDL cholesterol, LDL cholesterol direct, LDL direct, LDL Chol Calc (NIH)]
+    es: [Colesterol LDL]
+    de: [LDL-Cholesterin]
+    uk: [Холестерин ЛПНЩ]
+    ru: [Холестерин ЛПНП]
+
+hdl_cholesterol:
+  specimen: blood
+  unit: mmol/L
+  molar_mass: 386.65
+  plausible: {low: 0.03, high: 6}
+  group: lipids
+  aliases:
+    any: [HDL, HDL-C, HDLc, cHDL]
+    en: [HDL cholesterol, HDL cholesterol direct, HDL direct]
+    es: [Colesterol HDL]
+    de: [HDL-Cholesterin]
+    uk: [Холестерин ЛПВЩ]
+    ru: [Холестерин ЛПВП]
+
+non_hdl_cholesterol:
+  specimen: blood
+  unit: mmol/L
+  molar_mass: 386.65
+  plausible: {low: 0.1, high: 38}
+  group: lipids
+  aliases:
+    any: [Non-HDL, Non-HDL-C]
+    en: [Non-HDL cholesterol]
+    es: [Colesterol no HDL]
+    de: [Non-HDL-Cholesterin]
+    uk: [ХС не-ЛПВЩ]
+    ru: [Холестерин не-ЛПВП]
+
+vldl_cholesterol:
+  specimen: blood
+  unit: mmol/L
+  molar_mass: 386.65
+  plausible: {low: 0, high: 20}
+  group: lipids
+  aliases:
+    any: [VLDL, VLDL-C]
+    en: [VLDL cholesterol, VLDL cholesterol cal]
+    es: [Colesterol VLDL]
+    de: [VLDL-Cholesterin]
+    uk: [Холестерин ЛПДНЩ]
+    ru: [Холестерин ЛПОНП]
+
+triglycerides:
+  specimen: blood
+  unit: mmol/L
+  molar_mass: 885.7
+  plausible: {low: 0.05, high: 150}
+  doctor_soon: {high: 10}
+  group: lipids
+  aliases:
+    any: [TG, TRIG, TGL]
+    en: [Triglycerides]
+    es: [Triglicéridos, Trigliceridemia]
+    de: [Triglyzeride]
+    uk: [Тригліцериди]
+    ru: [Триглицериды, ТГ]
+
+cholesterol_hdl_ratio:
+  specimen: blood
+  plausible: {low: 1, high: 50}
+  has_near_bound_margin: false
+  group: lipids
+  aliases:
+    any: [TC/HDL, CT/HDL, Chol/HDLC]
+    en: [Cholesterol/HDL, Cholesterol/HDL cholesterol, T. Chol/HDL, TC/HDL cholesterol, Cardiac risk ratio]
+    es: [Índice aterogénico, Índice de Castelli, Colesterol total/colesterol HDL, Riesgo aterogénico]
+    de: [Cholesterin/HDL]
+    uk: [Холестерин/ЛПВЩ]
+    ru: [Холестерин/ЛПВП]
+
+ldl_hdl_ratio:
+  specimen: blood
+  plausible: {low: 0, high: 40}
+  has_near_bound_margin: false
+  group: lipids
+  aliases:
+    any: [LDL/HDL, LDL-C/HDL-C]
+    en: [LDL cholesterol/HDL cholesterol, LDL/HDL cholesterol]
+    es: [Colesterol LDL/colesterol HDL, Colesterol LDL/HDL]
+    de: [LDL/HDL-Quotient]
+    uk: [ЛПНЩ/ЛПВЩ]
+    ru: [ЛПНП/ЛПВП]
+
+triglyceride_hdl_ratio:
+  specimen: blood
+  plausible: {low: 0, high: 200}
+  has_near_bound_margin: false
+  group: lipids
+  aliases:
+    any: [TG/HDL, TRIG/HDL]
+    en: [Triglycerides/HDL, Triglycerides/HDL cholesterol]
+    es: [Triglicéridos/HDL]
+    de: [Triglyzeride/HDL]
+    uk: [Тригліцериди/ЛПВЩ]
+    ru: [Триглицериды/ЛПВП]
+
+atherogenic_coefficient:
+  specimen: blood
+  plausible: {low: 0, high: 50}
+  has_near_bound_margin: false
+  group: lipids
+  aliases:
+    en: [Atherogenic coefficient]
+    es: [Coeficiente aterogénico]
+    de: [Atherogenitätskoeffizient]
+    uk: [Коефіцієнт атерогенності]
+    ru: [Коэффициент атерогенности, КА]
+
+apolipoprotein_a1:
+  specimen: blood
+  unit: g/L
+  plausible: {low: 0.02, high: 4.5}
+  group: lipids
+  aliases:
+    any: [Apo A1, Apo A-I]
+    en: [Apolipoprotein A1, Apolipoprotein A-I]
+    es: [Apolipoproteína A1]
+    de: [Apolipoprotein A1]
+    uk: [Аполіпопротеїн A1]
+    ru: [Аполипопротеин A1, Апо A1]
+
+apolipoprotein_b:
+  specimen: blood
+  unit: g/L
+  plausible: {low: 0.02, high: 6}
+  group: lipids
+  aliases:
+    any: [Apo B, Apo B-100]
+    en: [Apolipoprotein B, Apolipoprotein B-100]
+    es: [Apolipoproteína B]
+    de: [Apolipoprotein B]
+    uk: [Аполіпопротеїн B]
+    ru: [Аполипопротеин B, Апо B]
+
+apob_apoa1_ratio:
+  specimen: blood
+  plausible: {low: 0, high: 10}
+  has_near_bound_margin: false
+  group: lipids
+  aliases:
+    any: [Apo B/Apo A1, ApoB/ApoA1, Apo B/A1]
+    en: [Apolipoprotein B/A1, Apolipoprotein B/apolipoprotein A1]
+    es: [Apolipoproteína B/A1]
+    de: [Apo B/Apo A-I]
+    uk: [Аполіпопротеїн B/A1]
+    ru: [Апо B/Апо A1]
+
+lipoprotein_a:
+  specimen: blood
+  unit: mg/dL
+  other_units: [nmol/L]
+  plausible: {low: 0, high: 700}
+  group: lipids
+  aliases:
+    any: [Lp(a)]
+    en: [Lipoprotein (a)]
+    es: [Lipoproteína (a)]
+    de: [Lipoprotein (a)]
+    uk: [Ліпопротеїн (a)]
+    ru: [Липопротеин (a), Липопротеид (a)]
+
+total_lipids:
+  specimen: blood
+  unit: g/L
+  plausible: {low: 1, high: 100}
+  group: lipids
+  aliases:
+    en: [Total lipids]
+    es: [Lípidos totales]
+    de: [Gesamtlipide]
+    uk: [Загальні ліпіди]
+    ru: [Общие липиды]

@@ -1,1 +1,201 @@
-{}
+alt:
+  specimen: blood
+  unit: U/L
+  plausible: {low: 0, high: 20000}
+  doctor_soon: {high_multiple: 5}
+  group: liver
+  aliases:
+    any: [ALT, ALAT, GPT, SGPT, TGP, ALTL]
+    en: [Alanine aminotransferase, Alanine transaminase]
+    es: [Alanina aminotransferasa, Transaminasa glutámico pirúvica, Transaminasa pirúvica, Transaminasa GPT]
+    de: [Alanin-Aminotransferase, Glutamat-Pyruvat-Transaminase]
+    uk: [Аланінамінотрансфераза, АЛТ]
+    ru: [Аланинаминотрансфераза, АЛТ, АлАТ]
+
+ast:
+  specimen: blood
+  unit: U/L
+  plausible: {low: 0, high: 30000}
+  doctor_soon: {high_multiple: 5}
+  group: liver
+  aliases:
+    any: [AST, ASAT, GOT, SGOT, TGO, ASTL]
+    en: [Aspartate aminotransferase, Aspartate transaminase]
+    es: [Aspartato aminotransferasa, Transaminasa glutámico oxalacética, Transaminasa oxalacética, Transaminasa GOT]
+    de: [Aspartat-Aminotransferase, Glutamat-Oxalacetat-Transaminase]
+    uk: [Аспартатамінотрансфераза, АСТ]
+    ru: [Аспартатаминотрансфераза, АСТ, АсАТ]
+
+ast_alt_ratio:
+  specimen: blood
+  plausible: {low: 0, high: 30}
+  has_near_bound_margin: false
+  group: liver
+  aliases:
+    any: [AST/ALT, SGOT/SGPT, GOT/GPT, TGO/TGP, ASAT/ALAT]
+    en: [De Ritis ratio]
+    es: [Índice de De Ritis]
+    de: [De-Ritis-Quotient]
+    uk: [Коефіцієнт де Рітіса]
+    ru: [Коэффициент де Ритиса, АСТ/АЛТ]
+
+ggt:
+  specimen: blood
+  unit: U/L
+  plausible: {low: 0, high: 8000}
+  doctor_soon: {high_multiple: 10}
+  group: liver
+  aliases:
+    any: [GGT, GGTP, Gamma-GT, y-GT]
+    en: [Gamma glutamyl transferase, Gamma glutamyl transpeptidase, Gamma-glutamyltransferase]
+    es: [Gamma-glutamiltranspeptidasa]
+    de: [Gamma-Glutamyltransferase]
+    uk: [Гамма-глутамілтрансфераза, ГГТ]
+    ru: [Гамма-глутамилтранспептидаза, Гамма-глютамилтранспептидаза, Гамма-глютамилтрансфераза,
+      Гаммаглутамилтрансфераза, Гамма-ГТ, ГГТП]
+
+alkaline_phosphatase:
+  specimen: blood
+  unit: U/L
+  plausible: {low: 2, high: 8000}
+  doctor_soon: {high_multiple: 4}
+  group: liver
+  aliases:
+    any: [ALP, AP, ALKP, FA, FAL]
+    en: [Alkaline phosphatase, Alk phos, Alk phosphatase]
+    es: [Fosfatasa alcalina, F. alcalina]
+    de: [Alkalische Phosphatase, Alkal. Phosphatase]
+    uk: [Лужна фосфатаза, ЛФ]
+    ru: [Щелочная фосфатаза, ЩФ]
+
+total_bilirubin:
+  specimen: blood
+  unit: µmol/L
+  molar_mass: 584.66
+  plausible: {low: 0, high: 1200}
+  doctor_soon: {high_multiple: 3}
+  group: liver
+  aliases:
+    any: [TBIL, T. Bili, Bili]
+    en: [Total bilirubin, T. bilirubin]
+    es: [Bilirrubina total]
+    de: [Gesamtbilirubin]
+    uk: [Білірубін загальний]
+    ru: [Билирубин общий]
+
+direct_bilirubin:
+  specimen: blood
+  unit: µmol/L
+  molar_mass: 584.66
+  plausible: {low: 0, high: 900}
+  doctor_soon: {high_multiple: 5}
+  group: liver
+  aliases:
+    any: [DBIL, D. Bili]
+    en: [Direct bilirubin, D. bilirubin]
+    es: [Bilirrubina directa]
+    de: [Bilirubin direkt]
+    uk: [Білірубін прямий]
+    ru: [Билирубин прямой]
+
+indirect_bilirubin:
+  specimen: blood
+  unit: µmol/L
+  molar_mass: 584.66
+  plausible: {low: 0, high: 900}
+  group: liver
+  aliases:
+    any: [IBIL]
+    en: [Indirect bilirubin]
+    es: [Bilirrubina indirecta]
+    de: [Bilirubin indirekt]
+    uk: [Білірубін непрямий]
+    ru: [Билирубин непрямой, Билирубин свободный, Билирубин непрямой свободный]
+
+cholinesterase:
+  specimen: blood
+  unit: U/L
+  plausible: {low: 50, high: 35000}
+  group: liver
+  aliases:
+    any: [CHE]
+    en: [Cholinesterase, Pseudocholinesterase]
+    es: [Colinesterasa]
+    de: [Cholinesterase]
+    uk: [Холінестераза]
+    ru: [Холинэстераза]
+
+gldh:
+  specimen: blood
+  unit: U/L
+  plausible: {low: 0, high: 5000}
+  group: liver
+  aliases:
+    any: [GLDH]
+    en: [Glutamate dehydrogenase]
+    es: [Glutamato deshidrogenasa]
+    de: [Glutamatdehydrogenase]
+    uk: [Глутаматдегідрогеназа]
+    ru: [Глутаматдегидрогеназа, ГлДГ]
+
+bile_acids:
+  specimen: blood
+  unit: µmol/L
+  plausible: {low: 0, high: 800}
+  doctor_soon: {high: 40}
+  group: liver
+  aliases:
+    en: [Bile acids]
+    es: [Ácidos biliares]
+    de: [Gallensäuren]
+    uk: [Жовчні кислоти]
+    ru: [Желчные кислоты]
+
+thymol_test:
+  specimen: blood
+  group: liver
+  aliases:
+    en: [Thymol turbidity]
+    es: [Prueba de timol]
+    de: [Thymoltest]
+    uk: [Тимолова проба]
+    ru: [Тимоловая проба]
+
+fib4_index:
+  specimen: blood
+  plausible: {low: 0, high: 100}
+  has_near_bound_margin: false
+  group: liver
+  aliases:
+    any: [FIB-4]
+    en: [FIB-4 index, FIB-4 score, Fibrosis-4 index]
+    es: [Índice FIB-4]
+    de: [FIB-4-Score]
+    uk: [Індекс FIB-4, Індекс фіброзу FIB-4]
+    ru: [Индекс FIB-4]
+
+ceruloplasmin:
+  specimen: blood
+  unit: mg/L
+  plausible: {low: 5, high: 1500}
+  group: copper
+  aliases:
+    en: [Ceruloplasmin]
+    es: [Ceruloplasmina]
+    de: [Coeruloplasmin]
+    uk: [Церулоплазмін]
+    ru: [Церулоплазмин]
+
+alpha1_antitrypsin:
+  specimen: blood
+  unit: g/L
+  molar_mass: 52000
+  plausible: {low: 0, high: 8}
+  group: liver
+  aliases:
+    any: [AAT, A1AT]
+    en: [Alpha-1 antitrypsin]
+    es: [Alfa-1 antitripsina]
+    de: [Alpha-1-Antitrypsin]
+    uk: [Альфа-1-антитрипсин]
+    ru: [Альфа-1-антитрипсин]

@@ -1,1 +1,389 @@
-{}
+hbsag:
+  specimen: blood
+  other_units: [U/mL, AU/mL]
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: hepatitis_b
+  aliases:
+    any: [HBsAg, HBs Ag, HBs antigen]
+    en: [Hepatitis B surface antigen, Hepatitis B surface Ag, Australia antigen]
+    es: [Antígeno de superficie de hepatitis B, AgHBs]
+    de: [Hepatitis-B-Oberflächenantigen]
+    uk: [Поверхневий антиген гепатиту B, Австралійський антиген]
+    ru: [Поверхностный антиген гепатита B, Австралийский антиген]
+
+anti_hbs:
+  specimen: blood
+  other_units: [U/mL, AU/mL]
+  has_near_bound_margin: false
+  group: hepatitis_b
+  aliases:
+    any: [Anti-HBs, HBsAb, Anti-HBsAg]
+    en: [Hepatitis B surface antibody]
+    es: [Anticuerpos anti antígeno de superficie de hepatitis B]
+    de: [HBs-Antikörper]
+    uk: [Антитіла до HBsAg]
+    ru: [Антитела к HBs-антигену]
+
+anti_hbc_total:
+  specimen: blood
+  other_units: [U/mL, AU/mL]
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: hepatitis_b
+  aliases:
+    any: [Anti-HBc, HBcAb, Anti-HBcor, Anti-HBcore]
+    en: [Hepatitis B core antibody]
+    es: [Anticuerpos anti core de hepatitis B]
+    de: [HBc-Antikörper]
+    uk: [Антитіла до HBcAg]
+    ru: [Антитела к HBcAg, Антитела к ядерному антигену гепатита B]
+
+anti_hbc_igm:
+  specimen: blood
+  other_units: [U/mL, AU/mL]
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: hepatitis_b
+  aliases:
+    any: [Anti-HBc IgM, Anti-HBcor IgM, Anti-HBcore IgM]
+    en: [Hepatitis B core IgM antibodies]
+    es: [Anticuerpos core de hepatitis B IgM]
+    de: [HBc-IgM-Antikörper]
+    uk: [Антитіла IgM до HBcAg]
+    ru: [Антитела IgM к HBcAg]
+
+hbeag:
+  specimen: blood
+  other_units: [U/mL, AU/mL]
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: hepatitis_b
+  aliases:
+    any: [HBeAg, HBe Ag, HBe antigen]
+    en: [Hepatitis B e antigen]
+    es: [Antígeno e de hepatitis B]
+    de: [HBe-Antigen]
+    uk: [HBe-антиген]
+    ru: [HBe-антиген]
+
+anti_hbe:
+  specimen: blood
+  other_units: [U/mL, AU/mL]
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: hepatitis_b
+  aliases:
+    any: [Anti-HBe, HBeAb]
+    en: [Hepatitis B e antibody]
+    es: [Anticuerpos anti HBe]
+    de: [HBe-Antikörper]
+    uk: [Антитіла до HBeAg]
+    ru: [Антитела к HBeAg]
+
+anti_hcv:
+  specimen: blood
+  other_units: [U/mL, AU/mL]
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: hepatitis_c
+  aliases:
+    any: [Anti-HCV, HCV, Anti-VHC]
+    en: [Hepatitis C antibody, Hepatitis C]
+    es: [Anticuerpos anti hepatitis C]
+    de: [HCV-Antikörper]
+    uk: [Антитіла до гепатиту C]
+    ru: [Антитела к гепатиту C]
+
+hepatitis_a_igg:
+  specimen: blood
+  other_units: [U/mL, AU/mL]
+  has_near_bound_margin: false
+  group: hepatitis_a
+  aliases:
+    any: [Anti-HAV IgG, Anti-VHA IgG]
+    en: [Hepatitis A IgG antibodies]
+    es: [Anticuerpos hepatitis A IgG]
+    de: [Hepatitis-A-IgG-Antikörper]
+    uk: [Антитіла IgG до гепатиту A]
+    ru: [Антитела IgG к гепатиту A]
+
+hepatitis_a_igm:
+  specimen: blood
+  other_units: [U/mL, AU/mL]
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: hepatitis_a
+  aliases:
+    any: [Anti-HAV IgM, Anti-VHA IgM]
+    en: [Hepatitis A IgM antibodies]
+    es: [Anticuerpos hepatitis A IgM]
+    de: [Hepatitis-A-IgM-Antikörper]
+    uk: [Антитіла IgM до гепатиту A]
+    ru: [Антитела IgM к гепатиту A]
+
+hiv_screen:
+  specimen: blood
+  other_units: [U/mL, AU/mL]
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: hiv
+  aliases:
+    any: [HIV, HIV 1 2, Anti-HIV, Anti-HIV 1 2, HIV Ag Ab, HIV 1 2 Ag Ab, HIV Ag Ab combo]
+    en: [HIV antibodies, HIV I and II, HIV 1 and 2 antibodies, HIV p24 antigen and antibodies]
+    es: [VIH, VIH 1 2, Anticuerpos anti VIH, Anticuerpos anti VIH 1 2]
+    de: [HIV-Suchtest, HIV 1 2 Suchtest]
+    uk: [ВІЛ, Антитіла до ВІЛ, Антитіла до ВІЛ 1 2]
+    ru: [ВИЧ, Антитела к ВИЧ, Антитела к ВИЧ 1 2, Антитела к ВИЧ 1 и 2 и антиген ВИЧ 1 и 2]
+
+syphilis_antibodies:
+  specimen: blood
+  other_units: [U/mL, AU/mL]
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: syphilis
+  aliases:
+    any: [TPHA, TPPA, FTA-ABS]
+    en: [Treponema pallidum antibodies, Syphilis antibodies, Syphilis, Treponema pallidum]
+    es: [Anticuerpos anti Treponema pallidum, Sífilis]
+    de: [Lues-Suchtest, Lues-Serologie]
+    uk: [Антитіла до блідої трепонеми, Сифіліс]
+    ru: [Антитела к бледной трепонеме, Сифилис, РПГА]
+
+rpr:
+  specimen: blood
+  other_units: [U/mL, AU/mL]
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: syphilis
+  aliases:
+    any: [RPR, VDRL]
+    en: [Rapid plasma reagin, Syphilis RPR]
+    es: [Reagina plasmática rápida, Serología luética]
+    de: [Cardiolipin-Mikroflockungstest]
+    uk: [Реакція мікропреципітації, Сифіліс RPR]
+    ru: [Реакция микропреципитации, РМП, RW]
+
+rubella_igg:
+  specimen: blood
+  other_units: [U/mL, AU/mL]
+  has_near_bound_margin: false
+  group: rubella
+  aliases:
+    en: [Rubella IgG antibodies]
+    es: [Anticuerpos rubéola IgG]
+    de: [Röteln-IgG-Antikörper, Rötelnvirus-IgG-Antikörper]
+    uk: [Антитіла IgG до краснухи]
+    ru: [Антитела IgG к краснухе]
+
+rubella_igm:
+  specimen: blood
+  other_units: [U/mL, AU/mL]
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: rubella
+  aliases:
+    en: [Rubella IgM antibodies]
+    es: [Anticuerpos rubéola IgM]
+    de: [Röteln-IgM-Antikörper, Rötelnvirus-IgM-Antikörper]
+    uk: [Антитіла IgM до краснухи]
+    ru: [Антитела IgM к краснухе]
+
+toxoplasma_igg:
+  specimen: blood
+  other_units: [U/mL, AU/mL]
+  has_near_bound_margin: false
+  group: toxoplasma
+  aliases:
+    any: [Anti-Toxo IgG]
+    en: [Toxoplasma IgG antibodies, Toxoplasma gondii IgG antibodies]
+    es: [Anticuerpos toxoplasmosis IgG]
+    de: [Toxoplasmose-IgG-Antikörper]
+    uk: [Антитіла IgG до токсоплазми]
+    ru: [Антитела IgG к токсоплазме]
+
+toxoplasma_igm:
+  specimen: blood
+  other_units: [U/mL, AU/mL]
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: toxoplasma
+  aliases:
+    any: [Anti-Toxo IgM]
+    en: [Toxoplasma IgM antibodies, Toxoplasma gondii IgM antibodies]
+    es: [Anticuerpos toxoplasmosis IgM]
+    de: [Toxoplasmose-IgM-Antikörper]
+    uk: [Антитіла IgM до токсоплазми]
+    ru: [Антитела IgM к токсоплазме]
+
+cmv_igg:
+  specimen: blood
+  other_units: [U/mL, AU/mL]
+  has_near_bound_margin: false
+  group: cmv
+  aliases:
+    any: [Anti-CMV IgG]
+    en: [Cytomegalovirus IgG antibodies]
+    es: [Anticuerpos citomegalovirus IgG]
+    de: [Zytomegalie-IgG-Antikörper]
+    uk: [Антитіла IgG до цитомегаловірусу]
+    ru: [Антитела IgG к цитомегаловирусу, Антитела IgG к ЦМВ]
+
+cmv_igm:
+  specimen: blood
+  other_units: [U/mL, AU/mL]
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: cmv
+  aliases:
+    any: [Anti-CMV IgM]
+    en: [Cytomegalovirus IgM antibodies]
+    es: [Anticuerpos citomegalovirus IgM]
+    de: [Zytomegalie-IgM-Antikörper]
+    uk: [Антитіла IgM до цитомегаловірусу]
+    ru: [Антитела IgM к цитомегаловирусу, Антитела IgM к ЦМВ]
+
+ebv_vca_igg:
+  specimen: blood
+  other_units: [U/mL, AU/mL]
+  has_near_bound_margin: false
+  group: ebv
+  aliases:
+    any: [Anti-EBV VCA IgG, Anti-VCA IgG]
+    en: [Epstein-Barr VCA IgG antibodies, EBV capsid antigen IgG antibodies]
+    es: [Anticuerpos VEB VCA IgG]
+    de: [EBV-VCA-IgG-Antikörper]
+    uk: [Антитіла IgG до капсидного антигену Епштейна-Барр]
+    ru: [Антитела IgG к капсидному антигену Эпштейна-Барр]
+
+ebv_vca_igm:
+  specimen: blood
+  other_units: [U/mL, AU/mL]
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: ebv
+  aliases:
+    any: [Anti-EBV VCA IgM, Anti-VCA IgM]
+    en: [Epstein-Barr VCA IgM antibodies, EBV capsid antigen IgM antibodies]
+    es: [Anticuerpos VEB VCA IgM]
+    de: [EBV-VCA-IgM-Antikörper]
+    uk: [Антитіла IgM до капсидного антигену Епштейна-Барр]
+    ru: [Антитела IgM к капсидному антигену Эпштейна-Барр]
+
+ebv_ebna_igg:
+  specimen: blood
+  other_units: [U/mL, AU/mL]
+  has_near_bound_margin: false
+  group: ebv
+  aliases:
+    any: [Anti-EBV EBNA IgG, Anti-EBNA IgG, Anti-EBNA-1 IgG]
+    en: [Epstein-Barr EBNA IgG antibodies, EBV nuclear antigen IgG antibodies]
+    es: [Anticuerpos VEB EBNA IgG]
+    de: [EBV-EBNA-IgG-Antikörper]
+    uk: [Антитіла IgG до ядерного антигену Епштейна-Барр]
+    ru: [Антитела IgG к ядерному антигену Эпштейна-Барр]
+
+hsv_igg:
+  specimen: blood
+  other_units: [U/mL, AU/mL]
+  has_near_bound_margin: false
+  group: hsv
+  aliases:
+    any: [Anti-HSV IgG, Anti-HSV 1 2 IgG]
+    en: [Herpes simplex IgG antibodies, Herpes simplex 1 2 IgG antibodies, HSV 1 and 2 IgG antibodies]
+    es: [Anticuerpos herpes simple IgG, Anticuerpos herpes simple 1 y 2 IgG]
+    de: [Herpes-simplex-IgG-Antikörper]
+    uk: [Антитіла IgG до простого герпесу, Антитіла IgG до простого герпесу 1 2 типу]
+    ru: [Антитела IgG к простого герпеса, Антитела IgG к простого герпеса 1 и 2 типов]
+
+hsv_igm:
+  specimen: blood
+  other_units: [U/mL, AU/mL]
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: hsv
+  aliases:
+    any: [Anti-HSV IgM, Anti-HSV 1 2 IgM]
+    en: [Herpes simplex IgM antibodies, Herpes simplex 1 2 IgM antibodies, HSV 1 and 2 IgM antibodies]
+    es: [Anticuerpos herpes simple IgM, Anticuerpos herpes simple 1 y 2 IgM]
+    de: [Herpes-simplex-IgM-Antikörper]
+    uk: [Антитіла IgM до простого герпесу, Антитіла IgM до простого герпесу 1 2 типу]
+    ru: [Антитела IgM к простого герпеса, Антитела IgM к простого герпеса 1 и 2 типов]
+
+varicella_igg:
+  specimen: blood
+  other_units: [U/mL, AU/mL]
+  has_near_bound_margin: false
+  group: varicella
+  aliases:
+    any: [Anti-VZV IgG]
+    en: [Varicella IgG antibodies, Varicella zoster IgG antibodies]
+    es: [Anticuerpos varicela zóster IgG]
+    de: [Varizellen-IgG-Antikörper]
+    uk: [Антитіла IgG до вітряної віспи]
+    ru: [Антитела IgG к ветряной оспы]
+
+measles_igg:
+  specimen: blood
+  other_units: [U/mL, AU/mL]
+  has_near_bound_margin: false
+  group: measles
+  aliases:
+    en: [Measles IgG antibodies, Rubeola measles IgG antibodies]
+    es: [Anticuerpos sarampión IgG]
+    de: [Masern-IgG-Antikörper, Masernvirus-IgG-Antikörper]
+    uk: [Антитіла IgG до кору]
+    ru: [Антитела IgG к кори]
+
+borrelia_igg:
+  specimen: blood
+  other_units: [U/mL, AU/mL]
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: borrelia
+  aliases:
+    en: [Borrelia IgG antibodies, Borrelia burgdorferi IgG antibodies, Lyme IgG antibodies, Lyme disease IgG antibodies]
+    es: [Anticuerpos Borrelia IgG]
+    de: [Borrelien-IgG-Antikörper]
+    uk: [Антитіла IgG до борелій]
+    ru: [Антитела IgG к боррелиям]
+
+borrelia_igm:
+  specimen: blood
+  other_units: [U/mL, AU/mL]
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: borrelia
+  aliases:
+    en: [Borrelia IgM antibodies, Borrelia burgdorferi IgM antibodies, Lyme IgM antibodies, Lyme disease IgM antibodies]
+    es: [Anticuerpos Borrelia IgM]
+    de: [Borrelien-IgM-Antikörper]
+    uk: [Антитіла IgM до борелій]
+    ru: [Антитела IgM к боррелиям]
+
+h_pylori_igg:
+  specimen: blood
+  other_units: [U/mL, AU/mL]
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: h_pylori
+  aliases:
+    any: [Anti-H. pylori IgG]
+    en: [Helicobacter pylori IgG antibodies]
+    es: [Anticuerpos Helicobacter pylori IgG]
+    de: [Helicobacter-IgG-Antikörper]
+    uk: [Антитіла IgG до хелікобактер пілорі]
+    ru: [Антитела IgG к хеликобактер пилори]
+
+sars_cov2_igg:
+  specimen: blood
+  other_units: [U/mL, AU/mL]
+  has_near_bound_margin: false
+  group: sars_cov2
+  aliases:
+    any: [Anti-SARS-CoV-2 IgG]
+    en: [COVID-19 IgG antibodies, SARS-CoV-2 spike IgG antibodies]
+    es: [Anticuerpos SARS-CoV-2 IgG]
+    de: [SARS-CoV-2-IgG-Antikörper]
+    uk: [Антитіла IgG до коронавірусу SARS-CoV-2]
+    ru: [Антитела IgG к коронавирусу SARS-CoV-2]

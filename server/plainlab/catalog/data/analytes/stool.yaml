@@ -1,1 +1,124 @@
-{}
+stool_occult_blood:
+  specimen: stool
+  other_units: [ng/mL, µg/g]
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: bowel
+  aliases:
+    any: [FOBT, FOB, iFOBT, FIT]
+    en: [Fecal occult blood, Occult blood, Fecal immunochemical test, Stool blood, Stool hemoglobin]
+    es: [Sangre oculta en heces, SOH]
+    de: [Okkultes Blut im Stuhl]
+    uk: [Прихована кров у калі]
+    ru: [Скрытая кровь в кале, Реакция на скрытую кровь]
+
+stool_calprotectin:
+  specimen: stool
+  unit: µg/g
+  plausible: {low: 0, high: 30000}
+  doctor_soon: {high: 250}
+  has_near_bound_margin: false
+  group: bowel
+  aliases:
+    en: [Calprotectin]
+    es: [Calprotectina]
+    de: [Calprotectin]
+    uk: [Кальпротектин]
+    ru: [Кальпротектин]
+
+stool_elastase:
+  specimen: stool
+  unit: µg/g
+  plausible: {low: 0, high: 3000}
+  has_near_bound_margin: false
+  group: pancreas
+  aliases:
+    en: [Pancreatic elastase, Pancreatic elastase 1, Elastase]
+    es: [Elastasa pancreática]
+    de: [Pankreas-Elastase, Pankreas-Elastase 1]
+    uk: [Панкреатична еластаза, Панкреатична еластаза 1]
+    ru: [Панкреатическая эластаза, Панкреатическая эластаза 1]
+
+stool_h_pylori_antigen:
+  specimen: stool
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: h_pylori
+  aliases:
+    any: [H. pylori Ag]
+    en: [H. pylori antigen, Helicobacter pylori antigen, Stool Helicobacter pylori]
+    es: [Antígeno de Helicobacter pylori]
+    de: [Helicobacter-pylori-Antigen]
+    uk: [Антиген Helicobacter pylori]
+    ru: [Антиген хеликобактер пилори]
+
+stool_parasites:
+  specimen: stool
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: bowel
+  aliases:
+    en: [Ova and parasites, Stool parasites, Stool ova]
+    es: [Parásitos en heces, Coproparasitológico, Coproparasitoscópico]
+    de: [Wurmeier, Parasiten im Stuhl]
+    uk: [Яйця гельмінтів]
+    ru: [Яйца гельминтов, Яйца глистов]
+
+stool_ph:
+  specimen: stool
+  plausible: {low: 3, high: 10}
+  has_near_bound_margin: false
+  group: bowel
+  aliases:
+    en: [Stool pH, Stool reaction]
+    es: [pH en heces]
+    de: [pH Stuhl]
+    uk: [pH калу, Реакція калу]
+    ru: [pH кала, Реакция кала]
+
+stool_color:
+  specimen: stool
+  has_near_bound_margin: false
+  group: bowel
+  aliases:
+    en: [Stool color, Stool colour]
+    es: [Color de heces]
+    de: [Farbe Stuhl]
+    uk: [Колір калу]
+    ru: [Цвет кала]
+
+stool_consistency:
+  specimen: stool
+  has_near_bound_margin: false
+  group: bowel
+  aliases:
+    en: [Consistency]
+    es: [Consistencia]
+    de: [Konsistenz]
+    uk: [Консистенція]
+    ru: [Консистенция]
+
+stool_wbc:
+  specimen: stool
+  other_units: [/hpf]
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: bowel
+  aliases:
+    en: [Stool WBC, Stool pus cells]
+    es: [Leucocitos en heces]
+    de: [Leukozyten im Stuhl]
+    uk: [Лейкоцити в калі]
+    ru: [Лейкоциты в кале]
+
+stool_fat:
+  specimen: stool
+  other_units: [g/24h, '%', g/g]
+  has_near_bound_margin: false
+  group: bowel
+  aliases:
+    en: [Fecal fat, Neutral fat]
+    es: [Grasa en heces, Grasas neutras]
+    de: [Fett im Stuhl]
+    uk: [Нейтральний жир]
+    ru: [Нейтральный жир]

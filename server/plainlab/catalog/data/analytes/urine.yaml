@@ -1,1 +1,525 @@
-{}
+urine_color:
+  specimen: urine
+  has_near_bound_margin: false
+  group: urine_appearance
+  aliases:
+    en: [Urine color, Urine colour]
+    es: [Color de orina]
+    de: [Farbe Urin]
+    uk: [Колір сечі]
+    ru: [Цвет мочи]
+
+urine_clarity:
+  specimen: urine
+  has_near_bound_margin: false
+  group: urine_appearance
+  aliases:
+    en: [Urine clarity, Urine appearance, Urine transparency, Urine turbidity]
+    es: [Aspecto de orina, Turbidez de orina]
+    de: [Aussehen Urin, Trübung Urin, Beschaffenheit Urin]
+    uk: [Прозорість сечі]
+    ru: [Прозрачность мочи, Мутность мочи]
+
+urine_volume:
+  specimen: urine
+  unit: mL
+  other_units: [mL/24h]
+  plausible: {low: 0, high: 20000}
+  has_near_bound_margin: false
+  group: urine_appearance
+  aliases:
+    en: [Urine volume, Urine quantity, 24 hour urine volume]
+    es: [Volumen de orina, Diuresis, Cantidad de orina]
+    de: [Urinmenge, Sammelmenge, Menge Urin]
+    uk: [Об’єм сечі, Діурез]
+    ru: [Объем мочи, Диурез]
+
+urine_specific_gravity:
+  specimen: urine
+  other_units: [g/mL]
+  plausible: {low: 1, high: 1060}
+  has_near_bound_margin: false
+  group: urine_appearance
+  aliases:
+    any: [SG]
+    en: [Specific gravity, Sp. gravity]
+    es: [Densidad, Gravedad específica, Peso específico]
+    de: [Spezifisches Gewicht, Spez. Gewicht, Dichte]
+    uk: [Питома вага, Відносна щільність, Відносна густина]
+    ru: [Удельный вес, Относительная плотность, Плотность]
+
+urine_ph:
+  specimen: urine
+  plausible: {low: 3.5, high: 10}
+  has_near_bound_margin: false
+  group: urine_appearance
+  aliases:
+    en: [Urine pH, Urine reaction]
+    es: [pH de orina, Reacción de orina]
+    de: [pH Urin]
+    uk: [Реакція сечі, pH сечі]
+    ru: [Реакция мочи, Кислотность мочи]
+
+urine_protein:
+  specimen: urine
+  unit: g/L
+  plausible: {low: 0, high: 60}
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: kidney
+  aliases:
+    any: [PRO urine]
+    en: [Urine protein, Proteinuria]
+    es: [Proteínas en orina]
+    de: [Eiweiß im Urin]
+    uk: [Білок у сечі]
+    ru: [Белок в моче]
+
+urine_glucose:
+  specimen: urine
+  unit: mmol/L
+  molar_mass: 180.16
+  plausible: {low: 0, high: 700}
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: blood_sugar
+  aliases:
+    en: [Urine glucose, Glycosuria]
+    es: [Glucosa en orina, Glucosuria]
+    de: [Glukose im Urin]
+    uk: [Глюкоза в сечі]
+    ru: [Глюкоза в моче]
+
+urine_ketones:
+  specimen: urine
+  other_units: [mg/dL, mmol/L]
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: blood_sugar
+  aliases:
+    any: [KET]
+    en: [Ketones, Ketone bodies, Urine acetone]
+    es: [Cuerpos cetónicos, Cetonas]
+    de: [Ketone, Ketonkörper, Ketokörper]
+    uk: [Кетони, Кетонові тіла]
+    ru: [Кетоны, Кетоновые тела, Ацетон в моче]
+
+urine_bilirubin:
+  specimen: urine
+  other_units: [mg/dL, mmol/L]
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: liver
+  aliases:
+    any: [BIL urine]
+    en: [Urine bilirubin, Bile pigments]
+    es: [Bilirrubina en orina, Pigmentos biliares]
+    de: [Bilirubin im Urin]
+    uk: [Білірубін у сечі, Жовчні пігменти]
+    ru: [Билирубин в моче, Желчные пигменты]
+
+urine_urobilinogen:
+  specimen: urine
+  unit: µmol/L
+  molar_mass: 592.7
+  plausible: {low: 0, high: 500}
+  has_near_bound_margin: false
+  group: liver
+  aliases:
+    any: [URO, UBG]
+    en: [Urobilinogen]
+    es: [Urobilinógeno]
+    de: [Urobilinogen]
+    uk: [Уробіліноген]
+    ru: [Уробилиноген, Уробилин, Уробилиноиды]
+
+urine_nitrite:
+  specimen: urine
+  other_units: [mg/dL]
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: urinary_tract
+  aliases:
+    any: [NIT]
+    en: [Nitrite]
+    es: [Nitritos]
+    de: [Nitrit]
+    uk: [Нітрити]
+    ru: [Нитриты]
+
+urine_blood:
+  specimen: urine
+  other_units: [/µL, mg/dL]
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: urinary_tract
+  aliases:
+    any: [BLD]
+    en: [Urine blood, Urine occult blood, Urine hemoglobin]
+    es: [Sangre en orina, Hemoglobina en orina]
+    de: [Blut im Urin]
+    uk: [Кров у сечі]
+    ru: [Кровь в моче, Реакция на кровь в моче]
+
+urine_leukocyte_esterase:
+  specimen: urine
+  other_units: [/µL]
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: urinary_tract
+  aliases:
+    en: [Leukocyte esterase]
+    es: [Esterasa leucocitaria]
+    de: [Leukozytenesterase]
+    uk: [Лейкоцитарна естераза]
+    ru: [Лейкоцитарная эстераза]
+
+urine_wbc:
+  specimen: urine
+  unit: /hpf
+  other_units: [/µL, /lpf]
+  has_near_bound_margin: false
+  group: urinary_tract
+  aliases:
+    en: [Urine WBC, Urine pus cells, Pus cells]
+    es: [Leucocitos en orina, Piocitos]
+    de: [Leukozyten im Urin]
+    uk: [Лейкоцити в сечі]
+    ru: [Лейкоциты в моче]
+
+urine_rbc:
+  specimen: urine
+  unit: /hpf
+  other_units: [/µL, /lpf]
+  has_near_bound_margin: false
+  group: urinary_tract
+  aliases:
+    en: [Urine RBC]
+    es: [Hematíes en orina]
+    de: [Erythrozyten im Urin, Ery (isomorph) Urin]
+    uk: [Еритроцити в сечі, Еритроцити незмінені в сечі]
+    ru: [Эритроциты в моче, Эритроциты неизмененные в моче]
+
+urine_epithelial_cells:
+  specimen: urine
+  unit: /hpf
+  other_units: [/µL, /lpf]
+  has_near_bound_margin: false
+  group: urine_sediment
+  aliases:
+    en: [Epithelial cells]
+    es: [Células epiteliales]
+    de: [Epithelien, Epithelzellen]
+    uk: [Епітелій, Епітеліальні клітини]
+    ru: [Эпителий, Эпителиальные клетки]
+
+urine_squamous_cells:
+  specimen: urine
+  unit: /hpf
+  other_units: [/µL, /lpf]
+  has_near_bound_margin: false
+  group: urine_sediment
+  aliases:
+    en: [Squamous epithelial cells, Squamous cells]
+    es: [Células epiteliales escamosas, Células escamosas, Células epiteliales planas]
+    de: [Plattenepithelien]
+    uk: [Епітелій плоский, Епітелій плаский]
+    ru: [Эпителий плоский]
+
+urine_transitional_cells:
+  specimen: urine
+  unit: /hpf
+  other_units: [/µL, /lpf]
+  has_near_bound_margin: false
+  group: urine_sediment
+  aliases:
+    en: [Transitional epithelial cells, Urothelial cells]
+    es: [Células transicionales, Células de transición]
+    de: [Übergangsepithelien]
+    uk: [Епітелій перехідний]
+    ru: [Эпителий переходный]
+
+urine_renal_cells:
+  specimen: urine
+  unit: /hpf
+  other_units: [/µL, /lpf]
+  has_near_bound_margin: false
+  group: urine_sediment
+  aliases:
+    en: [Renal epithelial cells, Renal tubular cells]
+    es: [Células renales]
+    de: [Nierenepithelien]
+    uk: [Епітелій нирковий]
+    ru: [Эпителий почечный]
+
+urine_casts:
+  specimen: urine
+  unit: /hpf
+  other_units: [/µL, /lpf]
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: urine_sediment
+  aliases:
+    en: [Casts]
+    es: [Cilindros]
+    de: [Zylinder]
+    uk: [Циліндри]
+    ru: [Цилиндры]
+
+urine_hyaline_casts:
+  specimen: urine
+  unit: /hpf
+  other_units: [/µL, /lpf]
+  has_near_bound_margin: false
+  group: urine_sediment
+  aliases:
+    en: [Hyaline casts]
+    es: [Cilindros hialinos]
+    de: [Hyaline Zylinder]
+    uk: [Циліндри гіалінові]
+    ru: [Цилиндры гиалиновые]
+
+urine_granular_casts:
+  specimen: urine
+  unit: /hpf
+  other_units: [/µL, /lpf]
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: urine_sediment
+  aliases:
+    en: [Granular casts]
+    es: [Cilindros granulosos]
+    de: [Granulierte Zylinder]
+    uk: [Циліндри зернисті]
+    ru: [Цилиндры зернистые]
+
+urine_cellular_casts:
+  specimen: urine
+  unit: /hpf
+  other_units: [/µL, /lpf]
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: urine_sediment
+  aliases:
+    en: [Cellular casts, Pathological casts]
+    es: [Cilindros celulares]
+    de: [Zell-Zylinder]
+    uk: [Циліндри клітинні]
+    ru: [Цилиндры клеточные, Цилиндры патологические]
+
+urine_crystals:
+  specimen: urine
+  unit: /hpf
+  other_units: [/µL, /lpf]
+  has_near_bound_margin: false
+  group: urine_sediment
+  aliases:
+    en: [Crystals]
+    es: [Cristales]
+    de: [Kristalle]
+    uk: [Солі, Кристали]
+    ru: [Соли, Кристаллы, Кристаллы солей]
+
+urine_bacteria:
+  specimen: urine
+  unit: /hpf
+  other_units: [/µL, /lpf]
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: urinary_tract
+  aliases:
+    en: [Urine bacteria]
+    es: [Bacterias en orina]
+    de: [Bakterien im Urin]
+    uk: [Бактерії в сечі]
+    ru: [Бактерии в моче]
+
+urine_yeast:
+  specimen: urine
+  unit: /hpf
+  other_units: [/µL, /lpf]
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: urinary_tract
+  aliases:
+    en: [Urine yeast, Urine yeast cells]
+    es: [Levaduras en orina]
+    de: [Hefen im Urin, Hefezellen im Urin]
+    uk: [Дріжджові гриби в сечі, Гриби в сечі]
+    ru: [Дрожжевые грибы в моче, Дрожжевые клетки в моче, Грибы в моче]
+
+urine_mucus:
+  specimen: urine
+  unit: /hpf
+  other_units: [/µL, /lpf]
+  has_near_bound_margin: false
+  group: urine_sediment
+  aliases:
+    en: [Urine mucus, Mucus threads]
+    es: [Moco en orina, Filamento mucoso]
+    de: [Schleim im Urin]
+    uk: [Слиз у сечі]
+    ru: [Слизь в моче]
+
+urine_albumin:
+  specimen: urine
+  unit: mg/L
+  other_units: [mg/24h, µg/min]
+  plausible: {low: 0, high: 30000}
+  has_near_bound_margin: false
+  group: kidney
+  aliases:
+    any: [MAU]
+    en: [Urine albumin, Microalbumin, Microalbuminuria]
+    es: [Albúmina en orina, Microalbúmina, Albuminuria]
+    de: [Albumin im Urin, Mikroalbumin]
+    uk: [Альбумін у сечі, Мікроальбумін]
+    ru: [Альбумин в моче, Микроальбумин]
+
+urine_creatinine:
+  specimen: urine
+  unit: mmol/L
+  molar_mass: 113.12
+  other_units: [g/24h, mmol/24h]
+  plausible: {low: 0.1, high: 80}
+  has_near_bound_margin: false
+  group: kidney
+  aliases:
+    en: [Urine creatinine]
+    es: [Creatinina en orina, Creatininuria]
+    de: [Kreatinin im Urin]
+    uk: [Креатинін у сечі]
+    ru: [Креатинин в моче]
+
+urine_albumin_creatinine_ratio:
+  specimen: urine
+  unit: mg/g
+  equivalents: [{unit: mg/mmol, factor: 8.84}]
+  plausible: {low: 0, high: 30000}
+  doctor_soon: {high: 300}
+  has_near_bound_margin: false
+  group: kidney
+  aliases:
+    any: [ACR, UACR, Alb/creat]
+    en: [Albumin/creatinine, Microalbumin/creatinine, Albumin creatinine ratio]
+    es: [Albúmina/creatinina, RAC]
+    de: [Albumin-Kreatinin-Quotient]
+    uk: [Альбумін/креатинін, Альбумін-креатинінове співвідношення]
+    ru: [Альбумин/креатинин, Альбумин-креатининовое соотношение]
+
+urine_protein_creatinine_ratio:
+  specimen: urine
+  unit: mg/g
+  equivalents: [{unit: mg/mmol, factor: 8.84}]
+  plausible: {low: 0, high: 50000}
+  doctor_soon: {high: 1000}
+  has_near_bound_margin: false
+  group: kidney
+  aliases:
+    any: [UPCR]
+    en: [Protein/creatinine, Protein creatinine ratio]
+    es: [Proteínas/creatinina]
+    de: [Protein-Kreatinin-Quotient]
+    uk: [Білок/креатинін]
+    ru: [Белок/креатинин]
+
+urine_protein_24h:
+  specimen: urine
+  unit: mg/24h
+  plausible: {low: 0, high: 50000}
+  doctor_soon: {high: 1000}
+  has_near_bound_margin: false
+  group: kidney
+  aliases:
+    en: [24 hour urine protein, Urine protein]
+    es: [Proteinuria de 24 horas, Proteinuria]
+    de: [Eiweiß im 24 h Urin]
+    uk: [Добова протеїнурія]
+    ru: [Суточная протеинурия, Белок в суточной моче]
+
+urine_calcium_24h:
+  specimen: urine
+  unit: mg/24h
+  equivalents: [{unit: mmol/24h, factor: 40.078}]
+  plausible: {low: 0, high: 3000}
+  has_near_bound_margin: false
+  group: bone
+  aliases:
+    en: [24 hour urine calcium, Urine calcium]
+    es: [Calciuria de 24 horas, Calciuria]
+    de: [Calcium im 24 h Urin]
+    uk: [Кальцій у добовій сечі]
+    ru: [Кальций в суточной моче]
+
+urine_cortisol_24h:
+  specimen: urine
+  unit: µg/24h
+  equivalents: [{unit: nmol/24h, factor: 0.36246}]
+  plausible: {low: 0, high: 30000}
+  has_near_bound_margin: false
+  group: adrenal
+  aliases:
+    en: [24 hour urine cortisol, 24 hour urine free cortisol, Urine free cortisol, Urine cortisol]
+    es: [Cortisol libre urinario, Cortisoluria]
+    de: [Cortisol im 24 h Urin]
+    uk: [Кортизол у добовій сечі]
+    ru: [Кортизол в суточной моче]
+
+urine_sodium:
+  specimen: urine
+  unit: mmol/L
+  valence: 1
+  other_units: [mmol/24h, mEq/24h]
+  plausible: {low: 0, high: 500}
+  has_near_bound_margin: false
+  group: electrolytes
+  aliases:
+    any: [Na urine]
+    en: [Urine sodium]
+    es: [Sodio en orina]
+    de: [Natrium im Urin]
+    uk: [Натрій у сечі]
+    ru: [Натрий в моче]
+
+urine_potassium:
+  specimen: urine
+  unit: mmol/L
+  valence: 1
+  other_units: [mmol/24h, mEq/24h]
+  plausible: {low: 0, high: 300}
+  has_near_bound_margin: false
+  group: electrolytes
+  aliases:
+    any: [K urine]
+    en: [Urine potassium]
+    es: [Potasio en orina]
+    de: [Kalium im Urin]
+    uk: [Калій у сечі]
+    ru: [Калий в моче]
+
+urine_iodine:
+  specimen: urine
+  unit: µg/L
+  molar_mass: 126.9
+  plausible: {low: 0, high: 50000}
+  has_near_bound_margin: false
+  group: thyroid
+  aliases:
+    en: [Urine iodine]
+    es: [Yodo en orina, Yoduria]
+    de: [Jod im Urin]
+    uk: [Йод у сечі]
+    ru: [Йод в моче]
+
+urine_amylase:
+  specimen: urine
+  unit: U/L
+  plausible: {low: 0, high: 100000}
+  has_near_bound_margin: false
+  group: pancreas
+  aliases:
+    en: [Urine amylase, Urine alpha-amylase]
+    es: [Amilasa en orina, Amilasuria]
+    de: [Amylase im Urin]
+    uk: [Діастаза, Амілаза сечі]
+    ru: [Диастаза, Амилаза мочи, Альфа-амилаза в моче]
