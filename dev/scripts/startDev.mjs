@@ -2,12 +2,7 @@
 import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 import concurrently from 'concurrently';
-import {
-  CACHE_DIRECTORY,
-  PYTHON_PATH,
-  ROOT_DIRECTORY,
-  SERVER_DIRECTORY,
-} from './paths.mjs';
+import { PYTHON_PATH, ROOT_DIRECTORY, SERVER_DIRECTORY } from './paths.mjs';
 
 const API_PORT = process.env.API_PORT ?? '8000';
 const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '5173';
@@ -37,7 +32,6 @@ if (preparation.status !== 0) {
   process.exit(preparation.status ?? 1);
 }
 
-fs.mkdirSync(CACHE_DIRECTORY, { recursive: true });
 console.log(`\nPlainlab preview: http://localhost:${PREVIEW_PORT}\n`);
 
 const { result } = concurrently(
@@ -46,10 +40,7 @@ const { result } = concurrently(
       'api',
       `uvicorn dev.api:app --port ${API_PORT} --reload --reload-dir plainlab --reload-dir dev`,
     ),
-    createServerCommand(
-      'worker',
-      'celery -A dev.worker worker --beat --schedule ../.cache/celerybeat',
-    ),
+    createServerCommand('worker', 'celery -A dev.worker worker --beat'),
     { name: 'metro', command: `react-native start --port ${METRO_PORT}` },
     {
       name: 'preview',
