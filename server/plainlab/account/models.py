@@ -1,0 +1,28 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID, uuid4
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from plainlab.database import Base, get_current_time
+from plainlab.enums import Language
+
+
+class Entitlement(StrEnum):
+    FREE = auto()
+    LIFETIME = auto()
+
+
+class User(Base):
+    __tablename__ = "users"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    email: Mapped[str] = mapped_column(unique=True)
+    # The interface language.
+    language: Mapped[Language]
+    entitlement: Mapped[Entitlement] = mapped_column(default=Entitlement.FREE)
+    # Never decreases: deleting a report refunds nothing.
+    analysed_report_count: Mapped[int] = mapped_column(default=0)
+    # Workers serve the user who has waited longest since this time.
+    last_analysis_started_at: Mapped[datetime | None]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -1,0 +1,78 @@
+"""The API. Production runs `uvicorn --factory plainlab.app:create_production_app`."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import APIRouter, FastAPI
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.middleware.gzip import GZipMiddleware
+
+from plainlab.account.router import router as account_router
+from plainlab.auth.mailer import Mailer, SmtpMailer
+from plainlab.auth.router import router as auth_router
+from plainlab.database import POOL_SIZE
+from plainlab.error_handlers import add_error_handlers
+from plainlab.errors import ErrorResponse
+from plainlab.operations.logs import configure_logging
+from plainlab.operations.middleware import RequestLogMiddleware
+from plainlab.operations.router import router as operations_router
+from plainlab.profiles.router import router as profiles_router
+from plainlab.reports.file_router import router as report_files_router
+from plainlab.reports.router import router as reports_router
+from plainlab.reports.upload import MAX_REPORT_BYTES
+from plainlab.resources import Resources
+from plainlab.settings import Settings
+from plainlab.sync.router import router as sync_router
+
+ROUTERS: list[APIRouter] = [
+    operations_router,
+    auth_router,
+    account_router,
+    profiles_router,
+    sync_router,
+    reports_router,
+    report_files_router,
+]
+
+# The fastest level already shrinks a sync page several times over.
+GZIP_LEVEL = 1
+
+
+def create_api() -> FastAPI:
+    """Build the routes, error handlers and middleware. This needs no settings, so the OpenAPI export uses it too."""
+    app = FastAPI(
+        title="Plainlab",
+        version="1.0.0",
+        openapi_url=None,
+        lifespan=manage_lifespan,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+    )
+    for router in ROUTERS:
+        app.include_router(router)
+    add_error_handlers(app)
+    app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_REPORT_BYTES)
+    app.add_middleware(RequestLogMiddleware)
+    return app
+
+
+@asynccontextmanager
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    app.state.connection_semaphore = asyncio.Semaphore(POOL_SIZE)
+    yield
+    app.state.resources.close()
+
+
+def create_app(settings: Settings, *, mailer: Mailer) -> FastAPI:
+    app = create_api()
+    app.state.resources = Resources(settings)
+    app.state.mailer = mailer
+    return app
+
+
+def create_production_app() -> FastAPI:
+    configure_logging()
+    settings = Settings()
+    return create_app(settings, mailer=SmtpMailer(settings))

@@ -1,0 +1,41 @@
+import os
+import shutil
+from collections.abc import Sequence
+from pathlib import Path
+from uuid import uuid4
+
+from cryptography.fernet import Fernet, MultiFernet
+
+
+class FileStore:
+    """Encrypted files in a directory. A key is a relative path that the server builds from its own ids."""
+
+    def __init__(self, root_directory: Path, encryption_keys: Sequence[str]) -> None:
+        self._root_directory = root_directory
+        self._cipher = MultiFernet([Fernet(key) for key in encryption_keys])
+
+    def read(self, key: str) -> bytes:
+        return self._cipher.decrypt((self._root_directory / key).read_bytes())
+
+    def write(self, key: str, data: bytes) -> None:
+        """Store `data` durably and atomically: after a failure the key keeps its previous content."""
+        path = self._root_directory / key
+        path.parent.mkdir(parents=True, exist_ok=True)
+        temporary_path = path.with_name(f".{uuid4().hex}")
+        try:
+            with temporary_path.open("wb") as file:
+                file.write(self._cipher.encrypt(data))
+                file.flush()
+                os.fsync(file.fileno())
+            temporary_path.replace(path)
+        finally:
+            temporary_path.unlink(missing_ok=True)
+
+    def delete_directory(self, directory_key: str) -> None:
+        path = self._root_directory / directory_key
+        if path.exists():
+            shutil.rmtree(path)
+
+    def list_keys(self) -> list[str]:
+        paths = self._root_directory.rglob("[!.]*")
+        return [str(path.relative_to(self._root_directory)) for path in paths if path.is_file()]

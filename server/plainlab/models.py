@@ -1,0 +1,10 @@
+"""Imports every model, so that `metadata` describes the whole schema."""
+
+import plainlab.account.models
+import plainlab.auth.models
+import plainlab.profiles.models
+import plainlab.reports.models
+import plainlab.sync.models  # noqa: F401
+from plainlab.database import Base
+
+metadata = Base.metadata

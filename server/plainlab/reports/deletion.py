@@ -1,0 +1,26 @@
+"""Deletes reports together with their files."""
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from plainlab.database import run_after_commit
+from plainlab.reports.models import PendingFileDeletion, Report
+from plainlab.resources import Resources
+
+
+def remove_report(session: Session, resources: Resources, report: Report) -> None:
+    """Delete the report's rows and files. The caller regenerates the profile."""
+    schedule_directory_deletion(session, resources, report.get_directory_key())
+    session.delete(report)
+
+
+def schedule_directory_deletion(session: Session, resources: Resources, directory_key: str) -> None:
+    session.add(PendingFileDeletion(directory_key=directory_key))
+    run_after_commit(session, lambda: delete_pending_directories(resources))
+
+
+def delete_pending_directories(resources: Resources) -> None:
+    with resources.open_session() as session:
+        for deletion in session.scalars(select(PendingFileDeletion).with_for_update(skip_locked=True)).all():
+            resources.file_store.delete_directory(deletion.directory_key)
+            session.delete(deletion)

@@ -1,0 +1,23 @@
+"""The collections that phones keep. A new one gets a line in COLLECTIONS; the response schema follows from it."""
+
+from dataclasses import dataclass
+
+from plainlab.reports.models import Report
+from plainlab.reports.schemas import ReportResponse
+from plainlab.schemas import Schema
+from plainlab.sync.models import SyncedRecord
+
+
+@dataclass(frozen=True)
+class Collection:
+    model: type[SyncedRecord]
+    schema: type[Schema]
+    # The approximate size of a record, in units of a small record.
+    record_weight: int = 1
+
+
+COLLECTIONS = [
+    Collection(Report, ReportResponse, record_weight=100),
+]
+
+COLLECTIONS_BY_NAME = {collection.model.sync_collection: collection for collection in COLLECTIONS}

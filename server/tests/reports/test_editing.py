@@ -1,0 +1,131 @@
+from dataclasses import replace
+from decimal import Decimal
+
+import pytest
+
+from dev.fake_analyzer import FIXED_REPORT
+from plainlab.analysis.printed import LabFlag, PrintedRange, PrintedRow, RowReviewReason
+from plainlab.enums import Sex
+from tests.support.accounts import PROFILE
+from tests.support.analyzers import UNDATED_REPORT, FailingAnalyzer
+
+POTASSIUM_INPUT = {"name": "Potassium", "value": "4.3", "unit": "mmol/L", "refLow": "3.5", "refHigh": "5.1"}
+MISREAD_POTASSIUM = PrintedRow(
+    "Potassium",
+    "potassium",
+    Decimal(43),
+    unit="mmol/L",
+    ranges=(PrintedRange("3.5-5.1", Decimal("3.5"), Decimal("5.1")),),
+    lab_flag=LabFlag.HIGH,
+    review_reason=RowReviewReason.DECIMAL_POINT,
+)
+
+
+def build_input(value, **changes):
+    fields = {key: value[key] for key in ("id", "value", "comparator", "textValue", "unit", "refLow", "refHigh")}
+    return fields | {"name": value["printedName"]} | changes
+
+
+def save_results(account, report, values, lab_date="2026-06-09"):
+    return account.put(f"/reports/{report['id']}/results", json={"labDate": lab_date, "values": values})
+
+
+def test_confirming_with_a_date_makes_the_report_ready(account):
+    report = account.add_printed_report(UNDATED_REPORT)
+
+    saved = save_results(account, report, [build_input(value) for value in report["values"]], "2025-03-01").json()
+
+    assert (saved["status"], saved["labDate"], saved["reviewReasons"]) == ("ready", "2025-03-01", [])
+
+
+def test_corrected_value_is_flagged_again(account):
+    report = account.add_printed_report(replace(FIXED_REPORT, rows=(MISREAD_POTASSIUM,)))
+
+    value = save_results(account, report, [build_input(report["values"][0], value="4.3")]).json()["values"][0]
+
+    assert (value["value"], value["flag"], value["reviewReason"]) == ("4.3", "in_range", None)
+
+
+def test_correction_of_a_ready_report_is_synced(account):
+    report = account.add_printed_report()
+    cursor = account.sync()["cursor"]
+
+    save_results(account, report, [build_input(value, unit="mEq/L") for value in report["values"][1:]])
+
+    assert [value["unit"] for value in account.sync(cursor)["changed"]["reports"][0]["values"]] == ["mEq/L"]
+
+
+def test_untouched_row_keeps_all_its_printed_ranges(account):
+    ranges = (
+        PrintedRange("F 15-150", Decimal(15), Decimal(150), sex=Sex.FEMALE),
+        PrintedRange("M 30-400", Decimal(30), Decimal(400), sex=Sex.MALE),
+    )
+    report = account.add_printed_report(replace(FIXED_REPORT, rows=(replace(FIXED_REPORT.rows[0], ranges=ranges),)))
+    save_results(account, report, [build_input(report["values"][0])])
+
+    account.put(f"/profiles/{account.profile_id}", json=PROFILE | {"sex": "male"})
+
+    assert account.get_report(report["id"])["values"][0]["refLow"] == "30"
+
+
+def test_renamed_row_is_matched_again(account):
+    report = account.add_printed_report()
+
+    saved = save_results(account, report, [build_input(report["values"][1], name="Chloride")]).json()
+
+    assert saved["values"][0]["analyteCode"] == "chloride"
+
+
+def test_results_of_an_unreadable_report_can_be_entered_by_hand(account):
+    report = account.add_files(analyzer=FailingAnalyzer(ValueError()))
+
+    saved = save_results(account, report, [POTASSIUM_INPUT]).json()
+
+    assert (saved["status"], saved["errorCode"], saved["values"][0]["flag"]) == ("ready", None, "in_range")
+
+
+def test_report_can_be_entered_without_a_file(account):
+    body = {"profileId": account.profile_id, "labDate": "2026-06-09", "values": [POTASSIUM_INPUT]}
+
+    report = account.post("/reports/manual", json=body).json()
+
+    assert (report["status"], report["values"][0]["analyteCode"]) == ("ready", "potassium")
+
+
+@pytest.mark.parametrize("changes", [{"value": None}, {"value": "NaN"}, {"refLow": "9"}, {"textValue": "negative"}])
+def test_invalid_row_is_refused_and_changes_nothing(account, changes):
+    report = account.add_printed_report()
+
+    assert save_results(account, report, [POTASSIUM_INPUT | changes]).status_code == 422
+    assert account.get_report(report["id"]) == report
+
+
+def test_future_date_is_refused(account):
+    report = account.add_printed_report()
+
+    assert account.patch(f"/reports/{report['id']}", json={"labDate": "2999-01-01"}).json()["fields"] == ["labDate"]
+
+
+def test_moving_to_the_right_profile_clears_the_mismatch(account):
+    report = account.add_printed_report(replace(FIXED_REPORT, sex=Sex.MALE))
+
+    moved = account.patch(f"/reports/{report['id']}", json={"profileId": account.create_profile(sex="male")}).json()
+
+    assert moved["reviewReasons"] == []
+
+
+def test_moved_report_is_synced_out_of_one_profile_and_into_the_other(account):
+    report = account.add_printed_report()
+    cursor = account.sync()["cursor"]
+    target_profile_id = account.create_profile(label="Mama")
+
+    account.patch(f"/reports/{report['id']}", json={"profileId": target_profile_id})
+
+    assert account.sync(cursor)["deleted"]["reports"] == [report["id"]]
+    assert account.sync(profile_id=target_profile_id)["changed"]["reports"][0]["id"] == report["id"]
+
+
+def test_catalog_search_suggests_names_in_the_users_language(account):
+    suggestions = account.get("/analytes", params={"query": "ферит", "language": "uk"}).json()
+
+    assert (suggestions[0]["code"], suggestions[0]["displayName"]) == ("ferritin", "Феритин")
