@@ -1,0 +1,48 @@
+from datetime import date
+
+import pytest
+
+from plainlab.analysis.interpretation.notices import Notice, describe_notice
+from plainlab.analysis.interpretation.values import interpret_value
+from plainlab.enums import Language
+from tests.analysis.interpretation.rows import GIRL, MAN, build_row
+
+
+@pytest.mark.parametrize(
+    ("code", "result", "unit"),
+    [
+        ("potassium", "6.5", "mmol/L"),
+        ("glucose", "40", "mg/dL"),
+        ("glucose", "<2.0", "mmol/L"),
+        ("hemoglobin", "6.1", "g/dL"),
+        ("platelets", "20000", "/uL"),
+    ],
+)
+def test_result_beyond_a_critical_limit_gets_a_notice_in_any_unit(code, result, unit):
+    assert interpret_value(build_row(code, result, unit), MAN).notice is Notice.CRITICAL
+
+
+def test_comparator_that_may_be_within_the_limit_gets_no_notice():
+    assert interpret_value(build_row("glucose", "<5", "mmol/L"), MAN).notice is None
+
+
+def test_adult_limits_do_not_apply_to_a_child():
+    assert interpret_value(build_row("potassium", "6.5", "mmol/L"), GIRL).notice is None
+
+
+def test_urine_result_gets_no_blood_notice():
+    assert interpret_value(build_row("urine_wbc", "1", "/hpf"), MAN).notice is None
+
+
+def test_result_past_a_threshold_gets_the_soon_notice():
+    assert interpret_value(build_row("egfr", "25", "mL/min/1.73m2", ">59"), MAN).notice is Notice.SOON
+
+
+@pytest.mark.parametrize(("result", "expected"), [("60", None), ("400", Notice.SOON)])
+def test_soon_threshold_can_be_a_multiple_of_the_printed_limit(result, expected):
+    assert interpret_value(build_row("alt", result, "U/L", "<41"), MAN).notice is expected
+
+
+@pytest.mark.parametrize(("today", "expected"), [(date(2026, 6, 15), "today"), (date(2026, 6, 16), "has seen")])
+def test_critical_wording_changes_after_14_days(today, expected):
+    assert expected in describe_notice(Notice.CRITICAL, "Potassium", date(2026, 6, 1), today, Language.EN)
