@@ -57,7 +57,9 @@ def test_each_result_is_flagged_against_its_own_range():
 
 
 def test_return_into_the_range_is_recognized():
-    change = get_change(build_row("vitamin_d", "26", "ng/mL", "30-100"), build_row("vitamin_d", "42", "ng/mL", "30-100"))
+    change = get_change(
+        build_row("vitamin_d", "26", "ng/mL", "30-100"), build_row("vitamin_d", "42", "ng/mL", "30-100")
+    )
     assert change.is_back_in_range
 
 

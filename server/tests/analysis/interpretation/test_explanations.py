@@ -83,7 +83,9 @@ def test_special_case_range_is_named():
     assert "special case: on anticoagulants" in interpret_value(row, MAN).explanation
 
 
-@pytest.mark.parametrize(("phase", "expected"), [(CyclePhase.FOLLICULAR, Flag.HIGH), (CyclePhase.OVULATORY, Flag.IN_RANGE)])
+@pytest.mark.parametrize(
+    ("phase", "expected"), [(CyclePhase.FOLLICULAR, Flag.HIGH), (CyclePhase.OVULATORY, Flag.IN_RANGE)]
+)
 def test_same_hormone_value_is_flagged_by_phase(phase, expected):
     assert interpret_value(LH, replace(WOMAN, cycle_phase=phase)).flag is expected
 

@@ -80,7 +80,8 @@ def test_comparator_gets_the_flag_that_every_possible_value_shares(result, range
 
 
 @pytest.mark.parametrize(
-    "text", ["Negative", "neg.", "not detected", "no se observan", "nicht nachweisbar", "не виявлено", "отриц.", "0", "-"]
+    "text",
+    ["Negative", "neg.", "not detected", "no se observan", "nicht nachweisbar", "не виявлено", "отриц.", "0", "-"],
 )
 def test_synonym_of_negative_matches_a_negative_expectation(text):
     assert get_flag(build_text_row("urine_nitrite", text, "negative")) is Flag.IN_RANGE
@@ -120,7 +121,9 @@ def test_interval_is_compared_by_its_upper_end(text, expected):
     assert get_flag(build_text_row("urine_wbc", text, "0-5")) is expected
 
 
-@pytest.mark.parametrize(("text", "expected"), [("1:40", Flag.IN_RANGE), ("<1:80", Flag.IN_RANGE), ("1:320", Flag.HIGH)])
+@pytest.mark.parametrize(
+    ("text", "expected"), [("1:40", Flag.IN_RANGE), ("<1:80", Flag.IN_RANGE), ("1:320", Flag.HIGH)]
+)
 def test_titre_is_compared_by_its_dilution(text, expected):
     assert get_flag(build_text_row("ana", text, "<1:80")) is expected
 

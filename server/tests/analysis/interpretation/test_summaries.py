@@ -61,11 +61,18 @@ def test_uneven_history_is_not_called_a_fall():
 
 
 def test_return_into_the_range_is_described():
-    assert summarize_history([build_history("ferritin", "11", "60")], Language.EN).summary.text == "Back in range: Ferritin."
+    assert (
+        summarize_history([build_history("ferritin", "11", "60")], Language.EN).summary.text
+        == "Back in range: Ferritin."
+    )
 
 
 def test_findings_are_watched_before_near_bound_results():
-    histories = [build_history("other_near", "15.5"), build_history("other_fine", "60"), build_history("ferritin", "11")]
+    histories = [
+        build_history("other_near", "15.5"),
+        build_history("other_fine", "60"),
+        build_history("ferritin", "11"),
+    ]
     assert summarize_history(histories, Language.EN).watched_codes == ["ferritin", "other_near"]
 
 
