@@ -35,7 +35,3 @@ class FileStore:
         path = self._root_directory / directory_key
         if path.exists():
             shutil.rmtree(path)
-
-    def list_keys(self) -> list[str]:
-        paths = self._root_directory.rglob("[!.]*")
-        return [str(path.relative_to(self._root_directory)) for path in paths if path.is_file()]

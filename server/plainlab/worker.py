@@ -1,5 +1,8 @@
 """The Celery worker. Production runs `celery -A plainlab.production_worker worker`, and one `beat` beside it."""
 
+import resource
+import sys
+
 from celery import Celery, signals
 
 from plainlab.analysis.analyzer import LabAnalyzer
@@ -14,7 +17,16 @@ from plainlab.task_queue import ANALYSE_NEXT_REPORT_TASK, CLEAN_UP_TASK
 
 WAKE_INTERVAL_SECONDS = 5
 CLEAN_UP_INTERVAL_SECONDS = 600
+# A process that has grown past this is replaced after its task.
 MAX_PROCESS_MEMORY_KILOBYTES = 700_000
+# Allocations past this fail, so that a decompression bomb costs one report and not the machine.
+MAX_DATA_SEGMENT_BYTES = 2 * 1024**3
+
+
+def limit_process_memory() -> None:
+    # macOS does not enforce this limit.
+    if sys.platform == "linux":
+        resource.setrlimit(resource.RLIMIT_DATA, (MAX_DATA_SEGMENT_BYTES, MAX_DATA_SEGMENT_BYTES))
 
 
 def create_worker(settings: Settings, *, analyzer: LabAnalyzer) -> Celery:
@@ -50,6 +62,7 @@ def create_worker(settings: Settings, *, analyzer: LabAnalyzer) -> Celery:
         },
     )
     signals.setup_logging.connect(lambda **_: configure_logging(), weak=False)
+    signals.worker_process_init.connect(lambda **_: limit_process_memory(), weak=False)
     # Loaded before the fork, so that the processes share it and the first report is as fast as the next.
     signals.worker_init.connect(lambda **_: analyzer.preload(), weak=False)
     return celery

@@ -95,6 +95,9 @@ class Report(SyncedRecord):
     def get_page_image_key(self, page_index: int) -> str:
         return f"{self.get_directory_key()}/page-{page_index}"
 
+    def list_file_keys(self) -> list[str]:
+        return [file.key for file in self.files] + [self.get_page_image_key(index) for index in self.ocr_page_indexes]
+
 
 class ResultValue(Base):
     __tablename__ = "result_values"

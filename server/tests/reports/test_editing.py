@@ -21,7 +21,7 @@ MISREAD_POTASSIUM = PrintedRow(
 )
 
 
-def build_input(value, **changes):
+def build_input(value, /, **changes):
     fields = {key: value[key] for key in ("id", "value", "comparator", "textValue", "unit", "refLow", "refHigh")}
     return fields | {"name": value["printedName"]} | changes
 

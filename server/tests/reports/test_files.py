@@ -2,6 +2,7 @@ import pytest
 
 from dev.sample_reports import SampleReport, render_photos
 from tests.support.accounts import run_worker
+from tests.support.files import list_stored_files
 
 ROWS = [("Ferritin", "11", "ng/mL", "15 - 150"), ("Sodium", "140", "mmol/L", "135 - 145")]
 JPEG_SIGNATURE = b"\xff\xd8\xff"
@@ -54,4 +55,4 @@ def test_deleting_a_report_deletes_its_files(account, resources):
 
     account.delete(f"/reports/{report['id']}")
 
-    assert resources.file_store.list_keys() == []
+    assert list_stored_files(resources) == []

@@ -9,6 +9,7 @@ from plainlab.enums import Sex
 from plainlab.reports import processing
 from tests.support.accounts import run_worker
 from tests.support.analyzers import UNDATED_REPORT, FailingAnalyzer, InterruptedAnalyzer
+from tests.support.files import list_stored_files
 
 
 def get_outcome(report):
@@ -82,4 +83,4 @@ def test_report_deleted_during_analysis_leaves_nothing(account, resources):
 
     run_worker(resources, InterruptedAnalyzer(lambda: account.delete(f"/reports/{report_id}")))
 
-    assert (account.sync()["changed"]["reports"], resources.file_store.list_keys()) == ([], [])
+    assert (account.sync()["changed"]["reports"], list_stored_files(resources)) == ([], [])

@@ -1,6 +1,7 @@
 import errno
 
 from plainlab.analysis.limits import MAX_FILE_BYTES, MAX_PAGE_COUNT
+from tests.support.files import list_stored_files
 
 PDF = b"%PDF-1.4 Ferritin 11"
 
@@ -68,4 +69,4 @@ def test_full_file_volume_refuses_the_upload_and_stores_nothing(account, resourc
     monkeypatch.setattr("os.fsync", fail_to_sync)
 
     assert account.upload(PDF).json()["code"] == "storage_unavailable"
-    assert (account.sync()["changed"]["reports"], resources.file_store.list_keys()) == ([], [])
+    assert (account.sync()["changed"]["reports"], list_stored_files(resources)) == ([], [])
