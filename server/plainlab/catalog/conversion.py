@@ -12,6 +12,9 @@ MASS_PER_VOLUME = "mass/volume"
 AMOUNT_PER_VOLUME = "amount/volume"
 CHARGE_PER_VOLUME = "charge/volume"
 GRAM_OR_GIGA_PER_LITRE = re.compile(r"\s*[gг]\s*/\s*[lл]\s*", re.IGNORECASE)
+# "mil" is a thousand in Spanish and short for a million in English.
+MIL_PER_MICROLITRE = re.compile(r"\s*mil\s*/\s*(?:[uµμ]l|mcl|mm\^?[3³]|cu?mm)\s*", re.IGNORECASE)
+RED_CELL_UNIT = "10^12/L"
 NO_UNIT = Unit(DIMENSIONLESS, Decimal(1))
 
 
@@ -70,7 +73,7 @@ def is_unit_expected(unit: str, analyte: Analyte) -> bool:
 
 
 def resolve_unit(text: str, analyte: Analyte | None) -> Unit | None:
-    """Parse `text`, letting the analyte settle an empty unit and the case of g/l, which labs often get wrong."""
+    """Parse `text`, letting the analyte settle an empty unit, "mil" and the case of g/l, which labs get wrong."""
     if analyte is None:
         return parse_unit(text)
     if not text.strip():
@@ -78,6 +81,8 @@ def resolve_unit(text: str, analyte: Analyte | None) -> Unit | None:
     if GRAM_OR_GIGA_PER_LITRE.fullmatch(text):
         is_cell_count = _parse_catalog_unit(analyte.unit).dimension == COUNT_PER_VOLUME
         return parse_unit("10^9/L" if is_cell_count else "g/L")
+    if analyte.unit == RED_CELL_UNIT and MIL_PER_MICROLITRE.fullmatch(text):
+        return parse_unit(RED_CELL_UNIT)
     return parse_unit(text)
 
 
@@ -88,6 +93,7 @@ def list_dimensions(analyte_code: str) -> frozenset[str]:
     return frozenset([*_build_conversions(analyte_code), *(_parse_catalog_unit(u).dimension for u in other_units)])
 
 
+@cache
 def _build_conversions(analyte_code: str) -> dict[str, Conversion]:
     analyte = get_analyte(analyte_code)
     if analyte is None:

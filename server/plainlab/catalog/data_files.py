@@ -1,5 +1,6 @@
 """Access to the catalog's YAML files."""
 
+import re
 from pathlib import Path
 from typing import Any
 
@@ -13,3 +14,7 @@ def read_data_file(relative_path: str) -> dict[str, Any]:
     with (DATA_DIRECTORY / relative_path).open("rb") as file:
         content: dict[str, Any] = yaml.load(file, Loader=yaml.CBaseLoader)
     return content
+
+
+def compile_substitutions(pairs: list[list[str]]) -> list[tuple[re.Pattern[str], str]]:
+    return [(re.compile(pattern), replacement) for pattern, replacement in pairs]

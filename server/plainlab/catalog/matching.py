@@ -18,7 +18,8 @@ MAX_NAME_LENGTH = 200
 DERIVED_CODE_PREFIX = "other_"
 DERIVED_CODE_DIGEST_BYTES = 8
 BRACKETED_TEXT = re.compile(r"[(\[]([^()\[\]]*)(?:[)\]]+|$)")
-ROW_NUMBER = re.compile(r"^\s*\d{1,2}[.)]\s+")
+# A row number, or the "S." and "Sr." that stand for serum.
+NAME_PREFIX = re.compile(r"^\s*(?:\d{1,2}[.)]\s+)?(?:S[rR]?[.-]\s*(?=\w{3}))?")
 MIN_BRACKETED_ALIAS_LENGTH = 3
 # Labs print "units" or "index" beside any kind of result.
 UNSPECIFIC_DIMENSIONS = (DIMENSIONLESS, "activity", "arbitrary")
@@ -42,7 +43,7 @@ def match_analyte(
     """`specimen` is that of the report's section; a specimen in `printed_name` overrides it."""
     if len(printed_name) > MAX_NAME_LENGTH:
         return None
-    text = ROW_NUMBER.sub("", printed_name)
+    text = NAME_PREFIX.sub("", printed_name)
     if analyte := _match_text(text, unit, specimen, normalize_name):
         return AnalyteMatch(analyte, is_exact=True)
     if analyte := _match_text(text, unit, specimen, partial(correct_name, is_ocr=is_ocr)):
@@ -52,7 +53,7 @@ def match_analyte(
 
 def derive_analyte_code(printed_name: str, unit: str = "", specimen: Specimen | None = None) -> str:
     """Return a stable code for a test outside the catalog, from its name, specimen and kind of quantity."""
-    name = normalize_name(ROW_NUMBER.sub("", printed_name))
+    name = normalize_name(NAME_PREFIX.sub("", printed_name))
     parsed_unit = parse_unit(unit or name.implied_unit)
     identity = [
         " ".join(name.terms) or printed_name,
@@ -71,44 +72,55 @@ def _match_text(
     if not aliases and BRACKETED_TEXT.search(text):
         outer_name = normalize(BRACKETED_TEXT.sub(" ", text))
         aliases = _find_aliases_by_part(outer_name, [normalize(part) for part in BRACKETED_TEXT.findall(text)])
-    parsed_unit = parse_unit(unit)
-    specimen = name.specimen or specimen
-    if parsed_unit and parsed_unit.dimension == COUNT_PER_FIELD and specimen in (None, Specimen.BLOOD):
-        specimen = Specimen.URINE
-    candidates = {alias.analyte.code: alias.analyte for alias in aliases if _is_specimen_compatible(alias, specimen)}
-    return _select_analyte(_filter_by_unit(list(candidates.values()), unit if parsed_unit else name.implied_unit))
+    analytes = _filter_by_specimen(aliases, name, _infer_specimen(name, unit, specimen))
+    return _select_analyte(_filter_by_unit(analytes, name, unit))
 
 
 def _find_aliases_by_part(outer_name: NormalizedName, bracketed_names: list[NormalizedName]) -> list[Alias]:
     """Match the text outside or inside brackets, provided that no other part names or implies another test."""
     index = load_alias_index()
+    distinguishing_terms = load_name_vocabulary().distinguishing_terms
     long_names = [name for name in bracketed_names if len("".join(name.terms)) >= MIN_BRACKETED_ALIAS_LENGTH]
-    matches = [aliases for name in (outer_name, *long_names) if (aliases := index.find_aliases(name))]
+    # "IgG" beside unknown words is an antibody to something, not total IgG.
+    parts = [name for name in (outer_name, *long_names) if not distinguishing_terms.issuperset(name.terms)]
+    matches = [aliases for name in parts if (aliases := index.find_aliases(name))]
     if not matches:
         return []
-    shared_codes = set.intersection(*({alias.analyte.code for alias in aliases} for aliases in matches))
     all_terms = {term for name in (outer_name, *bracketed_names) for term in name.terms}
-    distinguishing_terms = all_terms & load_name_vocabulary().distinguishing_terms
-    return [
-        alias
-        for alias in matches[0]
-        if alias.analyte.code in shared_codes and distinguishing_terms <= index.terms_by_code[alias.analyte.code]
-    ]
+    codes = {
+        code
+        for code in set.intersection(*({alias.analyte.code for alias in aliases} for aliases in matches))
+        if all_terms & distinguishing_terms <= index.terms_by_code[code]
+        # "Chlamydia (PCR)" shares no word with the Spanish name of C-reactive protein.
+        and (index.terms_by_code[code] - distinguishing_terms).intersection(outer_name.terms)
+    }
+    return [alias for alias in matches[0] if alias.analyte.code in codes]
 
 
-def _is_specimen_compatible(alias: Alias, specimen: Specimen | None) -> bool:
-    """An alias that states its specimen, such as "Urine protein", needs the report to state it too."""
-    if specimen == alias.analyte.specimen:
-        return True
-    return alias.name.specimen is None and specimen in (None, Specimen.BLOOD)
-
-
-def _filter_by_unit(analytes: list[Analyte], unit: str) -> list[Analyte]:
+def _infer_specimen(name: NormalizedName, unit: str, section_specimen: Specimen | None) -> Specimen | None:
+    specimen = name.specimen or section_specimen
     parsed_unit = parse_unit(unit)
-    if parsed_unit is None:
-        return analytes
-    expected = [analyte for analyte in analytes if is_unit_expected(unit, analyte)]
-    return analytes if not expected and parsed_unit.dimension in UNSPECIFIC_DIMENSIONS else expected
+    is_sediment_count = parsed_unit is not None and parsed_unit.dimension == COUNT_PER_FIELD
+    return Specimen.URINE if is_sediment_count and specimen in (None, Specimen.BLOOD) else specimen
+
+
+def _filter_by_specimen(aliases: list[Alias], name: NormalizedName, specimen: Specimen | None) -> list[Analyte]:
+    """An alias that states its specimen, such as "Urine protein", needs the report to state it too."""
+    compatible = [alias for alias in aliases if alias.analyte.specimen == specimen]
+    if not compatible and name.specimen is None and specimen in (None, Specimen.BLOOD):
+        compatible = [alias for alias in aliases if alias.name.specimen is None]
+    return list({alias.analyte.code: alias.analyte for alias in compatible}.values())
+
+
+def _filter_by_unit(analytes: list[Analyte], name: NormalizedName, unit: str) -> list[Analyte]:
+    parsed_unit = parse_unit(unit)
+    if parsed_unit is not None:
+        expected = [analyte for analyte in analytes if is_unit_expected(unit, analyte)]
+        if expected or parsed_unit.dimension not in UNSPECIFIC_DIMENSIONS:
+            return expected
+    if name.implied_unit:
+        return [analyte for analyte in analytes if not analyte.unit or is_unit_expected(name.implied_unit, analyte)]
+    return analytes
 
 
 def _select_analyte(analytes: list[Analyte]) -> Analyte | None:

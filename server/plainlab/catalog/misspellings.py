@@ -1,4 +1,4 @@
-"""Correction of damaged words in a name. Abbreviations and numbers are never edited: they tell tests apart."""
+"""Correction of damaged words in a name. Edit distance never applies to abbreviations, which tell tests apart."""
 
 import re
 from functools import cache, lru_cache
@@ -7,19 +7,18 @@ from rapidfuzz import process
 from rapidfuzz.distance import Levenshtein
 
 from plainlab.catalog.alias_index import load_alias_index
+from plainlab.catalog.data_files import compile_substitutions, read_data_file
 from plainlab.catalog.names import DIVISION_SIGN, NormalizedName, load_name_vocabulary, normalize_words
 from plainlab.catalog.spelling import split_words
 
 MIN_TEXT_WORD_LENGTH = 8
 MIN_OCR_WORD_LENGTH = 5
 MIN_OCR_WORD_LENGTH_FOR_TWO_EDITS = 10
-DIGIT_INSIDE_WORD = re.compile(r"(?<=[^\W\d]{2})[0158](?=[^\W\d]{2})|(?<=[^\W\d])[0158](?=[^\W\d]{3})")
-DIGIT_LETTERS = {"0": "o", "1": "l", "5": "s", "8": "b"}
 
 
 def correct_name(text: str, is_ocr: bool) -> NormalizedName:
-    if is_ocr:
-        text = DIGIT_INSIDE_WORD.sub(lambda match: DIGIT_LETTERS[match[0]], text)
+    for pattern, replacement in _load_ocr_substitutions() if is_ocr else ():
+        text = pattern.sub(replacement, text)
     words = [_correct_word(word, is_ocr) for word in split_words(text)]
     return normalize_words(words, has_division_sign=bool(DIVISION_SIGN.search(text)))
 
@@ -50,3 +49,8 @@ def _load_known_words() -> frozenset[str]:
 @cache
 def _list_long_words() -> list[str]:
     return sorted(word for word in _load_known_words() if len(word) >= MIN_OCR_WORD_LENGTH)
+
+
+@cache
+def _load_ocr_substitutions() -> list[tuple[re.Pattern[str], str]]:
+    return compile_substitutions(read_data_file("name_repair.yaml")["substitutions"])

@@ -12,6 +12,8 @@ RATIO = "ratio"
 PERCENT = "percent"
 ABSOLUTE = "absolute"
 IGNORED = "ignored"
+ANTIBODY = "antibody"
+ANTIBODY_CLASSES = frozenset({"iga", "igg", "igm", "ige"})
 SPECIMEN_TERMS = {specimen.value: specimen for specimen in Specimen}
 MAX_PHRASE_LENGTH = 4
 DIVISION_SIGN = re.compile(r"\w\W*[/:]\W*\w")
@@ -48,6 +50,9 @@ def normalize_words(words: list[str], has_division_sign: bool) -> NormalizedName
         # "Blood" alone is a test of urine or stool, not a specimen.
         terms = [Specimen.BLOOD.value]
         specimens = [specimen for specimen in specimens if specimen != Specimen.BLOOD]
+    if not ANTIBODY_CLASSES.isdisjoint(terms) and set(terms) - ANTIBODY_CLASSES - {ANTIBODY}:
+        # "Rubella IgG" and "Rubella IgG antibodies" are one name.
+        terms = [term for term in terms if term != ANTIBODY]
     return NormalizedName(
         terms=tuple(terms),
         specimen=min(specimens, key=lambda specimen: specimen == Specimen.BLOOD, default=None),

@@ -18,7 +18,8 @@ MIN_FOLDED_LENGTH = 5
 WORD = re.compile(r"[^\W\d_]+|\d+|[%#]")
 DOTTED_ABBREVIATION = re.compile(r"(?<!\w)(?:[^\W\d]\.){1,}[^\W\d](?!\w)")
 ACCENT_OR_APOSTROPHE = re.compile("[\u0300-\u036f'`’ʼ]")
-DOUBLE_LETTER = re.compile(r"(.)\1")
+# A doubled i stays because of Roman numerals: FVII is not FVIII.
+DOUBLE_LETTER = re.compile(r"([^i])\1")
 LATIN_ENDING = re.compile(r"(?<=.{4})(?:[aeo]s|e[nr]|[aeos])$")
 CYRILLIC_ENDING = re.compile(r"(?<=.{4})(?:ого|ому|ов|ив|ами|ах|их|ом|[аеиоуюя]{1,2})$")
 
@@ -35,9 +36,14 @@ def _fold_word(word: str) -> str:
     latin_word = word.translate(TO_LATIN)
     if len(word) < MIN_FOLDED_LENGTH or word.isdigit():
         return latin_word
-    if not latin_word.isascii():
+    if not latin_word.isascii() or _is_cyrillic_look_alike(word):
         cyrillic_word = word.translate(TO_CYRILLIC).translate(CYRILLIC_VARIANTS)
         return CYRILLIC_ENDING.sub("", DOUBLE_LETTER.sub(r"\1", cyrillic_word))
     for variant, replacement in LATIN_VARIANTS:
         latin_word = latin_word.replace(variant, replacement)
     return LATIN_ENDING.sub("", DOUBLE_LETTER.sub(r"\1", latin_word))
+
+
+def _is_cyrillic_look_alike(word: str) -> bool:
+    """Return whether a word such as "вітамін", which could be written in either script, is mostly Cyrillic."""
+    return 2 * sum(letter in CYRILLIC_LOOK_ALIKES for letter in word) > len(word)

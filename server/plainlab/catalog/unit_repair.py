@@ -7,13 +7,16 @@ from functools import cache, lru_cache
 from rapidfuzz.distance import Levenshtein
 
 from plainlab.catalog.analytes import Analyte, get_analyte
-from plainlab.catalog.conversion import is_unit_expected
-from plainlab.catalog.data_files import read_data_file
+from plainlab.catalog.conversion import RED_CELL_UNIT, is_unit_expected
+from plainlab.catalog.data_files import compile_substitutions, read_data_file
 from plainlab.catalog.units import parse_unit
 
 CYRILLIC_LETTER = re.compile(r"[а-яіїєё]", re.IGNORECASE)
 # One letter of a shorter unit is too much of it to guess.
 MIN_LENGTH_FOR_EDIT = 6
+POWER_OF_TEN_UNIT = re.compile(r"(?P<base>[xXхХ×*]?\s?10)[^/\s]{0,4}(?P<denominator>\s*\w*\s*/.+)")
+COUNT_EXPONENTS = (3, 6, 9, 12)
+PER_PICOLITRE = re.compile(r"/p(?=[lL]$)")
 
 
 def repair_unit(ocr_text: str, analyte: Analyte | None = None) -> str | None:
@@ -31,11 +34,25 @@ def _repair_spelling(text: str, analyte_code: str | None) -> str | None:
     is_unit = parse_unit(text) is not None
     if is_unit and (analyte is None or is_unit_expected(text, analyte)):
         return text
+    if analyte and not is_unit and (count_spelling := _restore_exponent(text, analyte)):
+        return count_spelling
     return _find_similar_spelling(text, analyte) or (text if is_unit else None)
+
+
+def _restore_exponent(text: str, analyte: Analyte) -> str | None:
+    """Replace an unreadable superscript by the exponent that gives the analyte's usual magnitude."""
+    match = POWER_OF_TEN_UNIT.fullmatch(text)
+    if match is None or not analyte.unit.startswith("10^"):
+        return None
+    candidates = [f"{match['base']}^{exponent}{match['denominator']}" for exponent in COUNT_EXPONENTS]
+    spellings = [text if parse_unit(text) else _find_similar_spelling(text, analyte) for text in candidates]
+    return next((text for text in spellings if text and parse_unit(text) == parse_unit(analyte.unit)), None)
 
 
 def _restore_micro_prefix(text: str, analyte: Analyte) -> str | None:
     """OCR reads µ as p. Pico is kept where the analyte is reported in it, or in a unit nearer to it than to micro."""
+    if PER_PICOLITRE.match(text) and analyte.unit != RED_CELL_UNIT:
+        return PER_PICOLITRE.sub("/µ", text)
     pico_unit = parse_unit(text) if text.startswith("p") else None
     micro_text = f"µ{text[1:]}"
     micro_unit = parse_unit(micro_text)
@@ -92,8 +109,7 @@ def _load_shape_table() -> dict[int, str]:
 
 @cache
 def _load_substitutions() -> list[tuple[re.Pattern[str], str]]:
-    substitutions = read_data_file("unit_repair.yaml")["substitutions"]
-    return [(re.compile(pattern), replacement) for pattern, replacement in substitutions]
+    return compile_substitutions(read_data_file("unit_repair.yaml")["substitutions"])
 
 
 @cache

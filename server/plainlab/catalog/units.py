@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 from functools import cache, lru_cache
 
-from plainlab.catalog.data_files import read_data_file
+from plainlab.catalog.data_files import compile_substitutions, read_data_file
 
 COUNT_PER_VOLUME = "count/volume"
 COUNT_PER_FIELD = "count/field"
@@ -15,10 +15,8 @@ DIMENSIONLESS = "dimensionless"
 
 MAX_UNIT_LENGTH = 60
 SUPERSCRIPTS = re.compile(r"\^?([⁰¹²³⁴⁵⁶⁷⁸⁹]+)")
-# G/l is 10^9/L and T/l is 10^12/L, while g/l is grams per litre.
-GIGA_PER_LITRE = re.compile(r"[GГ]\s*/\s*[lLл]")
 # The separator is optional because a superscript is often extracted as a plain digit: 109/L.
-POWER_OF_TEN = re.compile(r"[xх×*·]?10(?:\^|\*{1,2}|[eе]\+?)?0?(3|4|5|6|9|12)(?!\d)")
+POWER_OF_TEN = re.compile(r"[xх×*·]?10(?:\^|\*{1,2}|[eе]\+?)?0?(3|6|9|12|(?<!10)[45])(?!\d)")
 THOUSAND = re.compile(r"[xх×*]?1,?000(?!\d)")
 IGNORED_CHARACTERS = re.compile(r"[\s.()\[\]]")
 
@@ -38,6 +36,7 @@ class UnitVocabulary:
     terms: dict[str, Unit]
     multipliers: dict[str, Decimal]
     rewrites: dict[str, str]
+    case_sensitive_rewrites: list[tuple[re.Pattern[str], str]]
     qualifiers: dict[str, str]
     annotation_pattern: re.Pattern[str]
     division_pattern: re.Pattern[str]
@@ -49,9 +48,9 @@ def parse_unit(text: str) -> Unit | None:
     text = text.strip()
     if len(text) > MAX_UNIT_LENGTH:
         return None
-    if GIGA_PER_LITRE.fullmatch(text.strip("()[] ")):
-        return parse_unit("10^9/L")
     vocabulary = _load_vocabulary()
+    for pattern, replacement in vocabulary.case_sensitive_rewrites:
+        text = pattern.sub(replacement, text)
     folded = _fold_spelling(text)
     folded = vocabulary.rewrites.get(folded) or _fold_spelling(vocabulary.division_pattern.sub("/", text))
     qualifier = next((name for word, name in vocabulary.qualifiers.items() if word in folded), None)
@@ -113,6 +112,7 @@ def _load_vocabulary() -> UnitVocabulary:
         terms=terms,
         multipliers={word: Decimal(scale) for scale, words in data["multipliers"].items() for word in words},
         rewrites={_fold_spelling(text): unit for unit, texts in data["rewrites"].items() for text in texts},
+        case_sensitive_rewrites=compile_substitutions(data["case_sensitive_rewrites"]),
         qualifiers=qualifiers,
         annotation_pattern=re.compile("|".join(annotations)),
         division_pattern=re.compile(rf"(?:^|\s)(?:{'|'.join(data['division_words'])})\s", re.IGNORECASE),

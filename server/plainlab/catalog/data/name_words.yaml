@@ -5,9 +5,9 @@ specimens:
   blood: [blood, whole blood, serum, ser, se, plasma, venous, capillary, arterial, sangre, suero, sérico, plasmático, sanguíneo, srm,
     pla, san, Blut, Vollblut, i.S., i.P., венозная, венозна, капиллярная, капілярна, кровь, крови, кров, сыворотка, сывороточный,
     сыв, в крови, в сыворотке, в плазме, в сироватці, в плазмі, сироватка, сироватці, сироватковий, плазма]
-  urine: [urine, urinary, ur, orina, urinario, uri, Urin, Harn, i.U., Spontanurin, Sammelurin, моча, мочи, моче, в моче, сеча, сечі, в сечі]
-  stool: [stool, fecal, faecal, feces, faeces, heces, Stuhl, fäkal, кал, кала, кале, калу, калі, в кале, в калі, фекальный]
-  saliva: [saliva, salivary, salival, Speichel, слюна, слина]
+  urine: [urine, urinary, ur, orina, urinario, uri, Urin, Harn, i. Urin, i.U., Spontanurin, Sammelurin, моча, мочи, моче, в моче, сеча, сечі, в сечі, у сечі]
+  stool: [stool, fecal, faecal, feces, faeces, heces, Stuhl, fäkal, кал, кала, кале, калу, калі, в кале, в калі, у калі, фекальный]
+  saliva: [saliva, salivary, salival, Speichel, слюна, слина, в слюне, у слині]
   other: [CSF, cerebrospinal, marrow, semen, synovial, pleural, cefalorraquídeo, Liquor, KM, Knochenmark, Ejakulat,
     Punktat, ликвор, эякулят, волосы, волосся]
 
@@ -28,14 +28,14 @@ synonyms:
     липопротеидов очень низкой плотности, ліпопротеїдів дуже низької щільності, ліпопротеїнів дуже низької щільності]
   hemoglobin: [hemoglobin, haemoglobin, Hämoglobin, Hb, Hgb, гемоглобин]
   erythrocytes: [erythrocytes, RBC, RBCs, red blood cells, red blood cell, red cell, red cells, hematíes, glóbulos rojos, Ery, Erys,
-    эритроциты, эритр, эр, ер, в эр, в эритроците, в одном эритроците, в одному еритроциті]
+    эритроциты, эритр, эр, ер, в эр, в эритроците, в эр-те, в еритроциті, в одном эритроците, в одному еритроциті]
   leukocytes: [leukocytes, WBC, WBCs, white blood cells, white blood cell, white cell, white cells, glóbulos blancos, Leuko, лейкоциты]
   platelets: [platelets, PLT, thrombocytes, plaquetas, plaquetar, plaquetario, тромбоциты]
   mean: [mean, average, medio, media, mittleres, mittl, средний, ср, сред, средн, середній, сер]
   corpuscular: [corpuscular, corp, corpusc, korp, globular, корпускулярный]
-  concentration: [concentration, conc, concentración, Konzentration, Konz, концентрация, конц]
+  concentration: [concentration, conc, concentración, Konzentration, Konz, концентрация, конц, концентрація]
   volume: [volume, vol, Volumen, объем, объему, объёма, об’єм, об’ємом]
-  distribution: [distribution, dist, distribución, распределения, распред, розподілу]
+  distribution: [distribution, dist, distribut, distrib, distribución, распределения, распред, розподілу]
   neutrophils: [neutrophils, neutrophilic, neut, neu, neuts, neutro, нейтрофилы, нейтрофильные]
   lymphocytes: [lymphocytes, lymph, lymphs, lym, linfocitos, лимфоциты]
   granulocytes: [granulocytes, gran, grans, gra, granulo, гранулоциты]
@@ -48,7 +48,7 @@ synonyms:
   hepatitis: [hepatitis, hep, гепатит]
   cells: [cells, cell, células, Zellen, клетки, клітини]
   bloodgroup: [blood group, blood type, grupo sanguíneo, Blutgruppe, группа крови, група крові]
-  occultblood: [occult blood, sangre oculta, okkultes Blut, скрытая кровь, прихована кров]
+  occultblood: [occult blood, sangre oculta, okkultes Blut, скрытая кровь, реакция на кровь, прихована кров]
   plasmacells: [plasma cells, células plasmáticas, Plasmazellen, плазматические клетки, плазматичні клітини, плазмоциты]
   plcr: [P-LCR]
   ph: [pH]
@@ -87,11 +87,13 @@ distinguishing:
   fraction: [fraction, fracción, isoenzyme, isoenzima, фракция, изофермент]
   bone: [bone, ósea, Knochen, костная, кісткова]
   oxidized: [oxidized, oxidised, oxidada, oxidiert, small, particle, окисленные]
+  cd: [CD]
+  subclass: [subclass, subclase, Subklasse, подкласс, підклас]
   monomeric: [monomeric, monomérica, мономерный]
 
 # Words that do not change which test is meant: fillers, methods and conditions of sampling.
 ignored:
-  [total, tot, totales, gesamt, ges, общий, общ, заг, загальний, суммарный, сумарні, count, recuento, conteo, cuenta, número, Zahl,
+  [total, tot, totales, gesamt, ges, общий, общее, общая, общие, общего, общ, заг, загальний, суммарный, сумарні, count, recuento, conteo, cuenta, número, Zahl,
    Anzahl, количество, кол-во, число, кількість, содержание, содер, вміст, level, levels, value, nivel, Wert, Spiegel, уровень, рівень,
    test, screen, screening, estimation, assay, determinación, prueba, определение, визначення, анализ, исследование, method, método,
    метод, of, in, the, to, by, for, with, using, de, del, en, la, el, por, según, contra, im, der, gegen, до, по, за, на, у, из,
@@ -102,7 +104,8 @@ ignored:
    photometric, colorimetric, kinetic, hexokinase, Jaffe, IFCC, NGSP, DCCT, standardised, standardized, HPLC, ISE, indirect ISE,
    direct ISE, CLIA, ECLIA, CMIA, ELISA, EIA, ИФА, ІФА, ИХЛА, LC-MS, NaF, EDTA, fluoride, фторид, Friedewald, Фридвальду, Westergren,
    Вестергрену, Панченкову, Clauss, Клауссу, c. subst, c. masa, c. massa, c. cat, c. nom, c. arb, c. sust, fr. vol, fr. nom, fr. subst,
-   3rd generation, 4th generation]
+   modified, qual, IA, MS, IFA, ion, estimación, Formel, formula, формула, формуле, формулою, enzymatisch, nü, nach Westergren,
+   i. Serum, i. Plasma, 3rd generation, 4th generation]
 
 # Words of tests outside the catalog that are spelled almost like a word inside it. They are never corrected.
 other_tests:

@@ -16,13 +16,13 @@ prefixed_terms:
   - {dimension: amount, scale: 1, spellings: [mol, mole, moles, моль, мол]}
   - {dimension: charge, scale: 1, spellings: [eq, val, экв, екв]}
   - {dimension: volume, scale: 1, spellings: [l, lt, litre, litres, liter, liters, litro, litros, л, литр, літр]}
-  - {dimension: activity, scale: 1, spellings: [u, iu, ui, ie, unit, units, unidades, е, ед, од, ме, мо]}
+  - {dimension: activity, scale: 1, spellings: [u, iu, ui, ie, lu, unit, units, unidades, е, ед, од, ме, мо]}
   - {dimension: activity, scale: 6e7, spellings: [kat, кат]}
   - {dimension: osmoles, scale: 1, spellings: [osm, osmol, осм, осмоль]}
 
 # These win over a prefixed term of the same spelling.
 terms:
-  - {dimension: activity, scale: 1, spellings: [МЕ, МО, Мод, E]}
+  - {dimension: activity, scale: 1, spellings: [МЕ, МО, E]}
   - {dimension: arbitrary, scale: 1, spellings: [AU, UA, RU, RE, AE, BAU, GPL, MPL, GPL-U, MPL-U, GPL U, MPL U, отн.ед, усл.ед, у.е, ум.од, відн.од, S-H, ед.S-H, од.S-H]}
   - {dimension: volume, scale: 1e-6, spellings: [mm3, mm^3, cumm, cmm, mmc, мм3, мм^3, куб.мм]}
   - {dimension: volume, scale: 1e-15, spellings: [um3, um^3, u3, u^3, cu.um, мкм3, мкм^3, куб.мкм]}
@@ -53,16 +53,18 @@ terms:
 multipliers:
   1e3: [k, th, thou, thous, thousand, thousands, mil, miles, tsd, тыс, тысяч, тис]
   1e5: [lakh, lakhs, lac, lacs]
-  1e6: [m, mill, mills, million, millions, millon, millón, millones, mio, млн]
+  1e6: [m, mill, mills, mln, million, millions, millon, millón, millones, mio, млн]
   1e9: [giga, gpt, млрд]
   1e12: [t, tera, tpt, т]
 
 # Spellings that do not follow the pattern, by the unit that they stand for.
 rewrites:
-  /hpf: [HPF, в п/зр, в п/з, п/зр, п/з, в поле зрения, в полі зору, у п/з, у п/зр, у полі зору, ед/п.зр, кл/п.зр, кл. в п/зр, ед. в п/зр, x campo, xc, p/campo, /c]
+  /hpf: [HPF, в п.з., в п.зр., в п/зр, в п/з, п/зр, п/з, в поле зрения, в полі зору, у п/з, у п/зр, у полі зору, ед/п.зр, кл/п.зр, кл. в п/зр, ед. в п/зр, x campo, xc, p/campo, /c]
   /lpf: [LPF]
   /ul: [cumm, cmm, mm3, mm^3]
-  10^6/ul: [mil/cumm, mil/cmm]
+  mmol/l: [мМ/л, mM/L]
+  umol/l: [мкМ/л, µM/L, µM]
+  nmol/l: [нМ/л, nM/L, nM]
   g/dl: [g%, gm%, gms%, gr%, г%]
   mg/dl: [mg%, mgs%, мг%]
   ug/dl: [ug%, mcg%, мкг%]
@@ -71,6 +73,12 @@ rewrites:
   mm/h: [mm in 1st hr, mm 1st hr, mm n.W., mm/h n.W.]
   pg: [pg/cell, pg/Ery, пг/кл]
   ml/min/173: [mL/min/BSA, mL/min/KOF, mL/min x 1.73m2, mL/min/1.73m2 KOF]
+
+# Regular expressions for the few spellings whose case matters: G/l is 10^9/L, and мЕ is a thousandth of МЕ.
+case_sensitive_rewrites:
+  - ['^[(\[]?[GГ] ?/ ?[lLл][)\]]?$', 10^9/L]
+  - ['^мЕ(?=/)', mU]
+  - ['^(мк|м)?М(?:Ед|Од)', '\1МЕ']
 
 division_words: [per, por, pro, на, в]
 

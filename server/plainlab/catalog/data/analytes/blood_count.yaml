@@ -94,10 +94,10 @@ mch:
   aliases:
     any: [MCH, HCM]
     en: [Mean corpuscular hemoglobin, Mean cell hemoglobin]
-    es: [Hemoglobina corpuscular media]
-    de: [Hb pro Erythrozyt, HbE, Mittlerer Hämoglobingehalt]
+    es: [Hemoglobina corpuscular media, Hemoglobina globular media]
+    de: [Hb pro Erythrozyt, HbE, Mittlerer Hämoglobingehalt, Mittleres korpuskuläres Hämoglobin]
     uk: [Середній вміст гемоглобіну в еритроциті]
-    ru: [Среднее содержание гемоглобина в эритроците]
+    ru: [Среднее содержание гемоглобина в эритроците, Среднее содержание Hb]
 
 mchc:
   specimen: blood
@@ -112,9 +112,9 @@ mchc:
     en: [Mean corpuscular hemoglobin concentration, Mean cell hemoglobin concentration, MCH concentration,
       Mean cell haemoglobin con]
     es: [Concentración de hemoglobina corpuscular media]
-    de: [Mittlere Hb-Konzentration]
+    de: [Mittlere Hb-Konzentration, Mittlere korpuskuläre Hämoglobinkonzentration, Mittlere Hämoglobinkonzentration]
     uk: [Середня концентрація гемоглобіну в еритроциті]
-    ru: [Средняя концентрация гемоглобина в эритроците]
+    ru: [Средняя концентрация гемоглобина в эритроците, Средняя концентрация Hb]
 
 rdw_cv:
   specimen: blood
@@ -124,13 +124,14 @@ rdw_cv:
   group: anemia
   aliases:
     any: [RDW, RDW-CV, ADE, IDE, EVB]
-    en: [Red cell distribution width, Red cell distribution width CV]
+    en: [Red cell distribution width, Red cell distribution width CV, RBC distribution width]
     es: [Ancho de distribución eritrocitaria, Anchura distribución hematíes, Amplitud de distribución eritrocitaria,
-      ADE-CV]
+      ADE-CV, Ancho de distribución de eritrocitos, Amplitud de distribución de hematíes,
+      Índice de distribución eritrocitaria, Índice de anisocitosis]
     de: [Erythrozytenverteilungsbreite, Ery-Verteilungsbreite]
-    uk: [Ширина розподілу еритроцитів за об’ємом]
+    uk: [Ширина розподілу еритроцитів за об’ємом, Показник анізоцитозу еритроцитів]
     ru: [Ширина распределения эритроцитов, Шир. распред. эритр, Индекс распределения эритроцитов,
-      Анизоцитоз эритроцитов]
+      Анизоцитоз эритроцитов, 'Ширина распределения эритроцитов по объему, коэффициент вариации']
 
 rdw_sd:
   specimen: blood
@@ -141,10 +142,11 @@ rdw_sd:
   aliases:
     any: [RDW, RDW-SD, ADE, ADE-SD]
     en: [Red cell distribution width, Red cell distribution width SD]
-    es: [Ancho de distribución eritrocitaria]
+    es: [Ancho de distribución eritrocitaria, Ancho de distribución de eritrocitos, Anchura distribución hematíes]
     de: [Erythrozytenverteilungsbreite]
     uk: [Ширина розподілу еритроцитів за об’ємом]
-    ru: [Ширина распределения эритроцитов]
+    ru: [Ширина распределения эритроцитов, 'Ширина распределения эритроцитов по объему, стандартное отклонение',
+      Шир. распред. эритр]
 
 mpv:
   specimen: blood

@@ -60,7 +60,8 @@ aptt:
   aliases:
     any: [aPTT, PTT, TTPa, TPT, KPTT, TTPK, TTP]
     en: [Activated partial thromboplastin time, Partial thromboplastin time]
-    es: [Tiempo de tromboplastina parcial activada, Tiempo de tromboplastina parcial, Tiempo de cefalina]
+    es: [Tiempo de tromboplastina parcial activada, Tiempo de tromboplastina parcial, Tiempo de cefalina,
+      Tiempo parcial de tromboplastina, Tiempo parcial de tromboplastina activada]
     de: [Aktivierte partielle Thromboplastinzeit, Partielle Thromboplastinzeit]
     uk: [Активований частковий тромбопластиновий час, АЧТЧ]
     ru: [Активированное частичное тромбопластиновое время, АЧТВ, АПТВ]
@@ -98,7 +99,7 @@ fibrinogen:
   doctor_soon: {low: 1}
   group: clotting
   aliases:
-    any: [FIB, FBG]
+    any: [FIB]
     en: [Fibrinogen]
     es: [Fibrinógeno, Fibrinógeno derivado]
     de: [Fibrinogen]

@@ -8,9 +8,9 @@ glucose:
   group: blood_sugar
   aliases:
     any: [FBS, FBG, FPG, RBS]
-    en: [Glucose, Fasting blood sugar, Glucose (F)]
-    es: [Glucosa, Glucemia en ayunas, Glucosa pre]
-    de: [Glukose, Nüchternblutzucker, Nüchternglukose, BZ]
+    en: [Glucose, Fasting blood sugar, Glucose (F), Blood glucose (FBS), Glucose R]
+    es: [Glucosa, Glucemia en ayunas, Glucosa pre, Glucosa sérica]
+    de: [Glukose, Nüchternblutzucker, Nüchternglukose, BZ, Blutglukose, Plasmaglukose]
     uk: [Глюкоза]
     ru: [Глюкоза]
 
@@ -55,9 +55,9 @@ hba1c:
   group: blood_sugar
   aliases:
     any: [HbA1c, A1c, HbAlc, HbAIc, HgbA1c]
-    en: [Hemoglobin A1c, Glycated hemoglobin, Glycohemoglobin]
-    es: [Hemoglobina glicada, Glicohemoglobina]
-    de: [Hämoglobin A1c]
+    en: [Hemoglobin A1c, Glycated hemoglobin, Glycohemoglobin, Glycated Hb, GHb]
+    es: [Hemoglobina glicada, Glicohemoglobina, Hemoglobina glicosilada fracción A1c]
+    de: [Hämoglobin A1c, HbA1c Langzeitzucker]
     uk: [Глікований гемоглобін]
     ru: [Гликированный гемоглобин, Гликогемоглобин]
 

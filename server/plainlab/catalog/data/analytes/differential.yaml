@@ -39,7 +39,7 @@ segmented_neutrophils_percent:
     es: [Segmentados, Neutrófilos segmentados]
     de: [Segmentkernige, Segmentkernige Granulozyten, Segmentkernige Neutrophile, seg. Granulozyten]
     uk: [Сегментоядерні, Нейтрофіли сегментоядерні]
-    ru: [Сегментоядерные, Нейтрофилы сегментоядерные]
+    ru: [Сегментоядерные, Нейтрофилы сегментоядерные, Нейтрофилы сегм., Сегм., Нейтрофилы с/я]
 
 segmented_neutrophils_count:
   specimen: blood
@@ -65,10 +65,10 @@ band_neutrophils_percent:
   aliases:
     any: [Bands]
     en: [Band neutrophils, Band forms, Stab cells]
-    es: [Cayados, Bastones, Baciliformes, Neutrófilos en banda, Neutrófilos en cayado]
+    es: [Cayados, Bastones, Baciliformes, Neutrófilos en banda, Neutrófilos en cayado, Bandas, Abastonados]
     de: [Stabkernige, Stabkernige Granulozyten, Stabkernige Neutrophile]
     uk: [Паличкоядерні, Нейтрофіли паличкоядерні]
-    ru: [Палочкоядерные, Нейтрофилы палочкоядерные]
+    ru: [Палочкоядерные, Нейтрофилы палочкоядерные, Нейтрофилы палочк., Палочк., Нейтрофилы п/я]
 
 band_neutrophils_count:
   specimen: blood

@@ -263,11 +263,12 @@ shbg:
   group: sex_hormones
   aliases:
     any: [SHBG]
-    en: [Sex hormone binding globulin]
-    es: [Globulina transportadora de hormonas sexuales, Globulina fijadora de hormonas sexuales]
+    en: [Sex hormone binding globulin, Sex horm binding glob]
+    es: [Globulina transportadora de hormonas sexuales, Globulina fijadora de hormonas sexuales,
+      Globulina ligadora de hormonas sexuales]
     de: [Sexualhormon-bindendes Globulin]
-    uk: ['Глобулін, що зв’язує статеві гормони', ГЗСГ]
-    ru: ['Глобулин, связывающий половые гормоны', ГСПГ]
+    uk: ['Глобулін, що зв’язує статеві гормони', ГЗСГ, 'Глобулін, який зв’язує статеві гормони']
+    ru: ['Глобулин, связывающий половые гормоны', ГСПГ, Секс-связывающий глобулин]
 
 free_androgen_index:
   specimen: blood

@@ -38,12 +38,13 @@ esr:
   group: inflammation
   aliases:
     any: [ESR, VSG, VHS, BSG, BKS, BSR]
-    en: [Erythrocyte sedimentation rate, Sedimentation rate, Sed rate]
+    en: [Erythrocyte sedimentation rate, Sedimentation rate, Sed rate, ESR 1 hour, ESR 1st hour]
     es: [Velocidad de sedimentación globular, Velocidad de sedimentación, Eritrosedimentación,
-      Eritrosedimentación 1ª hora, VSG 1ª hora, Velocidad de eritrosedimentación]
-    de: [Blutsenkung, Blutsenkung 1 h, BSG 1 h, Blutsenkungsgeschwindigkeit, Senkung]
+      Eritrosedimentación 1ª hora, VSG 1ª hora, Velocidad de eritrosedimentación, Velocidad de hemosedimentación, VES]
+    de: [Blutsenkung, Blutsenkung 1 h, BSG 1 h, Blutsenkungsgeschwindigkeit, Senkung,
+      Blutkörperchensenkungsgeschwindigkeit, BSG nach 1 Std]
     uk: [Швидкість осідання еритроцитів, ШОЕ]
-    ru: [Скорость оседания эритроцитов, СОЭ, РОЭ]
+    ru: [Скорость оседания эритроцитов, СОЭ, РОЭ, Скорость оседания]
 
 esr_2h:
   specimen: blood

@@ -9,7 +9,7 @@ ferritin:
     any: [FERR]
     en: [Ferritin]
     es: [Ferritina, Ferritinemia]
-    de: [Ferritin]
+    de: [Ferritin, Serumferritin]
     uk: [Феритин]
     ru: [Ферритин]
 
@@ -23,7 +23,7 @@ iron:
     any: [Fe]
     en: [Iron]
     es: [Hierro, Sideremia, Ferremia, Fierro]
-    de: [Eisen]
+    de: [Eisen, Serumeisen]
     uk: [Залізо]
     ru: [Железо]
 
@@ -49,10 +49,11 @@ transferrin_saturation:
   aliases:
     any: [TSAT, TfS, IST]
     en: [Transferrin saturation, Iron saturation, Transferrin saturation index, Saturation]
-    es: [Índice de saturación de transferrina, Índice de saturación]
+    es: [Índice de saturación de transferrina, Índice de saturación, Saturación de hierro]
     de: [Transferrinsättigung, Transf. Sättig. Grad]
     uk: [Насичення трансферину залізом, Коефіцієнт насичення трансферину залізом]
-    ru: [Насыщение трансферрина железом, Коэффициент насыщения трансферрина железом, НТЖ]
+    ru: [Насыщение трансферрина железом, Коэффициент насыщения трансферрина железом, НТЖ,
+      Коэффициент насыщения трансферрина, Насыщение трансферрина]
 
 tibc:
   specimen: blood

@@ -9,7 +9,7 @@ creatinine:
     any: [CREA]
     en: [Creatinine]
     es: [Creatinina, Creatininemia]
-    de: [Kreatinin]
+    de: [Kreatinin, Serumkreatinin]
     uk: [Креатинін]
     ru: [Креатинин]
 
@@ -24,10 +24,10 @@ egfr:
   aliases:
     any: [eGFR, GFR, CKD-EPI, MDRD, eGFRcr, eGFR creatinine]
     en: [Glomerular filtration rate, eGFR using creatinine (CKD-EPI) per 1.73 square metres, eGFR non-African American,
-      eGFR if NonAfricn Am, eGFR CKD-EPI 2021]
+      eGFR if NonAfricn Am, eGFR CKD-EPI 2021, eGFR non-Afr. American, eGFR CKD-EPI 2009, eGFR creatinine CKD-EPI]
     es: [Filtrado glomerular, Tasa de filtración glomerular, Velocidad de filtración glomerular, VFG, TFG, TFGe, FG,
-      FGe, VFGe]
-    de: [Glomeruläre Filtrationsrate, GFR nach CKD-EPI, GFR MDRD-Formel]
+      FGe, VFGe, Índice de filtrado glomerular, Filtración glomerular, MDRD-4, MDRD-4 IDMS]
+    de: [Glomeruläre Filtrationsrate, GFR nach CKD-EPI, GFR MDRD-Formel, GFR n. CKD-EPI, GFR n. MDRD]
     uk: [Швидкість клубочкової фільтрації, ШКФ, рШКФ]
     ru: [Скорость клубочковой фильтрации, СКФ, рСКФ, Клубочковая фильтрация]
 

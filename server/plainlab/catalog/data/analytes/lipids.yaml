@@ -40,7 +40,7 @@ hdl_cholesterol:
     es: [Colesterol HDL]
     de: [HDL-Cholesterin]
     uk: [Холестерин ЛПВЩ]
-    ru: [Холестерин ЛПВП]
+    ru: [Холестерин ЛПВП, Альфа-холестерин]
 
 non_hdl_cholesterol:
   specimen: blood

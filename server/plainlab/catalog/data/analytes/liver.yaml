@@ -7,10 +7,11 @@ alt:
   aliases:
     any: [ALT, ALAT, GPT, SGPT, TGP, ALTL]
     en: [Alanine aminotransferase, Alanine transaminase]
-    es: [Alanina aminotransferasa, Transaminasa glutámico pirúvica, Transaminasa pirúvica, Transaminasa GPT]
+    es: [Alanina aminotransferasa, Transaminasa glutámico pirúvica, Transaminasa pirúvica, Transaminasa GPT,
+      Alanino aminotransferasa, Transaminasa glutámica pirúvica]
     de: [Alanin-Aminotransferase, Glutamat-Pyruvat-Transaminase]
     uk: [Аланінамінотрансфераза, АЛТ]
-    ru: [Аланинаминотрансфераза, АЛТ, АлАТ]
+    ru: [Аланинаминотрансфераза, АЛТ, АлАТ, Аланиновая аминотрансфераза]
 
 ast:
   specimen: blood
@@ -21,10 +22,11 @@ ast:
   aliases:
     any: [AST, ASAT, GOT, SGOT, TGO, ASTL]
     en: [Aspartate aminotransferase, Aspartate transaminase]
-    es: [Aspartato aminotransferasa, Transaminasa glutámico oxalacética, Transaminasa oxalacética, Transaminasa GOT]
+    es: [Aspartato aminotransferasa, Transaminasa glutámico oxalacética, Transaminasa oxalacética, Transaminasa GOT,
+      Transaminasa glutámica oxalacética, Transaminasa glutámico oxaloacética]
     de: [Aspartat-Aminotransferase, Glutamat-Oxalacetat-Transaminase]
     uk: [Аспартатамінотрансфераза, АСТ]
-    ru: [Аспартатаминотрансфераза, АСТ, АсАТ]
+    ru: [Аспартатаминотрансфераза, АСТ, АсАТ, Аспарагиновая аминотрансфераза]
 
 ast_alt_ratio:
   specimen: blood
@@ -46,13 +48,13 @@ ggt:
   doctor_soon: {high_multiple: 10}
   group: liver
   aliases:
-    any: [GGT, GGTP, Gamma-GT, y-GT]
+    any: [GGT, GGTP, Gamma-GT, y-GT, g-GT]
     en: [Gamma glutamyl transferase, Gamma glutamyl transpeptidase, Gamma-glutamyltransferase]
     es: [Gamma-glutamiltranspeptidasa]
     de: [Gamma-Glutamyltransferase]
-    uk: [Гамма-глутамілтрансфераза, ГГТ]
+    uk: [Гамма-глутамілтрансфераза, ГГТ, Гамма-глутаматтрансфераза]
     ru: [Гамма-глутамилтранспептидаза, Гамма-глютамилтранспептидаза, Гамма-глютамилтрансфераза,
-      Гаммаглутамилтрансфераза, Гамма-ГТ, ГГТП]
+      Гаммаглутамилтрансфераза, Гамма-ГТ, ГГТП, ГГТ]
 
 alkaline_phosphatase:
   specimen: blood
@@ -93,7 +95,7 @@ direct_bilirubin:
   aliases:
     any: [DBIL, D. Bili]
     en: [Direct bilirubin, D. bilirubin]
-    es: [Bilirrubina directa]
+    es: [Bilirrubina directa, Bilirrubina esterificada]
     de: [Bilirubin direkt]
     uk: [Білірубін прямий]
     ru: [Билирубин прямой]
@@ -107,7 +109,7 @@ indirect_bilirubin:
   aliases:
     any: [IBIL]
     en: [Indirect bilirubin]
-    es: [Bilirrubina indirecta]
+    es: [Bilirrubina indirecta, Bilirrubina no esterificada]
     de: [Bilirubin indirekt]
     uk: [Білірубін непрямий]
     ru: [Билирубин непрямой, Билирубин свободный, Билирубин непрямой свободный]

@@ -130,7 +130,8 @@ hiv_screen:
   group: hiv
   aliases:
     any: [HIV, HIV 1 2, Anti-HIV, Anti-HIV 1 2, HIV Ag Ab, HIV 1 2 Ag Ab, HIV Ag Ab combo]
-    en: [HIV antibodies, HIV I and II, HIV 1 and 2 antibodies, HIV p24 antigen and antibodies]
+    en: [HIV antibodies, HIV I and II, HIV 1 and 2 antibodies, HIV p24 antigen and antibodies, HIV Ab p24 Ag,
+      HIV 1 and 2 antigen and antibodies]
     es: [VIH, VIH 1 2, Anticuerpos anti VIH, Anticuerpos anti VIH 1 2]
     de: [HIV-Suchtest, HIV 1 2 Suchtest]
     uk: [ВІЛ, Антитіла до ВІЛ, Антитіла до ВІЛ 1 2]

@@ -6,11 +6,13 @@ tsh:
   group: thyroid
   aliases:
     any: [TSH, TSH us, hsTSH]
-    en: [Thyroid stimulating hormone, Thyrotropin, TSH ultrasensitive, TSH sensitive]
+    en: [Thyroid stimulating hormone, Thyrotropin, TSH ultrasensitive, TSH sensitive, TSH w reflex to FT4,
+      TSH with reflex to free T4, TSH reflex]
     es: [Tirotropina, Tirotrofina, Hormona estimulante de tiroides, Hormona tiroestimulante, H. tiroestimulante,
-      TSH ultrasensible, Hormona estimulante de tiroides ultrasensible]
+      TSH ultrasensible, Hormona estimulante de tiroides ultrasensible, Hormona tirotropa,
+      Hormona estimulante del tiroides]
     de: [Thyreotropin, TSH hypersensitiv, Thyreoidea-stimulierendes Hormon]
-    uk: [Тиреотропний гормон, ТТГ]
+    uk: [Тиреотропний гормон, ТТГ, Тиреотропін]
     ru: [Тиреотропный гормон, Тиреотропин, ТТГ чувствительный]
 
 free_t4:

@@ -17,8 +17,8 @@ urine_clarity:
     en: [Urine clarity, Urine appearance, Urine transparency, Urine turbidity]
     es: [Aspecto de orina, Turbidez de orina]
     de: [Aussehen Urin, Trübung Urin, Beschaffenheit Urin]
-    uk: [Прозорість сечі]
-    ru: [Прозрачность мочи, Мутность мочи]
+    uk: [Прозорість сечі, Прозорість]
+    ru: [Прозрачность мочи, Мутность мочи, Прозрачность]
 
 urine_volume:
   specimen: urine
@@ -159,7 +159,7 @@ urine_blood:
     es: [Sangre en orina, Hemoglobina en orina]
     de: [Blut im Urin]
     uk: [Кров у сечі]
-    ru: [Кровь в моче, Реакция на кровь в моче]
+    ru: [Кровь в моче]
 
 urine_leukocyte_esterase:
   specimen: urine
@@ -207,8 +207,8 @@ urine_epithelial_cells:
   has_near_bound_margin: false
   group: urine_sediment
   aliases:
-    en: [Epithelial cells]
-    es: [Células epiteliales]
+    en: [Epithelial cells, Epi cells]
+    es: [Células epiteliales, Células de descamación]
     de: [Epithelien, Epithelzellen]
     uk: [Епітелій, Епітеліальні клітини]
     ru: [Эпителий, Эпителиальные клетки]
@@ -220,11 +220,11 @@ urine_squamous_cells:
   has_near_bound_margin: false
   group: urine_sediment
   aliases:
-    en: [Squamous epithelial cells, Squamous cells]
+    en: [Squamous epithelial cells, Squamous cells, Squamous epithelial, Squam epithelial]
     es: [Células epiteliales escamosas, Células escamosas, Células epiteliales planas]
     de: [Plattenepithelien]
-    uk: [Епітелій плоский, Епітелій плаский]
-    ru: [Эпителий плоский]
+    uk: [Епітелій плоский, Епітелій плаский, Клітини плоского епітелію]
+    ru: [Эпителий плоский, Клетки плоского эпителия]
 
 urine_transitional_cells:
   specimen: urine
@@ -237,7 +237,7 @@ urine_transitional_cells:
     es: [Células transicionales, Células de transición]
     de: [Übergangsepithelien]
     uk: [Епітелій перехідний]
-    ru: [Эпителий переходный]
+    ru: [Эпителий переходный, Клетки переходного эпителия]
 
 urine_renal_cells:
   specimen: urine
@@ -250,7 +250,7 @@ urine_renal_cells:
     es: [Células renales]
     de: [Nierenepithelien]
     uk: [Епітелій нирковий]
-    ru: [Эпителий почечный]
+    ru: [Эпителий почечный, Клетки почечного эпителия]
 
 urine_casts:
   specimen: urine

@@ -8,11 +8,12 @@ vitamin_d:
   aliases:
     any: [25-OH-D, 25-OH-D3, 25(OH)D]
     en: [Vitamin D, Vitamin D3, 25-OH vitamin D, 25-OH vitamin D3, Vitamin D 25-hydroxy, 25-hydroxyvitamin D,
-      25-hydroxyvitamin D3, Calcidiol, 25-hydroxycholecalciferol]
+      25-hydroxyvitamin D3, Calcidiol, 25-hydroxycholecalciferol, Vitamin D2 and D3 25-OH, 25-hydroxy vitamin D (D2+D3)]
     es: [Vitamina D 25-hidroxi, Calcifediol, 25-hidroxicolecalciferol]
     de: [25-Hydroxy-Vitamin D3]
-    uk: [25-гідроксивітамін D, Вітамін D 25-гідрокси]
-    ru: [25-гидроксивитамин D, 25-OH витамин D (кальциферол), 25-гидроксикальциферол]
+    uk: [25-гідроксивітамін D, Вітамін D 25-гідрокси, 25-гідроксикальциферол]
+    ru: [25-гидроксивитамин D, 25-OH витамин D (кальциферол), 25-гидроксикальциферол, 'Витамин D, 25-гидрокси',
+      Витамин D3 25-OH]
 
 calcitriol:
   specimen: blood
@@ -21,7 +22,7 @@ calcitriol:
   plausible: {low: 1, high: 1500}
   group: bone
   aliases:
-    any: ['1,25-(OH)2 vitamin D', '1,25-(OH)2 vitamin D3']
+    any: ['1,25-(OH)2 vitamin D', '1,25-(OH)2 vitamin D3', '1,25 vitamin D']
     en: [Calcitriol, '1,25-dihydroxyvitamin D', 'Vitamin D 1,25 dihydroxy']
     es: ['1,25-dihidroxivitamina D']
     de: ['1,25-Dihydroxy-Vitamin D3']
@@ -217,8 +218,8 @@ corrected_calcium:
   group: bone
   aliases:
     any: [Ca corrected]
-    en: [Corrected calcium, Calcium adjusted for albumin]
-    es: [Calcio corregido]
+    en: [Corrected calcium, Calcium adjusted for albumin, Adjusted calcium concentration, Albumin corrected calcium]
+    es: [Calcio corregido, Calcio corregido por albúmina]
     de: [Calcium korrigiert, Calcium albuminkorrigiert]
     uk: [Кальцій скоригований]
     ru: [Кальций скорректированный]
