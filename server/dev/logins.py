@@ -2,6 +2,7 @@
 
 from sqlalchemy import select
 
+from dev.demo_history import seed_demo_history
 from plainlab.account.models import Entitlement, User
 from plainlab.account.service import get_or_create_user
 from plainlab.enums import Language
@@ -19,3 +20,4 @@ def seed_logins(resources: Resources) -> None:
             return
         demo_user = get_or_create_user(session, DEMO_ACCOUNT_EMAIL, Language.EN)
         demo_user.entitlement = Entitlement.LIFETIME
+    seed_demo_history(resources, demo_user.id)

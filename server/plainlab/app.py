@@ -18,12 +18,14 @@ from plainlab.operations.logs import configure_logging
 from plainlab.operations.middleware import RequestLogMiddleware
 from plainlab.operations.router import router as operations_router
 from plainlab.profiles.router import router as profiles_router
+from plainlab.reminders.router import router as reminders_router
 from plainlab.reports.file_router import router as report_files_router
 from plainlab.reports.router import router as reports_router
 from plainlab.reports.upload import MAX_REPORT_BYTES
 from plainlab.resources import Resources
 from plainlab.settings import Settings
 from plainlab.sync.router import router as sync_router
+from plainlab.trends.router import router as trends_router
 
 ROUTERS: list[APIRouter] = [
     operations_router,
@@ -33,6 +35,8 @@ ROUTERS: list[APIRouter] = [
     sync_router,
     reports_router,
     report_files_router,
+    trends_router,
+    reminders_router,
 ]
 
 # The fastest level already shrinks a sync page several times over.

@@ -3,8 +3,10 @@
 import plainlab.account.models
 import plainlab.auth.models
 import plainlab.profiles.models
+import plainlab.reminders.models
 import plainlab.reports.models
-import plainlab.sync.models  # noqa: F401
+import plainlab.sync.models
+import plainlab.trends.models  # noqa: F401
 from plainlab.database import Base
 
 metadata = Base.metadata

@@ -9,6 +9,8 @@ from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from plainlab.analysis.errors import ErrorCode, ErrorDetail
+from plainlab.analysis.interpretation.comparisons import Change
+from plainlab.analysis.interpretation.notices import Notice
 from plainlab.analysis.printed import (
     LabFlag,
     PrintedRange,
@@ -22,6 +24,7 @@ from plainlab.database import Base, TypedJson, get_current_time
 from plainlab.enums import Comparator, CyclePhase, Flag, Language, Sex, Specimen
 from plainlab.profiles.models import Profile
 from plainlab.sync.models import SyncedRecord
+from plainlab.trends.scales import ChartScale
 
 
 class ReportStatus(StrEnum):
@@ -83,6 +86,10 @@ class Report(SyncedRecord):
 
     # Written by regenerate_profile alone.
     duplicate_of_id: Mapped[UUID | None]
+    input_hash: Mapped[str | None]
+    headline: Mapped[str] = mapped_column(default="")
+    summary: Mapped[str] = mapped_column(default="")
+    doctor_questions: Mapped[tuple[str, ...]] = mapped_column(TypedJson(tuple[str, ...]), default=())
 
     profile: Mapped[Profile] = relationship()
     values: Mapped[list["ResultValue"]] = relationship(
@@ -125,9 +132,18 @@ class ResultValue(Base):
     display_name: Mapped[str] = mapped_column(default="")
     ref_low: Mapped[Decimal | None]
     ref_high: Mapped[Decimal | None]
+    ref_label: Mapped[str | None]
+    panel_name: Mapped[str | None]
     flag: Mapped[Flag] = mapped_column(default=Flag.UNKNOWN)
     explanation: Mapped[str] = mapped_column(default="")
+    full_explanation: Mapped[str] = mapped_column(default="")
+    rank: Mapped[int] = mapped_column(default=0)
+    notice: Mapped[Notice | None]
+    is_primary: Mapped[bool] = mapped_column(default=False)
+    change: Mapped[Change | None] = mapped_column(TypedJson(Change | None))
+    chart_scale: Mapped[ChartScale | None] = mapped_column(TypedJson(ChartScale | None))
     cycle_phase: Mapped[CyclePhase] = mapped_column(default=CyclePhase.NONE)
+    is_cycle_data_missing: Mapped[bool] = mapped_column(default=False)
 
     @classmethod
     def from_printed_row(cls, row: PrintedRow, position: int) -> Self:

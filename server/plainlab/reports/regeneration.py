@@ -1,27 +1,61 @@
-"""The one function that derives flags, explanations and summaries from what is stored."""
+"""The one function that derives flags, explanations, comparisons, questions and summaries from what is stored."""
 
-from sqlalchemy import select
-from sqlalchemy.orm import Session
+from collections import Counter
+from collections.abc import Iterable, Sequence
 
-from plainlab.analysis.interpretation.values import interpret_value
+from sqlalchemy import inspect, select
+from sqlalchemy.orm import Session, lazyload, selectinload
+
 from plainlab.profiles.models import Profile
+from plainlab.reminders.service import update_reminders
 from plainlab.reports.duplicates import mark_duplicates
+from plainlab.reports.interpretation import store_interpretation
 from plainlab.reports.models import Report
-from plainlab.sync.change_log import mark_changed
+from plainlab.trends.summary import list_recent_entries, update_overall_summary
+from plainlab.trends.timeline import Timeline, build_timeline
 
 
 def regenerate_profile(session: Session, profile: Profile) -> None:
-    """Call this after any change to the profile or to its reports."""
-    reports = session.scalars(select(Report).where(Report.profile_id == profile.id)).all()
+    """Call this after any change to the profile, its reports or its cycle log.
+
+    It finds what the change affects by itself: only a report whose input hash differs is loaded, rewritten and synced.
+    """
+    reports = load_reports(session, profile)
+    report_count_by_date = Counter(report.lab_date for report in reports)
+    load_values(session, [report for report in reports if report_count_by_date[report.lab_date] > 1])
     mark_duplicates(reports)
-    for report in reports:
-        context = profile.get_patient().build_context(report.lab_date)
-        for value in report.values:
-            interpreted = interpret_value(value.get_printed_row(), context)
-            value.display_name = interpreted.display_name
-            value.explanation = interpreted.explanation
-            value.ref_low = interpreted.selected_range.low if interpreted.selected_range else None
-            value.ref_high = interpreted.selected_range.high if interpreted.selected_range else None
-            value.flag = interpreted.flag
-        if any(session.is_modified(value) for value in report.values):
-            mark_changed(session, report.get_sync_key())
+
+    timeline = load_timeline(session, profile, reports)
+    input_hashes = {entry: entry.compute_input_hash() for entry in timeline.entries}
+    stale_entries = [entry for entry in timeline.entries if entry.report.input_hash != input_hashes[entry]]
+    recent_by_code = list_recent_entries(timeline)
+    read_entries = {
+        *stale_entries,
+        *(previous for entry in stale_entries for previous in entry.previous_by_code.values()),
+        *(entry for entries in recent_by_code.values() for entry in entries),
+    }
+    load_values(session, [entry.report for entry in read_entries])
+
+    for entry in stale_entries:
+        store_interpretation(entry)
+        # A new hash also marks the report for sync when only its values changed.
+        entry.report.input_hash = input_hashes[entry]
+    update_overall_summary(session, profile, timeline, recent_by_code)
+    update_reminders(session, profile, timeline)
+
+
+def load_reports(session: Session, profile: Profile) -> Sequence[Report]:
+    """Load the profile's reports without their values."""
+    return session.scalars(select(Report).where(Report.profile_id == profile.id).options(lazyload(Report.values))).all()
+
+
+def load_values(session: Session, reports: Iterable[Report]) -> None:
+    """Load the values of `reports` together instead of one report at a time."""
+    if report_ids := {report.id for report in reports if "values" in inspect(report).unloaded}:
+        session.scalars(select(Report).where(Report.id.in_(report_ids)).options(selectinload(Report.values))).all()
+
+
+def load_timeline(session: Session, profile: Profile, reports: Sequence[Report]) -> Timeline:
+    patient = profile.get_patient()
+    contexts = {report.id: patient.build_context(report.lab_date) for report in reports}
+    return build_timeline(session, reports, contexts)

@@ -8,6 +8,8 @@ from uuid import UUID
 from pydantic import PlainSerializer
 
 from plainlab.analysis.errors import ErrorCode, ErrorDetail
+from plainlab.analysis.interpretation.comparisons import Direction
+from plainlab.analysis.interpretation.notices import Notice
 from plainlab.analysis.printed import ReportReviewReason, RowReviewReason
 from plainlab.enums import Comparator, CyclePhase, Flag, Language, Sex
 from plainlab.reports.models import ReportStatus
@@ -19,6 +21,24 @@ DecimalString = Annotated[Decimal, PlainSerializer(lambda value: f"{value:f}", r
 
 class SourceResponse(Schema):
     page_index: int
+
+
+class ChangeResponse(Schema):
+    direction: Direction
+    previous_date: date
+    # Both are in the newer result's unit, and None when the results are not comparable.
+    previous_value: DecimalString | None
+    delta: DecimalString | None
+    is_back_in_range: bool
+    is_phase_different: bool
+
+
+class ChartScaleResponse(Schema):
+    """Results of one analyte with the same `basis` are comparable as `value * factor + offset`."""
+
+    basis: str
+    factor: float
+    offset: float
 
 
 class ResultValueResponse(Schema):
@@ -34,10 +54,24 @@ class ResultValueResponse(Schema):
     ref_low: DecimalString | None
     ref_high: DecimalString | None
     ref_text: str | None
+    # The range that applies, worded for display: "15–150", "<21" or "negative".
+    ref_label: str | None
+    # The printed heading, and the catalog's panel in the profile's language.
     panel: str | None
+    panel_name: str | None
     flag: Flag
     explanation: str
+    # Paragraphs separated by a blank line.
+    full_explanation: str
+    # The order of importance; 0 is the most important.
+    rank: int
+    notice: Notice | None
+    # True for one value per analyte and report, which represents it in trends and comparisons.
+    is_primary: bool
+    change: ChangeResponse | None
+    chart_scale: ChartScaleResponse | None
     cycle_phase: CyclePhase
+    is_cycle_data_missing: bool
     review_reason: RowReviewReason | None
     # None for a value entered by hand, which has no crop.
     source: SourceResponse | None
@@ -72,6 +106,10 @@ class ReportResponse(Schema):
     unread_lines: list[UnreadLineResponse]
     # An earlier report with the same date that already holds all of these results.
     duplicate_of_id: UUID | None
+    # Empty until the report is confirmed.
+    headline: str
+    summary: str
+    doctor_questions: list[str]
     values: list[ResultValueResponse]
 
 

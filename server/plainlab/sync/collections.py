@@ -2,10 +2,14 @@
 
 from dataclasses import dataclass
 
+from plainlab.reminders.models import Reminder
+from plainlab.reminders.schemas import ReminderResponse
 from plainlab.reports.models import Report
 from plainlab.reports.schemas import ReportResponse
 from plainlab.schemas import Schema
 from plainlab.sync.models import SyncedRecord
+from plainlab.trends.models import OverallSummary
+from plainlab.trends.schemas import OverallSummaryResponse
 
 
 @dataclass(frozen=True)
@@ -18,6 +22,8 @@ class Collection:
 
 COLLECTIONS = [
     Collection(Report, ReportResponse, record_weight=100),
+    Collection(OverallSummary, OverallSummaryResponse),
+    Collection(Reminder, ReminderResponse),
 ]
 
 COLLECTIONS_BY_NAME = {collection.model.sync_collection: collection for collection in COLLECTIONS}

@@ -77,6 +77,7 @@ def interpret_value(row: PrintedRow, context: PatientContext, previous: DatedRow
 def rank_values(values: Iterable[InterpretedValue]) -> list[InterpretedValue]:
     """Sort by importance, keeping one value per analyte, since a test can be printed in two units."""
     first_by_code: dict[str, InterpretedValue] = {}
-    for value in sorted(values, key=lambda value: value.rank):
+    # Of two such rows, one often carries no range; the other one says more.
+    for value in sorted(values, key=lambda value: (value.flag is Flag.UNKNOWN and not value.notice, value.rank)):
         first_by_code.setdefault(value.row.analyte_code, value)
-    return list(first_by_code.values())
+    return sorted(first_by_code.values(), key=lambda value: value.rank)

@@ -1,0 +1,71 @@
+from collections.abc import Sequence
+from datetime import date
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from plainlab.catalog.texts import get_analyte_text
+from plainlab.database import get_current_time
+from plainlab.errors import InvalidFieldError
+from plainlab.profiles.models import Profile
+from plainlab.reminders.models import Reminder
+from plainlab.reminders.schemas import ReminderInput
+from plainlab.reports.models import Report, ReportStatus, ResultValue
+from plainlab.trends.timeline import Timeline
+
+
+def save_reminder(session: Session, profile: Profile, reminder_id: str, reminder_input: ReminderInput) -> Reminder:
+    """Create or update the reminder, replacing any other for the same analyte. Repeating the call changes nothing."""
+    reminder = Reminder(profile_id=profile.id, id=reminder_id)
+    for stored in _list_reminders(session, profile):
+        if stored.id == reminder_id:
+            reminder = stored
+        elif stored.analyte_code == reminder_input.analyte_code:
+            session.delete(stored)
+
+    if (reminder.analyte_code, reminder.due_date) != (reminder_input.analyte_code, reminder_input.due_date):
+        reminder.display_name, reminder.baseline_date = _get_latest_result(session, profile, reminder_input)
+        reminder.analyte_code = reminder_input.analyte_code
+        reminder.due_date = reminder_input.due_date
+        reminder.scheduled_at = get_current_time()
+        reminder.is_retested = False
+    reminder.is_marked_done = reminder_input.done
+    session.add(reminder)
+    return reminder
+
+
+def delete_reminder(session: Session, profile: Profile, reminder_id: str) -> None:
+    if reminder := session.get(Reminder, (profile.id, reminder_id)):
+        session.delete(reminder)
+
+
+def update_reminders(session: Session, profile: Profile, timeline: Timeline) -> None:
+    """Complete each reminder whose analyte has a newer result, and name it in the profile's language."""
+    for reminder in _list_reminders(session, profile):
+        reminder.is_retested = any(
+            entry.lab_date > reminder.baseline_date and entry.report.created_at > reminder.scheduled_at
+            for entry in timeline.history_by_code.get(reminder.analyte_code, ())
+        )
+        if text := get_analyte_text(reminder.analyte_code, profile.language):
+            reminder.display_name = text.name
+
+
+def _list_reminders(session: Session, profile: Profile) -> Sequence[Reminder]:
+    return session.scalars(select(Reminder).where(Reminder.profile_id == profile.id)).all()
+
+
+def _get_latest_result(session: Session, profile: Profile, reminder_input: ReminderInput) -> tuple[str, date]:
+    latest_result = session.execute(
+        select(ResultValue.display_name, Report.lab_date)
+        .join(Report)
+        .where(
+            Report.profile_id == profile.id,
+            Report.status == ReportStatus.READY,
+            ResultValue.analyte_code == reminder_input.analyte_code,
+        )
+        .order_by(Report.lab_date.desc())
+        .limit(1)
+    ).first()
+    if latest_result is None:
+        raise InvalidFieldError("analyteCode", "profile has no confirmed result with this analyteCode")
+    return latest_result.display_name, latest_result.lab_date

@@ -1,0 +1,115 @@
+"""A profile's reports in date order, described without loading their values."""
+
+import hashlib
+from collections import defaultdict
+from collections.abc import Iterable, Mapping, Sequence
+from dataclasses import dataclass
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import Text, cast, func, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy.orm import Session
+
+from plainlab.analysis.interpretation.comparisons import DatedRow
+from plainlab.analysis.interpretation.context import PatientContext
+from plainlab.reports.models import PRINTED_ROW_FIELD_NAMES, Report, ReportStatus, ResultValue
+
+# Increase it when a rule or a text changes, so that each profile's next regeneration rewrites its reports.
+INTERPRETATION_VERSION = 1
+
+
+@dataclass(frozen=True, slots=True, eq=False)
+class TimelineEntry:
+    report: Report
+    context: PatientContext
+    analyte_codes: Sequence[str]
+    # Covers the report's own inputs: its printed rows, date, status and patient.
+    digest: str
+    # For each analyte, the latest earlier entry of the history that holds it.
+    previous_by_code: Mapping[str, "TimelineEntry"]
+
+    def compute_input_hash(self) -> str:
+        """Hash everything that the report's interpretation depends on."""
+        previous_digests = [f"{code}={entry.digest}" for code, entry in self.previous_by_code.items()]
+        return _hash_text(repr((INTERPRETATION_VERSION, self.digest, previous_digests)))
+
+    def get_dated_row(self, analyte_code: str) -> DatedRow:
+        """Return the analyte's result. The report must be in the history and already interpreted."""
+        value = next(value for value in self.report.values if value.is_primary and value.analyte_code == analyte_code)
+        return DatedRow(value.get_printed_row(), self.lab_date, self.context)
+
+    @property
+    def lab_date(self) -> date:
+        # A ready report always has a date, and no other report enters the history.
+        return self.report.lab_date or date.max
+
+
+@dataclass(frozen=True, slots=True)
+class Timeline:
+    # Every report that has values, oldest first.
+    entries: Sequence[TimelineEntry]
+    # Each analyte's entries among the confirmed reports that are not duplicates, oldest first.
+    history_by_code: Mapping[str, Sequence[TimelineEntry]]
+
+
+def is_in_history(report: Report) -> bool:
+    return report.status == ReportStatus.READY and report.duplicate_of_id is None
+
+
+def build_timeline(session: Session, reports: Iterable[Report], contexts: Mapping[UUID, PatientContext]) -> Timeline:
+    contents = _load_contents(session, list(contexts))
+    entries = []
+    history_by_code: dict[str, list[TimelineEntry]] = defaultdict(list)
+    for report in sorted(reports, key=lambda report: (report.lab_date or date.max, report.created_at)):
+        if report.id not in contents:
+            continue
+        analyte_codes, rows_digest = contents[report.id]
+        context = contexts[report.id]
+        entry = TimelineEntry(
+            report=report,
+            context=context,
+            analyte_codes=analyte_codes,
+            digest=_hash_text(repr((rows_digest, report.lab_date, report.status, context))),
+            previous_by_code=_find_previous_entries(report, analyte_codes, history_by_code),
+        )
+        entries.append(entry)
+        if is_in_history(report):
+            for code in analyte_codes:
+                history_by_code[code].append(entry)
+    return Timeline(entries, dict(history_by_code))
+
+
+def _find_previous_entries(
+    report: Report, analyte_codes: Iterable[str], history_by_code: Mapping[str, Sequence[TimelineEntry]]
+) -> dict[str, TimelineEntry]:
+    if report.status != ReportStatus.READY:
+        return {}
+    lab_date = report.lab_date
+    previous_by_code = {}
+    for code in analyte_codes:
+        for entry in reversed(history_by_code.get(code, ())):
+            if entry.report.lab_date != lab_date:
+                previous_by_code[code] = entry
+                break
+    return previous_by_code
+
+
+def _load_contents(session: Session, report_ids: Sequence[UUID]) -> dict[UUID, tuple[list[str], str]]:
+    """Return each report's analyte codes and a digest of its printed rows, both computed by the database."""
+    printed_row = func.row(ResultValue.id, *(getattr(ResultValue, name) for name in PRINTED_ROW_FIELD_NAMES))
+    printed_rows = func.array_agg(aggregate_order_by(cast(printed_row, Text), ResultValue.position))
+    rows = session.execute(
+        select(
+            ResultValue.report_id,
+            func.array_agg(ResultValue.analyte_code.distinct()).label("analyte_codes"),
+            func.md5(cast(printed_rows, Text)).label("digest"),
+        )
+        .where(ResultValue.report_id.in_(report_ids))
+        .group_by(ResultValue.report_id)
+    )
+    return {row.report_id: (row.analyte_codes, row.digest) for row in rows}
+
+
+def _hash_text(text: str) -> str:
+    return hashlib.blake2b(text.encode(), digest_size=16).hexdigest()
