@@ -2,11 +2,15 @@
 
 from enum import StrEnum, auto
 from functools import cache
-from typing import Literal
+from typing import Annotated, Literal
+
+from pydantic import Field
 
 from plainlab.catalog.analytes import CatalogModel, get_analyte
 from plainlab.catalog.data_files import read_data_file
 from plainlab.enums import Language
+
+type NonEmptyText = Annotated[str, Field(min_length=1)]
 
 
 class Audience(StrEnum):
@@ -23,18 +27,18 @@ class Remark(CatalogModel):
 
     flag: Literal["low", "high"]
     audience: Audience
-    text: str
+    text: NonEmptyText
 
 
 class AnalyteText(CatalogModel):
     """For a qualitative test, `low` describes a negative result and `high` a positive one."""
 
-    name: str
-    brief: str
-    about: str
-    low: str
-    high: str
-    factors: str
+    name: NonEmptyText
+    brief: NonEmptyText
+    about: NonEmptyText
+    low: NonEmptyText
+    high: NonEmptyText
+    factors: NonEmptyText
     remarks: tuple[Remark, ...] = ()
 
 
