@@ -1,7 +1,45 @@
+"""Files to a PrintedReport: decoding, parsing and validation."""
+
 from collections.abc import Callable, Sequence
 
+from plainlab.analysis.errors import AnalysisError, ErrorCode, ErrorDetail
+from plainlab.analysis.extraction.decoding.reader import read_pages
+from plainlab.analysis.extraction.page import Page
+from plainlab.analysis.extraction.parsing.report import parse_pages
 from plainlab.analysis.printed import PrintedReport
+from plainlab.catalog.analytes import get_analyte
+
+MIN_UNKNOWN_ROW_COUNT = 3
+MIN_WORD_COUNT = 5
+MIN_LEGIBLE_CONFIDENCE = 70
+MIN_LEGIBLE_SHARE = 0.6
 
 
 def extract_report(files: Sequence[bytes], on_page_read: Callable[[int], None] | None = None) -> PrintedReport:
-    raise NotImplementedError
+    """Read the files of one report. `on_page_read` gets the number of pages read so far. Raises AnalysisError."""
+    pages = []
+    for page in read_pages(files):
+        pages.append(page)
+        if on_page_read:
+            on_page_read(len(pages))
+    report = parse_pages(pages)
+    if not _has_lab_results(report):
+        raise _explain_failure(pages, report)
+    return report
+
+
+def _has_lab_results(report: PrintedReport) -> bool:
+    """Require a test of the catalog, or rows that have what an invoice or a letter lacks: reference ranges."""
+    if any(get_analyte(row.analyte_code) for row in report.rows):
+        return True
+    ranged_rows = [row for row in report.rows if row.ranges]
+    return len(ranged_rows) >= MIN_UNKNOWN_ROW_COUNT or any(row.unit or row.text_value for row in ranged_rows)
+
+
+def _explain_failure(pages: Sequence[Page], report: PrintedReport) -> AnalysisError:
+    words = [word for page in pages for word in page.words]
+    if len(words) < MIN_WORD_COUNT:
+        return AnalysisError(ErrorCode.UNREADABLE, ErrorDetail.NO_TEXT)
+    if sum(word.confidence >= MIN_LEGIBLE_CONFIDENCE for word in words) < MIN_LEGIBLE_SHARE * len(words):
+        return AnalysisError(ErrorCode.UNREADABLE, ErrorDetail.LOW_SHARPNESS)
+    return AnalysisError(ErrorCode.UNREADABLE if report.unread_lines else ErrorCode.NOT_A_LAB_REPORT)

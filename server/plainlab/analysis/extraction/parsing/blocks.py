@@ -1,0 +1,127 @@
+"""Finds the result lines of each table and shares the other lines out among them."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, field, replace
+from itertools import pairwise
+
+from plainlab.analysis.extraction.parsing.cells import measure_pitch
+from plainlab.analysis.extraction.parsing.evidence import is_result
+from plainlab.analysis.extraction.parsing.lines import Line
+from plainlab.analysis.extraction.parsing.name_lines import find_name_line
+from plainlab.analysis.extraction.parsing.names import is_generic_name
+from plainlab.analysis.extraction.parsing.results import Result, read_results
+from plainlab.analysis.extraction.parsing.tables import Table
+
+# A table ends at a vertical gap of this many text heights, or after this many lines without a result.
+MAX_ROW_PITCH = 4
+MAX_SKIPPED_LINE_COUNT = 3
+# The gap between two rows exceeds the gap between the lines of one row by at least this factor.
+MIN_ROW_GAP_RATIO = 1.15
+
+
+@dataclass(slots=True)
+class Block:
+    """The results of one line, with the lines without a result around it."""
+
+    results: list[Result]
+    # The line that holds the name; for a wrapped name or a card, not the value's line.
+    name_line: Line
+    # All lines since the previous block and up to the next one.
+    preceding: list[Line]
+    following: list[Line] = field(default_factory=list)
+    # How many of the last lines of `preceding`, and of the first lines of `following`, belong to this block.
+    above_count: int = 0
+    below_count: int = 0
+
+    @property
+    def line(self) -> Line:
+        return self.results[0].line
+
+    @property
+    def above(self) -> list[Line]:
+        return self.preceding[len(self.preceding) - self.above_count :]
+
+    @property
+    def below(self) -> list[Line]:
+        return self.following[: self.below_count]
+
+
+def find_blocks(tables: Sequence[Table]) -> list[Block]:
+    blocks: list[Block] = []
+    pending: list[Line] = []
+    for table in tables:
+        is_open = table.has_header or bool(blocks)
+        skipped: list[Line] = []
+        for index, line in enumerate(table.lines):
+            is_in_table = is_open and _is_adjacent(table.lines[max(0, index - len(skipped) - 1) : index + 1], skipped)
+            block = _read_block(table, index, pending, is_in_table)
+            if block:
+                blocks.append(block)
+                pending, skipped, is_open = block.following, [], True
+            else:
+                pending.append(line)
+                skipped.append(line)
+    for block, next_block in pairwise([None, *blocks, None]):
+        _share_lines(block, next_block)
+    return blocks
+
+
+def _is_adjacent(lines: list[Line], skipped: list[Line]) -> bool:
+    # The lines of a tall range cell do not end the table.
+    left_lines = [line for line in skipped if line.box.left < lines[-1].cells[0].box.right]
+    pitches = (measure_pitch(first.cells[0].box, second.cells[0].box) for first, second in pairwise(lines))
+    return len(left_lines) <= MAX_SKIPPED_LINE_COUNT and all(pitch <= MAX_ROW_PITCH for pitch in pitches)
+
+
+def _read_block(table: Table, index: int, preceding: list[Line], is_in_table: bool) -> Block | None:
+    results = read_results(table.lines[index], table.columns)
+    if not results:
+        return None
+    name_line = table.lines[index]
+    if results[0].name is None or is_generic_name(results[0].name.text):
+        found = find_name_line(results[0], preceding, table.lines[index + 1 : index + 2])
+        if found is None:
+            return None
+        name_line = found
+        results = [replace(result, name=name_line.cells[0]) for result in results]
+    return Block(results, name_line, preceding) if is_result(results[0], is_in_table) else None
+
+
+def _share_lines(block: Block | None, next_block: Block | None) -> None:
+    """Divide the lines between two blocks at the widest vertical gap."""
+    lines = next_block.preceding if next_block else block.following if block else []
+    split_index = len(lines)
+    if next_block:
+        split_index = _find_split_index(block, next_block)
+        if next_block.name_line in lines:
+            split_index = min(split_index, lines.index(next_block.name_line))
+        next_block.above_count = len(lines) - split_index
+    if block:
+        block.below_count = split_index
+
+
+def _find_split_index(block: Block | None, next_block: Block) -> int:
+    lines = next_block.preceding
+    # Only lines that stand entirely beside or above the next row's own cells can be the top of its tall cell.
+    first_index = len(lines)
+    while first_index > 0 and _can_open_block(lines[first_index - 1], next_block):
+        first_index -= 1
+    if block is None or first_index > 0 or block.line.page is not next_block.line.page:
+        return first_index if block is None or block.above_count or _opens_section(lines, first_index) else len(lines)
+    gaps = [below.box.center_y - above.box.center_y for above, below in pairwise([block.line, *lines, next_block.line])]
+    widest = max(range(len(gaps)), key=gaps.__getitem__)
+    if gaps[widest] > MIN_ROW_GAP_RATIO * gaps[-1]:
+        return widest
+    # Without padding between rows, a centred value has as many lines below it as above it.
+    return min(block.above_count, len(lines)) if block.name_line is block.line and block.above_count else len(lines)
+
+
+def _can_open_block(line: Line, block: Block) -> bool:
+    name = block.results[0].name
+    is_beside_name = name is not None and line.cells[-1].box.left > name.box.right
+    is_wrapped_name = measure_pitch(line.cells[0].box, block.results[0].value.box) < 1
+    return line.page is block.line.page and (is_beside_name or is_wrapped_name)
+
+
+def _opens_section(lines: list[Line], first_index: int) -> bool:
+    return first_index > 0 and lines[first_index - 1].cells[0].is_bold

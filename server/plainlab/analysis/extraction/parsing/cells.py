@@ -1,0 +1,56 @@
+"""Cells: runs of words that no column gap separates."""
+
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
+
+from plainlab.analysis.extraction.page import Box, Word
+
+
+@dataclass(frozen=True, slots=True)
+class Cell:
+    text: str
+    box: Box
+    words: tuple[Word, ...]
+
+    @property
+    def is_bold(self) -> bool:
+        return self.words[0].is_bold
+
+    def slice(self, start: int, end: int) -> "Cell":
+        """Return the part between two offsets of `text`. A cut inside a word is placed proportionally."""
+        if (start, end) == (0, len(self.text)):
+            return self
+        words, edges = [], []
+        offset = 0
+        for word in self.words:
+            first, last = max(start - offset, 0), min(end - offset, len(word.text))
+            if first < last:
+                words.append(word)
+                edges += [word.box.left + word.box.width * index / len(word.text) for index in (first, last)]
+            offset += len(word.text) + 1
+        return Cell(self.text[start:end], Box(edges[0], self.box.top, edges[-1], self.box.bottom), tuple(words))
+
+
+def build_cell(words: Sequence[Word]) -> Cell:
+    return Cell(" ".join(word.text for word in words), merge_boxes(word.box for word in words), tuple(words))
+
+
+def join_cells(cells: Sequence[Cell]) -> Cell:
+    """Concatenate cells for their text, box and words. The result cannot be sliced."""
+    words = tuple(word for cell in cells for word in cell.words)
+    return Cell(" ".join(cell.text for cell in cells), merge_boxes(cell.box for cell in cells), words)
+
+
+def merge_boxes(boxes: Iterable[Box]) -> Box:
+    lefts, tops, rights, bottoms = zip(*((box.left, box.top, box.right, box.bottom) for box in boxes), strict=True)
+    return Box(min(lefts), min(tops), max(rights), max(bottoms))
+
+
+def measure_overlap(first: Box, second: Box) -> float:
+    """Return the horizontal overlap of two boxes; a negative result is the gap between them."""
+    return min(first.right, second.right) - max(first.left, second.left)
+
+
+def measure_pitch(first: Box, second: Box) -> float:
+    """Return the vertical distance between the centres of two boxes, in heights of the smaller one."""
+    return abs(first.center_y - second.center_y) / min(first.height, second.height)

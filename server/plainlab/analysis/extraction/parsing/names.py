@@ -1,0 +1,46 @@
+"""What a text in the name column is: a test, a form field, a note or a range's label."""
+
+import re
+
+from plainlab.analysis.extraction.parsing.conditions import parse_condition
+from plainlab.analysis.extraction.parsing.text import LETTER
+from plainlab.analysis.extraction.parsing.vocabulary import match_start, match_whole
+from plainlab.catalog.matching import match_analyte
+
+_ROW_NUMBER = re.compile(r"^\d{1,3}[.)]\s+")
+_SERVICE_CODE = re.compile(r"^[A-ZА-Я]\d\d(?:\.\d{2,3}){2,3}\s*")
+_EDGE_MARKS = " :=*!•·>-–—‘'\"_~,;."
+_TRAILING_ABBREVIATION = re.compile(rf"{LETTER}\.$")
+
+
+def clean_name(text: str) -> str:
+    """Remove row numbers, service codes and the marks around a printed name."""
+    name = _SERVICE_CODE.sub("", _ROW_NUMBER.sub("", text.lstrip(_EDGE_MARKS)))
+    name = name.rstrip(_EDGE_MARKS.replace(".", ""))
+    return name if _TRAILING_ABBREVIATION.search(name) else name.rstrip(_EDGE_MARKS)
+
+
+def is_known_name(text: str, is_ocr: bool = False) -> bool:
+    return find_analyte_code(text, is_ocr) is not None
+
+
+def find_analyte_code(text: str, is_ocr: bool = False) -> str | None:
+    """Match a name without regard to its unit and section."""
+    match = match_analyte(clean_name(text), "", None, is_ocr)
+    return match.code if match else None
+
+
+def is_generic_name(text: str) -> bool:
+    """Tell whether `text` is a word such as "Result" that stands for the test named in the heading above."""
+    return match_whole("labels", text) == "generic"
+
+
+def is_label(text: str) -> bool:
+    """Tell whether `text` opens a form field ("Age: 54") or a note ("Method: ECLIA")."""
+    return match_start("labels", text) in ("field", "note") and not is_known_name(text)
+
+
+def is_range_label(text: str) -> bool:
+    """Tell whether `text` is mostly range vocabulary, such as "Follicular phase" or "Borderline high"."""
+    condition = parse_condition(text)
+    return condition.is_recognised and condition.unknown_word_count <= 1 and not is_known_name(text)

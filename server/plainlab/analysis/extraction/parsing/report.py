@@ -1,0 +1,48 @@
+"""Runs the parsing stages in order."""
+
+from collections.abc import Sequence
+
+from plainlab.analysis.extraction.page import Page
+from plainlab.analysis.extraction.parsing.blocks import find_blocks
+from plainlab.analysis.extraction.parsing.date_order import detect_date_order
+from plainlab.analysis.extraction.parsing.letterhead import detect_language, find_lab_name, find_sex
+from plainlab.analysis.extraction.parsing.lines import build_lines
+from plainlab.analysis.extraction.parsing.numbers import detect_decimal_separator
+from plainlab.analysis.extraction.parsing.panes import order_panes
+from plainlab.analysis.extraction.parsing.report_dates import find_labelled_dates, select_birth_date, select_lab_date
+from plainlab.analysis.extraction.parsing.rows import build_rows
+from plainlab.analysis.extraction.parsing.tables import split_tables
+from plainlab.analysis.extraction.validation.rows import validate_rows
+from plainlab.analysis.extraction.validation.unread_lines import find_unread_lines
+from plainlab.analysis.printed import PrintedReport
+from plainlab.enums import Language
+
+
+def parse_pages(pages: Sequence[Page]) -> PrintedReport:
+    """Return what `pages` print. The report has no rows if they hold no results."""
+    lines_by_page = [build_lines(page) for page in pages]
+    lines = [line for page_lines in lines_by_page for line in page_lines]
+    texts = [line.text for line in lines]
+    language = detect_language(texts)
+    dates = find_labelled_dates(lines)
+    date_order = detect_date_order(dates, language, texts)
+
+    tables = split_tables([order_panes(page_lines) for page_lines in lines_by_page], date_order.is_day_first)
+    blocks = find_blocks(tables)
+    rows = build_rows(blocks, detect_decimal_separator(texts, default="." if language is Language.EN else ","))
+
+    column_date = max(filter(None, (table.columns.result_date for table in tables)), default=None)
+    lab_date, date_review_reason = select_lab_date(dates, date_order, column_date)
+    letterhead = blocks[0].preceding if blocks else lines
+    return PrintedReport(
+        rows=validate_rows(rows),
+        language=language,
+        page_count=len(pages),
+        lab_date=lab_date,
+        lab_name=find_lab_name(letterhead),
+        sex=find_sex(letterhead),
+        birth_date=select_birth_date(dates, date_order),
+        unread_lines=find_unread_lines(tables, rows),
+        date_review_reason=date_review_reason,
+        page_images={page.index: page.image for page in pages if page.image},
+    )

@@ -1,0 +1,123 @@
+"""Builds a PrintedRow from a result and the lines around it."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from decimal import Decimal
+
+from plainlab.analysis.extraction.page import Box, Page
+from plainlab.analysis.extraction.parsing.blocks import Block
+from plainlab.analysis.extraction.parsing.bounds import find_bounds
+from plainlab.analysis.extraction.parsing.cells import Cell, merge_boxes
+from plainlab.analysis.extraction.parsing.identity import identify_test
+from plainlab.analysis.extraction.parsing.lab_flags import read_lab_flag
+from plainlab.analysis.extraction.parsing.quantities import read_ranges, read_value
+from plainlab.analysis.extraction.parsing.references import Reference, collect_reference
+from plainlab.analysis.extraction.parsing.results import Result
+from plainlab.analysis.extraction.parsing.sections import Section, advance_section
+from plainlab.analysis.extraction.parsing.text import fold_text
+from plainlab.analysis.extraction.parsing.tokens import Kind
+from plainlab.analysis.extraction.parsing.vocabulary import find_category, remove_terms
+from plainlab.analysis.extraction.parsing.wrapping import collect_name_parts, find_unit, join_name
+from plainlab.analysis.printed import LabFlag, PrintedRange, PrintedRow, SourceRegion
+
+_GRADE = re.compile(r"[1-4] ?\+")
+
+
+@dataclass(frozen=True, slots=True)
+class ParsedRow:
+    """A row with the cells that it was read from, which validation inspects."""
+
+    row: PrintedRow
+    result: Result
+    name_parts: tuple[Cell, ...]
+    reference: Reference
+
+
+def build_rows(blocks: Sequence[Block], decimal_separator: str) -> list[ParsedRow]:
+    rows = []
+    section = Section()
+    previous_parts: list[Cell] = []
+    for index, block in enumerate(blocks):
+        neighbours = [other.name_line for other in blocks[max(0, index - 1) : index + 2] if other is not block]
+        name_parts = collect_name_parts(block, previous_parts, neighbours)
+        section = advance_section(section, block.preceding, previous_parts + name_parts)
+        for result_index, result in enumerate(block.results):
+            result = replace(result, unit=find_unit(block)) if result_index == 0 else result
+            reference = collect_reference(block, result_index, name_parts)
+            row = _build_row(result, name_parts, reference, section, decimal_separator)
+            rows.append(ParsedRow(row, result, tuple(name_parts), reference))
+        previous_parts = name_parts
+    return rows
+
+
+def build_region(page: Page, box: Box, value_box: Box | None = None) -> SourceRegion:
+    def scale(box: Box) -> Box:
+        return Box(box.left / page.width, box.top / page.height, box.right / page.width, box.bottom / page.height)
+
+    return SourceRegion(page.index, scale(box), scale(value_box) if value_box else None)
+
+
+def _build_row(
+    result: Result, name_parts: list[Cell], reference: Reference, section: Section, separator: str
+) -> PrintedRow:
+    text_value = _read_text_value(result, reference)
+    unit = result.unit.text if result.unit else next((r.unit for r in reference.ranges if r.unit), "")
+    row = identify_test(join_name(name_parts), unit, section.specimen, bool(text_value), result.line.page.is_ocr)
+    if text_value is None:
+        row = _add_value(row, result, reference, separator)
+    ranges = read_ranges(reference.ranges, row.value, row.unit, row.analyte_code, separator)
+    marks = [mark for mark in result.flags if not (text_value and mark in text_value)]
+    box = merge_boxes([result.line.box, *(part.box for part in name_parts)])
+    row = replace(
+        row,
+        text_value=text_value,
+        ranges=tuple(ranges) or _read_expectation(reference, is_text=text_value is not None),
+        ref_text="\n".join(_list_reference_lines(reference)) or None,
+        lab_flag=read_lab_flag(marks),
+        panel=section.panel,
+        source=build_region(result.line.page, box, result.value.box),
+    )
+    return _resolve_leading_minus(row)
+
+
+def _read_text_value(result: Result, reference: Reference) -> str | None:
+    if result.kind is Kind.LIMIT:
+        return None
+    if result.kind is not Kind.NUMBER:
+        return result.value.text
+    # "2+" is a grade, unless a numeric range shows that the plus marks a high number.
+    grade = _GRADE.fullmatch(result.value.text + "".join(result.flags[:1]))
+    is_count = bool(reference.ranges) and result.unit is not None
+    return grade.group() if grade and not is_count else None
+
+
+def _add_value(row: PrintedRow, result: Result, reference: Reference, separator: str) -> PrintedRow:
+    text, comparator = fold_text(result.value.text), None
+    if result.kind is Kind.LIMIT:
+        bounds = find_bounds(result.value.text)[0]
+        text, comparator = bounds.low or bounds.high or "", bounds.comparator
+    value = read_value(text, reference.ranges, row.unit, row.analyte_code, separator)
+    return replace(row, value=value, comparator=comparator)
+
+
+def _read_expectation(reference: Reference, is_text: bool) -> tuple[PrintedRange, ...]:
+    text = " ".join(reference.lines)
+    expected_text = remove_terms("range_labels", text).strip(" :()[]-–—") if ":" in text else text.strip(" ()[]-–—")
+    if not expected_text or find_category("range_labels", text) == "pointer":
+        return ()
+    is_expectation = is_text or expected_text == "0" or find_category("qualitative", text) == "result"
+    return (PrintedRange(text=text, expected_text=expected_text),) if is_expectation else ()
+
+
+def _list_reference_lines(reference: Reference) -> list[str]:
+    remarks = [cell.text for cell in reference.cells[len(reference.lines) :]]
+    return [*reference.lines, *remarks]
+
+
+def _resolve_leading_minus(row: PrintedRow) -> PrintedRow:
+    """A minus before a value that is below a positive range is the lab's flag, not a sign."""
+    lows = [printed.low for printed in row.ranges if printed.low is not None]
+    if row.value is None or row.value >= 0 or not lows or min(lows) <= Decimal(0):
+        return row
+    return replace(row, value=-row.value, lab_flag=LabFlag.LOW)

@@ -1,0 +1,75 @@
+"""Splits the lines into tables and reads each table twice: to learn its columns, then to read its rows."""
+
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass, field, replace
+
+from plainlab.analysis.extraction.parsing.cells import join_cells
+from plainlab.analysis.extraction.parsing.columns import Columns, Role, infer_column
+from plainlab.analysis.extraction.parsing.evidence import is_certain
+from plainlab.analysis.extraction.parsing.headers import read_header
+from plainlab.analysis.extraction.parsing.lines import Line
+from plainlab.analysis.extraction.parsing.results import Result, read_results
+
+# A header follows its line of dates within this many lines.
+MAX_HEADER_LINE_COUNT = 4
+
+
+@dataclass(slots=True)
+class Table:
+    """The lines of one page under one header. A page's first table has the previous page's header, or none."""
+
+    columns: Columns
+    has_header: bool
+    lines: list[Line] = field(default_factory=list)
+
+
+def split_tables(pages: Sequence[Sequence[Line]], is_day_first: bool) -> list[Table]:
+    tables: list[Table] = []
+    for lines in filter(None, pages):
+        # Two photos of one report do not share their coordinates.
+        is_continued = bool(tables) and not lines[0].page.is_ocr
+        tables.append(Table(tables[-1].columns if is_continued else Columns(), has_header=False))
+        for index, line in enumerate(lines):
+            if columns := read_header(lines, index, is_day_first):
+                tables.append(Table(_keep_dated_columns(tables[-1], columns), has_header=True))
+            else:
+                tables[-1].lines.append(line)
+    for table in tables:
+        table.columns = _infer_columns(table)
+    return tables
+
+
+def _keep_dated_columns(previous: Table, columns: Columns) -> Columns:
+    """Combine a line of dates with the header printed a few lines below it."""
+    is_adjacent = previous.has_header and len(previous.lines) < MAX_HEADER_LINE_COUNT
+    if not (is_adjacent and previous.columns.result_date and columns.result_date is None):
+        return columns
+    headings = [column for column in columns.printed if column.role not in (Role.RESULT, Role.PREVIOUS)]
+    return replace(previous.columns, printed=(*previous.columns.printed, *headings))
+
+
+def _infer_columns(table: Table) -> Columns:
+    results = list(_read_certain_results(table))
+    detached = [result for result in results if result.is_detached]
+    boxes_by_role = {
+        Role.NAME: [result.name.box for result in detached if result.name],
+        Role.RESULT: [result.value.box for result in detached],
+        Role.UNIT: [result.unit.box for result in detached if result.unit and not _is_unit_in_range(result)],
+        Role.RANGE: [join_cells(result.references).box for result in detached if result.references],
+    }
+    if table.columns.has_role(Role.LOW) or table.columns.has_role(Role.HIGH):
+        del boxes_by_role[Role.RANGE]
+    inferred = (infer_column(role, boxes) for role, boxes in boxes_by_role.items())
+    return replace(table.columns, inferred=tuple(filter(None, inferred)) if 2 * len(detached) > len(results) else ())
+
+
+def _read_certain_results(table: Table) -> Iterator[Result]:
+    for line in table.lines:
+        results = read_results(line, table.columns)
+        if results and is_certain(results[0]):
+            yield results[0]
+
+
+def _is_unit_in_range(result: Result) -> bool:
+    unit = result.unit
+    return unit is not None and any(part.box.left <= unit.box.center_x <= part.box.right for part in result.references)

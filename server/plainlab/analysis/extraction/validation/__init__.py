@@ -1,0 +1,1 @@
+"""Checks on parsed rows. A row that fails one is kept and sent to review."""

@@ -1,0 +1,41 @@
+"""Finds the lines that look like a result and gave no row."""
+
+from collections.abc import Sequence
+
+from plainlab.analysis.extraction.parsing.columns import Columns, Role
+from plainlab.analysis.extraction.parsing.lines import Line
+from plainlab.analysis.extraction.parsing.names import is_known_name, is_label, is_range_label
+from plainlab.analysis.extraction.parsing.rows import ParsedRow, build_region
+from plainlab.analysis.extraction.parsing.tables import Table
+from plainlab.analysis.extraction.parsing.tokens import Kind
+from plainlab.analysis.extraction.parsing.values import RANGE_KINDS
+from plainlab.analysis.extraction.parsing.vocabulary import find_category
+from plainlab.analysis.printed import UnreadLine
+
+
+def find_unread_lines(tables: Sequence[Table], rows: Sequence[ParsedRow]) -> tuple[UnreadLine, ...]:
+    read_lines = {parsed.result.line for parsed in rows}
+    used_words = {id(w) for parsed in rows for cell in parsed.name_parts + parsed.reference.cells for w in cell.words}
+    return tuple(
+        UnreadLine(line.text, build_region(line.page, line.box))
+        for table in tables
+        for line in table.lines
+        if line not in read_lines
+        and id(line.cells[0].words[0]) not in used_words
+        and _looks_like_result(line, table.columns)
+    )
+
+
+def _looks_like_result(line: Line, columns: Columns) -> bool:
+    name = line.cells[0].text
+    if len(line.cells) == 1 or is_label(name) or is_range_label(name):
+        return False
+    tokens = [token for token in line.tokens if token.cell is not line.cells[0]]
+    if find_category("qualitative", line.text) == "missing":
+        return False
+    kinds = {token.kind for token in tokens}
+    has_value = any(columns.get_role(token.box) is Role.RESULT and token.kind not in RANGE_KINDS for token in tokens)
+    has_range = not kinds.isdisjoint(RANGE_KINDS)
+    evidence_count = is_known_name(name, line.page.is_ocr) + has_range + (Kind.UNIT in kinds)
+    # In a text layer an empty result cell is empty; OCR may have missed what was there.
+    return (has_value and evidence_count >= 1) or (line.page.is_ocr and evidence_count >= 2)
