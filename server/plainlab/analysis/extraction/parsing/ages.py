@@ -10,11 +10,11 @@ from plainlab.analysis.extraction.parsing.vocabulary import build_pattern, find_
 _YEARS_PER_UNIT = {"year": 1.0, "month": 1 / 12, "week": 7 / 365.25, "day": 1 / 365.25}
 _COUNT = r"\d{1,3}(?:[.,]5)?"
 # "a" before a number is the Spanish "to", and "г" before a slash is a gram.
-_UNIT = rf"(?!a\s*\d){build_pattern('age_units')}{WORD_END}(?!\s?/)\.?"
-_PREFIX = rf"(?:[<>]=?|[≤≥]|{WORD_START}{build_pattern('limits', 'less', 'at_most', 'greater', 'at_least', 'from')})"
+_UNIT = rf"(?!a\s*\d|a\.?\s?m\b){build_pattern('age_units')}{WORD_END}(?!\s?/)\.?"
+_PREFIX = rf"(?:[<>]=?|[≤≥]|{WORD_START}{build_pattern('limits', 'less', 'at_most', 'greater', 'at_least')})"
 _AGE = re.compile(
-    rf"(?P<prefix>{_PREFIX}\s*)?(?<![\d.,])"
-    rf"(?:(?P<first>{_COUNT})\s*(?P<first_unit>{_UNIT})?\s*(?:-|{build_pattern('limits', 'to')})\s*(?P<strict><)?\s*)?"
+    rf"(?P<prefix>(?:{_PREFIX}|{WORD_START}{build_pattern('connectors', 'from')})\s*)?(?<![\d.,])"
+    rf"(?:(?P<first>{_COUNT})\s*(?P<first_unit>{_UNIT})?\s*(?:-|{build_pattern('connectors', 'to')})\s*(?P<strict><)?\s*)?"
     rf"(?P<last>{_COUNT})\s*(?P<plus>\+)?\s*(?P<unit>{_UNIT})"
     rf"(?P<suffix>\s*{build_pattern('limits', 'or_more')}{WORD_END})?"
 )

@@ -50,7 +50,7 @@ def find_blocks(tables: Sequence[Table]) -> list[Block]:
     blocks: list[Block] = []
     pending: list[Line] = []
     for table in tables:
-        is_open = table.has_header or bool(blocks)
+        is_open = table.has_header
         skipped: list[Line] = []
         for index, line in enumerate(table.lines):
             is_in_table = is_open and _is_adjacent(table.lines[max(0, index - len(skipped) - 1) : index + 1], skipped)
@@ -79,7 +79,8 @@ def _read_block(table: Table, index: int, preceding: list[Line], is_in_table: bo
         return None
     name_line = table.lines[index]
     if results[0].name is None or is_generic_name(results[0].name.text):
-        found = find_name_line(results[0], preceding, table.lines[index + 1 : index + 2])
+        following = [line for line in table.lines[index + 1 : index + 2] if not read_results(line, table.columns)]
+        found = find_name_line(results[0], preceding, following)
         if found is None:
             return None
         name_line = found

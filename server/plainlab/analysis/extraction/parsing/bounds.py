@@ -20,11 +20,11 @@ _SIGNED = rf"(?:(?<![\w)])[-+])?{NUMBER}"
 _LESS = r"(?:=\s?<|<\s?(?:(?:or|o|/)\s?)?=|[<≤⩽≦])"
 _GREATER = r"(?:=\s?>|>\s?(?:(?:or|o|/)\s?)?=|[>≥⩾≧])"
 _LIMIT_WORD = build_pattern("limits", "less", "at_most", "greater", "at_least")
-_DASH = rf"(?:--?|\.{{2,3}}|[…~÷]|{build_pattern('limits', 'to')}{WORD_END})"
+_DASH = rf"(?:--?|\.{{2,3}}|[…~÷]|{build_pattern('connectors', 'to')}{WORD_END})"
 _NUMBER_START = r"(?<![\w^])(?<!\d[.,])"
 
 _INTERVAL = (
-    rf"(?:{WORD_START}{build_pattern('limits', 'from')}\s+|(?P<low_sign>{_GREATER})\s*)?"
+    rf"(?:{WORD_START}{build_pattern('connectors', 'from')}\s+|(?P<low_sign>{_GREATER})\s*)?"
     rf"{_NUMBER_START}(?P<low>{_SIGNED})\s*%?\s*{_DASH}\s*(?P<high_sign>{_LESS})?\s*(?P<high>[-+]?{NUMBER})"
 )
 _LIMIT = rf"(?P<sign>{_LESS}|{_GREATER}|{WORD_START}{_LIMIT_WORD}[.:]?)\s*(?P<limit>{_SIGNED})"

@@ -9,7 +9,7 @@ from plainlab.enums import CyclePhase, ReproductiveState, Sex
 
 ADULT_AGE_YEARS = 18.0
 _AGE_GROUPS = {"adult": (ADULT_AGE_YEARS, None), "child": (None, ADULT_AGE_YEARS), "infant": (None, 1.0)}
-_LABEL_TOPICS = ("conditions", "range_labels", "tiers", "age_units", "limits")
+_LABEL_TOPICS = ("conditions", "range_labels", "tiers", "age_units", "limits", "connectors")
 
 
 @dataclass(frozen=True, slots=True)

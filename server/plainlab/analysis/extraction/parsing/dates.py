@@ -18,7 +18,7 @@ NUMERIC_DATE = (
 # OCR reads a comma for a point and inserts spaces; a four-digit year still makes the date recognisable.
 _LOOSE_DATE = rf"(?<![\d.,/])(?P<first>\d\d?) ?(?P<separator>[-.,/]) ?(?P<second>\d\d?) ?[-.,/] ?(?P<year>{_YEAR})"
 _DAY_MONTH = (
-    rf"(?<![\d:])(?P<day>\d\d?){_DAY_SUFFIX}[\s./-]*(?:de |d'|of )?(?P<month>{_MONTH_NAME})[\s.,/-]*(?:del? )?"
+    rf"(?<![\w:])(?P<day>\d\d?){_DAY_SUFFIX}[\s./-]*(?:de |d'|of )?(?P<month>{_MONTH_NAME})[\s.,/-]*(?:del? )?"
     rf"(?P<year>{_YEAR}|\d\d(?![:\w]))"
 )
 _MONTH_DAY = rf"{WORD_START}(?P<month>{_MONTH_NAME})[\s./-]*(?P<day>\d\d?){_DAY_SUFFIX}[\s,/-]+(?P<year>{_YEAR})"

@@ -92,7 +92,9 @@ def _is_sentence(result: Result) -> bool:
         return not result.is_detached and count_words(cell.text) > MAX_TEXT_VALUE_WORD_COUNT
     trailing = [part for part in result.remainder if measure_overlap(part.box, cell.box) > 0]
     is_text_after = sum(count_words(part.text) for part in trailing) > MAX_TRAILING_WORD_COUNT
-    is_prose_range = any(parse_condition(p.text).unknown_word_count > MAX_REFERENCE_WORD_COUNT for p in result.references)
+    is_prose_range = any(
+        parse_condition(p.text).unknown_word_count > MAX_REFERENCE_WORD_COUNT for p in result.references
+    )
     is_long_text = result.kind is Kind.QUALITATIVE and count_words(result.value.text) > MAX_TRAILING_WORD_COUNT + 1
     return is_text_after or is_prose_range or is_long_text or (cell.text.endswith(".") and not _is_known(result))
 

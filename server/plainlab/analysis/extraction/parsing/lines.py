@@ -19,7 +19,7 @@ MAX_SPACE_HEIGHTS = 0.8
 MAX_SPACE_CHARACTERS = 1.65
 
 
-@dataclass(frozen=True, slots=True, eq=False)
+@dataclass(frozen=True, slots=True, eq=False, repr=False)
 class Token:
     """A typed span of `cell`; `part` holds its own text and box."""
 
@@ -39,7 +39,8 @@ class Token:
         return self.part.box
 
 
-@dataclass(frozen=True, eq=False)
+# No repr: an exception message must not carry the report's text into a log.
+@dataclass(frozen=True, eq=False, repr=False)
 class Line:
     page: Page
     cells: tuple[Cell, ...]

@@ -34,7 +34,9 @@ def collect_reference(block: Block, result_index: int, name_parts: Sequence[Cell
     """The range column comes first. Remarks under the row count when it has no range, or one for certain patients."""
     result = block.results[result_index]
     above = [cell for line in block.above if (cell := _find_column_text(line, result, name_parts))]
-    below = [cell for line in _limit_to_cell(block.below, result) if (cell := _find_column_text(line, result, name_parts))]
+    below = [
+        cell for line in _limit_to_cell(block.below, result) if (cell := _find_column_text(line, result, name_parts))
+    ]
     own = [join_cells(result.references)] if result.references else []
     cells = [*above, *own, *below] if result_index == 0 else own
     lines = [_join_bounds(result) if cell in own else cell.text for cell in cells]
@@ -60,7 +62,9 @@ def _join_bounds(result: Result) -> str:
         return f"≤ {match[1]}"
     if re.fullmatch(NUMBER, text) and roles in ([Role.LOW], [Role.HIGH]):
         return f"{'≥' if roles == [Role.LOW] else '≤'} {text}"
-    return " - ".join(part.text for part in result.references) if _TWO_BOUNDS.fullmatch(text) and len(roles) == 2 else text
+    return (
+        " - ".join(part.text for part in result.references) if _TWO_BOUNDS.fullmatch(text) and len(roles) == 2 else text
+    )
 
 
 def _limit_to_cell(lines: list[Line], result: Result) -> Iterator[Line]:

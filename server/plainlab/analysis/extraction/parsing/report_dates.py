@@ -42,7 +42,9 @@ def find_labelled_dates(lines: Sequence[Line]) -> list[LabelledDate]:
             label = _read_inline_label(line.text[label_start : printed.start], line.text[printed.end :])
             if label in (None, "generic"):
                 label = _read_caption(cell, lines[max(0, index - 3) : index + 2], line) or label
-            is_disputed = any(word.is_disputed and word.text in line.text[printed.start : printed.end] for word in cell.words)
+            is_disputed = any(
+                word.is_disputed and word.text in line.text[printed.start : printed.end] for word in cell.words
+            )
             labelled_dates.append(LabelledDate(printed, label, line.page.index, is_disputed))
             label_start = printed.end
     return labelled_dates
@@ -69,7 +71,9 @@ def select_birth_date(dates: Sequence[LabelledDate], order: DateOrder) -> date |
     birth_date = births[0].printed.resolve(order.is_day_first)
     others = [labelled.printed.resolve(order.is_day_first) for labelled in dates if labelled.label in _list_labels()]
     if births[0].printed.has_short_year and birth_date > max(others, default=date.today()):
-        return birth_date.replace(year=birth_date.year - 100, day=min(birth_date.day, 28 if birth_date.month == 2 else 31))
+        return birth_date.replace(
+            year=birth_date.year - 100, day=min(birth_date.day, 28 if birth_date.month == 2 else 31)
+        )
     return birth_date
 
 

@@ -63,7 +63,9 @@ def find_unit(block: Block) -> Cell | None:
     unit = block.results[0].unit
     for line in [*block.below[:1], *block.above[-1:]]:
         for cell in line.cells:
-            if measure_pitch(cell.box, block.results[0].value.box) > MAX_WRAP_PITCH or cell.box.right < _get_left(block):
+            if measure_pitch(cell.box, block.results[0].value.box) > MAX_WRAP_PITCH or cell.box.right < _get_left(
+                block
+            ):
                 continue
             if unit is None and [span.kind for span in scan_text(cell.text)] == [Kind.UNIT]:
                 unit = cell

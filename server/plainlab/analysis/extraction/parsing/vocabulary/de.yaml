@@ -19,10 +19,11 @@ limits:
   at_most: [bis zu, bis, höchstens]
   greater: [über, grösser als, größer als, grösser, größer, mehr als]
   at_least: [ab, mindestens, mind]
-  from: [von, zwischen]
-  to: [bis, und]
   or_less: [oder weniger]
   or_more: [oder mehr, und mehr, und älter]
+connectors:
+  from: [von, zwischen]
+  to: [bis, und]
 age_units:
   year: [jahren, jahre, jahr, lj, j]
   month: [monaten, monate, monat, mon]

@@ -25,10 +25,11 @@ limits:
   at_most: [up to, upto, max, maximum, not more than, no more than, less than or equal to, at or below]
   greater: [greater than, more than, higher than, above, over, older than, gt]
   at_least: [at least, min, minimum, greater than or equal to, at or above]
-  from: [from, between]
-  to: [to, and]
   or_less: [or less, or lower, or below, and below, and under]
   or_more: [or more, or greater, or higher, or above, and above, and over, and older, or older, and up]
+connectors:
+  from: [from, between]
+  to: [to, and]
 age_units:
   year: [years, year, yrs, yr, y]
   month: [months, month, mos, mo, mths]

@@ -24,10 +24,11 @@ limits:
   greater: [mayor de, mayor a, mayor que, mayores de, mayores a, mayor, mas de, superior a, superior, sup a, sup,
     por encima de]
   at_least: [desde, minimo, a partir de, mayor o igual a, mayor o igual que, mayor o igual de, igual o mayor a]
-  from: [de, entre, desde]
-  to: [a, hasta, y]
   or_less: [o menos, o menor, o inferior]
   or_more: [o mas, o mayor, o superior, y mas, en adelante]
+connectors:
+  from: [de, entre, desde]
+  to: [a, hasta, y]
 age_units:
   year: [anos, ano, anys, a]
   month: [meses, mes]
