@@ -1,11 +1,72 @@
-from collections.abc import Sequence
+"""Renders what the app shows of the original: the crop that a row was read from, and a page preview."""
 
+from contextlib import closing
+
+from PIL import Image, ImageDraw
+
+from plainlab.analysis.extraction.decoding.images import decode_image, encode_jpeg
+from plainlab.analysis.extraction.decoding.inspection import PDF_MEDIA_TYPE, detect_media_type
+from plainlab.analysis.extraction.decoding.pdf import open_pdf, render_pdf_page
+from plainlab.analysis.extraction.decoding.text_runs import rotate_upright
+from plainlab.analysis.extraction.page import Box
 from plainlab.analysis.printed import SourceRegion
 
+PDF_DPI = 200
+MAX_CROP_SIZE = (1400, 1400)
+MAX_PREVIEW_SIZE = (2400, 12_000)
+OUTLINE_COLOR = (217, 119, 6)
+# In units of the height of the row's value.
+CROP_MARGIN = 0.9
+OUTLINE_MARGIN = 0.25
+OUTLINE_WIDTH = 0.09
+MAX_LINE_HEIGHT_PIXELS = 60
 
-def render_crop(files: Sequence[bytes], region: SourceRegion) -> bytes:
-    raise NotImplementedError
+
+def render_crop(data: bytes, region: SourceRegion, pdf_page_index: int = 0) -> bytes:
+    """Return a JPEG of `region` with its value outlined.
+
+    `data` is the Page.image of an OCR page. For any other page it is the PDF, and `pdf_page_index` counts within it.
+    """
+    page_image = load_page_image(data, pdf_page_index)
+    box = scale_box(region.box, page_image)
+    value_box = region.value_box and scale_box(region.value_box, page_image)
+    line_height = min((value_box or box).height, MAX_LINE_HEIGHT_PIXELS)
+    if value_box:
+        ImageDraw.Draw(page_image).rounded_rectangle(
+            expand_box(value_box, OUTLINE_MARGIN * line_height, page_image),
+            radius=OUTLINE_MARGIN * line_height,
+            outline=OUTLINE_COLOR,
+            width=max(2, round(OUTLINE_WIDTH * line_height)),
+        )
+    crop = page_image.crop(expand_box(box, CROP_MARGIN * line_height, page_image))
+    crop.thumbnail(MAX_CROP_SIZE)
+    return encode_jpeg(crop)
 
 
-def render_page(files: Sequence[bytes], page_index: int) -> bytes:
-    raise NotImplementedError
+def render_preview(data: bytes, pdf_page_index: int = 0) -> bytes:
+    """Return a JPEG of an uploaded image, or of one page of an uploaded PDF."""
+    page_image = load_page_image(data, pdf_page_index)
+    page_image.thumbnail(MAX_PREVIEW_SIZE)
+    return encode_jpeg(page_image)
+
+
+def load_page_image(data: bytes, pdf_page_index: int) -> Image.Image:
+    if detect_media_type(data) != PDF_MEDIA_TYPE:
+        return decode_image(data)
+    with open_pdf(data) as document, closing(document[pdf_page_index]) as pdf_page:
+        with closing(pdf_page.get_textpage()) as text_page:
+            rotate_upright(pdf_page, text_page)
+        return render_pdf_page(pdf_page, PDF_DPI).convert("RGB")
+
+
+def scale_box(box: Box, image: Image.Image) -> Box:
+    return Box(box.left * image.width, box.top * image.height, box.right * image.width, box.bottom * image.height)
+
+
+def expand_box(box: Box, margin: float, image: Image.Image) -> tuple[int, int, int, int]:
+    """Return whole pixels within the image, at least one each way."""
+    left = min(max(0, round(box.left - margin)), image.width - 1)
+    top = min(max(0, round(box.top - margin)), image.height - 1)
+    right = max(min(image.width, round(box.right + margin)), left + 1)
+    bottom = max(min(image.height, round(box.bottom + margin)), top + 1)
+    return left, top, right, bottom

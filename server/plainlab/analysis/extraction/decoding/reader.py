@@ -3,10 +3,15 @@
 from collections.abc import Iterator, Sequence
 from contextlib import closing
 
+from PIL import Image
+
+from plainlab.analysis.extraction.decoding.images import decode_image
 from plainlab.analysis.extraction.decoding.inspection import PDF_MEDIA_TYPE, check_page_count, inspect_file
-from plainlab.analysis.extraction.decoding.pdf import open_pdf
+from plainlab.analysis.extraction.decoding.pdf import open_pdf, render_pdf_page
 from plainlab.analysis.extraction.decoding.text_layer import read_text_layer
 from plainlab.analysis.extraction.page import Page
+
+OCR_DPI = 300
 
 
 def read_pages(files: Sequence[bytes]) -> Iterator[Page]:
@@ -17,6 +22,8 @@ def read_pages(files: Sequence[bytes]) -> Iterator[Page]:
     for data, file_info in zip(files, file_infos, strict=True):
         if file_info.media_type == PDF_MEDIA_TYPE:
             yield from read_pdf_pages(data, first_index)
+        else:
+            yield recognize_image(decode_image(data), first_index)
         first_index += file_info.page_count
 
 
@@ -26,4 +33,14 @@ def read_pdf_pages(data: bytes, first_index: int) -> Iterator[Page]:
             with closing(pdf_page):
                 words = read_text_layer(pdf_page)
                 width, height = pdf_page.get_size()
-            yield Page(index, width, height, tuple(words))
+                page = Page(index, width, height, tuple(words))
+                if not words:
+                    page = recognize_image(render_pdf_page(pdf_page, OCR_DPI, is_grayscale=True), index)
+            yield page
+
+
+def recognize_image(image: Image.Image, index: int) -> Page:
+    # Imported on first use: OpenCV and Tesseract take longer to load than a text PDF takes to read.
+    from plainlab.analysis.extraction.ocr.pipeline import recognize_page
+
+    return recognize_page(image, index)

@@ -1,0 +1,61 @@
+"""Erases table rules, dotted rules and dot leaders, which the recogniser would read as characters."""
+
+import cv2
+
+from plainlab.analysis.extraction.ocr.raster import (
+    GLYPH_HEIGHT,
+    Raster,
+    apply_closing,
+    apply_dilation,
+    apply_opening,
+    apply_threshold,
+    find_components,
+)
+
+# In glyph heights.
+MIN_HORIZONTAL_LENGTH = 3.5
+MIN_VERTICAL_LENGTH = 2.4
+MAX_RULE_THICKNESS = 0.38
+MAX_DOT_GAP = 0.75
+MIN_DIVIDER_HEIGHT = 1.45
+MIN_DIVIDER_ELONGATION = 6
+RULE_INK_LEVEL = 70
+
+
+def erase_rules(ink: Raster) -> Raster:
+    return erase_broken_rules(erase_solid_rules(ink))
+
+
+def erase_solid_rules(ink: Raster) -> Raster:
+    """Subtract the ink of long strokes, which leaves what is darker in a glyph that crosses one."""
+    horizontal = apply_opening(ink, MIN_HORIZONTAL_LENGTH * GLYPH_HEIGHT, 1)
+    # Blurred letters merge into a long band too, but it is thicker than a rule.
+    bands = apply_opening(horizontal, 1, MAX_RULE_THICKNESS * GLYPH_HEIGHT)
+    horizontal = apply_threshold(cv2.subtract(horizontal, bands), RULE_INK_LEVEL)
+    text = apply_opening(
+        apply_closing(apply_threshold(ink, 100), 0.5 * GLYPH_HEIGHT, 1), 2 * GLYPH_HEIGHT, 0.42 * GLYPH_HEIGHT
+    )
+    long_horizontal = apply_opening(horizontal, 3 * MIN_HORIZONTAL_LENGTH * GLYPH_HEIGHT, 1)
+    horizontal = cv2.bitwise_or(cv2.subtract(horizontal, text), long_horizontal)
+    vertical = apply_threshold(apply_opening(ink, 1, MIN_VERTICAL_LENGTH * GLYPH_HEIGHT), RULE_INK_LEVEL)
+    rules = cv2.bitwise_or(apply_dilation(horizontal, 7, 3), apply_dilation(vertical, 3, 7))
+    return cv2.subtract(ink, rules)
+
+
+def erase_broken_rules(ink: Raster) -> Raster:
+    """Erase rows and columns of dots or dashes, the remains of solid rules, and short dividers between cells."""
+    components = find_components(apply_threshold(ink))
+    widths, heights = components.widths / GLYPH_HEIGHT, components.heights / GLYPH_HEIGHT
+    is_flat, is_narrow = heights <= MAX_RULE_THICKNESS, (widths <= MAX_RULE_THICKNESS) & (heights <= 0.55)
+    gap = MAX_DOT_GAP * GLYPH_HEIGHT
+    rows = apply_closing(apply_dilation(components.build_mask(is_flat), 1, 3), gap, 1)
+    rows = apply_opening(rows, 2.5 * GLYPH_HEIGHT, 1)
+    columns = apply_closing(apply_dilation(components.build_mask(is_narrow), 3, 1), 1, 0.6 * gap)
+    columns = apply_opening(columns, 1, 1.6 * GLYPH_HEIGHT)
+    centers = components.tops + components.heights // 2, components.lefts + components.widths // 2
+    is_rule = (is_flat & (rows[centers] > 0)) | (is_narrow & (columns[centers] > 0))
+    is_rule |= (heights >= MIN_DIVIDER_HEIGHT) & (heights >= MIN_DIVIDER_ELONGATION * widths)
+    is_rule |= (heights > 2.5) & (components.areas < 0.12 * components.widths * components.heights)
+    is_rule |= is_flat & (widths > 2)
+    halo = apply_dilation(components.build_mask(is_rule), 5, 5) & ~components.build_mask(~is_rule)
+    return cv2.subtract(ink, halo)
