@@ -1,11 +1,12 @@
 """Renders what the app shows of the original: the crop that a row was read from, and a page preview."""
 
+from collections.abc import Sequence
 from contextlib import closing
 
 from PIL import Image, ImageDraw
 
 from plainlab.analysis.extraction.decoding.images import decode_image, encode_jpeg
-from plainlab.analysis.extraction.decoding.inspection import PDF_MEDIA_TYPE, detect_media_type
+from plainlab.analysis.extraction.decoding.inspection import PDF_MEDIA_TYPE, inspect_file
 from plainlab.analysis.extraction.decoding.pdf import open_pdf, render_pdf_page
 from plainlab.analysis.extraction.decoding.text_runs import rotate_upright
 from plainlab.analysis.extraction.page import Box
@@ -22,12 +23,9 @@ OUTLINE_WIDTH = 0.09
 MAX_LINE_HEIGHT_PIXELS = 60
 
 
-def render_crop(data: bytes, region: SourceRegion, pdf_page_index: int = 0) -> bytes:
-    """Return a JPEG of `region` with its value outlined.
-
-    `data` is the Page.image of an OCR page. For any other page it is the PDF, and `pdf_page_index` counts within it.
-    """
-    page_image = load_page_image(data, pdf_page_index)
+def render_crop(files: Sequence[bytes], region: SourceRegion) -> bytes:
+    """Return a JPEG of `region` with its value outlined. For an OCR page, pass its Page.image as page 0."""
+    page_image = load_page_image(files, region.page_index)
     box = scale_box(region.box, page_image)
     value_box = region.value_box and scale_box(region.value_box, page_image)
     line_height = min((value_box or box).height, MAX_LINE_HEIGHT_PIXELS)
@@ -43,16 +41,25 @@ def render_crop(data: bytes, region: SourceRegion, pdf_page_index: int = 0) -> b
     return encode_jpeg(crop)
 
 
-def render_preview(data: bytes, pdf_page_index: int = 0) -> bytes:
-    """Return a JPEG of an uploaded image, or of one page of an uploaded PDF."""
-    page_image = load_page_image(data, pdf_page_index)
+def render_page(files: Sequence[bytes], page_index: int) -> bytes:
+    """Return a JPEG of a whole page as it was uploaded."""
+    page_image = load_page_image(files, page_index)
     page_image.thumbnail(MAX_PREVIEW_SIZE)
     return encode_jpeg(page_image)
 
 
-def load_page_image(data: bytes, pdf_page_index: int) -> Image.Image:
-    if detect_media_type(data) != PDF_MEDIA_TYPE:
-        return decode_image(data)
+def load_page_image(files: Sequence[bytes], page_index: int) -> Image.Image:
+    first_index = 0
+    for data in files:
+        file_info = inspect_file(data)
+        if page_index < first_index + file_info.page_count:
+            is_pdf = file_info.media_type == PDF_MEDIA_TYPE
+            return load_pdf_page_image(data, page_index - first_index) if is_pdf else decode_image(data)
+        first_index += file_info.page_count
+    raise IndexError(f"page_index={page_index} is out of range for page_count={first_index}")
+
+
+def load_pdf_page_image(data: bytes, pdf_page_index: int) -> Image.Image:
     with open_pdf(data) as document, closing(document[pdf_page_index]) as pdf_page:
         with closing(pdf_page.get_textpage()) as text_page:
             rotate_upright(pdf_page, text_page)

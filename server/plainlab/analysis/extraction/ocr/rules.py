@@ -5,6 +5,7 @@ import cv2
 from plainlab.analysis.extraction.ocr.raster import (
     GLYPH_HEIGHT,
     Raster,
+    Vector,
     apply_closing,
     apply_dilation,
     apply_opening,
@@ -53,9 +54,9 @@ def erase_broken_rules(ink: Raster) -> Raster:
     columns = apply_closing(apply_dilation(components.build_mask(is_narrow), 3, 1), 1, 0.6 * gap)
     columns = apply_opening(columns, 1, 1.6 * GLYPH_HEIGHT)
     centers = components.tops + components.heights // 2, components.lefts + components.widths // 2
-    is_rule = (is_flat & (rows[centers] > 0)) | (is_narrow & (columns[centers] > 0))
+    is_rule: Vector = (is_flat & (rows[centers] > 0)) | (is_narrow & (columns[centers] > 0))
     is_rule |= (heights >= MIN_DIVIDER_HEIGHT) & (heights >= MIN_DIVIDER_ELONGATION * widths)
     is_rule |= (heights > 2.5) & (components.areas < 0.12 * components.widths * components.heights)
     is_rule |= is_flat & (widths > 2)
-    halo = apply_dilation(components.build_mask(is_rule), 5, 5) & ~components.build_mask(~is_rule)
+    halo = cv2.subtract(apply_dilation(components.build_mask(is_rule), 5, 5), components.build_mask(~is_rule))
     return cv2.subtract(ink, halo)

@@ -91,7 +91,7 @@ def choose_spelling(candidates: list[Candidate]) -> Candidate:
 
 
 def vote_on_numbers(candidates: list[Candidate]) -> Verdict:
-    """The most common digits win. Among them a separator or comparator wins: it is lost far more often than invented."""
+    """The most common digits win. Then a separator or comparator wins: it is lost more often than invented."""
     numeric = [candidate for candidate in candidates if candidate.digits]
     digit_votes: Counter[str] = Counter()
     for candidate in numeric:
