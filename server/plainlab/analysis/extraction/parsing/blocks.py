@@ -1,8 +1,8 @@
 """Finds the result lines of each table and shares the other lines out among them."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field, replace
-from itertools import pairwise
+from itertools import pairwise, takewhile
 
 from plainlab.analysis.extraction.parsing.cells import measure_pitch
 from plainlab.analysis.extraction.parsing.evidence import is_result
@@ -11,6 +11,7 @@ from plainlab.analysis.extraction.parsing.name_lines import find_name_line
 from plainlab.analysis.extraction.parsing.names import is_generic_name
 from plainlab.analysis.extraction.parsing.results import Result, read_results
 from plainlab.analysis.extraction.parsing.tables import Table
+from plainlab.analysis.extraction.parsing.vocabulary import match_whole
 
 # A table ends at a vertical gap of this many text heights, or after this many lines without a result.
 MAX_ROW_PITCH = 4
@@ -70,7 +71,13 @@ def _is_adjacent(lines: list[Line], skipped: list[Line]) -> bool:
     # The lines of a tall range cell do not end the table.
     left_lines = [line for line in skipped if line.box.left < lines[-1].cells[0].box.right]
     pitches = (measure_pitch(first.cells[0].box, second.cells[0].box) for first, second in pairwise(lines))
-    return len(left_lines) <= MAX_SKIPPED_LINE_COUNT and all(pitch <= MAX_ROW_PITCH for pitch in pitches)
+    if len(left_lines) > MAX_SKIPPED_LINE_COUNT or any(_is_note_heading(line) for line in left_lines):
+        return False
+    return all(pitch <= MAX_ROW_PITCH for pitch in pitches)
+
+
+def _is_note_heading(line: Line) -> bool:
+    return match_whole("labels", line.text) == "note" and line.text.endswith(":")
 
 
 def _read_block(table: Table, index: int, preceding: list[Line], is_in_table: bool) -> Block | None:
@@ -102,27 +109,31 @@ def _share_lines(block: Block | None, next_block: Block | None) -> None:
 
 
 def _find_split_index(block: Block | None, next_block: Block) -> int:
+    """Return the index of the first line of a tall cell that starts above the next block's value, if there is one."""
     lines = next_block.preceding
-    # Only lines that stand entirely beside or above the next row's own cells can be the top of its tall cell.
-    first_index = len(lines)
-    while first_index > 0 and _can_open_block(lines[first_index - 1], next_block):
-        first_index -= 1
-    if block is None or first_index > 0 or block.line.page is not next_block.line.page:
-        return first_index if block is None or block.above_count or _opens_section(lines, first_index) else len(lines)
-    gaps = [below.box.center_y - above.box.center_y for above, below in pairwise([block.line, *lines, next_block.line])]
-    widest = max(range(len(gaps)), key=gaps.__getitem__)
-    if gaps[widest] > MIN_ROW_GAP_RATIO * gaps[-1]:
-        return widest
-    # Without padding between rows, a centred value has as many lines below it as above it.
-    return min(block.above_count, len(lines)) if block.name_line is block.line and block.above_count else len(lines)
+    first_index = len(lines) - _count_cell_lines(reversed(lines), next_block)
+    previous = lines[first_index - 1] if first_index else block.line if block else None
+    if previous and previous.page is next_block.line.page:
+        levels = [line.box.center_y for line in (previous, *lines[first_index:], next_block.line)]
+        gaps = [below - above for above, below in pairwise(levels)]
+        if max(gaps) > MIN_ROW_GAP_RATIO * gaps[-1]:
+            return first_index + gaps.index(max(gaps))
+        if block and first_index == 0:
+            # Without padding between rows, a centred value has as many lines below it as above it.
+            is_centred = block.name_line is block.line and block.above_count > 0
+            return min(block.above_count, len(lines)) if is_centred else len(lines)
+        if block and not previous.cells[0].is_bold:
+            return len(lines)
+    return max(first_index, len(lines) - _count_cell_lines(next_block.following, next_block))
 
 
-def _can_open_block(line: Line, block: Block) -> bool:
-    name = block.results[0].name
-    is_beside_name = name is not None and line.cells[-1].box.left > name.box.right
-    is_wrapped_name = measure_pitch(line.cells[0].box, block.results[0].value.box) < 1
-    return line.page is block.line.page and (is_beside_name or is_wrapped_name)
+def _count_cell_lines(lines: Iterable[Line], block: Block) -> int:
+    """Count the leading `lines` that can be part of the block's cells: beside its name, or half a line away."""
+    result = block.results[0]
 
+    def is_cell_line(line: Line) -> bool:
+        is_beside_name = result.name is not None and line.cells[-1].box.left > result.name.box.right
+        is_half_line = measure_pitch(line.cells[0].box, result.value.box) < 1
+        return line.page is result.line.page and (is_beside_name or is_half_line)
 
-def _opens_section(lines: list[Line], first_index: int) -> bool:
-    return first_index > 0 and lines[first_index - 1].cells[0].is_bold
+    return len(list(takewhile(is_cell_line, lines)))

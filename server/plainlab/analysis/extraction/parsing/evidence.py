@@ -43,17 +43,19 @@ def is_result(result: Result, is_in_table: bool) -> bool:
         return True
     is_in_columns = result.is_aligned and result.is_detached and _is_name_aligned(result)
     if result.kind is Kind.TEXT:
-        return is_in_columns and (is_in_table or bool(result.references)) and _is_text_value(result)
+        return is_in_columns and (is_in_table or _is_known(result)) and _is_text_value(result)
+    if not (is_in_table or _is_known(result) or _has_known_unit(result)):
+        return False
     if result.kind in RANGE_KINDS:
         return _is_bounded_result(result, is_in_columns)
     if is_in_columns:
-        return is_in_table or _is_known(result) or result.unit is not None or bool(result.references)
+        return True
     if result.columns.get_inferred_box(Role.RESULT) and not (result.references or result.unit):
         return result.kind is Kind.QUALITATIVE and result.is_detached and _is_known(result)
     if _is_known(result):
         return result.is_detached or is_in_table or result.kind is Kind.QUALITATIVE
     has_companion = result.unit is not None or bool(result.references)
-    return is_in_table and (has_companion or (result.is_detached and result.kind is Kind.QUALITATIVE))
+    return is_in_table and (has_companion or result.kind is Kind.QUALITATIVE)
 
 
 def _is_bounded_result(result: Result, is_in_columns: bool) -> bool:
@@ -88,7 +90,7 @@ def _is_excluded(result: Result) -> bool:
 def _is_sentence(result: Result) -> bool:
     """Tell whether words go on after a value that runs on from its name."""
     cell = next(cell for cell in result.line.cells if cell.box.left <= result.value.box.center_x <= cell.box.right)
-    if cell is not result.line.cells[0]:
+    if result.name is None or measure_overlap(cell.box, result.name.box) <= 0:
         return not result.is_detached and count_words(cell.text) > MAX_TEXT_VALUE_WORD_COUNT
     trailing = [part for part in result.remainder if measure_overlap(part.box, cell.box) > 0]
     is_text_after = sum(count_words(part.text) for part in trailing) > MAX_TRAILING_WORD_COUNT
@@ -101,6 +103,10 @@ def _is_sentence(result: Result) -> bool:
 
 def _is_known(result: Result) -> bool:
     return result.name is not None and is_known_name(result.name.text, result.line.page.is_ocr)
+
+
+def _has_known_unit(result: Result) -> bool:
+    return result.unit is not None and parse_unit(result.unit.text) is not None
 
 
 def _has_range(result: Result) -> bool:
@@ -119,4 +125,9 @@ def _is_text_value(result: Result) -> bool:
     text = result.value.text
     if find_category("qualitative", text) == "missing" or is_label(text) or not count_words(text):
         return False
-    return count_words(text) <= MAX_TEXT_VALUE_WORD_COUNT and not re.search(r"\d:\d\d", text)
+    if result.name is None or result.name.words[0] is not result.line.cells[0].words[0]:
+        return False
+    column, box = result.columns.get_inferred_box(Role.RESULT), result.value.box
+    offsets = (box.left - column.left, box.center_x - column.center_x, box.right - column.right) if column else (0,)
+    is_flush = min(map(abs, offsets)) <= box.height
+    return is_flush and count_words(text) <= MAX_TEXT_VALUE_WORD_COUNT and not re.search(r"\d:\d\d", text)

@@ -9,11 +9,13 @@ from plainlab.analysis.extraction.page import Box, Page, Word
 from plainlab.analysis.extraction.parsing.bounds import Bounds
 from plainlab.analysis.extraction.parsing.cells import Cell, build_cell, merge_boxes
 from plainlab.analysis.extraction.parsing.tokens import Kind, scan_text
-from plainlab.analysis.extraction.parsing.words import clean_words
+from plainlab.analysis.extraction.parsing.words import clean_words, find_footnote_labels, strip_footnote_labels
 
 # As a share of the smaller word's height.
 MIN_LINE_OVERLAP = 0.55
 MAX_WORD_OVERLAP = 0.6
+# A much larger word is a watermark or a logo that spans several lines.
+MAX_HEIGHT_RATIO = 2.8
 # A gap starts a new cell when it exceeds both limits; the second one keeps monospaced text together.
 MAX_SPACE_HEIGHTS = 0.8
 MAX_SPACE_CHARACTERS = 1.65
@@ -64,7 +66,9 @@ class Line:
 
 def build_lines(page: Page) -> list[Line]:
     """Return the page's lines from top to bottom."""
-    lines = [Line(page, _split_cells(words)) for words in _chain_words(clean_words(page.words))]
+    labels = () if page.is_ocr else find_footnote_labels(page.words)
+    chains = _chain_words(clean_words(page.words))
+    lines = [Line(page, _split_cells(strip_footnote_labels(words, labels))) for words in chains]
     return sorted(lines, key=lambda line: sum(cell.box.center_y for cell in line.cells) / len(line.cells))
 
 
@@ -92,6 +96,8 @@ def _chain_words(words: list[Word]) -> list[list[Word]]:
 
 def _can_follow(previous: Box, box: Box) -> bool:
     height = min(previous.height, box.height)
+    if max(previous.height, box.height) > MAX_HEIGHT_RATIO * height:
+        return False
     vertical_overlap = min(previous.bottom, box.bottom) - max(previous.top, box.top)
     return vertical_overlap >= MIN_LINE_OVERLAP * height and previous.right - box.left <= MAX_WORD_OVERLAP * height
 

@@ -42,6 +42,9 @@ def find_name_line(result: Result, preceding: Sequence[Line], following: Sequenc
 
 def _stands_alone(result: Result) -> bool:
     """Reject a range's line, the end labels of a gauge and the numbers along a chart's axis."""
+    is_after_range = any(part.box.right < result.value.box.left for part in result.references + result.remainder)
+    if is_after_range and result.kind is not Kind.NUMBER:
+        return False
     if result.kind in RANGE_KINDS:
         is_tier = any(count_words(part.text) for part in result.remainder + result.references) and not result.is_aligned
         return not is_tier and (result.is_aligned or (result.kind is Kind.LIMIT and result.unit is not None))

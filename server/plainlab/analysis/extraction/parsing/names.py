@@ -6,6 +6,7 @@ from plainlab.analysis.extraction.parsing.conditions import parse_condition
 from plainlab.analysis.extraction.parsing.text import LETTER
 from plainlab.analysis.extraction.parsing.vocabulary import match_start, match_whole
 from plainlab.catalog.matching import match_analyte
+from plainlab.enums import Specimen
 
 _ROW_NUMBER = re.compile(r"^\d{1,3}[.)]\s+")
 _SERVICE_CODE = re.compile(r"^[A-ZА-Я]\d\d(?:\.\d{2,3}){2,3}\s*")
@@ -26,7 +27,8 @@ def is_known_name(text: str, is_ocr: bool = False) -> bool:
 
 def find_analyte_code(text: str, is_ocr: bool = False) -> str | None:
     """Match a name without regard to its unit and section."""
-    match = match_analyte(clean_name(text), "", None, is_ocr)
+    name = clean_name(text)
+    match = match_analyte(name, "", None, is_ocr) or match_analyte(name, "", Specimen.URINE, is_ocr)
     return match.code if match else None
 
 

@@ -8,7 +8,7 @@ from decimal import Decimal
 _GROUPED = r"[1-9]\d{0,2}(?:,\d{2})*(?:[.,'’]\d{3})+(?:[.,]\d+)?"
 # "141 143" is more often two numbers than one, so three leading digits need a round group after them.
 _SPACED = r"(?:[1-9]\d?(?: \d{3})+|[1-9]\d\d(?: \d00)+)(?:[.,]\d+)?"
-_PLAIN = r"\d+(?:[.,]\d+)?|(?<![\w.,])\.\d+"
+_PLAIN = r"\d+(?:(?:,| ?\.)\d+)?|(?<![\w.,])\.\d+"
 NUMBER = rf"(?:{_GROUPED}|{_SPACED}|{_PLAIN})(?![.,]?\d)"
 
 _AMBIGUOUS = re.compile(r"[-+]?[1-9]\d{0,2}([.,])\d{3}")

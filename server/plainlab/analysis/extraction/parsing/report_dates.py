@@ -8,12 +8,14 @@ from datetime import date, timedelta
 from plainlab.analysis.extraction.parsing.cells import Cell, measure_overlap, measure_pitch
 from plainlab.analysis.extraction.parsing.dates import PrintedDate, find_dates
 from plainlab.analysis.extraction.parsing.lines import Line
+from plainlab.analysis.extraction.parsing.text import count_words
 from plainlab.analysis.extraction.parsing.vocabulary import find_terms, match_start
 from plainlab.analysis.printed import ReportReviewReason
 
 MAX_COLLECTION_SPREAD = timedelta(days=7)
 # In heights of the text.
 MAX_CAPTION_PITCH = 2.5
+MAX_CAPTION_WORD_COUNT = 6
 # From the best evidence of when the sample was taken to the worst.
 _PRIORITIES = (("collection",), ("receipt", "order"), ("generic",), ("report",), ("print",), (None,))
 _BIRTH_MARK = re.compile(r"\*\s?$")
@@ -40,7 +42,9 @@ def find_labelled_dates(lines: Sequence[Line]) -> list[LabelledDate]:
         for printed in find_dates(line.text):
             cell = _find_cell(line, printed.start)
             label = _read_inline_label(line.text[label_start : printed.start], line.text[printed.end :])
-            if label in (None, "generic"):
+            if label is None and count_words(cell.text) > MAX_CAPTION_WORD_COUNT:
+                label = "other"
+            elif label in (None, "generic"):
                 label = _read_caption(cell, lines[max(0, index - 3) : index + 2], line) or label
             is_disputed = any(
                 word.is_disputed and word.text in line.text[printed.start : printed.end] for word in cell.words
@@ -129,6 +133,7 @@ def _read_caption(cell: Cell, lines: Sequence[Line], own_line: Line) -> str | No
         for other in line.cells
         if measure_overlap(other.box, cell.box) > 0
         and measure_pitch(other.box, cell.box) <= MAX_CAPTION_PITCH
+        and count_words(other.text) <= MAX_CAPTION_WORD_COUNT
         and not find_dates(other.text)
     ]
     captions.sort(key=lambda caption: measure_pitch(caption.box, cell.box))

@@ -215,7 +215,9 @@ def _is_flag(token: Token, tokens: list[Token], columns: Columns) -> bool:
     # "High: >240" and "<40 low" name a tier, "M 13-17; H 12-15" a sex, and a dash joins two parts.
     is_word = token.text[0].isalpha() or token.text in "-–—"
     is_in_range = any(other.kind in RANGE_KINDS for other in neighbours) and not token.cell.text[0].isdecimal()
-    is_label = columns.get_role(token.cell.box) is Role.RANGE or (token.start == 0 and len(token.text) > 2)
+    is_label = token.start == 0 and len(token.text) > 2
+    if columns.has_role(Role.RANGE):
+        is_label = columns.get_role(token.box) is Role.RANGE
     return not (is_word and is_in_range and is_label)
 
 

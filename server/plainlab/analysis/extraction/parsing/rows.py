@@ -18,7 +18,7 @@ from plainlab.analysis.extraction.parsing.sections import Section, advance_secti
 from plainlab.analysis.extraction.parsing.text import fold_text
 from plainlab.analysis.extraction.parsing.tokens import Kind
 from plainlab.analysis.extraction.parsing.vocabulary import find_category, remove_terms
-from plainlab.analysis.extraction.parsing.wrapping import collect_name_parts, find_unit, join_name
+from plainlab.analysis.extraction.parsing.wrapping import collect_name_parts, find_unit, join_name, measure_row_pitch
 from plainlab.analysis.printed import LabFlag, PrintedRange, PrintedRow, SourceRegion
 
 _GRADE = re.compile(r"[1-4] ?\+")
@@ -37,10 +37,11 @@ class ParsedRow:
 def build_rows(blocks: Sequence[Block], decimal_separator: str) -> list[ParsedRow]:
     rows = []
     section = Section()
+    row_pitch = measure_row_pitch(blocks)
     previous_parts: list[Cell] = []
     for index, block in enumerate(blocks):
         neighbours = [other.name_line for other in blocks[max(0, index - 1) : index + 2] if other is not block]
-        name_parts = collect_name_parts(block, previous_parts, neighbours)
+        name_parts = collect_name_parts(block, previous_parts, neighbours, row_pitch)
         section = advance_section(section, block.preceding, previous_parts + name_parts)
         for result_index, result in enumerate(block.results):
             result = replace(result, unit=find_unit(block)) if result_index == 0 else result

@@ -136,6 +136,8 @@ def _scan_term(topic: str, kind: Kind, text: str, position: int) -> Span | None:
 
 
 def _scan_unit(text: str, position: int) -> Span | None:
+    if text[position] in ".,:;)]":
+        return None
     ends = [match.start() for match in _WORD_BOUNDARY.finditer(text, position + 1)][:MAX_UNIT_WORD_COUNT]
     for end in reversed(ends):
         candidate = text[position:end]

@@ -38,7 +38,8 @@ def is_candidate(line: Line, index: int, columns: Columns) -> bool:
     if token.kind is Kind.TEXT:
         return role is Role.RESULT and token.start == 0 and token.cell is not line.cells[0]
     if token.kind is Kind.FLAG:
-        return role in (Role.RESULT, None) and index > 0 and _PLUS_GRADE.fullmatch(token.text) is not None
+        is_own_word = is_detached(line, index) or token.cell is line.cells[0]
+        return role in (Role.RESULT, None) and index > 0 and is_own_word and bool(_PLUS_GRADE.fullmatch(token.text))
     if token.kind is Kind.INTERVAL and not _COUNT_INTERVAL.fullmatch(token.text):
         return False
     return role in (Role.RESULT, None) or (token.cell is line.cells[0] and not is_detached(line, index))

@@ -13,17 +13,33 @@ _FOOTNOTE = re.compile(rf"({_EXPONENT})|[{_SUPERSCRIPTS}][{_SUPERSCRIPTS},]*\)?|
 # Three points between digits are a range's dash.
 _SEPARATOR = re.compile(r"(?!(?<=\d)\.{3}\d)[.·]{3,}|…{2,}\.*|[-_=─—]{3,}|[|│¦]")
 _GAUGE = re.compile(r"(?=.*[-.·_])[^\w+]{6,}")
-_LONE_POINT = re.compile(r"[.·•_]{1,2}")
+_BULLET = re.compile(r"[·•_]{1,2}|\.\.")
+_FOOTNOTE_LABEL = re.compile(r"\d\)(?=[^\W\d]|$)")
 
 
 def clean_words(words: Iterable[Word]) -> list[Word]:
     return [part for word in words if word.box.height > 0 for part in _clean_word(word)]
 
 
+def find_footnote_labels(words: Iterable[Word]) -> tuple[str, ...]:
+    """Return the labels, such as "1)", that open the page's footnotes."""
+    return tuple({match.group() for word in words if (match := _FOOTNOTE_LABEL.match(word.text))})
+
+
+def strip_footnote_labels(line_words: list[Word], labels: tuple[str, ...]) -> list[Word]:
+    """Cut a label that is printed in full size from the number before it: "1.01)" is 1.0 with footnote 1."""
+    if not labels or any("(" in word.text for word in line_words):
+        return line_words
+    return [
+        replace(word, text=word.text[:-2]) if word.text.endswith(labels) and word.text[-3:-2].isdecimal() else word
+        for word in line_words
+    ]
+
+
 def _clean_word(word: Word) -> list[Word]:
     if word.text.isascii() and word.text.isalnum():
         return [word]
-    if _GAUGE.fullmatch(word.text) or _LONE_POINT.fullmatch(word.text):
+    if _GAUGE.fullmatch(word.text) or _BULLET.fullmatch(word.text):
         return []
     text = _FOOTNOTE.sub(lambda match: match[1] or "", word.text)
     if not _SEPARATOR.search(text):

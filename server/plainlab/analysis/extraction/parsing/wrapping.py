@@ -1,7 +1,10 @@
 """Rejoins names and units that wrap over several lines."""
 
+import math
 import re
 from collections.abc import Sequence
+from itertools import pairwise
+from statistics import median
 
 from plainlab.analysis.extraction.parsing.blocks import Block
 from plainlab.analysis.extraction.parsing.cells import Cell, join_cells, measure_overlap, measure_pitch
@@ -20,7 +23,19 @@ MIN_HEIGHT_RATIO = 0.9
 MAX_PART_WORD_COUNT = 8
 
 
-def collect_name_parts(block: Block, used_cells: Sequence[Cell], neighbours: Sequence[Line]) -> list[Cell]:
+def measure_row_pitch(blocks: Sequence[Block]) -> float:
+    """Return the usual distance between two one-line rows, in heights of the text."""
+    pitches = [
+        measure_pitch(first.results[0].value.box, second.results[0].value.box)
+        for first, second in pairwise(blocks)
+        if not second.preceding
+    ]
+    return median(pitches) if pitches else math.inf
+
+
+def collect_name_parts(
+    block: Block, used_cells: Sequence[Cell], neighbours: Sequence[Line], row_pitch: float
+) -> list[Cell]:
     """Return the lines of the block's name. `used_cells` name the previous row; `neighbours` are the rows around."""
     result = block.results[0]
     if result.name is None:
@@ -33,19 +48,18 @@ def collect_name_parts(block: Block, used_cells: Sequence[Cell], neighbours: Seq
     other_boxes = [line.cells[0].box for line in neighbours if line.page is block.line.page]
     parts = [result.name]
 
-    def is_tight(cell: Cell, part: Cell, outer_cells: list[Cell]) -> bool:
-        pitches = [measure_pitch(cell.box, box) for box in [*other_boxes, *(outer.box for outer in outer_cells)]]
-        is_closer = all(measure_pitch(cell.box, part.box) < MAX_TIGHT_PITCH_RATIO * pitch for pitch in pitches)
-        return is_closer and _has_same_style(cell, part)
+    def is_tight(cell: Cell, part: Cell) -> bool:
+        pitch = min([row_pitch, *(measure_pitch(cell.box, box) for box in other_boxes)])
+        return measure_pitch(cell.box, part.box) < MAX_TIGHT_PITCH_RATIO * pitch and _has_same_style(cell, part)
 
     for cell in above:
         if cell in used_cells or not _is_part(cell, parts[0]):
             break
-        if not _precedes(cell, parts, block, is_tight(cell, parts[0], [])):
+        if not _precedes(cell, parts, block, is_tight(cell, parts[0])):
             break
         parts.insert(0, cell)
     for cell in below:
-        if not (_is_part(cell, parts[-1]) and _follows(cell, parts, block, is_tight(cell, parts[-1], []))):
+        if not (_is_part(cell, parts[-1]) and _follows(cell, parts, block, is_tight(cell, parts[-1]))):
             break
         parts.append(cell)
     return parts

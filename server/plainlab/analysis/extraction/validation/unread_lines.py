@@ -3,14 +3,17 @@
 from collections.abc import Sequence
 
 from plainlab.analysis.extraction.parsing.columns import Columns, Role
-from plainlab.analysis.extraction.parsing.lines import Line
+from plainlab.analysis.extraction.parsing.lines import Line, Token
 from plainlab.analysis.extraction.parsing.names import is_known_name, is_label, is_range_label
 from plainlab.analysis.extraction.parsing.rows import ParsedRow, build_region
 from plainlab.analysis.extraction.parsing.tables import Table
+from plainlab.analysis.extraction.parsing.text import count_words
 from plainlab.analysis.extraction.parsing.tokens import Kind
 from plainlab.analysis.extraction.parsing.values import RANGE_KINDS
 from plainlab.analysis.extraction.parsing.vocabulary import find_category
 from plainlab.analysis.printed import UnreadLine
+
+MAX_VALUE_WORD_COUNT = 3
 
 
 def find_unread_lines(tables: Sequence[Table], rows: Sequence[ParsedRow]) -> tuple[UnreadLine, ...]:
@@ -28,14 +31,27 @@ def find_unread_lines(tables: Sequence[Table], rows: Sequence[ParsedRow]) -> tup
 
 def _looks_like_result(line: Line, columns: Columns) -> bool:
     name = line.cells[0].text
-    if len(line.cells) == 1 or is_label(name) or is_range_label(name):
+    if len(line.cells) == 1 or not count_words(name) or is_label(name) or is_range_label(name):
+        return False
+    if line.tokens[0].kind in RANGE_KINDS or _is_guideline(line):
         return False
     tokens = [token for token in line.tokens if token.cell is not line.cells[0]]
     if find_category("qualitative", line.text) == "missing":
         return False
     kinds = {token.kind for token in tokens}
-    has_value = any(columns.get_role(token.box) is Role.RESULT and token.kind not in RANGE_KINDS for token in tokens)
+    has_value = any(_can_be_value(token, columns) for token in tokens)
     has_range = not kinds.isdisjoint(RANGE_KINDS)
     evidence_count = is_known_name(name, line.page.is_ocr) + has_range + (Kind.UNIT in kinds)
     # In a text layer an empty result cell is empty; OCR may have missed what was there.
     return (has_value and evidence_count >= 1) or (line.page.is_ocr and evidence_count >= 2)
+
+
+def _is_guideline(line: Line) -> bool:
+    """Tell whether the line is a row of a table of thresholds, such as "LDL | <100 | 100-129 | 130-159"."""
+    return sum(token.kind in RANGE_KINDS and token.text == token.cell.text for token in line.tokens) > 1
+
+
+def _can_be_value(token: Token, columns: Columns) -> bool:
+    if token.kind in RANGE_KINDS or len(token.cell.words) > MAX_VALUE_WORD_COUNT:
+        return False
+    return columns.get_role(token.box) is Role.RESULT

@@ -88,7 +88,7 @@ dates:
   report: [informe, validacio*, validado, emision, emitido, entrega, finalizacion, edicion, liberacion, liberado, salida]
   print: [impresion, impreso]
   birth: [nacimiento, nac, nacido, nacida, naixement, fn, f n, fdn]
-  other: [anterior*, previo*, fum, fur, vencimiento, caducidad, vigencia, autorizado no, desde]
+  other: [anterior*, previo*, fum, fur, vencimiento, caducidad, vigencia, autorizado no, desde, vigente, certificacion, funcionamiento]
   generic: [fecha, data]
 months:
   1: [enero, ene, gener, gen]
