@@ -1,0 +1,29 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { useTheme } from '../context/ThemeContext';
+import { selectIsOnline } from '../store/device';
+import Icon from './Icon';
+import Text from './Text';
+
+export default function OfflineBanner() {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  const isOnline = useSelector(selectIsOnline);
+
+  if (isOnline) {
+    return null;
+  }
+  return (
+    <View
+      aria-live="polite"
+      style={tw`mx-4 mb-2 flex-row items-center justify-center gap-2 rounded-xl bg-neutralTint px-3 py-1.5`}
+    >
+      <Icon icon={WifiOff} color="neutral" size={14} />
+      <Text variant="caption" color="neutral" style={tw`shrink`}>
+        {t('offlineBanner')}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,19 @@
+import { FlatList } from 'react-native';
+import { useTheme } from '../context/ThemeContext';
+import { useRefreshControl } from '../hooks/useRefreshControl';
+
+/** A FlatList with the screen padding and pull to refresh. */
+export default function ScreenList({ contentContainerStyle, ...listProps }) {
+  const { tw } = useTheme();
+  const refreshControl = useRefreshControl();
+
+  return (
+    <FlatList
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={16}
+      refreshControl={refreshControl}
+      contentContainerStyle={[tw`grow px-4 pb-4 pt-1`, contentContainerStyle]}
+      {...listProps}
+    />
+  );
+}
