@@ -2,7 +2,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../context/ThemeContext';
 import { useRefreshControl } from '../hooks/useRefreshControl';
-import OfflineBanner from './OfflineBanner';
+import StatusBanner from './StatusBanner';
 
 /**
  * The layout that Screen and TabScreen share. The header is inside the keyboard-avoiding
@@ -36,7 +36,7 @@ export default function ScreenFrame({
         })}
       >
         {header}
-        <OfflineBanner />
+        <StatusBanner />
         {isScrollable ? (
           <ScrollView
             ref={scrollRef}

@@ -1,0 +1,20 @@
+/** The code of a request that received no response. */
+export const NETWORK_ERROR_CODE = 'network';
+
+/**
+ * Converts an axios error to the app's error shape: the server's `{ code, message, ... }`
+ * plus the HTTP `status`, which is null without a response.
+ */
+export function toApiError({ response }) {
+  if (!response) {
+    return { status: null, code: NETWORK_ERROR_CODE };
+  }
+  // A proxy's error page has no code.
+  const body = response.data?.code ? response.data : { code: 'service_unavailable' };
+  return { ...body, status: response.status };
+}
+
+/** Returns the translated text of an API error; any other error gets a general text. */
+export function getErrorText(t, error) {
+  return t([`errors:${error.code}`, 'errors:internal_error']);
+}

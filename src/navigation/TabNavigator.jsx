@@ -1,0 +1,62 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../context/ThemeContext';
+import { FONTS, SHADOWS } from '../theme/tokens';
+import { TABS } from './routes';
+
+const TAB_BAR_HEIGHT = 56;
+const LABEL_STYLE = { fontFamily: FONTS.medium, fontWeight: 'normal', fontSize: 11, lineHeight: 14, marginHorizontal: -5 };
+
+const Tab = createBottomTabNavigator();
+
+function createTabStack(name, Screen) {
+  const Stack = createNativeStackNavigator();
+  return function TabStack() {
+    return (
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name={name} component={Screen} />
+      </Stack.Navigator>
+    );
+  };
+}
+
+const TAB_STACKS = TABS.map(({ name, screen, icon: Glyph, labelKey }) => ({
+  routeName: `${name}Tab`,
+  component: createTabStack(name, screen),
+  renderIcon: ({ color }) => <Glyph aria-hidden color={color} size={24} />,
+  labelKey,
+}));
+
+export default function TabNavigator() {
+  const { tw, colors } = useTheme();
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  const screenOptions = {
+    headerShown: false,
+    tabBarActiveTintColor: colors.primary,
+    tabBarInactiveTintColor: colors.muted,
+    tabBarAllowFontScaling: false,
+    tabBarLabelPosition: 'below-icon',
+    tabBarLabelStyle: LABEL_STYLE,
+    tabBarStyle: tw.style('rounded-t-2xl border-t-0 bg-card pt-0.5', {
+      height: TAB_BAR_HEIGHT + insets.bottom,
+      boxShadow: SHADOWS.tabBar,
+    }),
+  };
+
+  return (
+    <Tab.Navigator screenOptions={screenOptions}>
+      {TAB_STACKS.map(({ routeName, component, renderIcon, labelKey }) => (
+        <Tab.Screen
+          key={routeName}
+          name={routeName}
+          component={component}
+          options={{ title: t(labelKey), tabBarAccessibilityLabel: t(labelKey), tabBarIcon: renderIcon }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,39 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileText from 'lucide-react-native/icons/file-text';
+import House from 'lucide-react-native/icons/house';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import AssistantScreen from '../screens/Assistant/AssistantScreen';
+import CodeScreen from '../screens/Auth/CodeScreen';
+import WelcomeScreen from '../screens/Auth/WelcomeScreen';
+import DiaryScreen from '../screens/Diary/DiaryScreen';
+import HomeScreen from '../screens/Home/HomeScreen';
+import AddProfileScreen from '../screens/Profiles/AddProfileScreen';
+import ProfileSetupScreen from '../screens/Profiles/ProfileSetupScreen';
+import ReportDetailScreen from '../screens/Reports/ReportDetailScreen';
+import ReportListScreen from '../screens/Reports/ReportListScreen';
+import MoreScreen from '../screens/Settings/MoreScreen';
+
+export const SIGN_IN_SCREENS = {
+  Welcome: WelcomeScreen,
+  Code: CodeScreen,
+};
+
+export const SETUP_SCREENS = {
+  ProfileSetup: ProfileSetupScreen,
+};
+
+/** A tab's route is `<name>Tab`, and its stack's first route is `<name>`. */
+export const TABS = [
+  { name: 'Home', screen: HomeScreen, icon: House, labelKey: 'tabs.home' },
+  { name: 'Reports', screen: ReportListScreen, icon: FileText, labelKey: 'tabs.reports' },
+  { name: 'Assistant', screen: AssistantScreen, icon: MessageCircle, labelKey: 'tabs.assistant' },
+  { name: 'Diary', screen: DiaryScreen, icon: NotebookPen, labelKey: 'tabs.diary' },
+  { name: 'More', screen: MoreScreen, icon: Ellipsis, labelKey: 'tabs.more' },
+];
+
+/** Screens above the tabs, by route name; any screen can navigate to them. */
+export const DETAIL_SCREENS = {
+  AddProfile: AddProfileScreen,
+  ReportDetail: ReportDetailScreen,
+};

@@ -1,0 +1,29 @@
+import { combineSlices } from '@reduxjs/toolkit';
+import { baseApi } from '../api/baseApi';
+import { accountSlice } from './account';
+import { deviceSlice } from './device';
+import { preferencesSlice } from './preferences';
+import { recordsSlice } from './records';
+import { accountStateRestored, sessionEnded, sessionSlice } from './session/slice';
+import { syncSlice } from './sync/slice';
+
+const combinedReducer = combineSlices(
+  accountSlice,
+  baseApi,
+  deviceSlice,
+  preferencesSlice,
+  recordsSlice,
+  sessionSlice,
+  syncSlice,
+);
+
+export function rootReducer(state, action) {
+  if (sessionEnded.match(action)) {
+    // Every other slice belongs to the account and returns to its initial state.
+    return combinedReducer({ device: state.device, preferences: state.preferences }, action);
+  }
+  if (accountStateRestored.match(action)) {
+    return { ...state, ...action.payload };
+  }
+  return combinedReducer(state, action);
+}
