@@ -12,6 +12,7 @@ import AddProfileScreen from '../screens/Profiles/AddProfileScreen';
 import ProfileSetupScreen from '../screens/Profiles/ProfileSetupScreen';
 import ReportDetailScreen from '../screens/Reports/ReportDetailScreen';
 import ReportListScreen from '../screens/Reports/ReportListScreen';
+import DisclaimerScreen from '../screens/Settings/DisclaimerScreen';
 import MoreScreen from '../screens/Settings/MoreScreen';
 
 export const SIGN_IN_SCREENS = {
@@ -35,5 +36,6 @@ export const TABS = [
 /** Screens above the tabs, by route name; any screen can navigate to them. */
 export const DETAIL_SCREENS = {
   AddProfile: AddProfileScreen,
+  Disclaimer: DisclaimerScreen,
   ReportDetail: ReportDetailScreen,
 };

@@ -96,6 +96,7 @@ export const TYPOGRAPHY = {
   body: defineType(FONTS.regular, 15, 22),
   bodyStrong: defineType(FONTS.semibold, 15, 22),
   link: defineType(FONTS.semibold, 14, 20),
+  note: defineType(FONTS.regular, 14, 20),
   caption: defineType(FONTS.regular, 13, 18),
   captionStrong: defineType(FONTS.semibold, 13, 18),
   label: defineType(FONTS.semibold, 12, 16),

@@ -1,2 +1,10 @@
+export { default as assistant } from './assistant.json';
+export { default as auth } from './auth.json';
 export { default as common } from './common.json';
+export { default as diary } from './diary.json';
 export { default as errors } from './errors.json';
+export { default as home } from './home.json';
+export { default as profiles } from './profiles.json';
+export { default as reports } from './reports.json';
+export { default as review } from './review.json';
+export { default as settings } from './settings.json';

@@ -49,11 +49,11 @@ const selectShouldPoll = state =>
   selectIsSignedIn(state) && selectIsOnline(state) && selectIsForeground(state) && selectPendingReports(state).length > 0;
 
 export function addReportListeners(startListening) {
-  const { createManualReport, deleteReport, retryReport, saveResults, updateReport } = api.endpoints;
+  const { createManualReport, deleteReport, retryReport, saveResults, unlockReport, updateReport } = api.endpoints;
 
   startListening({
     matcher: isAnyOf(
-      ...[createManualReport, retryReport, saveResults, updateReport].map(endpoint => endpoint.matchFulfilled),
+      ...[createManualReport, retryReport, saveResults, unlockReport, updateReport].map(endpoint => endpoint.matchFulfilled),
     ),
     effect: ({ payload: report }, { dispatch }) => dispatch(storeReport(report)),
   });

@@ -1,0 +1,54 @@
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useTheme } from '../context/ThemeContext';
+import Icon from './Icon';
+import Text from './Text';
+
+/**
+ * Calls `onDelete`, which should ask for confirmation, when the row is swiped left.
+ * Spread `useDeleteActionProps` on the row for people who cannot swipe.
+ */
+export default function SwipeToDelete({ onDelete, children }) {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  const swipeableRef = useRef(null);
+
+  const renderAction = () => (
+    <View aria-hidden style={tw`min-w-24 items-center justify-center gap-0.5 bg-danger px-3`}>
+      <Icon icon={Trash} color="onDanger" />
+      <Text variant="label" color="onDanger">
+        {t('delete')}
+      </Text>
+    </View>
+  );
+
+  const handleOpen = () => {
+    swipeableRef.current.close();
+    onDelete();
+  };
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      overshootRight={false}
+      renderRightActions={renderAction}
+      onSwipeableWillOpen={handleOpen}
+      childrenContainerStyle={tw`bg-card`}
+    >
+      {children}
+    </Swipeable>
+  );
+}
+
+/** Returns props that offer `onDelete` as a long press and as a screen reader action. */
+export function useDeleteActionProps(onDelete) {
+  const { t } = useTranslation();
+  return {
+    accessibilityActions: [{ name: 'delete', label: t('delete') }],
+    onAccessibilityAction: ({ nativeEvent }) => nativeEvent.actionName === 'delete' && onDelete(),
+    onLongPress: onDelete,
+  };
+}

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import Screen from '../../components/Screen';
+import { useFormat } from '../../hooks/useFormat';
+import FailedReport from './FailedReport';
+import MissingReportScreen from './MissingReportScreen';
+import PendingReport from './PendingReport';
+import ReportActions from './ReportActions';
+import ReportResults from './ReportResults';
+import { useReport } from './useReport';
+
+const CONTENT_BY_STATUS = {
+  queued: PendingReport,
+  analysing: PendingReport,
+  needs_review: ReportResults,
+  ready: ReportResults,
+  failed: FailedReport,
+};
+
+export default function ReportDetailScreen({ route }) {
+  const { t } = useTranslation('reports');
+  const { formatDate } = useFormat();
+  const report = useReport(route.params.reportId);
+
+  if (!report) {
+    return <MissingReportScreen />;
+  }
+  const Content = CONTENT_BY_STATUS[report.status];
+  return (
+    <Screen
+      showsProfile
+      title={report.labDate ? formatDate(report.labDate) : (report.fileName ?? t('untitled'))}
+      headerRight={<ReportActions report={report} />}
+      isScrollable={Content !== ReportResults}
+    >
+      <Content report={report} />
+    </Screen>
+  );
+}

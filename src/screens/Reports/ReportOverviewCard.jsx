@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import FlagCountBar from '../../components/FlagCountBar';
+import Text from '../../components/Text';
+import { useTheme } from '../../context/ThemeContext';
+
+export default function ReportOverviewCard({ report }) {
+  const { tw } = useTheme();
+  const { t } = useTranslation('reports');
+  const navigation = useNavigation();
+
+  return (
+    <Card style={tw`gap-3`}>
+      <View style={tw`flex-row items-center gap-3`}>
+        <Text variant="bodyStrong" style={tw`flex-1`}>
+          {report.labName ?? t('valueCount', { count: report.values.length })}
+        </Text>
+        {report.files.length > 0 && (
+          <Button
+            variant="link"
+            label={t('viewOriginal')}
+            onPress={() => navigation.navigate('Original', { reportId: report.id })}
+            style={tw`-my-3 max-w-1/2`}
+          />
+        )}
+      </View>
+      <FlagCountBar values={report.values} />
+    </Card>
+  );
+}
