@@ -9,7 +9,10 @@ const SESSION_ERROR_CODES = ['session_expired', 'account_deleted'];
 export const sessionRejected = createAction('api/sessionRejected');
 
 /** Sends a request with the session's token. Further options, such as `timeout`, go to axios. */
-export async function sendRequest({ body, headers, ...options }, { dispatch, getState, extra, signal }) {
+export async function sendRequest(
+  { body, headers, ...options },
+  { dispatch, getState, extra, signal },
+) {
   const { token } = getState().session;
   try {
     const response = await extra.httpClient.request({
@@ -22,7 +25,10 @@ export async function sendRequest({ body, headers, ...options }, { dispatch, get
   } catch (axiosError) {
     const error = toApiError(axiosError);
     // A late response to an earlier session must not end the current one.
-    if (SESSION_ERROR_CODES.includes(error.code) && token === getState().session.token) {
+    if (
+      SESSION_ERROR_CODES.includes(error.code) &&
+      token === getState().session.token
+    ) {
       dispatch(sessionRejected(error.code));
     }
     return { error };
@@ -30,8 +36,13 @@ export async function sendRequest({ body, headers, ...options }, { dispatch, get
 }
 
 /** The endpoints are injected by generated/endpoints.js. */
-export const baseApi = createApi({ baseQuery: sendRequest, endpoints: () => ({}) });
+export const baseApi = createApi({
+  baseQuery: sendRequest,
+  endpoints: () => ({}),
+});
 
 /** Runs a query endpoint past the cache and resolves with its data; rejects with an API error. */
 export const fetchQuery = (endpoint, argument) => dispatch =>
-  dispatch(endpoint.initiate(argument, { forceRefetch: true, subscribe: false })).unwrap();
+  dispatch(
+    endpoint.initiate(argument, { forceRefetch: true, subscribe: false }),
+  ).unwrap();

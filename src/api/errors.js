@@ -10,7 +10,9 @@ export function toApiError({ response }) {
     return { status: null, code: NETWORK_ERROR_CODE };
   }
   // A proxy's error page has no code.
-  const body = response.data?.code ? response.data : { code: 'service_unavailable' };
+  const body = response.data?.code
+    ? response.data
+    : { code: 'service_unavailable' };
   return { ...body, status: response.status };
 }
 

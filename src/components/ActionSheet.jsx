@@ -24,7 +24,12 @@ export default function ActionSheet({ actions, onClose, ...sheetProps }) {
     <Sheet onClose={onClose} onHidden={runChosenAction} {...sheetProps}>
       <CardList>
         {actions.map(action => (
-          <ListRow key={action.title} {...action} trailing={null} onPress={() => chooseAction(action)} />
+          <ListRow
+            key={action.title}
+            {...action}
+            trailing={null}
+            onPress={() => chooseAction(action)}
+          />
         ))}
       </CardList>
     </Sheet>

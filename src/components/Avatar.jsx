@@ -9,9 +9,16 @@ export default function Avatar({ name, size = 40 }) {
   return (
     <View
       aria-hidden
-      style={tw.style('items-center justify-center rounded-full bg-primaryTint', { width: size, height: size })}
+      style={tw.style(
+        'items-center justify-center rounded-full bg-primaryTint',
+        { width: size, height: size },
+      )}
     >
-      <Text variant={size < 40 ? 'captionStrong' : 'section'} color="primary" allowFontScaling={false}>
+      <Text
+        variant={size < 40 ? 'captionStrong' : 'section'}
+        color="primary"
+        allowFontScaling={false}
+      >
         {initial}
       </Text>
     </View>

@@ -10,12 +10,25 @@ const VARIANTS = {
   danger: { fill: 'danger', color: 'onDanger' },
   link: { fill: 'transparent', color: 'primary', size: 'inline' },
   onGradient: { fill: 'onGradient', color: 'brand', size: 'pill' },
-  onGradientSecondary: { fill: 'onGradientTint', color: 'onGradient', size: 'pill' },
+  onGradientSecondary: {
+    fill: 'onGradientTint',
+    color: 'onGradient',
+    size: 'pill',
+  },
 };
 
 const SIZES = {
-  large: { box: 'min-h-13 gap-2 rounded-control px-4 py-2', text: 'button', icon: 20 },
-  pill: { box: 'min-h-9 gap-1.5 rounded-full px-3.5 py-1.5', text: 'link', icon: 16, hitSlop: 4 },
+  large: {
+    box: 'min-h-13 gap-2 rounded-control px-4 py-2',
+    text: 'button',
+    icon: 20,
+  },
+  pill: {
+    box: 'min-h-9 gap-1.5 rounded-full px-3.5 py-1.5',
+    text: 'link',
+    icon: 16,
+    hitSlop: 4,
+  },
   inline: { box: 'min-h-11 min-w-11 gap-1.5', text: 'link', icon: 16 },
 };
 
@@ -39,11 +52,16 @@ export default function Button({
       aria-busy={isLoading}
       hitSlop={metrics.hitSlop}
       isDisabled={isDisabled || isLoading}
-      style={[tw`flex-row items-center justify-center bg-${fill} ${metrics.box}`, style]}
+      style={[
+        tw`flex-row items-center justify-center bg-${fill} ${metrics.box}`,
+        style,
+      ]}
       {...pressableProps}
     >
       {isLoading && <ActivityIndicator color={colors[color]} />}
-      {icon && !isLoading && <Icon icon={icon} color={color} size={metrics.icon} />}
+      {icon && !isLoading && (
+        <Icon icon={icon} color={color} size={metrics.icon} />
+      )}
       <Text variant={metrics.text} color={color} style={tw`shrink text-center`}>
         {label}
       </Text>

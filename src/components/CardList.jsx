@@ -9,7 +9,11 @@ export default function CardList({ children, ...viewProps }) {
   return (
     <View {...viewProps}>
       {rows.map((row, index) => (
-        <CardRow key={row.key} isFirst={index === 0} isLast={index === rows.length - 1}>
+        <CardRow
+          key={row.key}
+          isFirst={index === 0}
+          isLast={index === rows.length - 1}
+        >
           {row}
         </CardRow>
       ))}

@@ -4,7 +4,14 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 /** A toggle when `isSelected` is a boolean, otherwise a small button. */
-export default function Chip({ label, icon, tone = 'primary', isSelected, style, ...pressableProps }) {
+export default function Chip({
+  label,
+  icon,
+  tone = 'primary',
+  isSelected,
+  style,
+  ...pressableProps
+}) {
   const { tw } = useTheme();
   const isToggle = isSelected !== undefined;
   const color = isToggle && !isSelected ? 'neutral' : tone;

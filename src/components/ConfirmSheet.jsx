@@ -28,7 +28,11 @@ export default function ConfirmSheet({
         isLoading={isLoading}
         onPress={onConfirm}
       />
-      <Button variant="secondary" label={cancelLabel ?? t('cancel')} onPress={onClose} />
+      <Button
+        variant="secondary"
+        label={cancelLabel ?? t('cancel')}
+        onPress={onClose}
+      />
     </Sheet>
   );
 }

@@ -18,7 +18,9 @@ export default function EmptyState({
   const { tw } = useTheme();
 
   return (
-    <View style={tw`w-full max-w-sm grow items-center justify-center gap-2 self-center px-4 py-8`}>
+    <View
+      style={tw`w-full max-w-sm grow items-center justify-center gap-2 self-center px-4 py-8`}
+    >
       <IconTile icon={icon} tone={tone} size={64} />
       <Text role="heading" variant="heading" style={tw`mt-2 text-center`}>
         {title}
@@ -27,7 +29,9 @@ export default function EmptyState({
         {message}
       </Text>
       <View style={tw`mt-3 gap-3 self-stretch`}>
-        {actionLabel ? <Button label={actionLabel} icon={actionIcon} onPress={onAction} /> : null}
+        {actionLabel ? (
+          <Button label={actionLabel} icon={actionIcon} onPress={onAction} />
+        ) : null}
         {children}
       </View>
     </View>

@@ -25,5 +25,7 @@ export default function FadeIn({ index = 0, style, children }) {
     transform: [{ translateY: (1 - progress.get()) * START_OFFSET }],
   }));
 
-  return <Animated.View style={[style, animatedStyle]}>{children}</Animated.View>;
+  return (
+    <Animated.View style={[style, animatedStyle]}>{children}</Animated.View>
+  );
 }

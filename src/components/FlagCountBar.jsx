@@ -25,11 +25,18 @@ export default function FlagCountBar({ values }) {
     <View style={tw`gap-2`}>
       <View style={tw`h-2 flex-row gap-[3px]`}>
         {segments.map(({ name, count }) => (
-          <View key={name} style={tw.style(`min-w-2 rounded-full bg-${name}Fill`, { flex: count })} />
+          <View
+            key={name}
+            style={tw.style(`min-w-2 rounded-full bg-${name}Fill`, {
+              flex: count,
+            })}
+          />
         ))}
       </View>
       <Text variant="caption" color="muted">
-        {segments.map(({ name, count }) => t(`flagCounts.${name}`, { count })).join(' · ')}
+        {segments
+          .map(({ name, count }) => t(`flagCounts.${name}`, { count }))
+          .join(' · ')}
       </Text>
     </View>
   );

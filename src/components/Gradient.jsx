@@ -11,7 +11,13 @@ export default function Gradient({ name = 'brand' }) {
   // The viewBox stretches the drawing natively when the parent's size changes.
   return (
     <View pointerEvents="none" style={StyleSheet.absoluteFill}>
-      <Svg aria-hidden width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
+      <Svg
+        aria-hidden
+        width="100%"
+        height="100%"
+        viewBox="0 0 1 1"
+        preserveAspectRatio="none"
+      >
         <Defs>
           <LinearGradient id={id} x1="0" y1="0" x2="1" y2="1">
             <Stop offset="0" stopColor={startColor} />

@@ -16,9 +16,16 @@ export default function IconButton({
   const { tw } = useTheme();
 
   return (
-    <Touchable aria-label={label} style={[tw`h-11 w-11 p-0.5`, style]} {...pressableProps}>
+    <Touchable
+      aria-label={label}
+      style={[tw`h-11 w-11 p-0.5`, style]}
+      {...pressableProps}
+    >
       <View
-        style={tw.style('flex-1 items-center justify-center rounded-full', isFilled && 'bg-primary')}
+        style={tw.style(
+          'flex-1 items-center justify-center rounded-full',
+          isFilled && 'bg-primary',
+        )}
       >
         <Icon icon={icon} color={isFilled ? 'onPrimary' : color} size={size} />
       </View>

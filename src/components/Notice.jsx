@@ -19,7 +19,10 @@ export default function Notice({
   const { tw } = useTheme();
 
   return (
-    <View style={[tw`flex-row gap-2.5 rounded-control bg-${tone}Tint p-3.5`, style]} {...viewProps}>
+    <View
+      style={[tw`flex-row gap-2.5 rounded-control bg-${tone}Tint p-3.5`, style]}
+      {...viewProps}
+    >
       <View style={tw`pt-px`}>
         <Icon icon={icon} color={tone} />
       </View>
@@ -31,7 +34,10 @@ export default function Notice({
         ) : null}
         <Text>{message}</Text>
         {actionLabel ? (
-          <Touchable onPress={onAction} style={tw`-mb-2.5 min-h-11 justify-center self-start`}>
+          <Touchable
+            onPress={onAction}
+            style={tw`-mb-2.5 min-h-11 justify-center self-start`}
+          >
             <Text variant="link" color={tone} style={tw`underline`}>
               {actionLabel}
             </Text>

@@ -3,7 +3,13 @@ import OptionRow from './OptionRow';
 import Sheet from './Sheet';
 
 /** Selects one of `options` (`{ value, label }`) and closes. */
-export default function OptionSheet({ options, value, onChange, onClose, ...sheetProps }) {
+export default function OptionSheet({
+  options,
+  value,
+  onChange,
+  onClose,
+  ...sheetProps
+}) {
   const selectOption = option => {
     onClose();
     onChange(option.value);

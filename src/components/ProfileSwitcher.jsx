@@ -5,7 +5,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { useTheme } from '../context/ThemeContext';
-import { profileSelected, selectActiveProfile, selectProfiles } from '../store/account';
+import {
+  profileSelected,
+  selectActiveProfile,
+  selectProfiles,
+} from '../store/account';
 import Avatar from './Avatar';
 import Button from './Button';
 import CardList from './CardList';
@@ -46,12 +50,21 @@ export default function ProfileSwitcher() {
         style={tw`min-h-9.5 max-w-40 shrink flex-row items-center gap-1.5 rounded-full border border-line bg-card pl-1 pr-2.5`}
       >
         <Avatar name={activeProfile.label} size={28} />
-        <Text variant="link" numberOfLines={1} maxFontSizeMultiplier={1.3} style={tw`shrink`}>
+        <Text
+          variant="link"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={tw`shrink`}
+        >
           {activeProfile.label}
         </Text>
         <Icon icon={ChevronDown} size={16} />
       </Touchable>
-      <Sheet isVisible={isOpen} title={t('switcher.title')} onClose={() => setIsOpen(false)}>
+      <Sheet
+        isVisible={isOpen}
+        title={t('switcher.title')}
+        onClose={() => setIsOpen(false)}
+      >
         <CardList role="radiogroup">
           {profiles.map(profile => (
             <OptionRow
@@ -63,7 +76,12 @@ export default function ProfileSwitcher() {
             />
           ))}
         </CardList>
-        <Button variant="secondary" icon={Plus} label={t('add')} onPress={addProfile} />
+        <Button
+          variant="secondary"
+          icon={Plus}
+          label={t('add')}
+          onPress={addProfile}
+        />
       </Sheet>
     </>
   );

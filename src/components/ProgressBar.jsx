@@ -16,7 +16,11 @@ export default function ProgressBar({ progress, label, style }) {
       aria-valuenow={percent}
       style={[tw`h-1 self-stretch rounded-full bg-neutralTint`, style]}
     >
-      <View style={tw.style('h-1 rounded-full bg-primary', { width: `${percent}%` })} />
+      <View
+        style={tw.style('h-1 rounded-full bg-primary', {
+          width: `${percent}%`,
+        })}
+      />
     </View>
   );
 }

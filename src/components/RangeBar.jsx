@@ -28,7 +28,9 @@ export default function RangeBar({ value, low = null, high = null, flag }) {
         variant="axis"
         color="muted"
         maxFontSizeMultiplier={1.2}
-        style={tw.style('absolute top-3.5 -ml-12 w-24 text-center', { left: toPercent(position) })}
+        style={tw.style('absolute top-3.5 -ml-12 w-24 text-center', {
+          left: toPercent(position),
+        })}
       >
         {formatDecimal(bound)}
       </Text>
@@ -45,9 +47,12 @@ export default function RangeBar({ value, low = null, high = null, flag }) {
         />
       </View>
       <View
-        style={tw.style(`absolute -ml-[7px] h-3.5 w-3.5 rounded-full border-[1.5px] border-card bg-${tone}`, {
-          left: toPercent(marker),
-        })}
+        style={tw.style(
+          `absolute -ml-[7px] h-3.5 w-3.5 rounded-full border-[1.5px] border-card bg-${tone}`,
+          {
+            left: toPercent(marker),
+          },
+        )}
       />
       {renderBound(low, bandStart)}
       {renderBound(high, bandEnd)}

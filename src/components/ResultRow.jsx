@@ -21,25 +21,45 @@ export default function ResultRow({ result, onPress }) {
   return (
     <Container
       accessible
-      aria-label={[displayName, `${resultText} ${unit}`.trim(), t(`flags.${flag}`), rangeText, explanation]
+      aria-label={[
+        displayName,
+        `${resultText} ${unit}`.trim(),
+        t(`flags.${flag}`),
+        rangeText,
+        explanation,
+      ]
         .filter(Boolean)
         .join(', ')}
       onPress={onPress}
       style={tw`gap-1 px-4 py-3`}
     >
-      <View style={tw`flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1`}>
+      <View
+        style={tw`flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1`}
+      >
         <Text variant="bodyStrong" style={tw`shrink`}>
           {displayName}
         </Text>
         <View style={tw`shrink grow flex-row items-center justify-end gap-2.5`}>
-          <Text variant={result.value === null ? 'bodyStrong' : 'value'} style={tw`shrink text-right`}>
+          <Text
+            variant={result.value === null ? 'bodyStrong' : 'value'}
+            style={tw`shrink text-right`}
+          >
             {resultText}
-            {unit ? <Text variant="caption" color="muted">{` ${unit}`}</Text> : null}
+            {unit ? (
+              <Text variant="caption" color="muted">{` ${unit}`}</Text>
+            ) : null}
           </Text>
           <FlagChip flag={flag} />
         </View>
       </View>
-      {hasRangeBar(result) && <RangeBar value={result.value} low={result.refLow} high={result.refHigh} flag={flag} />}
+      {hasRangeBar(result) && (
+        <RangeBar
+          value={result.value}
+          low={result.refLow}
+          high={result.refHigh}
+          flag={flag}
+        />
+      )}
       {!hasRangeBar(result) && rangeText ? (
         <Text variant="caption" color="muted">
           {rangeText}

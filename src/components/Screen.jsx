@@ -17,7 +17,12 @@ const HEADER_MAX_FONT_SCALE = 1.4;
  * `footer`. `showsProfile` names the active profile when the account has several.
  * Pass `isScrollable={false}` when the content is a ScreenList.
  */
-export default function Screen({ title, headerRight, showsProfile = false, ...frameProps }) {
+export default function Screen({
+  title,
+  headerRight,
+  showsProfile = false,
+  ...frameProps
+}) {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -29,7 +34,12 @@ export default function Screen({ title, headerRight, showsProfile = false, ...fr
     <View style={tw`min-h-13 flex-row items-center px-1.5`}>
       <View style={tw`flex-1 shrink-0 min-w-11`}>
         {navigation.canGoBack() && (
-          <IconButton icon={ChevronLeft} size={26} label={t('back')} onPress={() => navigation.goBack()} />
+          <IconButton
+            icon={ChevronLeft}
+            size={26}
+            label={t('back')}
+            onPress={() => navigation.goBack()}
+          />
         )}
       </View>
       <View style={tw`max-w-3/5 shrink items-center`}>
@@ -45,14 +55,25 @@ export default function Screen({ title, headerRight, showsProfile = false, ...fr
           </Text>
         ) : null}
         {showsProfile && hasSeveralProfiles && (
-          <Text variant="axis" color="muted" numberOfLines={1} maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
+          <Text
+            variant="axis"
+            color="muted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+          >
             {profile.label}
           </Text>
         )}
       </View>
-      <View style={tw`flex-1 shrink-0 min-w-11 flex-row items-center justify-end`}>{headerRight}</View>
+      <View
+        style={tw`flex-1 shrink-0 min-w-11 flex-row items-center justify-end`}
+      >
+        {headerRight}
+      </View>
     </View>
   );
 
-  return <ScreenFrame header={header} bottomInset={insets.bottom} {...frameProps} />;
+  return (
+    <ScreenFrame header={header} bottomInset={insets.bottom} {...frameProps} />
+  );
 }

@@ -3,7 +3,13 @@ import { useTheme } from '../context/ThemeContext';
 import Button from './Button';
 import Text from './Text';
 
-export default function SectionHeader({ title, caption, actionLabel, onAction, style }) {
+export default function SectionHeader({
+  title,
+  caption,
+  actionLabel,
+  onAction,
+  style,
+}) {
   const { tw } = useTheme();
 
   return (
@@ -17,7 +23,12 @@ export default function SectionHeader({ title, caption, actionLabel, onAction, s
         </Text>
       ) : null}
       {actionLabel ? (
-        <Button variant="link" label={actionLabel} onPress={onAction} style={tw`-my-3 justify-end`} />
+        <Button
+          variant="link"
+          label={actionLabel}
+          onPress={onAction}
+          style={tw`-my-3 justify-end`}
+        />
       ) : null}
     </View>
   );

@@ -5,11 +5,21 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 /** Selects one of `options` (`{ value, label }`). `label` names the group. */
-export default function SegmentedControl({ options, value, onChange, label, style }) {
+export default function SegmentedControl({
+  options,
+  value,
+  onChange,
+  label,
+  style,
+}) {
   const { tw } = useTheme();
 
   return (
-    <View role="radiogroup" aria-label={label} style={[tw`flex-row rounded-xl bg-neutralTint p-[3px]`, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[tw`flex-row rounded-xl bg-neutralTint p-[3px]`, style]}
+    >
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -24,7 +34,11 @@ export default function SegmentedControl({ options, value, onChange, label, styl
               isSelected && tw.style('bg-card', { boxShadow: SHADOWS.raised }),
             ]}
           >
-            <Text variant="link" color={isSelected ? 'foreground' : 'muted'} style={tw`text-center`}>
+            <Text
+              variant="link"
+              color={isSelected ? 'foreground' : 'muted'}
+              style={tw`text-center`}
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -20,7 +20,14 @@ const DISMISS_DRAG_DISTANCE = 32;
  * A bottom sheet, and the only user of react-native-modal. iOS presents one modal at a
  * time, so open a following sheet or system dialog from `onHidden`.
  */
-export default function Sheet({ isVisible, title, description, onClose, onHidden, children }) {
+export default function Sheet({
+  isVisible,
+  title,
+  description,
+  onClose,
+  onHidden,
+  children,
+}) {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -30,7 +37,8 @@ export default function Sheet({ isVisible, title, description, onClose, onHidden
     () =>
       PanResponder.create({
         onStartShouldSetPanResponder: () => true,
-        onPanResponderRelease: (_event, { dy }) => dy > DISMISS_DRAG_DISTANCE && onClose(),
+        onPanResponderRelease: (_event, { dy }) =>
+          dy > DISMISS_DRAG_DISTANCE && onClose(),
       }),
     [onClose],
   );
@@ -48,26 +56,43 @@ export default function Sheet({ isVisible, title, description, onClose, onHidden
       backdropTransitionInTiming={ANIMATION_MS}
       backdropTransitionOutTiming={ANIMATION_MS}
       customBackdrop={
-        <Pressable role="button" aria-label={t('close')} onPress={onClose} style={tw`flex-1 bg-backdrop`} />
+        <Pressable
+          role="button"
+          aria-label={t('close')}
+          onPress={onClose}
+          style={tw`flex-1 bg-backdrop`}
+        />
       }
       onBackButtonPress={onClose}
       onModalHide={onHidden}
       style={tw`m-0`}
     >
-      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={tw`flex-1 justify-end`}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        pointerEvents="box-none"
+        style={tw`flex-1 justify-end`}
+      >
         <View
           onAccessibilityEscape={onClose}
-          style={tw.style('w-full max-w-xl shrink self-center rounded-t-3xl bg-card', {
-            marginTop: insets.top + 24,
-          })}
+          style={tw.style(
+            'w-full max-w-xl shrink self-center rounded-t-3xl bg-card',
+            {
+              marginTop: insets.top + 24,
+            },
+          )}
         >
-          <View style={tw`items-center pb-4 pt-2.5`} {...dragResponder.panHandlers}>
+          <View
+            style={tw`items-center pb-4 pt-2.5`}
+            {...dragResponder.panHandlers}
+          >
             <View style={tw`h-1 w-12 rounded-full bg-line`} />
           </View>
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={tw.style('gap-3 px-6', { paddingBottom: insets.bottom + 16 })}
+            contentContainerStyle={tw.style('gap-3 px-6', {
+              paddingBottom: insets.bottom + 16,
+            })}
           >
             {title ? (
               <Text role="heading" variant="heading">

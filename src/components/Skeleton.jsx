@@ -25,7 +25,12 @@ export default function Skeleton({ rowCount = 4 }) {
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   return (
-    <Animated.View accessible role="progressbar" aria-label={t('loading')} style={pulseStyle}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('loading')}
+      style={pulseStyle}
+    >
       <CardList>
         {Array.from({ length: rowCount }, (_, index) => (
           <View key={index} style={tw`flex-row items-center gap-3 px-4 py-3`}>

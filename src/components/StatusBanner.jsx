@@ -23,7 +23,11 @@ export default function StatusBanner() {
       aria-live="polite"
       style={tw`mx-4 mb-2 flex-row items-center justify-center gap-2 rounded-xl bg-neutralTint px-3 py-1.5`}
     >
-      <Icon icon={hasStorageError ? CircleAlert : WifiOff} color="neutral" size={14} />
+      <Icon
+        icon={hasStorageError ? CircleAlert : WifiOff}
+        color="neutral"
+        size={14}
+      />
       <Text variant="caption" color="neutral" style={tw`shrink`}>
         {t(hasStorageError ? 'banner.storageError' : 'banner.offline')}
       </Text>

@@ -17,7 +17,10 @@ export default function SwipeToDelete({ onDelete, children }) {
   const swipeableRef = useRef(null);
 
   const renderAction = () => (
-    <View aria-hidden style={tw`min-w-24 items-center justify-center gap-0.5 bg-danger px-3`}>
+    <View
+      aria-hidden
+      style={tw`min-w-24 items-center justify-center gap-0.5 bg-danger px-3`}
+    >
       <Icon icon={Trash} color="onDanger" />
       <Text variant="label" color="onDanger">
         {t('delete')}
@@ -48,7 +51,8 @@ export function useDeleteActionProps(onDelete) {
   const { t } = useTranslation();
   return {
     accessibilityActions: [{ name: 'delete', label: t('delete') }],
-    onAccessibilityAction: ({ nativeEvent }) => nativeEvent.actionName === 'delete' && onDelete(),
+    onAccessibilityAction: ({ nativeEvent }) =>
+      nativeEvent.actionName === 'delete' && onDelete(),
     onLongPress: onDelete,
   };
 }

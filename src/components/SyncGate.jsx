@@ -13,5 +13,9 @@ export default function SyncGate({ children }) {
   if (hasSynced) {
     return children;
   }
-  return error ? <ErrorState error={error} onRetry={() => dispatch(syncAccount())} /> : <Skeleton />;
+  return error ? (
+    <ErrorState error={error} onRetry={() => dispatch(syncAccount())} />
+  ) : (
+    <Skeleton />
+  );
 }

@@ -10,7 +10,13 @@ export default function TabScreen({ title, headerRight, ...frameProps }) {
 
   const header = (
     <View style={tw`min-h-16 flex-row items-center gap-2 px-4 pb-2`}>
-      <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.2} style={tw`shrink-0 grow`}>
+      <Text
+        role="heading"
+        variant="title"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={tw`shrink-0 grow`}
+      >
         {title}
       </Text>
       {headerRight}

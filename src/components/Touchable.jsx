@@ -2,7 +2,11 @@ import { Pressable } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 
 /** A Pressable with the button role and the app's pressed and disabled feedback. */
-export default function Touchable({ style, isDisabled = false, ...pressableProps }) {
+export default function Touchable({
+  style,
+  isDisabled = false,
+  ...pressableProps
+}) {
   const { tw } = useTheme();
 
   return (

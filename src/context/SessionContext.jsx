@@ -20,7 +20,11 @@ export function SessionProvider({ children }) {
     [dispatch, status, hasExpired],
   );
 
-  return <SessionContext value={session}>{status !== 'restoring' && children}</SessionContext>;
+  return (
+    <SessionContext value={session}>
+      {status !== 'restoring' && children}
+    </SessionContext>
+  );
 }
 
 /** Returns `{ isSignedIn, hasExpired, signIn({ token, account }), signOut() }`. */

@@ -6,7 +6,10 @@ const SECOND_MS = 1000;
 export function useCountdown(seconds) {
   const [now, setNow] = useState(Date.now);
   const [startTime, setStartTime] = useState(now);
-  const remainingSeconds = Math.max(0, seconds - Math.floor((now - startTime) / SECOND_MS));
+  const remainingSeconds = Math.max(
+    0,
+    seconds - Math.floor((now - startTime) / SECOND_MS),
+  );
   const isRunning = remainingSeconds > 0;
 
   useEffect(() => {

@@ -12,7 +12,13 @@ import * as uk from './uk';
 export const i18n = createInstance();
 
 i18n.init({
-  resources: { en: { ...en }, es: { ...es }, de: { ...de }, uk: { ...uk }, ru: { ...ru } },
+  resources: {
+    en: { ...en },
+    es: { ...es },
+    de: { ...de },
+    uk: { ...uk },
+    ru: { ...ru },
+  },
   lng: DEFAULT_LANGUAGE,
   fallbackLng: DEFAULT_LANGUAGE,
   defaultNS: 'common',

@@ -9,7 +9,9 @@ export const LANGUAGE_NAMES = {
 
 export const DEFAULT_LANGUAGE = 'en';
 
-export const LANGUAGE_OPTIONS = Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({ value, label }));
+export const LANGUAGE_OPTIONS = Object.entries(LANGUAGE_NAMES).map(
+  ([value, label]) => ({ value, label }),
+);
 
 export function getDeviceLanguage() {
   const [language] = Intl.DateTimeFormat().resolvedOptions().locale.split('-');

@@ -1,4 +1,8 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { StatusBar } from 'react-native';
@@ -16,7 +20,17 @@ function useNavigationTheme() {
   return useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
     const { primary, background, card, foreground, line } = colors;
-    return { ...baseTheme, colors: { ...baseTheme.colors, primary, background, card, text: foreground, border: line } };
+    return {
+      ...baseTheme,
+      colors: {
+        ...baseTheme.colors,
+        primary,
+        background,
+        card,
+        text: foreground,
+        border: line,
+      },
+    };
   }, [colors, isDark]);
 }
 

@@ -7,7 +7,13 @@ import { FONTS, SHADOWS } from '../theme/tokens';
 import { TABS } from './routes';
 
 const TAB_BAR_HEIGHT = 56;
-const LABEL_STYLE = { fontFamily: FONTS.medium, fontWeight: 'normal', fontSize: 11, lineHeight: 14, marginHorizontal: -5 };
+const LABEL_STYLE = {
+  fontFamily: FONTS.medium,
+  fontWeight: 'normal',
+  fontSize: 11,
+  lineHeight: 14,
+  marginHorizontal: -5,
+};
 
 const Tab = createBottomTabNavigator();
 
@@ -54,7 +60,11 @@ export default function TabNavigator() {
           key={routeName}
           name={routeName}
           component={component}
-          options={{ title: t(labelKey), tabBarAccessibilityLabel: t(labelKey), tabBarIcon: renderIcon }}
+          options={{
+            title: t(labelKey),
+            tabBarAccessibilityLabel: t(labelKey),
+            tabBarIcon: renderIcon,
+          }}
         />
       ))}
     </Tab.Navigator>

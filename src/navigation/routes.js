@@ -27,9 +27,24 @@ export const SETUP_SCREENS = {
 /** A tab's route is `<name>Tab`, and its stack's first route is `<name>`. */
 export const TABS = [
   { name: 'Home', screen: HomeScreen, icon: House, labelKey: 'tabs.home' },
-  { name: 'Reports', screen: ReportListScreen, icon: FileText, labelKey: 'tabs.reports' },
-  { name: 'Assistant', screen: AssistantScreen, icon: MessageCircle, labelKey: 'tabs.assistant' },
-  { name: 'Diary', screen: DiaryScreen, icon: NotebookPen, labelKey: 'tabs.diary' },
+  {
+    name: 'Reports',
+    screen: ReportListScreen,
+    icon: FileText,
+    labelKey: 'tabs.reports',
+  },
+  {
+    name: 'Assistant',
+    screen: AssistantScreen,
+    icon: MessageCircle,
+    labelKey: 'tabs.assistant',
+  },
+  {
+    name: 'Diary',
+    screen: DiaryScreen,
+    icon: NotebookPen,
+    labelKey: 'tabs.diary',
+  },
   { name: 'More', screen: MoreScreen, icon: Ellipsis, labelKey: 'tabs.more' },
 ];
 

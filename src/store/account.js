@@ -24,23 +24,36 @@ export const accountSlice = createSlice({
   extraReducers: builder => {
     const { createProfile, updateProfile } = api.endpoints;
     builder
-      .addMatcher(isAnyOf(createProfile.matchFulfilled, updateProfile.matchFulfilled), (state, { payload: profile }) => {
-        const index = state.profiles.findIndex(({ id }) => id === profile.id);
-        state.profiles[index === -1 ? state.profiles.length : index] = profile;
-      })
-      .addMatcher(createProfile.matchFulfilled, (state, { payload: profile }) => {
-        state.activeProfileId = profile.id;
-      });
+      .addMatcher(
+        isAnyOf(createProfile.matchFulfilled, updateProfile.matchFulfilled),
+        (state, { payload: profile }) => {
+          const index = state.profiles.findIndex(({ id }) => id === profile.id);
+          state.profiles[index === -1 ? state.profiles.length : index] =
+            profile;
+        },
+      )
+      .addMatcher(
+        createProfile.matchFulfilled,
+        (state, { payload: profile }) => {
+          state.activeProfileId = profile.id;
+        },
+      );
   },
   selectors: {
     selectAccount: state => state,
     selectUser: state => state.user,
     selectProfiles: state => state.profiles,
     selectActiveProfileId: state => state.activeProfileId,
-    selectActiveProfile: state => state.profiles.find(({ id }) => id === state.activeProfileId),
+    selectActiveProfile: state =>
+      state.profiles.find(({ id }) => id === state.activeProfileId),
   },
 });
 
 export const { accountReceived, profileSelected } = accountSlice.actions;
-export const { selectAccount, selectUser, selectProfiles, selectActiveProfileId, selectActiveProfile } =
-  accountSlice.selectors;
+export const {
+  selectAccount,
+  selectUser,
+  selectProfiles,
+  selectActiveProfileId,
+  selectActiveProfile,
+} = accountSlice.selectors;

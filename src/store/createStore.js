@@ -10,7 +10,10 @@ import { rootReducer } from './rootReducer';
 import { restoreSession } from './session/thunks';
 
 /** Returns the store and `start()`, which connects it to the device and returns a function that stops it. */
-export function createStore(services, httpClient = createHttpClient(services.apiUrl)) {
+export function createStore(
+  services,
+  httpClient = createHttpClient(services.apiUrl),
+) {
   const extra = { services, httpClient, runSyncTask: createCoalescingRunner() };
   const listeners = createListenerMiddleware({ extra });
 
@@ -18,14 +21,20 @@ export function createStore(services, httpClient = createHttpClient(services.api
     reducer: rootReducer,
     middleware: getDefaultMiddleware =>
       // The two development checks walk the whole state on every action, which years of records make slow.
-      getDefaultMiddleware({ thunk: { extraArgument: extra }, immutableCheck: false, serializableCheck: false })
+      getDefaultMiddleware({
+        thunk: { extraArgument: extra },
+        immutableCheck: false,
+        serializableCheck: false,
+      })
         .prepend(listeners.middleware)
         .concat(baseApi.middleware),
   });
   extra.persistor = createPersistor(store, services.storage);
 
   function start() {
-    LISTENER_REGISTRATIONS.forEach(register => register(listeners.startListening));
+    LISTENER_REGISTRATIONS.forEach(register =>
+      register(listeners.startListening),
+    );
     const unsubscribeFromNetwork = services.network.subscribe(isOnline => {
       if (isOnline !== store.getState().device.isOnline) {
         store.dispatch(connectivityChanged(isOnline));

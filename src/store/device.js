@@ -21,5 +21,7 @@ export const deviceSlice = createSlice({
   },
 });
 
-export const { connectivityChanged, foregroundChanged, storageWriteSettled } = deviceSlice.actions;
-export const { selectIsOnline, selectIsForeground, selectHasStorageError } = deviceSlice.selectors;
+export const { connectivityChanged, foregroundChanged, storageWriteSettled } =
+  deviceSlice.actions;
+export const { selectIsOnline, selectIsForeground, selectHasStorageError } =
+  deviceSlice.selectors;

@@ -5,7 +5,11 @@ import { accountReceived } from './account';
 /** Settings of this device, which outlast a session. */
 export const preferencesSlice = createSlice({
   name: 'preferences',
-  initialState: () => ({ theme: 'system', language: getDeviceLanguage(), isLanguageUnsent: false }),
+  initialState: () => ({
+    theme: 'system',
+    language: getDeviceLanguage(),
+    isLanguageUnsent: false,
+  }),
   reducers: {
     preferencesRestored: (state, { payload }) => ({ ...state, ...payload }),
     themeSelected(state, { payload: theme }) {
@@ -32,5 +36,7 @@ export const preferencesSlice = createSlice({
   },
 });
 
-export const { preferencesRestored, themeSelected, languageSelected } = preferencesSlice.actions;
-export const { selectThemePreference, selectLanguage, selectIsLanguageUnsent } = preferencesSlice.selectors;
+export const { preferencesRestored, themeSelected, languageSelected } =
+  preferencesSlice.actions;
+export const { selectThemePreference, selectLanguage, selectIsLanguageUnsent } =
+  preferencesSlice.selectors;

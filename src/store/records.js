@@ -31,15 +31,22 @@ export const recordsSlice = createSlice({
   },
   extraReducers: builder => {
     builder
-      .addCase(changesReceived, (state, { payload: { profileId, changed, deleted } }) => {
-        for (const [collection, ids] of Object.entries(deleted)) {
-          ids.forEach(id => removeRecord(state, profileId, collection, id));
-        }
-        for (const [collection, records] of Object.entries(changed)) {
-          records.forEach(record => upsertRecord(state, profileId, collection, record));
-        }
-      })
-      .addCase(accountReceived, (state, { payload }) => pruneProfiles(state, payload.profiles));
+      .addCase(
+        changesReceived,
+        (state, { payload: { profileId, changed, deleted } }) => {
+          for (const [collection, ids] of Object.entries(deleted)) {
+            ids.forEach(id => removeRecord(state, profileId, collection, id));
+          }
+          for (const [collection, records] of Object.entries(changed)) {
+            records.forEach(record =>
+              upsertRecord(state, profileId, collection, record),
+            );
+          }
+        },
+      )
+      .addCase(accountReceived, (state, { payload }) =>
+        pruneProfiles(state, payload.profiles),
+      );
   },
 });
 
@@ -53,15 +60,24 @@ export function createCollectionSelectors(collection, compareRecords) {
   const selectEntities = (state, profileId = selectActiveProfileId(state)) =>
     state.records[profileId]?.[collection] ?? NO_RECORDS;
 
-  const toSortedList = records => (compareRecords ? records.sort(compareRecords) : records);
+  const toSortedList = records =>
+    compareRecords ? records.sort(compareRecords) : records;
 
   return {
     selectEntities,
-    selectAll: createSelector([selectEntities], entities => toSortedList(Object.values(entities))),
+    selectAll: createSelector([selectEntities], entities =>
+      toSortedList(Object.values(entities)),
+    ),
     selectAllProfiles: createSelector([state => state.records], records =>
-      toSortedList(Object.values(records).flatMap(collections => Object.values(collections[collection] ?? NO_RECORDS))),
+      toSortedList(
+        Object.values(records).flatMap(collections =>
+          Object.values(collections[collection] ?? NO_RECORDS),
+        ),
+      ),
     ),
     selectById: (state, id) =>
-      Object.values(state.records).find(collections => collections[collection]?.[id])?.[collection][id],
+      Object.values(state.records).find(
+        collections => collections[collection]?.[id],
+      )?.[collection][id],
   };
 }

@@ -4,7 +4,11 @@ import { accountSlice } from './account';
 import { deviceSlice } from './device';
 import { preferencesSlice } from './preferences';
 import { recordsSlice } from './records';
-import { accountStateRestored, sessionEnded, sessionSlice } from './session/slice';
+import {
+  accountStateRestored,
+  sessionEnded,
+  sessionSlice,
+} from './session/slice';
 import { syncSlice } from './sync/slice';
 
 const combinedReducer = combineSlices(
@@ -20,7 +24,10 @@ const combinedReducer = combineSlices(
 export function rootReducer(state, action) {
   if (sessionEnded.match(action)) {
     // Every other slice belongs to the account and returns to its initial state.
-    return combinedReducer({ device: state.device, preferences: state.preferences }, action);
+    return combinedReducer(
+      { device: state.device, preferences: state.preferences },
+      action,
+    );
   }
   if (accountStateRestored.match(action)) {
     return { ...state, ...action.payload };

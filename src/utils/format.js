@@ -1,7 +1,13 @@
 import { parseISO } from 'date-fns/parseISO';
 
 // Hermes has only NumberFormat, DateTimeFormat and Collator, without formatToParts on iOS.
-const LOCALES = { en: 'en-GB', es: 'es-ES', de: 'de-DE', uk: 'uk-UA', ru: 'ru-RU' };
+const LOCALES = {
+  en: 'en-GB',
+  es: 'es-ES',
+  de: 'de-DE',
+  uk: 'uk-UA',
+  ru: 'ru-RU',
+};
 
 const DATE_STYLES = {
   long: { day: 'numeric', month: 'long', year: 'numeric' },
@@ -35,7 +41,10 @@ export function createFormat(language) {
   /** `options` are those of Intl.NumberFormat. */
   const formatNumber = (number, options) =>
     getFormatter(Intl.NumberFormat, locale, {
-      maximumFractionDigits: Math.max(DEFAULT_MAX_DECIMALS, options?.minimumFractionDigits ?? 0),
+      maximumFractionDigits: Math.max(
+        DEFAULT_MAX_DECIMALS,
+        options?.minimumFractionDigits ?? 0,
+      ),
       ...options,
     }).format(number);
 
@@ -45,7 +54,8 @@ export function createFormat(language) {
    * Localizes a decimal string digit for digit ("4.30" gives "4,30"). It adds no group
    * separator, which could be read as a decimal one, so it also fills a number field.
    */
-  const formatDecimal = decimal => String(decimal).replace('.', decimalSeparator);
+  const formatDecimal = decimal =>
+    String(decimal).replace('.', decimalSeparator);
 
   /** `date` is a calendar date, an ISO timestamp or a Date; `style` is a key of DATE_STYLES. */
   const formatDate = (date, style = 'long') => {
@@ -58,7 +68,10 @@ export function createFormat(language) {
       localDate.getHours(),
       localDate.getMinutes(),
     );
-    return getFormatter(Intl.DateTimeFormat, locale, { ...DATE_STYLES[style], timeZone: 'UTC' }).format(utcTimestamp);
+    return getFormatter(Intl.DateTimeFormat, locale, {
+      ...DATE_STYLES[style],
+      timeZone: 'UTC',
+    }).format(utcTimestamp);
   };
 
   return { locale, formatNumber, formatDecimal, formatDate };

@@ -8,7 +8,10 @@ const OUTSIDE_GAP = 0.025;
 /** Maps a distance from a bound into the margin beside the band, approaching its edge. */
 function getOutsideOffset(distance, span) {
   const ratio = distance / span;
-  return OUTSIDE_GAP + ((BAND_START - EDGE_MARGIN - OUTSIDE_GAP) * ratio) / (ratio + 0.25);
+  return (
+    OUTSIDE_GAP +
+    ((BAND_START - EDGE_MARGIN - OUTSIDE_GAP) * ratio) / (ratio + 0.25)
+  );
 }
 
 /**
@@ -24,7 +27,9 @@ export function computeRangeLayout(value, low, high) {
 
   let position = bandStart + ((value - minimum) / span) * (bandEnd - bandStart);
   if (low !== null && value < low) {
-    position = bandStart - getOutsideOffset(low - value, Math.min(span, Math.abs(low) || span));
+    position =
+      bandStart -
+      getOutsideOffset(low - value, Math.min(span, Math.abs(low) || span));
   } else if (high !== null && value > high) {
     position = bandEnd + getOutsideOffset(value - high, span);
   }

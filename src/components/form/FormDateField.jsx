@@ -45,7 +45,12 @@ export default function FormDateField({
   };
 
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message} style={style}>
+    <Field
+      label={label}
+      hint={hint}
+      error={fieldState.error?.message}
+      style={style}
+    >
       <SelectButton
         label={label}
         text={field.value ? formatDate(field.value) : undefined}
@@ -65,7 +70,9 @@ export default function FormDateField({
           onClose={() => setIsOpen(false)}
         />
       )}
-      {isOpen && Platform.OS !== 'android' && <Button variant="link" label={t('done')} onPress={acceptPickerDate} />}
+      {isOpen && Platform.OS !== 'android' && (
+        <Button variant="link" label={t('done')} onPress={acceptPickerDate} />
+      )}
     </Field>
   );
 }

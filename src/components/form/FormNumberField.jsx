@@ -30,7 +30,10 @@ export default function FormNumberField({
       return t('validation.integer');
     }
     if (number < min || number > max) {
-      return t('validation.between', { min: formatNumber(min), max: formatNumber(max) });
+      return t('validation.between', {
+        min: formatNumber(min),
+        max: formatNumber(max),
+      });
     }
     return validate(number, formValues);
   };

@@ -7,13 +7,26 @@ import Field from './Field';
 import SelectButton from './SelectButton';
 
 /** Selects one of `options` (`{ value, label }`) in a sheet. */
-export default function FormSelectField({ control, name, rules, label, hint, options, style }) {
+export default function FormSelectField({
+  control,
+  name,
+  rules,
+  label,
+  hint,
+  options,
+  style,
+}) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name, rules });
   const [isOpen, setIsOpen] = useState(false);
 
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message} style={style}>
+    <Field
+      label={label}
+      hint={hint}
+      error={fieldState.error?.message}
+      style={style}
+    >
       <SelectButton
         label={label}
         text={options.find(option => option.value === field.value)?.label}

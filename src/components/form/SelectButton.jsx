@@ -4,7 +4,14 @@ import Text from '../Text';
 import Touchable from '../Touchable';
 
 /** Looks like a text field and opens a picker. */
-export default function SelectButton({ label, text, placeholder, icon, hasError, onPress }) {
+export default function SelectButton({
+  label,
+  text,
+  placeholder,
+  icon,
+  hasError,
+  onPress,
+}) {
   const { tw } = useTheme();
 
   return (
@@ -13,10 +20,15 @@ export default function SelectButton({ label, text, placeholder, icon, hasError,
       onPress={onPress}
       style={tw.style(
         'min-h-11.5 flex-row items-center gap-2 rounded-xl bg-card py-2',
-        hasError ? 'border-2 border-danger px-[11px]' : 'border border-line px-3',
+        hasError
+          ? 'border-2 border-danger px-[11px]'
+          : 'border border-line px-3',
       )}
     >
-      <Text color={text ? 'foreground' : 'muted'} style={tw`flex-1 text-[16px]`}>
+      <Text
+        color={text ? 'foreground' : 'muted'}
+        style={tw`flex-1 text-[16px]`}
+      >
         {text ?? placeholder}
       </Text>
       <Icon icon={icon} color="muted" size={18} />

@@ -21,7 +21,9 @@ export default function TextField({
 }) {
   const { tw, colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const outlineTone = error ? 'danger' : (highlightTone ?? (isFocused && 'primary'));
+  const outlineTone = error
+    ? 'danger'
+    : (highlightTone ?? (isFocused && 'primary'));
 
   const handleFocus = event => {
     setIsFocused(true);
@@ -38,7 +40,9 @@ export default function TextField({
       <View
         style={tw.style(
           'min-h-11.5 flex-row items-center gap-2 rounded-xl bg-card',
-          outlineTone ? `border-2 border-${outlineTone} px-[11px]` : 'border border-line px-3 py-px',
+          outlineTone
+            ? `border-2 border-${outlineTone} px-[11px]`
+            : 'border border-line px-3 py-px',
         )}
       >
         {icon && <Icon icon={icon} color="muted" size={18} />}
@@ -54,7 +58,11 @@ export default function TextField({
           style={tw.style(
             'min-w-0 flex-1 px-0 py-2.5 text-[16px] text-foreground',
             inputProps.multiline && 'min-h-20',
-            { fontFamily: FONTS.regular, outlineStyle: 'solid', outlineWidth: 0 },
+            {
+              fontFamily: FONTS.regular,
+              outlineStyle: 'solid',
+              outlineWidth: 0,
+            },
           )}
           {...inputProps}
         />

@@ -8,7 +8,11 @@ export default function AssistantScreen() {
 
   return (
     <TabScreen title={t('common:tabs.assistant')}>
-      <EmptyState icon={MessageCircle} title={t('empty.title')} message={t('empty.message')} />
+      <EmptyState
+        icon={MessageCircle}
+        title={t('empty.title')}
+        message={t('empty.message')}
+      />
     </TabScreen>
   );
 }

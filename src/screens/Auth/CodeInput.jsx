@@ -16,7 +16,10 @@ export default function CodeInput({ label, hasError, ...inputProps }) {
       textProps={{ maxFontSizeMultiplier: 1.3 }}
       theme={{
         containerStyle: tw`gap-2`,
-        pinCodeContainerStyle: tw.style('h-14 w-auto flex-1 rounded-xl bg-card', hasError ? 'border-danger' : 'border-line'),
+        pinCodeContainerStyle: tw.style(
+          'h-14 w-auto flex-1 rounded-xl bg-card',
+          hasError ? 'border-danger' : 'border-line',
+        ),
         focusedPinCodeContainerStyle: tw`border-2`,
         pinCodeTextStyle: { ...TYPOGRAPHY.heading, color: colors.foreground },
       }}

@@ -1,7 +1,10 @@
 import Mail from 'lucide-react-native/icons/mail';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRequestCodeMutation, useVerifyCodeMutation } from '../../api/generated/endpoints';
+import {
+  useRequestCodeMutation,
+  useVerifyCodeMutation,
+} from '../../api/generated/endpoints';
 import Button from '../../components/Button';
 import ErrorNotice from '../../components/ErrorNotice';
 import IconTile from '../../components/IconTile';
@@ -33,7 +36,11 @@ export default function CodeScreen({ route }) {
     setError(null);
     setIsVerifying(true);
     try {
-      const codeVerification = { email, code: enteredCode, language: i18n.language };
+      const codeVerification = {
+        email,
+        code: enteredCode,
+        language: i18n.language,
+      };
       await signIn(await verifyCode({ codeVerification }).unwrap());
     } catch (signInError) {
       setError(signInError);
@@ -42,7 +49,9 @@ export default function CodeScreen({ route }) {
   };
 
   const resend = async () => {
-    const result = await requestCode({ codeRequest: { email, language: i18n.language } });
+    const result = await requestCode({
+      codeRequest: { email, language: i18n.language },
+    });
     setError(result.error);
     if (!result.error) {
       inputRef.current?.clear();
@@ -80,7 +89,11 @@ export default function CodeScreen({ route }) {
       <ErrorNotice error={error} />
       <Button
         variant="link"
-        label={remainingSeconds > 0 ? t('code.resendIn', { seconds: remainingSeconds }) : t('code.resend')}
+        label={
+          remainingSeconds > 0
+            ? t('code.resendIn', { seconds: remainingSeconds })
+            : t('code.resend')
+        }
         isDisabled={remainingSeconds > 0}
         isLoading={isResending}
         onPress={resend}

@@ -12,12 +12,16 @@ export default function EmailForm() {
   const { t, i18n } = useTranslation('auth');
   const navigation = useNavigation();
   const [requestCode, { error, isLoading }] = useRequestCodeMutation();
-  const { control, handleSubmit, setError } = useForm({ defaultValues: { email: '' } });
+  const { control, handleSubmit, setError } = useForm({
+    defaultValues: { email: '' },
+  });
   const invalidMessage = t('email.invalid');
 
   const submit = handleSubmit(async values => {
     const email = values.email.trim();
-    const result = await requestCode({ codeRequest: { email, language: i18n.language } });
+    const result = await requestCode({
+      codeRequest: { email, language: i18n.language },
+    });
     if (!result.error) {
       navigation.navigate('Code', { email });
     } else if (result.error.code === 'invalid_request') {
@@ -30,7 +34,10 @@ export default function EmailForm() {
       <FormTextField
         control={control}
         name="email"
-        rules={{ required: invalidMessage, pattern: { value: EMAIL_PATTERN, message: invalidMessage } }}
+        rules={{
+          required: invalidMessage,
+          pattern: { value: EMAIL_PATTERN, message: invalidMessage },
+        }}
         label={t('email.label')}
         placeholder={t('email.placeholder')}
         inputMode="email"
@@ -40,7 +47,9 @@ export default function EmailForm() {
         enterKeyHint="send"
         onSubmitEditing={submit}
       />
-      {error?.code !== 'invalid_request' && <ErrorNotice error={error} onRetry={submit} />}
+      {error?.code !== 'invalid_request' && (
+        <ErrorNotice error={error} onRetry={submit} />
+      )}
       <Button label={t('email.send')} isLoading={isLoading} onPress={submit} />
     </>
   );

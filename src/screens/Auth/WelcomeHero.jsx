@@ -10,7 +10,13 @@ import Text from '../../components/Text';
 import { useTheme } from '../../context/ThemeContext';
 import { SHADOWS } from '../../theme/tokens';
 
-const ILLUSTRATION_RESULT = { value: '42', unit: 'ng/mL', refLow: '30', refHigh: '100', flag: 'in_range' };
+const ILLUSTRATION_RESULT = {
+  value: '42',
+  unit: 'ng/mL',
+  refLow: '30',
+  refHigh: '100',
+  flag: 'in_range',
+};
 
 const BENEFITS = [
   { icon: ScanLine, key: 'welcome.anyLab' },
@@ -22,19 +28,33 @@ export default function WelcomeHero() {
   const { t } = useTranslation('auth');
 
   return (
-    <View style={tw`w-full max-w-xl grow justify-center gap-5.5 self-center px-7 pb-8 pt-6`}>
+    <View
+      style={tw`w-full max-w-xl grow justify-center gap-5.5 self-center px-7 pb-8 pt-6`}
+    >
       <View style={tw`flex-row items-center gap-2.5`}>
-        <View style={tw`h-10 w-10 items-center justify-center rounded-xl bg-onGradientTint`}>
+        <View
+          style={tw`h-10 w-10 items-center justify-center rounded-xl bg-onGradientTint`}
+        >
           <Icon icon={Droplet} color="onGradient" size={22} />
         </View>
         <Text variant="heading" color="onGradient">
           Plainlab
         </Text>
       </View>
-      <Text role="heading" variant="display" color="onGradient" maxFontSizeMultiplier={1.2}>
+      <Text
+        role="heading"
+        variant="display"
+        color="onGradient"
+        maxFontSizeMultiplier={1.2}
+      >
         {t('welcome.headline')}
       </Text>
-      <FadeIn index={1} style={tw.style('-mx-3 rounded-2xl bg-card py-0.5', { boxShadow: SHADOWS.floating })}>
+      <FadeIn
+        index={1}
+        style={tw.style('-mx-3 rounded-2xl bg-card py-0.5', {
+          boxShadow: SHADOWS.floating,
+        })}
+      >
         <ResultRow
           result={{
             ...ILLUSTRATION_RESULT,

@@ -2,7 +2,13 @@ import { useIsFocused } from '@react-navigation/native';
 import Globe from 'lucide-react-native/icons/globe';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, ScrollView, StatusBar, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  ScrollView,
+  StatusBar,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Button from '../../components/Button';
 import Gradient from '../../components/Gradient';
@@ -26,7 +32,9 @@ export default function WelcomeScreen() {
 
   // Brings the button above the keyboard along with the field.
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => scrollRef.current?.scrollToEnd());
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollRef.current?.scrollToEnd(),
+    );
     return () => subscription.remove();
   }, []);
 
@@ -35,13 +43,26 @@ export default function WelcomeScreen() {
       {isFocused && <StatusBar barStyle="light-content" />}
       <View style={tw.style('flex-1 bg-brand', { paddingTop: insets.top })}>
         <Gradient />
-        <ScrollView ref={scrollRef} bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={tw`grow`}>
+        <ScrollView
+          ref={scrollRef}
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={tw`grow`}
+        >
           <WelcomeHero />
-          <View style={tw.style('rounded-t-[32px] bg-card px-6 pt-7', { paddingBottom: insets.bottom + 8 })}>
+          <View
+            style={tw.style('rounded-t-[32px] bg-card px-6 pt-7', {
+              paddingBottom: insets.bottom + 8,
+            })}
+          >
             <View style={tw`w-full max-w-lg gap-3 self-center`}>
               {hasExpired && <Notice message={t('errors:session_expired')} />}
               <EmailForm />
-              <Text variant="caption" color="muted" style={tw`mt-1.5 px-3 text-center`}>
+              <Text
+                variant="caption"
+                color="muted"
+                style={tw`mt-1.5 px-3 text-center`}
+              >
                 {t('disclaimer')}
               </Text>
               <Button
@@ -56,7 +77,10 @@ export default function WelcomeScreen() {
           </View>
         </ScrollView>
       </View>
-      <LanguageSheet isVisible={isChoosingLanguage} onClose={() => setIsChoosingLanguage(false)} />
+      <LanguageSheet
+        isVisible={isChoosingLanguage}
+        onClose={() => setIsChoosingLanguage(false)}
+      />
     </KeyboardAvoidingView>
   );
 }

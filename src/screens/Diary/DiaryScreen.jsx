@@ -8,7 +8,11 @@ export default function DiaryScreen() {
 
   return (
     <TabScreen title={t('common:tabs.diary')}>
-      <EmptyState icon={NotebookPen} title={t('empty.title')} message={t('empty.message')} />
+      <EmptyState
+        icon={NotebookPen}
+        title={t('empty.title')}
+        message={t('empty.message')}
+      />
     </TabScreen>
   );
 }

@@ -12,7 +12,11 @@ import SectionHeader from '../../components/SectionHeader';
 import Text from '../../components/Text';
 import { useTheme } from '../../context/ThemeContext';
 
-const STEP_ICONS = { add: ScanLine, read: MessageSquareText, follow: ChartLine };
+const STEP_ICONS = {
+  add: ScanLine,
+  read: MessageSquareText,
+  follow: ChartLine,
+};
 
 /** Home's content while the profile has no ready report; `children` go below the card. */
 export default function FirstReportCard({ children }) {
@@ -39,7 +43,12 @@ export default function FirstReportCard({ children }) {
       <SectionHeader title={t('steps.title')} />
       <CardList>
         {Object.entries(STEP_ICONS).map(([step, icon]) => (
-          <ListRow key={step} icon={icon} title={t(`steps.${step}.title`)} subtitle={t(`steps.${step}.text`)} />
+          <ListRow
+            key={step}
+            icon={icon}
+            title={t(`steps.${step}.title`)}
+            subtitle={t(`steps.${step}.text`)}
+          />
         ))}
       </CardList>
     </>

@@ -14,7 +14,12 @@ export default function LatestReportCard({ report }) {
   const navigation = useNavigation();
 
   return (
-    <Card onPress={() => navigation.navigate('ReportDetail', { reportId: report.id })} style={tw`gap-3`}>
+    <Card
+      onPress={() =>
+        navigation.navigate('ReportDetail', { reportId: report.id })
+      }
+      style={tw`gap-3`}
+    >
       <ListRow
         icon={FileText}
         title={formatDate(report.labDate)}

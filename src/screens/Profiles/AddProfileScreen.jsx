@@ -10,7 +10,8 @@ import { useNewProfileForm } from './useNewProfileForm';
 
 export default function AddProfileScreen({ navigation }) {
   const { t } = useTranslation('profiles');
-  const { control, submit, error, isLoading, isSuccess, isDirty } = useNewProfileForm();
+  const { control, submit, error, isLoading, isSuccess, isDirty } =
+    useNewProfileForm();
 
   useEffect(() => {
     if (isSuccess) {
@@ -24,7 +25,11 @@ export default function AddProfileScreen({ navigation }) {
       footer={
         <>
           <ErrorNotice error={error} />
-          <Button label={t('common:save')} isLoading={isLoading} onPress={submit} />
+          <Button
+            label={t('common:save')}
+            isLoading={isLoading}
+            onPress={submit}
+          />
         </>
       }
     >

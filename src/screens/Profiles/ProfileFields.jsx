@@ -24,7 +24,9 @@ export default function ProfileFields({ control }) {
       <FormTextField
         control={control}
         name="label"
-        rules={{ validate: label => label.trim() !== '' || t('form.nameRequired') }}
+        rules={{
+          validate: label => label.trim() !== '' || t('form.nameRequired'),
+        }}
         label={t('form.name')}
         hint={t('form.nameHint')}
         maxLength={limits.ProfileInput.label.maxLength}

@@ -18,11 +18,22 @@ export default function ProfileSetupScreen() {
 
   return (
     <Screen
-      headerRight={<Button variant="link" label={t('settings:signOut.action')} onPress={signOut} style={tw`px-2.5`} />}
+      headerRight={
+        <Button
+          variant="link"
+          label={t('settings:signOut.action')}
+          onPress={signOut}
+          style={tw`px-2.5`}
+        />
+      }
       footer={
         <>
           <ErrorNotice error={error} />
-          <Button label={t('setup.continue')} isLoading={isLoading} onPress={submit} />
+          <Button
+            label={t('setup.continue')}
+            isLoading={isLoading}
+            onPress={submit}
+          />
         </>
       }
     >

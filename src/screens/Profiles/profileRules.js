@@ -12,5 +12,7 @@ export function findBirthDateProblem(birthDate, today = getToday()) {
   if (birthDate > today) {
     return 'common:validation.futureDate';
   }
-  return differenceInYears(parseISO(today), parseISO(birthDate)) > MAX_AGE_YEARS ? 'profiles:form.tooOld' : null;
+  return differenceInYears(parseISO(today), parseISO(birthDate)) > MAX_AGE_YEARS
+    ? 'profiles:form.tooOld'
+    : null;
 }

@@ -6,11 +6,19 @@ import { selectLanguage } from '../../store/preferences';
 /** The form of a new profile, which becomes the active one when it is created. */
 export function useNewProfileForm() {
   const language = useSelector(selectLanguage);
-  const [createProfile, { error, isLoading, isSuccess }] = useCreateProfileMutation();
+  const [createProfile, { error, isLoading, isSuccess }] =
+    useCreateProfileMutation();
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { label: '', sex: null, birthDate: null, language },
   });
   const submit = handleSubmit(profileInput => createProfile({ profileInput }));
 
-  return { control, submit, error, isLoading, isSuccess, isDirty: formState.isDirty };
+  return {
+    control,
+    submit,
+    error,
+    isLoading,
+    isSuccess,
+    isDirty: formState.isDirty,
+  };
 }

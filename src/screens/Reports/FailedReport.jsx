@@ -12,7 +12,9 @@ import { getFailureKey } from './reportStatus';
 
 // A second analysis of the same file can end differently only after these.
 const isTransient = ({ errorCode, errorDetail }) =>
-  errorCode === 'timeout' || errorCode === 'quota' || errorDetail === 'internal_error';
+  errorCode === 'timeout' ||
+  errorCode === 'quota' ||
+  errorDetail === 'internal_error';
 
 export default function FailedReport({ report }) {
   const { t } = useTranslation('reports');
@@ -21,21 +23,42 @@ export default function FailedReport({ report }) {
   const [isAskingPassword, setIsAskingPassword] = useState(false);
   const reportId = report.id;
   const failureKey = getFailureKey(report);
-  const texts = { title: t(`${failureKey}.title`), message: t(`${failureKey}.message`) };
+  const texts = {
+    title: t(`${failureKey}.title`),
+    message: t(`${failureKey}.message`),
+  };
 
   if (report.errorDetail === 'password_required') {
     return (
-      <EmptyState icon={Lock} {...texts} actionLabel={t('password.enter')} onAction={() => setIsAskingPassword(true)}>
-        <PasswordSheet reportId={reportId} isVisible={isAskingPassword} onClose={() => setIsAskingPassword(false)} />
+      <EmptyState
+        icon={Lock}
+        {...texts}
+        actionLabel={t('password.enter')}
+        onAction={() => setIsAskingPassword(true)}
+      >
+        <PasswordSheet
+          reportId={reportId}
+          isVisible={isAskingPassword}
+          onClose={() => setIsAskingPassword(false)}
+        />
       </EmptyState>
     );
   }
   return (
     <EmptyState icon={FileX} tone="outside" {...texts}>
       <ErrorNotice error={error} />
-      {!isTransient(report) && <Button label={t('addAnother')} onPress={() => navigation.navigate('AddReport')} />}
+      {!isTransient(report) && (
+        <Button
+          label={t('addAnother')}
+          onPress={() => navigation.navigate('AddReport')}
+        />
+      )}
       {report.errorCode !== 'quota' && (
-        <Button variant="secondary" label={t('enterByHand')} onPress={() => navigation.navigate('Review', { reportId })} />
+        <Button
+          variant="secondary"
+          label={t('enterByHand')}
+          onPress={() => navigation.navigate('Review', { reportId })}
+        />
       )}
       <Button
         variant={isTransient(report) ? 'primary' : 'link'}

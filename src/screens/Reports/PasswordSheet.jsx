@@ -11,7 +11,9 @@ import Sheet from '../../components/Sheet';
 export default function PasswordSheet({ reportId, isVisible, onClose }) {
   const { t } = useTranslation('reports');
   const [unlockReport, { isLoading }] = useUnlockReportMutation();
-  const { control, handleSubmit, reset, setError } = useForm({ defaultValues: { password: '' } });
+  const { control, handleSubmit, reset, setError } = useForm({
+    defaultValues: { password: '' },
+  });
 
   const submit = handleSubmit(async passwordInput => {
     const { error } = await unlockReport({ reportId, passwordInput });
@@ -43,7 +45,11 @@ export default function PasswordSheet({ reportId, isVisible, onClose }) {
         enterKeyHint="go"
         onSubmitEditing={submit}
       />
-      <Button label={t('password.unlock')} isLoading={isLoading} onPress={submit} />
+      <Button
+        label={t('password.unlock')}
+        isLoading={isLoading}
+        onPress={submit}
+      />
     </Sheet>
   );
 }

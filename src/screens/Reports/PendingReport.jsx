@@ -9,13 +9,26 @@ export default function PendingReport({ report }) {
   const { status, readPageCount } = report;
 
   if (status === 'queued') {
-    return <EmptyState icon={Clock} tone="neutral" title={t('pending.queued')} message={t('pending.message')} />;
+    return (
+      <EmptyState
+        icon={Clock}
+        tone="neutral"
+        title={t('pending.queued')}
+        message={t('pending.message')}
+      />
+    );
   }
   const pageCount = Math.max(report.pageCount, 1);
-  const title = t('pending.reading', { page: Math.min(readPageCount + 1, pageCount), pageCount });
+  const title = t('pending.reading', {
+    page: Math.min(readPageCount + 1, pageCount),
+    pageCount,
+  });
   return (
     <EmptyState icon={ScanText} title={title} message={t('pending.message')}>
-      <ProgressBar label={title} progress={(readPageCount + 1) / (pageCount + 1)} />
+      <ProgressBar
+        label={title}
+        progress={(readPageCount + 1) / (pageCount + 1)}
+      />
     </EmptyState>
   );
 }

@@ -28,13 +28,27 @@ export default function ReportActions({ report }) {
       title: t('editValues'),
       onPress: () => navigation.navigate('Review', { reportId }),
     },
-    { icon: Trash, tone: 'danger', title: t('delete.action'), onPress: () => setIsDeleting(true) },
+    {
+      icon: Trash,
+      tone: 'danger',
+      title: t('delete.action'),
+      onPress: () => setIsDeleting(true),
+    },
   ];
 
   return (
     <>
-      <IconButton icon={Ellipsis} color="primary" label={t('actions')} onPress={() => setIsMenuOpen(true)} />
-      <ActionSheet isVisible={isMenuOpen} actions={actions.filter(Boolean)} onClose={() => setIsMenuOpen(false)} />
+      <IconButton
+        icon={Ellipsis}
+        color="primary"
+        label={t('actions')}
+        onPress={() => setIsMenuOpen(true)}
+      />
+      <ActionSheet
+        isVisible={isMenuOpen}
+        actions={actions.filter(Boolean)}
+        onClose={() => setIsMenuOpen(false)}
+      />
       <DeleteReportSheet
         reportId={isDeleting ? reportId : null}
         onClose={() => setIsDeleting(false)}

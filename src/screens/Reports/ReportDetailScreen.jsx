@@ -28,7 +28,11 @@ export default function ReportDetailScreen({ route }) {
   return (
     <Screen
       showsProfile
-      title={report.labDate ? formatDate(report.labDate) : (report.fileName ?? t('untitled'))}
+      title={
+        report.labDate
+          ? formatDate(report.labDate)
+          : (report.fileName ?? t('untitled'))
+      }
       headerRight={<ReportActions report={report} />}
       isScrollable={Content !== ReportResults}
     >

@@ -11,7 +11,14 @@ export default function ReportListScreen({ navigation }) {
     <TabScreen
       title={t('tabs.reports')}
       isScrollable={false}
-      headerRight={<IconButton isFilled icon={Plus} label={t('addReport')} onPress={() => navigation.navigate('AddReport')} />}
+      headerRight={
+        <IconButton
+          isFilled
+          icon={Plus}
+          label={t('addReport')}
+          onPress={() => navigation.navigate('AddReport')}
+        />
+      }
     >
       <ReportsByDate />
     </TabScreen>

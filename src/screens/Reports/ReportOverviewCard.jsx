@@ -22,7 +22,9 @@ export default function ReportOverviewCard({ report }) {
           <Button
             variant="link"
             label={t('viewOriginal')}
-            onPress={() => navigation.navigate('Original', { reportId: report.id })}
+            onPress={() =>
+              navigation.navigate('Original', { reportId: report.id })
+            }
             style={tw`-my-3 max-w-1/2`}
           />
         )}

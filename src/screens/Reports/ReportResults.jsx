@@ -17,7 +17,8 @@ export default function ReportResults({ report }) {
   const { t } = useTranslation('reports');
   const navigation = useNavigation();
   const { uncertain, notable, panels } = groupResults(report.values);
-  const openReview = () => navigation.navigate('Review', { reportId: report.id });
+  const openReview = () =>
+    navigation.navigate('Review', { reportId: report.id });
 
   // An uncertain row shows no number: it may have been misread.
   const renderUncertainRow = result => (
@@ -31,9 +32,18 @@ export default function ReportResults({ report }) {
   );
 
   const sections = [
-    { key: 'uncertain', title: t('sections.uncertain'), data: uncertain, renderRow: renderUncertainRow },
+    {
+      key: 'uncertain',
+      title: t('sections.uncertain'),
+      data: uncertain,
+      renderRow: renderUncertainRow,
+    },
     { key: 'notable', title: t('sections.notable'), data: notable },
-    ...panels.map(([panel, data]) => ({ key: `panel:${panel}`, title: panel ?? t('sections.other'), data })),
+    ...panels.map(([panel, data]) => ({
+      key: `panel:${panel}`,
+      title: panel ?? t('sections.other'),
+      data,
+    })),
   ];
 
   return (

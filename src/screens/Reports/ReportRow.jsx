@@ -4,7 +4,9 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Badge from '../../components/Badge';
 import ListRow from '../../components/ListRow';
-import SwipeToDelete, { useDeleteActionProps } from '../../components/SwipeToDelete';
+import SwipeToDelete, {
+  useDeleteActionProps,
+} from '../../components/SwipeToDelete';
 import { useTheme } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/useFormat';
 import { getFailureKey, STATUS_TONES } from './reportStatus';
@@ -22,9 +24,21 @@ function ReportRow({ report, onDelete }) {
     <SwipeToDelete onDelete={requestDeletion}>
       <ListRow
         icon={FileText}
-        title={labDate ? formatDate(labDate, 'dayMonth') : (fileName ?? t('untitled'))}
-        subtitle={status === 'failed' ? t(`${getFailureKey(report)}.title`) : labName}
-        trailing={<Badge label={t(`status.${status}`)} tone={STATUS_TONES[status]} style={tw`max-w-2/5`} />}
+        title={
+          labDate
+            ? formatDate(labDate, 'dayMonth')
+            : (fileName ?? t('untitled'))
+        }
+        subtitle={
+          status === 'failed' ? t(`${getFailureKey(report)}.title`) : labName
+        }
+        trailing={
+          <Badge
+            label={t(`status.${status}`)}
+            tone={STATUS_TONES[status]}
+            style={tw`max-w-2/5`}
+          />
+        }
         onPress={() => navigation.navigate('ReportDetail', { reportId: id })}
         {...deleteActionProps}
       />

@@ -30,7 +30,9 @@ export default function ReportsByDate() {
     <>
       <CardSectionList
         sections={sections}
-        renderRow={report => <ReportRow report={report} onDelete={setReportIdToDelete} />}
+        renderRow={report => (
+          <ReportRow report={report} onDelete={setReportIdToDelete} />
+        )}
         ListEmptyComponent={
           <SyncGate>
             <EmptyState
@@ -44,7 +46,10 @@ export default function ReportsByDate() {
           </SyncGate>
         }
       />
-      <DeleteReportSheet reportId={reportIdToDelete} onClose={() => setReportIdToDelete(null)} />
+      <DeleteReportSheet
+        reportId={reportIdToDelete}
+        onClose={() => setReportIdToDelete(null)}
+      />
     </>
   );
 }

@@ -7,4 +7,5 @@ export const STATUS_TONES = {
 };
 
 /** Returns the key under which `reports` holds the failure's `title` and `message`. */
-export const getFailureKey = ({ errorCode, errorDetail }) => `reports:failure.${errorDetail ?? errorCode}`;
+export const getFailureKey = ({ errorCode, errorDetail }) =>
+  `reports:failure.${errorDetail ?? errorCode}`;

@@ -9,10 +9,15 @@ const isToDiscuss = ({ flag }) => flag === 'discuss';
  */
 export function groupResults(results) {
   const certainResults = results.filter(result => !result.reviewReason);
-  const otherResults = certainResults.filter(result => !isOutsideRange(result) && !isToDiscuss(result));
+  const otherResults = certainResults.filter(
+    result => !isOutsideRange(result) && !isToDiscuss(result),
+  );
   return {
     uncertain: results.filter(result => result.reviewReason),
-    notable: [...certainResults.filter(isOutsideRange), ...certainResults.filter(isToDiscuss)],
+    notable: [
+      ...certainResults.filter(isOutsideRange),
+      ...certainResults.filter(isToDiscuss),
+    ],
     panels: groupBy(otherResults, result => result.panel),
   };
 }

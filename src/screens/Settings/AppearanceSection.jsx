@@ -9,7 +9,11 @@ import ListRow from '../../components/ListRow';
 import OptionSheet from '../../components/OptionSheet';
 import SectionHeader from '../../components/SectionHeader';
 import { LANGUAGE_NAMES } from '../../locales/languages';
-import { selectLanguage, selectThemePreference, themeSelected } from '../../store/preferences';
+import {
+  selectLanguage,
+  selectThemePreference,
+  themeSelected,
+} from '../../store/preferences';
 
 const THEMES = ['system', 'light', 'dark'];
 
@@ -31,9 +35,18 @@ export default function AppearanceSection() {
           subtitle={LANGUAGE_NAMES[language]}
           onPress={() => setOpenSheet('language')}
         />
-        <ListRow icon={SunMoon} title={t('theme.title')} subtitle={t(`theme.${theme}`)} onPress={() => setOpenSheet('theme')} />
+        <ListRow
+          icon={SunMoon}
+          title={t('theme.title')}
+          subtitle={t(`theme.${theme}`)}
+          onPress={() => setOpenSheet('theme')}
+        />
       </CardList>
-      <LanguageSheet isVisible={openSheet === 'language'} description={t('languageNote')} onClose={closeSheet} />
+      <LanguageSheet
+        isVisible={openSheet === 'language'}
+        description={t('languageNote')}
+        onClose={closeSheet}
+      />
       <OptionSheet
         isVisible={openSheet === 'theme'}
         title={t('theme.title')}

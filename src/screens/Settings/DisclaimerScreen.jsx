@@ -10,7 +10,12 @@ import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import { useTheme } from '../../context/ThemeContext';
 
-const TOPIC_ICONS = { notMedical: Stethoscope, ranges: Ruler, reading: FileSearch, emergency: Phone };
+const TOPIC_ICONS = {
+  notMedical: Stethoscope,
+  ranges: Ruler,
+  reading: FileSearch,
+  emergency: Phone,
+};
 
 export default function DisclaimerScreen() {
   const { tw } = useTheme();

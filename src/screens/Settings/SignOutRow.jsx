@@ -15,7 +15,13 @@ export default function SignOutRow() {
 
   return (
     <>
-      <ListRow icon={LogOut} tone="neutral" title={t('signOut.action')} subtitle={user?.email} onPress={() => setIsConfirming(true)} />
+      <ListRow
+        icon={LogOut}
+        tone="neutral"
+        title={t('signOut.action')}
+        subtitle={user?.email}
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmSheet
         isVisible={isConfirming}
         isDestructive={false}

@@ -21,7 +21,11 @@ export function createPersistor(store, storage) {
 
   async function writeAccount(target) {
     const state = target.finalState ?? store.getState();
-    const { entries, removedKeys } = computeStorageChanges(target.id, target.savedState, state);
+    const { entries, removedKeys } = computeStorageChanges(
+      target.id,
+      target.savedState,
+      state,
+    );
     if (Object.keys(entries).length > 0) {
       await storage.setMany(entries);
     }
@@ -30,7 +34,11 @@ export function createPersistor(store, storage) {
     }
     // Last, so that an interrupted write repeats part of a sync instead of skipping it.
     if (state[CURSOR_SLICE] !== target.savedState[CURSOR_SLICE]) {
-      await storage.setMany({ [buildKey(target.id, CURSOR_SLICE)]: JSON.stringify(state[CURSOR_SLICE]) });
+      await storage.setMany({
+        [buildKey(target.id, CURSOR_SLICE)]: JSON.stringify(
+          state[CURSOR_SLICE],
+        ),
+      });
     }
     target.savedState = state;
   }

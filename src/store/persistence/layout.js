@@ -22,7 +22,8 @@ export const CURSOR_SLICE = 'sync';
  */
 export const getShardName = id => String(id).slice(-2);
 
-export const buildKey = (accountId, ...path) => `${ACCOUNT_KEY_PREFIX}${[accountId, ...path].join('/')}`;
+export const buildKey = (accountId, ...path) =>
+  `${ACCOUNT_KEY_PREFIX}${[accountId, ...path].join('/')}`;
 
 export function parseKey(key) {
   const [, accountId, slice, profileId, collection] = key.split('/');

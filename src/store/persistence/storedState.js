@@ -1,4 +1,12 @@
-import { ACCOUNT_KEY_PREFIX, buildKey, CURSOR_SLICE, parseKey, PREFERENCES_KEY, UNSENT_SLICES, WHOLE_SLICES } from './layout';
+import {
+  ACCOUNT_KEY_PREFIX,
+  buildKey,
+  CURSOR_SLICE,
+  parseKey,
+  PREFERENCES_KEY,
+  UNSENT_SLICES,
+  WHOLE_SLICES,
+} from './layout';
 
 // Below SQLite's limit of 999 parameters in one statement.
 const READ_BATCH_SIZE = 500;
@@ -19,7 +27,11 @@ async function listAccountKeys(storage, prefix = ACCOUNT_KEY_PREFIX) {
 async function readEntries(storage, keys) {
   const entries = [];
   for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
-    entries.push(...Object.entries(await storage.getMany(keys.slice(start, start + READ_BATCH_SIZE))));
+    entries.push(
+      ...Object.entries(
+        await storage.getMany(keys.slice(start, start + READ_BATCH_SIZE)),
+      ),
+    );
   }
   return entries;
 }
@@ -70,5 +82,7 @@ export async function removeAccountState(storage) {
 /** Removes everything that a sync can download again. */
 export async function removeSyncedState(storage) {
   const keys = await listAccountKeys(storage);
-  await storage.removeMany(keys.filter(key => !UNSENT_SLICES.includes(parseKey(key).slice)));
+  await storage.removeMany(
+    keys.filter(key => !UNSENT_SLICES.includes(parseKey(key).slice)),
+  );
 }

@@ -5,7 +5,11 @@ import { selectIsForeground, selectIsOnline } from '../device';
 import { recordRemoved, recordUpserted } from '../records';
 import { selectIsSignedIn } from '../session/slice';
 import { syncAccount } from '../sync/thunks';
-import { isPendingReport, selectPendingReports, selectReport } from './selectors';
+import {
+  isPendingReport,
+  selectPendingReports,
+  selectReport,
+} from './selectors';
 
 const POLL_INTERVAL_MS = 3000;
 // Reports finish roughly in order, and each one that does triggers a sync of all the others.
@@ -14,7 +18,13 @@ const MAX_POLLED_REPORTS = 3;
 const removeReport = reportId => (dispatch, getState) => {
   const report = selectReport(getState(), reportId);
   if (report) {
-    dispatch(recordRemoved({ profileId: report.profileId, collection: 'reports', id: reportId }));
+    dispatch(
+      recordRemoved({
+        profileId: report.profileId,
+        collection: 'reports',
+        id: reportId,
+      }),
+    );
   }
 };
 
@@ -23,12 +33,20 @@ export const storeReport = report => (dispatch, getState) => {
   if (selectReport(getState(), report.id)?.profileId !== report.profileId) {
     dispatch(removeReport(report.id));
   }
-  dispatch(recordUpserted({ profileId: report.profileId, collection: 'reports', record: report }));
+  dispatch(
+    recordUpserted({
+      profileId: report.profileId,
+      collection: 'reports',
+      record: report,
+    }),
+  );
 };
 
 const pollReport = reportId => async (dispatch, getState) => {
   try {
-    const report = await dispatch(fetchQuery(api.endpoints.getReport, { reportId }));
+    const report = await dispatch(
+      fetchQuery(api.endpoints.getReport, { reportId }),
+    );
     const storedReport = selectReport(getState(), reportId);
     // A sync or a deletion during the request is newer than this response.
     if (storedReport && isPendingReport(storedReport)) {
@@ -46,16 +64,33 @@ const pollReport = reportId => async (dispatch, getState) => {
 };
 
 const selectShouldPoll = state =>
-  selectIsSignedIn(state) && selectIsOnline(state) && selectIsForeground(state) && selectPendingReports(state).length > 0;
+  selectIsSignedIn(state) &&
+  selectIsOnline(state) &&
+  selectIsForeground(state) &&
+  selectPendingReports(state).length > 0;
 
 export function addReportListeners(startListening) {
-  const { createManualReport, deleteReport, retryReport, saveResults, unlockReport, updateReport } = api.endpoints;
+  const {
+    createManualReport,
+    deleteReport,
+    retryReport,
+    saveResults,
+    unlockReport,
+    updateReport,
+  } = api.endpoints;
 
   startListening({
     matcher: isAnyOf(
-      ...[createManualReport, retryReport, saveResults, unlockReport, updateReport].map(endpoint => endpoint.matchFulfilled),
+      ...[
+        createManualReport,
+        retryReport,
+        saveResults,
+        unlockReport,
+        updateReport,
+      ].map(endpoint => endpoint.matchFulfilled),
     ),
-    effect: ({ payload: report }, { dispatch }) => dispatch(storeReport(report)),
+    effect: ({ payload: report }, { dispatch }) =>
+      dispatch(storeReport(report)),
   });
 
   startListening({
@@ -67,12 +102,19 @@ export function addReportListeners(startListening) {
   });
 
   startListening({
-    predicate: (_action, state, previousState) => selectShouldPoll(state) !== selectShouldPoll(previousState),
-    effect: async (_action, { cancelActiveListeners, delay, dispatch, getState }) => {
+    predicate: (_action, state, previousState) =>
+      selectShouldPoll(state) !== selectShouldPoll(previousState),
+    effect: async (
+      _action,
+      { cancelActiveListeners, delay, dispatch, getState },
+    ) => {
       cancelActiveListeners();
       while (selectShouldPoll(getState())) {
         await delay(POLL_INTERVAL_MS);
-        const reports = selectPendingReports(getState()).slice(0, MAX_POLLED_REPORTS);
+        const reports = selectPendingReports(getState()).slice(
+          0,
+          MAX_POLLED_REPORTS,
+        );
         await Promise.all(reports.map(({ id }) => dispatch(pollReport(id))));
       }
     },

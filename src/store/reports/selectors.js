@@ -6,7 +6,8 @@ const NO_DATE = '9999';
 
 const getSortKey = report => `${report.labDate ?? NO_DATE} ${report.createdAt}`;
 
-const compareNewestFirst = (left, right) => (getSortKey(left) < getSortKey(right) ? 1 : -1);
+const compareNewestFirst = (left, right) =>
+  getSortKey(left) < getSortKey(right) ? 1 : -1;
 
 export const {
   selectAll: selectReports,
@@ -14,7 +15,8 @@ export const {
   selectById: selectReport,
 } = createCollectionSelectors('reports', compareNewestFirst);
 
-export const isPendingReport = report => report.status === 'queued' || report.status === 'analysing';
+export const isPendingReport = report =>
+  report.status === 'queued' || report.status === 'analysing';
 
 export const selectReadyReports = createSelector([selectReports], reports =>
   reports.filter(report => report.status === 'ready'),
@@ -25,6 +27,7 @@ export const selectReportsToReview = createSelector([selectReports], reports =>
 );
 
 /** The reports of every profile that the server is still working on, oldest first. */
-export const selectPendingReports = createSelector([selectAccountReports], reports =>
-  reports.filter(isPendingReport).reverse(),
+export const selectPendingReports = createSelector(
+  [selectAccountReports],
+  reports => reports.filter(isPendingReport).reverse(),
 );

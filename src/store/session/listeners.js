@@ -7,7 +7,9 @@ export function addSessionListeners(startListening) {
     actionCreator: sessionRejected,
     effect: async ({ payload: code }, { dispatch, getState }) => {
       if (selectIsSignedIn(getState())) {
-        await dispatch(code === 'account_deleted' ? clearSession() : expireSession());
+        await dispatch(
+          code === 'account_deleted' ? clearSession() : expireSession(),
+        );
       }
     },
   });

@@ -1,7 +1,9 @@
 import { createAction, createSlice } from '@reduxjs/toolkit';
 
 /** Carries the persisted slices of an account; the root reducer merges them. */
-export const accountStateRestored = createAction('session/accountStateRestored');
+export const accountStateRestored = createAction(
+  'session/accountStateRestored',
+);
 
 /** Not persisted: the token's durable copy is in the keychain. */
 export const sessionSlice = createSlice({
@@ -11,8 +13,16 @@ export const sessionSlice = createSlice({
     tokenRestored(state, { payload: token }) {
       state.token = token;
     },
-    sessionStarted: (_state, { payload: token }) => ({ status: 'signedIn', token, hasExpired: false }),
-    sessionEnded: (_state, { payload: { hasExpired } }) => ({ status: 'signedOut', token: null, hasExpired }),
+    sessionStarted: (_state, { payload: token }) => ({
+      status: 'signedIn',
+      token,
+      hasExpired: false,
+    }),
+    sessionEnded: (_state, { payload: { hasExpired } }) => ({
+      status: 'signedOut',
+      token: null,
+      hasExpired,
+    }),
   },
   selectors: {
     selectSession: state => state,
@@ -21,5 +31,7 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { tokenRestored, sessionStarted, sessionEnded } = sessionSlice.actions;
-export const { selectSession, selectToken, selectIsSignedIn } = sessionSlice.selectors;
+export const { tokenRestored, sessionStarted, sessionEnded } =
+  sessionSlice.actions;
+export const { selectSession, selectToken, selectIsSignedIn } =
+  sessionSlice.selectors;

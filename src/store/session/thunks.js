@@ -10,16 +10,29 @@ import {
   removeSyncedState,
 } from '../persistence/storedState';
 import { preferencesRestored } from '../preferences';
-import { accountStateRestored, selectIsSignedIn, selectToken, sessionEnded, sessionStarted, tokenRestored } from './slice';
+import {
+  accountStateRestored,
+  selectIsSignedIn,
+  selectToken,
+  sessionEnded,
+  sessionStarted,
+  tokenRestored,
+} from './slice';
 
 async function clearDevice({ storage, files, notifications }) {
-  await Promise.all([removeAccountState(storage), files.clear(), notifications.cancelAll()]);
+  await Promise.all([
+    removeAccountState(storage),
+    files.clear(),
+    notifications.cancelAll(),
+  ]);
 }
 
 const loadAccountState =
   accountId =>
   async (dispatch, _getState, { services, persistor }) => {
-    dispatch(accountStateRestored(await readAccountState(services.storage, accountId)));
+    dispatch(
+      accountStateRestored(await readAccountState(services.storage, accountId)),
+    );
     persistor.startAccount(accountId);
   };
 
@@ -96,7 +109,10 @@ export const expireSession =
   () =>
   async (dispatch, _getState, { services }) => {
     await dispatch(closeSession({ hasExpired: true }));
-    await Promise.all([removeSyncedState(services.storage), services.files.clearDownloads()]);
+    await Promise.all([
+      removeSyncedState(services.storage),
+      services.files.clearDownloads(),
+    ]);
   };
 
 /** Works offline too: the device is cleared without waiting for the revocation. */

@@ -4,13 +4,20 @@ import { languageSelected } from '../preferences';
 import { sessionStarted } from '../session/slice';
 import { syncAccount } from './thunks';
 
-const isResumed = action => isAnyOf(connectivityChanged, foregroundChanged)(action) && action.payload;
+const isResumed = action =>
+  isAnyOf(connectivityChanged, foregroundChanged)(action) && action.payload;
 
-const isCompletedCommand = action => isFulfilled(action) && action.meta.arg?.type === 'mutation';
+const isCompletedCommand = action =>
+  isFulfilled(action) && action.meta.arg?.type === 'mutation';
 
 export function addSyncListeners(startListening) {
   startListening({
-    matcher: isAnyOf(sessionStarted, languageSelected, isResumed, isCompletedCommand),
+    matcher: isAnyOf(
+      sessionStarted,
+      languageSelected,
+      isResumed,
+      isCompletedCommand,
+    ),
     effect: (_action, { dispatch }) => dispatch(syncAccount()),
   });
 }

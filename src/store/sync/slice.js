@@ -29,7 +29,9 @@ export const syncSlice = createSlice({
     },
   },
   extraReducers: builder => {
-    builder.addCase(accountReceived, (state, { payload }) => pruneProfiles(state.profiles, payload.profiles));
+    builder.addCase(accountReceived, (state, { payload }) =>
+      pruneProfiles(state.profiles, payload.profiles),
+    );
   },
 });
 
@@ -37,7 +39,9 @@ export const { syncStarted, syncFailed, changesReceived } = syncSlice.actions;
 
 export const selectSyncError = state => state.sync.error;
 
-export const selectCursor = (state, profileId) => state.sync.profiles[profileId]?.cursor;
+export const selectCursor = (state, profileId) =>
+  state.sync.profiles[profileId]?.cursor;
 
 /** Whether the active profile's records have been downloaded completely at least once. */
-export const selectHasSynced = state => Boolean(state.sync.profiles[selectActiveProfileId(state)]?.hasSynced);
+export const selectHasSynced = state =>
+  Boolean(state.sync.profiles[selectActiveProfileId(state)]?.hasSynced);

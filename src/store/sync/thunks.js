@@ -1,9 +1,18 @@
 import { fetchQuery } from '../../api/baseApi';
 import { api } from '../../api/generated/endpoints';
-import { accountReceived, selectActiveProfileId, selectProfiles } from '../account';
+import {
+  accountReceived,
+  selectActiveProfileId,
+  selectProfiles,
+} from '../account';
 import { selectIsLanguageUnsent, selectLanguage } from '../preferences';
 import { selectIsSignedIn, selectToken } from '../session/slice';
-import { changesReceived, selectCursor, syncFailed, syncStarted } from './slice';
+import {
+  changesReceived,
+  selectCursor,
+  syncFailed,
+  syncStarted,
+} from './slice';
 
 /** A language chosen on this device is sent first; the server applies it to the profiles. */
 const fetchAccount = () => (dispatch, getState) => {
@@ -11,7 +20,9 @@ const fetchAccount = () => (dispatch, getState) => {
     return dispatch(fetchQuery(api.endpoints.getAccount));
   }
   const accountUpdate = { language: selectLanguage(getState()) };
-  return dispatch(api.endpoints.updateAccount.initiate({ accountUpdate }, { track: false })).unwrap();
+  return dispatch(
+    api.endpoints.updateAccount.initiate({ accountUpdate }, { track: false }),
+  ).unwrap();
 };
 
 /** Returns the profile ids with the active one first, so that the visible screen fills first. */
@@ -33,7 +44,9 @@ async function runSync(dispatch, getState) {
     let hasMore = true;
     while (hasMore && isSameSession()) {
       const cursor = selectCursor(getState(), profileId);
-      const page = await dispatch(fetchQuery(api.endpoints.syncProfile, { profileId, cursor }));
+      const page = await dispatch(
+        fetchQuery(api.endpoints.syncProfile, { profileId, cursor }),
+      );
       if (isSameSession()) {
         dispatch(changesReceived({ profileId, ...page }));
         hasMore = page.hasMore;
