@@ -120,7 +120,7 @@ leptin:
   name: Leptin
   brief: Ein Hormon, das Ihre Energiereserven meldet.
   about: Das Fettgewebe meldet damit dem Gehirn, wie viel Energie gespeichert ist. Das steuert den Hunger mit.
-  low: Ein niedriger Wert passt meist zu wenig Körperfett oder sehr knappem Essen.
+  low: Ein niedriger Wert begleitet meist wenig Körperfett oder sehr knappes Essen.
   high: Ein hoher Wert spiegelt meist mehr Körperfett wider.
   factors: Fasten, Schlaf und Tageszeit verändern ihn.
   remarks:

@@ -84,7 +84,7 @@ monocytes_percent:
   about: Monozyten beseitigen Keime und alte Zellen. Dies ist ihr Anteil an allen weißen Blutkörperchen.
   low: Ein niedriger Anteil allein bedeutet meist nichts.
   high: Ein leicht hoher Anteil ist häufig, wenn ein Infekt abklingt.
-  factors: Eine kürzliche Krankheit, harter Sport und Kortison können sie verändern.
+  factors: Eine eben überstandene Krankheit, harter Sport und Kortison können sie verändern.
 
 monocytes_count:
   name: Monozyten, Anzahl
@@ -92,7 +92,7 @@ monocytes_count:
   about: Monozyten wandern ins Gewebe, beseitigen dort Keime und helfen beim Heilen.
   low: Eine niedrige Zahl ist selten wichtig, wenn die übrigen Blutzellen stimmen.
   high: Eine hohe Zahl passt oft zu einem abklingenden Infekt oder einer anhaltenden Entzündung.
-  factors: Eine kürzliche Krankheit, harter Sport und Kortison können sie verändern.
+  factors: Eine eben überstandene Krankheit, harter Sport und Kortison können sie verändern.
 
 eosinophils_percent:
   name: Eosinophile, %

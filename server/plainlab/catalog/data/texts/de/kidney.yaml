@@ -77,7 +77,7 @@ bun_creatinine_ratio:
   brief: Vergleicht zwei Abfallstoffe, die Ihre Nieren ausscheiden.
   about: Er vergleicht Harnstoff-Stickstoff mit Kreatinin und hilft zu klären, warum einer davon abweicht.
   low: Ein niedriger Wert liegt oft an eiweißarmer Kost oder vielen Muskeln.
-  high: Ein hoher Wert passt oft zu wenig Flüssigkeit, seltener zu einer Blutung im Verdauungstrakt. Sind beide Werte normal, bedeutet er wenig.
+  high: Ein hoher Wert passt oft zu Flüssigkeitsmangel, seltener zu einer Blutung im Verdauungstrakt. Sind beide Werte normal, bedeutet er wenig.
   factors: Eiweißreiches Essen, Kortison und wenig Muskelmasse erhöhen ihn.
 
 urea_creatinine_ratio:
@@ -85,7 +85,7 @@ urea_creatinine_ratio:
   brief: Hilft, Flüssigkeitsmangel von schwächeren Nieren zu unterscheiden.
   about: Bei Wassermangel steigt Harnstoff stärker als Kreatinin. Der Vergleich gibt daher einen Hinweis.
   low: Ein niedriger Wert liegt oft an eiweißarmer Kost oder vielen Muskeln.
-  high: Ein hoher Wert passt oft zu wenig Flüssigkeit, seltener zu einer Blutung im Verdauungstrakt. Sind beide Werte normal, bedeutet er wenig.
+  high: Ein hoher Wert passt oft zu Flüssigkeitsmangel, seltener zu einer Blutung im Verdauungstrakt. Sind beide Werte normal, bedeutet er wenig.
   factors: Eiweißreiches Essen, Kortison und wenig Muskelmasse erhöhen ihn.
 
 uric_acid:
