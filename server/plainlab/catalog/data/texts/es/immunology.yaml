@@ -280,7 +280,7 @@ kappa_free_light_chains:
 
 lambda_free_light_chains:
   name: Cadenas ligeras libres lambda
-  brief: Uno de los dos tipos de piezas sobrantes de anticuerpos.
+  brief: Un tipo de piezas sobrantes de los anticuerpos.
   about: Proceden de las células de la médula ósea que fabrican anticuerpos. Se leen junto con las kappa.
   low: Un nivel bajo rara vez importa por sí solo y puede acompañar a una menor producción de anticuerpos.
   high: Si sube junto con kappa, suele reflejar inflamación o riñones débiles. Si solo sube lambda, puede haber un grupo de células demasiado activo.
