@@ -2,7 +2,6 @@
 
 import io
 import math
-import threading
 from collections.abc import Iterator
 from contextlib import closing, contextmanager
 
@@ -16,15 +15,12 @@ POINTS_PER_INCH = 72
 # Bounds the memory of one bitmap, whatever size the page declares.
 MAX_RENDER_PIXELS = 16_000_000
 
-# PDFium is not thread-safe, even across documents, and the API calls it from a thread pool.
-pdfium_lock = threading.RLock()
-
 
 @contextmanager
 def open_pdf(data: bytes, password: str | None = None) -> Iterator[pdfium.PdfDocument]:
     """Yield the document. A PDFium failure, also inside the block, becomes an AnalysisError."""
     try:
-        with pdfium_lock, closing(pdfium.PdfDocument(data, password=password)) as document:
+        with closing(pdfium.PdfDocument(data, password=password)) as document:
             yield document
     except pdfium.PdfiumError as error:
         is_locked = error.err_code in (pdfium_c.FPDF_ERR_PASSWORD, pdfium_c.FPDF_ERR_SECURITY)

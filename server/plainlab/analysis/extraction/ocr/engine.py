@@ -1,21 +1,24 @@
 """Runs Tesseract on one cell."""
 
 import os
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from functools import cache
+from itertools import pairwise
 
 import cv2
 import numpy as np
 from tesserocr import OEM, PSM, RIL, PyTessBaseAPI, iterate_level
 
 from plainlab.analysis.extraction.ocr.cells import Cell
-from plainlab.analysis.extraction.ocr.raster import Raster, resize_raster
+from plainlab.analysis.extraction.ocr.raster import Raster, find_runs, resize_raster
 
 # In units of the text's height. The models were trained on tight crops and read wide side margins as "_" or ".".
 MARGIN_ABOVE = 0.25
 MARGIN_BELOW = 0.35
 SIDE_MARGIN = 0.12
 SHARPENING_RADIUS = 0.11
+MAX_EDGE_ERROR = 0.6
+GAP_INK_LEVEL = 128
 
 
 @dataclass(frozen=True, slots=True)
@@ -56,9 +59,36 @@ def read_cell(cell: Cell, variant: Variant) -> list[Token]:
     for word in iterate_level(api.GetIterator(), RIL.WORD):
         if not word.Empty(RIL.WORD) and (text := word.GetUTF8Text(RIL.WORD).strip()):
             left, _, right, _ = word.BoundingBox(RIL.WORD)
-            left, right = (min(max(origin + x / variant.stretch, cell.box.left), cell.box.right) for x in (left, right))
-            tokens.append(Token(text, left, right, word.Confidence(RIL.WORD)))
-    return tokens
+            tokens.append(
+                Token(
+                    text, origin + left / variant.stretch, origin + right / variant.stretch, word.Confidence(RIL.WORD)
+                )
+            )
+    return snap_to_gaps(tokens, cell)
+
+
+def snap_to_gaps(tokens: list[Token], cell: Cell) -> list[Token]:
+    """Move the edges of each token, which Tesseract gives only roughly, to the blank columns between the words."""
+    if not tokens:
+        return []
+    is_blank = cell.ink.max(axis=0) < GAP_INK_LEVEL
+    gaps = [(cell.left + start, cell.left + end) for start, end in find_runs(is_blank)]
+    edges = [cell.box.left]
+    for token, next_token in pairwise(tokens):
+        x = min(max((token.right + next_token.left) / 2, edges[-1]), cell.box.right)
+        nearby_gaps = [
+            (start, end)
+            for start, end in gaps
+            if edges[-1] < start
+            and end < cell.box.right
+            and max(start - x, x - end) <= MAX_EDGE_ERROR * cell.box.height
+        ]
+        edges += max(nearby_gaps, key=lambda gap: gap[1] - gap[0] - 0.2 * abs(sum(gap) / 2 - x), default=(x, x))
+    edges.append(cell.box.right)
+    return [
+        replace(token, left=left, right=right)
+        for token, left, right in zip(tokens, edges[::2], edges[1::2], strict=True)
+    ]
 
 
 def crop_line(cell: Cell) -> tuple[Raster, int]:

@@ -1,6 +1,7 @@
 """Chooses the Tesseract model for a page, and tells whether the page is upside down."""
 
 from dataclasses import dataclass, replace
+from functools import cache
 
 import numpy as np
 
@@ -9,48 +10,66 @@ from plainlab.analysis.extraction.ocr.engine import Token, Variant, read_cell
 from plainlab.analysis.extraction.ocr.raster import GLYPH_HEIGHT
 from plainlab.analysis.extraction.page import Box
 
-# The first model of each script stands for it while the script is chosen.
 LATIN_MODELS = ("eng", "spa", "deu")
 CYRILLIC_MODELS = ("rus", "ukr")
-SCRIPT_SAMPLE_COUNT = 6
-LANGUAGE_SAMPLE_COUNT = 10
-SAMPLE_WIDTH = 12 * GLYPH_HEIGHT
-# Text that is read with this mean confidence is upright.
-UPRIGHT_CONFIDENCE = 75
+SAMPLE_COUNT = 12
+SAMPLE_WIDTH = 10 * GLYPH_HEIGHT
+# Samples are read a few at a time. After each round, a hypothesis this far behind the best one is dropped.
+ROUND_SIZE = 3
+MAX_SCRIPT_DEFICIT = 18
+# Text that scores this well is upright, so the page is not tried upside down.
+UPRIGHT_SCORE = 75
 DISTINCTIVE_LETTERS = {"eng": "", "spa": "áíóúñ", "deu": "äöüß", "rus": "ыэ", "ukr": "іїє"}
 DISTINCTIVE_WORD_BONUS = 1.5
+DISTINCTIVE_WORD_CONFIDENCE = 80
 
 
 @dataclass(frozen=True, slots=True)
-class ScriptChoice:
-    models: tuple[str, ...]
-    is_upside_down: bool
-    confidence: float
+class ModelChoice:
+    model: str
+    is_upside_down: bool = False
 
 
-def choose_script(cells: list[Cell]) -> ScriptChoice:
-    samples = sample_cells(cells, SCRIPT_SAMPLE_COUNT)
-    choices: list[ScriptChoice] = []
-    for is_upside_down in (False, True):
-        for models in (LATIN_MODELS, CYRILLIC_MODELS):
-            tokens = read_samples([flip_cell(cell) for cell in samples] if is_upside_down else samples, models[0])
-            choices.append(ScriptChoice(models, is_upside_down, compute_mean_confidence(tokens)))
-        if max(choice.confidence for choice in choices) >= UPRIGHT_CONFIDENCE:
-            break
-    return max(choices, key=lambda choice: choice.confidence)
+def choose_model(cells: list[Cell]) -> ModelChoice:
+    samples = sample_cells(cells, SAMPLE_COUNT)
+
+    @cache
+    def read_sample(choice: ModelChoice, index: int) -> list[Token]:
+        return read_cell(flip_cell(samples[index]) if choice.is_upside_down else samples[index], Variant(choice.model))
+
+    def score_choice(choice: ModelChoice, sample_count: int) -> float:
+        # A stride spreads even the first few samples over the page.
+        indexes = sorted(range(len(samples)), key=lambda index: index % (SAMPLE_COUNT // ROUND_SIZE) != 2)
+        return score_tokens(
+            [token for index in indexes[:sample_count] for token in read_sample(choice, index)], choice.model
+        )
+
+    choices = [ModelChoice(model) for model in ("eng", *CYRILLIC_MODELS)]
+    if max(score_choice(choice, ROUND_SIZE) for choice in choices) < UPRIGHT_SCORE:
+        choices += [replace(choice, is_upside_down=True) for choice in choices]
+    for sample_count in range(ROUND_SIZE, SAMPLE_COUNT + 1, ROUND_SIZE):
+        best_score = max(score_choice(choice, sample_count) for choice in choices)
+        choices = [
+            choice for choice in choices if score_choice(choice, sample_count) >= best_score - MAX_SCRIPT_DEFICIT
+        ]
+    best = max(choices, key=lambda choice: score_choice(choice, SAMPLE_COUNT))
+    if best.model not in LATIN_MODELS:
+        return best
+    return max(
+        (replace(best, model=model) for model in LATIN_MODELS), key=lambda choice: score_choice(choice, SAMPLE_COUNT)
+    )
 
 
-def choose_model(cells: list[Cell], models: tuple[str, ...]) -> str:
-    """Confidence alone hardly differs within a script, so words with a language's own letters count too."""
-    samples = sample_cells(cells, LANGUAGE_SAMPLE_COUNT)
-
-    def score_model(model: str) -> float:
-        tokens = read_samples(samples, model)
-        letters = set(DISTINCTIVE_LETTERS[model])
-        word_count = sum(token.confidence >= 85 and not letters.isdisjoint(token.text.lower()) for token in tokens)
-        return compute_mean_confidence(tokens) + DISTINCTIVE_WORD_BONUS * word_count
-
-    return max(models, key=score_model)
+def score_tokens(tokens: list[Token], model: str) -> float:
+    """Return the mean confidence per letter, since any model reads digits, and a bonus for the language's own letters."""
+    letter_counts = [sum(map(str.isalpha, token.text)) for token in tokens]
+    confidence_sum = sum(token.confidence * count for token, count in zip(tokens, letter_counts, strict=True))
+    letters = set(DISTINCTIVE_LETTERS[model])
+    distinctive_count = sum(
+        token.confidence >= DISTINCTIVE_WORD_CONFIDENCE and not letters.isdisjoint(token.text.lower())
+        for token in tokens
+    )
+    return confidence_sum / (sum(letter_counts) + 1) + DISTINCTIVE_WORD_BONUS * distinctive_count
 
 
 def sample_cells(cells: list[Cell], count: int) -> list[Cell]:
@@ -75,13 +94,3 @@ def flip_cell(cell: Cell) -> Cell:
     height, width = cell.ink.shape
     top, bottom = height - (cell.box.bottom - cell.top), height - (cell.box.top - cell.top)
     return Cell(cell.ink[::-1, ::-1], 0, 0, Box(0, top, width, bottom))
-
-
-def read_samples(samples: list[Cell], model: str) -> list[Token]:
-    return [token for cell in samples for token in read_cell(cell, Variant(model))]
-
-
-def compute_mean_confidence(tokens: list[Token]) -> float:
-    """Weighted by length, so that stray marks count little."""
-    character_count = sum(len(token.text) for token in tokens)
-    return sum(token.confidence * len(token.text) for token in tokens) / max(1, character_count)

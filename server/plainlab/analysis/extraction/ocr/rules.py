@@ -21,6 +21,8 @@ MAX_DOT_GAP = 0.75
 MIN_DIVIDER_HEIGHT = 1.45
 MIN_DIVIDER_ELONGATION = 6
 RULE_INK_LEVEL = 70
+FAINT_RULE_INK_LEVEL = 50
+MIN_FAINT_VERTICAL_LENGTH = 5
 
 
 def erase_rules(ink: Raster) -> Raster:
@@ -39,6 +41,15 @@ def erase_solid_rules(ink: Raster) -> Raster:
     long_horizontal = apply_opening(horizontal, 3 * MIN_HORIZONTAL_LENGTH * GLYPH_HEIGHT, 1)
     horizontal = cv2.bitwise_or(cv2.subtract(horizontal, text), long_horizontal)
     vertical = apply_threshold(apply_opening(ink, 1, MIN_VERTICAL_LENGTH * GLYPH_HEIGHT), RULE_INK_LEVEL)
+    # Faint rules, and rules that wander by a pixel on curved paper, need a longer stretch as evidence.
+    vertical |= (
+        apply_opening(
+            apply_dilation(apply_threshold(ink, FAINT_RULE_INK_LEVEL), 3, 3),
+            1,
+            MIN_FAINT_VERTICAL_LENGTH * GLYPH_HEIGHT,
+        )
+        & ~text
+    )
     rules = cv2.bitwise_or(apply_dilation(horizontal, 7, 3), apply_dilation(vertical, 3, 7))
     return cv2.subtract(ink, rules)
 
@@ -55,7 +66,10 @@ def erase_broken_rules(ink: Raster) -> Raster:
     columns = apply_opening(columns, 1, 1.6 * GLYPH_HEIGHT)
     centers = components.tops + components.heights // 2, components.lefts + components.widths // 2
     is_rule: Vector = (is_flat & (rows[centers] > 0)) | (is_narrow & (columns[centers] > 0))
-    is_rule |= (heights >= MIN_DIVIDER_HEIGHT) & (heights >= MIN_DIVIDER_ELONGATION * widths)
+    is_stroke = (heights >= MIN_DIVIDER_HEIGHT) & (heights >= MIN_DIVIDER_ELONGATION * widths)
+    # An "l" in a large heading has the same shape as a divider, and a letter close beside it.
+    letters = apply_dilation(components.build_mask(~is_stroke & (heights > 1.1)), GLYPH_HEIGHT, 1)
+    is_rule |= is_stroke & (letters[centers] == 0)
     is_rule |= (heights > 2.5) & (components.areas < 0.12 * components.widths * components.heights)
     is_rule |= is_flat & (widths > 2)
     halo = cv2.subtract(apply_dilation(components.build_mask(is_rule), 5, 5), components.build_mask(~is_rule))
