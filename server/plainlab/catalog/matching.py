@@ -87,13 +87,12 @@ def _find_aliases_by_part(outer_name: NormalizedName, bracketed_names: list[Norm
     if not matches:
         return []
     all_terms = {term for name in (outer_name, *bracketed_names) for term in name.terms}
-    codes = {
-        code
-        for code in set.intersection(*({alias.analyte.code for alias in aliases} for aliases in matches))
-        if all_terms & distinguishing_terms <= index.terms_by_code[code]
+    codes = set.intersection(*({alias.analyte.code for alias in aliases} for aliases in matches))
+    codes = {code for code in codes if all_terms & distinguishing_terms <= index.terms_by_code[code]}
+    if not index.find_aliases(outer_name):
         # "Chlamydia (PCR)" shares no word with the Spanish name of C-reactive protein.
-        and (index.terms_by_code[code] - distinguishing_terms).intersection(outer_name.terms)
-    }
+        outer_terms = set(outer_name.terms) - distinguishing_terms
+        codes = {code for code in codes if outer_terms & index.terms_by_code[code]}
     return [alias for alias in matches[0] if alias.analyte.code in codes]
 
 

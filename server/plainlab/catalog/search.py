@@ -6,7 +6,7 @@ from functools import cache
 from plainlab.catalog.analytes import Analyte, list_analytes
 from plainlab.catalog.matching import match_analyte
 from plainlab.catalog.spelling import ACCENT_OR_APOSTROPHE, WORD
-from plainlab.catalog.texts import get_analyte_text
+from plainlab.catalog.texts import load_panel_texts
 from plainlab.enums import Language
 
 DEFAULT_RESULT_LIMIT = 20
@@ -43,7 +43,7 @@ def _build_search_index(language: Language) -> list[tuple[Analyte, list[Words]]]
     """Return each analyte with the words of its names, the display name first."""
     index = []
     for analyte in list_analytes():
-        text = get_analyte_text(analyte.code, language)
-        names = [text.name if text else "", *analyte.list_aliases()]
+        text = load_panel_texts(analyte.panel, language)[analyte.code]
+        names = [text.name, *analyte.list_aliases()]
         index.append((analyte, [_split_search_words(name) for name in names]))
     return index

@@ -50,8 +50,5 @@ def get_analyte_text(code: str, language: Language) -> AnalyteText | None:
 
 @cache
 def load_panel_texts(panel: str, language: Language) -> dict[str, AnalyteText]:
-    try:
-        entries = read_data_file(f"texts/{language}/{panel}.yaml")
-    except FileNotFoundError:
-        return {}
+    entries = read_data_file(f"texts/{language}/{panel}.yaml")
     return {code: AnalyteText(**fields) for code, fields in entries.items()}

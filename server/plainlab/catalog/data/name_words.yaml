@@ -96,7 +96,7 @@ ignored:
   [total, tot, totales, gesamt, ges, общий, общее, общая, общие, общего, общ, заг, загальний, суммарный, сумарні, count, recuento, conteo, cuenta, número, Zahl,
    Anzahl, количество, кол-во, число, кількість, содержание, содер, вміст, level, levels, value, nivel, Wert, Spiegel, уровень, рівень,
    test, screen, screening, estimation, assay, determinación, prueba, определение, визначення, анализ, исследование, method, método,
-   метод, of, in, the, to, by, for, with, using, de, del, en, la, el, por, según, contra, im, der, gegen, до, по, за, на, у, из,
+   метод, of, in, the, to, by, for, with, using, de, del, des, from, las, los, en, la, el, por, según, contra, im, der, gegen, до, по, за, на, у, из,
    для, класса, класу, class, virus, вирус, calculated, calc, derived, measured, calculado, berechnet, errechnet, rechnerisch, rech,
    расчет, расчетный, розрахунковий, розрахунок, estimated, est, estimado, geschätzt, fasting, random, basal, baseline, ayuno, ayunas,
    nüchtern, натощак, натще, quantitative, quant, qualitative, cuantitativa, cualitativa, количественно, колич, качественно,

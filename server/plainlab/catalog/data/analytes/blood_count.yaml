@@ -36,7 +36,7 @@ rbc:
     any: [RBC, RCC]
     en: [Erythrocytes]
     es: [Hematíes]
-    de: [Erythrozyten]
+    de: [Erythrozyten, Rote Blutkörperchen]
     uk: [Еритроцити]
     ru: [Эритроциты]
 
@@ -51,7 +51,7 @@ wbc:
     any: [WBC, WCC, TLC]
     en: [Leukocytes, WBC (TC)]
     es: [Leucocitos]
-    de: [Leukozyten]
+    de: [Leukozyten, Weiße Blutkörperchen]
     uk: [Лейкоцити]
     ru: [Лейкоциты]
 
@@ -66,7 +66,7 @@ platelets:
     any: [PLT]
     en: [Platelets]
     es: [Plaquetas]
-    de: [Thrombozyten, Thrombos]
+    de: [Thrombozyten, Thrombos, Blutplättchen]
     uk: [Тромбоцити]
     ru: [Тромбоциты]
 
@@ -80,7 +80,8 @@ mcv:
     any: [MCV, VCM, VGM]
     en: [Mean corpuscular volume, Mean cell volume, Mean RBC volume]
     es: [Volumen corpuscular medio]
-    de: [Mittleres Ery-Volumen, Mittleres Zellvolumen, Mittleres korpuskuläres Volumen]
+    de: [Mittleres Ery-Volumen, Mittleres Zellvolumen, Mittleres korpuskuläres Volumen,
+      Größe roter Blutkörperchen (MCV)]
     uk: [Середній об’єм еритроцитів]
     ru: [Средний объем эритроцитов]
 
@@ -143,7 +144,7 @@ rdw_sd:
     any: [RDW, RDW-SD, ADE, ADE-SD]
     en: [Red cell distribution width, Red cell distribution width SD]
     es: [Ancho de distribución eritrocitaria, Ancho de distribución de eritrocitos, Anchura distribución hematíes]
-    de: [Erythrozytenverteilungsbreite]
+    de: [Erythrozytenverteilungsbreite, Erythrozyten-Verteilungsbreite (RDW-SD)]
     uk: [Ширина розподілу еритроцитів за об’ємом]
     ru: [Ширина распределения эритроцитов, 'Ширина распределения эритроцитов по объему, стандартное отклонение',
       Шир. распред. эритр]
@@ -158,7 +159,7 @@ mpv:
     any: [MPV, VPM, VMP, MTV]
     en: [Mean platelet volume]
     es: [Volumen plaquetar medio]
-    de: [Mittleres Thrombozytenvolumen]
+    de: [Mittleres Thrombozytenvolumen, Größe der Blutplättchen (MPV)]
     uk: [Середній об’єм тромбоцитів]
     ru: [Средний объем тромбоцитов]
 
@@ -215,7 +216,7 @@ p_lcr:
     en: [Platelet large cell ratio]
     es: [Plaquetas grandes]
     de: [Große Thrombozyten]
-    uk: [Коефіцієнт великих тромбоцитів]
+    uk: [Коефіцієнт великих тромбоцитів, 'Великі тромбоцити, % (P-LCR)']
     ru: [Коэффициент больших тромбоцитов, Крупные тромбоциты]
 
 p_lcc:
@@ -295,7 +296,7 @@ reticulocyte_hemoglobin:
     en: [Reticulocyte hemoglobin, Reticulocyte hemoglobin equivalent]
     es: [Hemoglobina reticulocitaria]
     de: [Retikulozyten-Hämoglobin]
-    uk: [Гемоглобін в ретикулоцитах]
+    uk: [Гемоглобін в ретикулоцитах, Гемоглобін у ретикулоцитах]
     ru: [Гемоглобин в ретикулоцитах]
 
 immature_reticulocyte_fraction:
@@ -309,8 +310,8 @@ immature_reticulocyte_fraction:
     en: [Immature reticulocyte fraction]
     es: [Fracción de reticulocitos inmaduros]
     de: [Unreife Retikulozyten]
-    uk: [Фракція незрілих ретикулоцитів]
-    ru: [Фракция незрелых ретикулоцитов]
+    uk: [Фракція незрілих ретикулоцитів, Незрілі ретикулоцити]
+    ru: [Фракция незрелых ретикулоцитов, Незрелые ретикулоциты]
 
 nrbc_percent:
   specimen: blood
@@ -350,7 +351,7 @@ immature_platelet_fraction:
     any: [IPF]
     en: [Immature platelet fraction]
     es: [Fracción de plaquetas inmaduras]
-    de: [Unreife Thrombozyten]
+    de: [Unreife Thrombozyten, Unreife Blutplättchen]
     uk: [Фракція незрілих тромбоцитів]
     ru: [Фракция незрелых тромбоцитов]
 

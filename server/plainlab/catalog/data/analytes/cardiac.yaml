@@ -53,7 +53,7 @@ ck_mb:
     any: [CK-MB, CPK-MB]
     en: [Creatine kinase MB, CK-MB activity]
     es: [Creatina quinasa MB]
-    de: [Kreatinkinase MB]
+    de: [Kreatinkinase MB, CK-MB Aktivität]
     uk: [Креатинкіназа-МВ]
     ru: [Креатинкиназа-МВ, КФК-МВ]
 
@@ -68,7 +68,7 @@ ck_mb_mass:
     en: [CK-MB mass, Creatine kinase MB]
     es: [CK-MB masa]
     de: [CK-MB-Masse]
-    uk: [Креатинкіназа-МВ]
+    uk: [Креатинкіназа-МВ, КФК-МВ (маса)]
     ru: [Креатинкиназа-МВ, КФК-МВ масса]
 
 myoglobin:

@@ -142,7 +142,7 @@ protein_c:
   group: clotting
   aliases:
     en: [Protein C, Protein C activity]
-    es: [Proteína C funcional]
+    es: [Proteína C funcional, Proteína C de la coagulación]
     de: [Protein C Aktivität]
     uk: [Протеїн C]
     ru: [Протеин C]
@@ -252,5 +252,5 @@ clotting_time:
     en: [Clotting time, Coagulation time]
     es: [Tiempo de coagulación]
     de: [Gerinnungszeit]
-    uk: [Час згортання]
+    uk: [Час згортання, Час зсідання крові]
     ru: [Время свертывания]

@@ -24,7 +24,7 @@ glucose_1h:
   group: blood_sugar
   aliases:
     en: [Glucose 1 hour, Glucose 60 min, Glucose after 1 hour, Glucose after 60 min]
-    es: [Glucosa 60 minutos, O'Sullivan]
+    es: [Glucosa 60 minutos, O'Sullivan, Glucosa a la hora]
     de: [Glukose nach 1 Std, oGTT 1 h]
     uk: [Глюкоза через 1 годину]
     ru: [Глюкоза через 1 час]
@@ -40,7 +40,7 @@ glucose_2h:
   aliases:
     any: [PPBS, PPBG]
     en: [Glucose 2 hour, Glucose 120 min, Glucose postprandial, Glucose after 2 hours, Glucose after 120 min]
-    es: [Glucosa 120 minutos, Glucosa poscarga]
+    es: [Glucosa 120 minutos, Glucosa poscarga, Glucosa a las 2 horas]
     de: [Glukose nach 2 Std, oGTT 2 h]
     uk: [Глюкоза через 2 години, Глюкоза після навантаження через 2 години]
     ru: [Глюкоза через 2 часа, Глюкоза после нагрузки через 2 часа]
@@ -138,7 +138,7 @@ gad_antibodies:
     en: [Glutamic acid decarboxylase antibodies]
     es: [Anticuerpos anti GAD]
     de: [GAD-Antikörper]
-    uk: [Антитіла до глутаматдекарбоксилази]
+    uk: [Антитіла до глутаматдекарбоксилази, Антитіла до GAD]
     ru: [Антитела к глутаматдекарбоксилазе]
 
 beta_hydroxybutyrate:
@@ -152,9 +152,9 @@ beta_hydroxybutyrate:
     any: [BHB]
     en: [Beta-hydroxybutyrate, Blood ketones]
     es: [Beta-hidroxibutirato, Cetonemia]
-    de: [Beta-Hydroxybutyrat]
-    uk: [Бета-гідроксибутират]
-    ru: [Бета-гидроксибутират]
+    de: [Beta-Hydroxybutyrat, Blutketone (Beta-Hydroxybutyrat)]
+    uk: [Бета-гідроксибутират, Кетони крові (бета-гідроксибутират)]
+    ru: [Бета-гидроксибутират, Кетоны крови (бета-гидроксибутират)]
 
 leptin:
   specimen: blood

@@ -384,5 +384,5 @@ neutrophil_lymphocyte_ratio:
     en: [Neutrophil/lymphocyte, Neutrophil-lymphocyte ratio]
     es: [Neutrófilos/linfocitos]
     de: [Neutrophile/Lymphozyten]
-    uk: [Нейтрофіли/лімфоцити]
-    ru: [Нейтрофилы/лимфоциты]
+    uk: [Нейтрофіли/лімфоцити, Співвідношення нейтрофілів і лімфоцитів]
+    ru: [Нейтрофилы/лимфоциты, Соотношение нейтрофилов и лимфоцитов]

@@ -322,7 +322,7 @@ dhea_sulfate:
     en: [DHEA sulfate, Dehydroepiandrosterone sulfate]
     es: [Sulfato de dehidroepiandrosterona]
     de: [DHEA-Sulfat]
-    uk: [Дегідроепіандростерон-сульфат, ДГЕА-С]
+    uk: [Дегідроепіандростерон-сульфат, ДГЕА-С, ДГЕА-сульфат]
     ru: [Дегидроэпиандростерон-сульфат, ДГЭА-С, ДГЭА-сульфат, ДЭА-SO4]
 
 cortisol:
@@ -470,7 +470,7 @@ igf1:
     en: [Insulin-like growth factor 1, Somatomedin C]
     es: [Factor de crecimiento insulínico tipo 1]
     de: [Somatomedin C]
-    uk: [Інсуліноподібний фактор росту 1]
+    uk: [Інсуліноподібний фактор росту 1, ІФР-1]
     ru: [Инсулиноподобный фактор роста 1, Соматомедин C, ИФР-1]
 
 gastrin:

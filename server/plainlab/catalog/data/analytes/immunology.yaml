@@ -104,7 +104,7 @@ anti_ccp:
     es: [Anticuerpos antipéptido cíclico citrulinado, Anti péptido citrulinado]
     de: [CCP-Antikörper]
     uk: [Антитіла до циклічного цитрулінового пептиду, АЦЦП]
-    ru: [Антитела к циклическому цитруллинированному пептиду, АЦЦП]
+    ru: [Антитела к циклическому цитруллинированному пептиду, АЦЦП, Антитела к ЦЦП (АЦЦП)]
 
 ana:
   specimen: blood

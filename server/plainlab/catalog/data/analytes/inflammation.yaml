@@ -53,9 +53,9 @@ esr_2h:
   plausible: {low: 0, high: 200}
   group: inflammation
   aliases:
-    en: [ESR 2 hour]
+    en: [ESR 2 hour, Sedimentation rate after 2 hours]
     es: [VSG 2ª hora, Eritrosedimentación 2ª hora]
-    de: [Blutsenkung 2 h, BSG 2 h]
+    de: [Blutsenkung 2 h, BSG 2 h, Blutsenkung nach 2 Stunden]
     uk: [ШОЕ 2 години]
     ru: [СОЭ 2 часа]
 

@@ -79,8 +79,9 @@ uibc:
     any: [UIBC]
     en: [Unsaturated iron binding capacity]
     es: [Capacidad latente de fijación de hierro, Capacidad libre de fijación de hierro]
-    de: [Latente Eisenbindungskapazität]
-    uk: [Латентна залізозв’язуюча здатність, Ненасичена залізозв’язуюча здатність]
+    de: [Latente Eisenbindungskapazität, Freie Eisenbindungskapazität]
+    uk: [Латентна залізозв’язуюча здатність, Ненасичена залізозв’язуюча здатність,
+      Ненасичена залізозв’язувальна здатність]
     ru: [Латентная железосвязывающая способность, Ненасыщенная железосвязывающая способность, ЛЖСС, НЖСС]
 
 soluble_transferrin_receptor:

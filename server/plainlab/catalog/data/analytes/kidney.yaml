@@ -27,7 +27,8 @@ egfr:
       eGFR if NonAfricn Am, eGFR CKD-EPI 2021, eGFR non-Afr. American, eGFR CKD-EPI 2009, eGFR creatinine CKD-EPI]
     es: [Filtrado glomerular, Tasa de filtración glomerular, Velocidad de filtración glomerular, VFG, TFG, TFGe, FG,
       FGe, VFGe, Índice de filtrado glomerular, Filtración glomerular, MDRD-4, MDRD-4 IDMS]
-    de: [Glomeruläre Filtrationsrate, GFR nach CKD-EPI, GFR MDRD-Formel, GFR n. CKD-EPI, GFR n. MDRD]
+    de: [Glomeruläre Filtrationsrate, GFR nach CKD-EPI, GFR MDRD-Formel, GFR n. CKD-EPI, GFR n. MDRD,
+      Filterleistung der Nieren (eGFR)]
     uk: [Швидкість клубочкової фільтрації, ШКФ, рШКФ]
     ru: [Скорость клубочковой фильтрации, СКФ, рСКФ, Клубочковая фильтрация]
 
@@ -42,8 +43,8 @@ egfr_cystatin_c:
   aliases:
     any: [eGFRcys, eGFR cystatin C, GFR cystatin C, eGFR CKD-EPI cystatin C]
     en: [Glomerular filtration rate cystatin C]
-    es: [Filtrado glomerular cistatina C]
-    de: [GFR (Cystatin C)]
+    es: [Filtrado glomerular cistatina C, TFGe por cistatina C]
+    de: [GFR (Cystatin C), eGFR nach Cystatin C]
     uk: [ШКФ за цистатином C]
     ru: [СКФ по цистатину C]
 
@@ -98,8 +99,8 @@ bun_creatinine_ratio:
     en: [Urea nitrogen/creatinine]
     es: [Nitrógeno ureico/creatinina]
     de: [BUN/Kreatinin]
-    uk: [Азот сечовини/креатинін]
-    ru: [Азот мочевины/креатинин]
+    uk: [Азот сечовини/креатинін, Співвідношення азоту сечовини й креатиніну]
+    ru: [Азот мочевины/креатинин, Соотношение азота мочевины и креатинина]
 
 urea_creatinine_ratio:
   specimen: blood
@@ -110,8 +111,8 @@ urea_creatinine_ratio:
     en: [Urea/creatinine]
     es: [Urea/creatinina]
     de: [Harnstoff/Kreatinin]
-    uk: [Сечовина/креатинін]
-    ru: [Мочевина/креатинин]
+    uk: [Сечовина/креатинін, Співвідношення сечовини й креатиніну]
+    ru: [Мочевина/креатинин, Соотношение мочевины и креатинина]
 
 uric_acid:
   specimen: blood

@@ -95,8 +95,8 @@ cholesterol_hdl_ratio:
     en: [Cholesterol/HDL, Cholesterol/HDL cholesterol, T. Chol/HDL, TC/HDL cholesterol, Cardiac risk ratio]
     es: [Índice aterogénico, Índice de Castelli, Colesterol total/colesterol HDL, Riesgo aterogénico]
     de: [Cholesterin/HDL]
-    uk: [Холестерин/ЛПВЩ]
-    ru: [Холестерин/ЛПВП]
+    uk: [Холестерин/ЛПВЩ, Співвідношення холестерину й ЛПВЩ]
+    ru: [Холестерин/ЛПВП, Соотношение холестерина и ЛПВП]
 
 ldl_hdl_ratio:
   specimen: blood
@@ -108,8 +108,8 @@ ldl_hdl_ratio:
     en: [LDL cholesterol/HDL cholesterol, LDL/HDL cholesterol]
     es: [Colesterol LDL/colesterol HDL, Colesterol LDL/HDL]
     de: [LDL/HDL-Quotient]
-    uk: [ЛПНЩ/ЛПВЩ]
-    ru: [ЛПНП/ЛПВП]
+    uk: [ЛПНЩ/ЛПВЩ, Співвідношення ЛПНЩ і ЛПВЩ]
+    ru: [ЛПНП/ЛПВП, Соотношение ЛПНП и ЛПВП]
 
 triglyceride_hdl_ratio:
   specimen: blood
@@ -121,8 +121,8 @@ triglyceride_hdl_ratio:
     en: [Triglycerides/HDL, Triglycerides/HDL cholesterol]
     es: [Triglicéridos/HDL]
     de: [Triglyzeride/HDL]
-    uk: [Тригліцериди/ЛПВЩ]
-    ru: [Триглицериды/ЛПВП]
+    uk: [Тригліцериди/ЛПВЩ, Співвідношення тригліцеридів і ЛПВЩ]
+    ru: [Триглицериды/ЛПВП, Соотношение триглицеридов и ЛПВП]
 
 atherogenic_coefficient:
   specimen: blood
@@ -132,7 +132,7 @@ atherogenic_coefficient:
   aliases:
     en: [Atherogenic coefficient]
     es: [Coeficiente aterogénico]
-    de: [Atherogenitätskoeffizient]
+    de: [Atherogenitätskoeffizient, Atherogener Koeffizient]
     uk: [Коефіцієнт атерогенності]
     ru: [Коэффициент атерогенности, КА]
 
@@ -172,8 +172,8 @@ apob_apoa1_ratio:
     en: [Apolipoprotein B/A1, Apolipoprotein B/apolipoprotein A1]
     es: [Apolipoproteína B/A1]
     de: [Apo B/Apo A-I]
-    uk: [Аполіпопротеїн B/A1]
-    ru: [Апо B/Апо A1]
+    uk: [Аполіпопротеїн B/A1, Співвідношення АпоB й АпоA1]
+    ru: [Апо B/Апо A1, Соотношение АпоB и АпоA1]
 
 lipoprotein_a:
   specimen: blood

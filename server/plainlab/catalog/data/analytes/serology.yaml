@@ -48,10 +48,10 @@ anti_hbc_igm:
   aliases:
     any: [Anti-HBc IgM, Anti-HBcor IgM, Anti-HBcore IgM]
     en: [Hepatitis B core IgM antibodies]
-    es: [Anticuerpos core de hepatitis B IgM]
-    de: [HBc-IgM-Antikörper]
-    uk: [Антитіла IgM до HBcAg]
-    ru: [Антитела IgM к HBcAg]
+    es: [Anticuerpos core de hepatitis B IgM, 'Hepatitis B, anti-HBc IgM']
+    de: [HBc-IgM-Antikörper, 'Hepatitis B, Anti-HBc-IgM']
+    uk: [Антитіла IgM до HBcAg, 'Гепатит B, anti-HBc IgM']
+    ru: [Антитела IgM к HBcAg, 'Гепатит B, anti-HBc IgM']
 
 hbeag:
   specimen: blood
@@ -78,8 +78,8 @@ anti_hbe:
     en: [Hepatitis B e antibody]
     es: [Anticuerpos anti HBe]
     de: [HBe-Antikörper]
-    uk: [Антитіла до HBeAg]
-    ru: [Антитела к HBeAg]
+    uk: [Антитіла до HBeAg, Антитіла до антигену e гепатиту B (anti-HBe)]
+    ru: [Антитела к HBeAg, Антитела к антигену e гепатита B (anti-HBe)]
 
 anti_hcv:
   specimen: blood
@@ -132,10 +132,10 @@ hiv_screen:
     any: [HIV, HIV 1 2, Anti-HIV, Anti-HIV 1 2, HIV Ag Ab, HIV 1 2 Ag Ab, HIV Ag Ab combo]
     en: [HIV antibodies, HIV I and II, HIV 1 and 2 antibodies, HIV p24 antigen and antibodies, HIV Ab p24 Ag,
       HIV 1 and 2 antigen and antibodies]
-    es: [VIH, VIH 1 2, Anticuerpos anti VIH, Anticuerpos anti VIH 1 2]
+    es: [VIH, VIH 1 2, Anticuerpos anti VIH, Anticuerpos anti VIH 1 2, Prueba de detección del VIH]
     de: [HIV-Suchtest, HIV 1 2 Suchtest]
-    uk: [ВІЛ, Антитіла до ВІЛ, Антитіла до ВІЛ 1 2]
-    ru: [ВИЧ, Антитела к ВИЧ, Антитела к ВИЧ 1 2, Антитела к ВИЧ 1 и 2 и антиген ВИЧ 1 и 2]
+    uk: [ВІЛ, Антитіла до ВІЛ, Антитіла до ВІЛ 1 2, Скринінговий тест на ВІЛ]
+    ru: [ВИЧ, Антитела к ВИЧ, Антитела к ВИЧ 1 2, Антитела к ВИЧ 1 и 2 и антиген ВИЧ 1 и 2, Скрининговый тест на ВИЧ]
 
 syphilis_antibodies:
   specimen: blood
@@ -148,8 +148,8 @@ syphilis_antibodies:
     en: [Treponema pallidum antibodies, Syphilis antibodies, Syphilis, Treponema pallidum]
     es: [Anticuerpos anti Treponema pallidum, Sífilis]
     de: [Lues-Suchtest, Lues-Serologie]
-    uk: [Антитіла до блідої трепонеми, Сифіліс]
-    ru: [Антитела к бледной трепонеме, Сифилис, РПГА]
+    uk: [Антитіла до блідої трепонеми, Сифіліс, Антитіла до збудника сифілісу]
+    ru: [Антитела к бледной трепонеме, Сифилис, РПГА, Антитела к возбудителю сифилиса]
 
 rpr:
   specimen: blood
@@ -226,7 +226,7 @@ cmv_igg:
     any: [Anti-CMV IgG]
     en: [Cytomegalovirus IgG antibodies]
     es: [Anticuerpos citomegalovirus IgG]
-    de: [Zytomegalie-IgG-Antikörper]
+    de: [Zytomegalie-IgG-Antikörper, Zytomegalievirus (CMV) IgG]
     uk: [Антитіла IgG до цитомегаловірусу]
     ru: [Антитела IgG к цитомегаловирусу, Антитела IgG к ЦМВ]
 
@@ -240,7 +240,7 @@ cmv_igm:
     any: [Anti-CMV IgM]
     en: [Cytomegalovirus IgM antibodies]
     es: [Anticuerpos citomegalovirus IgM]
-    de: [Zytomegalie-IgM-Antikörper]
+    de: [Zytomegalie-IgM-Antikörper, Zytomegalievirus (CMV) IgM]
     uk: [Антитіла IgM до цитомегаловірусу]
     ru: [Антитела IgM к цитомегаловирусу, Антитела IgM к ЦМВ]
 
@@ -254,8 +254,8 @@ ebv_vca_igg:
     en: [Epstein-Barr VCA IgG antibodies, EBV capsid antigen IgG antibodies]
     es: [Anticuerpos VEB VCA IgG]
     de: [EBV-VCA-IgG-Antikörper]
-    uk: [Антитіла IgG до капсидного антигену Епштейна-Барр]
-    ru: [Антитела IgG к капсидному антигену Эпштейна-Барр]
+    uk: [Антитіла IgG до капсидного антигену Епштейна-Барр, 'Вірус Епштейна — Барр, VCA IgG']
+    ru: [Антитела IgG к капсидному антигену Эпштейна-Барр, 'Вирус Эпштейна — Барр, VCA IgG']
 
 ebv_vca_igm:
   specimen: blood
@@ -268,8 +268,8 @@ ebv_vca_igm:
     en: [Epstein-Barr VCA IgM antibodies, EBV capsid antigen IgM antibodies]
     es: [Anticuerpos VEB VCA IgM]
     de: [EBV-VCA-IgM-Antikörper]
-    uk: [Антитіла IgM до капсидного антигену Епштейна-Барр]
-    ru: [Антитела IgM к капсидному антигену Эпштейна-Барр]
+    uk: [Антитіла IgM до капсидного антигену Епштейна-Барр, 'Вірус Епштейна — Барр, VCA IgM']
+    ru: [Антитела IgM к капсидному антигену Эпштейна-Барр, 'Вирус Эпштейна — Барр, VCA IgM']
 
 ebv_ebna_igg:
   specimen: blood
@@ -281,8 +281,8 @@ ebv_ebna_igg:
     en: [Epstein-Barr EBNA IgG antibodies, EBV nuclear antigen IgG antibodies]
     es: [Anticuerpos VEB EBNA IgG]
     de: [EBV-EBNA-IgG-Antikörper]
-    uk: [Антитіла IgG до ядерного антигену Епштейна-Барр]
-    ru: [Антитела IgG к ядерному антигену Эпштейна-Барр]
+    uk: [Антитіла IgG до ядерного антигену Епштейна-Барр, 'Вірус Епштейна — Барр, EBNA IgG']
+    ru: [Антитела IgG к ядерному антигену Эпштейна-Барр, 'Вирус Эпштейна — Барр, EBNA IgG']
 
 hsv_igg:
   specimen: blood
@@ -318,11 +318,11 @@ varicella_igg:
   group: varicella
   aliases:
     any: [Anti-VZV IgG]
-    en: [Varicella IgG antibodies, Varicella zoster IgG antibodies]
+    en: [Varicella IgG antibodies, Varicella zoster IgG antibodies, Chickenpox (varicella) IgG]
     es: [Anticuerpos varicela zóster IgG]
-    de: [Varizellen-IgG-Antikörper]
-    uk: [Антитіла IgG до вітряної віспи]
-    ru: [Антитела IgG к ветряной оспы]
+    de: [Varizellen-IgG-Antikörper, Windpocken-IgG (Varizellen)]
+    uk: [Антитіла IgG до вітряної віспи, 'Вітряна віспа, IgG']
+    ru: [Антитела IgG к ветряной оспы, 'Ветряная оспа, IgG']
 
 measles_igg:
   specimen: blood
@@ -333,8 +333,8 @@ measles_igg:
     en: [Measles IgG antibodies, Rubeola measles IgG antibodies]
     es: [Anticuerpos sarampión IgG]
     de: [Masern-IgG-Antikörper, Masernvirus-IgG-Antikörper]
-    uk: [Антитіла IgG до кору]
-    ru: [Антитела IgG к кори]
+    uk: [Антитіла IgG до кору, 'Кір, IgG']
+    ru: [Антитела IgG к кори, 'Корь, IgG']
 
 borrelia_igg:
   specimen: blood
@@ -346,8 +346,8 @@ borrelia_igg:
     en: [Borrelia IgG antibodies, Borrelia burgdorferi IgG antibodies, Lyme IgG antibodies, Lyme disease IgG antibodies]
     es: [Anticuerpos Borrelia IgG]
     de: [Borrelien-IgG-Antikörper]
-    uk: [Антитіла IgG до борелій]
-    ru: [Антитела IgG к боррелиям]
+    uk: [Антитіла IgG до борелій, 'Борелії (хвороба Лайма), IgG']
+    ru: [Антитела IgG к боррелиям, 'Боррелии (болезнь Лайма), IgG']
 
 borrelia_igm:
   specimen: blood
@@ -359,8 +359,8 @@ borrelia_igm:
     en: [Borrelia IgM antibodies, Borrelia burgdorferi IgM antibodies, Lyme IgM antibodies, Lyme disease IgM antibodies]
     es: [Anticuerpos Borrelia IgM]
     de: [Borrelien-IgM-Antikörper]
-    uk: [Антитіла IgM до борелій]
-    ru: [Антитела IgM к боррелиям]
+    uk: [Антитіла IgM до борелій, 'Борелії (хвороба Лайма), IgM']
+    ru: [Антитела IgM к боррелиям, 'Боррелии (болезнь Лайма), IgM']
 
 h_pylori_igg:
   specimen: blood
@@ -373,8 +373,8 @@ h_pylori_igg:
     en: [Helicobacter pylori IgG antibodies]
     es: [Anticuerpos Helicobacter pylori IgG]
     de: [Helicobacter-IgG-Antikörper]
-    uk: [Антитіла IgG до хелікобактер пілорі]
-    ru: [Антитела IgG к хеликобактер пилори]
+    uk: [Антитіла IgG до хелікобактер пілорі, 'Гелікобактер (H. pylori), IgG']
+    ru: [Антитела IgG к хеликобактер пилори, 'Хеликобактер (H. pylori), IgG']
 
 sars_cov2_igg:
   specimen: blood

@@ -6,9 +6,10 @@ stool_occult_blood:
   group: bowel
   aliases:
     any: [FOBT, FOB, iFOBT, FIT]
-    en: [Fecal occult blood, Occult blood, Fecal immunochemical test, Stool blood, Stool hemoglobin]
+    en: [Fecal occult blood, Occult blood, Fecal immunochemical test, Stool blood, Stool hemoglobin,
+      Hidden blood in stool]
     es: [Sangre oculta en heces, SOH]
-    de: [Okkultes Blut im Stuhl]
+    de: [Okkultes Blut im Stuhl, Verborgenes Blut im Stuhl]
     uk: [Прихована кров у калі]
     ru: [Скрытая кровь в кале, Реакция на скрытую кровь]
 
@@ -48,7 +49,7 @@ stool_h_pylori_antigen:
     any: [H. pylori Ag]
     en: [H. pylori antigen, Helicobacter pylori antigen, Stool Helicobacter pylori]
     es: [Antígeno de Helicobacter pylori]
-    de: [Helicobacter-pylori-Antigen]
+    de: [Helicobacter-pylori-Antigen, Helicobacter-Antigen im Stuhl]
     uk: [Антиген Helicobacter pylori]
     ru: [Антиген хеликобактер пилори]
 
@@ -58,11 +59,11 @@ stool_parasites:
   is_normally_negative: true
   group: bowel
   aliases:
-    en: [Ova and parasites, Stool parasites, Stool ova]
-    es: [Parásitos en heces, Coproparasitológico, Coproparasitoscópico]
-    de: [Wurmeier, Parasiten im Stuhl]
-    uk: [Яйця гельмінтів]
-    ru: [Яйца гельминтов, Яйца глистов]
+    en: [Ova and parasites, Stool parasites, Stool ova, Stool parasites and eggs]
+    es: [Parásitos en heces, Coproparasitológico, Coproparasitoscópico, Parásitos y huevos en heces]
+    de: [Wurmeier, Parasiten im Stuhl, Parasiten und Wurmeier im Stuhl]
+    uk: [Яйця гельмінтів, Паразити та яйця гельмінтів у калі]
+    ru: [Яйца гельминтов, Яйца глистов, Паразиты и яйца гельминтов в кале]
 
 stool_ph:
   specimen: stool
@@ -83,7 +84,7 @@ stool_color:
   aliases:
     en: [Stool color, Stool colour]
     es: [Color de heces]
-    de: [Farbe Stuhl]
+    de: [Farbe Stuhl, Stuhlfarbe]
     uk: [Колір калу]
     ru: [Цвет кала]
 
@@ -94,7 +95,7 @@ stool_consistency:
   aliases:
     en: [Consistency]
     es: [Consistencia]
-    de: [Konsistenz]
+    de: [Konsistenz, Stuhlkonsistenz]
     uk: [Консистенція]
     ru: [Консистенция]
 
@@ -120,5 +121,5 @@ stool_fat:
     en: [Fecal fat, Neutral fat]
     es: [Grasa en heces, Grasas neutras]
     de: [Fett im Stuhl]
-    uk: [Нейтральний жир]
-    ru: [Нейтральный жир]
+    uk: [Нейтральний жир, Жир у калі]
+    ru: [Нейтральный жир, Жир в кале]

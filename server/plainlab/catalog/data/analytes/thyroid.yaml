@@ -98,8 +98,8 @@ t3_uptake:
     en: [T3 uptake, Thyroid uptake]
     es: [Captación de T3, T3 captación]
     de: [T3-Uptake]
-    uk: [Поглинання тиреоїдних гормонів]
-    ru: [Поглощение тиреоидных гормонов]
+    uk: [Поглинання тиреоїдних гормонів, Тест поглинання Т3]
+    ru: [Поглощение тиреоидных гормонов, Тест поглощения Т3]
 
 tpo_antibodies:
   specimen: blood
@@ -114,7 +114,7 @@ tpo_antibodies:
     es: [Anticuerpos anti peroxidasa tiroidea, Anticuerpos antiperoxidasa, Anticuerpos antimicrosomales,
       Anti tiroperoxidasa, Ac. antiperoxidasa tiroidea]
     de: [Thyreoperoxidase-Antikörper, MAK]
-    uk: [Антитіла до тиреопероксидази, 'Пероксидаза щитоподібної залози, антитіла', АТПО]
+    uk: [Антитіла до тиреопероксидази, 'Пероксидаза щитоподібної залози, антитіла', АТПО, Антитіла до ТПО]
     ru: [Антитела к тиреоидной пероксидазе, Антитела к тиреопероксидазе, Анти-ТПО, антиТПО]
 
 thyroglobulin_antibodies:

@@ -52,8 +52,8 @@ free_psa_ratio:
     en: [Free PSA/total PSA, Free PSA, Free PSA ratio]
     es: [PSA libre/PSA total, Índice PSA]
     de: [PSA-Quotient]
-    uk: [ПСА вільний/ПСА загальний, Індекс вільного ПСА]
-    ru: [ПСА свободный/ПСА общий]
+    uk: [ПСА вільний/ПСА загальний, Індекс вільного ПСА, Співвідношення вільного й загального ПСА]
+    ru: [ПСА свободный/ПСА общий, Соотношение свободного и общего ПСА]
 
 cea:
   specimen: blood

@@ -5,7 +5,7 @@ urine_color:
   aliases:
     en: [Urine color, Urine colour]
     es: [Color de orina]
-    de: [Farbe Urin]
+    de: [Farbe Urin, Urinfarbe]
     uk: [Колір сечі]
     ru: [Цвет мочи]
 
@@ -16,7 +16,7 @@ urine_clarity:
   aliases:
     en: [Urine clarity, Urine appearance, Urine transparency, Urine turbidity]
     es: [Aspecto de orina, Turbidez de orina]
-    de: [Aussehen Urin, Trübung Urin, Beschaffenheit Urin]
+    de: [Aussehen Urin, Trübung Urin, Beschaffenheit Urin, Klarheit des Urins]
     uk: [Прозорість сечі, Прозорість]
     ru: [Прозрачность мочи, Мутность мочи, Прозрачность]
 
@@ -233,7 +233,7 @@ urine_transitional_cells:
   has_near_bound_margin: false
   group: urine_sediment
   aliases:
-    en: [Transitional epithelial cells, Urothelial cells]
+    en: [Transitional epithelial cells, Urothelial cells, Urine transitional cells]
     es: [Células transicionales, Células de transición]
     de: [Übergangsepithelien]
     uk: [Епітелій перехідний]
@@ -246,7 +246,7 @@ urine_renal_cells:
   has_near_bound_margin: false
   group: urine_sediment
   aliases:
-    en: [Renal epithelial cells, Renal tubular cells]
+    en: [Renal epithelial cells, Renal tubular cells, Urine kidney cells]
     es: [Células renales]
     de: [Nierenepithelien]
     uk: [Епітелій нирковий]
@@ -303,7 +303,7 @@ urine_cellular_casts:
   aliases:
     en: [Cellular casts, Pathological casts]
     es: [Cilindros celulares]
-    de: [Zell-Zylinder]
+    de: [Zell-Zylinder, Zellzylinder im Urin]
     uk: [Циліндри клітинні]
     ru: [Цилиндры клеточные, Цилиндры патологические]
 
@@ -344,7 +344,7 @@ urine_yeast:
   aliases:
     en: [Urine yeast, Urine yeast cells]
     es: [Levaduras en orina]
-    de: [Hefen im Urin, Hefezellen im Urin]
+    de: [Hefen im Urin, Hefezellen im Urin, Hefepilze im Urin]
     uk: [Дріжджові гриби в сечі, Гриби в сечі]
     ru: [Дрожжевые грибы в моче, Дрожжевые клетки в моче, Грибы в моче]
 
@@ -433,7 +433,7 @@ urine_protein_24h:
   aliases:
     en: [24 hour urine protein, Urine protein]
     es: [Proteinuria de 24 horas, Proteinuria]
-    de: [Eiweiß im 24 h Urin]
+    de: [Eiweiß im 24 h Urin, Eiweiß im 24-Stunden-Urin]
     uk: [Добова протеїнурія]
     ru: [Суточная протеинурия, Белок в суточной моче]
 
@@ -446,8 +446,8 @@ urine_calcium_24h:
   group: bone
   aliases:
     en: [24 hour urine calcium, Urine calcium]
-    es: [Calciuria de 24 horas, Calciuria]
-    de: [Calcium im 24 h Urin]
+    es: [Calciuria de 24 horas, Calciuria, Calcio en orina de 24 horas]
+    de: [Calcium im 24 h Urin, Kalzium im 24-Stunden-Urin]
     uk: [Кальцій у добовій сечі]
     ru: [Кальций в суточной моче]
 
@@ -461,7 +461,7 @@ urine_cortisol_24h:
   aliases:
     en: [24 hour urine cortisol, 24 hour urine free cortisol, Urine free cortisol, Urine cortisol]
     es: [Cortisol libre urinario, Cortisoluria]
-    de: [Cortisol im 24 h Urin]
+    de: [Cortisol im 24 h Urin, Cortisol im 24-Stunden-Urin]
     uk: [Кортизол у добовій сечі]
     ru: [Кортизол в суточной моче]
 

@@ -80,9 +80,9 @@ rbc_folate:
   aliases:
     en: [RBC folate, RBC folic acid]
     es: [Folato eritrocitario, Ácido fólico intraeritrocitario]
-    de: [Folsäure im Erythrozyten]
-    uk: [Фолієва кислота в еритроцитах]
-    ru: [Фолиевая кислота в эритроцитах]
+    de: [Folsäure im Erythrozyten, Folat in roten Blutkörperchen]
+    uk: [Фолієва кислота в еритроцитах, Фолати в еритроцитах]
+    ru: [Фолиевая кислота в эритроцитах, Фолаты в эритроцитах]
 
 methylmalonic_acid:
   specimen: blood
