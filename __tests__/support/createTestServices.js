@@ -53,6 +53,7 @@ function createFiles() {
       return { size: uri.length, hash: `hash:${uri}` };
     }),
     getUploadPart: async fileName => uploads.get(fileName) ?? null,
+    listUploads: async () => [...uploads.keys()],
     removeUpload: async fileName => uploads.delete(fileName),
     discard: jest.fn(async () => {}),
     download: jest.fn(async (_url, { fileName }) => `file:///${fileName}`),
@@ -75,6 +76,7 @@ export function createTestServices(overrides = {}) {
       cancelAll: jest.fn(async () => {}),
       subscribeToPresses: jest.fn(() => () => {}),
     },
+    openSocket: jest.fn(() => ({ send: jest.fn(), close: jest.fn() })),
     permissions: {
       requestCamera: jest.fn(async () => 'granted'),
       openSettings: jest.fn(async () => {}),

@@ -39,6 +39,8 @@ export const files = {
     return blob && new File([blob], fileName, { type: mediaType });
   },
 
+  listUploads: () => uploads.getAllKeys(),
+
   removeUpload: fileName => uploads.removeMany([fileName]),
 
   discard: async uri => URL.revokeObjectURL(uri),

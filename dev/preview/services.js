@@ -18,6 +18,9 @@ const storage = {
   removeMany: records.removeMany,
 };
 
+device.readStorage = async () =>
+  JSON.stringify(await storage.getMany(await storage.getAllKeys()));
+
 const tokenStore = {
   getToken: async () => localStorage.getItem(TOKEN_KEY),
   setToken: async token => localStorage.setItem(TOKEN_KEY, token),
@@ -80,6 +83,7 @@ export const previewServices = {
   files,
   network,
   notifications,
+  openSocket: url => new WebSocket(url),
   permissions,
   pickers,
   scanner,

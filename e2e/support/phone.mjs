@@ -1,4 +1,10 @@
 // Drives the simulated phone of dev/preview/.
+import { expect } from '@playwright/test';
+import { ANALYSIS_TIMEOUT_MS } from './server.mjs';
+
+export function getButton(page, name) {
+  return page.getByRole('button', { name });
+}
 
 /** Opens the app with the account's session in the keystore. */
 export async function openApp(page, account) {
@@ -52,4 +58,23 @@ export async function setAirplaneMode(page, isOn) {
     await page.unroute(isAppCode, serveAppCode);
   }
   await page.context().setOffline(isOn);
+}
+
+export async function openAddReport(page, account, buttonName = 'Add report') {
+  await openApp(page, account);
+  await getButton(page, buttonName).first().click();
+}
+
+/** On the Add report screen, in English. */
+export function waitForReadyUploads(page, count) {
+  return expect(page.getByText(`${count} of ${count} ready`)).toBeVisible({
+    timeout: ANALYSIS_TIMEOUT_MS,
+  });
+}
+
+/** Waits until the phone's storage contains `text`, so that a restart would find it. */
+export function waitUntilStored(page, text) {
+  return expect
+    .poll(() => page.evaluate(() => window.device.readStorage()))
+    .toContain(text);
 }

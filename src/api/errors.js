@@ -16,6 +16,14 @@ export function toApiError({ response }) {
   return { ...body, status: response.status };
 }
 
+// 401 is among them because a queued request is sent again after the next sign-in.
+const TRANSIENT_STATUSES = [null, 401, 408, 429, 502, 503, 504];
+
+/** Whether the same request is likely to succeed later. */
+export function isTransientError(error) {
+  return TRANSIENT_STATUSES.includes(error.status);
+}
+
 /** Returns the translated text of an API error; any other error gets a general text. */
 export function getErrorText(t, error) {
   return t([`errors:${error.code}`, 'errors:internal_error']);

@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../context/ThemeContext';
 import { useRefreshControl } from '../hooks/useRefreshControl';
+import RejectedEditsNotice from './RejectedEditsNotice';
 import StatusBanner from './StatusBanner';
 
 /**
@@ -37,6 +38,7 @@ export default function ScreenFrame({
       >
         {header}
         <StatusBanner />
+        <RejectedEditsNotice />
         {isScrollable ? (
           <ScrollView
             ref={scrollRef}

@@ -78,6 +78,10 @@ export const files = {
       : null;
   },
 
+  /** @returns {Promise<string[]>} The stored files' names. */
+  listUploads: async () =>
+    (await fs.exists(UPLOAD_DIRECTORY)) ? fs.ls(UPLOAD_DIRECTORY) : [],
+
   removeUpload: fileName => removePath(`${UPLOAD_DIRECTORY}/${fileName}`),
 
   /** Deletes a picked file that will not be imported. */

@@ -27,6 +27,7 @@ export function createNativeServices(apiUrl) {
     files,
     network,
     notifications,
+    openSocket: url => new WebSocket(url),
     permissions,
     pickers,
     scanner,

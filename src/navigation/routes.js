@@ -14,6 +14,9 @@ import ReportDetailScreen from '../screens/Reports/ReportDetailScreen';
 import ReportListScreen from '../screens/Reports/ReportListScreen';
 import DisclaimerScreen from '../screens/Settings/DisclaimerScreen';
 import MoreScreen from '../screens/Settings/MoreScreen';
+import AddReportScreen from '../screens/Upload/AddReportScreen';
+import CameraScreen from '../screens/Upload/CameraScreen';
+import GroupPagesScreen from '../screens/Upload/GroupPagesScreen';
 
 export const SIGN_IN_SCREENS = {
   Welcome: WelcomeScreen,
@@ -51,6 +54,9 @@ export const TABS = [
 /** Screens above the tabs, by route name; any screen can navigate to them. */
 export const DETAIL_SCREENS = {
   AddProfile: AddProfileScreen,
+  AddReport: AddReportScreen,
+  Camera: CameraScreen,
+  GroupPages: GroupPagesScreen,
   Disclaimer: DisclaimerScreen,
   ReportDetail: ReportDetailScreen,
 };

@@ -1,10 +1,16 @@
+import { addEventListeners } from './events';
+import { addOutboxListeners } from './outbox/listeners';
 import { addReportListeners } from './reports/listeners';
 import { addSessionListeners } from './session/listeners';
 import { addSyncListeners } from './sync/listeners';
+import { addUploadListeners } from './uploads/listeners';
 
 /** Each function receives the listener middleware's `startListening`. */
 export const LISTENER_REGISTRATIONS = [
   addSessionListeners,
   addSyncListeners,
+  addEventListeners,
   addReportListeners,
+  addUploadListeners,
+  addOutboxListeners,
 ];

@@ -1,5 +1,6 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { accountReceived, selectActiveProfileId } from './account';
+import { selectEditedRecords } from './outbox/slice';
 import { changesReceived, pruneProfiles } from './sync/slice';
 
 const NO_RECORDS = {};
@@ -53,12 +54,13 @@ export const recordsSlice = createSlice({
 export const { recordUpserted, recordRemoved } = recordsSlice.actions;
 
 /**
- * Returns the selectors of a synced collection. `selectAll` and `selectEntities` read the
- * active profile unless given a profile id; `selectById` searches every profile.
+ * Returns the selectors of a synced collection, with the outbox's edits applied. `selectAll` and
+ * `selectEntities` read the active profile unless given a profile id;
+ * `selectById` searches every profile.
  */
 export function createCollectionSelectors(collection, compareRecords) {
   const selectEntities = (state, profileId = selectActiveProfileId(state)) =>
-    state.records[profileId]?.[collection] ?? NO_RECORDS;
+    selectEditedRecords(state)[profileId]?.[collection] ?? NO_RECORDS;
 
   const toSortedList = records =>
     compareRecords ? records.sort(compareRecords) : records;
@@ -68,7 +70,7 @@ export function createCollectionSelectors(collection, compareRecords) {
     selectAll: createSelector([selectEntities], entities =>
       toSortedList(Object.values(entities)),
     ),
-    selectAllProfiles: createSelector([state => state.records], records =>
+    selectAllProfiles: createSelector([selectEditedRecords], records =>
       toSortedList(
         Object.values(records).flatMap(collections =>
           Object.values(collections[collection] ?? NO_RECORDS),
@@ -76,7 +78,7 @@ export function createCollectionSelectors(collection, compareRecords) {
       ),
     ),
     selectById: (state, id) =>
-      Object.values(state.records).find(
+      Object.values(selectEditedRecords(state)).find(
         collections => collections[collection]?.[id],
       )?.[collection][id],
   };

@@ -2,6 +2,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { baseApi } from '../api/baseApi';
 import { accountSlice } from './account';
 import { deviceSlice } from './device';
+import { outboxSlice } from './outbox/slice';
 import { preferencesSlice } from './preferences';
 import { recordsSlice } from './records';
 import {
@@ -10,15 +11,18 @@ import {
   sessionSlice,
 } from './session/slice';
 import { syncSlice } from './sync/slice';
+import { uploadsSlice } from './uploads/slice';
 
 const combinedReducer = combineSlices(
   accountSlice,
   baseApi,
   deviceSlice,
+  outboxSlice,
   preferencesSlice,
   recordsSlice,
   sessionSlice,
   syncSlice,
+  uploadsSlice,
 );
 
 export function rootReducer(state, action) {

@@ -7,6 +7,7 @@ from uuid import UUID
 from fastapi import UploadFile
 from pydantic import ConfigDict, Field, SecretStr, model_validator
 
+from plainlab.analysis.limits import MAX_FILE_BYTES, MAX_PAGE_COUNT
 from plainlab.enums import Comparator
 from plainlab.schemas import ClientId, PastDate, RequestSchema
 
@@ -21,7 +22,9 @@ class ReportUpload(RequestSchema):
     # Sending the same upload again returns the report that it created.
     upload_id: ClientId
     # The pages of one report, in order.
-    files: list[UploadFile] = Field(min_length=1)
+    files: list[UploadFile] = Field(
+        min_length=1, json_schema_extra={"x-maxFileBytes": MAX_FILE_BYTES, "x-maxPageCount": MAX_PAGE_COUNT}
+    )
     # The SHA-256 of each file, in hexadecimal.
     file_hashes: list[str]
     file_name: str | None = Field(default=None, max_length=255)

@@ -4,6 +4,7 @@ import SectionHeader from '../../components/SectionHeader';
 import SyncGate from '../../components/SyncGate';
 import TabScreen from '../../components/TabScreen';
 import { selectReadyReports } from '../../store/reports/selectors';
+import UnsentUploadsNotice from '../Upload/UnsentUploadsNotice';
 import FirstReportCard from './FirstReportCard';
 import LatestReportCard from './LatestReportCard';
 import OpenReportsCard from './OpenReportsCard';
@@ -14,6 +15,7 @@ export default function HomeScreen({ navigation }) {
 
   return (
     <TabScreen title={t('common:tabs.home')}>
+      <UnsentUploadsNotice />
       <SyncGate>
         {latestReport ? (
           <>

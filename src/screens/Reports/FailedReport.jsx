@@ -50,7 +50,9 @@ export default function FailedReport({ report }) {
       {!isTransient(report) && (
         <Button
           label={t('addAnother')}
-          onPress={() => navigation.navigate('AddReport')}
+          onPress={() =>
+            navigation.popTo('AddReport', { replacedReportId: reportId })
+          }
         />
       )}
       {report.errorCode !== 'quota' && (

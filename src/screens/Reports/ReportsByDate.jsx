@@ -9,6 +9,7 @@ import EmptyState from '../../components/EmptyState';
 import SyncGate from '../../components/SyncGate';
 import { selectReports } from '../../store/reports/selectors';
 import { groupBy } from '../../utils/groupBy';
+import UnsentUploadsNotice from '../Upload/UnsentUploadsNotice';
 import DeleteReportSheet from './DeleteReportSheet';
 import ReportRow from './ReportRow';
 
@@ -30,6 +31,7 @@ export default function ReportsByDate() {
     <>
       <CardSectionList
         sections={sections}
+        ListHeaderComponent={UnsentUploadsNotice}
         renderRow={report => (
           <ReportRow report={report} onDelete={setReportIdToDelete} />
         )}

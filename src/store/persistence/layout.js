@@ -8,7 +8,7 @@ export const PREFERENCES_KEY = 'preferences';
 export const ACCOUNT_KEY_PREFIX = 'account/';
 
 /** Slices with data that the server does not have yet. They survive an expired session. */
-export const UNSENT_SLICES = [];
+export const UNSENT_SLICES = ['outbox', 'uploads'];
 
 /** Slices that are stored whole, so each must stay well below 2 MB. */
 export const WHOLE_SLICES = ['account', ...UNSENT_SLICES];

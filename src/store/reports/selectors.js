@@ -10,6 +10,7 @@ const compareNewestFirst = (left, right) =>
   getSortKey(left) < getSortKey(right) ? 1 : -1;
 
 export const {
+  selectEntities: selectReportEntities,
   selectAll: selectReports,
   selectAllProfiles: selectAccountReports,
   selectById: selectReport,

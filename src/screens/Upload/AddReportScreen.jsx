@@ -1,0 +1,82 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import CardRow from '../../components/CardRow';
+import Notice from '../../components/Notice';
+import Screen from '../../components/Screen';
+import ScreenList from '../../components/ScreenList';
+import SectionHeader from '../../components/SectionHeader';
+import { useTheme } from '../../context/ThemeContext';
+import { selectUploadItems } from '../../store/uploads/selectors';
+import { dismissFinishedUploads } from '../../store/uploads/thunks';
+import CaptureProblemNotice from './CaptureProblemNotice';
+import CaptureTips from './CaptureTips';
+import SourceChoices from './SourceChoices';
+import UploadRow from './UploadRow';
+import { useCapture } from './useCapture';
+
+/** With the `replacedReportId` parameter, the next capture is a retake of that report. */
+export default function AddReportScreen({ navigation, route }) {
+  const { tw } = useTheme();
+  const { t } = useTranslation('upload');
+  const dispatch = useDispatch();
+  const items = useSelector(selectUploadItems);
+  const replacedReportId = route.params?.replacedReportId;
+  const capture = useCapture(replacedReportId);
+  const readyCount = items.filter(
+    ({ report }) => report?.status === 'ready',
+  ).length;
+
+  useEffect(() => () => dispatch(dismissFinishedUploads()), [dispatch]);
+
+  const retake = reportId => {
+    navigation.setParams({ replacedReportId: reportId });
+    capture.scan(reportId);
+  };
+
+  const header = (
+    <View style={tw`gap-3 pb-3`}>
+      {replacedReportId && (
+        <Notice
+          message={t('retake.message')}
+          actionLabel={t('retake.cancel')}
+          onAction={() => navigation.setParams({ replacedReportId: undefined })}
+        />
+      )}
+      <CaptureProblemNotice problem={capture.problem} />
+      <SourceChoices
+        isDisabled={capture.isBusy}
+        onScan={() => capture.scan(replacedReportId)}
+        onPickPhotos={capture.pickPhotos}
+        onPickPdfs={capture.pickPdfs}
+      />
+      {items.length > 0 && (
+        <SectionHeader
+          title={t('list.title')}
+          caption={t('list.progress', { readyCount, totalCount: items.length })}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen title={t('common:addReport')} showsProfile isScrollable={false}>
+      <ScreenList
+        data={items}
+        keyExtractor={({ upload }) => upload.id}
+        ListHeaderComponent={header}
+        ListEmptyComponent={CaptureTips}
+        renderItem={({ item, index }) => (
+          <CardRow isFirst={index === 0} isLast={index === items.length - 1}>
+            <UploadRow
+              upload={item.upload}
+              report={item.report}
+              onRetake={retake}
+            />
+          </CardRow>
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+import Icon from '../../components/Icon';
+import Touchable from '../../components/Touchable';
+import { useTheme } from '../../context/ThemeContext';
+import Thumbnail from './Thumbnail';
+
+/** The pages taken so far. Pressing one selects it for a retake. */
+export default function PageStrip({ files, selectedIndex, onSelect }) {
+  const { tw } = useTheme();
+  const { t } = useTranslation('upload');
+  const listRef = useRef(null);
+
+  return (
+    <FlatList
+      ref={listRef}
+      horizontal
+      data={files}
+      extraData={selectedIndex}
+      keyExtractor={file => file.uri}
+      onContentSizeChange={() => listRef.current.scrollToEnd()}
+      style={tw`h-19 shrink-0 grow-0`}
+      contentContainerStyle={tw`items-center gap-2 px-4`}
+      renderItem={({ item, index }) => (
+        <Touchable
+          aria-label={t('camera.retakePage', { pageNumber: index + 1 })}
+          aria-selected={index === selectedIndex}
+          onPress={() => onSelect(index === selectedIndex ? null : index)}
+        >
+          <Thumbnail
+            uri={item.uri}
+            width={48}
+            style={index === selectedIndex && tw`border-4 border-inRangeFill`}
+          />
+          <View style={tw`absolute bottom-1 right-1 rounded-full bg-brand p-1`}>
+            <Icon icon={RotateCcw} color="onGradient" size={12} />
+          </View>
+        </Touchable>
+      )}
+    />
+  );
+}

@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useServices } from '../../context/ServicesContext';
+import {
+  MAX_BATCH_FILE_COUNT,
+  MAX_PAGE_COUNT,
+} from '../../store/uploads/limits';
+import { useQueueUploads } from './useQueueUploads';
+
+/** The three ways to add reports. `problem` names what stopped the last one. */
+export function useCapture(replacedReportId) {
+  const navigation = useNavigation();
+  const { files: fileStore, permissions, pickers, scanner } = useServices();
+  const queueBatch = useQueueUploads();
+  const [problem, setProblem] = useState(null);
+  const [isBusy, setIsBusy] = useState(false);
+
+  async function queueReports(batch) {
+    await queueBatch(batch);
+    navigation.setParams({ replacedReportId: undefined });
+  }
+
+  /** Resolves with the picked files, or with none after a cancellation or a problem. */
+  async function acceptPick({ status, files }) {
+    if (status === 'denied') {
+      setProblem('libraryDenied');
+    }
+    if (files.length > MAX_BATCH_FILE_COUNT) {
+      setProblem('tooManyFiles');
+      await Promise.allSettled(files.map(file => fileStore.discard(file.uri)));
+      return [];
+    }
+    return files;
+  }
+
+  async function scan(reportId) {
+    const permission = await permissions.requestCamera();
+    if (permission !== 'granted') {
+      setProblem(
+        permission === 'unavailable' ? 'cameraUnavailable' : 'cameraDenied',
+      );
+      return;
+    }
+    const { status, files } = await scanner.scanPages(MAX_PAGE_COUNT);
+    if (status === 'unavailable') {
+      navigation.navigate('Camera', { replacedReportId: reportId });
+    } else if (status === 'picked') {
+      await queueReports({
+        source: 'scan',
+        reports: [files],
+        replacedReportId: reportId,
+      });
+    }
+  }
+
+  async function pickPhotos() {
+    const files = await acceptPick(
+      await pickers.pickPhotos(MAX_BATCH_FILE_COUNT),
+    );
+    // The photos of a retake are the pages of one report.
+    if (files.length > 1 && !replacedReportId) {
+      navigation.navigate('GroupPages', { files });
+    } else if (files.length > 0) {
+      await queueReports({
+        source: 'photo',
+        reports: [files],
+        replacedReportId,
+      });
+    }
+  }
+
+  async function pickPdfs() {
+    const files = await acceptPick(await pickers.pickPdfs());
+    if (files.length > 0) {
+      await queueReports({
+        source: 'pdf',
+        reports: files.map(file => [file]),
+        replacedReportId,
+      });
+    }
+  }
+
+  async function runCapture(capture) {
+    setProblem(null);
+    setIsBusy(true);
+    try {
+      await capture();
+    } catch {
+      setProblem('captureFailed');
+    }
+    setIsBusy(false);
+  }
+
+  return {
+    problem,
+    isBusy,
+    scan: reportId => runCapture(() => scan(reportId)),
+    pickPhotos: () => runCapture(pickPhotos),
+    pickPdfs: () => runCapture(pickPdfs),
+  };
+}
