@@ -77,7 +77,7 @@ def _estimate_scale(analyte: Analyte, dimension: str) -> float | None:
 
 
 def _find_similar_spelling(text: str, analyte: Analyte | None) -> str | None:
-    shape = _fold_shape(text)
+    shape = fold_shape(text)
     spellings = [
         (Levenshtein.distance(shape, spelling_shape, score_cutoff=1), spelling)
         for spelling, spelling_shape in _load_spelling_shapes().items()
@@ -95,7 +95,7 @@ def _find_similar_spelling(text: str, analyte: Analyte | None) -> str | None:
     return min(nearest, key=lambda spelling: bool(CYRILLIC_LETTER.search(spelling)) != is_cyrillic)
 
 
-def _fold_shape(text: str) -> str:
+def fold_shape(text: str) -> str:
     """Map characters that OCR confuses to one representative."""
     folded = unicodedata.normalize("NFKC", text).casefold().replace("rn", "m")
     return re.sub(r"[\s.,^*]", "", folded).translate(_load_shape_table())
@@ -114,4 +114,4 @@ def _load_substitutions() -> list[tuple[re.Pattern[str], str]]:
 
 @cache
 def _load_spelling_shapes() -> dict[str, str]:
-    return {spelling: _fold_shape(spelling) for spelling in read_data_file("unit_repair.yaml")["spellings"]}
+    return {spelling: fold_shape(spelling) for spelling in read_data_file("unit_repair.yaml")["spellings"]}

@@ -20,9 +20,33 @@ substitutions:
 # Each string is a set of lower-case characters that OCR confuses.
 similar_characters: [aа, bвьъ6, cс, eе, hн, kк, mм, oо0, pр, tт, xх×, yу, rг, nлпji, l1|!, uμи, dд, gq]
 
+# What OCR makes of each printed character or pair. Only guess_unit, which knows the analyte, relies on these.
+misreadings:
+  /: [l, i, '7', f, '']
+  /l: [n, a, л, и, '4']
+  l: [i, t, ']', '1.']
+  г/: [и, п, н]
+  г: [t, i]
+  л: [a, l, я]
+  д: [a, n]
+  d: ['4', '9', a, o, cl]
+  g: ['9', '8', '4', o, a, d]
+  µ: [p, y, w, n, m, '']
+  u: [v, l, '0']
+  i: [l]
+  m: [n, п, т]
+  f: [t, r, l]
+  e: [c]
+  '%': ['5', '8', '9', '96', s, x, z, ь, '&']
+  '2': ['?', '°', '']
+  '3': ['?', '°', '%', '"', '5', '']
+  '6': ['?', '°', '%', '8', '5', '']
+  '9': ['?', '°', '%', '"', '3', '']
+  '12': ['?', '°', '%', '"', '2', '']
+
 # The spellings that damaged text is compared with.
 spellings:
-  [g/L, g/dL, gm/dL, mg/dL, mg/L, µg/L, µg/dL, µg/mL, ng/mL, ng/dL, ng/L, pg/mL, pg, fL, mmol/L, µmol/L, nmol/L, pmol/L,
+  ['%', G/L, T/L, Г/л, sec, g/L, g/dL, gm/dL, mg/dL, mg/L, µg/L, µg/dL, µg/mL, ng/mL, ng/dL, ng/L, pg/mL, pg, fL, mmol/L, µmol/L, nmol/L, pmol/L,
    mmol/mol, mEq/L, U/L, U/mL, IU/L, IU/mL, UI/L, UI/mL, IE/mL, kU/L, mU/L, mIU/L, mIU/mL, mUI/mL, µIU/mL, µUI/mL,
    µU/mL, µkat/L, mm/h, mm/hr, mL/min, mL/min/1.73m², L/L, mg/g, mg/mmol, µg/g, mOsm/kg, /µL, /nL, /pL, /mm³, /cumm,
    /HPF, /LPF, 10^9/L, 10^12/L, 10^3/µL, 10^6/µL, 10^3/mm³, 10^6/mm³, x10^9/L, x10^12/L, x10^3/µL, x10^6/µL,

@@ -113,18 +113,20 @@ def _find_split_index(block: Block | None, next_block: Block) -> int:
     lines = next_block.preceding
     first_index = len(lines) - _count_cell_lines(reversed(lines), next_block)
     previous = lines[first_index - 1] if first_index else block.line if block else None
+    centred_index = max(first_index, len(lines) - _count_cell_lines(next_block.following, next_block))
     if previous and previous.page is next_block.line.page:
         levels = [line.box.center_y for line in (previous, *lines[first_index:], next_block.line)]
         gaps = [below - above for above, below in pairwise(levels)]
         if max(gaps) > MIN_ROW_GAP_RATIO * gaps[-1]:
-            return first_index + gaps.index(max(gaps))
+            widest_index = first_index + gaps.index(max(gaps))
+            return max(widest_index, centred_index) if first_index else widest_index
         if block and first_index == 0:
             # Without padding between rows, a centred value has as many lines below it as above it.
             is_centred = block.name_line is block.line and block.above_count > 0
             return min(block.above_count, len(lines)) if is_centred else len(lines)
         if block and not previous.cells[0].is_bold:
             return len(lines)
-    return max(first_index, len(lines) - _count_cell_lines(next_block.following, next_block))
+    return centred_index
 
 
 def _count_cell_lines(lines: Iterable[Line], block: Block) -> int:

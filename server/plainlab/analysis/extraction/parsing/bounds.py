@@ -20,7 +20,7 @@ _SIGNED = rf"(?:(?<![\w)])[-+])?{NUMBER}"
 _LESS = r"(?:=\s?<|<\s?(?:(?:or|o|/)\s?)?=|[<≤⩽≦])"
 _GREATER = r"(?:=\s?>|>\s?(?:(?:or|o|/)\s?)?=|[>≥⩾≧])"
 _LIMIT_WORD = build_pattern("limits", "less", "at_most", "greater", "at_least")
-_DASH = rf"(?:--?|\.{{2,3}}|[…~÷]|{build_pattern('connectors', 'to')}{WORD_END})"
+_DASH = rf"(?:--?|\.{{2,3}}|[…~÷]|(?<=\s){build_pattern('connectors', 'to')}{WORD_END})"
 _NUMBER_START = r"(?<![\w^])(?<!\d[.,])"
 
 _INTERVAL = (

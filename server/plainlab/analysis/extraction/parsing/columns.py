@@ -43,7 +43,7 @@ class Columns:
     def get_role(self, box: Box) -> Role | None:
         """Return the role of the column that `box` overlaps most."""
         for columns in (self.inferred, self.printed):
-            column = _find_nearest(columns, box)
+            column = max(columns, key=lambda column: _measure_coverage(column.box, box), default=None)
             if column and measure_overlap(column.box, box) > 0:
                 return column.role
         return None
@@ -72,6 +72,10 @@ def infer_column(role: Role, boxes: Sequence[Box]) -> Column | None:
         return None
     extent = merge_boxes(aligned)
     return Column(role, Box(typical.left, extent.top, typical.right, extent.bottom))
+
+
+def _measure_coverage(first: Box, second: Box) -> float:
+    return measure_overlap(first, second) / (min(first.width, second.width) or 1)
 
 
 def _find_nearest(columns: Sequence[Column], box: Box) -> Column | None:

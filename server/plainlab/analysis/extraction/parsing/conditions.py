@@ -45,7 +45,9 @@ def parse_condition(label: str) -> Condition:
     # The weeks in a pregnancy range count gestation, not age.
     spans = [] if state is ReproductiveState.PREGNANCY else find_age_spans(label)
     ages = [(span.min_years, span.max_years) for span in spans] + age_groups
-    min_age_years, max_age_years = ages[0] if ages else (None, None)
+    # In "Children over 1 month" the group supplies the limit that the span leaves open.
+    min_age_years = next((low for low, _ in ages if low is not None), None)
+    max_age_years = next((high for _, high in ages if high is not None), None)
     return Condition(
         sex=sexes.pop() if len(sexes) == 1 else None,
         min_age_years=min_age_years,

@@ -2,7 +2,7 @@
 
 import re
 
-from plainlab.analysis.extraction.parsing.cells import measure_overlap
+from plainlab.analysis.extraction.parsing.cells import Cell, measure_overlap
 from plainlab.analysis.extraction.parsing.columns import Role
 from plainlab.analysis.extraction.parsing.conditions import parse_condition
 from plainlab.analysis.extraction.parsing.names import is_generic_name, is_known_name, is_label, is_range_label
@@ -43,7 +43,7 @@ def is_result(result: Result, is_in_table: bool) -> bool:
         return True
     is_in_columns = result.is_aligned and result.is_detached and _is_name_aligned(result)
     if result.kind is Kind.TEXT:
-        return is_in_columns and (is_in_table or _is_known(result)) and _is_text_value(result)
+        return is_in_columns and is_in_table and _is_text_value(result)
     if not (is_in_table or _is_known(result) or _has_known_unit(result)):
         return False
     if result.kind in RANGE_KINDS:
@@ -80,11 +80,18 @@ def _is_excluded(result: Result) -> bool:
     name = result.name.text if result.name else ""
     if _IDENTIFIER.fullmatch(result.value.text) or _is_sentence(result):
         return True
+    if result.name and any(_is_field_label(cell, result.name) for cell in result.line.cells):
+        return True
     if _is_known(result):
         return False
     is_complete = result.unit is not None and _has_range(result) and result.is_aligned and result.kind is Kind.NUMBER
     is_other = count_words(name) > MAX_NAME_WORD_COUNT or is_label(name) or is_range_label(name)
     return is_other and not is_generic_name(name) and not is_complete
+
+
+def _is_field_label(cell: Cell, name: Cell) -> bool:
+    """Tell whether `name` is the content of a form field, as in "Specimen: | Whole blood"."""
+    return cell.box.right < name.box.left and cell.text.endswith(":") and is_label(cell.text)
 
 
 def _is_sentence(result: Result) -> bool:

@@ -14,6 +14,7 @@ from plainlab.analysis.extraction.parsing.tokens import Kind
 from plainlab.analysis.extraction.parsing.vocabulary import find_terms, match_whole, remove_terms
 
 MAX_HEADING_WORD_COUNT = 7
+MAX_CELLS_PER_HEADING = 3
 MAX_WRAP_PITCH = 1.6
 MIN_DATED_COLUMN_COUNT = 2
 DATED_ROW_SEARCH_COUNT = 12
@@ -37,7 +38,8 @@ def read_header(lines: Sequence[Line], index: int, is_day_first: bool) -> Column
     dated_headings = _find_dated_headings(line, is_day_first)
     headings = [heading for cell in line.cells for heading in _find_headings(cell)]
     categories = {heading.category for heading in headings}
-    if len(categories & _MAIN_CATEGORIES) >= 2 and not _has_results(line):
+    is_mostly_headings = MAX_CELLS_PER_HEADING * (len(headings) + len(dated_headings)) >= len(line.cells)
+    if len(categories & _MAIN_CATEGORIES) >= 2 and is_mostly_headings and not _has_results(line):
         for neighbour in lines[max(0, index - 1) : index + 2]:
             if neighbour is not line and _is_header_wrap(neighbour, line):
                 headings = _merge_wrapped(headings, neighbour)

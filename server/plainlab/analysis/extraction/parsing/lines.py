@@ -67,7 +67,7 @@ class Line:
 def build_lines(page: Page) -> list[Line]:
     """Return the page's lines from top to bottom."""
     labels = () if page.is_ocr else find_footnote_labels(page.words)
-    chains = _chain_words(clean_words(page.words))
+    chains = _chain_words(clean_words(page))
     lines = [Line(page, _split_cells(strip_footnote_labels(words, labels))) for words in chains]
     return sorted(lines, key=lambda line: sum(cell.box.center_y for cell in line.cells) / len(line.cells))
 
@@ -99,7 +99,9 @@ def _can_follow(previous: Box, box: Box) -> bool:
     if max(previous.height, box.height) > MAX_HEIGHT_RATIO * height:
         return False
     vertical_overlap = min(previous.bottom, box.bottom) - max(previous.top, box.top)
-    return vertical_overlap >= MIN_LINE_OVERLAP * height and previous.right - box.left <= MAX_WORD_OVERLAP * height
+    # OCR boxes of neighbouring words can overlap, but the words of one cell share their top.
+    is_beside = previous.right - box.left <= MAX_WORD_OVERLAP * height or previous.top == box.top
+    return vertical_overlap >= MIN_LINE_OVERLAP * height and is_beside
 
 
 def _split_cells(words: list[Word]) -> tuple[Cell, ...]:

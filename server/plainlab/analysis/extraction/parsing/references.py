@@ -17,6 +17,8 @@ from plainlab.analysis.extraction.parsing.vocabulary import find_terms
 
 MAX_UNKNOWN_WORD_COUNT = 4
 MAX_SKIPPED_LINE_COUNT = 4
+# In heights of the text.
+MAX_CELL_GAP = 2
 _UPPER_BOUND = re.compile(rf"[-–—]\s?({NUMBER})")
 _TWO_BOUNDS = re.compile(rf"({NUMBER}) ({NUMBER})")
 
@@ -74,7 +76,7 @@ def _limit_to_cell(lines: list[Line], result: Result) -> Iterator[Line]:
         if line.page is not result.line.page:
             if _is_range_remark(line.text):
                 yield line
-        elif line.box.top - bottom <= 2 * result.value.box.height:
+        elif line.box.top - bottom <= MAX_CELL_GAP * result.value.box.height:
             bottom = line.box.bottom
             yield line
 
@@ -88,7 +90,11 @@ def _find_column_text(line: Line, result: Result, name_parts: Sequence[Cell]) ->
     # A range cell can have two text columns.
     extra = [c for c in cells if c.box.left > matches[-1].box.right and result.columns.get_role(c.box) is None]
     text = join_cells([*matches, *(cell for cell in extra if split_ranges(cell.text))])
-    return None if is_label(text.text) and not _is_range_remark(text.text) else text
+    if split_ranges(text.text):
+        return None if is_label(text.text) and not _is_range_remark(text.text) else text
+    is_range_text = parse_condition(text.text).is_recognised or find_terms("qualitative", text.text)
+    is_fragment = re.fullmatch(rf"[-–\s]*{NUMBER}[-–\s]*", text.text) is not None and bool(result.references)
+    return text if (is_range_text and not is_label(text.text)) or is_fragment else None
 
 
 def _labels_range(cell: Cell, range_cell: Cell) -> bool:

@@ -7,15 +7,14 @@ from plainlab.analysis.extraction.parsing.blocks import find_blocks
 from plainlab.analysis.extraction.parsing.date_order import detect_date_order
 from plainlab.analysis.extraction.parsing.letterhead import detect_language, find_lab_name, find_sex
 from plainlab.analysis.extraction.parsing.lines import build_lines
-from plainlab.analysis.extraction.parsing.numbers import detect_decimal_separator
 from plainlab.analysis.extraction.parsing.panes import order_panes
 from plainlab.analysis.extraction.parsing.report_dates import find_labelled_dates, select_birth_date, select_lab_date
 from plainlab.analysis.extraction.parsing.rows import build_rows
+from plainlab.analysis.extraction.parsing.style import detect_style
 from plainlab.analysis.extraction.parsing.tables import split_tables
 from plainlab.analysis.extraction.validation.rows import validate_rows
 from plainlab.analysis.extraction.validation.unread_lines import find_unread_lines
 from plainlab.analysis.printed import PrintedReport
-from plainlab.enums import Language
 
 
 def parse_pages(pages: Sequence[Page]) -> PrintedReport:
@@ -29,7 +28,7 @@ def parse_pages(pages: Sequence[Page]) -> PrintedReport:
 
     tables = split_tables([order_panes(page_lines) for page_lines in lines_by_page], date_order.is_day_first)
     blocks = find_blocks(tables)
-    rows = build_rows(blocks, detect_decimal_separator(texts, default="." if language is Language.EN else ","))
+    rows = build_rows(blocks, detect_style(blocks, language))
 
     column_date = max(filter(None, (table.columns.result_date for table in tables)), default=None)
     lab_date, date_review_reason = select_lab_date(dates, date_order, column_date)

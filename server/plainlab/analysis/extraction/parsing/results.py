@@ -185,20 +185,27 @@ def _find_unit(tokens: list[Token], value: Token, line: Line, columns: Columns) 
         is_short = len(join_tokens(cell_tokens).text.split()) <= MAX_UNIT_WORD_COUNT
         is_plain = all(other.kind in (Kind.UNIT, Kind.TEXT, Kind.NUMBER) for other in cell_tokens)
         is_opening = token.start == 0 or (token.cell is value.cell and token.start <= value.end + 1)
+        is_suffix = token.kind is Kind.TEXT and _is_after_number(token, value, tokens) and " " not in token.text
         if is_opening and is_short and is_plain and _looks_like_unit(join_tokens(cell_tokens).text, role, line):
             return cell_tokens
-        if token.kind is Kind.UNIT and role is not Role.OTHER:
+        is_damaged_unit = is_suffix and ("/" in token.text or (line.page.is_ocr and token.text[-1] != ":"))
+        if (token.kind is Kind.UNIT or is_damaged_unit) and role is not Role.OTHER:
             return [token]
     return []
+
+
+def _is_after_number(token: Token, value: Token, tokens: list[Token]) -> bool:
+    numbers = [other for other in (value, *tokens) if other is value or other.kind in RANGE_KINDS]
+    return any(other.cell is token.cell and 0 <= token.start - other.end <= 1 for other in numbers)
 
 
 def _looks_like_unit(text: str, role: Role | None, line: Line) -> bool:
     """Accept units that the catalog lacks, and units that OCR damaged."""
     if role is Role.UNIT:
         return not re.fullmatch(r"[-–—.]+", text) and not find_terms("qualitative", text)
-    if role not in (None, Role.RESULT) or not count_words(text):
+    if role not in (None, Role.RESULT) or not (count_words(text) or line.page.is_ocr):
         return False
-    is_fraction = re.fullmatch(r"\S*(?: \S+)?/ ?\S{1,10}", text) is not None and len(text) > len("n/a")
+    is_fraction = re.fullmatch(r"\S*(?: \S+)?/ ?\S{1,10}", text) is not None and text.lower() != "n/a"
     return is_fraction or (line.page.is_ocr and repair_unit(text, None) is not None)
 
 

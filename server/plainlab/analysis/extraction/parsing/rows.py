@@ -9,7 +9,10 @@ from plainlab.analysis.extraction.page import Box, Page
 from plainlab.analysis.extraction.parsing.blocks import Block
 from plainlab.analysis.extraction.parsing.bounds import find_bounds
 from plainlab.analysis.extraction.parsing.cells import Cell, merge_boxes
-from plainlab.analysis.extraction.parsing.identity import identify_test
+from plainlab.analysis.extraction.parsing.identity import identify_test, separate_unit
+from plainlab.analysis.extraction.parsing.ocr_units import restore_unit
+from plainlab.analysis.extraction.parsing.style import ReportStyle
+from plainlab.catalog.unit_guessing import UnitGuess
 from plainlab.analysis.extraction.parsing.lab_flags import read_lab_flag
 from plainlab.analysis.extraction.parsing.quantities import read_ranges, read_value
 from plainlab.analysis.extraction.parsing.references import Reference, collect_reference
@@ -32,9 +35,10 @@ class ParsedRow:
     result: Result
     name_parts: tuple[Cell, ...]
     reference: Reference
+    is_unit_certain: bool
 
 
-def build_rows(blocks: Sequence[Block], decimal_separator: str) -> list[ParsedRow]:
+def build_rows(blocks: Sequence[Block], style: ReportStyle) -> list[ParsedRow]:
     rows = []
     section = Section()
     row_pitch = measure_row_pitch(blocks)
@@ -46,8 +50,7 @@ def build_rows(blocks: Sequence[Block], decimal_separator: str) -> list[ParsedRo
         for result_index, result in enumerate(block.results):
             result = replace(result, unit=find_unit(block)) if result_index == 0 else result
             reference = collect_reference(block, result_index, name_parts)
-            row = _build_row(result, name_parts, reference, section, decimal_separator)
-            rows.append(ParsedRow(row, result, tuple(name_parts), reference))
+            rows.append(_build_row(result, name_parts, reference, section, style))
         previous_parts = name_parts
     return rows
 
@@ -60,26 +63,32 @@ def build_region(page: Page, box: Box, value_box: Box | None = None) -> SourceRe
 
 
 def _build_row(
-    result: Result, name_parts: list[Cell], reference: Reference, section: Section, separator: str
-) -> PrintedRow:
+    result: Result, name_parts: list[Cell], reference: Reference, section: Section, style: ReportStyle
+) -> ParsedRow:
+    is_ocr = result.line.page.is_ocr
     text_value = _read_text_value(result, reference)
-    unit = result.unit.text if result.unit else next((r.unit for r in reference.ranges if r.unit), "")
-    row = identify_test(join_name(name_parts), unit, section.specimen, bool(text_value), result.line.page.is_ocr)
+    unit_text = result.unit.text if result.unit else next((r.unit for r in reference.ranges if r.unit), "")
+    name, unit_text = separate_unit(join_name(name_parts), unit_text)
+    unit = UnitGuess(unit_text, is_certain=True)
+    if is_ocr and unit_text:
+        unit = restore_unit(name, unit_text, section.specimen, result, reference, style)
+    row = identify_test(name, unit.text, section.specimen, text_value is not None, is_ocr)
     if text_value is None:
-        row = _add_value(row, result, reference, separator)
-    ranges = read_ranges(reference.ranges, row.value, row.unit, row.analyte_code, separator)
-    marks = [mark for mark in result.flags if not (text_value and mark in text_value)]
+        row = _add_value(row, result, reference, style.decimal_separator)
+    # A range's unit that OCR read the same way as the row's has the same repair.
+    labelled_ranges = [replace(r, unit=row.unit) if r.unit == unit_text else r for r in reference.ranges]
+    ranges = read_ranges(labelled_ranges, row.value, row.unit, row.analyte_code, style.decimal_separator)
     box = merge_boxes([result.line.box, *(part.box for part in name_parts)])
     row = replace(
         row,
         text_value=text_value,
         ranges=tuple(ranges) or _read_expectation(reference, is_text=text_value is not None),
         ref_text="\n".join(_list_reference_lines(reference)) or None,
-        lab_flag=read_lab_flag(marks),
+        lab_flag=read_lab_flag([mark for mark in result.flags if mark not in (text_value or "")]),
         panel=section.panel,
         source=build_region(result.line.page, box, result.value.box),
     )
-    return _resolve_leading_minus(row)
+    return ParsedRow(_resolve_leading_minus(row), result, tuple(name_parts), reference, unit.is_certain)
 
 
 def _read_text_value(result: Result, reference: Reference) -> str | None:

@@ -47,7 +47,7 @@ _TIME = re.compile(
     r"|\d\d?(?:\s?(?:-|a|to)\s?\d\d?)?\s?(?:[ap]\.?\s?m|uhr)\b)"
 )
 _FLAG = re.compile(r"\[\s?[*!]+\s?\]|\(\s?[-+*!]+\s?\)|[*!↑↓▲▼⬆⬇△▽⇧⇩]+|(?:\++|-{1,3}|#|[<>]{1,2})(?!\s?[\w.=]|\()|\++")
-_JOINED_FLAG = re.compile(r"[HL](?=[<>]?\d)")
+_JOINED_FLAG = re.compile(r"[HLН](?=[<>]?\d)")
 _PUNCTUATION = re.compile(r"[()\[\]{};:,=]")
 _WORD = re.compile(r"[^\s:;(\[<>≤≥]*[^\s;(\[<>≤≥]?|.")
 _WORD_BOUNDARY = re.compile(r"(?<=\S)(?=[\s<>≤≥;]|,\s|[*↑↓▲▼]+(?:\s|$)|$)")

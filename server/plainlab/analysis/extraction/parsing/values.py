@@ -82,8 +82,17 @@ def _continues_phrase(line: Line, index: int, following: Token) -> bool:
         # A tier's label, as in "Normal: <150", or a name's first word, as in "Red cells".
         is_tier = following.kind in RANGE_KINDS or following.text == ":"
         return is_tier or (following.kind is Kind.TEXT and token.cell is line.cells[0])
-    is_word = following.kind is Kind.TEXT and not re.search(r"[/%]", following.text.split()[0])
+    is_word = following.kind is Kind.TEXT and not _may_be_unit(line, index + 1)
     return is_word and token.kind is not Kind.TEXT and (token.cell is line.cells[0] or not is_detached(line, index))
+
+
+def _may_be_unit(line: Line, index: int) -> bool:
+    """Tell whether the text at `index`, which follows a number, can be a unit that is unknown or misread."""
+    words = line.tokens[index].text.split()
+    if re.search(r"[/%]", words[0]):
+        return True
+    has_same_cell_range = _has_later_range(line, index) and line.tokens[index].cell is line.cells[-1]
+    return len(words) == 1 and (has_same_cell_range or (line.page.is_ocr and len(line.cells) == 1))
 
 
 def _score_candidate(line: Line, index: int, columns: Columns) -> int:

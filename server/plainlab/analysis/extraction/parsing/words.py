@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterable
 from dataclasses import replace
 
-from plainlab.analysis.extraction.page import Word
+from plainlab.analysis.extraction.page import Page, Word
 from plainlab.analysis.extraction.parsing.cells import build_cell
 
 _SUPERSCRIPTS = "⁰¹²³⁴⁵⁶⁷⁸⁹⁽⁾⁺⁻"
@@ -15,10 +15,14 @@ _SEPARATOR = re.compile(r"(?!(?<=\d)\.{3}\d)[.·]{3,}|…{2,}\.*|[-_=─—]{3,}
 _GAUGE = re.compile(r"(?=.*[-.·_])[^\w+]{6,}")
 _BULLET = re.compile(r"[·•_]{1,2}|\.\.")
 _FOOTNOTE_LABEL = re.compile(r"\d\)(?=[^\W\d]|$)")
+_DIGIT_LOOKALIKES = str.maketrans("OoОоlIЗзбS", "0000113365")
+_MISREAD_NUMBER = re.compile(r"(?=.*\d)[<>]?[\dOoОоlIЗзбS]+[.,][\dOoОоlIЗзбS]*[\dOoОо]|\d[\dOoОо]+")
+_SPECK = re.compile(r"(?<=\d)[`'‘’“”\"_](?=\D|$)(?!/)|^[`'‘’“”\"_]+(?=[\d<>])|(?<=\d)\.(?=[^\W\d]{1,4}/)")
 
 
-def clean_words(words: Iterable[Word]) -> list[Word]:
-    return [part for word in words if word.box.height > 0 for part in _clean_word(word)]
+def clean_words(page: Page) -> list[Word]:
+    words = [part for word in page.words if word.box.height > 0 for part in _clean_word(word)]
+    return [_repair_number(word) for word in words] if page.is_ocr else words
 
 
 def find_footnote_labels(words: Iterable[Word]) -> tuple[str, ...]:
@@ -34,6 +38,14 @@ def strip_footnote_labels(line_words: list[Word], labels: tuple[str, ...]) -> li
         replace(word, text=word.text[:-2]) if word.text.endswith(labels) and word.text[-3:-2].isdecimal() else word
         for word in line_words
     ]
+
+
+def _repair_number(word: Word) -> Word:
+    """Remove specks beside a number. A number that held letters is corrected, and marked as disputed."""
+    text = word.text if word.text.startswith(("10", "x10")) else _SPECK.sub(" ", word.text).strip()
+    if _MISREAD_NUMBER.fullmatch(text) and (digits := text.translate(_DIGIT_LOOKALIKES)) != text:
+        return replace(word, text=digits, is_disputed=True)
+    return word if text == word.text else replace(word, text=text)
 
 
 def _clean_word(word: Word) -> list[Word]:

@@ -1,11 +1,28 @@
 """Gives each doubtful row the reason why a person should check it."""
 
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from dataclasses import replace
 
 from plainlab.analysis.extraction.parsing.rows import ParsedRow
+from plainlab.analysis.extraction.validation import content_checks, ocr_checks
 from plainlab.analysis.printed import PrintedRow, RowReviewReason
-from plainlab.catalog.conversion import is_plausible
+
+type Check = tuple[Callable[[ParsedRow], bool], RowReviewReason]
+
+# The first failed check gives the reason, so the more specific ones come first.
+_OCR_CHECKS: tuple[Check, ...] = (
+    (ocr_checks.is_decimal_point_lost, RowReviewReason.DECIMAL_POINT),
+    (ocr_checks.is_value_doubtful, RowReviewReason.UNCERTAIN_VALUE),
+    (ocr_checks.is_name_doubtful, RowReviewReason.UNCERTAIN_NAME),
+    (ocr_checks.is_unit_doubtful, RowReviewReason.UNCERTAIN_UNIT),
+    (ocr_checks.is_range_doubtful, RowReviewReason.UNCERTAIN_RANGE),
+)
+_CONTENT_CHECKS: tuple[Check, ...] = (
+    (content_checks.is_value_ambiguous, RowReviewReason.UNCERTAIN_VALUE),
+    (content_checks.is_value_implausible, RowReviewReason.IMPLAUSIBLE_VALUE),
+    (content_checks.is_range_malformed, RowReviewReason.UNCERTAIN_RANGE),
+    (content_checks.is_lab_flag_contradicted, RowReviewReason.FLAG_MISMATCH),
+)
 
 
 def validate_rows(rows: Sequence[ParsedRow]) -> tuple[PrintedRow, ...]:
@@ -13,11 +30,5 @@ def validate_rows(rows: Sequence[ParsedRow]) -> tuple[PrintedRow, ...]:
 
 
 def find_review_reason(parsed: ParsedRow) -> RowReviewReason | None:
-    row = parsed.row
-    if parsed.result.has_rival or any(word.is_disputed for word in parsed.result.value.words):
-        return RowReviewReason.UNCERTAIN_VALUE
-    if row.value is not None and not is_plausible(row.value, row.unit, row.analyte_code):
-        return RowReviewReason.IMPLAUSIBLE_VALUE
-    if any(r.low is not None and r.high is not None and r.low > r.high for r in row.ranges):
-        return RowReviewReason.UNCERTAIN_RANGE
-    return None
+    checks = _OCR_CHECKS + _CONTENT_CHECKS if parsed.result.line.page.is_ocr else _CONTENT_CHECKS
+    return next((reason for has_failed, reason in checks if has_failed(parsed)), None)

@@ -1,5 +1,6 @@
 """Finds the lines that look like a result and gave no row."""
 
+import re
 from collections.abc import Sequence
 
 from plainlab.analysis.extraction.parsing.columns import Columns, Role
@@ -7,7 +8,7 @@ from plainlab.analysis.extraction.parsing.lines import Line, Token
 from plainlab.analysis.extraction.parsing.names import is_known_name, is_label, is_range_label
 from plainlab.analysis.extraction.parsing.rows import ParsedRow, build_region
 from plainlab.analysis.extraction.parsing.tables import Table
-from plainlab.analysis.extraction.parsing.text import count_words
+from plainlab.analysis.extraction.parsing.text import LETTER
 from plainlab.analysis.extraction.parsing.tokens import Kind
 from plainlab.analysis.extraction.parsing.values import RANGE_KINDS
 from plainlab.analysis.extraction.parsing.vocabulary import find_category
@@ -31,7 +32,7 @@ def find_unread_lines(tables: Sequence[Table], rows: Sequence[ParsedRow]) -> tup
 
 def _looks_like_result(line: Line, columns: Columns) -> bool:
     name = line.cells[0].text
-    if len(line.cells) == 1 or not count_words(name) or is_label(name) or is_range_label(name):
+    if len(line.cells) == 1 or not re.search(rf"{LETTER}{{2}}", name) or name[0] in "([" or is_label(name) or is_range_label(name):
         return False
     if line.tokens[0].kind in RANGE_KINDS or _is_guideline(line):
         return False
@@ -54,4 +55,4 @@ def _is_guideline(line: Line) -> bool:
 def _can_be_value(token: Token, columns: Columns) -> bool:
     if token.kind in RANGE_KINDS or len(token.cell.words) > MAX_VALUE_WORD_COUNT:
         return False
-    return columns.get_role(token.box) is Role.RESULT
+    return columns.get_role(token.box) is Role.RESULT and not is_known_name(token.cell.text)

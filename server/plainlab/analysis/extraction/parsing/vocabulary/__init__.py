@@ -11,6 +11,7 @@ from functools import cache, lru_cache
 from pathlib import Path
 
 import yaml
+from rapidfuzz.distance import Levenshtein
 
 from plainlab.analysis.extraction.parsing.text import LETTER, TEXT_CACHE_SIZE, fold_text
 from plainlab.enums import Language
@@ -20,6 +21,7 @@ type Topic = dict[str, list[str]]
 _WORD = re.compile(rf"{LETTER}+")
 _PHRASE_WORD = re.compile(rf"{LETTER}+\*?")
 _INDEX_PREFIX_LENGTH = 3
+_MIN_FUZZY_LENGTH = 9
 
 
 @dataclass(frozen=True, slots=True)
@@ -130,7 +132,11 @@ def _split_words(text: str) -> tuple[list[tuple[int, int]], list[str]]:
 
 
 def _matches_phrase(phrase: tuple[str, ...], words: list[str]) -> bool:
-    return len(words) == len(phrase) and all(
-        word.startswith(expected[:-1]) if expected[-1] == "*" else word == expected
-        for expected, word in zip(phrase, words, strict=True)
-    )
+    return len(words) == len(phrase) and all(map(_matches_word, phrase, words))
+
+
+def _matches_word(expected: str, word: str) -> bool:
+    """A long word matches with one wrong letter, which OCR or the lab may have caused."""
+    if expected[-1] == "*":
+        expected, word = expected[:-1], word[: len(expected) - 1]
+    return word == expected or (len(expected) >= _MIN_FUZZY_LENGTH and Levenshtein.distance(word, expected) == 1)

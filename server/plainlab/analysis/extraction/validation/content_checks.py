@@ -1,0 +1,71 @@
+"""Checks that a row's parts agree with each other and with the analyte. They apply to every row."""
+
+import re
+from decimal import Decimal
+
+from plainlab.analysis.extraction.parsing.ranges import split_ranges
+from plainlab.analysis.extraction.parsing.rows import ParsedRow
+from plainlab.analysis.extraction.parsing.tokens import Kind, scan_text
+from plainlab.analysis.printed import LabFlag, PrintedRange, PrintedRow
+from plainlab.catalog.conversion import is_plausible
+
+# A value this many times beyond a two-sided range is probably in another unit than the range.
+MIN_SCALE_ERROR_FACTOR = 200
+
+
+def is_value_ambiguous(parsed: ParsedRow) -> bool:
+    return parsed.result.has_rival
+
+
+def is_value_implausible(parsed: ParsedRow) -> bool:
+    """A text layer cannot be misread, so there the lab's own flag vouches for an extreme value."""
+    row = parsed.row
+    if row.value is None or row.comparator or is_plausible(row.value, row.unit, row.analyte_code):
+        return False
+    return parsed.result.line.page.is_ocr or row.lab_flag is None
+
+
+def is_range_malformed(parsed: ParsedRow) -> bool:
+    row = parsed.row
+    ranges = list_numeric_ranges(row)
+    if any(printed.low is not None and printed.high is not None and printed.low > printed.high for printed in ranges):
+        return True
+    if row.value is None:
+        return False
+    if not ranges:
+        return bool(parsed.reference.ranges) or any(_has_stray_number(line) for line in parsed.reference.lines)
+    has_no_normal_tier = all(r.is_abnormal_tier or (r.special_condition and len(ranges) > 1) for r in ranges)
+    return has_no_normal_tier or (row.lab_flag is None and all(_is_on_other_scale(row.value, r) for r in ranges))
+
+
+def is_lab_flag_contradicted(parsed: ParsedRow) -> bool:
+    """Tell whether the lab marked the value high or low although no printed range makes it so."""
+    row = parsed.row
+    ranges = [printed for printed in list_numeric_ranges(row) if not printed.is_abnormal_tier]
+    if row.value is None or row.comparator or not ranges:
+        return False
+    is_high = any(printed.high is not None and row.value >= printed.high for printed in ranges)
+    is_low = any(printed.low is not None and row.value <= printed.low for printed in ranges)
+    return (row.lab_flag is LabFlag.HIGH and not is_high) or (row.lab_flag is LabFlag.LOW and not is_low)
+
+
+def list_numeric_ranges(row: PrintedRow) -> list[PrintedRange]:
+    return [printed for printed in row.ranges if printed.low is not None or printed.high is not None]
+
+
+def has_unread_number(line: str) -> bool:
+    """Tell whether a line of reference text holds a number outside its ranges."""
+    is_unlabelled_rest = any(re.search(r"\d[.,]\d", labelled.label) for labelled in split_ranges(line))
+    return is_unlabelled_rest or _has_stray_number(line)
+
+
+def _has_stray_number(line: str) -> bool:
+    numbers = [line[span.start : span.end] for span in scan_text(line) if span.kind is Kind.NUMBER]
+    is_misread_range = re.fullmatch(r"\S*\d\S*(?: \S+){0,2}", line) is not None and not split_ranges(line)
+    return bool(re.search("[1-9]", line)) and (len(numbers) > 1 or (is_misread_range and ":" not in line))
+
+
+def _is_on_other_scale(value: Decimal, printed: PrintedRange) -> bool:
+    if not (value and printed.low and printed.high):
+        return False
+    return value > MIN_SCALE_ERROR_FACTOR * printed.high or 0 < value < printed.low / MIN_SCALE_ERROR_FACTOR

@@ -1,0 +1,112 @@
+"""Checks for the typical errors of OCR. Its confidence is no guard by itself: a lost point is read confidently."""
+
+from collections.abc import Iterable
+from decimal import Decimal
+
+from plainlab.analysis.extraction.page import Word
+from plainlab.analysis.extraction.parsing.columns import Role
+from plainlab.analysis.extraction.parsing.numbers import count_decimals
+from plainlab.analysis.extraction.parsing.rows import ParsedRow
+from plainlab.analysis.extraction.parsing.text import has_digit
+from plainlab.analysis.extraction.parsing.tokens import Kind
+from plainlab.analysis.extraction.parsing.vocabulary import match_whole
+from plainlab.analysis.extraction.validation.content_checks import has_unread_number, list_numeric_ranges
+from plainlab.analysis.printed import PrintedRange, PrintedRow
+from plainlab.catalog.analytes import get_analyte
+from plainlab.catalog.conversion import is_plausible
+
+# A lost point or an extra digit moves a value by a factor of 10, which puts most values this far outside the range.
+FAR_OUTSIDE_FACTOR = 3
+# The high bound of few ranges is more than this many times the low one, unless the low one is near zero.
+MAX_BOUND_RATIO = 10
+_ARROW_LOOKALIKES = ("1", "4", "7")
+
+
+def is_decimal_point_lost(parsed: ParsedRow) -> bool:
+    """Tell whether a whole number lies above a range that is printed with decimals, or starts with a zero."""
+    row = parsed.row
+    if row.value is None or count_decimals(row.value):
+        return False
+    ranges = _list_normal_ranges(row)
+    has_decimals = any(count_decimals(bound) for printed in ranges for bound in _list_bounds(printed))
+    has_leading_zero = parsed.result.value.text.startswith("0") and row.value > 0
+    is_above = bool(ranges) and all(printed.high is not None and row.value > printed.high for printed in ranges)
+    return (has_decimals and (is_above or has_leading_zero)) or (has_leading_zero and not ranges)
+
+
+def is_value_doubtful(parsed: ParsedRow) -> bool:
+    row, result = parsed.row, parsed.result
+    if _is_disputed(result.value.words):
+        return True
+    if row.value is None:
+        is_known_word = result.kind is not Kind.TEXT and match_whole("qualitative", result.value.text) is not None
+        analyte = get_analyte(row.analyte_code)
+        is_quantity = result.kind is Kind.INTERVAL and analyte is not None and analyte.specimen == "blood"
+        return is_quantity or not (is_known_word or result.kind in (Kind.INTERVAL, Kind.FLAG, Kind.NUMBER))
+    ranges = _list_normal_ranges(row)
+    if not ranges or row.comparator or any(_contains(printed, row.value) for printed in ranges):
+        return False
+    is_far_outside = all(_is_far_outside(printed, row.value) for printed in ranges)
+    # An arrow after an abnormal value can be read as one more digit.
+    bound_decimals = max(count_decimals(bound) for printed in ranges for bound in _list_bounds(printed))
+    has_extra_digit = count_decimals(row.value) > bound_decimals > 0 and str(row.value).endswith(_ARROW_LOOKALIKES)
+    return (is_far_outside and not (row.lab_flag and count_decimals(row.value))) or (has_extra_digit and not row.lab_flag)
+
+
+def is_name_doubtful(parsed: ParsedRow) -> bool:
+    return get_analyte(parsed.row.analyte_code) is None
+
+
+def is_unit_doubtful(parsed: ParsedRow) -> bool:
+    row = parsed.row
+    if row.unit:
+        return not parsed.is_unit_certain
+    analyte = get_analyte(row.analyte_code)
+    return row.value is not None and analyte is not None and bool(analyte.unit)
+
+
+def is_range_doubtful(parsed: ParsedRow) -> bool:
+    row, reference = parsed.row, parsed.reference
+    if row.value is None:
+        return False
+    if not row.ranges:
+        return parsed.result.columns.has_role(Role.RANGE)
+    if _is_disputed(word for cell in reference.cells for word in cell.words if _is_bound_word(word, row)):
+        return True
+    has_unread_bound = any(has_unread_number(cell.text) for cell in reference.cells)
+    return has_unread_bound or any(_has_misread_bound(printed, row) for printed in _list_normal_ranges(row))
+
+
+def _is_disputed(words: Iterable[Word]) -> bool:
+    return any(word.is_disputed for word in words)
+
+
+def _is_bound_word(word: Word, row: PrintedRow) -> bool:
+    is_unit = "/" in word.text and not word.text[0].isdecimal()
+    return has_digit(word.text) and not is_unit and any(word.text in r.text for r in _list_normal_ranges(row))
+
+
+def _has_misread_bound(printed: PrintedRange, row: PrintedRow) -> bool:
+    if printed.high and not is_plausible(printed.high, row.unit, row.analyte_code):
+        return True
+    if not (printed.low and printed.high):
+        return False
+    has_lost_point = count_decimals(printed.high) == 0 < count_decimals(printed.low)
+    return has_lost_point and printed.high > MAX_BOUND_RATIO * printed.low
+
+
+def _list_normal_ranges(row: PrintedRow) -> list[PrintedRange]:
+    return [printed for printed in list_numeric_ranges(row) if not printed.is_abnormal_tier]
+
+
+def _list_bounds(printed: PrintedRange) -> list[Decimal]:
+    return [bound for bound in (printed.low, printed.high) if bound is not None]
+
+
+def _contains(printed: PrintedRange, value: Decimal) -> bool:
+    return (printed.low is None or value >= printed.low) and (printed.high is None or value <= printed.high)
+
+
+def _is_far_outside(printed: PrintedRange, value: Decimal) -> bool:
+    is_far_above = printed.high is not None and value > FAR_OUTSIDE_FACTOR * printed.high
+    return is_far_above or (printed.low is not None and value < printed.low / FAR_OUTSIDE_FACTOR)

@@ -1,0 +1,87 @@
+"""The likeliest unit behind OCR text that is too damaged for `repair_unit`."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from decimal import Decimal
+from functools import cache, lru_cache
+
+from plainlab.catalog.analytes import Analyte
+from plainlab.catalog.conversion import is_plausible, is_unit_expected, resolve_unit
+from plainlab.catalog.data_files import read_data_file
+from plainlab.catalog.unit_repair import CYRILLIC_LETTER, fold_shape
+
+# An unrelated character costs 1.
+CONFUSION_COST = 0.3
+GAP_COST = 0.8
+SEEN_UNIT_BONUS = 0.4
+OTHER_SCRIPT_COST = 0.6
+MIN_CERTAIN_MARGIN = 0.5
+# Per character of the spelling.
+MAX_COST = 0.75
+MAX_CERTAIN_COST = 0.45
+MAX_TEXT_LENGTH = 24
+
+
+@dataclass(frozen=True, slots=True)
+class UnitGuess:
+    text: str
+    # False when the text resembles the spelling only loosely, or another unit nearly as much.
+    is_certain: bool
+
+
+def guess_unit(
+    ocr_texts: Sequence[str], analyte: Analyte, numbers: Sequence[Decimal], seen_units: Sequence[str]
+) -> UnitGuess | None:
+    """Return the spelling nearest to any of `ocr_texts` in which `numbers` are plausible for `analyte`.
+
+    `seen_units` are the legible units of the same report, whose spellings and script are preferred.
+    """
+    shapes = [fold_shape(text) for text in ocr_texts if len(text) <= MAX_TEXT_LENGTH]
+    is_cyrillic = 2 * sum(bool(CYRILLIC_LETTER.search(unit)) for unit in seen_units) > len(seen_units)
+    seen_shapes = {fold_shape(unit) for unit in seen_units}
+    costs = {}
+    for spelling in dict.fromkeys([*seen_units, *_list_spellings()]) if shapes else ():
+        if is_unit_expected(spelling, analyte) and all(is_plausible(n, spelling, analyte.code) for n in numbers):
+            shape = fold_shape(spelling)
+            is_other_script = bool(CYRILLIC_LETTER.search(spelling)) != is_cyrillic and spelling != "%"
+            prior = OTHER_SCRIPT_COST * is_other_script - SEEN_UNIT_BONUS * (shape in seen_shapes)
+            costs[spelling] = min(_measure_damage(shape, ocr_shape) for ocr_shape in shapes) + prior
+    best = min(costs, key=costs.__getitem__, default=None)
+    if best is None or costs[best] > MAX_COST * max(2, len(fold_shape(best))):
+        return None
+    rival_costs = [cost for text, cost in costs.items() if resolve_unit(text, analyte) != resolve_unit(best, analyte)]
+    is_distinct = all(cost - costs[best] >= MIN_CERTAIN_MARGIN for cost in rival_costs)
+    return UnitGuess(best, is_distinct and costs[best] <= MAX_CERTAIN_COST * max(2, len(fold_shape(best))))
+
+
+@lru_cache(maxsize=8192)
+def _measure_damage(printed: str, read: str) -> float:
+    """Return the edit distance, in which the misreadings of data/unit_repair.yaml are cheap."""
+    if not printed or not read:
+        return GAP_COST * (len(printed) + len(read))
+    costs = [
+        (printed[0] != read[0]) + _measure_damage(printed[1:], read[1:]),
+        GAP_COST + _measure_damage(printed[1:], read),
+        GAP_COST + _measure_damage(printed, read[1:]),
+    ]
+    costs += [
+        CONFUSION_COST + _measure_damage(printed[len(source) :], read[len(target) :])
+        for source, target in _load_misreadings().get(printed[0], ())
+        if printed.startswith(source) and read.startswith(target)
+    ]
+    return min(costs)
+
+
+@cache
+def _list_spellings() -> list[str]:
+    return list(read_data_file("unit_repair.yaml")["spellings"])
+
+
+@cache
+def _load_misreadings() -> dict[str, list[tuple[str, str]]]:
+    """Return the (printed, read) shapes by the first printed character."""
+    misreadings: dict[str, list[tuple[str, str]]] = {}
+    for printed, readings in read_data_file("unit_repair.yaml")["misreadings"].items():
+        source = fold_shape(printed)
+        misreadings.setdefault(source[0], []).extend((source, fold_shape(reading)) for reading in readings)
+    return misreadings
