@@ -6,10 +6,11 @@ from plainlab.analysis.errors import AnalysisError, ErrorCode, ErrorDetail
 from plainlab.analysis.extraction.decoding.reader import read_pages
 from plainlab.analysis.extraction.page import Page
 from plainlab.analysis.extraction.parsing.report import parse_pages
-from plainlab.analysis.printed import PrintedReport
+from plainlab.analysis.printed import PrintedReport, PrintedRow
 from plainlab.catalog.analytes import get_analyte
+from plainlab.catalog.conversion import is_unit_expected
 
-MIN_UNKNOWN_ROW_COUNT = 3
+MIN_BARE_ROW_COUNT = 3
 MIN_WORD_COUNT = 5
 MIN_LEGIBLE_CONFIDENCE = 70
 MIN_LEGIBLE_SHARE = 0.6
@@ -29,11 +30,17 @@ def extract_report(files: Sequence[bytes], on_page_read: Callable[[int], None] |
 
 
 def _has_lab_results(report: PrintedReport) -> bool:
-    """Require a test of the catalog, or rows that have what an invoice or a letter lacks: reference ranges."""
-    if any(get_analyte(row.analyte_code) for row in report.rows):
-        return True
+    """An invoice or a prescription also names tests beside numbers, but without their units and ranges."""
+    known_rows = [row for row in report.rows if get_analyte(row.analyte_code) and not row.review_reason]
     ranged_rows = [row for row in report.rows if row.ranges]
-    return len(ranged_rows) >= MIN_UNKNOWN_ROW_COUNT or any(row.unit or row.text_value for row in ranged_rows)
+    return max(len(known_rows), len(ranged_rows)) >= MIN_BARE_ROW_COUNT or any(map(_is_complete, report.rows))
+
+
+def _is_complete(row: PrintedRow) -> bool:
+    analyte = get_analyte(row.analyte_code)
+    if analyte is None:
+        return bool(row.ranges and (row.unit or row.text_value))
+    return bool(row.ranges or row.text_value) or is_unit_expected(row.unit, analyte)
 
 
 def _explain_failure(pages: Sequence[Page], report: PrintedReport) -> AnalysisError:

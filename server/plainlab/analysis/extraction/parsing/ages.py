@@ -3,15 +3,19 @@
 import re
 from dataclasses import dataclass
 
-from plainlab.analysis.extraction.parsing.bounds import find_bounds
+from plainlab.analysis.extraction.parsing.bounds import GREATER_SIGN, LESS_SIGN, find_bounds
 from plainlab.analysis.extraction.parsing.text import WORD_END, WORD_START, fold_text
 from plainlab.analysis.extraction.parsing.vocabulary import build_pattern, find_terms
 
 _YEARS_PER_UNIT = {"year": 1.0, "month": 1 / 12, "week": 7 / 365.25, "day": 1 / 365.25}
+# OCR has no "≥" and reads "≥19 years" as "219 years".
+_MISREAD_MINIMUM = re.compile(r"2\d\d")
 _COUNT = r"\d{1,3}(?:[.,]5)?"
 # "a" before a number is the Spanish "to", and "г" before a slash is a gram.
 _UNIT = rf"(?!a\s*\d|a\.?\s?m\b){build_pattern('age_units')}{WORD_END}(?!\s?/)\.?"
-_PREFIX = rf"(?:[<>]=?|[≤≥]|{WORD_START}{build_pattern('limits', 'less', 'at_most', 'greater', 'at_least')})"
+_PREFIX = (
+    rf"(?:{LESS_SIGN}|{GREATER_SIGN}|{WORD_START}{build_pattern('limits', 'less', 'at_most', 'greater', 'at_least')})"
+)
 _AGE = re.compile(
     rf"(?P<prefix>(?:{_PREFIX}|{WORD_START}{build_pattern('connectors', 'from')})\s*)?(?<![\d.,])"
     rf"(?:(?P<first>{_COUNT})\s*(?P<first_unit>{_UNIT})?\s*(?:-|{build_pattern('connectors', 'to')})\s*(?P<strict><)?\s*)?"
@@ -44,6 +48,8 @@ def _compute_limits(match: re.Match[str]) -> tuple[float | None, float | None]:
         return first_years, last_years if match["strict"] else last_years + unit_years
     if match["plus"] or match["suffix"]:
         return last_years, None
+    if _MISREAD_MINIMUM.fullmatch(match["last"]) and unit_years == 1:
+        return float(match["last"][1:]), None
     limits = find_bounds(f"{match['prefix'] or ''} {match['last']}")
     if not limits:
         return last_years, last_years + unit_years

@@ -17,17 +17,17 @@ _COMPARATORS = {
     "or_more": Comparator.GREATER_OR_EQUAL,
 }
 _SIGNED = rf"(?:(?<![\w)])[-+])?{NUMBER}"
-_LESS = r"(?:=\s?<|<\s?(?:(?:or|o|/)\s?)?=|[<≤⩽≦])"
-_GREATER = r"(?:=\s?>|>\s?(?:(?:or|o|/)\s?)?=|[>≥⩾≧])"
+LESS_SIGN = r"(?:=\s?<|<\s?(?:(?:or|o|/)\s?)?=|[<≤⩽≦])"
+GREATER_SIGN = r"(?:=\s?>|>\s?(?:(?:or|o|/)\s?)?=|[>≥⩾≧])"
 _LIMIT_WORD = build_pattern("limits", "less", "at_most", "greater", "at_least")
 _DASH = rf"(?:--?|\.{{2,3}}|[…~÷]|(?<=\s){build_pattern('connectors', 'to')}{WORD_END})"
 _NUMBER_START = r"(?<![\w^])(?<!\d[.,])"
 
 _INTERVAL = (
-    rf"(?:{WORD_START}{build_pattern('connectors', 'from')}\s+|(?P<low_sign>{_GREATER})\s*)?"
-    rf"{_NUMBER_START}(?P<low>{_SIGNED})\s*%?\s*{_DASH}\s*(?P<high_sign>{_LESS})?\s*(?P<high>[-+]?{NUMBER})"
+    rf"(?:{WORD_START}{build_pattern('connectors', 'from')}\s+|(?P<low_sign>{GREATER_SIGN})\s*)?"
+    rf"{_NUMBER_START}(?P<low>{_SIGNED})\s*%?\s*{_DASH}\s*(?P<high_sign>{LESS_SIGN})?\s*(?P<high>[-+]?{NUMBER})"
 )
-_LIMIT = rf"(?P<sign>{_LESS}|{_GREATER}|{WORD_START}{_LIMIT_WORD}[.:]?)\s*(?P<limit>{_SIGNED})"
+_LIMIT = rf"(?P<sign>{LESS_SIGN}|{GREATER_SIGN}|{WORD_START}{_LIMIT_WORD}[.:]?)\s*(?P<limit>{_SIGNED})"
 _SUFFIXED_LIMIT = (
     rf"{_NUMBER_START}(?P<suffixed>{NUMBER})\s*"
     rf"(?P<suffix>{build_pattern('limits', 'or_less', 'or_more')}{WORD_END}|-\s*(?=[)\]]))"
@@ -74,7 +74,7 @@ def build_bounds(match: re.Match[str]) -> Bounds:
 def parse_comparator(text: str) -> Comparator:
     if text in ("<", ">"):
         return Comparator(text)
-    if re.fullmatch(_LESS, text):
+    if re.fullmatch(LESS_SIGN, text):
         return Comparator.LESS_OR_EQUAL
     # What remains without a limit word is "≥" in some spelling, or the open end of "(45 - )".
     return _COMPARATORS.get(find_category("limits", text) or "", Comparator.GREATER_OR_EQUAL)

@@ -47,7 +47,7 @@ def is_result(result: Result, is_in_table: bool) -> bool:
     if not (is_in_table or _is_known(result) or _has_known_unit(result)):
         return False
     if result.kind in RANGE_KINDS:
-        return _is_bounded_result(result, is_in_columns)
+        return _is_bounded_result(result, is_in_columns, is_in_table)
     if is_in_columns:
         return True
     if result.columns.get_inferred_box(Role.RESULT) and not (result.references or result.unit):
@@ -58,7 +58,7 @@ def is_result(result: Result, is_in_table: bool) -> bool:
     return is_in_table and (has_companion or result.kind is Kind.QUALITATIVE)
 
 
-def _is_bounded_result(result: Result, is_in_columns: bool) -> bool:
+def _is_bounded_result(result: Result, is_in_columns: bool, is_in_table: bool) -> bool:
     """A result such as "<0.5" or "2-3" needs more evidence than a number, because ranges look the same."""
     range_count = sum(span.kind in RANGE_KINDS for part in result.references for span in scan_text(part.text))
     if range_count > 1 and not any(count_words(part.text) for part in result.references):
@@ -73,7 +73,8 @@ def _is_bounded_result(result: Result, is_in_columns: bool) -> bool:
         return _is_known(result) and unit is not None and range_count == 1
     if result.kind is Kind.INTERVAL:
         return _is_known(result) and range_count == 1
-    return (_is_known(result) and unit is not None) or (range_count == 1 and (_is_known(result) or unit is not None))
+    is_on_own_line = result.value.text == result.line.text
+    return _is_known(result) + (unit is not None) + (range_count == 1) + (is_in_table or is_on_own_line) >= 2
 
 
 def _is_excluded(result: Result) -> bool:
@@ -131,6 +132,8 @@ def _is_name_aligned(result: Result) -> bool:
 def _is_text_value(result: Result) -> bool:
     text = result.value.text
     if find_category("qualitative", text) == "missing" or is_label(text) or not count_words(text):
+        return False
+    if text.endswith(":") or find_category("range_labels", text) == "pointer":
         return False
     if result.name is None or result.name.words[0] is not result.line.cells[0].words[0]:
         return False

@@ -8,6 +8,7 @@ from plainlab.catalog.matching import derive_analyte_code, match_analyte
 from plainlab.catalog.units import DIMENSIONLESS, parse_unit
 from plainlab.enums import Specimen
 
+_BLOOD_ONLY_PANELS = ("blood_count", "coagulation", "lipids", "thyroid")
 _UNIT_SUFFIX = re.compile(r"(?P<name>.+?)\s*(?:,\s*(?P<listed>[^,]+)|[(\[](?P<bracketed>[^()\[\]]+)[)\]])")
 
 
@@ -26,9 +27,14 @@ def separate_unit(name: str, unit: str) -> tuple[str, str]:
 def identify_test(name: str, unit: str, specimen: Specimen | None, is_text: bool, is_ocr: bool) -> PrintedRow:
     """Return a row that has only its name, code, unit and specimen. `specimen` is that of the section."""
     match = match_analyte(name, unit, specimen, is_ocr)
-    if not unit and specimen is None and (is_text or match is None):
+    if specimen in (None, Specimen.BLOOD):
         # "Glucose: negative" and "pH 6" come from a test strip, also where no heading says so.
-        match = match_analyte(name, unit, Specimen.URINE, is_ocr) or match
+        is_strip = is_text and bool(match.analyte.unit) if match else not unit and (is_text or specimen is None)
+        match = (match_analyte(name, unit, Specimen.URINE, is_ocr) or match) if is_strip else match
+    elif match is None and unit and specimen is not Specimen.OTHER:
+        # The section has ended without a heading if the test exists only for blood.
+        blood_match = match_analyte(name, unit, Specimen.BLOOD, is_ocr)
+        match = blood_match if blood_match and blood_match.analyte.panel in _BLOOD_ONLY_PANELS else None
     if match is None:
         return PrintedRow(name, derive_analyte_code(name, unit, specimen), unit=unit, specimen=specimen)
     return PrintedRow(name, match.code, unit=unit, specimen=match.analyte.specimen)

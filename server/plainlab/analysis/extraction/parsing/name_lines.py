@@ -20,7 +20,7 @@ MAX_HEADING_PITCH = 9
 
 def find_name_line(result: Result, preceding: Sequence[Line], following: Sequence[Line]) -> Line | None:
     """Return the line whose first cell names `result`: a wrapped name's first line, a heading or a card's title."""
-    if result.name is None and not _stands_alone(result):
+    if result.name is None and not _stands_alone(result, preceding):
         return None
     above = [line for line in reversed(preceding[-MAX_SEARCHED_LINE_COUNT:]) if _can_name(line, result)]
     below = [line for line in following if _can_name(line, result)]
@@ -40,14 +40,15 @@ def find_name_line(result: Result, preceding: Sequence[Line], following: Sequenc
     return None
 
 
-def _stands_alone(result: Result) -> bool:
+def _stands_alone(result: Result, preceding: Sequence[Line]) -> bool:
     """Reject a range's line, the end labels of a gauge and the numbers along a chart's axis."""
     is_after_range = any(part.box.right < result.value.box.left for part in result.references + result.remainder)
     if is_after_range and result.kind is not Kind.NUMBER:
         return False
     if result.kind in RANGE_KINDS:
         is_tier = any(count_words(part.text) for part in result.remainder + result.references) and not result.is_aligned
-        return not is_tier and (result.is_aligned or (result.kind is Kind.LIMIT and result.unit is not None))
+        is_announced = bool(preceding) and is_generic_name(preceding[-1].text)
+        return not is_tier and (result.is_aligned or is_announced or (result.kind is Kind.LIMIT and bool(result.unit)))
     return result.kind is not Kind.TEXT and not result.has_rival and result.is_detached
 
 

@@ -8,7 +8,7 @@ from plainlab.analysis.extraction.parsing.vocabulary import match_start, match_w
 from plainlab.catalog.matching import match_analyte
 from plainlab.enums import Specimen
 
-_ROW_NUMBER = re.compile(r"^\d{1,3}[.)]\s+")
+_ROW_NUMBER = re.compile(r"^\d{1,3}[.,)]\s+")
 _SERVICE_CODE = re.compile(r"^[A-ZА-Я]\d\d(?:\.\d{2,3}){2,3}\s*")
 _EDGE_MARKS = " :=*!•·>-–—‘'\"_~,;."
 _TRAILING_ABBREVIATION = re.compile(rf"{LETTER}\.$")
@@ -46,3 +46,9 @@ def is_range_label(text: str) -> bool:
     """Tell whether `text` is mostly range vocabulary, such as "Follicular phase" or "Borderline high"."""
     condition = parse_condition(text)
     return condition.is_recognised and condition.unknown_word_count <= 1 and not is_known_name(text)
+
+
+def is_condition(text: str) -> bool:
+    """Tell whether `text` is nothing but a group of patients, such as "Women:" or "18-60 years"."""
+    condition = parse_condition(text)
+    return condition.depends_on_patient and condition.unknown_word_count == 0 and not is_label(text)

@@ -1,5 +1,6 @@
 """Restores the unit of a row that OCR read."""
 
+from plainlab.analysis.extraction.parsing.columns import Role
 from plainlab.analysis.extraction.parsing.numbers import is_ambiguous, parse_number
 from plainlab.analysis.extraction.parsing.references import Reference
 from plainlab.analysis.extraction.parsing.results import Result
@@ -7,7 +8,7 @@ from plainlab.analysis.extraction.parsing.style import ReportStyle
 from plainlab.analysis.extraction.parsing.text import fold_text
 from plainlab.analysis.extraction.parsing.tokens import Kind
 from plainlab.catalog.analytes import Analyte
-from plainlab.catalog.conversion import is_plausible, is_unit_expected
+from plainlab.catalog.conversion import is_plausible, is_unit_expected, resolve_unit
 from plainlab.catalog.matching import match_analyte
 from plainlab.catalog.unit_guessing import UnitGuess, guess_unit
 from plainlab.catalog.unit_repair import repair_unit
@@ -32,18 +33,32 @@ def restore_unit(
     def fits(text: str, analyte: Analyte) -> bool:
         return is_unit_expected(text, analyte) and all(is_plausible(n, text, analyte.code) for n in numbers)
 
+    if not unit:
+        return _propose_unit([text for text in ("%", *style.units) if analytes and fits(text, analytes[0])], result)
     for text in texts:
         for analyte in analytes:
             if (repaired := repair_unit(text, analyte)) and fits(repaired, analyte):
-                return UnitGuess(repaired, is_certain=True)
+                return UnitGuess(_restore_gram(repaired, analyte), is_certain=True)
     repaired = repair_unit(unit, analytes[0] if analytes else None)
     guesses = [guess for analyte in analytes if (guess := guess_unit(texts, analyte, numbers, style.units))]
     certain_guesses = [guess for guess in guesses if guess.is_certain]
     if len({guess.text for guess in certain_guesses}) == 1 and not _is_complete(repaired):
-        return certain_guesses[0]
+        return UnitGuess(_restore_gram(certain_guesses[0].text, analytes[0]), is_certain=True)
     if guesses and not _is_complete(repaired):
         return UnitGuess((certain_guesses or guesses)[0].text, is_certain=False)
     return UnitGuess(repaired or unit, is_certain=repaired is not None)
+
+
+def _propose_unit(fitting_units: list[str], result: Result) -> UnitGuess:
+    """Fill an empty cell of the unit column if only one of the report's units can belong there."""
+    is_unique = len({parse_unit(text) for text in fitting_units}) == 1 and result.columns.has_role(Role.UNIT)
+    return UnitGuess(fitting_units[0] if is_unique else "", is_certain=False)
+
+
+def _restore_gram(unit: str, analyte: Analyte) -> str:
+    """OCR confuses the case of "г", and "Г/л" would be 10^9/L."""
+    is_gram = unit.startswith(("G", "Г")) and resolve_unit(unit, analyte) != parse_unit(unit)
+    return unit[0].lower() + unit[1:] if is_gram else unit
 
 
 def _is_complete(unit: str | None) -> bool:

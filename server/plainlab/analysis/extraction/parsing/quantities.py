@@ -10,7 +10,7 @@ from plainlab.analysis.extraction.parsing.numbers import is_ambiguous, parse_num
 from plainlab.analysis.extraction.parsing.ranges import LabelledRange
 from plainlab.analysis.printed import PrintedRange
 from plainlab.catalog.conversion import convert_value, is_plausible
-from plainlab.catalog.units import parse_unit
+from plainlab.catalog.units import COUNT_PER_VOLUME, parse_unit
 
 # The other reading of "1,250" differs by three orders of magnitude; it must be closer by this many to win.
 MIN_MAGNITUDE_GAIN = 1.5
@@ -78,6 +78,9 @@ def _convert_bound(bound: Decimal | None, from_unit: str, to_unit: str, analyte_
     if bound is None:
         return None
     source, target = parse_unit(from_unit), parse_unit(to_unit)
+    if source and target and (source.dimension, target.dimension) == ("count", COUNT_PER_VOLUME):
+        # "1.5 - 4.5 lakhs" leaves out the volume, which is a microlitre wherever counts are written so.
+        source = parse_unit(f"{from_unit}/µL")
     if source and target and source.dimension == target.dimension:
         return bound * source.scale / target.scale
     is_comparable = source is not None and target is not None

@@ -9,7 +9,7 @@ from plainlab.analysis.extraction.parsing.cells import Cell, join_cells, measure
 from plainlab.analysis.extraction.parsing.columns import Role
 from plainlab.analysis.extraction.parsing.conditions import parse_condition
 from plainlab.analysis.extraction.parsing.lines import Line
-from plainlab.analysis.extraction.parsing.names import find_analyte_code, is_label
+from plainlab.analysis.extraction.parsing.names import find_analyte_code, is_condition, is_label
 from plainlab.analysis.extraction.parsing.numbers import NUMBER
 from plainlab.analysis.extraction.parsing.ranges import LabelledRange, parse_ranges, split_ranges
 from plainlab.analysis.extraction.parsing.results import Result
@@ -20,7 +20,8 @@ MAX_SKIPPED_LINE_COUNT = 4
 # In heights of the text.
 MAX_CELL_GAP = 2
 _UPPER_BOUND = re.compile(rf"[-–—]\s?({NUMBER})")
-_TWO_BOUNDS = re.compile(rf"({NUMBER}) ({NUMBER})")
+_LOWER_BOUND = re.compile(rf"({NUMBER})\s?[-–—]")
+_TWO_BOUNDS = re.compile(rf"[-+]?{NUMBER} (?:[-–—] )?[-+]?{NUMBER}")
 
 
 @dataclass(frozen=True, slots=True)
@@ -62,6 +63,8 @@ def _join_bounds(result: Result) -> str:
     roles = [result.columns.get_role(part.box) for part in result.references]
     if match := _UPPER_BOUND.fullmatch(text):
         return f"≤ {match[1]}"
+    if (match := _LOWER_BOUND.fullmatch(text)) and not result.line.page.is_ocr:
+        return f"≥ {match[1]}"
     if re.fullmatch(NUMBER, text) and roles in ([Role.LOW], [Role.HIGH]):
         return f"{'≥' if roles == [Role.LOW] else '≤'} {text}"
     return (
@@ -85,6 +88,8 @@ def _find_column_text(line: Line, result: Result, name_parts: Sequence[Cell]) ->
     """Return the part of `line` that continues the row's range column."""
     cells = [cell for cell in line.cells if cell not in name_parts]
     matches = [cell for cell in cells if _is_in_range_column(cell, result)]
+    labels = [c for c in cells if matches and c.box.left < matches[0].box.left and _is_beside_name(c, result)]
+    matches = [*(cell for cell in labels if is_condition(cell.text)), *matches]
     if not matches or any(_labels_range(cell, matches[0]) for cell in cells if cell not in matches):
         return None
     # A range cell can have two text columns.
@@ -95,6 +100,10 @@ def _find_column_text(line: Line, result: Result, name_parts: Sequence[Cell]) ->
     is_range_text = parse_condition(text.text).is_recognised or find_terms("qualitative", text.text)
     is_fragment = re.fullmatch(rf"[-–\s]*{NUMBER}[-–\s]*", text.text) is not None and bool(result.references)
     return text if (is_range_text and not is_label(text.text)) or is_fragment else None
+
+
+def _is_beside_name(cell: Cell, result: Result) -> bool:
+    return result.name is not None and cell.box.left > result.name.box.right
 
 
 def _labels_range(cell: Cell, range_cell: Cell) -> bool:
@@ -126,7 +135,7 @@ def _find_remarks(block: Block, result_index: int, name_parts: Sequence[Cell]) -
         if find_analyte_code(cells[0].text) not in (None, own_code) and not split_ranges(cells[0].text):
             return
         remark = join_cells(_select_own_cells(cells, result_index, len(block.results)))
-        if _is_range_remark(remark.text) or _is_range_heading(remark.text):
+        if _is_range_remark(remark.text) or is_condition(remark.text):
             skipped_count = 0
             yield remark
         elif skipped_count <= MAX_SKIPPED_LINE_COUNT and line.page is result.line.page:
@@ -158,8 +167,3 @@ def _is_range_remark(text: str) -> bool:
 
 def _opens_with_age(text: str) -> bool:
     return split_ranges(text)[0].condition.has_age and not split_ranges(text)[0].condition.unknown_word_count
-
-
-def _is_range_heading(text: str) -> bool:
-    condition = parse_condition(text)
-    return condition.depends_on_patient and condition.unknown_word_count == 0 and not is_label(text)

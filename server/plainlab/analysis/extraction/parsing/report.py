@@ -5,10 +5,12 @@ from collections.abc import Sequence
 from plainlab.analysis.extraction.page import Page
 from plainlab.analysis.extraction.parsing.blocks import find_blocks
 from plainlab.analysis.extraction.parsing.date_order import detect_date_order
+from plainlab.analysis.extraction.parsing.enumerations import split_enumerations
 from plainlab.analysis.extraction.parsing.letterhead import detect_language, find_lab_name, find_sex
 from plainlab.analysis.extraction.parsing.lines import build_lines
 from plainlab.analysis.extraction.parsing.panes import order_panes
 from plainlab.analysis.extraction.parsing.report_dates import find_labelled_dates, select_birth_date, select_lab_date
+from plainlab.analysis.extraction.parsing.row_set import drop_repeated_rows, resolve_comparator_flags
 from plainlab.analysis.extraction.parsing.rows import build_rows
 from plainlab.analysis.extraction.parsing.style import detect_style
 from plainlab.analysis.extraction.parsing.tables import split_tables
@@ -26,15 +28,16 @@ def parse_pages(pages: Sequence[Page]) -> PrintedReport:
     dates = find_labelled_dates(lines)
     date_order = detect_date_order(dates, language, texts)
 
-    tables = split_tables([order_panes(page_lines) for page_lines in lines_by_page], date_order.is_day_first)
+    ordered_pages = [split_enumerations(order_panes(page_lines)) for page_lines in lines_by_page]
+    tables = split_tables(ordered_pages, date_order.is_day_first)
     blocks = find_blocks(tables)
-    rows = build_rows(blocks, detect_style(blocks, language))
+    rows = resolve_comparator_flags(build_rows(blocks, detect_style(blocks, language)))
 
     column_date = max(filter(None, (table.columns.result_date for table in tables)), default=None)
     lab_date, date_review_reason = select_lab_date(dates, date_order, column_date)
     letterhead = blocks[0].preceding if blocks else lines
     return PrintedReport(
-        rows=validate_rows(rows),
+        rows=drop_repeated_rows(validate_rows(rows)),
         language=language,
         page_count=len(pages),
         lab_date=lab_date,

@@ -8,7 +8,7 @@ from itertools import groupby
 from plainlab.analysis.extraction.parsing.cells import Cell, join_cells
 from plainlab.analysis.extraction.parsing.columns import Columns, Role
 from plainlab.analysis.extraction.parsing.lines import Line, Token, join_tokens
-from plainlab.analysis.extraction.parsing.names import is_known_name
+from plainlab.analysis.extraction.parsing.names import is_condition, is_known_name
 from plainlab.analysis.extraction.parsing.text import count_words, has_digit
 from plainlab.analysis.extraction.parsing.tokens import Kind
 from plainlab.analysis.extraction.parsing.values import RANGE_KINDS, is_candidate, is_detached, select_value
@@ -79,9 +79,8 @@ def _opens_result(line: Line, index: int, columns: Columns) -> bool:
 def _read_name(line: Line, value_index: int, columns: Columns) -> tuple[Cell | None, int]:
     """Return the name and the index of the first token after it."""
     groups = [list(group) for _, group in groupby(line.tokens[:value_index], key=lambda token: id(token.cell))]
-    if groups and groups[-1][0].cell is line.tokens[value_index].cell:
-        while groups[-1] and groups[-1][-1].kind is Kind.FLAG:
-            groups[-1].pop()
+    while groups and groups[-1] and _is_trailing_flag(groups[-1]):
+        groups[-1].pop()
     groups = [group for group in groups if group and _can_be_name(group, line, columns)]
     groups = _merge_close_groups(groups)
     if not groups:
@@ -94,6 +93,15 @@ def _read_name(line: Line, value_index: int, columns: Columns) -> tuple[Cell | N
 
     best_group = max(groups, key=rank)
     return _join_group(best_group), line.tokens.index(best_group[-1]) + 1
+
+
+def _is_trailing_flag(tokens: list[Token]) -> bool:
+    """The "H" of "Glucose H" is a flag; that of "Factor H" and the "#" of "Lymph #" are part of the name."""
+    last = tokens[-1]
+    if last.kind is not Kind.FLAG or last.text == "#":
+        return False
+    is_joined_to_value = last.cell.text[last.end : last.end + 1].isdecimal()
+    return is_joined_to_value or not last.text[0].isalpha() or not is_known_name(join_tokens(tokens).text)
 
 
 def _can_be_name(tokens: list[Token], line: Line, columns: Columns) -> bool:
@@ -202,7 +210,7 @@ def _is_after_number(token: Token, value: Token, tokens: list[Token]) -> bool:
 def _looks_like_unit(text: str, role: Role | None, line: Line) -> bool:
     """Accept units that the catalog lacks, and units that OCR damaged."""
     if role is Role.UNIT:
-        return not re.fullmatch(r"[-–—.]+", text) and not find_terms("qualitative", text)
+        return not (re.fullmatch(r"[-–—.]+", text) or find_terms("qualitative", text) or is_condition(text))
     if role not in (None, Role.RESULT) or not (count_words(text) or line.page.is_ocr):
         return False
     is_fraction = re.fullmatch(r"\S*(?: \S+)?/ ?\S{1,10}", text) is not None and text.lower() != "n/a"
@@ -230,7 +238,7 @@ def _is_flag(token: Token, tokens: list[Token], columns: Columns) -> bool:
 
 def _is_reference(part: Cell, tokens: list[Token], columns: Columns) -> bool:
     role = columns.get_role(part.box)
-    if role in _RANGE_ROLES:
+    if role in _RANGE_ROLES or is_condition(part.text):
         return True
     if role in (Role.OTHER, Role.FLAG, Role.PREVIOUS):
         return False

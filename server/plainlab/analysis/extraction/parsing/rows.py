@@ -10,19 +10,20 @@ from plainlab.analysis.extraction.parsing.blocks import Block
 from plainlab.analysis.extraction.parsing.bounds import find_bounds
 from plainlab.analysis.extraction.parsing.cells import Cell, merge_boxes
 from plainlab.analysis.extraction.parsing.identity import identify_test, separate_unit
-from plainlab.analysis.extraction.parsing.ocr_units import restore_unit
-from plainlab.analysis.extraction.parsing.style import ReportStyle
-from plainlab.catalog.unit_guessing import UnitGuess
 from plainlab.analysis.extraction.parsing.lab_flags import read_lab_flag
+from plainlab.analysis.extraction.parsing.ocr_units import restore_unit
 from plainlab.analysis.extraction.parsing.quantities import read_ranges, read_value
 from plainlab.analysis.extraction.parsing.references import Reference, collect_reference
 from plainlab.analysis.extraction.parsing.results import Result
 from plainlab.analysis.extraction.parsing.sections import Section, advance_section
+from plainlab.analysis.extraction.parsing.style import ReportStyle
 from plainlab.analysis.extraction.parsing.text import fold_text
 from plainlab.analysis.extraction.parsing.tokens import Kind
 from plainlab.analysis.extraction.parsing.vocabulary import find_category, remove_terms
 from plainlab.analysis.extraction.parsing.wrapping import collect_name_parts, find_unit, join_name, measure_row_pitch
 from plainlab.analysis.printed import LabFlag, PrintedRange, PrintedRow, SourceRegion
+from plainlab.catalog.unit_guessing import UnitGuess
+from plainlab.enums import Specimen
 
 _GRADE = re.compile(r"[1-4] ?\+")
 
@@ -51,6 +52,8 @@ def build_rows(blocks: Sequence[Block], style: ReportStyle) -> list[ParsedRow]:
             result = replace(result, unit=find_unit(block)) if result_index == 0 else result
             reference = collect_reference(block, result_index, name_parts)
             rows.append(_build_row(result, name_parts, reference, section, style))
+        if section.specimen and rows[-1].row.specimen is Specimen.BLOOD:
+            section = replace(section, specimen=Specimen.BLOOD)
         previous_parts = name_parts
     return rows
 
@@ -70,7 +73,7 @@ def _build_row(
     unit_text = result.unit.text if result.unit else next((r.unit for r in reference.ranges if r.unit), "")
     name, unit_text = separate_unit(join_name(name_parts), unit_text)
     unit = UnitGuess(unit_text, is_certain=True)
-    if is_ocr and unit_text:
+    if is_ocr and (unit_text or text_value is None):
         unit = restore_unit(name, unit_text, section.specimen, result, reference, style)
     row = identify_test(name, unit.text, section.specimen, text_value is not None, is_ocr)
     if text_value is None:

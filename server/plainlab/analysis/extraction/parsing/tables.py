@@ -12,6 +12,7 @@ from plainlab.analysis.extraction.parsing.results import Result, read_results
 
 # A header follows its line of dates within this many lines.
 MAX_HEADER_LINE_COUNT = 4
+MIN_UNIT_SHARE = 0.4
 
 
 @dataclass(slots=True)
@@ -59,6 +60,9 @@ def _infer_columns(table: Table) -> Columns:
     }
     if table.columns.has_role(Role.LOW) or table.columns.has_role(Role.HIGH):
         del boxes_by_role[Role.RANGE]
+    # A few units that stand alone in the range column do not make a unit column.
+    if MIN_UNIT_SHARE * len(boxes_by_role.get(Role.RANGE, ())) > len(boxes_by_role[Role.UNIT]):
+        del boxes_by_role[Role.UNIT]
     inferred = (infer_column(role, boxes) for role, boxes in boxes_by_role.items())
     return replace(table.columns, inferred=tuple(filter(None, inferred)) if 2 * len(detached) > len(results) else ())
 

@@ -10,7 +10,7 @@ from plainlab.analysis.extraction.parsing.bounds import BOUNDS_PATTERN, Bounds, 
 from plainlab.analysis.extraction.parsing.dates import find_dates
 from plainlab.analysis.extraction.parsing.numbers import NUMBER
 from plainlab.analysis.extraction.parsing.text import TEXT_CACHE_SIZE, fold_text, has_digit
-from plainlab.analysis.extraction.parsing.vocabulary import find_terms
+from plainlab.analysis.extraction.parsing.vocabulary import find_category, find_terms
 from plainlab.catalog.units import parse_unit
 
 
@@ -90,8 +90,8 @@ def _is_age(text: str) -> bool:
 
 def _scan_span(text: str, position: int, is_after_text: bool) -> Span:
     span = _scan_numeric(text, position) or _scan_term("qualitative", Kind.QUALITATIVE, text, position)
-    if span is None and not is_after_text:
-        span = _scan_flag_or_unit(text, position)
+    if span is None:
+        span = _scan_final_flag(text, position) if is_after_text else _scan_flag_or_unit(text, position)
     for kind, pattern in ((Kind.FLAG, _JOINED_FLAG), (Kind.FLAG, _FLAG), (Kind.PUNCTUATION, _PUNCTUATION)):
         if span is None and (match := pattern.match(text if pattern is _JOINED_FLAG else fold_text(text), position)):
             span = Span(kind, *match.span())
@@ -124,6 +124,13 @@ def _scan_flag_or_unit(text: str, position: int) -> Span | None:
     unit = None if text[position].isdecimal() else _scan_unit(text, position)
     # "L" is a flag and "L/L" a unit.
     return flag if flag and (unit is None or not re.search(r"\w", text[flag.end : unit.end])) else unit
+
+
+def _scan_final_flag(text: str, position: int) -> Span | None:
+    """Among plain words, "H" or "Low" is a flag only at the end or before a number."""
+    flag = _scan_term("flags", Kind.FLAG, text, position)
+    is_directional = flag is not None and find_category("flags", text[flag.start : flag.end]) in ("high", "low")
+    return flag if flag and is_directional and re.match(r"$| [<>]?\d", text[flag.end :]) else None
 
 
 def _scan_term(topic: str, kind: Kind, text: str, position: int) -> Span | None:

@@ -50,7 +50,9 @@ def is_value_doubtful(parsed: ParsedRow) -> bool:
     # An arrow after an abnormal value can be read as one more digit.
     bound_decimals = max(count_decimals(bound) for printed in ranges for bound in _list_bounds(printed))
     has_extra_digit = count_decimals(row.value) > bound_decimals > 0 and str(row.value).endswith(_ARROW_LOOKALIKES)
-    return (is_far_outside and not (row.lab_flag and count_decimals(row.value))) or (has_extra_digit and not row.lab_flag)
+    return (is_far_outside and not (row.lab_flag and count_decimals(row.value))) or (
+        has_extra_digit and not row.lab_flag
+    )
 
 
 def is_name_doubtful(parsed: ParsedRow) -> bool:

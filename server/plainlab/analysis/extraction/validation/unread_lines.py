@@ -8,7 +8,7 @@ from plainlab.analysis.extraction.parsing.lines import Line, Token
 from plainlab.analysis.extraction.parsing.names import is_known_name, is_label, is_range_label
 from plainlab.analysis.extraction.parsing.rows import ParsedRow, build_region
 from plainlab.analysis.extraction.parsing.tables import Table
-from plainlab.analysis.extraction.parsing.text import LETTER
+from plainlab.analysis.extraction.parsing.text import LETTER, has_digit
 from plainlab.analysis.extraction.parsing.tokens import Kind
 from plainlab.analysis.extraction.parsing.values import RANGE_KINDS
 from plainlab.analysis.extraction.parsing.vocabulary import find_category
@@ -20,19 +20,27 @@ MAX_VALUE_WORD_COUNT = 3
 def find_unread_lines(tables: Sequence[Table], rows: Sequence[ParsedRow]) -> tuple[UnreadLine, ...]:
     read_lines = {parsed.result.line for parsed in rows}
     used_words = {id(w) for parsed in rows for cell in parsed.name_parts + parsed.reference.cells for w in cell.words}
+    # Where most names stand above their values, a name on its own is a card whose value was not read.
+    has_cards = 2 * sum(parsed.name_parts[0].box.bottom < parsed.result.value.box.top for parsed in rows) > len(rows)
     return tuple(
         UnreadLine(line.text, build_region(line.page, line.box))
         for table in tables
         for line in table.lines
         if line not in read_lines
         and id(line.cells[0].words[0]) not in used_words
-        and _looks_like_result(line, table.columns)
+        and (_looks_like_result(line, table.columns) or _has_lost_value(line, table.columns, has_cards))
     )
 
 
 def _looks_like_result(line: Line, columns: Columns) -> bool:
     name = line.cells[0].text
-    if len(line.cells) == 1 or not re.search(rf"{LETTER}{{2}}", name) or name[0] in "([" or is_label(name) or is_range_label(name):
+    if (
+        len(line.cells) == 1
+        or not re.search(rf"{LETTER}{{2}}", name)
+        or name[0] in "(["
+        or is_label(name)
+        or is_range_label(name)
+    ):
         return False
     if line.tokens[0].kind in RANGE_KINDS or _is_guideline(line):
         return False
@@ -40,11 +48,18 @@ def _looks_like_result(line: Line, columns: Columns) -> bool:
     if find_category("qualitative", line.text) == "missing":
         return False
     kinds = {token.kind for token in tokens}
-    has_value = any(_can_be_value(token, columns) for token in tokens)
+    has_value = any(_can_be_value(token, columns) for token in tokens) and (line.page.is_ocr or has_digit(line.text))
     has_range = not kinds.isdisjoint(RANGE_KINDS)
     evidence_count = is_known_name(name, line.page.is_ocr) + has_range + (Kind.UNIT in kinds)
     # In a text layer an empty result cell is empty; OCR may have missed what was there.
     return (has_value and evidence_count >= 1) or (line.page.is_ocr and evidence_count >= 2)
+
+
+def _has_lost_value(line: Line, columns: Columns, has_cards: bool) -> bool:
+    if not line.page.is_ocr or not is_known_name(line.cells[0].text, is_ocr=True):
+        return False
+    level_boxes = [box for box in line.page.illegible_boxes if box.top < line.box.center_y < box.bottom]
+    return has_cards or any(columns.get_role(box) is Role.RESULT for box in level_boxes)
 
 
 def _is_guideline(line: Line) -> bool:

@@ -71,7 +71,7 @@ labels:
     medico, dra, doctora, solicitante, orden, folio, protocolo, peticion, historia, nhc, dni, d n i, rut, nit, cedula,
     muestra, tipo de muestra, validado, firmado, cama, servicio, peso, talla, importe, precio, informe, procedencia,
     expediente, matricula, entidad, convenio]
-  note: [nota, notas, observacion*, comentario*, interpretacion, metodo*, tecnica, equipo, analizador, fuente]
+  note: [nota, notas, observacion*, comentario*, interpretacion, metodo*, tecnica, equipo, analizador, fuente, metode]
   generic: [resultado, resultat, valor, concentracion, actividad, valor hallado, valor obtenido, dosaje]
 specimens:
   urine: [orina, urinari*, urianalisis, uroanalisis, sedimento, ego, uri]
