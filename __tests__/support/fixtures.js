@@ -14,6 +14,8 @@ export const SECOND_PROFILE = {
   language: 'en',
 };
 
+const RANK_BY_FLAG = { low: 2, high: 2, discuss: 5, unknown: 6, in_range: 7 };
+
 let idCount = 0;
 
 function createId(prefix) {
@@ -50,10 +52,19 @@ export function buildValue(overrides = {}) {
     refLow: '15',
     refHigh: '150',
     refText: '15 - 150',
+    refLabel: '15–150',
     panel: null,
+    panelName: null,
     flag: 'in_range',
     explanation: 'Shows your iron stores.',
+    fullExplanation: 'Ferritin is a protein that stores iron.',
+    rank: RANK_BY_FLAG[overrides.flag ?? 'in_range'],
+    notice: null,
+    isPrimary: true,
+    change: null,
+    chartScale: { basis: 'canonical:', factor: 1, offset: 0 },
     cyclePhase: 'none',
+    isCycleDataMissing: false,
     reviewReason: null,
     source: { pageIndex: 0 },
     ...overrides,
@@ -81,6 +92,9 @@ export function buildReport(overrides = {}) {
     reviewReasons: [],
     unreadLines: [],
     duplicateOfId: null,
+    headline: '',
+    summary: '',
+    doctorQuestions: [],
     values: [buildValue()],
     ...overrides,
   };

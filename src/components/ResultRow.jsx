@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { useFormat } from '../hooks/useFormat';
-import { formatResult, hasRangeBar } from '../utils/results';
+import { formatQuantity, formatResult, hasRangeBar } from '../utils/results';
 import FlagChip from './FlagChip';
 import RangeBar from './RangeBar';
 import Text from './Text';
@@ -23,7 +23,7 @@ export default function ResultRow({ result, onPress }) {
       accessible
       aria-label={[
         displayName,
-        `${resultText} ${unit}`.trim(),
+        formatQuantity(result, formatDecimal),
         t(`flags.${flag}`),
         rangeText,
         explanation,

@@ -10,6 +10,7 @@ import IconButton from './IconButton';
 import ScreenFrame from './ScreenFrame';
 import Text from './Text';
 
+const HEADER_ACTION_WIDTH = 44;
 const HEADER_MAX_FONT_SCALE = 1.4;
 
 /**
@@ -20,6 +21,7 @@ const HEADER_MAX_FONT_SCALE = 1.4;
 export default function Screen({
   title,
   headerRight,
+  headerActionCount = 1,
   showsProfile = false,
   ...frameProps
 }) {
@@ -29,10 +31,13 @@ export default function Screen({
   const insets = useSafeAreaInsets();
   const profile = useSelector(selectActiveProfile);
   const hasSeveralProfiles = useSelector(selectProfiles).length > 1;
+  const sideStyle = tw.style('flex-1 shrink-0', {
+    minWidth: HEADER_ACTION_WIDTH * headerActionCount,
+  });
 
   const header = (
     <View style={tw`min-h-13 flex-row items-center px-1.5`}>
-      <View style={tw`flex-1 shrink-0 min-w-11`}>
+      <View style={sideStyle}>
         {navigation.canGoBack() && (
           <IconButton
             icon={ChevronLeft}
@@ -65,9 +70,7 @@ export default function Screen({
           </Text>
         )}
       </View>
-      <View
-        style={tw`flex-1 shrink-0 min-w-11 flex-row items-center justify-end`}
-      >
+      <View style={[sideStyle, tw`flex-row items-center justify-end`]}>
         {headerRight}
       </View>
     </View>

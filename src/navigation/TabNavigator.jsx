@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../context/ThemeContext';
+import { useReminderPresses } from '../screens/Reminders/useReminderPresses';
 import { FONTS, SHADOWS } from '../theme/tokens';
 import { TABS } from './routes';
 
@@ -39,6 +40,7 @@ export default function TabNavigator() {
   const { tw, colors } = useTheme();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  useReminderPresses();
 
   const screenOptions = {
     headerShown: false,

@@ -17,6 +17,7 @@ import MoreScreen from '../screens/Settings/MoreScreen';
 import AddReportScreen from '../screens/Upload/AddReportScreen';
 import CameraScreen from '../screens/Upload/CameraScreen';
 import GroupPagesScreen from '../screens/Upload/GroupPagesScreen';
+import ValueDetailScreen from '../screens/Trends/ValueDetailScreen';
 
 export const SIGN_IN_SCREENS = {
   Welcome: WelcomeScreen,
@@ -59,4 +60,5 @@ export const DETAIL_SCREENS = {
   GroupPages: GroupPagesScreen,
   Disclaimer: DisclaimerScreen,
   ReportDetail: ReportDetailScreen,
+  ValueDetail: ValueDetailScreen,
 };

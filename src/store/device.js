@@ -2,13 +2,21 @@ import { createSlice } from '@reduxjs/toolkit';
 
 export const deviceSlice = createSlice({
   name: 'device',
-  initialState: { isOnline: true, isForeground: true, hasStorageError: false },
+  initialState: {
+    isOnline: true,
+    isForeground: true,
+    hasStorageError: false,
+    notificationPermission: null,
+  },
   reducers: {
     connectivityChanged(state, { payload: isOnline }) {
       state.isOnline = isOnline;
     },
     foregroundChanged(state, { payload: isForeground }) {
       state.isForeground = isForeground;
+    },
+    notificationPermissionRead(state, { payload: permission }) {
+      state.notificationPermission = permission;
     },
     storageWriteSettled(state, { payload: { isSuccess } }) {
       state.hasStorageError = !isSuccess;
@@ -17,11 +25,20 @@ export const deviceSlice = createSlice({
   selectors: {
     selectIsOnline: state => state.isOnline,
     selectIsForeground: state => state.isForeground,
+    selectNotificationPermission: state => state.notificationPermission,
     selectHasStorageError: state => state.hasStorageError,
   },
 });
 
-export const { connectivityChanged, foregroundChanged, storageWriteSettled } =
-  deviceSlice.actions;
-export const { selectIsOnline, selectIsForeground, selectHasStorageError } =
-  deviceSlice.selectors;
+export const {
+  connectivityChanged,
+  foregroundChanged,
+  notificationPermissionRead,
+  storageWriteSettled,
+} = deviceSlice.actions;
+export const {
+  selectIsOnline,
+  selectIsForeground,
+  selectNotificationPermission,
+  selectHasStorageError,
+} = deviceSlice.selectors;

@@ -1,5 +1,6 @@
 import { addEventListeners } from './events';
 import { addOutboxListeners } from './outbox/listeners';
+import { addReminderListeners } from './reminders/listeners';
 import { addReportListeners } from './reports/listeners';
 import { addSessionListeners } from './session/listeners';
 import { addSyncListeners } from './sync/listeners';
@@ -13,4 +14,5 @@ export const LISTENER_REGISTRATIONS = [
   addReportListeners,
   addUploadListeners,
   addOutboxListeners,
+  addReminderListeners,
 ];

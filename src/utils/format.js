@@ -15,6 +15,8 @@ const DATE_STYLES = {
   dayMonth: { day: 'numeric', month: 'long' },
   dayMonthShort: { day: 'numeric', month: 'short' },
   monthYear: { month: 'long', year: 'numeric' },
+  monthYearShort: { month: 'short', year: 'numeric' },
+  year: { year: 'numeric' },
   monthShort: { month: 'short' },
   weekdayDate: { weekday: 'long', day: 'numeric', month: 'long' },
   weekdayShort: { weekday: 'short' },

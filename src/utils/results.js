@@ -12,3 +12,13 @@ export function formatResult({ value, comparator, textValue }, formatDecimal) {
 export function hasRangeBar({ value, comparator, refLow, refHigh }) {
   return value !== null && !comparator && (refLow !== null || refHigh !== null);
 }
+
+/** Returns a result with its unit: "4,3 mmol/L". */
+export function formatQuantity(result, formatDecimal) {
+  return `${formatResult(result, formatDecimal)} ${result.unit}`.trim();
+}
+
+/** Whether a result belongs under "Worth a look". */
+export function isNotable({ flag, notice }) {
+  return notice !== null || (flag !== 'in_range' && flag !== 'unknown');
+}

@@ -21,7 +21,7 @@ class Collection:
 
 
 COLLECTIONS = [
-    Collection(Report, ReportResponse, record_weight=100),
+    Collection(Report, ReportResponse, record_weight=200),
     Collection(OverallSummary, OverallSummaryResponse),
     Collection(Reminder, ReminderResponse),
 ]

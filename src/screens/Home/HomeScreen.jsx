@@ -1,37 +1,30 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import SectionHeader from '../../components/SectionHeader';
 import SyncGate from '../../components/SyncGate';
 import TabScreen from '../../components/TabScreen';
-import { selectReadyReports } from '../../store/reports/selectors';
 import UnsentUploadsNotice from '../Upload/UnsentUploadsNotice';
+import { selectHistoryReports } from '../../store/trends/selectors';
+import ReminderList from '../Reminders/ReminderList';
 import FirstReportCard from './FirstReportCard';
-import LatestReportCard from './LatestReportCard';
+import HistoryOverview from './HistoryOverview';
 import OpenReportsCard from './OpenReportsCard';
 
-export default function HomeScreen({ navigation }) {
-  const { t } = useTranslation('home');
-  const [latestReport] = useSelector(selectReadyReports);
+export default function HomeScreen() {
+  const { t } = useTranslation();
+  const [latestReport] = useSelector(selectHistoryReports);
 
   return (
-    <TabScreen title={t('common:tabs.home')}>
+    <TabScreen title={t('tabs.home')}>
       <UnsentUploadsNotice />
       <SyncGate>
         {latestReport ? (
-          <>
-            <OpenReportsCard />
-            <SectionHeader
-              title={t('latestReport')}
-              actionLabel={t('common:addReport')}
-              onAction={() => navigation.navigate('AddReport')}
-            />
-            <LatestReportCard report={latestReport} />
-          </>
+          <HistoryOverview latestReport={latestReport} />
         ) : (
           <FirstReportCard>
             <OpenReportsCard />
           </FirstReportCard>
         )}
+        <ReminderList />
       </SyncGate>
     </TabScreen>
   );

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Calendar from 'lucide-react-native/icons/calendar';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileText from 'lucide-react-native/icons/file-text';
 import PenLine from 'lucide-react-native/icons/pen-line';
@@ -8,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import ActionSheet from '../../components/ActionSheet';
 import IconButton from '../../components/IconButton';
 import DeleteReportSheet from './DeleteReportSheet';
+import EditDateSheet from './EditDateSheet';
 
 /** The header button of a report and its menu. */
 export default function ReportActions({ report }) {
@@ -15,6 +17,7 @@ export default function ReportActions({ report }) {
   const navigation = useNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isDeleting, setIsDeleting] = useState(false);
+  const [isEditingDate, setIsEditingDate] = useState(false);
   const reportId = report.id;
 
   const actions = [
@@ -27,6 +30,11 @@ export default function ReportActions({ report }) {
       icon: PenLine,
       title: t('editValues'),
       onPress: () => navigation.navigate('Review', { reportId }),
+    },
+    report.status === 'ready' && {
+      icon: Calendar,
+      title: t('trends:date.title'),
+      onPress: () => setIsEditingDate(true),
     },
     {
       icon: Trash,
@@ -48,6 +56,11 @@ export default function ReportActions({ report }) {
         isVisible={isMenuOpen}
         actions={actions.filter(Boolean)}
         onClose={() => setIsMenuOpen(false)}
+      />
+      <EditDateSheet
+        report={report}
+        isVisible={isEditingDate}
+        onClose={() => setIsEditingDate(false)}
       />
       <DeleteReportSheet
         reportId={isDeleting ? reportId : null}

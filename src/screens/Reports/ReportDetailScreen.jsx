@@ -6,6 +6,7 @@ import MissingReportScreen from './MissingReportScreen';
 import PendingReport from './PendingReport';
 import ReportActions from './ReportActions';
 import ReportResults from './ReportResults';
+import ShareReportButton from './ShareReportButton';
 import { useReport } from './useReport';
 
 const CONTENT_BY_STATUS = {
@@ -25,6 +26,7 @@ export default function ReportDetailScreen({ route }) {
     return <MissingReportScreen />;
   }
   const Content = CONTENT_BY_STATUS[report.status];
+  const isReady = report.status === 'ready';
   return (
     <Screen
       showsProfile
@@ -33,7 +35,13 @@ export default function ReportDetailScreen({ route }) {
           ? formatDate(report.labDate)
           : (report.fileName ?? t('untitled'))
       }
-      headerRight={<ReportActions report={report} />}
+      headerActionCount={isReady ? 2 : 1}
+      headerRight={
+        <>
+          {isReady && <ShareReportButton reportId={report.id} />}
+          <ReportActions report={report} />
+        </>
+      }
       isScrollable={Content !== ReportResults}
     >
       <Content report={report} />

@@ -1,11 +1,18 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import IconButton from '../../components/IconButton';
+import SegmentedControl from '../../components/SegmentedControl';
 import TabScreen from '../../components/TabScreen';
+import { useTheme } from '../../context/ThemeContext';
+import ValueList from '../Trends/ValueList';
 import ReportsByDate from './ReportsByDate';
 
-export default function ReportListScreen({ navigation }) {
+const VIEWS = ['dates', 'values'];
+
+export default function ReportListScreen({ navigation, route }) {
+  const { tw } = useTheme();
   const { t } = useTranslation();
+  const view = route.params?.view ?? 'dates';
 
   return (
     <TabScreen
@@ -20,7 +27,17 @@ export default function ReportListScreen({ navigation }) {
         />
       }
     >
-      <ReportsByDate />
+      <SegmentedControl
+        label={t('trends:list.view')}
+        options={VIEWS.map(value => ({
+          value,
+          label: t(`trends:list.${value}`),
+        }))}
+        value={view}
+        onChange={value => navigation.setParams({ view: value })}
+        style={tw`mx-4 mb-1`}
+      />
+      {view === 'dates' ? <ReportsByDate /> : <ValueList />}
     </TabScreen>
   );
 }

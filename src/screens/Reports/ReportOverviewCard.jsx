@@ -30,6 +30,14 @@ export default function ReportOverviewCard({ report }) {
         )}
       </View>
       <FlagCountBar values={report.values} />
+      {report.headline ? (
+        <View style={tw`gap-0.5 border-t border-line pt-3`}>
+          <Text variant="bodyStrong">{report.headline}</Text>
+          <Text variant="note" color="muted">
+            {report.summary}
+          </Text>
+        </View>
+      ) : null}
     </Card>
   );
 }

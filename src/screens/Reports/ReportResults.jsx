@@ -5,11 +5,13 @@ import { View } from 'react-native';
 import CardSectionList from '../../components/CardSectionList';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
+import ResultNotices from '../../components/ResultNotices';
 import ResultRow from '../../components/ResultRow';
 import Text from '../../components/Text';
 import { useTheme } from '../../context/ThemeContext';
 import ReportOverviewCard from './ReportOverviewCard';
 import { groupResults } from './resultSections';
+import { useInsightSections } from './useInsightSections';
 
 /** The results of a ready report, or of one that needs review. */
 export default function ReportResults({ report }) {
@@ -19,6 +21,13 @@ export default function ReportResults({ report }) {
   const { uncertain, notable, panels } = groupResults(report.values);
   const openReview = () =>
     navigation.navigate('Review', { reportId: report.id });
+  const openValue = ({ analyteCode, id }) =>
+    navigation.navigate('ValueDetail', {
+      analyteCode,
+      reportId: report.id,
+      valueId: id,
+    });
+  const insightSections = useInsightSections(report, openValue);
 
   // An uncertain row shows no number: it may have been misread.
   const renderUncertainRow = result => (
@@ -39,6 +48,7 @@ export default function ReportResults({ report }) {
       renderRow: renderUncertainRow,
     },
     { key: 'notable', title: t('sections.notable'), data: notable },
+    ...insightSections,
     ...panels.map(([panel, data]) => ({
       key: `panel:${panel}`,
       title: panel ?? t('sections.other'),
@@ -49,9 +59,17 @@ export default function ReportResults({ report }) {
   return (
     <CardSectionList
       sections={sections}
-      renderRow={result => <ResultRow result={result} />}
+      renderRow={result => (
+        <ResultRow result={result} onPress={() => openValue(result)} />
+      )}
       ListHeaderComponent={
         <View style={tw`gap-3`}>
+          <ResultNotices
+            entries={report.values.map(result => ({ result, report }))}
+          />
+          {report.duplicateOfId && (
+            <Notice tone="neutral" message={t('trends:duplicate')} />
+          )}
           {report.status === 'needs_review' && (
             <Notice
               icon={PenLine}

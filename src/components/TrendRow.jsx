@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useTheme } from '../context/ThemeContext';
+import { useFormat } from '../hooks/useFormat';
+import { FLAG_APPEARANCE } from '../theme/flags';
+import { formatQuantity } from '../utils/results';
+import { buildTrend } from '../utils/trend';
+import Sparkline from './charts/Sparkline';
+import FlagChip from './FlagChip';
+import Text from './Text';
+import Touchable from './Touchable';
+
+const MAX_SPARKLINE_POINTS = 12;
+
+/** An analyte's latest result with its recent trend. It opens Value detail. */
+export default function TrendRow({ history, showsDate = false }) {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  const { formatDate, formatDecimal } = useFormat();
+  const navigation = useNavigation();
+  const [{ result, report }] = history;
+  const { points } = buildTrend(history.slice(0, MAX_SPARKLINE_POINTS));
+  const details = [
+    formatQuantity(result, formatDecimal),
+    showsDate && formatDate(report.labDate, 'short'),
+  ].filter(Boolean);
+
+  return (
+    <Touchable
+      aria-label={[
+        result.displayName,
+        ...details,
+        t(`flags.${result.flag}`),
+      ].join(', ')}
+      onPress={() =>
+        navigation.navigate('ValueDetail', { analyteCode: result.analyteCode })
+      }
+      style={tw`flex-row flex-wrap items-center gap-x-3 gap-y-1 px-4 py-3`}
+    >
+      <View style={tw`min-w-28 flex-1 gap-0.5`}>
+        <Text variant="bodyStrong">{result.displayName}</Text>
+        <Text variant="caption" color="muted">
+          {details.join(' · ')}
+        </Text>
+      </View>
+      <View style={tw`ml-auto shrink flex-row items-center gap-3`}>
+        <Sparkline points={points} color={FLAG_APPEARANCE[result.flag].tone} />
+        <FlagChip flag={result.flag} />
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,44 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { groupBy } from '../../utils/groupBy';
+import { createCollectionSelectors } from '../records';
+import { selectReadyReports } from '../reports/selectors';
+
+const NO_ENTRIES = [];
+
+/** @typedef {{ result: object, report: object }} HistoryEntry */
+
+const { selectAll: selectSummaries } = createCollectionSelectors('summaries');
+
+export const selectOverallSummary = state => selectSummaries(state)[0];
+
+/** The confirmed reports that do not repeat another, newest first. */
+export const selectHistoryReports = createSelector(
+  [selectReadyReports],
+  reports => reports.filter(report => !report.duplicateOfId),
+);
+
+/** A Map from each analyte code to its HistoryEntry list, newest first. */
+export const selectHistories = createSelector(
+  [selectHistoryReports],
+  reports => {
+    const entries = reports.flatMap(report =>
+      report.values
+        .filter(result => result.isPrimary)
+        .map(result => ({ result, report })),
+    );
+    return new Map(groupBy(entries, entry => entry.result.analyteCode));
+  },
+);
+
+export const selectHistory = (state, analyteCode) =>
+  selectHistories(state).get(analyteCode) ?? NO_ENTRIES;
+
+/** The histories that the overall summary says to watch, the most important first. */
+export const selectWatchedHistories = createSelector(
+  [selectOverallSummary, selectHistories],
+  (summary, histories) =>
+    // A deleted report leaves this device before the regenerated summary arrives.
+    (summary?.watchedCodes ?? [])
+      .map(code => histories.get(code))
+      .filter(Boolean),
+);
