@@ -71,7 +71,7 @@ export default function TrendChart({ trend, result, resultCount }) {
   );
   const [{ points }] = series;
   const describePoint = point => `${point.title}, ${point.caption}`;
-  const label = t('chart.label', {
+  const label = t(points.length === 1 ? 'chart.singleLabel' : 'chart.label', {
     name: result.displayName,
     count: points.length,
     first: describePoint(points[0]),
