@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import date
 
 from plainlab.analysis.extraction.parsing.text import LETTER, WORD_START, fold_text
-from plainlab.analysis.extraction.parsing.vocabulary import match_whole
+from plainlab.analysis.extraction.parsing.vocabulary import find_similar_category, match_whole
 
 _YEAR = r"(?:19|20)\d\d"
 _MONTH_NAME = rf"{LETTER}{{2,10}}"
@@ -65,7 +65,7 @@ def _build_date(match: re.Match[str]) -> PrintedDate | None:
     if groups.get("iso_year"):
         day_first = month_first = _create_date(year, int(groups["iso_month"]), int(groups["iso_day"]))
     elif groups.get("month"):
-        month = int(match_whole("months", groups["month"]) or 0)
+        month = _parse_month(groups["month"], is_fuzzy=len(year_text) > 2)
         day_first = month_first = _create_date(year, month, int(groups["day"]))
     else:
         first, second = int(groups["first"]), int(groups["second"])
@@ -75,6 +75,11 @@ def _build_date(match: re.Match[str]) -> PrintedDate | None:
     if not (day_first or month_first):
         return None
     return PrintedDate(*match.span(), day_first, month_first, has_short_year=len(year_text) == 2)
+
+
+def _parse_month(name: str, is_fuzzy: bool) -> int:
+    """Return 0 for a word that is no month."""
+    return int(match_whole("months", name) or (is_fuzzy and find_similar_category("months", name)) or 0)
 
 
 def _create_date(year: int, month: int, day: int) -> date | None:

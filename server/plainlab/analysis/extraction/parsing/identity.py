@@ -1,8 +1,12 @@
 """Separates a row's name and unit, and matches them to the catalog."""
 
 import re
+from dataclasses import replace
 
 from plainlab.analysis.extraction.parsing.names import clean_name
+from plainlab.analysis.extraction.parsing.numbers import parse_number
+from plainlab.analysis.extraction.parsing.references import Reference
+from plainlab.catalog.conversion import is_plausible
 from plainlab.analysis.printed import PrintedRow
 from plainlab.catalog.matching import derive_analyte_code, match_analyte
 from plainlab.catalog.units import DIMENSIONLESS, parse_unit
@@ -38,6 +42,17 @@ def identify_test(name: str, unit: str, specimen: Specimen | None, is_text: bool
     if match is None:
         return PrintedRow(name, derive_analyte_code(name, unit, specimen), unit=unit, specimen=specimen)
     return PrintedRow(name, match.code, unit=unit, specimen=match.analyte.specimen)
+
+
+def prefer_plausible_specimen(row: PrintedRow, reference: Reference) -> PrintedRow:
+    """File a row under urine if neither its value nor its range is possible in blood: "Protein 0.03 g/L, <0.14"."""
+    highs = [parse_number(labelled.bounds.high, ".") for labelled in reference.ranges if labelled.bounds.high]
+    if row.specimen is not Specimen.BLOOD or not highs or is_plausible(highs[0], row.unit, row.analyte_code):
+        return row
+    match = match_analyte(row.printed_name, row.unit, Specimen.URINE)
+    if match is None or row.value is None or is_plausible(row.value, row.unit, row.analyte_code):
+        return row
+    return replace(row, analyte_code=match.code, specimen=match.analyte.specimen)
 
 
 def _strip_brackets(unit: str) -> str:

@@ -82,7 +82,7 @@ def _convert_bound(bound: Decimal | None, from_unit: str, to_unit: str, analyte_
         # "1.5 - 4.5 lakhs" leaves out the volume, which is a microlitre wherever counts are written so.
         source = parse_unit(f"{from_unit}/µL")
     if source and target and source.dimension == target.dimension:
-        return bound * source.scale / target.scale
+        return Decimal(f"{(bound * source.scale / target.scale).normalize():f}")
     is_comparable = source is not None and target is not None
     return convert_value(bound, from_unit, to_unit, analyte_code) if is_comparable else bound
 

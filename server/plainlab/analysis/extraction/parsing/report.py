@@ -9,14 +9,14 @@ from plainlab.analysis.extraction.parsing.enumerations import split_enumerations
 from plainlab.analysis.extraction.parsing.letterhead import detect_language, find_lab_name, find_sex
 from plainlab.analysis.extraction.parsing.lines import build_lines
 from plainlab.analysis.extraction.parsing.panes import order_panes
-from plainlab.analysis.extraction.parsing.report_dates import find_labelled_dates, select_birth_date, select_lab_date
+from plainlab.analysis.extraction.parsing.report_dates import find_labelled_dates, has_unread_collection_date, select_birth_date, select_lab_date
 from plainlab.analysis.extraction.parsing.row_set import drop_repeated_rows, resolve_comparator_flags
 from plainlab.analysis.extraction.parsing.rows import build_rows
 from plainlab.analysis.extraction.parsing.style import detect_style
 from plainlab.analysis.extraction.parsing.tables import split_tables
 from plainlab.analysis.extraction.validation.rows import validate_rows
 from plainlab.analysis.extraction.validation.unread_lines import find_unread_lines
-from plainlab.analysis.printed import PrintedReport
+from plainlab.analysis.printed import PrintedReport, ReportReviewReason
 
 
 def parse_pages(pages: Sequence[Page]) -> PrintedReport:
@@ -35,6 +35,8 @@ def parse_pages(pages: Sequence[Page]) -> PrintedReport:
 
     column_date = max(filter(None, (table.columns.result_date for table in tables)), default=None)
     lab_date, date_review_reason = select_lab_date(dates, date_order, column_date)
+    if lab_date and has_unread_collection_date(lines, dates):
+        date_review_reason = ReportReviewReason.AMBIGUOUS_DATE
     letterhead = blocks[0].preceding if blocks else lines
     return PrintedReport(
         rows=drop_repeated_rows(validate_rows(rows)),

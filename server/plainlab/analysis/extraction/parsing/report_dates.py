@@ -18,6 +18,7 @@ MAX_CAPTION_PITCH = 2.5
 MAX_CAPTION_WORD_COUNT = 6
 # From the best evidence of when the sample was taken to the worst.
 _PRIORITIES = (("collection",), ("receipt", "order"), ("generic",), ("report",), ("print",), (None,))
+_YEAR = re.compile(r"20\d\d|\d[./]\d")
 _BIRTH_MARK = re.compile(r"\*\s?$")
 
 
@@ -66,6 +67,14 @@ def select_lab_date(
         if candidates:
             return _select_candidate(candidates, order)
     return None, None
+
+
+def has_unread_collection_date(lines: Sequence[Line], dates: Sequence[LabelledDate]) -> bool:
+    """Tell whether OCR read the label of the collection date but not the date, so that a later date stands in."""
+    if any(labelled.label == "collection" for labelled in dates):
+        return False
+    texts = (cell.text for line in lines if line.page.is_ocr for cell in line.cells)
+    return any(_select_label(text.partition(":")[0]) == "collection" and _YEAR.search(text) for text in texts)
 
 
 def select_birth_date(dates: Sequence[LabelledDate], order: DateOrder) -> date | None:

@@ -224,6 +224,8 @@ def _follows_range(token: Token, tokens: list[Token]) -> bool:
 def _is_flag(token: Token, tokens: list[Token], columns: Columns) -> bool:
     if token.kind is not Kind.FLAG or columns.get_role(token.box) is Role.OTHER:
         return False
+    if token.text in "-–—" and columns.get_role(token.cell.box) is Role.RANGE:
+        return False
     neighbours = [other for other in tokens if other.cell is token.cell and other.kind is not Kind.FLAG]
     if token.start == 0 and any(other.kind in (Kind.TEXT, Kind.NUMBER) for other in neighbours[:1]):
         return False

@@ -9,7 +9,7 @@ from plainlab.analysis.extraction.page import Box, Page
 from plainlab.analysis.extraction.parsing.blocks import Block
 from plainlab.analysis.extraction.parsing.bounds import find_bounds
 from plainlab.analysis.extraction.parsing.cells import Cell, merge_boxes
-from plainlab.analysis.extraction.parsing.identity import identify_test, separate_unit
+from plainlab.analysis.extraction.parsing.identity import identify_test, prefer_plausible_specimen, separate_unit
 from plainlab.analysis.extraction.parsing.lab_flags import read_lab_flag
 from plainlab.analysis.extraction.parsing.ocr_units import restore_unit
 from plainlab.analysis.extraction.parsing.quantities import read_ranges, read_value
@@ -77,7 +77,7 @@ def _build_row(
         unit = restore_unit(name, unit_text, section.specimen, result, reference, style)
     row = identify_test(name, unit.text, section.specimen, text_value is not None, is_ocr)
     if text_value is None:
-        row = _add_value(row, result, reference, style.decimal_separator)
+        row = prefer_plausible_specimen(_add_value(row, result, reference, style.decimal_separator), reference)
     # A range's unit that OCR read the same way as the row's has the same repair.
     labelled_ranges = [replace(r, unit=row.unit) if r.unit == unit_text else r for r in reference.ranges]
     ranges = read_ranges(labelled_ranges, row.value, row.unit, row.analyte_code, style.decimal_separator)

@@ -22,6 +22,7 @@ _WORD = re.compile(rf"{LETTER}+")
 _PHRASE_WORD = re.compile(rf"{LETTER}+\*?")
 _INDEX_PREFIX_LENGTH = 3
 _MIN_FUZZY_LENGTH = 9
+_MIN_SIMILAR_LENGTH = 5
 
 
 @dataclass(frozen=True, slots=True)
@@ -66,6 +67,17 @@ def match_start(topic: str, text: str) -> str | None:
 def match_whole(topic: str, text: str) -> str | None:
     """Return the first category if `text` has no words besides phrases of `topic`."""
     return None if _WORD.search(remove_terms(topic, text)) else find_category(topic, text)
+
+
+def find_similar_category(topic: str, word: str) -> str | None:
+    """Return the only category with a word that differs from `word` by one letter."""
+    categories = {
+        category
+        for category, phrases in _merge_topic(topic).items()
+        for phrase in phrases
+        if _matches_word(_parse_phrase(phrase)[0], fold_text(word), _MIN_SIMILAR_LENGTH)
+    }
+    return categories.pop() if len(categories) == 1 else None
 
 
 def remove_terms(topic: str, text: str) -> str:
@@ -135,8 +147,8 @@ def _matches_phrase(phrase: tuple[str, ...], words: list[str]) -> bool:
     return len(words) == len(phrase) and all(map(_matches_word, phrase, words))
 
 
-def _matches_word(expected: str, word: str) -> bool:
+def _matches_word(expected: str, word: str, min_fuzzy_length: int = _MIN_FUZZY_LENGTH) -> bool:
     """A long word matches with one wrong letter, which OCR or the lab may have caused."""
     if expected[-1] == "*":
         expected, word = expected[:-1], word[: len(expected) - 1]
-    return word == expected or (len(expected) >= _MIN_FUZZY_LENGTH and Levenshtein.distance(word, expected) == 1)
+    return word == expected or (len(expected) >= min_fuzzy_length and Levenshtein.distance(word, expected) == 1)
