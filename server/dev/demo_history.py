@@ -7,6 +7,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy.orm import Session
 
+from dev.demo_diary import seed_demo_diary
 from dev.sample_reports import SampleReport, SampleRow, render_pdf
 from plainlab.account.locking import lock_account
 from plainlab.account.models import User
@@ -104,6 +105,7 @@ def seed_demo_history(resources: Resources, user_id: UUID) -> None:
         add_reports(session, resources, create_profile(session, user, FATHER), FATHER_VISITS, FATHER_TESTS)
         due_reminder = ReminderInput(analyte_code="tsh", due_date=date.today() - timedelta(days=7))
         save_reminder(session, anna, uuid4().hex, due_reminder)
+        seed_demo_diary(session, anna)
 
 
 def add_reports(

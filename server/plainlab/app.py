@@ -12,6 +12,9 @@ from plainlab.account.router import router as account_router
 from plainlab.auth.mailer import Mailer, SmtpMailer
 from plainlab.auth.router import router as auth_router
 from plainlab.database import POOL_SIZE
+from plainlab.diary.cycle.router import router as cycle_router
+from plainlab.diary.illness.router import router as illness_router
+from plainlab.diary.trackers.router import router as trackers_router
 from plainlab.error_handlers import add_error_handlers
 from plainlab.errors import ErrorResponse
 from plainlab.operations.logs import configure_logging
@@ -37,6 +40,9 @@ ROUTERS: list[APIRouter] = [
     report_files_router,
     trends_router,
     reminders_router,
+    cycle_router,
+    illness_router,
+    trackers_router,
 ]
 
 # The fastest level already shrinks a sync page several times over.

@@ -2,6 +2,9 @@
 
 import plainlab.account.models
 import plainlab.auth.models
+import plainlab.diary.cycle.models
+import plainlab.diary.illness.models
+import plainlab.diary.trackers.models
 import plainlab.profiles.models
 import plainlab.reminders.models
 import plainlab.reports.models

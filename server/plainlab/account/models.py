@@ -5,6 +5,7 @@ from uuid import UUID, uuid4
 from sqlalchemy.orm import Mapped, mapped_column
 
 from plainlab.database import Base, get_current_time
+from plainlab.diary.units import GlucoseUnit, TemperatureUnit, WeightUnit
 from plainlab.enums import Language
 
 
@@ -20,6 +21,9 @@ class User(Base):
     email: Mapped[str] = mapped_column(unique=True)
     # The interface language.
     language: Mapped[Language]
+    glucose_unit: Mapped[GlucoseUnit] = mapped_column(server_default=GlucoseUnit.MMOL_PER_L)
+    weight_unit: Mapped[WeightUnit] = mapped_column(server_default=WeightUnit.KILOGRAM)
+    temperature_unit: Mapped[TemperatureUnit] = mapped_column(server_default=TemperatureUnit.CELSIUS)
     entitlement: Mapped[Entitlement] = mapped_column(default=Entitlement.FREE)
     # Never decreases: deleting a report refunds nothing.
     analysed_report_count: Mapped[int] = mapped_column(default=0)

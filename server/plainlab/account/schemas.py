@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from plainlab.account.models import Entitlement
+from plainlab.diary.units import GlucoseUnit, TemperatureUnit, WeightUnit
 from plainlab.enums import Language
 from plainlab.profiles.schemas import ProfileResponse
 from plainlab.schemas import RequestSchema, Schema
@@ -10,6 +11,9 @@ class UserResponse(Schema):
     id: UUID
     email: str
     language: Language
+    glucose_unit: GlucoseUnit
+    weight_unit: WeightUnit
+    temperature_unit: TemperatureUnit
     entitlement: Entitlement
 
 
@@ -22,3 +26,6 @@ class AccountResponse(Schema):
 
 class AccountUpdate(RequestSchema):
     language: Language | None = None
+    glucose_unit: GlucoseUnit | None = None
+    weight_unit: WeightUnit | None = None
+    temperature_unit: TemperatureUnit | None = None

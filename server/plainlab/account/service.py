@@ -25,6 +25,9 @@ def describe_account(session: Session, user: User) -> AccountResponse:
 
 
 def update_account(session: Session, user: User, update: AccountUpdate) -> None:
+    user.glucose_unit = update.glucose_unit or user.glucose_unit
+    user.weight_unit = update.weight_unit or user.weight_unit
+    user.temperature_unit = update.temperature_unit or user.temperature_unit
     if update.language and update.language != user.language:
         change_language(session, user, update.language)
 

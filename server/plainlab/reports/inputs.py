@@ -8,7 +8,7 @@ from fastapi import UploadFile
 from pydantic import ConfigDict, Field, SecretStr, model_validator
 
 from plainlab.analysis.limits import MAX_FILE_BYTES, MAX_PAGE_COUNT
-from plainlab.enums import Comparator
+from plainlab.enums import Comparator, CyclePhase
 from plainlab.schemas import ClientId, PastDate, RequestSchema
 
 MAX_VALUE_COUNT = 1000
@@ -71,6 +71,8 @@ class ReportUpdate(RequestSchema):
     lab_date: PastDate | None = None
     # Moves the report to another of the user's profiles.
     profile_id: UUID | None = None
+    # An explicit null returns to the phase from the cycle log.
+    selected_cycle_phase: CyclePhase | None = None
 
 
 class PasswordInput(RequestSchema):

@@ -84,6 +84,11 @@ class Report(SyncedRecord):
         TypedJson(tuple[ReportReviewReason, ...]), default=()
     )
 
+    # The user's choice, which overrides the cycle log.
+    selected_cycle_phase: Mapped[CyclePhase | None]
+    # Written by link_illness_episodes alone.
+    illness_episode_id: Mapped[str | None]
+
     # Written by regenerate_profile alone.
     duplicate_of_id: Mapped[UUID | None]
     input_hash: Mapped[str | None]

@@ -6,6 +6,8 @@ from collections.abc import Iterable, Sequence
 from sqlalchemy import inspect, select
 from sqlalchemy.orm import Session, lazyload, selectinload
 
+from plainlab.diary.cycle.history import load_cycle_history
+from plainlab.diary.illness.reports import link_illness_episodes
 from plainlab.profiles.models import Profile
 from plainlab.reminders.service import update_reminders
 from plainlab.reports.duplicates import mark_duplicates
@@ -24,6 +26,7 @@ def regenerate_profile(session: Session, profile: Profile) -> None:
     report_count_by_date = Counter(report.lab_date for report in reports)
     load_values(session, [report for report in reports if report_count_by_date[report.lab_date] > 1])
     mark_duplicates(reports)
+    link_illness_episodes(session, profile, reports)
 
     timeline = load_timeline(session, profile, reports)
     input_hashes = {entry: entry.compute_input_hash() for entry in timeline.entries}
@@ -57,5 +60,11 @@ def load_values(session: Session, reports: Iterable[Report]) -> None:
 
 def load_timeline(session: Session, profile: Profile, reports: Sequence[Report]) -> Timeline:
     patient = profile.get_patient()
-    contexts = {report.id: patient.build_context(report.lab_date) for report in reports}
+    cycle_history = load_cycle_history(session, profile)
+    contexts = {
+        report.id: cycle_history.extend_context(
+            patient.build_context(report.lab_date), report.lab_date, report.selected_cycle_phase
+        )
+        for report in reports
+    }
     return build_timeline(session, reports, contexts)

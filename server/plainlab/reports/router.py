@@ -43,6 +43,8 @@ def update_report(
         service.move_report(session, report, get_owned_profile(session, user, body.profile_id))
     if body.lab_date:
         service.change_lab_date(session, report, body.lab_date)
+    if "selected_cycle_phase" in body.model_fields_set:
+        service.select_cycle_phase(session, report, body.selected_cycle_phase)
     return ReportResponse.model_validate(report)
 
 

@@ -106,6 +106,9 @@ class ReportResponse(Schema):
     unread_lines: list[UnreadLineResponse]
     # An earlier report with the same date that already holds all of these results.
     duplicate_of_id: UUID | None
+    selected_cycle_phase: CyclePhase | None
+    # The illness episode that contains the lab date.
+    illness_episode_id: str | None
     # Empty until the report is confirmed.
     headline: str
     summary: str

@@ -6,6 +6,7 @@ from http import HTTPStatus
 from sqlalchemy.orm import Session
 
 from plainlab.analysis.review import PATIENT_MISMATCH_REASONS, list_patient_mismatches
+from plainlab.enums import CyclePhase
 from plainlab.errors import ApiError, ApiErrorCode
 from plainlab.profiles.models import Profile
 from plainlab.reports.deletion import remove_report
@@ -38,6 +39,12 @@ def unlock_report(session: Session, resources: Resources, report: Report, passwo
 def change_lab_date(session: Session, report: Report, lab_date: date) -> None:
     require_status(report, ReportStatus.NEEDS_REVIEW, ReportStatus.READY)
     report.lab_date = lab_date
+    regenerate_profile(session, report.profile)
+
+
+def select_cycle_phase(session: Session, report: Report, phase: CyclePhase | None) -> None:
+    require_status(report, ReportStatus.NEEDS_REVIEW, ReportStatus.READY)
+    report.selected_cycle_phase = phase
     regenerate_profile(session, report.profile)
 
 

@@ -2,6 +2,12 @@
 
 from dataclasses import dataclass
 
+from plainlab.diary.cycle.models import CycleDay, CycleSummary, ReproductiveStateEntry
+from plainlab.diary.cycle.schemas import CycleDayResponse, CycleSummaryResponse, ReproductiveStateResponse
+from plainlab.diary.illness.models import IllnessEntry, IllnessEpisode
+from plainlab.diary.illness.schemas import IllnessEntryResponse, IllnessEpisodeResponse
+from plainlab.diary.trackers.models import Habit, HabitDay, TrackerEntry
+from plainlab.diary.trackers.schemas import HabitDayResponse, HabitResponse, TrackerEntryResponse
 from plainlab.reminders.models import Reminder
 from plainlab.reminders.schemas import ReminderResponse
 from plainlab.reports.models import Report
@@ -24,6 +30,14 @@ COLLECTIONS = [
     Collection(Report, ReportResponse, record_weight=200),
     Collection(OverallSummary, OverallSummaryResponse),
     Collection(Reminder, ReminderResponse),
+    Collection(CycleDay, CycleDayResponse),
+    Collection(ReproductiveStateEntry, ReproductiveStateResponse),
+    Collection(CycleSummary, CycleSummaryResponse, record_weight=100),
+    Collection(IllnessEpisode, IllnessEpisodeResponse),
+    Collection(IllnessEntry, IllnessEntryResponse),
+    Collection(TrackerEntry, TrackerEntryResponse),
+    Collection(Habit, HabitResponse),
+    Collection(HabitDay, HabitDayResponse),
 ]
 
 COLLECTIONS_BY_NAME = {collection.model.sync_collection: collection for collection in COLLECTIONS}
