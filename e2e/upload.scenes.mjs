@@ -73,6 +73,9 @@ test('page grouping', async ({ page, account, t, capture }) => {
   );
   await getButton(page, t('upload:group.join')).first().click();
   await capture('group-pages');
+
+  await getButton(page, t('upload:group.enlarge')).first().click();
+  await capture('group-pages-enlarged');
 });
 
 test('camera', async ({ page, account, t, capture }) => {

@@ -32,6 +32,10 @@ jest.mock('react-native-blob-util', () => {
         }
         mockFileSystem.set(path, null);
       },
+      ls: async path =>
+        [...mockFileSystem.keys()]
+          .filter(key => key.startsWith(`${path}/`))
+          .map(key => key.slice(path.length + 1)),
       cp: copyFile,
       async mv(source, target) {
         await copyFile(source, target);
@@ -108,6 +112,17 @@ describe('getUploadPart', () => {
     await importFile();
     await files.removeUpload('a.pdf');
     expect(await files.getUploadPart('a.pdf', 'application/pdf')).toBeNull();
+  });
+});
+
+describe('listUploads', () => {
+  it('lists the stored names', async () => {
+    await importFile();
+    expect(await files.listUploads()).toEqual(['a.pdf']);
+  });
+
+  it('is empty before the directory exists', async () => {
+    expect(await files.listUploads()).toEqual([]);
   });
 });
 

@@ -16,6 +16,7 @@ import {
   setAllBoundaries,
   toggleBoundary,
 } from './pageGroups';
+import PagePreviewSheet from './PagePreviewSheet';
 import PageRow from './PageRow';
 import { useStagedBatch } from './useStagedBatch';
 
@@ -46,6 +47,7 @@ export default function GroupPagesScreen({ navigation, route }) {
   const [pages, setPages] = useState(() =>
     files.map(file => ({ file, startsReport: true })),
   );
+  const [preview, setPreview] = useState({ isVisible: false });
   const reports = groupPages(pages);
   const limitError = reports.map(findLimitError).find(Boolean);
 
@@ -95,6 +97,7 @@ export default function GroupPagesScreen({ navigation, route }) {
         renderItem={({ item, index }) => (
           <PageRow
             {...item}
+            onEnlarge={() => setPreview({ ...item, isVisible: true })}
             onToggleBoundary={() => setPages(toggleBoundary(pages, index))}
             onMoveUp={() => setPages(movePageUp(pages, index))}
             onRemove={() =>
@@ -104,6 +107,10 @@ export default function GroupPagesScreen({ navigation, route }) {
             }
           />
         )}
+      />
+      <PagePreviewSheet
+        {...preview}
+        onClose={() => setPreview({ ...preview, isVisible: false })}
       />
     </Screen>
   );

@@ -8,6 +8,7 @@ import Button from '../../components/Button';
 import CardRow from '../../components/CardRow';
 import IconButton from '../../components/IconButton';
 import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
 import { useTheme } from '../../context/ThemeContext';
 import Thumbnail from './Thumbnail';
 
@@ -17,6 +18,7 @@ export default function PageRow({
   reportNumber,
   pageNumber,
   pageCount,
+  onEnlarge,
   onToggleBoundary,
   onMoveUp,
   onRemove,
@@ -34,7 +36,12 @@ export default function PageRow({
     <View style={startsReport && tw`pt-3`}>
       <CardRow isFirst={startsReport} isLast={pageNumber === pageCount}>
         <View style={tw`flex-row items-center gap-3 py-3 pl-3 pr-1`}>
-          <Thumbnail uri={file.uri} width={72} />
+          <Touchable
+            aria-label={describeAction(t('group.enlarge'))}
+            onPress={onEnlarge}
+          >
+            <Thumbnail uri={file.uri} width={72} />
+          </Touchable>
           <View style={tw`flex-1 items-start gap-0.5`}>
             <Text variant="bodyStrong">{title}</Text>
             <Text variant="caption" color="muted">

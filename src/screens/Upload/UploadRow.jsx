@@ -50,7 +50,7 @@ function useUploadActions(upload, report, onRetake) {
     dismiss: () =>
       report
         ? sendCommand(api.endpoints.deleteReport)
-        : dispatch(cancelUpload(upload)),
+        : dispatch(cancelUpload(upload.id)),
   };
 }
 

@@ -24,7 +24,7 @@ const PROGRESS_STEP_COUNT = 10;
 /** The abort controller of each request in flight, by upload id. */
 const activeRequests = new Map();
 
-/** Aborts the requests of uploads that were cancelled, confirmed by a sync, or signed out. */
+/** Aborts the requests of uploads that were cancelled, requeued, confirmed by a sync or signed out. */
 export function abortObsoleteRequests(state) {
   activeRequests.forEach((controller, id) => {
     if (

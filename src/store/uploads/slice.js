@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { accountReceived } from '../account';
+import { connectivityChanged } from '../device';
 import { sessionStarted } from '../session/slice';
 
 /**
@@ -28,17 +29,31 @@ function updateUpload(uploads, id, expectedStatus, changes) {
   }
 }
 
+/** A request does not outlive the app, the session or the connection that it started on. */
+function requeueInterruptedUploads(uploads) {
+  for (const upload of uploads.filter(({ status }) => status === 'uploading')) {
+    upload.status = 'queued';
+  }
+}
+
+const sharesFile = (left, right) =>
+  left.files.some(({ hash }) => right.files.some(file => file.hash === hash));
+
 export const uploadsSlice = createSlice({
   name: 'uploads',
   initialState: [],
   reducers: {
-    uploadAdded(uploads, { payload: upload }) {
-      uploads.push({
+    uploadAdded: (uploads, { payload: upload }) => [
+      // Otherwise the cancellation could delete the report that this upload turns out to repeat.
+      ...uploads.filter(
+        other => other.status !== 'cancelled' || !sharesFile(other, upload),
+      ),
+      {
         ...upload,
         status: upload.errorCode ? 'failed' : 'queued',
         attemptCount: 0,
-      });
-    },
+      },
+    ],
     uploadStarted(uploads, { payload: { id, attemptCount } }) {
       updateUpload(uploads, id, 'queued', {
         status: 'uploading',
@@ -75,14 +90,8 @@ export const uploadsSlice = createSlice({
   },
   extraReducers: builder => {
     builder
-      .addCase(sessionStarted, uploads => {
-        // These were interrupted when the app was closed or the session expired.
-        for (const upload of uploads.filter(
-          ({ status }) => status === 'uploading',
-        )) {
-          upload.status = 'queued';
-        }
-      })
+      .addCase(sessionStarted, requeueInterruptedUploads)
+      .addCase(connectivityChanged, requeueInterruptedUploads)
       .addCase(accountReceived, (uploads, { payload: { profiles } }) => {
         const hasProfile = upload =>
           profiles.some(({ id }) => id === upload.profileId);

@@ -76,13 +76,16 @@ export const queueUploads =
   };
 
 /** An upload that was attempted may have reached the server, so it stays, hidden, for `reconcileUploads`. */
-export const cancelUpload = upload => dispatch => {
-  dispatch(
-    upload.attemptCount > 0
-      ? uploadCancelled(upload)
-      : uploadsRemoved([upload.id]),
+export const cancelUpload = id => async (dispatch, getState) => {
+  const upload = selectUploads(getState()).find(
+    candidate => candidate.id === id,
   );
-  return dispatch(removeLocalCopies(upload));
+  if (upload && isUnsentUpload(upload)) {
+    dispatch(
+      upload.attemptCount > 0 ? uploadCancelled(upload) : uploadsRemoved([id]),
+    );
+    await dispatch(removeLocalCopies(upload));
+  }
 };
 
 /** Settles the uploads whose reports the store has, whether from their own response or from a sync. */
