@@ -76,5 +76,5 @@ export function createFormat(language) {
     }).format(utcTimestamp);
   };
 
-  return { locale, formatNumber, formatDecimal, formatDate };
+  return { locale, decimalSeparator, formatNumber, formatDecimal, formatDate };
 }

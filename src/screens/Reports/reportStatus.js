@@ -9,3 +9,7 @@ export const STATUS_TONES = {
 /** Returns the key under which `reports` holds the failure's `title` and `message`. */
 export const getFailureKey = ({ errorCode, errorDetail }) =>
   `reports:failure.${errorDetail ?? errorCode}`;
+
+const UNVIEWABLE_DETAILS = ['empty_file', 'corrupt_file', 'unsupported_format', 'password_required', 'too_many_pixels'];
+
+export const hasViewableOriginal = ({ files, errorDetail }) => files.length > 0 && !UNVIEWABLE_DETAILS.includes(errorDetail);

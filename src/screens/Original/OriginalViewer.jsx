@@ -1,0 +1,64 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { describeOriginal, isPdf } from '../../api/reportFiles';
+import ErrorNotice from '../../components/ErrorNotice';
+import IconButton from '../../components/IconButton';
+import Text from '../../components/Text';
+import { useServices } from '../../context/ServicesContext';
+import { useTheme } from '../../context/ThemeContext';
+import { useDownload } from '../../hooks/useDownload';
+import ZoomableImage from './ZoomableImage';
+
+const RENDER_ERROR = { code: 'file_unreadable' };
+
+function OriginalFile({ report, index }) {
+  const { tw, colors } = useTheme();
+  const { t } = useTranslation('review');
+  const { PdfView } = useServices();
+  const { uri, error, retry } = useDownload(describeOriginal(report, index));
+  const [hasRenderError, setHasRenderError] = useState(false);
+  const showRenderError = () => setHasRenderError(true);
+
+  const reload = () => {
+    setHasRenderError(false);
+    retry();
+  };
+
+  if (error || hasRenderError) {
+    return <ErrorNotice error={error ?? RENDER_ERROR} onRetry={reload} style={tw`mx-4 my-auto`} />;
+  }
+  if (!uri) {
+    return <ActivityIndicator aria-label={t('common:loading')} size="large" color={colors.primary} style={tw`flex-1`} />;
+  }
+  return isPdf(report.files[index]) ? (
+    <PdfView uri={uri} onError={showRenderError} style={tw`flex-1 bg-neutralTint`} />
+  ) : (
+    <ZoomableImage uri={uri} label={t('original.photo')} onError={showRenderError} />
+  );
+}
+
+/** Shows a report's files one at a time. */
+export default function OriginalViewer({ report, style }) {
+  const { tw } = useTheme();
+  const { t } = useTranslation('review');
+  const [index, setIndex] = useState(0);
+  const fileCount = report.files.length;
+
+  return (
+    <View style={[tw`bg-neutralTint`, style]}>
+      <OriginalFile key={index} report={report} index={index} />
+      {fileCount > 1 && (
+        <View style={tw`flex-row items-center justify-center gap-3 bg-background`}>
+          <IconButton icon={ChevronLeft} label={t('original.previous')} isDisabled={index === 0} onPress={() => setIndex(index - 1)} />
+          <Text variant="link" aria-live="polite">
+            {t('original.page', { page: index + 1, pageCount: fileCount })}
+          </Text>
+          <IconButton icon={ChevronRight} label={t('original.next')} isDisabled={index === fileCount - 1} onPress={() => setIndex(index + 1)} />
+        </View>
+      )}
+    </View>
+  );
+}
