@@ -1,10 +1,18 @@
 import { test } from './support/fixtures.mjs';
-import { createBlankPhoto, DOUBTFUL_ROWS, openReport, openReview } from './support/review.mjs';
+import {
+  createBlankPhoto,
+  DOUBTFUL_ROWS,
+  openReport,
+  openReview,
+} from './support/review.mjs';
 
 const clickButton = (page, name) => page.getByRole('button', { name }).click();
 
 test('review', async ({ page, account, t, capture }) => {
-  await account.addReport({ format: 'jpeg', rows: [...DOUBTFUL_ROWS, ['Sodium', '1400', 'mmol/L', '135 - 145']] });
+  await account.addReport({
+    format: 'jpeg',
+    rows: [...DOUBTFUL_ROWS, ['Sodium', '1400', 'mmol/L', '135 - 145']],
+  });
   await openReview(page, account, t);
   await page.getByRole('button', { name: t('review:crop.enlarge') }).waitFor();
   await capture('review', { height: 1100 });
@@ -14,9 +22,18 @@ test('review', async ({ page, account, t, capture }) => {
   await capture('original');
 });
 
-test('review of someone else’s undated report', async ({ page, account, t, capture }) => {
+test('review of someone else’s undated report', async ({
+  page,
+  account,
+  t,
+  capture,
+}) => {
   await account.createProfile({ label: 'Dad', sex: 'male' });
-  await account.addReport({ labDate: null, name: 'results.pdf', headerLines: ['Sex: Male'] });
+  await account.addReport({
+    labDate: null,
+    name: 'results.pdf',
+    headerLines: ['Sex: Male'],
+  });
   await openReview(page, account, t);
   await capture('review-mismatch');
 

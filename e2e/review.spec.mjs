@@ -1,5 +1,15 @@
-import { ANALYSIS_TIMEOUT_MS, expect, openAddReport, test } from './support/fixtures.mjs';
-import { createBlankPhoto, DOUBTFUL_ROWS, openReport, openReview } from './support/review.mjs';
+import {
+  ANALYSIS_TIMEOUT_MS,
+  expect,
+  openAddReport,
+  test,
+} from './support/fixtures.mjs';
+import {
+  createBlankPhoto,
+  DOUBTFUL_ROWS,
+  openReport,
+  openReview,
+} from './support/review.mjs';
 
 const getField = (page, label) => page.getByLabel(label, { exact: true });
 const clickButton = (page, name) => page.getByRole('button', { name }).click();
@@ -16,19 +26,33 @@ async function enterFerritin(page) {
   await clickButton(page, 'Save');
 }
 
-test('a doubtful value is corrected beside its crop and flagged again', async ({ page, account, t }) => {
+test('a doubtful value is corrected beside its crop and flagged again', async ({
+  page,
+  account,
+  t,
+}) => {
   await account.addReport({ format: 'jpeg', rows: DOUBTFUL_ROWS });
   await openReview(page, account, t);
-  await expect(page.getByRole('button', { name: t('review:crop.enlarge') })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: t('review:crop.enlarge') }),
+  ).toBeVisible();
 
   await getField(page, 'Value').fill('4.3');
   await clickButton(page, 'Confirm values');
 
-  await expect(page.getByLabel(/^Potassium, 4\.3 mmol\/L, In range/)).toBeVisible();
-  expect(await account.listRecords('reports')).toMatchObject([{ status: 'ready' }]);
+  await expect(
+    page.getByLabel(/^Potassium, 4\.3 mmol\/L, In range/),
+  ).toBeVisible();
+  expect(await account.listRecords('reports')).toMatchObject([
+    { status: 'ready' },
+  ]);
 });
 
-test('someone else’s report is moved to their profile', async ({ page, account, t }) => {
+test('someone else’s report is moved to their profile', async ({
+  page,
+  account,
+  t,
+}) => {
   const profile = await account.createProfile({ label: 'Dad', sex: 'male' });
   await account.addReport({ headerLines: ['Sex: Male'] });
   await openReview(page, account, t);
@@ -39,7 +63,9 @@ test('someone else’s report is moved to their profile', async ({ page, account
   await clickButton(page, 'Confirm values');
 
   await expect(page.getByText('Values saved.')).toBeVisible();
-  expect(await account.listRecords('reports', profile)).toMatchObject([{ status: 'ready' }]);
+  expect(await account.listRecords('reports', profile)).toMatchObject([
+    { status: 'ready' },
+  ]);
 });
 
 test('an unreadable photo is entered by hand', async ({ page, account, t }) => {
@@ -59,10 +85,16 @@ test('a result is entered without any file', async ({ page, account }) => {
 
   await enterFerritin(page);
 
-  await expect(page.getByRole('heading', { name: '5 March 2026' })).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: '5 March 2026' }),
+  ).toBeVisible();
 });
 
-test('a protected PDF is read once its password is given', async ({ page, account, t }) => {
+test('a protected PDF is read once its password is given', async ({
+  page,
+  account,
+  t,
+}) => {
   await account.addReport({ password: '12041990' });
   await openReport(page, account, t, 'failed');
   await clickButton(page, 'Enter password');
@@ -70,7 +102,9 @@ test('a protected PDF is read once its password is given', async ({ page, accoun
   await getField(page, 'PDF password').fill('12041990');
   await clickButton(page, 'Unlock and read');
 
-  await expect(page.getByLabel(/^Ferritin, 11 ng\/mL, Low,/).last()).toBeVisible({ timeout: ANALYSIS_TIMEOUT_MS });
+  await expect(
+    page.getByLabel(/^Ferritin, 11 ng\/mL, Low,/).last(),
+  ).toBeVisible({ timeout: ANALYSIS_TIMEOUT_MS });
 });
 
 test('the original photo zooms in', async ({ page, account, t }) => {
@@ -82,5 +116,7 @@ test('the original photo zooms in', async ({ page, account, t }) => {
 
   await photo.dblclick();
 
-  await expect.poll(async () => (await photo.boundingBox()).width).toBeGreaterThan(2 * width);
+  await expect
+    .poll(async () => (await photo.boundingBox()).width)
+    .toBeGreaterThan(2 * width);
 });

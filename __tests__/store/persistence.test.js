@@ -4,7 +4,13 @@ import { themeSelected } from '../../src/store/preferences';
 import { createCollectionSelectors } from '../../src/store/records';
 import { selectReports } from '../../src/store/reports/selectors';
 import { syncAccount } from '../../src/store/sync/thunks';
-import { buildAccount, buildReport, buildValue, PROFILE, SECOND_PROFILE } from '../support/fixtures';
+import {
+  buildAccount,
+  buildReport,
+  buildValue,
+  PROFILE,
+  SECOND_PROFILE,
+} from '../support/fixtures';
 import { settle, startStore } from '../support/startStore';
 
 const { selectAll: selectNotes } = createCollectionSelectors('notes');
@@ -20,16 +26,25 @@ async function syncAndSave(store) {
   await settle();
 }
 
-const listRecordKeys = async ({ storage }) => (await storage.getAllKeys()).filter(key => key.includes('/records/'));
+const listRecordKeys = async ({ storage }) =>
+  (await storage.getAllKeys()).filter(key => key.includes('/records/'));
 
 it('restores every profile’s records without a connection', async () => {
-  const reports = [buildReport(), buildReport({ profileId: SECOND_PROFILE.id })];
-  const launch = await startStore({ account: buildAccount({ profiles: [PROFILE, SECOND_PROFILE] }), records: { reports } });
+  const reports = [
+    buildReport(),
+    buildReport({ profileId: SECOND_PROFILE.id }),
+  ];
+  const launch = await startStore({
+    account: buildAccount({ profiles: [PROFILE, SECOND_PROFILE] }),
+    records: { reports },
+  });
 
   const { store } = await restartOffline(launch);
 
   expect(selectReports(store.getState(), PROFILE.id)).toEqual([reports[0]]);
-  expect(selectReports(store.getState(), SECOND_PROFILE.id)).toEqual([reports[1]]);
+  expect(selectReports(store.getState(), SECOND_PROFILE.id)).toEqual([
+    reports[1],
+  ]);
 });
 
 it('restores the theme', async () => {
@@ -57,7 +72,9 @@ it('writes only the changed shard, and then the cursor', async () => {
 });
 
 it('writes nothing for a sync without changes', async () => {
-  const { store, services } = await startStore({ records: { reports: [buildReport()] } });
+  const { store, services } = await startStore({
+    records: { reports: [buildReport()] },
+  });
   const setMany = jest.spyOn(services.storage, 'setMany');
 
   await syncAndSave(store);
@@ -69,19 +86,26 @@ it('downloads records again when their write failed before a restart', async () 
   const { store, services, server, stop } = await startStore();
   const { setMany } = services.storage;
   services.storage.setMany = entries =>
-    Object.keys(entries).some(key => key.includes('/records/')) ? Promise.reject(new Error('disk full')) : setMany(entries);
+    Object.keys(entries).some(key => key.includes('/records/'))
+      ? Promise.reject(new Error('disk full'))
+      : setMany(entries);
   const report = server.putRecord('reports', buildReport());
   await syncAndSave(store);
   stop();
 
-  const restarted = await startStore({ services: { ...services, storage: { ...services.storage, setMany } }, server });
+  const restarted = await startStore({
+    services: { ...services, storage: { ...services.storage, setMany } },
+    server,
+  });
 
   expect(selectReports(restarted.store.getState())).toEqual([report]);
 });
 
 it('reports a failing storage', async () => {
   const { store, services } = await startStore();
-  jest.spyOn(services.storage, 'setMany').mockRejectedValue(new Error('disk full'));
+  jest
+    .spyOn(services.storage, 'setMany')
+    .mockRejectedValue(new Error('disk full'));
 
   store.dispatch(themeSelected('dark'));
   await settle();
@@ -91,7 +115,9 @@ it('reports a failing storage', async () => {
 
 it('downloads records again when a stored shard is damaged', async () => {
   const report = buildReport();
-  const { services, server, stop } = await startStore({ records: { reports: [report] } });
+  const { services, server, stop } = await startStore({
+    records: { reports: [report] },
+  });
   stop();
   const [key] = await listRecordKeys(services);
   await services.storage.setMany({ [key]: '[{"id":' });
@@ -103,7 +129,9 @@ it('downloads records again when a stored shard is damaged', async () => {
 
 it('removes a deleted record from storage', async () => {
   const report = buildReport();
-  const { store, services, server } = await startStore({ records: { reports: [report] } });
+  const { store, services, server } = await startStore({
+    records: { reports: [report] },
+  });
 
   server.deleteRecord('reports', report.id);
   await syncAndSave(store);
@@ -124,18 +152,29 @@ it('removes a deleted profile’s records from storage', async () => {
 });
 
 describe('with 200 reports of 40 values and 10,000 diary entries', () => {
-  const values = Array.from({ length: 40 }, () => buildValue({ fullExplanation: 'ї'.repeat(600) }));
+  const values = Array.from({ length: 40 }, () =>
+    buildValue({ fullExplanation: 'ї'.repeat(600) }),
+  );
   const records = {
-    reports: Array.from({ length: 200 }, () => buildReport({ id: randomUUID(), values })),
-    notes: Array.from({ length: 10_000 }, () => ({ id: randomUUID(), text: 'x'.repeat(250) })),
+    reports: Array.from({ length: 200 }, () =>
+      buildReport({ id: randomUUID(), values }),
+    ),
+    notes: Array.from({ length: 10_000 }, () => ({
+      id: randomUUID(),
+      text: 'x'.repeat(250),
+    })),
   };
 
   it('keeps every stored value below 1 MB', async () => {
     const { services } = await startStore({ records });
 
-    const texts = Object.values(await services.storage.getMany(await listRecordKeys(services)));
+    const texts = Object.values(
+      await services.storage.getMany(await listRecordKeys(services)),
+    );
 
-    expect(Math.max(...texts.map(text => Buffer.byteLength(text)))).toBeLessThan(1_000_000);
+    expect(
+      Math.max(...texts.map(text => Buffer.byteLength(text))),
+    ).toBeLessThan(1_000_000);
   });
 
   it('restores all of them', async () => {

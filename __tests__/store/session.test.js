@@ -8,7 +8,8 @@ import { apiError, NETWORK_FAILURE } from '../support/createTestServer';
 import { buildAccount, buildReport } from '../support/fixtures';
 import { settle, startStore, TOKEN } from '../support/startStore';
 
-const listAccountKeys = async ({ storage }) => (await storage.getAllKeys()).filter(key => key.startsWith('account/'));
+const listAccountKeys = async ({ storage }) =>
+  (await storage.getAllKeys()).filter(key => key.startsWith('account/'));
 
 async function dispatchAndSettle(store, action) {
   store.dispatch(action);
@@ -16,9 +17,11 @@ async function dispatchAndSettle(store, action) {
 }
 
 function rejectSession({ store, server }, code) {
-  server.on('GET /me', () => server.account).mockImplementationOnce(() => {
-    throw apiError(401, code);
-  });
+  server
+    .on('GET /me', () => server.account)
+    .mockImplementationOnce(() => {
+      throw apiError(401, code);
+    });
   return dispatchAndSettle(store, syncAccount());
 }
 
@@ -31,7 +34,12 @@ async function startWithUnsentEdit() {
   const args = { reportId: 'unsent', reportUpdate: {} };
   await dispatchAndSettle(
     context.store,
-    putRecord({ collection: 'notes', record: { id: 'unsent' }, endpoint: api.endpoints.updateReport, args }),
+    putRecord({
+      collection: 'notes',
+      record: { id: 'unsent' },
+      endpoint: api.endpoints.updateReport,
+      args,
+    }),
   );
   return context;
 }
@@ -41,7 +49,9 @@ const getOutboxText = store => JSON.stringify(store.getState().outbox);
 it('sends the token with each request', async () => {
   const { server } = await startStore();
 
-  expect(new Set(server.requests.map(request => request.headers.Authorization))).toEqual(new Set([`Bearer ${TOKEN}`]));
+  expect(
+    new Set(server.requests.map(request => request.headers.Authorization)),
+  ).toEqual(new Set([`Bearer ${TOKEN}`]));
 });
 
 it('clears the device on sign-out, also without a connection', async () => {
@@ -61,14 +71,21 @@ it('revokes the session on sign-out', async () => {
 
   await dispatchAndSettle(store, signOut());
 
-  expect(revokeSession.mock.calls[0][0].headers.Authorization).toBe(`Bearer ${TOKEN}`);
+  expect(revokeSession.mock.calls[0][0].headers.Authorization).toBe(
+    `Bearer ${TOKEN}`,
+  );
 });
 
 it('drops a sync response that arrives after sign-out', async () => {
   const { store, server } = await startStore();
   server.on('GET /profiles/:id/sync', async () => {
     await store.dispatch(signOut());
-    return { cursor: 1, hasMore: false, changed: { reports: [buildReport()] }, deleted: {} };
+    return {
+      cursor: 1,
+      hasMore: false,
+      changed: { reports: [buildReport()] },
+      deleted: {},
+    };
   });
 
   await dispatchAndSettle(store, syncAccount());
@@ -81,15 +98,23 @@ it('keeps only unsent data when the session expires', async () => {
 
   await rejectSession(context, 'session_expired');
 
-  expect(selectSession(context.store.getState())).toMatchObject({ status: 'signedOut', hasExpired: true });
-  expect(await listAccountKeys(context.services)).toEqual(['account/user-anna/outbox']);
+  expect(selectSession(context.store.getState())).toMatchObject({
+    status: 'signedOut',
+    hasExpired: true,
+  });
+  expect(await listAccountKeys(context.services)).toEqual([
+    'account/user-anna/outbox',
+  ]);
 });
 
 it('returns unsent data and records to the same account', async () => {
   const context = await startWithUnsentEdit();
   await rejectSession(context, 'session_expired');
 
-  await dispatchAndSettle(context.store, startSession({ token: 'next', account: buildAccount() }));
+  await dispatchAndSettle(
+    context.store,
+    startSession({ token: 'next', account: buildAccount() }),
+  );
 
   expect(getOutboxText(context.store)).toContain('unsent');
   expect(selectReports(context.store.getState())).toHaveLength(1);
@@ -98,12 +123,20 @@ it('returns unsent data and records to the same account', async () => {
 it('discards unsent data when another account signs in', async () => {
   const context = await startWithUnsentEdit();
   await rejectSession(context, 'session_expired');
-  context.server.account = buildAccount({ user: { id: 'user-other' }, profiles: [] });
+  context.server.account = buildAccount({
+    user: { id: 'user-other' },
+    profiles: [],
+  });
 
-  await dispatchAndSettle(context.store, startSession({ token: 'next', account: context.server.account }));
+  await dispatchAndSettle(
+    context.store,
+    startSession({ token: 'next', account: context.server.account }),
+  );
 
   expect(getOutboxText(context.store)).not.toContain('unsent');
-  expect(String(await listAccountKeys(context.services))).not.toContain('user-anna');
+  expect(String(await listAccountKeys(context.services))).not.toContain(
+    'user-anna',
+  );
 });
 
 it('clears the device when the account was deleted elsewhere', async () => {

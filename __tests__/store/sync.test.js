@@ -3,22 +3,33 @@ import { foregroundChanged } from '../../src/store/device';
 import { languageSelected, selectLanguage } from '../../src/store/preferences';
 import { selectReport, selectReports } from '../../src/store/reports/selectors';
 import { syncAccount } from '../../src/store/sync/thunks';
-import { buildAccount, buildReport, PROFILE, SECOND_PROFILE } from '../support/fixtures';
+import {
+  buildAccount,
+  buildReport,
+  PROFILE,
+  SECOND_PROFILE,
+} from '../support/fixtures';
 import { settle, startStore } from '../support/startStore';
 
 const POLL_INTERVAL_MS = 3000;
 
-const countRequests = (server, route) => server.requests.filter(request => request.route === route).length;
+const countRequests = (server, route) =>
+  server.requests.filter(request => request.route === route).length;
 
 describe('sync', () => {
   it.each([
-    ['reconnect', ({ services }) => [false, true].forEach(services.network.setOnline)],
+    [
+      'reconnect',
+      ({ services }) => [false, true].forEach(services.network.setOnline),
+    ],
     ['foreground', ({ store }) => store.dispatch(foregroundChanged(true))],
     [
       'a command',
       ({ store, server }) => {
         server.on('DELETE /reports/:id');
-        store.dispatch(api.endpoints.deleteReport.initiate({ reportId: 'other' }));
+        store.dispatch(
+          api.endpoints.deleteReport.initiate({ reportId: 'other' }),
+        );
       },
     ],
   ])('runs after %s', async (_name, trigger) => {
@@ -59,14 +70,19 @@ describe('sync', () => {
   it('keeps a report that moved to another profile', async () => {
     const report = buildReport({ profileId: SECOND_PROFILE.id });
     const account = buildAccount({ profiles: [PROFILE, SECOND_PROFILE] });
-    const { store, server } = await startStore({ account, records: { reports: [report] } });
+    const { store, server } = await startStore({
+      account,
+      records: { reports: [report] },
+    });
 
     server.putRecord('reports', { ...report, profileId: PROFILE.id });
     server.deleteRecord('reports', report.id, SECOND_PROFILE.id);
     store.dispatch(syncAccount());
     await settle();
 
-    expect(selectReport(store.getState(), report.id).profileId).toBe(PROFILE.id);
+    expect(selectReport(store.getState(), report.id).profileId).toBe(
+      PROFILE.id,
+    );
   });
 });
 
@@ -74,7 +90,11 @@ describe('polling', () => {
   async function startWithPendingReport() {
     const report = buildReport({ status: 'analysing' });
     const context = await startStore({ records: { reports: [report] } });
-    return { ...context, report, getReport: context.server.on('GET /reports/:id', () => report) };
+    return {
+      ...context,
+      report,
+      getReport: context.server.on('GET /reports/:id', () => report),
+    };
   }
 
   it('asks every 3 seconds while a report is analysed', async () => {
@@ -106,7 +126,9 @@ describe('polling', () => {
 
 describe('language', () => {
   it('follows the account', async () => {
-    const { store } = await startStore({ account: buildAccount({ user: { language: 'uk' } }) });
+    const { store } = await startStore({
+      account: buildAccount({ user: { language: 'uk' } }),
+    });
 
     expect(selectLanguage(store.getState())).toBe('uk');
   });

@@ -5,17 +5,23 @@ it.each([
   ['en', '4.30', '4.30'],
   ['de', '4.30', '4,30'],
   ['uk', '250000', '250000'],
-])('keeps the printed digits in %s: %s is %s', (language, decimal, expected) => {
-  expect(createFormat(language).formatDecimal(decimal)).toBe(expected);
-});
+])(
+  'keeps the printed digits in %s: %s is %s',
+  (language, decimal, expected) => {
+    expect(createFormat(language).formatDecimal(decimal)).toBe(expected);
+  },
+);
 
 it.each([
   ['en', '1 January 2026'],
   ['es', '1 de enero de 2026'],
   ['de', '1. Januar 2026'],
-])('formats a calendar date in %s without shifting it', (language, expected) => {
-  expect(createFormat(language).formatDate('2026-01-01')).toBe(expected);
-});
+])(
+  'formats a calendar date in %s without shifting it',
+  (language, expected) => {
+    expect(createFormat(language).formatDate('2026-01-01')).toBe(expected);
+  },
+);
 
 it.each([
   ['37,5', 37.5],

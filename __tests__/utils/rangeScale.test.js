@@ -21,7 +21,9 @@ it('puts a value just below the range visibly before the band', () => {
 });
 
 it('keeps an extreme value on the bar, beyond a moderate one', () => {
-  const [moderate, extreme] = [50, 5000].map(value => computeRangeLayout(value, null, 40).marker);
+  const [moderate, extreme] = [50, 5000].map(
+    value => computeRangeLayout(value, null, 40).marker,
+  );
 
   expect(extreme).toBeGreaterThan(moderate);
   expect(extreme).toBeLessThan(1);

@@ -11,12 +11,20 @@ export const DOUBTFUL_ROWS = [
 export async function openReport(page, account, t, status) {
   await openApp(page, account);
   await page.getByRole('tab', { name: t('tabs.reports') }).click();
-  await page.getByRole('button').filter({ has: page.getByText(t(`reports:status.${status}`), { exact: true }) }).first().click();
+  await page
+    .getByRole('button')
+    .filter({
+      has: page.getByText(t(`reports:status.${status}`), { exact: true }),
+    })
+    .first()
+    .click();
 }
 
 export async function openReview(page, account, t) {
   await openReport(page, account, t, 'needs_review');
-  await page.getByRole('button', { name: t('reports:needsReview.action') }).click();
+  await page
+    .getByRole('button', { name: t('reports:needsReview.action') })
+    .click();
 }
 
 /** A screenshot of the page before the app opens: an image without text. */

@@ -1,11 +1,37 @@
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useTheme } from '../context/ThemeContext';
 import Icon from './Icon';
 import Text from './Text';
+
+function DeleteAction({ progress }) {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  // At rest its colour would show through the row's anti-aliased edges.
+  const visibilityStyle = useAnimatedStyle(() => ({
+    opacity: progress.get() > 0 ? 1 : 0,
+  }));
+
+  return (
+    <Animated.View
+      aria-hidden
+      style={[
+        tw`min-w-24 items-center justify-center gap-0.5 bg-danger px-3`,
+        visibilityStyle,
+      ]}
+    >
+      <Icon icon={Trash} color="onDanger" />
+      <Text variant="label" color="onDanger">
+        {t('delete')}
+      </Text>
+    </Animated.View>
+  );
+}
+
+const renderDeleteAction = progress => <DeleteAction progress={progress} />;
 
 /**
  * Calls `onDelete`, which should ask for confirmation, when the row is swiped left.
@@ -13,20 +39,7 @@ import Text from './Text';
  */
 export default function SwipeToDelete({ onDelete, children }) {
   const { tw } = useTheme();
-  const { t } = useTranslation();
   const swipeableRef = useRef(null);
-
-  const renderAction = () => (
-    <View
-      aria-hidden
-      style={tw`min-w-24 items-center justify-center gap-0.5 bg-danger px-3`}
-    >
-      <Icon icon={Trash} color="onDanger" />
-      <Text variant="label" color="onDanger">
-        {t('delete')}
-      </Text>
-    </View>
-  );
 
   const handleOpen = () => {
     swipeableRef.current.close();
@@ -37,7 +50,7 @@ export default function SwipeToDelete({ onDelete, children }) {
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
-      renderRightActions={renderAction}
+      renderRightActions={renderDeleteAction}
       onSwipeableWillOpen={handleOpen}
       childrenContainerStyle={tw`bg-card`}
     >

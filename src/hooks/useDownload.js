@@ -6,10 +6,18 @@ import { useServices } from '../context/ServicesContext';
 import { selectIsOnline } from '../store/device';
 import { selectToken } from '../store/session/slice';
 
-const ERROR_CODES_BY_STATUS = { 401: 'session_expired', 404: 'not_found', 422: 'file_unreadable' };
+const ERROR_CODES_BY_STATUS = {
+  401: 'session_expired',
+  404: 'not_found',
+  422: 'file_unreadable',
+};
 
 function toDownloadError({ status }) {
-  return { code: status ? (ERROR_CODES_BY_STATUS[status] ?? 'service_unavailable') : NETWORK_ERROR_CODE };
+  return {
+    code: status
+      ? (ERROR_CODES_BY_STATUS[status] ?? 'service_unavailable')
+      : NETWORK_ERROR_CODE,
+  };
 }
 
 /**
@@ -26,10 +34,17 @@ export function useDownload({ path, fileName }) {
 
   useEffect(() => {
     let isCurrent = true;
-    files.download(apiUrl + path, { headers: createAuthHeaders(token), fileName, reload: retryCount > 0 }).then(
-      uri => isCurrent && setResult({ requestKey, uri }),
-      error => isCurrent && setResult({ requestKey, error: toDownloadError(error) }),
-    );
+    files
+      .download(apiUrl + path, {
+        headers: createAuthHeaders(token),
+        fileName,
+        reload: retryCount > 0,
+      })
+      .then(
+        uri => isCurrent && setResult({ requestKey, uri }),
+        error =>
+          isCurrent && setResult({ requestKey, error: toDownloadError(error) }),
+      );
     return () => {
       isCurrent = false;
     };

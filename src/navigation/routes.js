@@ -8,10 +8,12 @@ import CodeScreen from '../screens/Auth/CodeScreen';
 import WelcomeScreen from '../screens/Auth/WelcomeScreen';
 import DiaryScreen from '../screens/Diary/DiaryScreen';
 import HomeScreen from '../screens/Home/HomeScreen';
+import OriginalScreen from '../screens/Original/OriginalScreen';
 import AddProfileScreen from '../screens/Profiles/AddProfileScreen';
 import ProfileSetupScreen from '../screens/Profiles/ProfileSetupScreen';
 import ReportDetailScreen from '../screens/Reports/ReportDetailScreen';
 import ReportListScreen from '../screens/Reports/ReportListScreen';
+import ReviewScreen from '../screens/Review/ReviewScreen';
 import DisclaimerScreen from '../screens/Settings/DisclaimerScreen';
 import MoreScreen from '../screens/Settings/MoreScreen';
 import AddReportScreen from '../screens/Upload/AddReportScreen';
@@ -59,6 +61,8 @@ export const DETAIL_SCREENS = {
   Camera: CameraScreen,
   GroupPages: GroupPagesScreen,
   Disclaimer: DisclaimerScreen,
+  Original: OriginalScreen,
   ReportDetail: ReportDetailScreen,
+  Review: ReviewScreen,
   ValueDetail: ValueDetailScreen,
 };

@@ -8,7 +8,12 @@ const PHOTO = { mediaType: 'image/heic' };
 
 function renderOriginal(files, services) {
   const report = buildReport({ id: 'report', files });
-  return renderApp({ route: 'Original', params: { reportId: 'report' }, records: { reports: [report] }, services });
+  return renderApp({
+    route: 'Original',
+    params: { reportId: 'report' },
+    records: { reports: [report] },
+    services,
+  });
 }
 
 it('shows a PDF that it downloaded with the session’s token', async () => {
@@ -20,7 +25,9 @@ it('shows a PDF that it downloaded with the session’s token', async () => {
     `${services.apiUrl}/reports/report/file?index=0`,
     expect.objectContaining({ headers: { Authorization: `Bearer ${TOKEN}` } }),
   );
-  expect(services.PdfView.mock.lastCall[0].uri).toBe('file:///report-report-1.pdf');
+  expect(services.PdfView.mock.lastCall[0].uri).toBe(
+    'file:///report-report-1.pdf',
+  );
 });
 
 it('pages through the photos', async () => {
@@ -30,7 +37,9 @@ it('pages through the photos', async () => {
   await settleApp();
 
   expect(screen.getByText('Page 2 of 2')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Photo of the report')).toHaveProp('source', { uri: 'file:///report-report-2.jpg' });
+  expect(screen.getByLabelText('Photo of the report')).toHaveProp('source', {
+    uri: 'file:///report-report-2.jpg',
+  });
 });
 
 it('retries a failed download', async () => {

@@ -1,10 +1,20 @@
-import { fitImage, INITIAL_ZOOM, MAX_SCALE, panZoom, scaleZoom } from '../../../src/screens/Original/zoom';
+import {
+  fitImage,
+  INITIAL_ZOOM,
+  MAX_SCALE,
+  panZoom,
+  scaleZoom,
+} from '../../../src/screens/Original/zoom';
 
 const LAYOUT = fitImage({ width: 400, height: 800 }, 0.5);
 const CENTER = { x: 200, y: 400 };
 
 it('keeps the focused corner in place', () => {
-  expect(scaleZoom(INITIAL_ZOOM, 2, { x: 0, y: 0 }, LAYOUT)).toEqual({ scale: 2, x: 200, y: 400 });
+  expect(scaleZoom(INITIAL_ZOOM, 2, { x: 0, y: 0 }, LAYOUT)).toEqual({
+    scale: 2,
+    x: 200,
+    y: 400,
+  });
 });
 
 it('stops at the maximum scale', () => {
@@ -12,5 +22,9 @@ it('stops at the maximum scale', () => {
 });
 
 it('stops panning at the image’s edge', () => {
-  expect(panZoom({ scale: 2, x: 0, y: 0 }, 999, -999, LAYOUT)).toEqual({ scale: 2, x: 200, y: -400 });
+  expect(panZoom({ scale: 2, x: 0, y: 0 }, 999, -999, LAYOUT)).toEqual({
+    scale: 2,
+    x: 200,
+    y: -400,
+  });
 });

@@ -1,25 +1,46 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createTestServer, NETWORK_FAILURE } from '../../support/createTestServer';
+import {
+  createTestServer,
+  NETWORK_FAILURE,
+} from '../../support/createTestServer';
 import { buildReport } from '../../support/fixtures';
 import { renderApp, settleApp } from '../../support/renderApp';
 
-const renderList = reports => renderApp({ route: 'ReportsTab', records: { reports } });
+const renderList = reports =>
+  renderApp({ route: 'ReportsTab', records: { reports } });
 
 async function deleteWithScreenReader(user) {
-  fireEvent(screen.getByRole('button', { name: /12 December/ }), 'accessibilityAction', {
-    nativeEvent: { actionName: 'delete' },
-  });
+  fireEvent(
+    screen.getByRole('button', { name: /12 December/ }),
+    'accessibilityAction',
+    {
+      nativeEvent: { actionName: 'delete' },
+    },
+  );
   await settleApp();
   await user.press(screen.getByRole('button', { name: 'Delete report' }));
   await settleApp();
 }
 
 it('groups reports by year, newest first, after those without a date', async () => {
-  await renderList(['2025-12-04', null, '2026-12-12', '2026-06-09'].map(labDate => buildReport({ labDate })));
+  await renderList(
+    ['2025-12-04', null, '2026-12-12', '2026-06-09'].map(labDate =>
+      buildReport({ labDate }),
+    ),
+  );
 
-  const texts = screen.getAllByText(/^(No date yet|\d{4}|\d+ \w+)$/).map(element => element.props.children);
+  const texts = screen
+    .getAllByText(/^(No date yet|\d{4}|\d+ \w+)$/)
+    .map(element => element.props.children);
 
-  expect(texts).toEqual(['No date yet', '2026', '12 December', '9 June', '2025', '4 December']);
+  expect(texts).toEqual([
+    'No date yet',
+    '2026',
+    '12 December',
+    '9 June',
+    '2025',
+    '4 December',
+  ]);
 });
 
 it('deletes a report through the screen reader action', async () => {
@@ -28,7 +49,9 @@ it('deletes a report through the screen reader action', async () => {
 
   await deleteWithScreenReader(user);
 
-  expect(screen.getByRole('heading', { name: 'No reports yet' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('heading', { name: 'No reports yet' }),
+  ).toBeOnTheScreen();
 });
 
 it('says why a deletion failed', async () => {

@@ -4,12 +4,28 @@ import { buildReport, buildValue } from '../../support/fixtures';
 import { renderApp, settleApp } from '../../support/renderApp';
 
 const FAILED = { status: 'failed', values: [], labDate: null };
-const LOCKED = { ...FAILED, errorCode: 'unreadable', errorDetail: 'password_required' };
+const LOCKED = {
+  ...FAILED,
+  errorCode: 'unreadable',
+  errorDetail: 'password_required',
+};
 
 async function renderReport(fields) {
   const report = buildReport(fields);
-  const context = await renderApp({ route: 'ReportDetail', params: { reportId: report.id }, records: { reports: [report] } });
-  return { ...context, queuedReport: { ...report, status: 'queued', errorCode: null, errorDetail: null } };
+  const context = await renderApp({
+    route: 'ReportDetail',
+    params: { reportId: report.id },
+    records: { reports: [report] },
+  });
+  return {
+    ...context,
+    queuedReport: {
+      ...report,
+      status: 'queued',
+      errorCode: null,
+      errorDetail: null,
+    },
+  };
 }
 
 async function submitPassword(user, password) {
@@ -22,23 +38,33 @@ async function submitPassword(user, password) {
 it('shows the page that is being read', async () => {
   await renderReport({ status: 'analysing', pageCount: 3, readPageCount: 1 });
 
-  expect(screen.getByRole('heading', { name: 'Reading page 2 of 3' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('heading', { name: 'Reading page 2 of 3' }),
+  ).toBeOnTheScreen();
 });
 
 it('does not show the number of an uncertain row', async () => {
-  await renderReport({ status: 'needs_review', values: [buildValue({ value: '431', reviewReason: 'decimal_point' })] });
+  await renderReport({
+    status: 'needs_review',
+    values: [buildValue({ value: '431', reviewReason: 'decimal_point' })],
+  });
 
   expect(screen.getByText('Check the decimal point')).toBeOnTheScreen();
   expect(screen.queryByText(/431/)).toBeNull();
 });
 
 it('retries a failed report', async () => {
-  const { user, server, queuedReport } = await renderReport({ ...FAILED, errorCode: 'timeout' });
+  const { user, server, queuedReport } = await renderReport({
+    ...FAILED,
+    errorCode: 'timeout',
+  });
   server.on('POST /reports/:id/retry', () => queuedReport);
 
   await user.press(screen.getByRole('button', { name: 'Try again' }));
 
-  expect(await screen.findByRole('heading', { name: 'Waiting its turn' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('heading', { name: 'Waiting its turn' }),
+  ).toBeOnTheScreen();
 });
 
 it('shows a wrong PDF password beside the field', async () => {
@@ -49,12 +75,17 @@ it('shows a wrong PDF password beside the field', async () => {
 
   await submitPassword(user, 'wrong');
 
-  expect(screen.getByRole('alert')).toHaveTextContent('That password didn’t open the PDF.');
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'That password didn’t open the PDF.',
+  );
 });
 
 it('sends a PDF password without storing it', async () => {
   const { user, server, store, queuedReport } = await renderReport(LOCKED);
-  const unlockReport = server.on('POST /reports/:id/unlock', () => queuedReport);
+  const unlockReport = server.on(
+    'POST /reports/:id/unlock',
+    () => queuedReport,
+  );
 
   await submitPassword(user, 's3cret');
 
@@ -65,5 +96,7 @@ it('sends a PDF password without storing it', async () => {
 it('says so when the report no longer exists', async () => {
   await renderApp({ route: 'ReportDetail', params: { reportId: 'deleted' } });
 
-  expect(screen.getByRole('heading', { name: 'This report is gone' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('heading', { name: 'This report is gone' }),
+  ).toBeOnTheScreen();
 });

@@ -1,5 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { buildAccount, buildReport, buildValue, PROFILE, SECOND_PROFILE } from '../../support/fixtures';
+import {
+  buildAccount,
+  buildReport,
+  buildValue,
+  PROFILE,
+  SECOND_PROFILE,
+} from '../../support/fixtures';
 import { renderApp, settleApp } from '../../support/renderApp';
 
 const POTASSIUM = buildValue({
@@ -10,21 +16,38 @@ const POTASSIUM = buildValue({
   refHigh: '5.1',
   reviewReason: 'decimal_point',
 });
-const VITAMIN_B12 = buildValue({ displayName: 'Vitamin B12', reviewReason: 'uncertain_unit' });
+const VITAMIN_B12 = buildValue({
+  displayName: 'Vitamin B12',
+  reviewReason: 'uncertain_unit',
+});
 const FERRITIN = buildValue();
 
 async function renderReview(fields, { otherReports = [], account } = {}) {
-  const report = buildReport({ status: 'needs_review', values: [FERRITIN, POTASSIUM], ...fields });
+  const report = buildReport({
+    status: 'needs_review',
+    values: [FERRITIN, POTASSIUM],
+    ...fields,
+  });
   const records = { reports: [report, ...otherReports] };
-  const context = await renderApp({ route: 'Review', params: { reportId: report.id }, records, account });
+  const context = await renderApp({
+    route: 'Review',
+    params: { reportId: report.id },
+    records,
+    account,
+  });
   const saveResults = context.server.on('PUT /reports/:id/results', () =>
-    context.server.putRecord('reports', { ...report, status: 'ready', values: [FERRITIN] }),
+    context.server.putRecord('reports', {
+      ...report,
+      status: 'ready',
+      values: [FERRITIN],
+    }),
   );
   const press = async name => {
     await context.user.press(screen.getByRole('button', { name }));
     await settleApp();
   };
-  const fill = (label, text) => context.user.paste(screen.getByLabelText(label), text);
+  const fill = (label, text) =>
+    context.user.paste(screen.getByLabelText(label), text);
   const getSavedValues = () => saveResults.mock.lastCall[0].body.values;
   return { ...context, report, saveResults, press, fill, getSavedValues };
 }
@@ -34,7 +57,9 @@ it('opens the first uncertain row with its reason and its crop', async () => {
 
   expect(screen.getByText('Check the decimal point')).toBeOnTheScreen();
   expect(screen.getByLabelText('Value')).toHaveDisplayValue('43');
-  expect(services.files.download.mock.lastCall[0]).toContain(`/reports/${report.id}/values/${POTASSIUM.id}/crop`);
+  expect(services.files.download.mock.lastCall[0]).toContain(
+    `/reports/${report.id}/values/${POTASSIUM.id}/crop`,
+  );
 });
 
 it('saves a correction with every other row, in the printed order', async () => {
@@ -55,7 +80,9 @@ it('opens the report after confirming', async () => {
   await fill('Value', '4.3');
   await press('Confirm values');
 
-  expect(screen.getByRole('heading', { name: '12 December 2026' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('heading', { name: '12 December 2026' }),
+  ).toBeOnTheScreen();
 });
 
 it('offers to confirm only after every uncertain row was shown', async () => {
@@ -65,11 +92,15 @@ it('offers to confirm only after every uncertain row was shown', async () => {
   await press('Next value to check');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Vitamin B12');
-  expect(screen.getByRole('button', { name: 'Confirm values' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Confirm values' }),
+  ).toBeOnTheScreen();
 });
 
 it('reopens a closed row that is invalid', async () => {
-  const { fill, press, saveResults } = await renderReview({ values: [POTASSIUM, VITAMIN_B12] });
+  const { fill, press, saveResults } = await renderReview({
+    values: [POTASSIUM, VITAMIN_B12],
+  });
   await fill('Value', '4..3');
   await press('Next value to check');
 
@@ -101,7 +132,9 @@ it('restores a row that was left out', async () => {
 
 it('adds a row whose name comes from the catalog', async () => {
   const { server, fill, press, getSavedValues } = await renderReview();
-  server.on('GET /analytes', () => [{ code: 'sodium', displayName: 'Sodium', unit: 'mmol/L' }]);
+  server.on('GET /analytes', () => [
+    { code: 'sodium', displayName: 'Sodium', unit: 'mmol/L' },
+  ]);
 
   await press('Add a missing value');
   await fill('Name', 'sod');
@@ -110,20 +143,33 @@ it('adds a row whose name comes from the catalog', async () => {
   await fill('Value', '140');
   await press('Confirm values');
 
-  expect(getSavedValues()[2]).toMatchObject({ id: null, name: 'Sodium', analyteCode: 'sodium', value: '140' });
+  expect(getSavedValues()[2]).toMatchObject({
+    id: null,
+    name: 'Sodium',
+    analyteCode: 'sodium',
+    value: '140',
+  });
 });
 
 it('does not drop an unread line without a decision', async () => {
-  const { press, saveResults } = await renderReview({ values: [FERRITIN], unreadLines: [{ text: 'TSH 2?1' }] });
+  const { press, saveResults } = await renderReview({
+    values: [FERRITIN],
+    unreadLines: [{ text: 'TSH 2?1' }],
+  });
 
   await press('Confirm values');
 
-  expect(screen.getByRole('alert')).toHaveTextContent('Enter the value, or leave this row out.');
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'Enter the value, or leave this row out.',
+  );
   expect(saveResults).not.toHaveBeenCalled();
 });
 
 it('requires a missing date', async () => {
-  const { press, saveResults } = await renderReview({ labDate: null, reviewReasons: ['missing_date'] });
+  const { press, saveResults } = await renderReview({
+    labDate: null,
+    reviewReasons: ['missing_date'],
+  });
 
   await press('Confirm values');
 
@@ -148,11 +194,16 @@ it('asks before discarding corrections', async () => {
 
   await press('Back');
 
-  expect(screen.getByRole('heading', { name: 'Discard your changes?' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('heading', { name: 'Discard your changes?' }),
+  ).toBeOnTheScreen();
 });
 
 it('continues with the next report that needs review', async () => {
-  const nextReport = buildReport({ status: 'needs_review', values: [VITAMIN_B12] });
+  const nextReport = buildReport({
+    status: 'needs_review',
+    values: [VITAMIN_B12],
+  });
   const { press } = await renderReview({}, { otherReports: [nextReport] });
 
   await press('Confirm and check the next report');
@@ -161,15 +212,27 @@ it('continues with the next report that needs review', async () => {
 });
 
 it('words the critical notice of an uncertain row conditionally', async () => {
-  await renderReview({ labDate: null, values: [{ ...POTASSIUM, notice: 'critical' }] });
+  await renderReview({
+    labDate: null,
+    values: [{ ...POTASSIUM, notice: 'critical' }],
+  });
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/If this number is right.*today/);
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    /If this number is right.*today/,
+  );
 });
 
 it('moves someone else’s report to another profile', async () => {
   const account = buildAccount({ profiles: [PROFILE, SECOND_PROFILE] });
-  const { server, report, press } = await renderReview({ printedSex: 'male', reviewReasons: ['sex_mismatch'] }, { account });
-  server.on('PATCH /reports/:id', ({ body }) => ({ ...report, ...body, reviewReasons: [] }));
+  const { server, report, press } = await renderReview(
+    { printedSex: 'male', reviewReasons: ['sex_mismatch'] },
+    { account },
+  );
+  server.on('PATCH /reports/:id', ({ body }) => ({
+    ...report,
+    ...body,
+    reviewReasons: [],
+  }));
 
   await press('Move to another profile');
   await press(/Ivan/);
@@ -179,7 +242,10 @@ it('moves someone else’s report to another profile', async () => {
 });
 
 it('corrects a ready report', async () => {
-  const { fill, press, getSavedValues } = await renderReview({ status: 'ready', values: [FERRITIN] });
+  const { fill, press, getSavedValues } = await renderReview({
+    status: 'ready',
+    values: [FERRITIN],
+  });
 
   await press(/Ferritin/);
   await fill('Range to', '200');
@@ -189,7 +255,12 @@ it('corrects a ready report', async () => {
 });
 
 it('shows an unreadable photo beside the manual entry', async () => {
-  await renderReview({ status: 'failed', errorCode: 'unreadable', values: [], files: [{ mediaType: 'image/jpeg' }] });
+  await renderReview({
+    status: 'failed',
+    errorCode: 'unreadable',
+    values: [],
+    files: [{ mediaType: 'image/jpeg' }],
+  });
 
   expect(screen.getByLabelText('Photo of the report')).toBeOnTheScreen();
   expect(screen.getByLabelText('Value')).toHaveDisplayValue('');

@@ -28,15 +28,36 @@ function OriginalFile({ report, index }) {
   };
 
   if (error || hasRenderError) {
-    return <ErrorNotice error={error ?? RENDER_ERROR} onRetry={reload} style={tw`mx-4 my-auto`} />;
+    return (
+      <ErrorNotice
+        error={error ?? RENDER_ERROR}
+        onRetry={reload}
+        style={tw`mx-4 my-auto`}
+      />
+    );
   }
   if (!uri) {
-    return <ActivityIndicator aria-label={t('common:loading')} size="large" color={colors.primary} style={tw`flex-1`} />;
+    return (
+      <ActivityIndicator
+        aria-label={t('common:loading')}
+        size="large"
+        color={colors.primary}
+        style={tw`flex-1`}
+      />
+    );
   }
   return isPdf(report.files[index]) ? (
-    <PdfView uri={uri} onError={showRenderError} style={tw`flex-1 bg-neutralTint`} />
+    <PdfView
+      uri={uri}
+      onError={showRenderError}
+      style={tw`flex-1 bg-neutralTint`}
+    />
   ) : (
-    <ZoomableImage uri={uri} label={t('original.photo')} onError={showRenderError} />
+    <ZoomableImage
+      uri={uri}
+      label={t('original.photo')}
+      onError={showRenderError}
+    />
   );
 }
 
@@ -51,12 +72,24 @@ export default function OriginalViewer({ report, style }) {
     <View style={[tw`bg-neutralTint`, style]}>
       <OriginalFile key={index} report={report} index={index} />
       {fileCount > 1 && (
-        <View style={tw`flex-row items-center justify-center gap-3 bg-background`}>
-          <IconButton icon={ChevronLeft} label={t('original.previous')} isDisabled={index === 0} onPress={() => setIndex(index - 1)} />
+        <View
+          style={tw`flex-row items-center justify-center gap-3 bg-background`}
+        >
+          <IconButton
+            icon={ChevronLeft}
+            label={t('original.previous')}
+            isDisabled={index === 0}
+            onPress={() => setIndex(index - 1)}
+          />
           <Text variant="link" aria-live="polite">
             {t('original.page', { page: index + 1, pageCount: fileCount })}
           </Text>
-          <IconButton icon={ChevronRight} label={t('original.next')} isDisabled={index === fileCount - 1} onPress={() => setIndex(index + 1)} />
+          <IconButton
+            icon={ChevronRight}
+            label={t('original.next')}
+            isDisabled={index === fileCount - 1}
+            onPress={() => setIndex(index + 1)}
+          />
         </View>
       )}
     </View>

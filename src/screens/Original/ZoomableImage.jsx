@@ -10,7 +10,10 @@ import {
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 import IconButton from '../../components/IconButton';
 import { useTheme } from '../../context/ThemeContext';
 import { useImageAspectRatio } from '../../hooks/useImageAspectRatio';
@@ -32,7 +35,9 @@ export default function ZoomableImage({ uri, label, onError }) {
   const pinch = usePinchGesture({
     onUpdate: ({ scaleChange, focalX, focalY }) => {
       'worklet';
-      zoom.set(scaleZoom(zoom.get(), scaleChange, { x: focalX, y: focalY }, layout));
+      zoom.set(
+        scaleZoom(zoom.get(), scaleChange, { x: focalX, y: focalY }, layout),
+      );
     },
   });
   const pan = usePanGesture({
@@ -48,7 +53,11 @@ export default function ZoomableImage({ uri, label, onError }) {
     onActivate: ({ x, y }) => {
       'worklet';
       const isZoomed = zoom.get().scale > MIN_SCALE;
-      zoom.set(isZoomed ? INITIAL_ZOOM : scaleZoom(zoom.get(), DOUBLE_TAP_FACTOR, { x, y }, layout));
+      zoom.set(
+        isZoomed
+          ? INITIAL_ZOOM
+          : scaleZoom(zoom.get(), DOUBLE_TAP_FACTOR, { x, y }, layout),
+      );
     },
   });
   const gesture = useSimultaneousGestures(pinch, pan, doubleTap);
@@ -59,10 +68,20 @@ export default function ZoomableImage({ uri, label, onError }) {
   });
 
   const zoomAtCenter = factor =>
-    zoom.set(scaleZoom(zoom.get(), factor, { x: frame.width / 2, y: frame.height / 2 }, layout));
+    zoom.set(
+      scaleZoom(
+        zoom.get(),
+        factor,
+        { x: frame.width / 2, y: frame.height / 2 },
+        layout,
+      ),
+    );
 
   return (
-    <View style={tw`flex-1 overflow-hidden`} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
+    <View
+      style={tw`flex-1 overflow-hidden`}
+      onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
+    >
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={tw`flex-1`}>
           <Animated.View style={[tw`flex-1`, zoomStyle]}>
@@ -80,9 +99,22 @@ export default function ZoomableImage({ uri, label, onError }) {
           </Animated.View>
         </View>
       </GestureDetector>
-      <View style={tw.style('absolute bottom-2 right-2 flex-row rounded-full bg-card', { boxShadow: SHADOWS.raised })}>
-        <IconButton icon={ZoomOut} label={t('original.zoomOut')} onPress={() => zoomAtCenter(1 / BUTTON_FACTOR)} />
-        <IconButton icon={ZoomIn} label={t('original.zoomIn')} onPress={() => zoomAtCenter(BUTTON_FACTOR)} />
+      <View
+        style={tw.style(
+          'absolute bottom-2 right-2 flex-row rounded-full bg-card',
+          { boxShadow: SHADOWS.raised },
+        )}
+      >
+        <IconButton
+          icon={ZoomOut}
+          label={t('original.zoomOut')}
+          onPress={() => zoomAtCenter(1 / BUTTON_FACTOR)}
+        />
+        <IconButton
+          icon={ZoomIn}
+          label={t('original.zoomIn')}
+          onPress={() => zoomAtCenter(BUTTON_FACTOR)}
+        />
       </View>
     </View>
   );

@@ -18,11 +18,16 @@ export default function MoveReportSheet({ report, onClose, ...sheetProps }) {
   const { formatDate } = useFormat();
   const navigation = useNavigation();
   const showToast = useToast();
-  const otherProfiles = useSelector(selectProfiles).filter(({ id }) => id !== report.profileId);
+  const otherProfiles = useSelector(selectProfiles).filter(
+    ({ id }) => id !== report.profileId,
+  );
   const [updateReport, { error, isLoading, reset }] = useUpdateReportMutation();
 
   const moveTo = async profile => {
-    const result = await updateReport({ reportId: report.id, reportUpdate: { profileId: profile.id } });
+    const result = await updateReport({
+      reportId: report.id,
+      reportUpdate: { profileId: profile.id },
+    });
     if (!result.error) {
       onClose();
       showToast(t('move.done', { name: profile.label }));
@@ -35,7 +40,12 @@ export default function MoveReportSheet({ report, onClose, ...sheetProps }) {
   };
 
   return (
-    <Sheet title={t('move.title')} onClose={onClose} onHidden={reset} {...sheetProps}>
+    <Sheet
+      title={t('move.title')}
+      onClose={onClose}
+      onHidden={reset}
+      {...sheetProps}
+    >
       {otherProfiles.length > 0 && (
         <CardList>
           {otherProfiles.map(profile => (
@@ -51,7 +61,12 @@ export default function MoveReportSheet({ report, onClose, ...sheetProps }) {
         </CardList>
       )}
       <ErrorNotice error={error} />
-      <Button variant="secondary" icon={Plus} label={t('profiles:add')} onPress={addProfile} />
+      <Button
+        variant="secondary"
+        icon={Plus}
+        label={t('profiles:add')}
+        onPress={addProfile}
+      />
     </Sheet>
   );
 }

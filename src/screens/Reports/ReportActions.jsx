@@ -4,12 +4,15 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileText from 'lucide-react-native/icons/file-text';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Trash from 'lucide-react-native/icons/trash-2';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ActionSheet from '../../components/ActionSheet';
 import IconButton from '../../components/IconButton';
 import DeleteReportSheet from './DeleteReportSheet';
 import EditDateSheet from './EditDateSheet';
+import MoveReportSheet from './MoveReportSheet';
+import { hasViewableOriginal } from './reportStatus';
 
 /** The header button of a report and its menu. */
 export default function ReportActions({ report }) {
@@ -18,10 +21,11 @@ export default function ReportActions({ report }) {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isDeleting, setIsDeleting] = useState(false);
   const [isEditingDate, setIsEditingDate] = useState(false);
+  const [isMoving, setIsMoving] = useState(false);
   const reportId = report.id;
 
   const actions = [
-    report.files.length > 0 && {
+    hasViewableOriginal(report) && {
       icon: FileText,
       title: t('viewOriginal'),
       onPress: () => navigation.navigate('Original', { reportId }),
@@ -35,6 +39,11 @@ export default function ReportActions({ report }) {
       icon: Calendar,
       title: t('trends:date.title'),
       onPress: () => setIsEditingDate(true),
+    },
+    report.values.length > 0 && {
+      icon: UsersRound,
+      title: t('move.action'),
+      onPress: () => setIsMoving(true),
     },
     {
       icon: Trash,
@@ -61,6 +70,11 @@ export default function ReportActions({ report }) {
         report={report}
         isVisible={isEditingDate}
         onClose={() => setIsEditingDate(false)}
+      />
+      <MoveReportSheet
+        report={report}
+        isVisible={isMoving}
+        onClose={() => setIsMoving(false)}
       />
       <DeleteReportSheet
         reportId={isDeleting ? reportId : null}

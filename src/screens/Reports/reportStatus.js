@@ -10,6 +10,13 @@ export const STATUS_TONES = {
 export const getFailureKey = ({ errorCode, errorDetail }) =>
   `reports:failure.${errorDetail ?? errorCode}`;
 
-const UNVIEWABLE_DETAILS = ['empty_file', 'corrupt_file', 'unsupported_format', 'password_required', 'too_many_pixels'];
+const UNVIEWABLE_DETAILS = [
+  'empty_file',
+  'corrupt_file',
+  'unsupported_format',
+  'password_required',
+  'too_many_pixels',
+];
 
-export const hasViewableOriginal = ({ files, errorDetail }) => files.length > 0 && !UNVIEWABLE_DETAILS.includes(errorDetail);
+export const hasViewableOriginal = ({ files, errorDetail }) =>
+  files.length > 0 && !UNVIEWABLE_DETAILS.includes(errorDetail);

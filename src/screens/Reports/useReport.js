@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { profileSelected } from '../../store/account';
 import { selectReport } from '../../store/reports/selectors';
@@ -9,11 +10,13 @@ export function useReport(reportId) {
   const report = useSelector(state => selectReport(state, reportId));
   const profileId = report?.profileId;
 
-  useEffect(() => {
-    if (profileId) {
-      dispatch(profileSelected(profileId));
-    }
-  }, [dispatch, profileId]);
+  useFocusEffect(
+    useCallback(() => {
+      if (profileId) {
+        dispatch(profileSelected(profileId));
+      }
+    }, [dispatch, profileId]),
+  );
 
   return report;
 }

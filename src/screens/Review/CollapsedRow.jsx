@@ -10,7 +10,9 @@ import Text from '../../components/Text';
 /** A closed row. `isUnchecked` means that it is uncertain and has not been opened yet. */
 export default function CollapsedRow({ index, isUnchecked, onOpen }) {
   const { t } = useTranslation('review');
-  const { name, result, unit, reason, isRemoved } = useWatch({ name: `rows.${index}` });
+  const { name, result, unit, reason, isRemoved } = useWatch({
+    name: `rows.${index}`,
+  });
   const { errors } = useFormState({ name: `rows.${index}` });
   const rowProps = { title: name.trim() || t('row.new'), onPress: onOpen };
 
@@ -20,13 +22,43 @@ export default function CollapsedRow({ index, isUnchecked, onOpen }) {
         {t('row.undo')}
       </Text>
     );
-    return <ListRow {...rowProps} icon={Trash} tone="neutral" titleColor="muted" subtitle={t('row.removed')} trailing={undoLabel} />;
+    return (
+      <ListRow
+        {...rowProps}
+        icon={Trash}
+        tone="neutral"
+        titleColor="muted"
+        subtitle={t('row.removed')}
+        trailing={undoLabel}
+      />
+    );
   }
   if (errors.rows?.[index]) {
-    return <ListRow {...rowProps} icon={CircleAlert} tone="danger" subtitle={t('row.invalid')} />;
+    return (
+      <ListRow
+        {...rowProps}
+        icon={CircleAlert}
+        tone="danger"
+        subtitle={t('row.invalid')}
+      />
+    );
   }
   if (isUnchecked || !result.trim()) {
-    return <ListRow {...rowProps} icon={PenLine} tone="discuss" subtitle={t(reason ? `reasons.${reason}` : 'errors.resultRequired')} />;
+    return (
+      <ListRow
+        {...rowProps}
+        icon={PenLine}
+        tone="discuss"
+        subtitle={t(reason ? `reasons.${reason}` : 'errors.resultRequired')}
+      />
+    );
   }
-  return <ListRow {...rowProps} icon={Check} tone="inRange" subtitle={`${result} ${unit}`.trim()} />;
+  return (
+    <ListRow
+      {...rowProps}
+      icon={Check}
+      tone="inRange"
+      subtitle={`${result} ${unit}`.trim()}
+    />
+  );
 }

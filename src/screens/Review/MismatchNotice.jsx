@@ -13,11 +13,14 @@ export default function MismatchNotice({ report }) {
   const { t } = useTranslation('review');
   const { formatDate } = useFormat();
   const { isDirty } = useFormState();
-  const profile = useSelector(selectProfiles).find(({ id }) => id === report.profileId);
+  const profile = useSelector(selectProfiles).find(
+    ({ id }) => id === report.profileId,
+  );
   const [isMoving, setIsMoving] = useState(false);
 
   const printedFacts = [
-    report.reviewReasons.includes('sex_mismatch') && t(`mismatch.${report.printedSex}`),
+    report.reviewReasons.includes('sex_mismatch') &&
+      t(`mismatch.${report.printedSex}`),
     report.reviewReasons.includes('birth_date_mismatch') &&
       t('mismatch.birthDate', { date: formatDate(report.printedBirthDate) }),
   ].filter(Boolean);
@@ -31,7 +34,10 @@ export default function MismatchNotice({ report }) {
         icon={UserRoundSearch}
         tone="outside"
         title={t('mismatch.title')}
-        message={t('mismatch.message', { facts: printedFacts.join(', '), name: profile.label })}
+        message={t('mismatch.message', {
+          facts: printedFacts.join(', '),
+          name: profile.label,
+        })}
         actionLabel={t('reports:move.action')}
         onAction={() => setIsMoving(true)}
       />

@@ -25,9 +25,15 @@ export default function NameField({ index, storedValue, highlightTone }) {
   const [typedName, setTypedName] = useState('');
   const query = useDebouncedValue(typedName.trim(), SEARCH_DELAY_MS);
   const isSearching = typedName !== '' && query.length >= MIN_QUERY_LENGTH;
-  const { data, isError } = useSearchAnalytesQuery({ query, language: i18n.language }, { skip: !isSearching });
-  const suggestions = isSearching && data && !isError ? data.slice(0, MAX_SUGGESTION_COUNT) : [];
-  const isRenamedByCatalog = field.value === storedValue?.printedName && field.value !== storedValue.displayName;
+  const { data, isError } = useSearchAnalytesQuery(
+    { query, language: i18n.language },
+    { skip: !isSearching },
+  );
+  const suggestions =
+    isSearching && data && !isError ? data.slice(0, MAX_SUGGESTION_COUNT) : [];
+  const isRenamedByCatalog =
+    field.value === storedValue?.printedName &&
+    field.value !== storedValue.displayName;
 
   const changeName = (name, analyteCode) => {
     field.onChange(name);
@@ -41,7 +47,11 @@ export default function NameField({ index, storedValue, highlightTone }) {
         ref={field.ref}
         label={t('fields.name')}
         placeholder={t('fields.namePlaceholder')}
-        hint={isRenamedByCatalog ? t('fields.matchedAs', { name: storedValue.displayName }) : undefined}
+        hint={
+          isRenamedByCatalog
+            ? t('fields.matchedAs', { name: storedValue.displayName })
+            : undefined
+        }
         error={fieldState.error?.message}
         highlightTone={highlightTone}
         value={field.value}

@@ -40,12 +40,20 @@ export default function ResultsEditor({ report: currentReport }) {
   const showToast = useToast();
   // A sync must not change the rows under the person who is editing them.
   const [report] = useState(currentReport);
-  const [defaultValues] = useState(() => createFormValues(report, formatDecimal));
-  const form = useForm({ defaultValues, resolver: createResultsResolver(t, decimalSeparator) });
+  const [defaultValues] = useState(() =>
+    createFormValues(report, formatDecimal),
+  );
+  const form = useForm({
+    defaultValues,
+    resolver: createResultsResolver(t, decimalSeparator),
+  });
   const editor = useRowEditing(form);
   const mode = MODES_BY_STATUS[report?.status] ?? 'manual';
   const isReview = mode === 'review';
-  const { save, error, isLoading, isSaved, hasNextReport } = useSaveResults(report, isReview);
+  const { save, error, isLoading, isSaved, hasNextReport } = useSaveResults(
+    report,
+    isReview,
+  );
   const dateReason = findDateReason(report);
   const isDateFirst = !isReview || Boolean(dateReason);
   const hasOriginal = Boolean(report) && hasViewableOriginal(report);
@@ -61,7 +69,9 @@ export default function ResultsEditor({ report: currentReport }) {
   };
 
   const showFirstError = errors =>
-    errors.labDate ? editor.scrollToTop() : editor.openRow(errors.rows.findIndex(Boolean));
+    errors.labDate
+      ? editor.scrollToTop()
+      : editor.openRow(errors.rows.findIndex(Boolean));
 
   // Nothing is confirmed unseen: the button first steps through every uncertain row.
   const submitButton =
@@ -72,7 +82,10 @@ export default function ResultsEditor({ report: currentReport }) {
         onPress={form.handleSubmit(saveValues, showFirstError)}
       />
     ) : (
-      <Button label={t('nextValue')} onPress={() => editor.openRow(nextUncheckedIndex)} />
+      <Button
+        label={t('nextValue')}
+        onPress={() => editor.openRow(nextUncheckedIndex)}
+      />
     );
 
   const originalButton = hasOriginal && (
@@ -99,7 +112,10 @@ export default function ResultsEditor({ report: currentReport }) {
         }
       >
         {mode === 'manual' && hasOriginal && (
-          <OriginalViewer report={report} style={tw`mx-4 mb-2 h-1/3 overflow-hidden rounded-2xl`} />
+          <OriginalViewer
+            report={report}
+            style={tw`mx-4 mb-2 h-1/3 overflow-hidden rounded-2xl`}
+          />
         )}
         <RowList
           report={report}

@@ -11,5 +11,7 @@ export default function ReviewScreen({ route }) {
     return <MissingReportScreen />;
   }
   // Another profile can select other printed ranges, so a move starts the form again.
-  return <ResultsEditor key={`${reportId}/${report?.profileId}`} report={report} />;
+  return (
+    <ResultsEditor key={`${reportId}/${report?.profileId}`} report={report} />
+  );
 }

@@ -30,11 +30,17 @@ export default function RowEditor({ report, index, onRemove }) {
   const { tw } = useTheme();
   const { t } = useTranslation('review');
   const { setValue } = useFormContext();
-  const { valueId, lineIndex, reason, isText } = useWatch({ name: `rows.${index}` });
+  const { valueId, lineIndex, reason, isText } = useWatch({
+    name: `rows.${index}`,
+  });
   const storedValue = report?.values.find(value => value.id === valueId);
   const hasCrop = Boolean(storedValue?.source) || lineIndex !== null;
-  const hasTextRange = storedValue?.refText && storedValue.refLow === null && storedValue.refHigh === null;
-  const getHighlightTone = field => (DOUBTED_FIELDS[reason]?.includes(field) ? 'discuss' : undefined);
+  const hasTextRange =
+    storedValue?.refText &&
+    storedValue.refLow === null &&
+    storedValue.refHigh === null;
+  const getHighlightTone = field =>
+    DOUBTED_FIELDS[reason]?.includes(field) ? 'discuss' : undefined;
 
   const renderField = (field, inputProps) => (
     <FormTextField
@@ -54,16 +60,42 @@ export default function RowEditor({ report, index, onRemove }) {
       <View style={tw`flex-row items-center justify-between gap-2`}>
         <Badge
           tone={reason ? 'discuss' : 'primary'}
-          label={reason ? t(`reasons.${reason}`) : t(valueId ? 'row.editing' : 'row.new')}
+          label={
+            reason
+              ? t(`reasons.${reason}`)
+              : t(valueId ? 'row.editing' : 'row.new')
+          }
           style={tw`shrink`}
         />
-        <IconButton icon={Trash} size={20} color="muted" label={t('row.remove')} onPress={onRemove} style={tw`-my-2.5 -mr-3`} />
+        <IconButton
+          icon={Trash}
+          size={20}
+          color="muted"
+          label={t('row.remove')}
+          onPress={onRemove}
+          style={tw`-my-2.5 -mr-3`}
+        />
       </View>
-      {hasCrop && <SourceCrop reportId={report.id} valueId={valueId} lineIndex={lineIndex} />}
-      <NameField index={index} storedValue={storedValue} highlightTone={getHighlightTone('name')} />
+      {hasCrop && (
+        <SourceCrop
+          reportId={report.id}
+          valueId={valueId}
+          lineIndex={lineIndex}
+        />
+      )}
+      <NameField
+        index={index}
+        storedValue={storedValue}
+        highlightTone={getHighlightTone('name')}
+      />
       <View style={tw`flex-row gap-3`}>
-        {renderField('result', { maxLength: limits.ValueInput.textValue.maxLength })}
-        {renderField('unit', { inputMode: 'text', maxLength: limits.ValueInput.unit.maxLength })}
+        {renderField('result', {
+          maxLength: limits.ValueInput.textValue.maxLength,
+        })}
+        {renderField('unit', {
+          inputMode: 'text',
+          maxLength: limits.ValueInput.unit.maxLength,
+        })}
       </View>
       <View style={tw`flex-row gap-3`}>
         {renderField('refLow', { rules: { deps: `rows.${index}.refHigh` } })}

@@ -46,18 +46,28 @@ export default function RowList({ report, editor, isGrouped, header, footer }) {
         tone="inRange"
         title={t('clear.title', { count: rowCount })}
         subtitle={t(isGroupOpen ? 'clear.hide' : 'clear.show')}
-        trailing={isGroupOpen ? <Icon icon={ChevronUp} color="muted" /> : undefined}
+        trailing={
+          isGroupOpen ? <Icon icon={ChevronUp} color="muted" /> : undefined
+        }
         aria-expanded={isGroupOpen}
         onPress={() => setIsGroupOpen(!isGroupOpen)}
       />
     ) : (
-      <CollapsedRow index={index} isUnchecked={editor.uncheckedIndexes.includes(index)} onOpen={() => editor.openRow(index)} />
+      <CollapsedRow
+        index={index}
+        isUnchecked={editor.uncheckedIndexes.includes(index)}
+        onOpen={() => editor.openRow(index)}
+      />
     );
 
   const renderItem = ({ item }) => (
     <View style={(item.isOpen || item.isLast) && tw`pb-3`}>
       {item.isOpen ? (
-        <RowEditor report={report} index={item.index} onRemove={() => editor.removeRow(item.index)} />
+        <RowEditor
+          report={report}
+          index={item.index}
+          onRemove={() => editor.removeRow(item.index)}
+        />
       ) : (
         <CardRow isFirst={item.isFirst} isLast={item.isLast}>
           {renderClosedItem(item)}

@@ -5,16 +5,28 @@ export const CLEAR_GROUP_KEY = 'clearGroup';
  * group row when `isGrouped`), then added rows. Closed neighbours share one card.
  */
 export function buildListItems({ rows, openIndex, isGrouped, isGroupOpen }) {
-  const items = rows.map((row, index) => ({ key: `row:${index}`, index, isOpen: index === openIndex }));
+  const items = rows.map((row, index) => ({
+    key: `row:${index}`,
+    index,
+    isOpen: index === openIndex,
+  }));
   const uncertainItems = items.filter(({ index }) => rows[index].reason);
-  const clearItems = items.filter(({ index }) => !rows[index].reason && rows[index].valueId);
-  const addedItems = items.filter(({ index }) => !rows[index].reason && !rows[index].valueId);
+  const clearItems = items.filter(
+    ({ index }) => !rows[index].reason && rows[index].valueId,
+  );
+  const addedItems = items.filter(
+    ({ index }) => !rows[index].reason && !rows[index].valueId,
+  );
   const hasGroupRow = isGrouped && clearItems.length > 0;
 
   const orderedItems = [
     ...uncertainItems,
-    ...(hasGroupRow ? [{ key: CLEAR_GROUP_KEY, rowCount: clearItems.length }] : []),
-    ...(hasGroupRow && !isGroupOpen ? clearItems.filter(item => item.isOpen) : clearItems),
+    ...(hasGroupRow
+      ? [{ key: CLEAR_GROUP_KEY, rowCount: clearItems.length }]
+      : []),
+    ...(hasGroupRow && !isGroupOpen
+      ? clearItems.filter(item => item.isOpen)
+      : clearItems),
     ...addedItems,
   ];
   const isClosedItem = item => item !== undefined && !item.isOpen;

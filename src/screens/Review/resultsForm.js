@@ -2,7 +2,14 @@
 import { normalizeDecimal } from '../../utils/numbers';
 import { formatResult } from '../../utils/results';
 
-const COMPARATORS = { '<': '<', '<=': '<=', '≤': '<=', '>': '>', '>=': '>=', '≥': '>=' };
+const COMPARATORS = {
+  '<': '<',
+  '<=': '<=',
+  '≤': '<=',
+  '>': '>',
+  '>=': '>=',
+  '≥': '>=',
+};
 const RESULT_PATTERN = /^(<=|>=|[<>≤≥])?(.*)$/s;
 
 export const BLANK_ROW = {
@@ -25,7 +32,9 @@ export const BLANK_ROW = {
 export function parseNumericResult(text) {
   const [, symbol, number] = RESULT_PATTERN.exec(text.trim());
   const value = normalizeDecimal(number);
-  return value === null ? null : { value, comparator: COMPARATORS[symbol] ?? null };
+  return value === null
+    ? null
+    : { value, comparator: COMPARATORS[symbol] ?? null };
 }
 
 function createValueRow(value, formatDecimal) {
@@ -52,7 +61,9 @@ function createUnreadLineRow({ text }, lineIndex) {
 /** `report` is undefined for results that are entered without a file. */
 export function createFormValues(report, formatDecimal) {
   const rows = [
-    ...(report?.values ?? []).map(value => createValueRow(value, formatDecimal)),
+    ...(report?.values ?? []).map(value =>
+      createValueRow(value, formatDecimal),
+    ),
     ...(report?.unreadLines ?? []).map(createUnreadLineRow),
   ];
   return {
@@ -64,8 +75,16 @@ export function createFormValues(report, formatDecimal) {
 
 /** A row that was added and left empty is not a result. */
 export function isKeptRow(row) {
-  const isBlank = [row.name, row.result, row.unit, row.refLow, row.refHigh].every(text => !text.trim());
-  return !row.isRemoved && (row.valueId !== null || row.reason !== null || !isBlank);
+  const isBlank = [
+    row.name,
+    row.result,
+    row.unit,
+    row.refLow,
+    row.refHigh,
+  ].every(text => !text.trim());
+  return (
+    !row.isRemoved && (row.valueId !== null || row.reason !== null || !isBlank)
+  );
 }
 
 function toValueInput(row) {
@@ -81,5 +100,9 @@ function toValueInput(row) {
 }
 
 export function toResultsInput({ labDate, labName, rows }) {
-  return { labDate, labName: labName.trim() || null, values: rows.filter(isKeptRow).map(toValueInput) };
+  return {
+    labDate,
+    labName: labName.trim() || null,
+    values: rows.filter(isKeptRow).map(toValueInput),
+  };
 }

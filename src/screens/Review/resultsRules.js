@@ -13,7 +13,9 @@ function findNumberProblem(text, decimal, decimalSeparator) {
   }
   // "250,000" in English and "250.000" in German would otherwise be saved as 250.
   const separator = THOUSANDS_PATTERN.exec(text)?.[1];
-  return separator && separator !== decimalSeparator ? 'review:errors.thousands' : null;
+  return separator && separator !== decimalSeparator
+    ? 'review:errors.thousands'
+    : null;
 }
 
 function findResultProblem({ result, isText }, decimalSeparator) {
@@ -24,16 +26,24 @@ function findResultProblem({ result, isText }, decimalSeparator) {
   if (isText && !numericResult) {
     return null;
   }
-  return findNumberProblem(result, numericResult?.value ?? null, decimalSeparator);
+  return findNumberProblem(
+    result,
+    numericResult?.value ?? null,
+    decimalSeparator,
+  );
 }
 
 function findBoundProblem(text, decimalSeparator) {
-  return text.trim() ? findNumberProblem(text, normalizeDecimal(text), decimalSeparator) : null;
+  return text.trim()
+    ? findNumberProblem(text, normalizeDecimal(text), decimalSeparator)
+    : null;
 }
 
 function findOrderProblem({ refLow, refHigh }) {
   const [low, high] = [refLow, refHigh].map(normalizeDecimal);
-  return low !== null && high !== null && Number(low) > Number(high) ? 'review:errors.rangeOrder' : null;
+  return low !== null && high !== null && Number(low) > Number(high)
+    ? 'review:errors.rangeOrder'
+    : null;
 }
 
 function findDateProblem(labDate) {
@@ -49,14 +59,20 @@ export function findRowProblems(row, decimalSeparator) {
     name: row.name.trim() ? null : 'review:errors.nameRequired',
     result: findResultProblem(row, decimalSeparator),
     refLow: findBoundProblem(row.refLow, decimalSeparator),
-    refHigh: findBoundProblem(row.refHigh, decimalSeparator) ?? findOrderProblem(row),
+    refHigh:
+      findBoundProblem(row.refHigh, decimalSeparator) ?? findOrderProblem(row),
   };
-  return isKeptRow(row) ? Object.fromEntries(Object.entries(problems).filter(([, key]) => key)) : {};
+  return isKeptRow(row)
+    ? Object.fromEntries(Object.entries(problems).filter(([, key]) => key))
+    : {};
 }
 
 /** Returns a react-hook-form resolver. Field rules would skip the rows that are collapsed. */
 export function createResultsResolver(t, decimalSeparator) {
-  const toError = key => ({ type: 'validate', message: t(key, { separator: decimalSeparator }) });
+  const toError = key => ({
+    type: 'validate',
+    message: t(key, { separator: decimalSeparator }),
+  });
 
   return values => {
     const errors = {};
@@ -65,7 +81,9 @@ export function createResultsResolver(t, decimalSeparator) {
       errors.labDate = toError(dateProblem);
     }
     values.rows.forEach((row, index) => {
-      for (const [field, key] of Object.entries(findRowProblems(row, decimalSeparator))) {
+      for (const [field, key] of Object.entries(
+        findRowProblems(row, decimalSeparator),
+      )) {
         errors.rows ??= [];
         errors.rows[index] = { ...errors.rows[index], [field]: toError(key) };
       }

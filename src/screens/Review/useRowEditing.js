@@ -8,10 +8,14 @@ import { BLANK_ROW } from './resultsForm';
  */
 export function useRowEditing({ control, setValue, clearErrors }) {
   const { fields: rows, append } = useFieldArray({ control, name: 'rows' });
-  const [openIndex, setOpenIndex] = useState(() => rows.findIndex(row => row.reason || !row.valueId));
+  const [openIndex, setOpenIndex] = useState(() =>
+    rows.findIndex(row => row.reason || !row.valueId),
+  );
   const [seenIndexes, setSeenIndexes] = useState([openIndex]);
   const [scrollRequest, setScrollRequest] = useState(null);
-  const uncheckedIndexes = rows.flatMap((row, index) => (row.reason && !seenIndexes.includes(index) ? [index] : []));
+  const uncheckedIndexes = rows.flatMap((row, index) =>
+    row.reason && !seenIndexes.includes(index) ? [index] : [],
+  );
 
   const showRow = index => {
     setOpenIndex(index);
@@ -19,7 +23,8 @@ export function useRowEditing({ control, setValue, clearErrors }) {
     setScrollRequest({ target: 'openRow' });
   };
 
-  const setIsRemoved = (index, isRemoved) => setValue(`rows.${index}.isRemoved`, isRemoved, { shouldDirty: true });
+  const setIsRemoved = (index, isRemoved) =>
+    setValue(`rows.${index}.isRemoved`, isRemoved, { shouldDirty: true });
 
   return {
     rows,

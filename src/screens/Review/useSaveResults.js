@@ -1,13 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
-import { useCreateManualReportMutation, useSaveResultsMutation } from '../../api/generated/endpoints';
+import {
+  useCreateManualReportMutation,
+  useSaveResultsMutation,
+} from '../../api/generated/endpoints';
 import { selectActiveProfileId } from '../../store/account';
 import { selectReportsToReview } from '../../store/reports/selectors';
 
 function showReport(navigation, reportId) {
   const previousRoute = navigation.getState().routes.at(-2);
-  if (previousRoute?.name === 'ReportDetail' && previousRoute.params.reportId === reportId) {
+  if (
+    previousRoute?.name === 'ReportDetail' &&
+    previousRoute.params.reportId === reportId
+  ) {
     navigation.goBack();
   } else {
     navigation.replace('ReportDetail', { reportId });
@@ -24,9 +30,15 @@ export function useSaveResults(report, isReview) {
   const reportsToReview = useSelector(selectReportsToReview);
   const [saveResults, saveState] = useSaveResultsMutation();
   const [createManualReport, createState] = useCreateManualReportMutation();
-  const { data: savedReport, error, isLoading } = report ? saveState : createState;
+  const {
+    data: savedReport,
+    error,
+    isLoading,
+  } = report ? saveState : createState;
   const savedReportId = savedReport?.id;
-  const nextReportId = isReview ? reportsToReview.find(({ id }) => id !== report.id)?.id : undefined;
+  const nextReportId = isReview
+    ? reportsToReview.find(({ id }) => id !== report.id)?.id
+    : undefined;
 
   useEffect(() => {
     if (!savedReportId || !navigation.isFocused()) {
@@ -42,7 +54,15 @@ export function useSaveResults(report, isReview) {
   const save = resultsInput =>
     report
       ? saveResults({ reportId: report.id, resultsInput })
-      : createManualReport({ manualReportInput: { ...resultsInput, profileId } });
+      : createManualReport({
+          manualReportInput: { ...resultsInput, profileId },
+        });
 
-  return { save, error, isLoading, isSaved: Boolean(savedReportId), hasNextReport: Boolean(nextReportId) };
+  return {
+    save,
+    error,
+    isLoading,
+    isSaved: Boolean(savedReportId),
+    hasNextReport: Boolean(nextReportId),
+  };
 }

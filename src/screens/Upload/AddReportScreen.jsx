@@ -1,7 +1,9 @@
+import PenLine from 'lucide-react-native/icons/pen-line';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import Button from '../../components/Button';
 import CardRow from '../../components/CardRow';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
@@ -66,6 +68,15 @@ export default function AddReportScreen({ navigation, route }) {
         data={items}
         keyExtractor={({ upload }) => upload.id}
         ListHeaderComponent={header}
+        ListFooterComponent={
+          <Button
+            variant="link"
+            icon={PenLine}
+            label={t('reports:enterByHand')}
+            onPress={() => navigation.navigate('Review')}
+            style={tw`mt-2 self-center`}
+          />
+        }
         ListEmptyComponent={CaptureTips}
         renderItem={({ item, index }) => (
           <CardRow isFirst={index === 0} isLast={index === items.length - 1}>
