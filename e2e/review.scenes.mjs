@@ -1,12 +1,10 @@
-import { test } from './support/fixtures.mjs';
+import { getButton, test } from './support/fixtures.mjs';
 import {
   createBlankPhoto,
   DOUBTFUL_ROWS,
   openReport,
   openReview,
 } from './support/review.mjs';
-
-const clickButton = (page, name) => page.getByRole('button', { name }).click();
 
 test('review', async ({ page, account, t, capture }) => {
   await account.addReport({
@@ -17,7 +15,7 @@ test('review', async ({ page, account, t, capture }) => {
   await page.getByRole('button', { name: t('review:crop.enlarge') }).waitFor();
   await capture('review', { height: 1100 });
 
-  await clickButton(page, t('reports:viewOriginal'));
+  await getButton(page, t('reports:viewOriginal')).click();
   await page.getByLabel(t('review:original.photo')).waitFor();
   await capture('original');
 });
@@ -37,22 +35,22 @@ test('review of someone else’s undated report', async ({
   await openReview(page, account, t);
   await capture('review-mismatch');
 
-  await clickButton(page, t('reports:move.action'));
+  await getButton(page, t('reports:move.action')).click();
   await capture('review-move');
 });
 
 test('manual entry', async ({ page, account, t, capture }) => {
   await account.addReport({ file: await createBlankPhoto(page) });
   await openReport(page, account, t, 'failed');
-  await clickButton(page, t('reports:enterByHand'));
+  await getButton(page, t('reports:enterByHand')).click();
   await page.getByLabel(t('review:fields.name'), { exact: true }).fill('ferr');
-  await clickButton(page, t('save'));
+  await getButton(page, t('save')).click();
   await capture('manual-entry');
 });
 
 test('password', async ({ page, account, t, capture }) => {
   await account.addReport({ password: '12041990' });
   await openReport(page, account, t, 'failed');
-  await clickButton(page, t('reports:password.enter'));
+  await getButton(page, t('reports:password.enter')).click();
   await capture('pdf-password');
 });

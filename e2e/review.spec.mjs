@@ -1,6 +1,7 @@
 import {
   ANALYSIS_TIMEOUT_MS,
   expect,
+  getButton,
   openAddReport,
   test,
 } from './support/fixtures.mjs';
@@ -12,18 +13,17 @@ import {
 } from './support/review.mjs';
 
 const getField = (page, label) => page.getByLabel(label, { exact: true });
-const clickButton = (page, name) => page.getByRole('button', { name }).click();
 
 async function enterFerritin(page) {
-  await clickButton(page, 'Date of the sample');
+  await getButton(page, 'Date of the sample').click();
   await getField(page, 'Date of the sample').fill('2026-03-05');
   await getField(page, 'Name').fill('ferr');
-  await clickButton(page, /^Ferritin$/);
+  await getButton(page, /^Ferritin$/).click();
   await getField(page, 'Value').fill('11,5');
   await getField(page, 'Unit').fill('ng/mL');
   await getField(page, 'Range from').fill('15');
   await getField(page, 'Range to').fill('150');
-  await clickButton(page, 'Save');
+  await getButton(page, 'Save').click();
 }
 
 test('a doubtful value is corrected beside its crop and flagged again', async ({
@@ -38,7 +38,7 @@ test('a doubtful value is corrected beside its crop and flagged again', async ({
   ).toBeVisible();
 
   await getField(page, 'Value').fill('4.3');
-  await clickButton(page, 'Confirm values');
+  await getButton(page, 'Confirm values').click();
 
   await expect(
     page.getByLabel(/^Potassium, 4\.3 mmol\/L, In range/),
@@ -57,10 +57,10 @@ test('someone else’s report is moved to their profile', async ({
   await account.addReport({ headerLines: ['Sex: Male'] });
   await openReview(page, account, t);
 
-  await clickButton(page, 'Move to another profile');
-  await clickButton(page, /Dad/);
+  await getButton(page, 'Move to another profile').click();
+  await getButton(page, /Dad/).click();
   await expect(page.getByText(t('review:mismatch.title'))).toBeHidden();
-  await clickButton(page, 'Confirm values');
+  await getButton(page, 'Confirm values').click();
 
   await expect(page.getByText('Values saved.')).toBeVisible();
   expect(await account.listRecords('reports', profile)).toMatchObject([
@@ -71,7 +71,7 @@ test('someone else’s report is moved to their profile', async ({
 test('an unreadable photo is entered by hand', async ({ page, account, t }) => {
   await account.addReport({ file: await createBlankPhoto(page) });
   await openReport(page, account, t, 'failed');
-  await clickButton(page, 'Enter values by hand');
+  await getButton(page, 'Enter values by hand').click();
   await expect(page.getByLabel('Photo of the report')).toBeVisible();
 
   await enterFerritin(page);
@@ -81,7 +81,7 @@ test('an unreadable photo is entered by hand', async ({ page, account, t }) => {
 
 test('a result is entered without any file', async ({ page, account }) => {
   await openAddReport(page, account);
-  await clickButton(page, 'Enter values by hand');
+  await getButton(page, 'Enter values by hand').click();
 
   await enterFerritin(page);
 
@@ -97,10 +97,10 @@ test('a protected PDF is read once its password is given', async ({
 }) => {
   await account.addReport({ password: '12041990' });
   await openReport(page, account, t, 'failed');
-  await clickButton(page, 'Enter password');
+  await getButton(page, 'Enter password').click();
 
   await getField(page, 'PDF password').fill('12041990');
-  await clickButton(page, 'Unlock and read');
+  await getButton(page, 'Unlock and read').click();
 
   await expect(
     page.getByLabel(/^Ferritin, 11 ng\/mL, Low,/).last(),
@@ -110,7 +110,7 @@ test('a protected PDF is read once its password is given', async ({
 test('the original photo zooms in', async ({ page, account, t }) => {
   await account.addReport({ format: 'jpeg', rows: DOUBTFUL_ROWS });
   await openReport(page, account, t, 'needs_review');
-  await clickButton(page, 'View original');
+  await getButton(page, 'View original').click();
   const photo = page.getByLabel('Photo of the report');
   const { width } = await photo.boundingBox();
 
