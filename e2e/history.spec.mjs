@@ -64,6 +64,22 @@ test('acceptance 11: deleting a report removes its trend points', async ({
   await expect(getButton(page, /^9 Jun 2026/)).toHaveCount(0);
 });
 
+test('a result equal to a bound is drawn on the edge of the band', async ({
+  page,
+  account,
+}) => {
+  await account.addReport({ rows: buildFerritinRows('15') });
+  await openApp(page, account);
+  await getButton(page, /^Ferritin, 15 ng\/mL/).click();
+  const chart = page.getByRole('img', { name: /Ferritin/ });
+
+  const dot = await chart.locator('circle').last().boundingBox();
+  const band = await chart.locator('rect').first().boundingBox();
+
+  expect(dot.y + dot.height / 2).toBeCloseTo(band.y + band.height, 0);
+  expect(dot.x + dot.width / 2).toBeCloseTo(band.x + band.width / 2, 0);
+});
+
 test('a report is shared in the language chosen for it', async ({
   page,
   account,

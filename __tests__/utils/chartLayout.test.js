@@ -1,4 +1,5 @@
 import {
+  computeSparklineDomain,
   computeValueDomain,
   createScale,
   listBandSteps,
@@ -37,6 +38,12 @@ describe('computeValueDomain', () => {
 
   it('has a height when every value is zero', () => {
     expect(computeValueDomain([0, 0], [])).toEqual([-1, 1]);
+  });
+});
+
+describe('computeSparklineDomain', () => {
+  it('does not stretch a small change over the full height', () => {
+    expect(computeSparklineDomain([98, 100])).toEqual([89, 109]);
   });
 });
 

@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
 import { useRef, useState } from 'react';
@@ -77,6 +78,7 @@ export default function ShareSheet({
             key={value}
             role="radio"
             label={label}
+            icon={value === language ? Check : undefined}
             isSelected={value === language}
             onPress={() => setChosenLanguage(value)}
           />

@@ -44,9 +44,11 @@ export default function TrendRow({ history, showsDate = false }) {
           {details.join(' · ')}
         </Text>
       </View>
-      <View style={tw`ml-auto shrink flex-row items-center gap-3`}>
+      <View style={tw`ml-auto shrink flex-row items-center gap-2`}>
         <Sparkline points={points} color={FLAG_APPEARANCE[result.flag].tone} />
-        <FlagChip flag={result.flag} />
+        <View style={tw`min-w-21 shrink flex-row justify-end`}>
+          <FlagChip flag={result.flag} />
+        </View>
       </View>
     </Touchable>
   );

@@ -115,3 +115,11 @@ export function findNearestPoint(points, x, y) {
     getDistance(point) < getDistance(nearest) ? point : nearest,
   );
 }
+
+/** Returns the extent of `values`, widened so that a change of a few percent looks small. */
+export function computeSparklineDomain(values) {
+  const [lowest, highest] = getExtent(values);
+  const padding =
+    Math.max(0, Math.abs(highest) * MIN_SPAN_SHARE - (highest - lowest)) / 2;
+  return [lowest - padding, highest + padding];
+}

@@ -5,7 +5,7 @@ import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 import { useTheme } from '../../context/ThemeContext';
 
 // With this headroom and no axes, gifted-charts puts value 0 exactly `height` below its top.
-const ALIGNING_HEADROOM = 11;
+const ALIGNING_HEADROOM = 1;
 const MIN_DOT_SPACING = 9;
 const DOT_RADIUS = 4;
 const LAST_DOT_RADIUS = 6;

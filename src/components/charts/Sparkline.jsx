@@ -1,6 +1,10 @@
 import Svg, { Circle, Polyline } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
-import { createScale, getExtent } from '../../utils/chartLayout';
+import {
+  computeSparklineDomain,
+  createScale,
+  getExtent,
+} from '../../utils/chartLayout';
 
 const DOT_RADIUS = 3;
 
@@ -20,10 +24,10 @@ export default function Sparkline({
     DOT_RADIUS,
     width - DOT_RADIUS,
   ]);
-  const getY = createScale(getExtent(points.map(point => point.value)), [
-    height - DOT_RADIUS,
-    DOT_RADIUS,
-  ]);
+  const getY = createScale(
+    computeSparklineDomain(points.map(point => point.value)),
+    [height - DOT_RADIUS, DOT_RADIUS],
+  );
   const lastPoint = points[points.length - 1];
 
   return (

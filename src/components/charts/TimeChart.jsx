@@ -54,7 +54,7 @@ function computeAxes(series, timeDomain) {
 function Plot({ series, axes, getY, width, height }) {
   const { tw } = useTheme();
   const { formatDate } = useFormat();
-  const [touch, setTouch] = useState(null);
+  const [selectedPoint, setSelectedPoint] = useState(null);
   const getX = useMemo(
     () => createScale(axes.timeDomain, [EDGE_INSET, width - EDGE_INSET]),
     [axes, width],
@@ -76,16 +76,13 @@ function Plot({ series, axes, getY, width, height }) {
     Math.max(2, Math.floor(width / TIME_LABEL_WIDTH) + 1),
   );
 
-  const selectPoint = ({ nativeEvent }) => {
-    const points = lines.flatMap(line => line.points);
-    setTouch({
-      lines,
-      point: findNearestPoint(
-        points,
-        nativeEvent.locationX,
-        nativeEvent.locationY,
-      ),
-    });
+  const points = lines.flatMap(line => line.points);
+  const findTouchedPoint = ({ nativeEvent }) =>
+    findNearestPoint(points, nativeEvent.locationX, nativeEvent.locationY);
+
+  const togglePoint = event => {
+    const point = findTouchedPoint(event);
+    setSelectedPoint(point === selectedPoint ? null : point);
   };
 
   return (
@@ -119,15 +116,15 @@ function Plot({ series, axes, getY, width, height }) {
           {formatDate(new Date(time), timeTicks.dateStyle)}
         </Text>
       ))}
-      {touch?.lines === lines && (
-        <ChartTooltip point={touch.point} width={width} height={height} />
+      {points.includes(selectedPoint) && (
+        <ChartTooltip point={selectedPoint} width={width} height={height} />
       )}
       <View
         testID="chart-touch-area"
         onStartShouldSetResponder={() => true}
-        onResponderGrant={selectPoint}
-        onResponderMove={selectPoint}
-        onResponderTerminate={() => setTouch(null)}
+        onResponderGrant={togglePoint}
+        onResponderMove={event => setSelectedPoint(findTouchedPoint(event))}
+        onResponderTerminate={() => setSelectedPoint(null)}
         style={tw`absolute inset-0`}
       />
     </>

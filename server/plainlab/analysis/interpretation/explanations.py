@@ -49,12 +49,13 @@ def write_short_explanation(facts: ExplanationInput) -> str:
 
 
 def write_full_explanation(facts: ExplanationInput) -> str:
-    """Return paragraphs separated by a blank line: the test, this result, and what it may relate to."""
+    """Return paragraphs separated by a blank line: the test, this result, its range, its meaning, its factors."""
     paragraphs = [
         facts.text.about if facts.text else render_template("explanation.outside_catalog", facts.context.language),
-        join_sentences([_describe_result(facts), *_describe_range(facts), *_describe_cycle(facts)]),
-        join_sentences(_describe_change(facts)),
+        join_sentences([_describe_result(facts), *_describe_change(facts)]),
+        join_sentences([*_describe_range(facts), *_describe_cycle(facts)]),
         join_sentences(_describe_meaning(facts)),
+        facts.text.factors if facts.text else None,
     ]
     return "\n\n".join(filter(None, paragraphs))
 
@@ -121,10 +122,10 @@ def _describe_meaning(facts: ExplanationInput) -> list[str]:
     is_finding = facts.position.flag is not Flag.UNKNOWN and not facts.position.is_inside_range
     closing = [render_template("explanation.ask_doctor", facts.context.language)] if is_finding else []
     if side is None:
-        return [text.factors, *closing]
+        return closing
     audiences = _list_audiences(facts.context)
     remarks = [remark.text for remark in text.remarks if remark.flag == side and remark.audience in audiences]
-    return [text.low if side is Flag.LOW else text.high, *remarks, text.factors, *closing]
+    return [text.low if side is Flag.LOW else text.high, *remarks, *closing]
 
 
 def _get_side(facts: ExplanationInput) -> Flag | None:

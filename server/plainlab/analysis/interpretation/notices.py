@@ -43,7 +43,7 @@ def select_notice(
 def describe_notice(notice: Notice, names: str, lab_date: date | None, today: date, language: Language) -> str:
     """The wording depends on `today`, so it is written when it is shown and never stored."""
     is_old = lab_date is not None and (today - lab_date).days > RECENT_REPORT_DAYS
-    key = "critical_old" if notice is Notice.CRITICAL and is_old else notice
+    key = "old" if is_old else notice
     return render_template(f"notice.{key}", language, names=names)
 
 

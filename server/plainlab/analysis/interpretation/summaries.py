@@ -1,22 +1,25 @@
 """The summary of one report, and the overall summary of a history."""
 
+from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import timedelta
 from itertools import pairwise
 
 from plainlab.analysis.interpretation.comparisons import DatedRow, Direction
-from plainlab.analysis.interpretation.formatting import format_names, join_sentences
+from plainlab.analysis.interpretation.formatting import format_names
 from plainlab.analysis.interpretation.values import InterpretedValue, interpret_value, rank_values
 from plainlab.catalog.templates import render_template
 from plainlab.enums import Flag, Language
 
 # A steady rise or fall is one across this many results.
 TREND_RESULT_COUNT = 3
-MAX_TREND_SENTENCE_COUNT = 2
 MAX_WATCHED_COUNT = 5
 # Counted back from the newest report, not from today, so that a stored summary stays true.
 SUMMARY_PERIOD = timedelta(days=730)
+
+_REPORT_TOPICS = ("urgent", "low", "high", "discuss", "back_in_range", "near_bound")
+_HISTORY_TOPICS = ("urgent", "falling", "rising", "low", "high", "discuss", "back_in_range")
 
 
 @dataclass(frozen=True, slots=True)
@@ -35,8 +38,7 @@ def summarize_report(values: Sequence[InterpretedValue], language: Language) -> 
     ranked_values = rank_values(values)
     if not ranked_values:
         return Summary("", "")
-    sentences = _list_sentences(ranked_values, {}, language)
-    return Summary(_write_headline(ranked_values, language), join_sentences(sentences))
+    return Summary(_write_headline(ranked_values, language), _write_text(ranked_values, _REPORT_TOPICS, {}, language))
 
 
 def summarize_history(histories: Sequence[Sequence[DatedRow]], language: Language) -> HistorySummary:
@@ -44,17 +46,17 @@ def summarize_history(histories: Sequence[Sequence[DatedRow]], language: Languag
     newest_date = max(history[-1].lab_date for history in histories)
     current_histories = [history for history in histories if newest_date - history[-1].lab_date <= SUMMARY_PERIOD]
     latest_values = []
-    trend_keys = {}
+    trend_topics = {}
     for history in current_histories:
         steps = _interpret_last_steps(history)
         latest_values.append(steps[-1])
-        if trend_key := _get_trend_key(steps):
-            trend_keys[steps[-1].row.analyte_code] = trend_key
+        if trend_topic := _get_trend_topic(steps):
+            trend_topics[steps[-1].row.analyte_code] = trend_topic
     ranked_values = rank_values(latest_values)
-    sentences = _list_sentences(ranked_values, trend_keys, language, names_near_bound=False)
+    text = _write_text(ranked_values, _HISTORY_TOPICS, trend_topics, language)
     watched_values = [value for value in ranked_values if value.is_finding or value.position.is_near_bound]
     return HistorySummary(
-        Summary(_write_headline(ranked_values, language), join_sentences(sentences)),
+        Summary(_write_headline(ranked_values, language), text),
         [value.row.analyte_code for value in watched_values[:MAX_WATCHED_COUNT]],
     )
 
@@ -66,7 +68,7 @@ def _interpret_last_steps(history: Sequence[DatedRow]) -> list[InterpretedValue]
     return [interpret_value(current.row, current.context, previous) for previous, current in pairs]
 
 
-def _get_trend_key(steps: Sequence[InterpretedValue]) -> str | None:
+def _get_trend_topic(steps: Sequence[InterpretedValue]) -> str | None:
     changes = [step.change for step in steps if step.change and not step.change.is_phase_different]
     if len(changes) < TREND_RESULT_COUNT - 1 or steps[-1].notice:
         return None
@@ -92,30 +94,24 @@ def _write_headline(ranked_values: Sequence[InterpretedValue], language: Languag
     return render_template(f"headline.{key}", language)
 
 
-def _list_sentences(
+def _write_text(
     ranked_values: Sequence[InterpretedValue],
-    trend_keys: Mapping[str, str],
+    topics: Sequence[str],
+    trend_topics: Mapping[str, str],
     language: Language,
-    *,
-    names_near_bound: bool = True,
-) -> list[str]:
-    trending = [value for value in ranked_values if value.row.analyte_code in trend_keys][:MAX_TREND_SENTENCE_COUNT]
-    topics = ["low", "high", "discuss", "back_in_range", *(["near_bound"] if names_near_bound else [])]
-    other_values = [value for value in ranked_values if value not in trending]
-    sentences = _describe_topic("urgent", other_values, language)
-    for value in trending:
-        key = f"summary.{trend_keys[value.row.analyte_code]}"
-        sentences.append(render_template(key, language, name=value.display_name, count=TREND_RESULT_COUNT))
-    for topic in topics:
-        sentences += _describe_topic(topic, other_values, language)
+) -> str:
+    """Write one line for each of `topics` that has results. `trend_topics` overrides an analyte's topic."""
+    names_by_topic = defaultdict(list)
+    for value in ranked_values:
+        names_by_topic[trend_topics.get(value.row.analyte_code) or _get_topic(value)].append(value.display_name)
+    lines = [
+        render_template(f"summary.{topic}", language, names=format_names(names, language), count=TREND_RESULT_COUNT)
+        for topic in topics
+        if (names := names_by_topic[topic])
+    ]
     if unknown_count := sum(value.flag is Flag.UNKNOWN for value in ranked_values):
-        sentences.append(render_template("summary.unknown", language, count=unknown_count))
-    return sentences or [render_template("summary.nothing_stands_out", language)]
-
-
-def _describe_topic(topic: str, values: Sequence[InterpretedValue], language: Language) -> list[str]:
-    names = [value.display_name for value in values if _get_topic(value) == topic]
-    return [render_template(f"summary.{topic}", language, names=format_names(names, language))] if names else []
+        lines.append(render_template("summary.unknown", language, count=unknown_count))
+    return "\n".join(lines) or render_template("summary.nothing_stands_out", language)
 
 
 def _get_topic(value: InterpretedValue) -> str:

@@ -60,7 +60,7 @@ def test_child_gets_no_adult_remark():
 
 def test_full_explanation_names_the_previous_result():
     value = interpret_value(LOW_FERRITIN, WOMAN, build_previous(build_row("ferritin", "24", "ng/mL")))
-    assert "It fell from 24 ng/mL on 9 June 2026." in value.full_explanation
+    assert "That is down from 24 ng/mL on 9 June 2026." in value.full_explanation
 
 
 def test_numbers_keep_their_decimals_and_follow_the_language():

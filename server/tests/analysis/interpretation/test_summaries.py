@@ -31,7 +31,12 @@ def test_summary_names_what_is_outside_the_range():
 
 def test_result_with_a_notice_leads_the_summary():
     summary = summarize_rows(*NORMAL_ROWS, build_row("alt", "400", "U/L", "<41"))
-    assert summary.headline == "A result is worth showing a doctor soon"
+    assert summary.headline == "A result is worth showing a doctor"
+
+
+def test_row_without_a_range_yields_to_the_same_test_in_another_unit():
+    summary = summarize_rows(build_row("calcium", "96", "mg/L"), build_row("calcium", "2.40", "mmol/L", "2.15-2.55"))
+    assert summary.headline == "All results are in range"
 
 
 def test_unknown_results_are_counted_and_not_called_in_range():

@@ -64,7 +64,7 @@ explanation:
 notice:
   soon: "{names}: so weit vom Üblichen entfernt, dass Sie bald ärztlichen Rat einholen sollten."
   critical: "{names}: Bitte wenden Sie sich noch heute an eine Arztpraxis oder das Labor."
-  critical_old: "{names}: Bitte stellen Sie sicher, dass eine Ärztin oder ein Arzt dieses Ergebnis gesehen hat."
+  old: "{names}: Bitte stellen Sie sicher, dass eine Ärztin oder ein Arzt dieses Ergebnis gesehen hat."
 question:
   low: "{name}: Der Wert ist mit {value} niedrig. Woran könnte das liegen?"
   high: "{name}: Der Wert ist mit {value} erhöht. Woran könnte das liegen?"
@@ -84,7 +84,7 @@ finding:
   discuss: "{name} ({value})"
 headline:
   critical: Ein Ergebnis muss ärztlich angesehen werden
-  soon: Ein Ergebnis sollte bald ärztlich besprochen werden
+  soon: Ein Ergebnis sollte ärztlich besprochen werden
   all_in_range: Alle Werte liegen im Referenzbereich
   most_in_range: Die meisten Werte liegen im Referenzbereich
   some_outside: Einige Werte verdienen einen Blick
@@ -96,8 +96,8 @@ summary:
   discuss: "Zum Besprechen: {names}."
   near_bound: "Im Bereich, aber nahe an einer Grenze: {names}."
   back_in_range: "Wieder im Referenzbereich: {names}."
-  falling: "{name}: Der Wert ist über die letzten {count} Messungen gesunken und liegt unter dem Referenzbereich."
-  rising: "{name}: Der Wert ist über die letzten {count} Messungen gestiegen und liegt über dem Referenzbereich."
+  falling: "Über die letzten {count} Messungen gesunken und jetzt niedrig: {names}."
+  rising: "Über die letzten {count} Messungen gestiegen und jetzt erhöht: {names}."
   nothing_stands_out: Gemessen an den Bereichen des Labors fällt nichts auf.
   unknown:
     one: "{count} Ergebnis ließ sich mit keinem Bereich vergleichen."

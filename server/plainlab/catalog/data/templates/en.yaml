@@ -55,8 +55,8 @@ cycle:
   general_range: The lab printed no separate range for that time, so this one may not apply.
   different_phases: The two tests were taken in different phases of the cycle, so a difference is expected.
 change:
-  rose: It rose from {previous} on {date}.
-  fell: It fell from {previous} on {date}.
+  rose: That is up from {previous} on {date}.
+  fell: That is down from {previous} on {date}.
   unchanged: It is the same as on {date}.
   not_comparable: It can’t be compared directly with the result from {date}.
   back_in_range: Back in range since the last test.
@@ -66,7 +66,7 @@ explanation:
 notice:
   soon: "{names}: far enough from the usual level to see a doctor soon."
   critical: "{names}: please contact a doctor or the lab today."
-  critical_old: "{names}: please make sure that a doctor has seen this result."
+  old: "{names}: please make sure that a doctor has seen this result."
 question:
   low: "{name} came back low, at {value}. What could explain that?"
   high: "{name} came back high, at {value}. What could explain that?"
@@ -86,7 +86,7 @@ finding:
   discuss: "{name} ({value})"
 headline:
   critical: A result needs a doctor’s attention
-  soon: A result is worth showing a doctor soon
+  soon: A result is worth showing a doctor
   all_in_range: All results are in range
   most_in_range: Most results are in range
   some_outside: Some results are worth a look
@@ -98,8 +98,8 @@ summary:
   discuss: "Worth discussing: {names}."
   near_bound: "In range, but close to a limit: {names}."
   back_in_range: "Back in range: {names}."
-  falling: "{name} fell over the last {count} tests, to below the lab’s range."
-  rising: "{name} rose over the last {count} tests, to above the lab’s range."
+  falling: "{names} fell over the last {count} tests, to below the lab’s range."
+  rising: "{names} rose over the last {count} tests, to above the lab’s range."
   nothing_stands_out: Nothing stands out against the lab’s ranges.
   unknown:
     one: "{count} result couldn’t be checked against a range."

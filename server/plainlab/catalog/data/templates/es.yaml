@@ -64,7 +64,7 @@ explanation:
 notice:
   soon: "{names}: se aleja lo bastante de lo habitual como para consultar pronto a un médico."
   critical: "{names}: póngase en contacto hoy con un médico o con el laboratorio."
-  critical_old: "{names}: asegúrese de que un médico haya visto este resultado."
+  old: "{names}: asegúrese de que un médico haya visto este resultado."
 question:
   low: "{name}: el valor salió bajo, {value}. ¿A qué podría deberse?"
   high: "{name}: el valor salió alto, {value}. ¿A qué podría deberse?"
@@ -84,7 +84,7 @@ finding:
   discuss: "{name} ({value})"
 headline:
   critical: Un resultado necesita atención médica
-  soon: Conviene mostrar pronto un resultado a un médico
+  soon: Conviene mostrar un resultado a un médico
   all_in_range: Todos los resultados están dentro del rango
   most_in_range: La mayoría de los resultados está dentro del rango
   some_outside: Algunos resultados merecen atención
@@ -96,8 +96,8 @@ summary:
   discuss: "Conviene comentar: {names}."
   near_bound: "Dentro del rango, pero cerca de un límite: {names}."
   back_in_range: "De nuevo dentro del rango: {names}."
-  falling: "{name}: el valor ha ido bajando en los últimos {count} análisis y está por debajo del rango."
-  rising: "{name}: el valor ha ido subiendo en los últimos {count} análisis y está por encima del rango."
+  falling: "En descenso en los últimos {count} análisis y por debajo del rango: {names}."
+  rising: "En aumento en los últimos {count} análisis y por encima del rango: {names}."
   nothing_stands_out: Nada destaca frente a los rangos del laboratorio.
   unknown:
     one: "{count} resultado no se pudo comparar con un rango."
