@@ -53,7 +53,8 @@ def is_result(result: Result, is_in_table: bool) -> bool:
     if result.columns.get_inferred_box(Role.RESULT) and not (result.references or result.unit):
         return result.kind is Kind.QUALITATIVE and result.is_detached and _is_known(result)
     if _is_known(result):
-        return result.is_detached or is_in_table or result.kind is Kind.QUALITATIVE
+        is_whole_line = not result.remainder and len(result.line.cells) == 1
+        return result.is_detached or is_in_table or is_whole_line or result.kind is Kind.QUALITATIVE
     has_companion = result.unit is not None or bool(result.references)
     return is_in_table and (has_companion or result.kind is Kind.QUALITATIVE)
 

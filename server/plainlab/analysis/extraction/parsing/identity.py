@@ -6,8 +6,8 @@ from dataclasses import replace
 from plainlab.analysis.extraction.parsing.names import clean_name
 from plainlab.analysis.extraction.parsing.numbers import parse_number
 from plainlab.analysis.extraction.parsing.references import Reference
-from plainlab.catalog.conversion import is_plausible
 from plainlab.analysis.printed import PrintedRow
+from plainlab.catalog.conversion import is_plausible
 from plainlab.catalog.matching import derive_analyte_code, match_analyte
 from plainlab.catalog.units import DIMENSIONLESS, parse_unit
 from plainlab.enums import Specimen

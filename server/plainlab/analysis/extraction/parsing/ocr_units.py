@@ -38,14 +38,14 @@ def restore_unit(
     for text in texts:
         for analyte in analytes:
             if (repaired := repair_unit(text, analyte)) and fits(repaired, analyte):
-                return UnitGuess(_restore_gram(repaired, analyte), is_certain=True)
+                return UnitGuess(_restore_case(repaired, analyte), is_certain=True)
     repaired = repair_unit(unit, analytes[0] if analytes else None)
     guesses = [guess for analyte in analytes if (guess := guess_unit(texts, analyte, numbers, style.units))]
     certain_guesses = [guess for guess in guesses if guess.is_certain]
     if len({guess.text for guess in certain_guesses}) == 1 and not _is_complete(repaired):
-        return UnitGuess(_restore_gram(certain_guesses[0].text, analytes[0]), is_certain=True)
+        return UnitGuess(_restore_case(certain_guesses[0].text, analytes[0]), is_certain=True)
     if guesses and not _is_complete(repaired):
-        return UnitGuess((certain_guesses or guesses)[0].text, is_certain=False)
+        return UnitGuess(_restore_case((certain_guesses or guesses)[0].text, analytes[0]), is_certain=False)
     return UnitGuess(repaired or unit, is_certain=repaired is not None)
 
 
@@ -55,10 +55,10 @@ def _propose_unit(fitting_units: list[str], result: Result) -> UnitGuess:
     return UnitGuess(fitting_units[0] if is_unique else "", is_certain=False)
 
 
-def _restore_gram(unit: str, analyte: Analyte) -> str:
-    """OCR confuses the case of "г", and "Г/л" would be 10^9/L."""
-    is_gram = unit.startswith(("G", "Г")) and resolve_unit(unit, analyte) != parse_unit(unit)
-    return unit[0].lower() + unit[1:] if is_gram else unit
+def _restore_case(unit: str, analyte: Analyte) -> str:
+    """OCR confuses "г/л", which is grams, with "Г/л", which is 10^9/L."""
+    is_case_wrong = resolve_unit(unit, analyte) != parse_unit(unit)
+    return unit[0].swapcase() + unit[1:] if is_case_wrong else unit
 
 
 def _is_complete(unit: str | None) -> bool:

@@ -47,7 +47,7 @@ def split_ranges(line: str) -> list[LabelledRange]:
     """Return the ranges of one line. Labels precede their ranges unless the line opens with a range."""
     spans = scan_text(line)
     expressions = []
-    for span, following in zip(spans, [*spans[1:], None], strict=True):
+    for span, following in zip(spans, [*spans[1:], None], strict=False):
         if span.bounds:
             unit = following if following and following.kind is Kind.UNIT else None
             expressions.append((span.bounds, line[unit.start : unit.end] if unit else "", (unit or span).end))

@@ -9,7 +9,12 @@ from plainlab.analysis.extraction.parsing.enumerations import split_enumerations
 from plainlab.analysis.extraction.parsing.letterhead import detect_language, find_lab_name, find_sex
 from plainlab.analysis.extraction.parsing.lines import build_lines
 from plainlab.analysis.extraction.parsing.panes import order_panes
-from plainlab.analysis.extraction.parsing.report_dates import find_labelled_dates, has_unread_collection_date, select_birth_date, select_lab_date
+from plainlab.analysis.extraction.parsing.report_dates import (
+    find_labelled_dates,
+    has_unread_collection_date,
+    select_birth_date,
+    select_lab_date,
+)
 from plainlab.analysis.extraction.parsing.row_set import drop_repeated_rows, resolve_comparator_flags
 from plainlab.analysis.extraction.parsing.rows import build_rows
 from plainlab.analysis.extraction.parsing.style import detect_style

@@ -150,7 +150,8 @@ def _scan_unit(text: str, position: int) -> Span | None:
         candidate = text[position:end]
         if not re.search(r"[^\d\s.,()\[\]]", candidate) or re.search(r"\s[(\[.]+$|\s[HLhl]$", candidate):
             continue
-        if parse_unit(candidate):
+        # A lone "M" after a range is a sex far more often than a million.
+        if parse_unit(candidate) and candidate.strip("()") not in ("M", "М", "m", "м"):
             return Span(Kind.UNIT, position, end)
     return None
 

@@ -1,0 +1,111 @@
+"""Which number of a line is the result."""
+
+from datetime import date
+
+import pytest
+
+from tests.support.pages import describe_rows, parse_text
+
+SODIUM = "Sodium | 140 | mmol/L | 135..145"
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Sodium      140      mmol/L     135 - 145",
+        "Sodium      135 - 145      mmol/L     140",
+        "Sodium      140      135 - 145 mmol/L",
+        "Sodium      140 (mmol/L)      (135-145)",
+        "Sodium 140 mmol/L [135 - 145]",
+        "Sodium (mmol/L)     140     135-145",
+        "12   Sodium     ISE     140     mmol/L    135-145",
+    ],
+)
+def test_any_column_order_is_read_without_a_header(text):
+    assert describe_rows(parse_text(text)) == [SODIUM]
+
+
+def test_previous_result_column_is_ignored():
+    report = parse_text("""
+        Test       Previous    Result    Units     Range
+        Sodium     131         140       mmol/L    135-145
+        Potassium  4.1                   mmol/L    3.5-5.1
+    """)
+    assert describe_rows(report) == [SODIUM]
+
+
+def test_header_holds_on_the_next_page():
+    header = "Test       Previous    Result    Units     Range"
+    assert describe_rows(parse_text(header, "Sodium     131         140       mmol/L    135-145")) == [SODIUM]
+
+
+@pytest.mark.parametrize(
+    ("dates", "values"), [("12.01.23   02.02.24", "131        140"), ("02.02.24   12.01.23", "140        131")]
+)
+def test_cumulative_table_gives_its_newest_column(dates, values):
+    report = parse_text(f"""
+        Test       Units     Range      {dates}
+        Sodium     mmol/L    135-145    {values}
+    """)
+    assert (describe_rows(report), report.lab_date) == ([SODIUM], date(2024, 2, 2))
+
+
+def test_value_is_read_from_any_of_the_low_normal_and_high_columns():
+    report = parse_text("""
+        Prueba     Bajo    Dentro    Sobre    Límites de referencia
+        Sodio      131                        135 - 145 meq/L
+        Glucosa                      105      70 - 99 mg/dL
+    """)
+    assert describe_rows(report) == ["Sodio | 131 | meq/L | 135..145", "Glucosa | 105 | mg/dL | 70..99"]
+
+
+def test_bounds_are_read_from_columns_of_their_own():
+    report = parse_text("""
+        Parameter    Ergebnis   Einheit   Min     Max
+        Natrium      141        mmol/l    135     145
+        CRP          1,2        mg/l              5
+    """)
+    assert describe_rows(report) == ["Natrium | 141 | mmol/l | 135..145", "CRP | 1.2 | mg/l | ..5"]
+
+
+def test_percentage_and_count_on_one_line_are_two_rows():
+    report = parse_text("Neutrophils    60 %    40 - 70    4.2 10^3/uL    2.0 - 7.0")
+    assert describe_rows(report) == ["Neutrophils | 60 | % | 40..70", "Neutrophils | 4.2 | 10^3/uL | 2.0..7.0"]
+
+
+def test_tables_side_by_side_are_read_one_after_the_other():
+    report = parse_text("""
+        Sodium      140   mmol/L   135-145        Glucose     5.1   mmol/L   3.9-5.6
+        Potassium   4.1   mmol/L   3.5-5.1        Urea        4.4   mmol/L   2.5-7.8
+    """)
+    assert [row.printed_name for row in report.rows] == ["Sodium", "Potassium", "Glucose", "Urea"]
+
+
+def test_results_listed_in_a_sentence_are_rows():
+    report = parse_text("Labor: Leukozyten 6,2 /nl (4-10), Hb 13,5 g/dl, CRP <5 mg/l.")
+    assert describe_rows(report) == ["Leukozyten | 6.2 | /nl | 4..10", "Hb | 13.5 | g/dl |", "CRP | <5 | mg/l |"]
+
+
+@pytest.mark.parametrize(
+    "line",
+    [
+        "Age:         54 years",
+        "Phone        5550100417",
+        "Method: ECLIA 503",
+        "With triglycerides above 400 mg/dL the test should be repeated after fasting.",
+        "Cholesterol  <200     200-239    >240",
+        "Ferritin              ng/mL      30-400",
+        "Ferritin     pending",
+    ],
+)
+def test_line_that_only_resembles_a_result_gives_no_row(line):
+    report = parse_text(f"""
+        Test         Result   Units      Range
+        Sodium       140      mmol/L     135-145
+        {line}
+    """)
+    assert describe_rows(report) == [SODIUM]
+
+
+def test_result_printed_twice_is_one_row():
+    assert describe_rows(parse_text("Sodium    140    mmol/L", "Sodium    140    mmol/L    135-145")) == [SODIUM]

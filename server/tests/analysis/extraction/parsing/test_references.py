@@ -1,0 +1,92 @@
+"""Which ranges belong to a row."""
+
+from decimal import Decimal
+
+from plainlab.enums import CyclePhase, Sex
+from tests.support.pages import describe_rows, parse_row, parse_text
+
+
+def list_bounds(row):
+    return [(str(printed.low), str(printed.high)) for printed in row.ranges]
+
+
+def test_range_cell_continues_on_the_following_lines():
+    row = parse_row("""
+        Креатинін    114    мкмоль/л    Жінки: 44 - 80
+                                        Чоловіки: 62 - 106
+                                        Метод: кінетичний, модуль 503
+    """)
+    assert [printed.sex for printed in row.ranges] == [Sex.FEMALE, Sex.MALE]
+
+
+def test_range_cell_surrounds_a_centred_value():
+    report = parse_text("""
+        Показник     Результат    Одиниці     Референтні значення
+                                              Діти: 7 - 140
+        Феритин      45           нг/мл       Чоловіки: 30 - 400
+                                              Жінки: 13 - 150
+        Залізо       15           мкмоль/л    5,8 - 34,5
+    """)
+    assert [len(row.ranges) for row in report.rows] == [3, 1]
+
+
+def test_sex_in_a_column_of_its_own_labels_the_range():
+    row = parse_row("""
+        Гемоглобин    135    М   130-160    г/л
+                             Ж   120-140
+    """)
+    assert [printed.sex for printed in row.ranges] == [Sex.MALE, Sex.FEMALE]
+
+
+def test_remarks_under_a_row_give_its_ranges():
+    row = parse_row("""
+        FSH                    6.6     IU/l
+          Follikelphase 3.5 - 12.5 IU/l
+          Lutealphase 1.7 - 7.7 IU/l
+    """)
+    assert [printed.cycle_phase for printed in row.ranges] == [CyclePhase.FOLLICULAR, CyclePhase.LUTEAL]
+
+
+def test_remarks_continue_on_the_next_page():
+    (row,) = parse_text("PSA     2,46    ng/ml    < 2,0 (< 49 a)", "Labor Nord\n     50-59 Jahre < 3,5 ng/ml").rows
+    assert list_bounds(row) == [("None", "2.0"), ("None", "3.5")]
+
+
+def test_guideline_under_a_row_does_not_replace_its_own_range():
+    row = parse_row("LDL cholesterol     131    mg/dL    <130\n  Optimal: <100")
+    assert list_bounds(row) == [("None", "130")]
+
+
+def test_tier_table_gives_each_unit_its_own_column():
+    report = parse_text("""
+        HbA1c        5.2 %      33 mmol/mol
+        < 5.7        < 39           Normal
+        5.7 - 6.2    39 - 44        Prediabetes
+    """)
+    assert describe_rows(report) == ["HbA1c | 5.2 | % | ..5.7", "HbA1c | 33 | mmol/mol | ..39"]
+
+
+def test_range_in_thousands_is_converted_to_the_unit_of_the_value():
+    assert list_bounds(parse_row("WBC    6200 /uL    4.0 - 10.5 x10^3/uL")) == [("4000", "10500")]
+
+
+def test_range_in_lakhs_is_converted_to_the_unit_of_the_value():
+    assert list_bounds(parse_row("Platelets    2,50,000 /cumm    1.5 - 4.5 lakhs")) == [("150000", "450000")]
+
+
+def test_three_decimals_are_kept_where_the_other_bound_shows_the_separator():
+    row = parse_row("TSH     2,150    µUI/mL    0,550 - 4,780")
+    assert (row.value, row.ranges[0].high) == (Decimal("2.150"), Decimal("4.780"))
+
+
+def test_age_bands_that_share_a_year_do_not_overlap():
+    row = parse_row("""
+        Сечовина    8.1    ммоль/л    18-60 років: 2.1 - 7.1
+                                      60-90 років: 2.9 - 8.2
+    """)
+    assert row.ranges[0].max_age_years == 60
+
+
+def test_range_for_a_special_case_keeps_its_label():
+    row = parse_row("CEA    2.1    ng/mL    Non-smokers: <3.8; Smokers: <5.5")
+    assert [printed.special_condition for printed in row.ranges] == [None, "Smokers"]

@@ -1,0 +1,75 @@
+import pytest
+
+from plainlab.analysis.printed import RowReviewReason
+from tests.support.pages import parse_row, parse_text
+
+HEADER = "Test          Result   Units     Range"
+
+
+def find_reason(line, is_ocr=True):
+    return parse_row(f"{HEADER}\n{line}", is_ocr).review_reason
+
+
+@pytest.mark.parametrize(
+    "line",
+    [
+        "Potassium     4.1      mmol/L    3.5-5.1",
+        "Potassium     5.9 H    mmol/L    3.5-5.1",
+        "Nitrite       Negative           Negative",
+    ],
+)
+def test_consistent_row_needs_no_review(line):
+    assert find_reason(line) is None
+
+
+def test_value_that_ocr_candidates_dispute_needs_review():
+    assert find_reason("Potassium     4.1¿     mmol/L    3.5-5.1") is RowReviewReason.UNCERTAIN_VALUE
+
+
+def test_bound_that_ocr_candidates_dispute_needs_review():
+    assert find_reason("Potassium     4.1      mmol/L    3.5-5.1¿") is RowReviewReason.UNCERTAIN_RANGE
+
+
+def test_whole_number_above_a_decimal_range_may_have_lost_its_point():
+    assert find_reason("WBC           58       10^9/L    4.0-10.0") is RowReviewReason.DECIMAL_POINT
+
+
+def test_text_layer_cannot_lose_a_point():
+    assert find_reason("WBC           58       10^9/L    4.0-10.0", is_ocr=False) is None
+
+
+def test_extra_digit_on_an_abnormal_value_may_be_an_arrow():
+    assert find_reason("Potassium     5.61     mmol/L    3.5-5.1") is RowReviewReason.UNCERTAIN_VALUE
+
+
+def test_bound_that_lost_its_point_needs_review():
+    assert find_reason("Potassium     4.1      mmol/L    3.5-51") is RowReviewReason.UNCERTAIN_RANGE
+
+
+def test_ocr_name_outside_the_catalog_needs_review():
+    assert find_reason("Qzorvane      4.1      mmol/L    3.5-5.1") is RowReviewReason.UNCERTAIN_NAME
+
+
+def test_unit_that_ocr_missed_needs_review():
+    assert find_reason("Potassium     4.1                3.5-5.1") is RowReviewReason.UNCERTAIN_UNIT
+
+
+def test_impossible_value_needs_review():
+    assert find_reason("Sodium        14       mmol/L    135-145", is_ocr=False) is RowReviewReason.IMPLAUSIBLE_VALUE
+
+
+def test_bounds_out_of_order_need_review():
+    assert find_reason("Potassium     4.1      mmol/L    35-5.1", is_ocr=False) is RowReviewReason.UNCERTAIN_RANGE
+
+
+def test_tiers_without_a_normal_one_need_review():
+    line = "Glucose       105      mg/dL     Prediabetes 100-125"
+    assert find_reason(line, is_ocr=False) is RowReviewReason.UNCERTAIN_RANGE
+
+
+def test_lab_flag_on_a_value_in_range_needs_review():
+    assert find_reason("Potassium     4.1 H    mmol/L    3.5-5.1", is_ocr=False) is RowReviewReason.FLAG_MISMATCH
+
+
+def test_two_numbers_without_a_header_need_review():
+    assert parse_text("Potassium    4.1    4.6    3.5-5.1").rows[0].review_reason is RowReviewReason.UNCERTAIN_VALUE

@@ -1,0 +1,34 @@
+from plainlab.analysis.extraction.page import Box
+from plainlab.analysis.extraction.parsing.report import parse_pages
+from tests.support.pages import build_page, parse_text
+
+TABLE = """
+Test          Result   Units     Range
+Sodium        140      mmol/L    135-145
+Chloride      101      mmol/L    95-110
+"""
+
+
+def list_unread(line, is_ocr):
+    return [unread.text for unread in parse_text(TABLE + line, is_ocr=is_ocr).unread_lines]
+
+
+def test_row_whose_value_ocr_missed_is_reported():
+    assert list_unread("Potassium              mmol/L    3.5-5.1", is_ocr=True) == ["Potassium mmol/L 3.5-5.1"]
+
+
+def test_empty_cell_of_a_text_layer_is_not_reported():
+    assert list_unread("Potassium              mmol/L    3.5-5.1", is_ocr=False) == []
+
+
+def test_value_without_a_name_is_reported():
+    assert list_unread("              4.1      mmol/L    3.5-5.1", is_ocr=True) == ["4.1 mmol/L 3.5-5.1"]
+
+
+def test_name_beside_illegible_ink_is_reported():
+    page = build_page(TABLE + "Potassium", is_ocr=True, illegible_boxes=(Box(100, 86, 115, 96),))
+    assert [unread.text for unread in parse_pages([page]).unread_lines] == ["Potassium"]
+
+
+def test_pending_result_is_not_reported():
+    assert list_unread("Potassium     pending  mmol/L    3.5-5.1", is_ocr=True) == []
