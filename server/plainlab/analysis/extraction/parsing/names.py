@@ -34,7 +34,7 @@ def find_analyte_code(text: str, is_ocr: bool = False) -> str | None:
 
 def is_generic_name(text: str) -> bool:
     """Tell whether `text` is a word such as "Result" that stands for the test named in the heading above."""
-    return match_whole("labels", text) == "generic"
+    return match_whole("labels", text) == "generic" and not text[0].islower()
 
 
 def is_label(text: str) -> bool:
