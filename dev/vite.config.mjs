@@ -23,7 +23,7 @@ const workletsPlugin = {
   enforce: 'pre',
   transform: {
     filter: {
-      id: { include: /\.(js|jsx|mjs)$/, exclude: /\.cache\/vite/ },
+      id: { include: /\.(js|jsx|mjs)$/, exclude: /\.cache\/vite|react-dom/ },
       code: /['"]worklet['"]|useAnimated|useDerivedValue|Gesture\b/,
     },
     async handler(code, id) {
