@@ -1,19 +1,18 @@
 """The likeliest unit behind OCR text that is too damaged for `repair_unit`."""
 
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
-from decimal import Decimal
 from functools import cache, lru_cache
 
 from plainlab.catalog.analytes import Analyte
-from plainlab.catalog.conversion import is_plausible, is_unit_expected, resolve_unit
+from plainlab.catalog.conversion import is_unit_expected, resolve_unit
 from plainlab.catalog.data_files import read_data_file
 from plainlab.catalog.unit_repair import CYRILLIC_LETTER, fold_shape
 
 # An unrelated character costs 1.
 CONFUSION_COST = 0.3
 GAP_COST = 0.8
-SEEN_UNIT_BONUS = 0.4
+SEEN_UNIT_BONUS = 0.5
 OTHER_SCRIPT_COST = 0.6
 MIN_CERTAIN_MARGIN = 0.5
 # Per character of the spelling.
@@ -30,21 +29,19 @@ class UnitGuess:
 
 
 def guess_unit(
-    ocr_texts: Sequence[str], analyte: Analyte, numbers: Sequence[Decimal], seen_units: Sequence[str]
+    ocr_texts: Sequence[str], analyte: Analyte, fits: Callable[[str], bool], seen_units: Sequence[str]
 ) -> UnitGuess | None:
-    """Return the spelling nearest to any of `ocr_texts` in which `numbers` are plausible for `analyte`.
+    """Return the spelling nearest to any of `ocr_texts` among the units of `analyte` that `fits` accepts.
 
     `seen_units` are the legible units of the same report, whose spellings and script are preferred.
     """
     shapes = [fold_shape(text) for text in ocr_texts if len(text) <= MAX_TEXT_LENGTH]
-    is_cyrillic = 2 * sum(bool(CYRILLIC_LETTER.search(unit)) for unit in seen_units) > len(seen_units)
     seen_shapes = {fold_shape(unit) for unit in seen_units}
     costs = {}
     for spelling in dict.fromkeys([*seen_units, *_list_spellings()]) if shapes else ():
-        if is_unit_expected(spelling, analyte) and all(is_plausible(n, spelling, analyte.code) for n in numbers):
+        if is_unit_expected(spelling, analyte) and fits(spelling):
             shape = fold_shape(spelling)
-            is_other_script = bool(CYRILLIC_LETTER.search(spelling)) != is_cyrillic and spelling != "%"
-            prior = OTHER_SCRIPT_COST * is_other_script - SEEN_UNIT_BONUS * (shape in seen_shapes)
+            prior = OTHER_SCRIPT_COST * is_other_script(spelling, seen_units) - SEEN_UNIT_BONUS * (shape in seen_shapes)
             costs[spelling] = min(_measure_damage(shape, ocr_shape) for ocr_shape in shapes) + prior
     best = min(costs, key=costs.__getitem__, default=None)
     if best is None or costs[best] > MAX_COST * max(2, len(fold_shape(best))):
@@ -52,6 +49,12 @@ def guess_unit(
     rival_costs = [cost for text, cost in costs.items() if resolve_unit(text, analyte) != resolve_unit(best, analyte)]
     is_distinct = all(cost - costs[best] >= MIN_CERTAIN_MARGIN for cost in rival_costs)
     return UnitGuess(best, is_distinct and costs[best] <= MAX_CERTAIN_COST * max(2, len(fold_shape(best))))
+
+
+def is_other_script(unit: str, seen_units: Sequence[str]) -> bool:
+    """Tell whether `unit` is in Latin letters although most of `seen_units` are in Cyrillic ones, or the reverse."""
+    is_cyrillic = 2 * sum(bool(CYRILLIC_LETTER.search(seen)) for seen in seen_units) > len(seen_units)
+    return unit != "%" and bool(CYRILLIC_LETTER.search(unit)) != is_cyrillic
 
 
 @lru_cache(maxsize=8192)

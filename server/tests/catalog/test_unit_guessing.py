@@ -1,11 +1,12 @@
 from decimal import Decimal
 
 from plainlab.catalog.analytes import get_analyte
+from plainlab.catalog.conversion import is_plausible
 from plainlab.catalog.unit_guessing import guess_unit
 
 
 def guess(text, code, number, seen_units=()):
-    return guess_unit([text], get_analyte(code), [Decimal(number)], seen_units)
+    return guess_unit([text], get_analyte(code), lambda unit: is_plausible(Decimal(number), unit, code), seen_units)
 
 
 def test_slash_read_as_a_letter_is_restored():

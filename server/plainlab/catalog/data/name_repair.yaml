@@ -13,3 +13,11 @@ substitutions:
   - ['\bT5H\b', TSH]
   - ['\b([HLV]+D)[I1|]\b', '\1L']
   - ['J[Il1]', Л]
+  - ['^[уy](?=-)', γ]
+  - ['^[ВB](?=-(?:ХГ|[hH]CG))', β]
+  - ['(?i)(?<=amin |амин |амін )[0О]\b', D]
+  - ['(?i)(?<=amina )[0O]\b', D]
+
+# The Latin letters that a Cyrillic model reads as each Cyrillic one. "Ш" also stands for "М/".
+latin_letters:
+  {А: A, В: BR, Е: EF, К: KR, М: MW, Н: H, О: ODG, Р: P, С: CG, Т: T, У: VY, Х: X, Ш: W, б: G, г: r, а: a, п: n}

@@ -29,7 +29,7 @@ synonyms:
   hemoglobin: [hemoglobin, haemoglobin, Hämoglobin, Hb, Hgb, гемоглобин]
   erythrocytes: [erythrocytes, RBC, RBCs, red blood cells, red blood cell, red cell, red cells, hematíes, glóbulos rojos, Ery, Erys,
     эритроциты, эритр, эр, ер, в эр, в эритроците, в эр-те, в еритроциті, в одном эритроците, в одному еритроциті]
-  leukocytes: [leukocytes, WBC, WBCs, white blood cells, white blood cell, white cell, white cells, glóbulos blancos, Leuko, лейкоциты]
+  leukocytes: [leukocytes, white blood count, WBC, WBCs, white blood cells, white blood cell, white cell, white cells, glóbulos blancos, Leuko, лейкоциты]
   platelets: [platelets, PLT, thrombocytes, plaquetas, plaquetar, plaquetario, тромбоциты]
   mean: [mean, average, medio, media, mittleres, mittl, средний, ср, сред, средн, середній, сер]
   corpuscular: [corpuscular, corp, corpusc, korp, globular, корпускулярный]
@@ -105,7 +105,7 @@ ignored:
    direct ISE, CLIA, ECLIA, CMIA, ELISA, EIA, ИФА, ІФА, ИХЛА, LC-MS, NaF, EDTA, fluoride, фторид, Friedewald, Фридвальду, Westergren,
    Вестергрену, Панченкову, Clauss, Клауссу, c. subst, c. masa, c. massa, c. cat, c. nom, c. arb, c. sust, fr. vol, fr. nom, fr. subst,
    modified, qual, IA, MS, IFA, ion, estimación, Formel, formula, формула, формуле, формулою, enzymatisch, nü, nach Westergren,
-   i. Serum, i. Plasma, 3rd generation, 4th generation]
+   observation, i. Serum, i. Plasma, 3rd generation, 4th generation]
 
 # Words of tests outside the catalog that are spelled almost like a word inside it. They are never corrected.
 other_tests:

@@ -51,6 +51,8 @@ spellings:
    µU/mL, µkat/L, mm/h, mm/hr, mL/min, mL/min/1.73m², L/L, mg/g, mg/mmol, µg/g, mOsm/kg, /µL, /nL, /pL, /mm³, /cumm,
    /HPF, /LPF, 10^9/L, 10^12/L, 10^3/µL, 10^6/µL, 10^3/mm³, 10^6/mm³, x10^9/L, x10^12/L, x10^3/µL, x10^6/µL,
    x10^3/mm³, x10^6/mm³, x10E3/uL, x10E6/uL, mill/cumm, million/cumm, lakhs/cumm, thou/mm3, K/µL, M/µL,
+   Tsd/µl, Mio/µl, Gpt/l, Tpt/l, mIE/l, µIE/ml, mil/mm³, mill/mm³, millones/µL, miles/µL, cells/cumm, Thousand/uL,
+   Million/uL, cells/uL, 10*9/L, 10*12/L, /campo,
    г/л, г/дл, мг/л, мг/дл, мкг/л, мкг/дл, мкг/мл, нг/мл, нг/дл, нг/л, пг/мл, пг, фл, ммоль/л, мкмоль/л, нмоль/л,
    пмоль/л, ммоль/моль, Ед/л, Ед/мл, Е/л, Од/л, Од/мл, МЕ/л, МЕ/мл, МО/л, МО/мл, мМЕ/л, мМЕ/мл, мМО/л, мМО/мл,
    мкМЕ/мл, мкМО/мл, мЕд/л, мкЕд/мл, мкОд/мл, мм/ч, мм/час, мм/год, мл/мин, мл/мин/1.73м², мл/хв/1.73м², л/л, Т/л,

@@ -1,9 +1,10 @@
 """The label of a range: for whom it holds, and which tier it is."""
 
 from dataclasses import dataclass
+from functools import lru_cache
 
 from plainlab.analysis.extraction.parsing.ages import find_age_spans
-from plainlab.analysis.extraction.parsing.text import count_words
+from plainlab.analysis.extraction.parsing.text import TEXT_CACHE_SIZE, count_words
 from plainlab.analysis.extraction.parsing.vocabulary import find_terms, remove_terms
 from plainlab.enums import CyclePhase, ReproductiveState, Sex
 
@@ -36,6 +37,7 @@ class Condition:
         return bool(self.has_age or self.sex or self.cycle_phase or self.reproductive_state)
 
 
+@lru_cache(maxsize=TEXT_CACHE_SIZE)
 def parse_condition(label: str) -> Condition:
     categories = [term.category for term in find_terms("conditions", label)]
     tiers = {term.category for term in find_terms("tiers", label)}

@@ -2,13 +2,11 @@
 
 import re
 from collections.abc import Sequence
-from datetime import timedelta
 
-from plainlab.analysis.extraction.parsing.report_dates import DateOrder, LabelledDate
+from plainlab.analysis.extraction.parsing.report_dates import MAX_TURNAROUND, DateOrder, LabelledDate
 from plainlab.analysis.extraction.parsing.vocabulary import find_terms
 from plainlab.enums import Language
 
-MAX_TURNAROUND = timedelta(days=14)
 _EVENT_LABELS = ("collection", "receipt", "order", "report")
 _US_ADDRESS = re.compile(r"[a-zA-Z], [A-Z]{2},? \d{5}\b(?!\d)|\(\d{3}\) ?\d{3}-\d{4}|\b\d{3}-\d{3}-\d{4}\b")
 

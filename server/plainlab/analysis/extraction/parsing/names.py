@@ -1,10 +1,12 @@
 """What a text in the name column is: a test, a form field, a note or a range's label."""
 
 import re
+from functools import lru_cache
 
 from plainlab.analysis.extraction.parsing.conditions import parse_condition
-from plainlab.analysis.extraction.parsing.text import LETTER
+from plainlab.analysis.extraction.parsing.text import LETTER, TEXT_CACHE_SIZE
 from plainlab.analysis.extraction.parsing.vocabulary import match_start, match_whole
+from plainlab.catalog.abbreviations import restore_abbreviations
 from plainlab.catalog.matching import match_analyte
 from plainlab.enums import Specimen
 
@@ -25,9 +27,10 @@ def is_known_name(text: str, is_ocr: bool = False) -> bool:
     return find_analyte_code(text, is_ocr) is not None
 
 
+@lru_cache(maxsize=TEXT_CACHE_SIZE)
 def find_analyte_code(text: str, is_ocr: bool = False) -> str | None:
     """Match a name without regard to its unit and section."""
-    name = clean_name(text)
+    name = restore_abbreviations(clean_name(text)) if is_ocr else clean_name(text)
     match = match_analyte(name, "", None, is_ocr) or match_analyte(name, "", Specimen.URINE, is_ocr)
     return match.code if match else None
 

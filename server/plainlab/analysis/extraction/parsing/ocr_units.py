@@ -1,5 +1,10 @@
 """Restores the unit of a row that OCR read."""
 
+from dataclasses import dataclass, replace
+from decimal import Decimal
+from functools import partial
+from itertools import product
+
 from plainlab.analysis.extraction.parsing.columns import Role
 from plainlab.analysis.extraction.parsing.numbers import is_ambiguous, parse_number
 from plainlab.analysis.extraction.parsing.references import Reference
@@ -8,15 +13,37 @@ from plainlab.analysis.extraction.parsing.style import ReportStyle
 from plainlab.analysis.extraction.parsing.text import fold_text
 from plainlab.analysis.extraction.parsing.tokens import Kind
 from plainlab.catalog.analytes import Analyte
-from plainlab.catalog.conversion import is_plausible, is_unit_expected, resolve_unit
+from plainlab.catalog.conversion import convert_to_canonical, is_plausible, is_unit_expected, resolve_unit
 from plainlab.catalog.matching import match_analyte
-from plainlab.catalog.unit_guessing import UnitGuess, guess_unit
+from plainlab.catalog.unit_guessing import UnitGuess, guess_unit, is_other_script
 from plainlab.catalog.unit_repair import repair_unit
 from plainlab.catalog.units import parse_unit
 from plainlab.enums import Specimen
 
 # A name such as "Lymphocytes" has a form for each of these; "" finds its usual form.
 _FORM_UNITS = ("", "%", "10^9/L", "/HPF")
+MAX_LIMIT_FACTOR = 2
+
+
+@dataclass(frozen=True, slots=True)
+class Magnitudes:
+    """The numbers of a row, which rule out the units in which they would be absurd."""
+
+    value: Decimal | None
+    normal_high: Decimal | None
+
+    def is_possible(self, unit: str, analyte: Analyte) -> bool:
+        number = self.normal_high or self.value
+        return is_unit_expected(unit, analyte) and (number is None or is_plausible(number, unit, analyte.code))
+
+    def is_likely(self, unit: str, analyte: Analyte) -> bool:
+        """A normal range does not end where the catalog sends a patient to the doctor."""
+        high = convert_to_canonical(self.normal_high, unit, analyte.code) if self.normal_high else None
+        limits = analyte.critical or analyte.doctor_soon
+        if high is None or limits is None:
+            return self.is_possible(unit, analyte)
+        is_inside = high >= (limits.low or 0) and (limits.high is None or high <= MAX_LIMIT_FACTOR * limits.high)
+        return is_inside and self.is_possible(unit, analyte)
 
 
 def restore_unit(
@@ -25,28 +52,51 @@ def restore_unit(
     """Return the unit that fits the analyte and its numbers and looks most like what was read."""
     matches = (match_analyte(name, form_unit, specimen, is_ocr=True) for form_unit in (unit, *_FORM_UNITS))
     analytes = list({match.code: match.analyte for match in matches if match}.values())
-    number_texts = [fold_text(result.value.text)] if result.kind is Kind.NUMBER else []
-    bound_texts = [labelled.bounds.high for labelled in reference.ranges[:1] if labelled.bounds.high]
-    numbers = [parse_number(text, ".") for text in bound_texts or number_texts if not is_ambiguous(text)]
-    texts = [unit, *(labelled.unit for labelled in reference.ranges if labelled.unit), *_list_alternatives(result)]
-
-    def fits(text: str, analyte: Analyte) -> bool:
-        return is_unit_expected(text, analyte) and all(is_plausible(n, text, analyte.code) for n in numbers)
-
+    magnitudes = _read_magnitudes(result, reference, style.decimal_separator)
     if not unit:
-        return _propose_unit([text for text in ("%", *style.units) if analytes and fits(text, analytes[0])], result)
-    for text in texts:
-        for analyte in analytes:
-            if (repaired := repair_unit(text, analyte)) and fits(repaired, analyte):
-                return UnitGuess(_restore_case(repaired, analyte), is_certain=True)
+        units = [u for u in ("%", *style.units) for analyte in analytes if magnitudes.is_likely(u, analyte)]
+        units = units if all(analyte.unit for analyte in analytes) else []
+        return _propose_unit(units, result)
+    texts = [unit, *(labelled.unit for labelled in reference.ranges if labelled.unit), *_list_alternatives(result)]
+    for text, analyte in product(texts, analytes):
+        if (repaired := repair_unit(text, analyte)) and magnitudes.is_possible(repaired, analyte):
+            return UnitGuess(_restore_case(_restore_script(repaired, analyte, style), analyte), is_certain=True)
     repaired = repair_unit(unit, analytes[0] if analytes else None)
-    guesses = [guess for analyte in analytes if (guess := guess_unit(texts, analyte, numbers, style.units))]
-    certain_guesses = [guess for guess in guesses if guess.is_certain]
-    if len({guess.text for guess in certain_guesses}) == 1 and not _is_complete(repaired):
-        return UnitGuess(_restore_case(certain_guesses[0].text, analytes[0]), is_certain=True)
-    if guesses and not _is_complete(repaired):
-        return UnitGuess(_restore_case((certain_guesses or guesses)[0].text, analytes[0]), is_certain=False)
-    return UnitGuess(repaired or unit, is_certain=repaired is not None)
+    guess = None if _is_complete(repaired) else _guess_for_forms(texts, analytes, magnitudes, style)
+    return guess or UnitGuess(repaired or unit, is_certain=repaired is not None)
+
+
+def _read_magnitudes(result: Result, reference: Reference, separator: str) -> Magnitudes:
+    def parse(text: str | None) -> Decimal | None:
+        is_unsettled = text is not None and is_ambiguous(text) and separator not in text
+        return parse_number(text, separator) if text and not is_unsettled else None
+
+    highs = (labelled.bounds.high for labelled in reference.ranges if not labelled.condition.is_abnormal_tier)
+    return Magnitudes(
+        parse(fold_text(result.value.text) if result.kind is Kind.NUMBER else None), parse(next(highs, None))
+    )
+
+
+def _guess_for_forms(
+    texts: list[str], analytes: list[Analyte], magnitudes: Magnitudes, style: ReportStyle
+) -> UnitGuess | None:
+    guesses = [
+        replace(guess, text=_restore_case(guess.text, analyte))
+        for analyte in analytes
+        if (guess := guess_unit(texts, analyte, partial(magnitudes.is_likely, analyte=analyte), style.units))
+    ]
+    certain_texts = [guess.text for guess in guesses if guess.is_certain]
+    if certain_texts:
+        return UnitGuess(certain_texts[0], is_certain=len(set(certain_texts)) == 1)
+    return guesses[0] if guesses else None
+
+
+def _restore_script(unit: str, analyte: Analyte, style: ReportStyle) -> str:
+    """Replace "T/L" by its look-alike "Т/л" in a report whose other units are Cyrillic."""
+    if not style.units or not is_other_script(unit, style.units):
+        return unit
+    guess = guess_unit([unit], analyte, lambda text: parse_unit(text) == parse_unit(unit), style.units)
+    return guess.text if guess and guess.is_certain else unit
 
 
 def _propose_unit(fitting_units: list[str], result: Result) -> UnitGuess:

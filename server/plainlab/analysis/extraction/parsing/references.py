@@ -13,7 +13,8 @@ from plainlab.analysis.extraction.parsing.names import find_analyte_code, is_con
 from plainlab.analysis.extraction.parsing.numbers import NUMBER
 from plainlab.analysis.extraction.parsing.ranges import LabelledRange, parse_ranges, split_ranges
 from plainlab.analysis.extraction.parsing.results import Result
-from plainlab.analysis.extraction.parsing.vocabulary import find_terms
+from plainlab.analysis.extraction.parsing.text import count_words, has_digit
+from plainlab.analysis.extraction.parsing.vocabulary import find_terms, match_whole
 
 MAX_UNKNOWN_WORD_COUNT = 4
 MAX_SKIPPED_LINE_COUNT = 4
@@ -26,7 +27,7 @@ _TWO_BOUNDS = re.compile(rf"[-+]?{NUMBER} (?:[-–—] )?[-+]?{NUMBER}")
 
 @dataclass(frozen=True, slots=True)
 class Reference:
-    # The text in the range column, line by line.
+    # The text of the range column and of the remarks that count, line by line.
     lines: tuple[str, ...]
     ranges: tuple[LabelledRange, ...]
     # The cells that the ranges were read from.
@@ -47,7 +48,8 @@ def collect_reference(block: Block, result_index: int, name_parts: Sequence[Cell
     if all(labelled.condition.depends_on_patient or labelled.condition.is_abnormal_tier for labelled in ranges):
         remarks = [r for r in _find_remarks(block, result_index, name_parts) if not set(r.words) & _list_words(cells)]
         remark_ranges = parse_ranges([remark.text for remark in remarks])
-        if remark_ranges:
+        if remark_ranges or any(_is_labelled_reference(remark.text) for remark in remarks):
+            lines += [remark.text for remark in remarks]
             ranges += [labelled for labelled in remark_ranges if not ranges or labelled.condition.is_recognised]
             cells += remarks
     return Reference(tuple(lines), tuple(ranges), tuple(cells))
@@ -135,7 +137,7 @@ def _find_remarks(block: Block, result_index: int, name_parts: Sequence[Cell]) -
         if find_analyte_code(cells[0].text) not in (None, own_code) and not split_ranges(cells[0].text):
             return
         remark = join_cells(_select_own_cells(cells, result_index, len(block.results)))
-        if _is_range_remark(remark.text) or is_condition(remark.text):
+        if _is_range_remark(remark.text) or is_condition(remark.text) or _is_labelled_reference(remark.text):
             skipped_count = 0
             yield remark
         elif skipped_count <= MAX_SKIPPED_LINE_COUNT and line.page is result.line.page:
@@ -163,6 +165,14 @@ def _is_range_remark(text: str) -> bool:
     is_recognised = any(labelled.condition.is_recognised for labelled in ranges)
     is_bracketed = len(ranges) == 1 and not ranges[0].label and text[0] in "(["
     return is_bracketed or (is_brief and is_recognised and (has_label or not is_label(text) or _opens_with_age(text)))
+
+
+def _is_labelled_reference(text: str) -> bool:
+    """Tell whether `text` is "Reference range: negative", or the same with a range that could not be parsed."""
+    label, _, content = text.rpartition(":")
+    has_content = has_digit(content) or bool(find_terms("qualitative", content))
+    is_short = count_words(content) <= MAX_UNKNOWN_WORD_COUNT
+    return has_content and is_short and match_whole("range_labels", label.rpartition(". ")[2]) == "label"
 
 
 def _opens_with_age(text: str) -> bool:

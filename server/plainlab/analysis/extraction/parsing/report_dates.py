@@ -13,12 +13,14 @@ from plainlab.analysis.extraction.parsing.vocabulary import find_terms, match_st
 from plainlab.analysis.printed import ReportReviewReason
 
 MAX_COLLECTION_SPREAD = timedelta(days=7)
+MAX_TURNAROUND = timedelta(days=14)
 # In heights of the text.
 MAX_CAPTION_PITCH = 2.5
 MAX_CAPTION_WORD_COUNT = 6
 # From the best evidence of when the sample was taken to the worst.
 _PRIORITIES = (("collection",), ("receipt", "order"), ("generic",), ("report",), ("print",), (None,))
-_YEAR = re.compile(r"20\d\d|\d[./]\d")
+_ISSUE_LABELS = ("report", "print")
+_YEAR = re.compile(r"20\d\d|\d[./:]\d")
 _BIRTH_MARK = re.compile(r"\*\s?$")
 
 
@@ -64,9 +66,20 @@ def select_lab_date(
         candidates = [d for d in dates if d.label in labels and d.printed.resolve(order.is_day_first) != birth_date]
         if column_date:
             candidates = [d for d in dates if d.printed.resolve(order.is_day_first) == column_date]
+        elif candidates and labels[0] in _ISSUE_LABELS:
+            candidates = _find_title_dates(dates, candidates[0], order) or candidates
         if candidates:
             return _select_candidate(candidates, order)
     return None, None
+
+
+def _find_title_dates(dates: Sequence[LabelledDate], issue: LabelledDate, order: DateOrder) -> list[LabelledDate]:
+    """A form's title carries the day of the test without a label, shortly before the day of issue."""
+    issue_date = issue.printed.resolve(order.is_day_first)
+    unlabelled = [labelled for labelled in dates if labelled.label is None]
+    return [
+        d for d in unlabelled if timedelta(0) <= issue_date - d.printed.resolve(order.is_day_first) <= MAX_TURNAROUND
+    ]
 
 
 def has_unread_collection_date(lines: Sequence[Line], dates: Sequence[LabelledDate]) -> bool:

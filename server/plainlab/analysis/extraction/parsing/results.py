@@ -86,10 +86,18 @@ def _read_name(line: Line, value_index: int, columns: Columns) -> tuple[Cell | N
     if not groups:
         return None, 0
 
-    def rank(group: list[Token]) -> tuple[bool, bool, bool]:
+    def rank(group: list[Token]) -> tuple[bool, bool, bool, int, float]:
         name = _join_group(group)
         is_in_column = columns.get_role(name.box) is Role.NAME
-        return is_in_column, is_known_name(name.text, line.page.is_ocr), len(name.text) >= MIN_NAME_LENGTH
+        is_known = is_known_name(name.text, line.page.is_ocr)
+        # Of a code and a name that are both known, the name is longer and comes later.
+        return (
+            is_in_column,
+            is_known,
+            len(name.text) >= MIN_NAME_LENGTH,
+            len(name.text) * is_known,
+            name.box.left * is_known,
+        )
 
     best_group = max(groups, key=rank)
     return _join_group(best_group), line.tokens.index(best_group[-1]) + 1
@@ -186,8 +194,14 @@ def _extend_value(line: Line, index: int) -> list[Token]:
 
 def _find_unit(tokens: list[Token], value: Token, line: Line, columns: Columns) -> list[Token]:
     """Prefer a unit outside the range, and the one nearest after the value."""
-    ordered = sorted(tokens, key=lambda token: (_follows_range(token, tokens), token.box.left < value.box.left))
-    for token in ordered:
+    ordered = sorted(
+        tokens,
+        key=lambda token: (
+            columns.get_role(token.box) in _RANGE_ROLES or _follows_range(token, tokens),
+            token.box.left < value.box.left,
+        ),
+    )
+    for token in (token for token in ordered if not (token.start == 0 and is_condition(token.text))):
         role = columns.get_role(token.box)
         cell_tokens = [other for other in tokens if other.cell is token.cell and other.start >= token.start]
         is_short = len(join_tokens(cell_tokens).text.split()) <= MAX_UNIT_WORD_COUNT

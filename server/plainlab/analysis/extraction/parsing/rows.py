@@ -19,12 +19,14 @@ from plainlab.analysis.extraction.parsing.sections import Section, advance_secti
 from plainlab.analysis.extraction.parsing.style import ReportStyle
 from plainlab.analysis.extraction.parsing.text import fold_text
 from plainlab.analysis.extraction.parsing.tokens import Kind
-from plainlab.analysis.extraction.parsing.vocabulary import find_category, remove_terms
+from plainlab.analysis.extraction.parsing.vocabulary import find_category
 from plainlab.analysis.extraction.parsing.wrapping import collect_name_parts, find_unit, join_name, measure_row_pitch
 from plainlab.analysis.printed import LabFlag, PrintedRange, PrintedRow, SourceRegion
+from plainlab.catalog.abbreviations import restore_abbreviations
 from plainlab.catalog.unit_guessing import UnitGuess
 from plainlab.enums import Specimen
 
+_RANGE_LABEL = re.compile(r"^\D*:")
 _GRADE = re.compile(r"[1-4] ?\+")
 
 
@@ -72,6 +74,7 @@ def _build_row(
     text_value = _read_text_value(result, reference)
     unit_text = result.unit.text if result.unit else next((r.unit for r in reference.ranges if r.unit), "")
     name, unit_text = separate_unit(join_name(name_parts), unit_text)
+    name = restore_abbreviations(name) if is_ocr else name
     unit = UnitGuess(unit_text, is_certain=True)
     if is_ocr and (unit_text or text_value is None):
         unit = restore_unit(name, unit_text, section.specimen, result, reference, style)
@@ -86,7 +89,7 @@ def _build_row(
         row,
         text_value=text_value,
         ranges=tuple(ranges) or _read_expectation(reference, is_text=text_value is not None),
-        ref_text="\n".join(_list_reference_lines(reference)) or None,
+        ref_text="\n".join(reference.lines) or None,
         lab_flag=read_lab_flag([mark for mark in result.flags if mark not in (text_value or "")]),
         panel=section.panel,
         source=build_region(result.line.page, box, result.value.box),
@@ -116,16 +119,11 @@ def _add_value(row: PrintedRow, result: Result, reference: Reference, separator:
 
 def _read_expectation(reference: Reference, is_text: bool) -> tuple[PrintedRange, ...]:
     text = " ".join(reference.lines)
-    expected_text = remove_terms("range_labels", text).strip(" :()[]-–—") if ":" in text else text.strip(" ()[]-–—")
+    expected_text = _RANGE_LABEL.sub("", text).strip(" ()[]-–—")
     if not expected_text or find_category("range_labels", text) == "pointer":
         return ()
     is_expectation = is_text or expected_text == "0" or find_category("qualitative", text) == "result"
     return (PrintedRange(text=text, expected_text=expected_text),) if is_expectation else ()
-
-
-def _list_reference_lines(reference: Reference) -> list[str]:
-    remarks = [cell.text for cell in reference.cells[len(reference.lines) :]]
-    return [*reference.lines, *remarks]
 
 
 def _resolve_leading_minus(row: PrintedRow) -> PrintedRow:

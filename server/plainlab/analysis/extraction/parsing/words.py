@@ -15,9 +15,11 @@ _SEPARATOR = re.compile(r"(?!(?<=\d)\.{3}\d)[.·]{3,}|…{2,}\.*|[-_=─—]{3,}
 _GAUGE = re.compile(r"(?=.*[-.·_])[^\w+]{6,}")
 _BULLET = re.compile(r"[·•_]{1,2}|\.\.")
 _FOOTNOTE_LABEL = re.compile(r"\d\)(?=[^\W\d]|$)")
-_DIGIT_LOOKALIKES = str.maketrans("OoОоlIЗзбS", "0000113365")
-_MISREAD_NUMBER = re.compile(r"(?=.*\d)[<>]?[\dOoОоlIЗзбS]+[.,][\dOoОоlIЗзбS]*[\dOoОо]|\d[\dOoОо]+")
-_SPECK = re.compile(r"(?<=\d)[`'‘’“”\"_](?=\D|$)(?!/)|^[`'‘’“”\"_]+(?=[\d<>])|(?<=\d)\.(?=[^\W\d]{1,4}/)")
+_DIGIT_LOOKALIKES = str.maketrans("OoОоlIЗзбS:;", "0000113365.,")
+_MISREAD_NUMBER = re.compile(r"(?=.*\d)[<>]?[\dOoОоlIЗзбS]+[.,][\dOoОоlIЗзбS]*[\dOoОо]|\d[\dOoОо]+|(?!1:)\d+[:;]\d")
+_SPECK = re.compile(
+    r"(?<=\d)[`'‘’“”\"_](?=\D|$)(?!/)|(?<=[.,]\d):(?=\w$)|^[`'‘’“”\"_]+(?=[\d<>])|(?<=:)\.(?=\d[.,])|(?<=\d)\.(?=[^\W\d]{1,4}/)"
+)
 
 
 def clean_words(page: Page) -> list[Word]:

@@ -3,6 +3,7 @@
 import re
 from decimal import Decimal
 
+from plainlab.analysis.extraction.parsing.names import is_condition
 from plainlab.analysis.extraction.parsing.ranges import split_ranges
 from plainlab.analysis.extraction.parsing.rows import ParsedRow
 from plainlab.analysis.extraction.parsing.tokens import Kind, scan_text
@@ -11,6 +12,7 @@ from plainlab.catalog.conversion import is_plausible
 
 # A value this many times beyond a two-sided range is probably in another unit than the range.
 MIN_SCALE_ERROR_FACTOR = 200
+_SHORT_NUMERIC_TEXT = re.compile(r"(?:.*: )?(?:\S )?[^\s:]*\d[^\s:]*(?: [^\s:]+){0,2}")
 
 
 def is_value_ambiguous(parsed: ParsedRow) -> bool:
@@ -61,8 +63,8 @@ def has_unread_number(line: str) -> bool:
 
 def _has_stray_number(line: str) -> bool:
     numbers = [line[span.start : span.end] for span in scan_text(line) if span.kind is Kind.NUMBER]
-    is_misread_range = re.fullmatch(r"\S*\d\S*(?: \S+){0,2}", line) is not None and not split_ranges(line)
-    return bool(re.search("[1-9]", line)) and (len(numbers) > 1 or (is_misread_range and ":" not in line))
+    is_misread_range = _SHORT_NUMERIC_TEXT.fullmatch(line) is not None and not split_ranges(line)
+    return bool(re.search("[1-9]", line)) and (len(numbers) > 1 or (is_misread_range and not is_condition(line)))
 
 
 def _is_on_other_scale(value: Decimal, printed: PrintedRange) -> bool:

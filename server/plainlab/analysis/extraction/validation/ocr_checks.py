@@ -6,6 +6,7 @@ from decimal import Decimal
 from plainlab.analysis.extraction.page import Word
 from plainlab.analysis.extraction.parsing.columns import Role
 from plainlab.analysis.extraction.parsing.numbers import count_decimals
+from plainlab.analysis.extraction.parsing.results import Result
 from plainlab.analysis.extraction.parsing.rows import ParsedRow
 from plainlab.analysis.extraction.parsing.text import has_digit
 from plainlab.analysis.extraction.parsing.tokens import Kind
@@ -36,7 +37,7 @@ def is_decimal_point_lost(parsed: ParsedRow) -> bool:
 
 def is_value_doubtful(parsed: ParsedRow) -> bool:
     row, result = parsed.row, parsed.result
-    if _is_disputed(result.value.words):
+    if _is_disputed(result.value.words) or _has_other_digits(result):
         return True
     if row.value is None:
         is_known_word = result.kind is not Kind.TEXT and match_whole("qualitative", result.value.text) is not None
@@ -75,8 +76,16 @@ def is_range_doubtful(parsed: ParsedRow) -> bool:
         return parsed.result.columns.has_role(Role.RANGE)
     if _is_disputed(word for cell in reference.cells for word in cell.words if _is_bound_word(word, row)):
         return True
-    has_unread_bound = any(has_unread_number(cell.text) for cell in reference.cells)
+    has_unread_bound = any(has_unread_number(line) for line in reference.lines)
     return has_unread_bound or any(_has_misread_bound(printed, row) for printed in _list_normal_ranges(row))
+
+
+def _has_other_digits(result: Result) -> bool:
+    """Tell whether the value was cut from a word whose other digits belong to neither its unit nor its range."""
+    parts = [result.value, *result.references, *filter(None, [result.unit, result.name])]
+    digit_count = sum(character.isdecimal() for word in result.value.words for character in word.text)
+    sharing_parts = [part for part in parts if set(part.words) & set(result.value.words)]
+    return digit_count > sum(character.isdecimal() for part in sharing_parts for character in part.text)
 
 
 def _is_disputed(words: Iterable[Word]) -> bool:

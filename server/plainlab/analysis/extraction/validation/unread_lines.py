@@ -35,7 +35,9 @@ def find_unread_lines(tables: Sequence[Table], rows: Sequence[ParsedRow]) -> tup
 def _looks_like_result(line: Line, columns: Columns) -> bool:
     name = line.cells[0].text
     if columns.get_role(line.cells[0].box) is Role.RESULT and line.tokens[0].kind is Kind.NUMBER:
-        return any(token.kind in RANGE_KINDS for token in line.tokens)
+        return any(
+            token.kind in RANGE_KINDS and token.cell is not line.cells[0] and token.start == 0 for token in line.tokens
+        )
     if (
         len(line.cells) == 1
         or not re.search(rf"{LETTER}{{2}}", name)

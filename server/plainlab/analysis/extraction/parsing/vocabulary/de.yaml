@@ -80,7 +80,7 @@ dates:
     entnommen, abgenommen, probendatum]
   order: [auftrag*, anforderung*, untersuchungsdatum, erfass*, labor vom, laborwerte vom]
   receipt: [eingang*, probeneingang*, laboreingang*, materialeingang, eingegangen, einlangen*, eingelangt]
-  report: [befund*, endbefund, bericht*, ausgang*, freigabe*, freigegeben, validiert, erstellt, erzeugt, unterzeichnet]
+  report: [befund*, endbefund, bericht*, ausgang*, freigabe*, freigegeben, validiert, erstellt, erzeugt, unterzeichnet, laborbefund*, laborbericht*, teilbefund, erstbefund, gesamtbefund]
   print: [druck*, gedruckt, ausdruck*]
   birth: [geb, geboren, geburt*, gebdat*]
   other: [vorwert*, vorbefund*, gültig*, stand, letzte*]

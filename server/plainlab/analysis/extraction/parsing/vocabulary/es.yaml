@@ -39,7 +39,7 @@ conditions:
   male: [hombre*, varon*, masculin*, masc, homes, h]
   adult: [adulto*, adulta*]
   child: [nino*, pediatric*, adolescente*, prepuber*]
-  infant: [recien nacido*, neonato*, lactante*, rn]
+  infant: [recien nacido*, neonato*, lactante*]
   follicular: [folicular]
   ovulatory: [ovula*, mitad de ciclo, mitad del ciclo, medio ciclo, ciclo medio, periovula*]
   luteal: [lutea, luteal, luteinica]

@@ -1,0 +1,15 @@
+import pytest
+
+from plainlab.catalog.abbreviations import restore_abbreviations
+
+
+@pytest.mark.parametrize(
+    ("name", "expected"), [("МСУ (ср. объем)", "MCV (ср. объем)"), ("НОВ", "HGB"), ("ВОМ/", "RDW"), ("бгап%", "Gran%")]
+)
+def test_latin_abbreviation_read_as_cyrillic_is_restored(name, expected):
+    assert restore_abbreviations(name).casefold() == expected.casefold()
+
+
+@pytest.mark.parametrize("name", ["АСТ", "МНО", "ТТГ", "Белок"])
+def test_cyrillic_name_is_kept(name):
+    assert restore_abbreviations(name) == name
