@@ -59,7 +59,7 @@ test('reports', async ({ page, account, t, capture }) => {
     file: { ...file, buffer: file.buffer.subarray(0, 200) },
   });
   await openApp(page, account);
-  await page.getByText(t('home:latestReport')).waitFor();
+  await page.getByRole('heading', { name: t('home:latestReport') }).waitFor();
   await capture('home');
 
   await page.getByRole('tab', { name: t('tabs.reports') }).click();

@@ -1,6 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useTheme } from '../context/ThemeContext';
@@ -40,6 +41,7 @@ const renderDeleteAction = progress => <DeleteAction progress={progress} />;
 export default function SwipeToDelete({ onDelete, children }) {
   const { tw } = useTheme();
   const swipeableRef = useRef(null);
+  const [isSwiping, setIsSwiping] = useState(false);
 
   const handleOpen = () => {
     swipeableRef.current.close();
@@ -51,10 +53,13 @@ export default function SwipeToDelete({ onDelete, children }) {
       ref={swipeableRef}
       overshootRight={false}
       renderRightActions={renderDeleteAction}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableWillClose={() => setIsSwiping(false)}
       onSwipeableWillOpen={handleOpen}
       childrenContainerStyle={tw`bg-card`}
     >
-      {children}
+      {/* The end of a swipe must not count as a press on the row. */}
+      <View pointerEvents={isSwiping ? 'none' : 'auto'}>{children}</View>
     </Swipeable>
   );
 }

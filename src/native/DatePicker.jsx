@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { Platform, useColorScheme } from 'react-native';
+import { Platform } from 'react-native';
 
 /**
  * The system's date or time picker; mount it while the user is choosing.
@@ -12,6 +12,7 @@ import { Platform, useColorScheme } from 'react-native';
  * @param {Date} [props.minimumDate]
  * @param {Date} [props.maximumDate]
  * @param {string} props.language
+ * @param {boolean} props.isDark The app's theme, which can differ from the system's.
  * @param {string} props.accessibilityLabel
  * @param {(value: Date) => void} props.onChange
  * @param {() => void} props.onClose
@@ -19,12 +20,11 @@ import { Platform, useColorScheme } from 'react-native';
 export function DatePicker({
   mode = 'date',
   language,
+  isDark,
   onChange,
   onClose,
   ...pickerProps
 }) {
-  const colorScheme = useColorScheme();
-
   function handleValueChange(_event, value) {
     if (Platform.OS === 'android') {
       onClose();
@@ -38,7 +38,7 @@ export function DatePicker({
       mode={mode}
       display={Platform.OS === 'ios' ? 'spinner' : 'default'}
       locale={language}
-      themeVariant={colorScheme === 'dark' ? 'dark' : 'light'}
+      themeVariant={isDark ? 'dark' : 'light'}
       onValueChange={handleValueChange}
       onDismiss={onClose}
     />

@@ -1,4 +1,5 @@
 import {
+  clampZoom,
   fitImage,
   INITIAL_ZOOM,
   MAX_SCALE,
@@ -15,6 +16,12 @@ it('keeps the focused corner in place', () => {
     x: 200,
     y: 400,
   });
+});
+
+it('starts at the top of a page that is taller than the frame', () => {
+  const layout = fitImage({ width: 400, height: 200 }, 0.5);
+
+  expect(clampZoom(INITIAL_ZOOM, layout).y).toBe(300);
 });
 
 it('stops at the maximum scale', () => {

@@ -5,6 +5,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
+import { useTheme } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/useFormat';
 import { getToday, toCalendarDate } from '../../utils/dates';
 import Button from '../Button';
@@ -28,6 +29,7 @@ export default function FormDateField({
 }) {
   const { t, i18n } = useTranslation();
   const { DatePicker } = useServices();
+  const { isDark } = useTheme();
   const { formatDate } = useFormat();
   const { field, fieldState } = useController({ control, name, rules });
   const [isOpen, setIsOpen] = useState(false);
@@ -65,6 +67,7 @@ export default function FormDateField({
           minimumDate={minimumDate ? parseISO(minimumDate) : undefined}
           maximumDate={maximumDate ? parseISO(maximumDate) : undefined}
           language={i18n.language}
+          isDark={isDark}
           accessibilityLabel={label}
           onChange={date => field.onChange(toCalendarDate(date))}
           onClose={() => setIsOpen(false)}

@@ -15,8 +15,8 @@ import { useDownload } from '../../hooks/useDownload';
 import { useImageAspectRatio } from '../../hooks/useImageAspectRatio';
 
 const TYPICAL_ASPECT_RATIO = 10;
-const MAX_FITTED_HEIGHT = 160;
-const ENLARGED_SCALE = 2.2;
+const MAX_FITTED_HEIGHT = 120;
+const ENLARGED_SCALE = 2;
 
 function CropImage({ uri }) {
   const { tw } = useTheme();

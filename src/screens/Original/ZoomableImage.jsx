@@ -18,7 +18,14 @@ import IconButton from '../../components/IconButton';
 import { useTheme } from '../../context/ThemeContext';
 import { useImageAspectRatio } from '../../hooks/useImageAspectRatio';
 import { SHADOWS } from '../../theme/tokens';
-import { fitImage, INITIAL_ZOOM, MIN_SCALE, panZoom, scaleZoom } from './zoom';
+import {
+  clampZoom,
+  fitImage,
+  INITIAL_ZOOM,
+  MIN_SCALE,
+  panZoom,
+  scaleZoom,
+} from './zoom';
 
 const A4_ASPECT_RATIO = 210 / 297;
 const DOUBLE_TAP_FACTOR = 2.5;
@@ -63,7 +70,7 @@ export default function ZoomableImage({ uri, label, onError }) {
   const gesture = useSimultaneousGestures(pinch, pan, doubleTap);
 
   const zoomStyle = useAnimatedStyle(() => {
-    const { scale, x, y } = zoom.get();
+    const { scale, x, y } = clampZoom(zoom.get(), layout);
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
 
@@ -83,8 +90,8 @@ export default function ZoomableImage({ uri, label, onError }) {
       onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
     >
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={tw`flex-1`}>
-          <Animated.View style={[tw`flex-1`, zoomStyle]}>
+        <View collapsable={false} style={tw`flex-1 justify-center`}>
+          <Animated.View style={[{ height: layout.imageHeight }, zoomStyle]}>
             {/* Android would otherwise decode the photo at the frame's size, which blurs on zoom. */}
             <Image
               accessible

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { api } from '../../api/generated/endpoints';
+import Card from '../../components/Card';
 import CardSectionList from '../../components/CardSectionList';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
@@ -16,6 +17,7 @@ import ShareSheet from '../../components/ShareSheet';
 import SyncGate from '../../components/SyncGate';
 import { useTheme } from '../../context/ThemeContext';
 import { selectHistory } from '../../store/trends/selectors';
+import SourceCrop from '../Original/SourceCrop';
 import ReminderButton from '../Reminders/ReminderButton';
 import { useReport } from '../Reports/useReport';
 import ExplanationCard from './ExplanationCard';
@@ -70,6 +72,11 @@ function ValueDetail({ entry, history }) {
             )}
             <TrendCard entry={entry} history={history} />
             <ExplanationCard result={result} />
+            {result.source && (
+              <Card>
+                <SourceCrop reportId={report.id} valueId={result.id} />
+              </Card>
+            )}
           </View>
         }
       />

@@ -5,6 +5,7 @@ from contextlib import closing
 
 from PIL import Image, ImageDraw
 
+from plainlab.analysis.extraction.decoding.column_gaps import narrow_column_gaps
 from plainlab.analysis.extraction.decoding.images import decode_image, encode_jpeg
 from plainlab.analysis.extraction.decoding.inspection import PDF_MEDIA_TYPE, inspect_file
 from plainlab.analysis.extraction.decoding.pdf import open_pdf, render_pdf_page
@@ -15,9 +16,10 @@ from plainlab.analysis.printed import SourceRegion
 PDF_DPI = 200
 MAX_CROP_SIZE = (1400, 1400)
 MAX_PREVIEW_SIZE = (2400, 12_000)
-OUTLINE_COLOR = (217, 119, 6)
+OUTLINE_COLOR = (99, 102, 241)
 # In units of the height of the row's value.
 CROP_MARGIN = 0.9
+MAX_GAP_WIDTH = 1.8
 OUTLINE_MARGIN = 0.25
 OUTLINE_WIDTH = 0.09
 MAX_LINE_HEIGHT_PIXELS = 60
@@ -37,6 +39,7 @@ def render_crop(files: Sequence[bytes], region: SourceRegion) -> bytes:
             width=max(2, round(OUTLINE_WIDTH * line_height)),
         )
     crop = page_image.crop(expand_box(box, CROP_MARGIN * line_height, page_image))
+    crop = narrow_column_gaps(crop, round(MAX_GAP_WIDTH * line_height))
     crop.thumbnail(MAX_CROP_SIZE)
     return encode_jpeg(crop)
 
