@@ -36,7 +36,7 @@ export default function ResultNotices({ entries }) {
         role="alert"
         tone="outside"
         icon={Stethoscope}
-        title={group.map(({ result }) => result.displayName).join(', ')}
+        title={group.map(({ result }) => result.displayName).join(' · ')}
         message={t(`notices.${wording}`)}
       />
     ),

@@ -13,7 +13,9 @@ from plainlab.catalog.templates import render_template
 from plainlab.enums import Language
 
 MAX_LISTED_NAMES = 4
+PAIR_LENGTH = 2
 
+_COMMA_OUTSIDE_PARENTHESES = re.compile(r", (?![^(]*\))")
 _DOUBLE_FULL_STOP = re.compile(r"(?<=[рг])\.\.")
 
 
@@ -61,6 +63,9 @@ def format_names(names: Sequence[str], language: Language) -> str:
     if len(listed_names) > MAX_LISTED_NAMES:
         hidden_count = len(listed_names) - MAX_LISTED_NAMES + 1
         listed_names[MAX_LISTED_NAMES - 1 :] = [render_template("summary.more", language, count=hidden_count)]
+    # Commas cannot separate names such as "Neutrophils, %".
+    if len(listed_names) > PAIR_LENGTH and any(_COMMA_OUTSIDE_PARENTHESES.search(name) for name in listed_names):
+        return "; ".join(listed_names)
     return lists.format_list(listed_names, locale=_get_locale(language))
 
 

@@ -7,10 +7,10 @@ from enum import StrEnum, auto
 from plainlab.analysis.interpretation.context import PatientContext
 from plainlab.analysis.interpretation.flags import Position, get_possible_extremes
 from plainlab.analysis.printed import PrintedRange, PrintedRow
-from plainlab.catalog.analytes import Limits, get_analyte
+from plainlab.catalog.analytes import Analyte, Limits, get_analyte
 from plainlab.catalog.conversion import convert_to_canonical
 from plainlab.catalog.templates import render_template
-from plainlab.enums import Language
+from plainlab.enums import Comparator, Language
 
 RECENT_REPORT_DAYS = 14
 
@@ -24,19 +24,21 @@ def select_notice(
     row: PrintedRow, selected_range: PrintedRange | None, position: Position, context: PatientContext
 ) -> Notice | None:
     analyte = get_analyte(row.analyte_code)
-    if analyte is None or row.value is None or row.specimen not in (None, analyte.specimen):
+    if analyte is None or row.value is None or row.specimen not in (None, analyte.specimen) or position.is_inside_range:
         return None
+    is_far_outside = position in (Position.FAR_BELOW, Position.FAR_ABOVE)
+    is_unit_usable = is_far_outside or not _is_unit_misprinted(row, selected_range, analyte)
     # The catalog's absolute limits are for adults. A multiple of the printed limit holds at any age.
-    canonical_value = None if context.is_child else convert_to_canonical(row.value, row.unit, analyte.code)
-    if _is_beyond_limits(canonical_value, row, analyte.critical):
-        return Notice.CRITICAL
-    if analyte.doctor_soon is None or position.is_inside_range:
-        return None
-    if _is_beyond_limits(canonical_value, row, analyte.doctor_soon):
-        return Notice.SOON
-    multiple = analyte.doctor_soon.high_multiple
+    if is_unit_usable and not context.is_child:
+        canonical_value = convert_to_canonical(row.value, row.unit, analyte.code)
+        if _is_beyond_limits(canonical_value, row.comparator, analyte.critical):
+            return Notice.CRITICAL
+        if _is_beyond_limits(canonical_value, row.comparator, analyte.doctor_soon):
+            return Notice.SOON
+    multiple = analyte.doctor_soon.high_multiple if analyte.doctor_soon else None
     if multiple and selected_range and selected_range.high:
-        return Notice.SOON if _is_beyond_limits(row.value, row, Limits(high=selected_range.high * multiple)) else None
+        limits = Limits(high=selected_range.high * multiple)
+        return Notice.SOON if _is_beyond_limits(row.value, row.comparator, limits) else None
     return None
 
 
@@ -47,8 +49,16 @@ def describe_notice(notice: Notice, names: str, lab_date: date | None, today: da
     return render_template(f"notice.{key}", language, names=names)
 
 
-def _is_beyond_limits(value: Decimal | None, row: PrintedRow, limits: Limits | None) -> bool:
+def _is_beyond_limits(value: Decimal | None, comparator: Comparator | None, limits: Limits | None) -> bool:
     if value is None or limits is None:
         return False
-    lowest, highest = get_possible_extremes(value, row.comparator)
+    lowest, highest = get_possible_extremes(value, comparator)
     return (limits.low is not None and highest < limits.low) or (limits.high is not None and lowest > limits.high)
+
+
+def _is_unit_misprinted(row: PrintedRow, selected_range: PrintedRange | None, analyte: Analyte) -> bool:
+    """Whether the lab's own range would be critical in the printed unit, as in haemoglobin "13-17 g/L"."""
+    if selected_range is None or selected_range.low is None or selected_range.high is None:
+        return False
+    middle = convert_to_canonical((selected_range.low + selected_range.high) / 2, row.unit, analyte.code)
+    return _is_beyond_limits(middle, None, analyte.critical)

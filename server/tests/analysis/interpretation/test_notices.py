@@ -26,6 +26,11 @@ def test_comparator_that_may_be_within_the_limit_gets_no_notice():
     assert interpret_value(build_row("glucose", "<5", "mmol/L"), MAN).notice is None
 
 
+@pytest.mark.parametrize(("result", "expected"), [("15.1", None), ("12.0", None), ("5.0", Notice.CRITICAL)])
+def test_misprinted_unit_raises_a_notice_only_far_outside_the_range(result, expected):
+    assert interpret_value(build_row("hemoglobin", result, "g/L", "13.0-17.0"), MAN).notice is expected
+
+
 def test_adult_limits_do_not_apply_to_a_child():
     assert interpret_value(build_row("potassium", "6.5", "mmol/L"), GIRL).notice is None
 

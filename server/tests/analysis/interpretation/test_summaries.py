@@ -55,6 +55,11 @@ def test_long_list_of_names_ends_in_a_count():
     assert summarize_rows(*rows).text.endswith("other_2 and 4 more.")
 
 
+def test_names_with_commas_are_separated_by_semicolons():
+    rows = [build_row(f"{name}_percent", "1", "%", "2-3") for name in ("neutrophils", "lymphocytes", "monocytes")]
+    assert summarize_rows(*rows).text.count(";") == 2
+
+
 def test_steady_fall_below_the_range_is_described():
     overall = summarize_history([build_history("ferritin", "60", "35", "24", "11")], Language.EN)
     assert overall.summary.text == "Ferritin fell over the last 3 tests, to below the lab’s range."
