@@ -117,3 +117,11 @@ test('a long history', async ({ page, account, capture }) => {
   await page.getByRole('img', { name: /200/ }).waitFor();
   await capture('value-detail-long');
 });
+
+test('a value read from a file', async ({ page, account, t, capture }) => {
+  await account.addReport();
+  await openApp(page, account);
+  await getButton(page, /, 11 ng\/mL/).click();
+  await getButton(page, t('review:crop.enlarge')).waitFor();
+  await capture('value-detail-source', { height: 1150 });
+});

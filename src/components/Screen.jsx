@@ -31,13 +31,10 @@ export default function Screen({
   const insets = useSafeAreaInsets();
   const profile = useSelector(selectActiveProfile);
   const hasSeveralProfiles = useSelector(selectProfiles).length > 1;
-  const sideStyle = tw.style('flex-1 shrink-0', {
-    minWidth: HEADER_ACTION_WIDTH * headerActionCount,
-  });
 
   const header = (
     <View style={tw`min-h-13 flex-row items-center px-1.5`}>
-      <View style={sideStyle}>
+      <View style={tw`min-w-11 flex-1 shrink-0`}>
         {navigation.canGoBack() && (
           <IconButton
             icon={ChevronLeft}
@@ -70,7 +67,11 @@ export default function Screen({
           </Text>
         )}
       </View>
-      <View style={[sideStyle, tw`flex-row items-center justify-end`]}>
+      <View
+        style={tw.style('flex-1 shrink-0 flex-row items-center justify-end', {
+          minWidth: HEADER_ACTION_WIDTH * headerActionCount,
+        })}
+      >
         {headerRight}
       </View>
     </View>

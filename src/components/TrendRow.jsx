@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { useFormat } from '../hooks/useFormat';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { FLAG_APPEARANCE } from '../theme/flags';
 import { formatQuantity } from '../utils/results';
 import { buildTrend } from '../utils/trend';
@@ -19,6 +20,7 @@ export default function TrendRow({ history, showsDate = false }) {
   const { t } = useTranslation();
   const { formatDate, formatDecimal } = useFormat();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const [{ result, report }] = history;
   const { points } = buildTrend(history.slice(0, MAX_SPARKLINE_POINTS));
   const details = [
@@ -36,15 +38,21 @@ export default function TrendRow({ history, showsDate = false }) {
       onPress={() =>
         navigation.navigate('ValueDetail', { analyteCode: result.analyteCode })
       }
-      style={tw`flex-row flex-wrap items-center gap-x-3 gap-y-1 px-4 py-3`}
+      style={tw`flex-row items-center gap-3 px-4 py-3`}
     >
-      <View style={tw`min-w-28 flex-1 gap-0.5`}>
+      <View style={tw`flex-1 gap-0.5`}>
         <Text variant="bodyStrong">{result.displayName}</Text>
         <Text variant="caption" color="muted">
-          {details.join(' · ')}
+          {details.join(isNarrow ? '\n' : ' · ')}
         </Text>
       </View>
-      <View style={tw`ml-auto shrink flex-row items-center gap-2`}>
+      <View
+        style={tw.style(
+          isNarrow
+            ? 'max-w-1/2 items-end gap-1'
+            : 'flex-row items-center gap-2',
+        )}
+      >
         <Sparkline points={points} color={FLAG_APPEARANCE[result.flag].tone} />
         <View style={tw`min-w-21 shrink flex-row justify-end`}>
           <FlagChip flag={result.flag} />

@@ -6,6 +6,7 @@ import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { useTheme } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { formatQuantity, formatResult } from '../../utils/results';
 import { listPhaseLabels } from './phases';
 
@@ -15,6 +16,7 @@ export default function HistoryRow({ entry: { result, report } }) {
   const { t } = useTranslation();
   const { formatDate, formatDecimal } = useFormat();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const date = formatDate(report.labDate, 'short');
   const details = [report.labName, ...listPhaseLabels(result, t)].filter(
     Boolean,
@@ -31,25 +33,30 @@ export default function HistoryRow({ entry: { result, report } }) {
       onPress={() =>
         navigation.navigate('ReportDetail', { reportId: report.id })
       }
-      style={tw`min-h-12 justify-center px-4 py-2.5`}
+      style={tw`min-h-12 flex-row items-center gap-3 px-4 py-2.5`}
     >
-      <View style={tw`flex-row flex-wrap items-center gap-x-3 gap-y-1`}>
+      <View style={tw`flex-1`}>
         <Text>{date}</Text>
-        <View style={tw`shrink grow flex-row items-center justify-end gap-2.5`}>
-          <Text variant="bodyStrong" style={tw`shrink text-right`}>
-            {formatResult(result, formatDecimal)}
-            {result.unit ? (
-              <Text variant="caption" color="muted">{` ${result.unit}`}</Text>
-            ) : null}
+        {details.length > 0 && (
+          <Text variant="caption" color="muted">
+            {details.join(' · ')}
           </Text>
-          <FlagChip flag={result.flag} />
-        </View>
+        )}
       </View>
-      {details.length > 0 && (
-        <Text variant="caption" color="muted">
-          {details.join(' · ')}
+      <View
+        style={tw.style(
+          'max-w-3/5',
+          isNarrow ? 'items-end gap-1' : 'flex-row items-center gap-2.5',
+        )}
+      >
+        <Text variant="bodyStrong" style={tw`shrink text-right`}>
+          {formatResult(result, formatDecimal)}
+          {result.unit ? (
+            <Text variant="caption" color="muted">{` ${result.unit}`}</Text>
+          ) : null}
         </Text>
-      )}
+        <FlagChip flag={result.flag} />
+      </View>
     </Touchable>
   );
 }
