@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import date
-from decimal import ROUND_HALF_UP, Decimal
+from decimal import MAX_PREC, ROUND_HALF_UP, Context, Decimal
 from enum import StrEnum, auto
 
 from plainlab.analysis.interpretation.context import PatientContext
@@ -14,6 +14,9 @@ from plainlab.catalog.conversion import convert_value
 from plainlab.enums import CyclePhase, Flag
 
 MIN_SIGNIFICANT_DIGITS = 2
+
+# quantize raises when its result has more digits than the precision, as a mistyped number can.
+_ROUNDING_CONTEXT = Context(prec=MAX_PREC, rounding=ROUND_HALF_UP)
 
 
 class Direction(StrEnum):
@@ -76,8 +79,8 @@ def _round_converted_value(converted: Decimal, original: Decimal, newer_value: D
     """Round to the newer result's decimals, or finer if the original's significant digits would be lost."""
     digit_count = max(MIN_SIGNIFICANT_DIGITS, len(original.normalize().as_tuple().digits))
     exponent = min(0, int(newer_value.as_tuple().exponent), converted.adjusted() - digit_count + 1)
-    rounded = converted.quantize(Decimal(1).scaleb(exponent), ROUND_HALF_UP)
-    as_newer = rounded.quantize(newer_value, ROUND_HALF_UP)
+    rounded = converted.quantize(Decimal(1).scaleb(exponent), context=_ROUNDING_CONTEXT)
+    as_newer = rounded.quantize(newer_value, context=_ROUNDING_CONTEXT)
     return as_newer if as_newer == rounded else rounded
 
 

@@ -1,11 +1,16 @@
 from dataclasses import replace
 
 import pytest
+from hypothesis import given, settings, strategies
 
 from plainlab.analysis.interpretation.comparisons import Direction
 from plainlab.analysis.interpretation.values import interpret_value
 from plainlab.enums import CyclePhase, Flag
 from tests.analysis.interpretation.rows import WOMAN, build_previous, build_row
+
+# The widest numbers that the API accepts, in units 12 orders of magnitude apart.
+NUMBERS = strategies.decimals(min_value=-(10**12) + 1, max_value=10**12 - 1, places=8).map(lambda number: f"{number:f}")
+UNITS = strategies.sampled_from(["g/dL", "pg/mL", "mmol/L", "pmol/L"])
 
 
 def get_change(previous_row, row):
@@ -38,6 +43,13 @@ def test_previous_value_and_delta_are_in_the_newer_unit():
 def test_converted_value_keeps_its_significant_digits():
     change = get_change(build_row("glucose", "98", "mg/dL"), build_row("glucose", "5", "mmol/L"))
     assert str(change.previous_value) == "5.4"
+
+
+@settings(deadline=None)
+@given(previous=NUMBERS, previous_unit=UNITS, current=NUMBERS, current_unit=UNITS)
+def test_any_accepted_numbers_have_a_delta(previous, previous_unit, current, current_unit):
+    change = get_change(build_row("glucose", previous, previous_unit), build_row("glucose", current, current_unit))
+    assert change.delta is not None
 
 
 def test_units_that_are_not_equivalents_are_not_comparable():
