@@ -1,4 +1,4 @@
-"""Latin abbreviations that OCR read with a Cyrillic model: "МСУ" for MCV, "ВВС" for RBC."""
+"""Abbreviations that OCR read in the wrong script: Cyrillic "МСУ" for MCV, Latin "MHO" for МНО."""
 
 import re
 from functools import cache
@@ -8,17 +8,26 @@ from plainlab.catalog.analytes import list_analytes
 from plainlab.catalog.data_files import read_data_file
 
 _CYRILLIC_ABBREVIATION = re.compile(r"(?<![\w-])(?:[А-Я]{2,4}/|[А-Я]{3,5}|б[а-я]{3})(?![^\W\d])")
+_LOOKALIKE_ABBREVIATION = re.compile(r"\b[ABCEHKMOPTX]{2,4}[ABCEHKMOPTXr3]\b")
+_CYRILLIC_LOOKALIKES = str.maketrans("ABCEHKMOPTXr3", "АВСЕНКМОРТХГЭ")
 _LATIN_ABBREVIATION = re.compile(r"[A-Za-z]{3,5}")
 
 
 def restore_abbreviations(name: str) -> str:
-    """Replace each Cyrillic abbreviation of `name` that is a misreading of exactly one Latin alias."""
-    return _CYRILLIC_ABBREVIATION.sub(lambda match: _restore_word(match.group()), name)
+    """Replace each unknown abbreviation of `name` that is a misreading of exactly one alias in the other script."""
+    name = _CYRILLIC_ABBREVIATION.sub(lambda match: _restore_latin(match.group()), name)
+    return _LOOKALIKE_ABBREVIATION.sub(lambda match: _restore_cyrillic(match.group()), name)
 
 
-def _restore_word(word: str) -> str:
-    latin_aliases, other_words = _load_aliases()
-    if word.casefold() in other_words:
+def _restore_cyrillic(word: str) -> str:
+    _, alias_words = _load_aliases()
+    cyrillic_word = word.translate(_CYRILLIC_LOOKALIKES)
+    return cyrillic_word if cyrillic_word.casefold() in alias_words and word.casefold() not in alias_words else word
+
+
+def _restore_latin(word: str) -> str:
+    latin_aliases, alias_words = _load_aliases()
+    if word.casefold() in alias_words:
         return word
     letters = _load_letters()
     options = (letters.get(character, "") for character in word.replace("М/", "Ш"))

@@ -6,6 +6,7 @@ from plainlab.analysis.errors import AnalysisError, ErrorCode, ErrorDetail
 from plainlab.analysis.extraction.decoding.reader import read_pages
 from plainlab.analysis.extraction.page import Page
 from plainlab.analysis.extraction.parsing.report import parse_pages
+from plainlab.analysis.extraction.parsing.vocabulary import match_whole
 from plainlab.analysis.printed import PrintedReport, PrintedRow
 from plainlab.catalog.analytes import get_analyte
 from plainlab.catalog.conversion import is_unit_expected
@@ -32,14 +33,14 @@ def extract_report(files: Sequence[bytes], on_page_read: Callable[[int], None] |
 def _has_lab_results(report: PrintedReport) -> bool:
     """An invoice or a prescription also names tests beside numbers, but without their units and ranges."""
     known_rows = [row for row in report.rows if get_analyte(row.analyte_code) and not row.review_reason]
-    ranged_rows = [row for row in report.rows if row.ranges]
+    ranged_rows = [row for row in report.rows if row.ranges and row.value is not None]
     return max(len(known_rows), len(ranged_rows)) >= MIN_BARE_ROW_COUNT or any(map(_is_complete, report.rows))
 
 
 def _is_complete(row: PrintedRow) -> bool:
     analyte = get_analyte(row.analyte_code)
     if analyte is None:
-        return bool(row.ranges and (row.unit or row.text_value))
+        return bool(row.ranges and (match_whole("qualitative", row.text_value) if row.text_value else row.unit))
     return bool(row.ranges or row.text_value) or is_unit_expected(row.unit, analyte)
 
 

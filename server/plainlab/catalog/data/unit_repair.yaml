@@ -24,7 +24,7 @@ similar_characters: [aа, bвьъ6, cс, eе, hн, kк, mм, oо0, pр, tт, xх
 misreadings:
   /: [l, i, '7', f, '']
   /l: [n, a, л, и, '4']
-  l: [i, t, ']', '1.']
+  l: [i, t, u, ']', '1.']
   г/: [и, п, н]
   г: [t, i]
   л: [a, l, я]

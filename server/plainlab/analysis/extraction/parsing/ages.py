@@ -3,7 +3,7 @@
 import re
 from dataclasses import dataclass
 
-from plainlab.analysis.extraction.parsing.bounds import GREATER_SIGN, LESS_SIGN, find_bounds
+from plainlab.analysis.extraction.parsing.bounds import GREATER_SIGN, LESS_SIGN, LIMIT_WORD, find_bounds
 from plainlab.analysis.extraction.parsing.text import WORD_END, WORD_START, fold_text
 from plainlab.analysis.extraction.parsing.vocabulary import build_pattern, find_terms
 
@@ -13,12 +13,11 @@ _MISREAD_MINIMUM = re.compile(r"2\d\d")
 _COUNT = r"\d{1,3}(?:[.,]5)?"
 # "a" before a number is the Spanish "to", and "г" before a slash is a gram.
 _UNIT = rf"(?!a\s*\d|a\.?\s?m\b){build_pattern('age_units')}{WORD_END}(?!\s?/)\.?"
-_PREFIX = (
-    rf"(?:{LESS_SIGN}|{GREATER_SIGN}|{WORD_START}{build_pattern('limits', 'less', 'at_most', 'greater', 'at_least')})"
-)
+_PREFIX = rf"{LESS_SIGN}|{GREATER_SIGN}|{WORD_START}(?:{LIMIT_WORD}|{build_pattern('connectors', 'from')})"
+_DASH = rf"(?:-|{build_pattern('connectors', 'to')})"
 _AGE = re.compile(
-    rf"(?P<prefix>(?:{_PREFIX}|{WORD_START}{build_pattern('connectors', 'from')})\s*)?(?<![\d.,])"
-    rf"(?:(?P<first>{_COUNT})\s*(?P<first_unit>{_UNIT})?\s*(?:-|{build_pattern('connectors', 'to')})\s*(?P<strict><)?\s*)?"
+    rf"(?P<prefix>(?:{_PREFIX})\s*)?(?<![\d.,])"
+    rf"(?:(?P<first>{_COUNT})\s*(?P<first_unit>{_UNIT})?\s*{_DASH}\s*(?P<strict><)?\s*)?"
     rf"(?P<last>{_COUNT})\s*(?P<plus>\+)?\s*(?P<unit>{_UNIT})"
     rf"(?P<suffix>\s*{build_pattern('limits', 'or_more')}{WORD_END})?"
 )

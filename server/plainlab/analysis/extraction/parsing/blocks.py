@@ -5,13 +5,16 @@ from dataclasses import dataclass, field, replace
 from itertools import pairwise, takewhile
 
 from plainlab.analysis.extraction.parsing.cells import measure_pitch
+from plainlab.analysis.extraction.parsing.columns import Columns, Role
 from plainlab.analysis.extraction.parsing.evidence import is_result
 from plainlab.analysis.extraction.parsing.lines import Line
 from plainlab.analysis.extraction.parsing.name_lines import find_name_line
 from plainlab.analysis.extraction.parsing.names import is_generic_name
 from plainlab.analysis.extraction.parsing.results import Result, read_results
 from plainlab.analysis.extraction.parsing.tables import Table
+from plainlab.analysis.extraction.parsing.tokens import Kind
 from plainlab.analysis.extraction.parsing.vocabulary import match_whole
+from plainlab.catalog.matching import match_analyte
 
 # A table ends at a vertical gap of this many text heights, or after this many lines without a result.
 MAX_ROW_PITCH = 4
@@ -44,7 +47,14 @@ class Block:
 
     @property
     def below(self) -> list[Line]:
-        return self.following[: self.below_count]
+        """The lines up to the first one with a value of its own, which is a row that was not read."""
+        columns = self.results[0].columns
+        return list(takewhile(lambda line: not _has_value(line, columns), self.following[: self.below_count]))
+
+
+def _has_value(line: Line, columns: Columns) -> bool:
+    numbers = (token for token in line.tokens if token.kind is Kind.NUMBER and token.start == 0)
+    return columns.has_role(Role.RANGE) and any(columns.get_role(token.box) is Role.RESULT for token in numbers)
 
 
 def find_blocks(tables: Sequence[Table]) -> list[Block]:
@@ -55,7 +65,7 @@ def find_blocks(tables: Sequence[Table]) -> list[Block]:
         skipped: list[Line] = []
         for index, line in enumerate(table.lines):
             is_in_table = is_open and _is_adjacent(table.lines[max(0, index - len(skipped) - 1) : index + 1], skipped)
-            block = _read_block(table, index, pending, is_in_table)
+            block = _read_block(table, index, pending, is_in_table) or _read_second_unit(line, table, blocks, pending)
             if block:
                 blocks.append(block)
                 pending, skipped, is_open = block.following, [], True
@@ -88,11 +98,22 @@ def _read_block(table: Table, index: int, preceding: list[Line], is_in_table: bo
     if results[0].name is None or is_generic_name(results[0].name.text):
         following = [line for line in table.lines[index + 1 : index + 2] if not read_results(line, table.columns)]
         found = find_name_line(results[0], preceding, following)
-        if found is None:
-            return None
-        name_line = found
-        results = [replace(result, name=name_line.cells[0]) for result in results]
-    return Block(results, name_line, preceding) if is_result(results[0], is_in_table) else None
+        if found:
+            name_line = found
+            results = [replace(result, name=found.cells[0]) for result in results]
+    return Block(results, name_line, preceding) if results[0].name and is_result(results[0], is_in_table) else None
+
+
+def _read_second_unit(line: Line, table: Table, blocks: list[Block], preceding: list[Line]) -> Block | None:
+    """Read a value without a name that repeats the row right above it in another unit."""
+    if not blocks or preceding or line.page is not blocks[-1].line.page or not _has_value(line, table.columns):
+        return None
+    above, results = blocks[-1].results[0], read_results(line, table.columns)
+    if len(results) != 1 or results[0].name or not (above.name and above.unit and results[0].unit):
+        return None
+    if results[0].unit.text == above.unit.text or not match_analyte(above.name.text, results[0].unit.text):
+        return None
+    return Block([replace(results[0], name=above.name)], line, preceding)
 
 
 def _share_lines(block: Block | None, next_block: Block | None) -> None:

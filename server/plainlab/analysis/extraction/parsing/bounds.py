@@ -19,7 +19,7 @@ _COMPARATORS = {
 _SIGNED = rf"(?:(?<![\w)])[-+])?{NUMBER}"
 LESS_SIGN = r"(?:=\s?<|<\s?(?:(?:or|o|/)\s?)?=|[<≤⩽≦])"
 GREATER_SIGN = r"(?:=\s?>|>\s?(?:(?:or|o|/)\s?)?=|[>≥⩾≧])"
-_LIMIT_WORD = build_pattern("limits", "less", "at_most", "greater", "at_least")
+LIMIT_WORD = build_pattern("limits", "less", "at_most", "greater", "at_least")
 _DASH = rf"(?:--?|\.{{2,3}}|[…~÷]|(?<=\s){build_pattern('connectors', 'to')}{WORD_END})"
 _NUMBER_START = r"(?<![\w^])(?<!\d[.,])"
 
@@ -27,7 +27,7 @@ _INTERVAL = (
     rf"(?:{WORD_START}{build_pattern('connectors', 'from')}\s+|(?P<low_sign>{GREATER_SIGN})\s*)?"
     rf"{_NUMBER_START}(?P<low>{_SIGNED})\s*%?\s*{_DASH}\s*(?P<high_sign>{LESS_SIGN})?\s*(?P<high>[-+]?{NUMBER})"
 )
-_LIMIT = rf"(?P<sign>{LESS_SIGN}|{GREATER_SIGN}|{WORD_START}{_LIMIT_WORD}[.:]?)\s*(?P<limit>{_SIGNED})"
+_LIMIT = rf"(?P<sign>{LESS_SIGN}|{GREATER_SIGN}|{WORD_START}{LIMIT_WORD}[.:]?)\s*(?P<limit>{_SIGNED})"
 _SUFFIXED_LIMIT = (
     rf"{_NUMBER_START}(?P<suffixed>{NUMBER})\s*"
     rf"(?P<suffix>{build_pattern('limits', 'or_less', 'or_more')}{WORD_END}|-\s*(?=[)\]]))"

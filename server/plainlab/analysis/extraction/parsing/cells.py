@@ -37,6 +37,8 @@ def build_cell(words: Sequence[Word]) -> Cell:
 
 def join_cells(cells: Sequence[Cell]) -> Cell:
     """Concatenate cells for their text, box and words. The result cannot be sliced."""
+    if len(cells) == 1:
+        return cells[0]
     words = tuple(word for cell in cells for word in cell.words)
     return Cell(" ".join(cell.text for cell in cells), merge_boxes(cell.box for cell in cells), words)
 
@@ -44,6 +46,15 @@ def join_cells(cells: Sequence[Cell]) -> Cell:
 def merge_boxes(boxes: Iterable[Box]) -> Box:
     lefts, tops, rights, bottoms = zip(*((box.left, box.top, box.right, box.bottom) for box in boxes), strict=True)
     return Box(min(lefts), min(tops), max(rights), max(bottoms))
+
+
+def merge_overlapping(boxes: Iterable[Box]) -> list[Box]:
+    """Return the columns that `boxes` form, from left to right."""
+    merged: list[Box] = []
+    for box in sorted(boxes, key=lambda box: box.left):
+        is_overlapping = bool(merged) and box.left < merged[-1].right
+        merged.append(merge_boxes([merged.pop(), box]) if is_overlapping else box)
+    return merged
 
 
 def measure_overlap(first: Box, second: Box) -> float:

@@ -26,10 +26,15 @@ class Role(StrEnum):
     OTHER = auto()
 
 
+RANGE_ROLES = (Role.RANGE, Role.LOW, Role.HIGH)
+
+
 @dataclass(frozen=True, slots=True)
 class Column:
     role: Role
     box: Box
+    # The patients whom a range column is for, such as "Women".
+    label: str = ""
 
 
 @dataclass(frozen=True, slots=True)
@@ -43,10 +48,17 @@ class Columns:
     def get_role(self, box: Box) -> Role | None:
         """Return the role of the column that `box` overlaps most."""
         for columns in (self.inferred, self.printed):
-            column = max(columns, key=lambda column: _measure_coverage(column.box, box), default=None)
-            if column and measure_overlap(column.box, box) > 0:
-                return column.role
+            overlapping = [column for column in columns if column.box.left < box.right and box.left < column.box.right]
+            if len(overlapping) > 1:
+                return max(overlapping, key=lambda column: _measure_coverage(column.box, box)).role
+            if overlapping:
+                return overlapping[0].role
         return None
+
+    def get_label(self, box: Box) -> str:
+        labelled_columns = [column for column in self.printed if column.label]
+        column = _find_nearest(labelled_columns, box)
+        return column.label if column else ""
 
     def has_role(self, role: Role) -> bool:
         return any(column.role is role for column in self.inferred + self.printed)

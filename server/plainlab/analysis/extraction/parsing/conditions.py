@@ -5,7 +5,7 @@ from functools import lru_cache
 
 from plainlab.analysis.extraction.parsing.ages import find_age_spans
 from plainlab.analysis.extraction.parsing.text import TEXT_CACHE_SIZE, count_words
-from plainlab.analysis.extraction.parsing.vocabulary import find_terms, remove_terms
+from plainlab.analysis.extraction.parsing.vocabulary import Term, find_terms, remove_terms
 from plainlab.enums import CyclePhase, ReproductiveState, Sex
 
 ADULT_AGE_YEARS = 18.0
@@ -39,7 +39,7 @@ class Condition:
 
 @lru_cache(maxsize=TEXT_CACHE_SIZE)
 def parse_condition(label: str) -> Condition:
-    categories = [term.category for term in find_terms("conditions", label)]
+    categories = [term.category for term in find_terms("conditions", label) if not _is_unit_letter(term, label)]
     tiers = {term.category for term in find_terms("tiers", label)}
     sexes = {Sex(category) for category in categories if category in Sex}
     age_groups = [_AGE_GROUPS[category] for category in categories if category in _AGE_GROUPS]
@@ -63,6 +63,11 @@ def parse_condition(label: str) -> Condition:
         is_recognised=bool(categories or tiers or ages or find_terms("range_labels", label)),
         unknown_word_count=_count_unknown_words(label),
     )
+
+
+def _is_unit_letter(term: Term, label: str) -> bool:
+    """In "24 ч" the letter is an hour and not a sex."""
+    return term.end - term.start == 1 and label[term.start].islower() and label[: term.start].rstrip()[-1:].isdecimal()
 
 
 def _count_unknown_words(label: str) -> int:

@@ -1,6 +1,7 @@
 """Splits running text such as "Sodium 140 mmol/L, potassium 4.1 mmol/L" into one line for each result."""
 
 import re
+from itertools import pairwise
 
 from plainlab.analysis.extraction.parsing.cells import Cell
 from plainlab.analysis.extraction.parsing.lines import Line
@@ -37,5 +38,5 @@ def _is_result(text: str) -> bool:
     spans = scan_text(text)
     return any(
         span.kind in (Kind.NUMBER, Kind.LIMIT) and following.kind is Kind.UNIT and is_known_name(text[: span.start])
-        for span, following in zip(spans, spans[1:], strict=False)
+        for span, following in pairwise(spans)
     )

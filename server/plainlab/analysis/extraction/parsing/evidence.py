@@ -8,8 +8,7 @@ from plainlab.analysis.extraction.parsing.conditions import parse_condition
 from plainlab.analysis.extraction.parsing.names import is_generic_name, is_known_name, is_label, is_range_label
 from plainlab.analysis.extraction.parsing.results import Result
 from plainlab.analysis.extraction.parsing.text import count_words
-from plainlab.analysis.extraction.parsing.tokens import Kind, scan_text
-from plainlab.analysis.extraction.parsing.values import RANGE_KINDS
+from plainlab.analysis.extraction.parsing.tokens import RANGE_KINDS, Kind, scan_text
 from plainlab.analysis.extraction.parsing.vocabulary import find_category
 from plainlab.catalog.units import COUNT_PER_FIELD, parse_unit
 
@@ -64,9 +63,9 @@ def _is_bounded_result(result: Result, is_in_columns: bool, is_in_table: bool) -
     range_count = sum(span.kind in RANGE_KINDS for part in result.references for span in scan_text(part.text))
     if range_count > 1 and not any(count_words(part.text) for part in result.references):
         return False
-    if not _is_known(result) and not result.references and result.name:
-        if parse_condition(result.name.text).is_recognised:
-            return False
+    is_tier = result.name is not None and parse_condition(result.name.text).is_recognised
+    if is_tier and not _is_known(result) and not result.references:
+        return False
     unit = parse_unit(result.unit.text) if result.unit else None
     if is_in_columns or (unit and unit.dimension == COUNT_PER_FIELD):
         return True

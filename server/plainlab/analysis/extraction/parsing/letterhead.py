@@ -50,7 +50,8 @@ def find_sex(lines: Sequence[Line]) -> Sex | None:
         terms = find_terms("sex", line.text)
         label_ends = [term.end for term in terms if term.category == "label"]
         for term in terms:
-            if term.category == "label" or "." in line.text[term.end : term.end + 1] and term.end - term.start == 1:
+            is_initial = term.end - term.start == 1 and line.text.startswith(".", term.end)
+            if term.category == "label" or is_initial:
                 continue
             if any(0 <= term.start - end <= MAX_SEX_DISTANCE for end in label_ends):
                 labelled.add(Sex(term.category))

@@ -4,6 +4,7 @@ from bisect import bisect_left, bisect_right, insort
 from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cached_property
+from itertools import groupby
 
 from plainlab.analysis.extraction.page import Box, Page, Word
 from plainlab.analysis.extraction.parsing.bounds import Bounds
@@ -70,6 +71,10 @@ def build_lines(page: Page) -> list[Line]:
     chains = _chain_words(clean_words(page))
     lines = [Line(page, _split_cells(strip_footnote_labels(words, labels))) for words in chains]
     return sorted(lines, key=lambda line: sum(cell.box.center_y for cell in line.cells) / len(line.cells))
+
+
+def group_by_cell(tokens: Sequence[Token]) -> list[list[Token]]:
+    return [list(group) for _, group in groupby(tokens, key=lambda token: id(token.cell))]
 
 
 def join_tokens(tokens: Sequence[Token]) -> Cell:

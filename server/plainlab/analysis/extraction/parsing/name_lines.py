@@ -7,8 +7,7 @@ from plainlab.analysis.extraction.parsing.lines import Line
 from plainlab.analysis.extraction.parsing.names import is_generic_name, is_known_name, is_label, is_range_label
 from plainlab.analysis.extraction.parsing.results import Result
 from plainlab.analysis.extraction.parsing.text import count_words
-from plainlab.analysis.extraction.parsing.tokens import Kind
-from plainlab.analysis.extraction.parsing.values import RANGE_KINDS
+from plainlab.analysis.extraction.parsing.tokens import RANGE_KINDS, Kind
 
 MAX_SEARCHED_LINE_COUNT = 5
 MAX_NAME_WORD_COUNT = 12
@@ -58,6 +57,7 @@ def _can_name(line: Line, result: Result) -> bool:
         return False
     if is_known_name(cell.text, line.page.is_ocr):
         return True
-    has_range = any(token.kind in RANGE_KINDS and token.cell is cell for token in line.tokens)
+    kinds = {token.kind for token in line.tokens if token.cell is cell}
+    is_text = Kind.TEXT in kinds and kinds.isdisjoint(RANGE_KINDS)
     is_other = is_label(cell.text) or is_range_label(cell.text) or is_generic_name(cell.text) or ": " in cell.text
-    return 0 < count_words(cell.text) <= MAX_NAME_WORD_COUNT and not has_range and not is_other
+    return 0 < count_words(cell.text) <= MAX_NAME_WORD_COUNT and is_text and not is_other

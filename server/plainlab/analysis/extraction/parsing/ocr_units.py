@@ -22,7 +22,9 @@ from plainlab.enums import Specimen
 
 # A name such as "Lymphocytes" has a form for each of these; "" finds its usual form.
 _FORM_UNITS = ("", "%", "10^9/L", "/HPF")
-MAX_LIMIT_FACTOR = 2
+# The upper bound of a normal range, as a share of the catalog's upper limit for seeing a doctor.
+MIN_LIMIT_SHARE = Decimal("0.002")
+MAX_LIMIT_SHARE = Decimal(2)
 
 
 @dataclass(frozen=True, slots=True)
@@ -42,8 +44,8 @@ class Magnitudes:
         limits = analyte.critical or analyte.doctor_soon
         if high is None or limits is None:
             return self.is_possible(unit, analyte)
-        is_inside = high >= (limits.low or 0) and (limits.high is None or high <= MAX_LIMIT_FACTOR * limits.high)
-        return is_inside and self.is_possible(unit, analyte)
+        is_near_high_limit = limits.high is None or MIN_LIMIT_SHARE <= high / limits.high <= MAX_LIMIT_SHARE
+        return is_near_high_limit and high >= (limits.low or 0) and self.is_possible(unit, analyte)
 
 
 def restore_unit(
@@ -59,11 +61,16 @@ def restore_unit(
         return _propose_unit(units, result)
     texts = [unit, *(labelled.unit for labelled in reference.ranges if labelled.unit), *_list_alternatives(result)]
     for text, analyte in product(texts, analytes):
-        if (repaired := repair_unit(text, analyte)) and magnitudes.is_possible(repaired, analyte):
+        if (repaired := repair_unit(text, analyte)) and magnitudes.is_likely(repaired, analyte):
             return UnitGuess(_restore_case(_restore_script(repaired, analyte, style), analyte), is_certain=True)
     repaired = repair_unit(unit, analytes[0] if analytes else None)
-    guess = None if _is_complete(repaired) else _guess_for_forms(texts, analytes, magnitudes, style)
-    return guess or UnitGuess(repaired or unit, is_certain=repaired is not None)
+    guess = _guess_for_forms(texts, analytes, magnitudes, style)
+    if guess and not _is_complete(repaired):
+        return guess
+    if guess and guess.is_certain:
+        # A legible unit is overruled only by a close look-alike, and a person confirms it.
+        return replace(guess, is_certain=False)
+    return UnitGuess(repaired or unit, is_certain=repaired is not None and not analytes)
 
 
 def _read_magnitudes(result: Result, reference: Reference, separator: str) -> Magnitudes:

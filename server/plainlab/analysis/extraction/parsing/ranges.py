@@ -6,11 +6,13 @@ from dataclasses import dataclass, replace
 
 from plainlab.analysis.extraction.parsing.bounds import Bounds
 from plainlab.analysis.extraction.parsing.conditions import Condition, parse_condition
-from plainlab.analysis.extraction.parsing.text import count_words
+from plainlab.analysis.extraction.parsing.text import count_words, fold_text
 from plainlab.analysis.extraction.parsing.tokens import Kind, scan_text
+from plainlab.enums import Sex
 
 _SEPARATOR = re.compile(r"[;|]|^\W*,\s|(?<=\))[,\s]")
-_LABEL_EDGES = " :;,.-–—=[]()*"
+_LABEL_EDGES = " :;,.-–—=[]()*/|"
+_SPANISH_INITIALS = {"H": Sex.MALE, "V": Sex.MALE, "M": Sex.FEMALE}
 
 
 @dataclass(frozen=True, slots=True)
@@ -40,7 +42,7 @@ def parse_ranges(lines: Sequence[str]) -> list[LabelledRange]:
             ranges.append(replace(labelled, condition=_inherit(labelled.condition, context)))
             if labelled.condition.sex and (labelled.condition.has_age or context.sex):
                 context = replace(context, sex=labelled.condition.sex)
-    return ranges
+    return _resolve_spanish_initials(ranges)
 
 
 def split_ranges(line: str) -> list[LabelledRange]:
@@ -53,7 +55,7 @@ def split_ranges(line: str) -> list[LabelledRange]:
             expressions.append((span.bounds, line[unit.start : unit.end] if unit else "", (unit or span).end))
     if not expressions:
         return []
-    are_labels_after = not re.search(r"\w", line[: expressions[0][0].start])
+    are_labels_after = not re.search(r"\w", fold_text(line[: expressions[0][0].start]))
     ranges = []
     start = 0
     for index, (bounds, unit_text, end) in enumerate(expressions):
@@ -66,6 +68,18 @@ def split_ranges(line: str) -> list[LabelledRange]:
         ranges.append(LabelledRange(text, bounds, unit_text.strip("()[] "), label, parse_condition(label)))
         start = label_end
     return ranges
+
+
+def _resolve_spanish_initials(ranges: list[LabelledRange]) -> list[LabelledRange]:
+    """Beside "H" (hombre) or "V" (varón), "M" is "mujer" and not "male"."""
+    if not any(labelled.label in ("H", "V") for labelled in ranges):
+        return ranges
+    return [
+        replace(labelled, condition=Condition(sex=_SPANISH_INITIALS[labelled.label], is_recognised=True))
+        if labelled.label in _SPANISH_INITIALS
+        else labelled
+        for labelled in ranges
+    ]
 
 
 def _find_label_end(gap: str, are_labels_after: bool) -> int:

@@ -30,7 +30,7 @@ _RANGE_LABEL = re.compile(r"^\D*:")
 _GRADE = re.compile(r"[1-4] ?\+")
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True, slots=True, repr=False)
 class ParsedRow:
     """A row with the cells that it was read from, which validation inspects."""
 
@@ -39,6 +39,10 @@ class ParsedRow:
     name_parts: tuple[Cell, ...]
     reference: Reference
     is_unit_certain: bool
+
+    @property
+    def is_ocr(self) -> bool:
+        return self.result.line.page.is_ocr
 
 
 def build_rows(blocks: Sequence[Block], style: ReportStyle) -> list[ParsedRow]:

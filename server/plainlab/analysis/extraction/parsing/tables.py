@@ -3,12 +3,14 @@
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, field, replace
 
-from plainlab.analysis.extraction.parsing.cells import join_cells
-from plainlab.analysis.extraction.parsing.columns import Columns, Role, infer_column
+from plainlab.analysis.extraction.parsing.cells import join_cells, merge_overlapping
+from plainlab.analysis.extraction.parsing.columns import RANGE_ROLES, Column, Columns, Role, infer_column
 from plainlab.analysis.extraction.parsing.evidence import is_certain
 from plainlab.analysis.extraction.parsing.headers import read_header
 from plainlab.analysis.extraction.parsing.lines import Line
+from plainlab.analysis.extraction.parsing.names import is_known_name
 from plainlab.analysis.extraction.parsing.results import Result, read_results
+from plainlab.analysis.extraction.parsing.tokens import Kind
 
 # A header follows its line of dates within this many lines.
 MAX_HEADER_LINE_COUNT = 4
@@ -36,6 +38,7 @@ def split_tables(pages: Sequence[Sequence[Line]], is_day_first: bool) -> list[Ta
             else:
                 tables[-1].lines.append(line)
     for table in tables:
+        table.columns = _align_result_columns(table)
         table.columns = _infer_columns(table)
     return tables
 
@@ -49,6 +52,29 @@ def _keep_dated_columns(previous: Table, columns: Columns) -> Columns:
     return replace(previous.columns, printed=(*previous.columns.printed, *headings))
 
 
+def _align_result_columns(table: Table) -> Columns:
+    """Pair the current and previous results' headings with the columns of numbers by order, not by nearness.
+
+    A value at the far end of a wide column can be nearer to the next heading than to its own.
+    """
+    columns = table.columns
+    headings = sorted((c for c in columns.printed if c.role in (Role.RESULT, Role.PREVIOUS)), key=lambda c: c.box.left)
+    if not columns.has_role(Role.PREVIOUS):
+        return columns
+    boxes = [
+        token.box
+        for line in table.lines
+        for token in line.tokens
+        if token.kind is Kind.NUMBER and token.start == 0 and token.cell is not line.cells[0]
+        if columns.get_role(token.box) in (None, Role.RESULT, Role.PREVIOUS) and is_known_name(line.cells[0].text)
+    ]
+    extents = merge_overlapping(boxes)
+    if len(extents) != len(headings):
+        return columns
+    aligned = [Column(heading.role, extent) for heading, extent in zip(headings, extents, strict=True)]
+    return replace(columns, printed=(*aligned, *(column for column in columns.printed if column not in headings)))
+
+
 def _infer_columns(table: Table) -> Columns:
     results = list(_read_certain_results(table))
     detached = [result for result in results if result.is_detached]
@@ -58,7 +84,7 @@ def _infer_columns(table: Table) -> Columns:
         Role.UNIT: [result.unit.box for result in detached if result.unit and not _is_unit_in_range(result)],
         Role.RANGE: [join_cells(result.references).box for result in detached if result.references],
     }
-    if table.columns.has_role(Role.LOW) or table.columns.has_role(Role.HIGH):
+    if sum(column.role in RANGE_ROLES for column in table.columns.printed) > 1:
         del boxes_by_role[Role.RANGE]
     # A few units that stand alone in the range column do not make a unit column.
     if MIN_UNIT_SHARE * len(boxes_by_role.get(Role.RANGE, ())) > len(boxes_by_role[Role.UNIT]):

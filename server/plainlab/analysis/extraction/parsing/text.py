@@ -9,7 +9,7 @@ WORD_START = rf"(?<!{LETTER})"
 WORD_END = rf"(?!{LETTER})"
 TEXT_CACHE_SIZE = 8192
 
-_LOOKALIKES = str.maketrans("авекмнорстухі‐‑‒–—−`’ʼ", "abekmhopctyxi------'''")
+_LOOKALIKES = str.maketrans("♂♀авекмнорстухі‐‑‒–—−`’ʼ", "mfabekmhopctyxi------'''")
 _WORD = re.compile(rf"{LETTER}+")
 
 
@@ -21,7 +21,7 @@ def fold_text(text: str) -> str:
 
 def count_words(text: str) -> int:
     """Count the runs of letters in `text`."""
-    return len(_WORD.findall(text))
+    return len(_WORD.findall(fold_text(text)))
 
 
 def has_digit(text: str) -> bool:

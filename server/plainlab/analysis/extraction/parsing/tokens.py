@@ -30,6 +30,9 @@ class Kind(Enum):
     PUNCTUATION = auto()
 
 
+RANGE_KINDS = (Kind.INTERVAL, Kind.LIMIT)
+
+
 @dataclass(frozen=True, slots=True)
 class Span:
     kind: Kind
@@ -51,6 +54,8 @@ _JOINED_FLAG = re.compile(r"[HLН](?=[<>]?\d)")
 _PUNCTUATION = re.compile(r"[()\[\]{};:,=]")
 _WORD = re.compile(r"[^\s:;(\[<>≤≥]*[^\s;(\[<>≤≥]?|.")
 _WORD_BOUNDARY = re.compile(r"(?<=\S)(?=[\s<>≤≥;]|,\s|[*↑↓▲▼]+(?:\s|$)|$)")
+# "L/L" and "H2" are no flags, nor is the blood group in "A positive".
+_WORD_CONTINUATION = re.compile(r"\d|[-/]\w|(?<=\b[AА])\s?[(+]?[^\W\d]")
 _POWER_START = re.compile(r"10(?:\s?[\^*eе³⁴⁵⁶⁹¹]|\s?(?:[369]|12)/)|1[,.]?000/|1/\D")
 
 
@@ -136,7 +141,7 @@ def _scan_final_flag(text: str, position: int) -> Span | None:
 def _scan_term(topic: str, kind: Kind, text: str, position: int) -> Span | None:
     for term in find_terms(topic, text):
         if term.start == position and term.category != "missing":
-            if re.match(r"\d|[-/]\w", text[term.end : term.end + 2]) and kind is Kind.FLAG:
+            if kind is Kind.FLAG and _WORD_CONTINUATION.match(text, term.end):
                 return None
             return Span(kind, term.start, term.end)
     return None

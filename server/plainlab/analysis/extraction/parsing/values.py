@@ -5,10 +5,9 @@ import re
 from plainlab.analysis.extraction.parsing.columns import Columns, Role
 from plainlab.analysis.extraction.parsing.lines import Line, Token
 from plainlab.analysis.extraction.parsing.names import is_known_name
-from plainlab.analysis.extraction.parsing.tokens import Kind
+from plainlab.analysis.extraction.parsing.tokens import RANGE_KINDS, Kind
 from plainlab.analysis.extraction.parsing.vocabulary import find_terms
 
-RANGE_KINDS = (Kind.INTERVAL, Kind.LIMIT)
 # Sediment counts such as "2-3".
 _COUNT_INTERVAL = re.compile(r"\d{1,3}\s?(?:\W|a|to)\s?\d{1,3}")
 _PLUS_GRADE = re.compile(r"\(?\++\)?")
@@ -40,18 +39,23 @@ def is_candidate(line: Line, index: int, columns: Columns) -> bool:
     if token.kind is Kind.FLAG:
         is_own_word = is_detached(line, index) or token.cell is line.cells[0]
         return role in (Role.RESULT, None) and index > 0 and is_own_word and bool(_PLUS_GRADE.fullmatch(token.text))
+    if token.kind is Kind.QUALITATIVE and token.cell is not line.cells[0] and not is_detached(line, index):
+        # The whole cell is the result, as in "A Rh(D) positive".
+        return False
     if token.kind is Kind.INTERVAL and not _COUNT_INTERVAL.fullmatch(token.text):
         return False
     return role in (Role.RESULT, None) or (token.cell is line.cells[0] and not is_detached(line, index))
 
 
 def is_detached(line: Line, index: int) -> bool:
-    """Tell whether only flags stand between the token and the start of its cell or a colon."""
+    """Tell whether only flags, or a word such as "Positive", stand before the token in its cell or after a colon."""
     token = line.tokens[index]
     for previous in reversed(line.tokens[:index]):
         if previous.cell is not token.cell or previous.text.endswith((":", "=")):
             return True
-        if previous.kind is not Kind.FLAG:
+        is_verdict = previous.kind is Kind.QUALITATIVE and token.kind is Kind.NUMBER
+        is_misread_mark = line.page.is_ocr and previous.start == 0 and len(previous.text) == 1
+        if not (previous.kind is Kind.FLAG or is_verdict or (is_misread_mark and token.cell is not line.cells[0])):
             return False
     return True
 
@@ -62,18 +66,18 @@ def _is_inside_phrase(line: Line, index: int) -> bool:
     prefix = token.cell.text[: token.start]
     if prefix.count("(") + prefix.count("[") > prefix.count(")") + prefix.count("]"):
         return True
-    if any(term.end >= len(prefix.rstrip(" :.")) for term in find_terms("range_labels", prefix)):
-        if token.kind in RANGE_KINDS and not _has_later_range(line, index) and not _has_name_prefix(prefix):
-            return True
+    if token.kind in RANGE_KINDS and _ends_with_range_label(prefix) and not _has_later_range(line, index):
+        return True
     following = line.tokens[index + 1] if index + 1 < len(line.tokens) else None
     if following and following.cell is token.cell and _continues_phrase(line, index, following):
         return True
     return token.cell is line.cells[0] and len(line.cells) > 1 and is_known_name(token.cell.text, line.page.is_ocr)
 
 
-def _has_name_prefix(prefix: str) -> bool:
-    """Labs that print "Serum CRP level <1" end the name with a word of the range vocabulary."""
-    return is_known_name(prefix)
+def _ends_with_range_label(text: str) -> bool:
+    """The name "Serum CRP level" also ends with a word of the range vocabulary."""
+    terms = find_terms("range_labels", text)
+    return bool(terms) and terms[-1].end >= len(text.rstrip(" :.")) and not is_known_name(text)
 
 
 def _continues_phrase(line: Line, index: int, following: Token) -> bool:

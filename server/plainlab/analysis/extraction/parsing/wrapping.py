@@ -11,8 +11,7 @@ from plainlab.analysis.extraction.parsing.cells import Cell, join_cells, measure
 from plainlab.analysis.extraction.parsing.lines import Line
 from plainlab.analysis.extraction.parsing.names import find_analyte_code, is_label
 from plainlab.analysis.extraction.parsing.text import count_words
-from plainlab.analysis.extraction.parsing.tokens import Kind, scan_text
-from plainlab.analysis.extraction.parsing.values import RANGE_KINDS
+from plainlab.analysis.extraction.parsing.tokens import RANGE_KINDS, Kind, scan_text
 from plainlab.catalog.units import parse_unit
 
 # In heights of the text.

@@ -24,7 +24,7 @@ def is_value_implausible(parsed: ParsedRow) -> bool:
     row = parsed.row
     if row.value is None or row.comparator or is_plausible(row.value, row.unit, row.analyte_code):
         return False
-    return parsed.result.line.page.is_ocr or row.lab_flag is None
+    return parsed.is_ocr or row.lab_flag is None
 
 
 def is_range_malformed(parsed: ParsedRow) -> bool:
@@ -36,6 +36,9 @@ def is_range_malformed(parsed: ParsedRow) -> bool:
         return False
     if not ranges:
         return bool(parsed.reference.ranges) or any(_has_stray_number(line) for line in parsed.reference.lines)
+    if any(sum(not labelled.label for labelled in split_ranges(line)) > 1 for line in parsed.reference.lines):
+        # Nothing says which of two ranges side by side applies, unless they differ in their unit.
+        return len({labelled.unit for labelled in parsed.reference.ranges}) == 1
     has_no_normal_tier = all(r.is_abnormal_tier or (r.special_condition and len(ranges) > 1) for r in ranges)
     return has_no_normal_tier or (row.lab_flag is None and all(_is_on_other_scale(row.value, r) for r in ranges))
 

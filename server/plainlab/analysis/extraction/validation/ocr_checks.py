@@ -1,6 +1,6 @@
 """Checks for the typical errors of OCR. Its confidence is no guard by itself: a lost point is read confidently."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from decimal import Decimal
 
 from plainlab.analysis.extraction.page import Word
@@ -44,9 +44,9 @@ def is_value_doubtful(parsed: ParsedRow) -> bool:
         analyte = get_analyte(row.analyte_code)
         is_quantity = result.kind is Kind.INTERVAL and analyte is not None and analyte.specimen == "blood"
         return is_quantity or not (is_known_word or result.kind in (Kind.INTERVAL, Kind.FLAG, Kind.NUMBER))
-    ranges = _list_normal_ranges(row)
-    if not ranges or row.comparator or any(_contains(printed, row.value) for printed in ranges):
+    if not _is_abnormal(row):
         return False
+    ranges = _list_normal_ranges(row)
     is_far_outside = all(_is_far_outside(printed, row.value) for printed in ranges)
     # An arrow after an abnormal value can be read as one more digit.
     bound_decimals = max(count_decimals(bound) for printed in ranges for bound in _list_bounds(printed))
@@ -54,6 +54,15 @@ def is_value_doubtful(parsed: ParsedRow) -> bool:
     return (is_far_outside and not (row.lab_flag and count_decimals(row.value))) or (
         has_extra_digit and not row.lab_flag
     )
+
+
+def are_abnormal_values_marked(rows: Sequence[ParsedRow]) -> bool:
+    return any(parsed.row.lab_flag and _is_abnormal(parsed.row) for parsed in rows)
+
+
+def is_unmarked_and_abnormal(parsed: ParsedRow) -> bool:
+    """Where the lab marks abnormal values, one without a mark has a misread digit, or its mark was read as one."""
+    return parsed.row.lab_flag is None and _is_abnormal(parsed.row)
 
 
 def is_name_doubtful(parsed: ParsedRow) -> bool:
@@ -86,6 +95,13 @@ def _has_other_digits(result: Result) -> bool:
     digit_count = sum(character.isdecimal() for word in result.value.words for character in word.text)
     sharing_parts = [part for part in parts if set(part.words) & set(result.value.words)]
     return digit_count > sum(character.isdecimal() for part in sharing_parts for character in part.text)
+
+
+def _is_abnormal(row: PrintedRow) -> bool:
+    ranges = _list_normal_ranges(row)
+    if row.value is None or row.comparator or not ranges:
+        return False
+    return not any(_contains(printed, row.value) for printed in ranges)
 
 
 def _is_disputed(words: Iterable[Word]) -> bool:

@@ -26,9 +26,14 @@ _CONTENT_CHECKS: tuple[Check, ...] = (
 
 
 def validate_rows(rows: Sequence[ParsedRow]) -> tuple[PrintedRow, ...]:
-    return tuple(replace(parsed.row, review_reason=find_review_reason(parsed)) for parsed in rows)
+    ocr_row_checks = _OCR_CHECKS + _CONTENT_CHECKS
+    if ocr_checks.are_abnormal_values_marked(rows):
+        ocr_row_checks += ((ocr_checks.is_unmarked_and_abnormal, RowReviewReason.FLAG_MISMATCH),)
+    return tuple(
+        replace(parsed.row, review_reason=_find_reason(parsed, ocr_row_checks if parsed.is_ocr else _CONTENT_CHECKS))
+        for parsed in rows
+    )
 
 
-def find_review_reason(parsed: ParsedRow) -> RowReviewReason | None:
-    checks = _OCR_CHECKS + _CONTENT_CHECKS if parsed.result.line.page.is_ocr else _CONTENT_CHECKS
+def _find_reason(parsed: ParsedRow, checks: Sequence[Check]) -> RowReviewReason | None:
     return next((reason for has_failed, reason in checks if has_failed(parsed)), None)

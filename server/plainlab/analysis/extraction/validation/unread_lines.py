@@ -9,8 +9,7 @@ from plainlab.analysis.extraction.parsing.names import is_known_name, is_label, 
 from plainlab.analysis.extraction.parsing.rows import ParsedRow, build_region
 from plainlab.analysis.extraction.parsing.tables import Table
 from plainlab.analysis.extraction.parsing.text import LETTER, has_digit
-from plainlab.analysis.extraction.parsing.tokens import Kind
-from plainlab.analysis.extraction.parsing.values import RANGE_KINDS
+from plainlab.analysis.extraction.parsing.tokens import RANGE_KINDS, Kind
 from plainlab.analysis.extraction.parsing.vocabulary import find_category
 from plainlab.analysis.printed import UnreadLine
 

@@ -109,3 +109,27 @@ def test_line_that_only_resembles_a_result_gives_no_row(line):
 
 def test_result_printed_twice_is_one_row():
     assert describe_rows(parse_text("Sodium    140    mmol/L", "Sodium    140    mmol/L    135-145")) == [SODIUM]
+
+
+def test_right_aligned_value_belongs_to_the_heading_before_it():
+    report = parse_text("""
+        Test       Result            Previous          Units     Range
+        Sodium                  140               138  mmol/L    135-145
+    """)
+    assert describe_rows(report) == [SODIUM]
+
+
+def test_optimal_column_gives_way_to_the_reference_range():
+    report = parse_text("""
+        Test       Result    Units     Optimal    Reference
+        Sodium     140       mmol/L    138-142    135-145
+    """)
+    assert describe_rows(report) == [SODIUM]
+
+
+def test_value_in_a_second_unit_under_a_row_takes_its_name():
+    report = parse_text("""
+        Glucosa     95      mg/dL     70 - 100
+                    5,3     mmol/L    3,9 - 5,6
+    """)
+    assert describe_rows(report) == ["Glucosa | 95 | mg/dL | 70..100", "Glucosa | 5.3 | mmol/L | 3.9..5.6"]

@@ -69,7 +69,14 @@ def test_label_gives_the_ages(label, expected):
 
 
 @pytest.mark.parametrize(
-    "text", ["Ж 120–140; М 130–160", "Mujeres: 12 a 16 - Hombres: 13 a 17", "12-16 (F), 13-17 (M)"]
+    "text",
+    [
+        "Ж 120–140; М 130–160",
+        "Mujeres: 12 a 16 - Hombres: 13 a 17",
+        "12-16 (F), 13-17 (M)",
+        "M: 12-16 / H: 13-17",
+        "♀ 12-16 ♂ 13-17",
+    ],
 )
 def test_one_line_gives_a_range_for_each_sex(text):
     assert [condition.sex for condition in read_conditions(text)] == [Sex.FEMALE, Sex.MALE]

@@ -90,3 +90,20 @@ def test_age_bands_that_share_a_year_do_not_overlap():
 def test_range_for_a_special_case_keeps_its_label():
     row = parse_row("CEA    2.1    ng/mL    Non-smokers: <3.8; Smokers: <5.5")
     assert [printed.special_condition for printed in row.ranges] == [None, "Smokers"]
+
+
+def test_heading_gives_each_range_column_its_sex():
+    row = parse_row("""
+        Test           Result    Unit      Male       Female
+        Hemoglobin     13.1      g/dL      13-17      12-15
+    """)
+    assert [printed.sex for printed in row.ranges] == [Sex.MALE, Sex.FEMALE]
+
+
+def test_range_broken_after_its_dash_is_rejoined():
+    row = parse_row("""
+        Prueba    Resultado    Unidades    Referencia
+        Urea      30           mg/dl       15,0 -
+                                           45,0
+    """)
+    assert list_bounds(row) == [("15.0", "45.0")]

@@ -73,3 +73,13 @@ def test_lab_flag_on_a_value_in_range_needs_review():
 
 def test_two_numbers_without_a_header_need_review():
     assert parse_text("Potassium    4.1    4.6    3.5-5.1").rows[0].review_reason is RowReviewReason.UNCERTAIN_VALUE
+
+
+def test_abnormal_value_without_the_mark_that_others_have_needs_review():
+    lines = ["Potassium     5.9 H    mmol/L    3.5-5.1", "GGT           191      U/L       10-71"]
+    rows = parse_text("\n".join([HEADER, *lines]), is_ocr=True).rows
+    assert [row.review_reason for row in rows] == [None, RowReviewReason.FLAG_MISMATCH]
+
+
+def test_two_ranges_without_labels_need_review():
+    assert find_reason("Hemoglobin    13.1     g/dL      13-17    12-15", False) is RowReviewReason.UNCERTAIN_RANGE

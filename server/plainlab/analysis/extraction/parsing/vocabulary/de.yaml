@@ -5,12 +5,13 @@ columns:
   result: [ergebnis*, resultat*, messwert*, wert, werte, befund, ihr wert, aktuell*, istwert]
   unit: [einheit*, einh, dimension, dim, masseinheit, maßeinheit]
   range: [referenz*, normbereich*, normwert*, normalwert*, normalbereich*, richtwert*, richtgrenze*, sollwert*, bereich,
-    ref wert*, zielbereich, zielwert*, grenzwert*]
+    ref wert*, grenzwert*]
   flag: [bewertung, hinweis, kennz*, indikator, tendenz]
   previous: [vorwert*, vorbefund*, vorergebnis*, letzter wert, voriger, vorherig*]
   other: [methode*, material, bemerkung*, kommentar*, grafik, graphik, kürzel, verlauf, externes labor, datum, z log wert]
   low: [von, untergrenze, unterer, niedrig]
   high: [bis, obergrenze, oberer, hoch]
+  target: [zielbereich, zielwert*, optimalbereich]
 range_labels:
   label: [referenz*, normbereich*, normwert*, normalwert*, normalbereich*, richtwert*, norm, sollwert*, bereich, nb]
   pointer: [siehe, s u, s text, s bem, siehe unten, siehe text, siehe befund*]

@@ -6,7 +6,7 @@ columns:
     current, test result*, test value, patient value*, patient result*, finding*, measured value, latest, reading]
   unit: [unit, units, uom, unit of measure*, units of measure*, si units]
   range: [reference, ref, range, ranges, interval*, reference value*, ref value*, normal value*, normal range*,
-    normal limit*, biological, bio, standard range, expected, expected value*, expected result*, limits, target, norm,
+    normal limit*, biological, bio, standard range, expected, expected value*, expected result*, limits, norm,
     normals]
   flag: [flag, flags, status, indicator, abn, interpretation]
   previous: [previous*, prior, prev, last result, last value, historic*, earlier, past]
@@ -16,6 +16,7 @@ columns:
   high: [high, max, maximum, upper, upper limit, above, high limit, ref high]
   normal: [normal, in range, within range, within]
   abnormal: [abnormal, out of range, outside range]
+  target: [optimal, optimum, target, functional, desirable]
 range_labels:
   label: [reference, ref, range, ranges, interval, normal range, normal value*, reference value*, ref value*,
     standard range, biological, expected, rr, nr, value, values, level, levels]

@@ -13,6 +13,7 @@ columns:
   high: [alto, sobre, maximo, superior, limite superior]
   normal: [dentro, dentro de rango, dentro de limites, en rango]
   abnormal: [fuera, fuera de rango, fuera de limites, anormal]
+  target: [optimo*, deseable*]
 range_labels:
   label: [referencia*, valor de referencia, valores de referencia, valores, valor, valores normales, valor normal, rango,
     rango de referencia, intervalo, intervalo de referencia, v r, vr, v n, vn, nivel, niveles]
@@ -36,7 +37,7 @@ age_units:
   day: [dias, dia]
 conditions:
   female: [mujer*, femenin*, fem, dona, dones, ninas]
-  male: [hombre*, varon*, masculin*, masc, homes, h]
+  male: [hombre*, varon*, masculin*, masc, homes]
   adult: [adulto*, adulta*]
   child: [nino*, pediatric*, adolescente*, prepuber*]
   infant: [recien nacido*, neonato*, lactante*]
