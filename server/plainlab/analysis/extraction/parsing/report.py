@@ -3,22 +3,22 @@
 from collections.abc import Sequence
 
 from plainlab.analysis.extraction.page import Page
-from plainlab.analysis.extraction.parsing.blocks import find_blocks
-from plainlab.analysis.extraction.parsing.date_order import detect_date_order
-from plainlab.analysis.extraction.parsing.enumerations import split_enumerations
-from plainlab.analysis.extraction.parsing.letterhead import detect_language, find_lab_name, find_sex
-from plainlab.analysis.extraction.parsing.lines import build_lines
-from plainlab.analysis.extraction.parsing.panes import order_panes
-from plainlab.analysis.extraction.parsing.report_dates import (
+from plainlab.analysis.extraction.parsing.assembly.row_set import drop_repeated_rows, resolve_comparator_flags
+from plainlab.analysis.extraction.parsing.assembly.rows import build_rows
+from plainlab.analysis.extraction.parsing.assembly.style import detect_style
+from plainlab.analysis.extraction.parsing.detection.blocks import find_blocks
+from plainlab.analysis.extraction.parsing.detection.tables import split_tables
+from plainlab.analysis.extraction.parsing.layout.enumerations import split_enumerations
+from plainlab.analysis.extraction.parsing.layout.lines import build_lines
+from plainlab.analysis.extraction.parsing.layout.panes import order_panes
+from plainlab.analysis.extraction.parsing.metadata.date_order import detect_date_order
+from plainlab.analysis.extraction.parsing.metadata.letterhead import detect_language, find_lab_name, find_sex
+from plainlab.analysis.extraction.parsing.metadata.report_dates import (
     find_labelled_dates,
     has_unread_collection_date,
     select_birth_date,
     select_lab_date,
 )
-from plainlab.analysis.extraction.parsing.row_set import drop_repeated_rows, resolve_comparator_flags
-from plainlab.analysis.extraction.parsing.rows import build_rows
-from plainlab.analysis.extraction.parsing.style import detect_style
-from plainlab.analysis.extraction.parsing.tables import split_tables
 from plainlab.analysis.extraction.validation.rows import validate_rows
 from plainlab.analysis.extraction.validation.unread_lines import find_unread_lines
 from plainlab.analysis.printed import PrintedReport, ReportReviewReason

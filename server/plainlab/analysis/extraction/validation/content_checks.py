@@ -3,10 +3,10 @@
 import re
 from decimal import Decimal
 
-from plainlab.analysis.extraction.parsing.names import is_condition
-from plainlab.analysis.extraction.parsing.ranges import split_ranges
-from plainlab.analysis.extraction.parsing.rows import ParsedRow
-from plainlab.analysis.extraction.parsing.tokens import Kind, scan_text
+from plainlab.analysis.extraction.parsing.assembly.rows import ParsedRow
+from plainlab.analysis.extraction.parsing.syntax.names import is_condition
+from plainlab.analysis.extraction.parsing.syntax.ranges import split_ranges
+from plainlab.analysis.extraction.parsing.syntax.tokens import Kind, scan_text
 from plainlab.analysis.printed import LabFlag, PrintedRange, PrintedRow
 from plainlab.catalog.conversion import is_plausible
 
@@ -67,7 +67,8 @@ def has_unread_number(line: str) -> bool:
 def _has_stray_number(line: str) -> bool:
     numbers = [line[span.start : span.end] for span in scan_text(line) if span.kind is Kind.NUMBER]
     is_misread_range = _SHORT_NUMERIC_TEXT.fullmatch(line) is not None and not split_ranges(line)
-    return bool(re.search("[1-9]", line)) and (len(numbers) > 1 or (is_misread_range and not is_condition(line)))
+    is_heading = is_condition(line) and not re.search(r":.*\d", line)
+    return bool(re.search("[1-9]", line)) and (len(numbers) > 1 or (is_misread_range and not is_heading))
 
 
 def _is_on_other_scale(value: Decimal, printed: PrintedRange) -> bool:

@@ -4,12 +4,12 @@ from collections.abc import Iterable, Sequence
 from decimal import Decimal
 
 from plainlab.analysis.extraction.page import Word
-from plainlab.analysis.extraction.parsing.columns import Role
-from plainlab.analysis.extraction.parsing.numbers import count_decimals
-from plainlab.analysis.extraction.parsing.results import Result
-from plainlab.analysis.extraction.parsing.rows import ParsedRow
-from plainlab.analysis.extraction.parsing.text import has_digit
-from plainlab.analysis.extraction.parsing.tokens import Kind
+from plainlab.analysis.extraction.parsing.assembly.rows import ParsedRow
+from plainlab.analysis.extraction.parsing.detection.results import Result
+from plainlab.analysis.extraction.parsing.layout.columns import Role
+from plainlab.analysis.extraction.parsing.syntax.numbers import count_decimals
+from plainlab.analysis.extraction.parsing.syntax.text import has_digit
+from plainlab.analysis.extraction.parsing.syntax.tokens import Kind
 from plainlab.analysis.extraction.parsing.vocabulary import match_whole
 from plainlab.analysis.extraction.validation.content_checks import has_unread_number, list_numeric_ranges
 from plainlab.analysis.printed import PrintedRange, PrintedRow

@@ -3,7 +3,7 @@
 from collections.abc import Callable, Sequence
 from dataclasses import replace
 
-from plainlab.analysis.extraction.parsing.rows import ParsedRow
+from plainlab.analysis.extraction.parsing.assembly.rows import ParsedRow
 from plainlab.analysis.extraction.validation import content_checks, ocr_checks
 from plainlab.analysis.printed import PrintedRow, RowReviewReason
 

@@ -3,13 +3,13 @@
 import re
 from collections.abc import Sequence
 
-from plainlab.analysis.extraction.parsing.columns import Columns, Role
-from plainlab.analysis.extraction.parsing.lines import Line, Token
-from plainlab.analysis.extraction.parsing.names import is_known_name, is_label, is_range_label
-from plainlab.analysis.extraction.parsing.rows import ParsedRow, build_region
-from plainlab.analysis.extraction.parsing.tables import Table
-from plainlab.analysis.extraction.parsing.text import LETTER, has_digit
-from plainlab.analysis.extraction.parsing.tokens import RANGE_KINDS, Kind
+from plainlab.analysis.extraction.parsing.assembly.rows import ParsedRow, build_region
+from plainlab.analysis.extraction.parsing.detection.tables import Table
+from plainlab.analysis.extraction.parsing.layout.columns import Columns, Role
+from plainlab.analysis.extraction.parsing.layout.lines import Line, Token
+from plainlab.analysis.extraction.parsing.syntax.names import is_known_name, is_label, is_range_label
+from plainlab.analysis.extraction.parsing.syntax.text import LETTER, has_digit
+from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind
 from plainlab.analysis.extraction.parsing.vocabulary import find_category
 from plainlab.analysis.printed import UnreadLine
 

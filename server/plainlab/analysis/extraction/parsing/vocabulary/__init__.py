@@ -13,7 +13,7 @@ from pathlib import Path
 import yaml
 from rapidfuzz.distance import Levenshtein
 
-from plainlab.analysis.extraction.parsing.text import LETTER, TEXT_CACHE_SIZE, fold_text
+from plainlab.analysis.extraction.parsing.syntax.text import LETTER, TEXT_CACHE_SIZE, fold_text
 from plainlab.enums import Language
 
 type Topic = dict[str, list[str]]

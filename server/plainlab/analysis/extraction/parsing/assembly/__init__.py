@@ -1,0 +1,1 @@
+"""From a detected result and the lines around it to a PrintedRow."""

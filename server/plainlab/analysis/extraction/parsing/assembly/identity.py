@@ -1,0 +1,62 @@
+"""Separates a row's name and unit, and matches them to the catalog."""
+
+import re
+from dataclasses import replace
+
+from plainlab.analysis.extraction.parsing.assembly.references import Reference
+from plainlab.analysis.extraction.parsing.syntax.names import clean_name
+from plainlab.analysis.extraction.parsing.syntax.numbers import parse_number
+from plainlab.analysis.printed import PrintedRow
+from plainlab.catalog.conversion import is_plausible
+from plainlab.catalog.matching import derive_analyte_code, match_analyte
+from plainlab.catalog.units import DIMENSIONLESS, parse_unit
+from plainlab.enums import Specimen
+
+_BLOOD_ONLY_PANELS = ("blood_count", "coagulation", "lipids", "thyroid")
+_UNIT_SUFFIX = re.compile(r"(?P<name>.+?)\s*(?:,\s*(?P<listed>[^,]+)|[(\[](?P<bracketed>[^()\[\]]+)[)\]])")
+
+
+def separate_unit(name: str, unit: str) -> tuple[str, str]:
+    """Return the clean name and unit. A row without a unit takes it from a name such as "Glucose (mg/dL)"."""
+    name, unit = clean_name(name), _strip_brackets(unit)
+    match = _UNIT_SUFFIX.fullmatch(name)
+    if unit or match is None:
+        return name, unit
+    text = match["listed"] or match["bracketed"]
+    parsed = parse_unit(text)
+    is_unit = parsed is not None and parsed.dimension != DIMENSIONLESS and (re.search(r"[/%]", text) or text.islower())
+    return (match["name"], text) if is_unit else (name, "")
+
+
+def identify_test(name: str, unit: str, specimen: Specimen | None, is_text: bool, is_ocr: bool) -> PrintedRow:
+    """Return a row that has only its name, code, unit and specimen. `specimen` is that of the section."""
+    match = match_analyte(name, unit, specimen, is_ocr)
+    if specimen in (None, Specimen.BLOOD):
+        # "Glucose: negative" and "pH 6" come from a test strip, also where no heading says so.
+        is_strip = is_text and bool(match.analyte.unit) if match else not unit and (is_text or specimen is None)
+        match = (match_analyte(name, unit, Specimen.URINE, is_ocr) or match) if is_strip else match
+    elif match is None and unit and specimen is not Specimen.OTHER:
+        # The section has ended without a heading if the test exists only for blood.
+        blood_match = match_analyte(name, unit, Specimen.BLOOD, is_ocr)
+        match = blood_match if blood_match and blood_match.analyte.panel in _BLOOD_ONLY_PANELS else None
+    if match is None:
+        return PrintedRow(name, derive_analyte_code(name, unit, specimen), unit=unit, specimen=specimen)
+    return PrintedRow(name, match.code, unit=unit, specimen=match.analyte.specimen)
+
+
+def prefer_plausible_specimen(row: PrintedRow, reference: Reference) -> PrintedRow:
+    """File a row under urine if neither its value nor its range is possible in blood: "Protein 0.03 g/L, <0.14"."""
+    highs = [parse_number(labelled.bounds.high, ".") for labelled in reference.ranges if labelled.bounds.high]
+    if row.specimen is not Specimen.BLOOD or not highs or is_plausible(highs[0], row.unit, row.analyte_code):
+        return row
+    match = match_analyte(row.printed_name, row.unit, Specimen.URINE)
+    if match is None or row.value is None or is_plausible(row.value, row.unit, row.analyte_code):
+        return row
+    return replace(row, analyte_code=match.code, specimen=match.analyte.specimen)
+
+
+def _strip_brackets(unit: str) -> str:
+    unit = unit.strip(" ,;")
+    if unit[:1] in ("(", "[") and unit[-1:] in (")", "]"):
+        return unit[1:-1].strip()
+    return unit if re.search(r"[(\[]", unit) else unit.rstrip(")] ")

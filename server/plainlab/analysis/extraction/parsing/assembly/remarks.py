@@ -1,0 +1,76 @@
+"""Finds ranges that are printed as remarks: beside a row, under it, or between a card's title and its value."""
+
+from collections.abc import Iterator, Sequence
+
+from plainlab.analysis.extraction.parsing.detection.blocks import Block
+from plainlab.analysis.extraction.parsing.detection.results import Result
+from plainlab.analysis.extraction.parsing.layout.cells import Cell, join_cells
+from plainlab.analysis.extraction.parsing.layout.columns import Role
+from plainlab.analysis.extraction.parsing.syntax.names import find_analyte_code, is_condition, is_label
+from plainlab.analysis.extraction.parsing.syntax.ranges import split_ranges
+from plainlab.analysis.extraction.parsing.syntax.text import count_words, has_digit
+from plainlab.analysis.extraction.parsing.vocabulary import find_terms, match_whole
+
+MAX_UNKNOWN_WORD_COUNT = 4
+MAX_SKIPPED_LINE_COUNT = 5
+
+
+def find_remarks(block: Block, result_index: int, name_parts: Sequence[Cell]) -> Iterator[Cell]:
+    """Yield the remarks up to the name of another test, or up to a longer stretch of other text."""
+    result = block.results[result_index]
+    yield from (part for part in result.remainder if is_range_remark(part.text))
+    own_code = find_analyte_code(result.name.text) if result.name else None
+    above = block.above[block.above.index(block.name_line) :] if block.name_line in block.above else []
+    skipped_count = 0
+    for line in [*above, *block.below]:
+        cells = [cell for cell in line.cells if cell not in name_parts and not _is_earlier_result(cell, result)]
+        if not cells:
+            continue
+        if find_analyte_code(cells[0].text) not in (None, own_code) and not split_ranges(cells[0].text):
+            return
+        remark = join_cells(_select_own_cells(cells, result_index, len(block.results)))
+        if is_range_remark(remark.text) or is_condition(remark.text) or is_labelled_reference(remark.text):
+            skipped_count = 0
+            yield remark
+        elif line.page is result.line.page:
+            # The next page's letterhead does not count.
+            skipped_count += 1
+        if skipped_count > MAX_SKIPPED_LINE_COUNT:
+            return
+
+
+def is_range_remark(text: str) -> bool:
+    """Tell whether `text` is ranges with short, known labels, and not a sentence or a form field with numbers."""
+    ranges = split_ranges(text)
+    if len(ranges) == 1 and not ranges[0].label:
+        return text[0] in "(["
+    conditions = [labelled.condition for labelled in ranges]
+    if not any(condition.is_recognised for condition in conditions):
+        return False
+    if any(condition.unknown_word_count > MAX_UNKNOWN_WORD_COUNT for condition in conditions):
+        return False
+    has_range_label = ":" in text and any(term.category == "label" for term in find_terms("range_labels", text))
+    opens_with_age = conditions[0].has_age and not conditions[0].unknown_word_count
+    return has_range_label or opens_with_age or not is_label(text)
+
+
+def is_labelled_reference(text: str) -> bool:
+    """Tell whether `text` is "Reference range: negative", or the same with a range that could not be parsed."""
+    label, _, content = text.rpartition(":")
+    has_content = has_digit(content) or bool(find_terms("qualitative", content))
+    is_short = count_words(content) <= MAX_UNKNOWN_WORD_COUNT
+    return has_content and is_short and match_whole("range_labels", label.rpartition(". ")[2]) == "label"
+
+
+def _is_earlier_result(cell: Cell, result: Result) -> bool:
+    return result.columns.get_role(cell.box) is Role.PREVIOUS and not split_ranges(cell.text)
+
+
+def _select_own_cells(cells: list[Cell], result_index: int, result_count: int) -> list[Cell]:
+    """Drop a badge such as "Low" beside "Range: 15-150", and the columns of a tier table that are in another unit."""
+    range_cells = [cell for cell in cells if split_ranges(cell.text)]
+    if len(range_cells) == 1 and is_labelled_reference(range_cells[0].text):
+        return [cell for cell in cells if not match_whole("flags", cell.text)]
+    if result_count == 1 or len(range_cells) != result_count:
+        return cells
+    return [cell for cell in cells if cell not in range_cells or cell is range_cells[result_index]]

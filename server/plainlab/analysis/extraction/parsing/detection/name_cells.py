@@ -1,0 +1,82 @@
+"""Chooses the name among the cells to the left of a value."""
+
+import re
+
+from plainlab.analysis.extraction.parsing.layout.cells import Cell, join_cells
+from plainlab.analysis.extraction.parsing.layout.columns import RANGE_ROLES, Columns, Role
+from plainlab.analysis.extraction.parsing.layout.lines import Line, Token, group_by_cell, join_tokens
+from plainlab.analysis.extraction.parsing.syntax.names import is_known_name
+from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind
+
+MIN_NAME_LENGTH = 3
+# In heights of the text.
+MAX_NAME_GAP = 2
+# As a share of the page's width.
+MAX_FIRST_COLUMN_LEFT = 0.25
+_NAME_LETTER = re.compile(r"[A-Za-zÀ-ɏЀ-ӿ]")
+
+
+def read_name(line: Line, value_index: int, columns: Columns) -> tuple[Cell | None, int]:
+    """Return the name, and the index of the first token after it."""
+    groups = group_by_cell(line.tokens[:value_index])
+    while groups and groups[-1] and _ends_with_flag(groups[-1]):
+        groups[-1].pop()
+    groups = _merge_close_groups([group for group in groups if group and _can_be_name(group, line, columns)])
+    if not groups:
+        return None, 0
+    best_group = groups[0] if len(groups) == 1 else max(groups, key=lambda group: _rank_name(group, line, columns))
+    return _join_group(best_group), line.tokens.index(best_group[-1]) + 1
+
+
+def _rank_name(tokens: list[Token], line: Line, columns: Columns) -> tuple[float, ...]:
+    """Of a code and a name that are both known, the name is longer or comes later. Otherwise the first text wins."""
+    name = _join_group(tokens)
+    is_in_column = columns.get_role(name.box) is Role.NAME
+    if is_known_name(name.text, line.page.is_ocr):
+        return is_in_column, True, len(name.text), name.box.left
+    return is_in_column, False, len(name.text) >= MIN_NAME_LENGTH
+
+
+def _ends_with_flag(tokens: list[Token]) -> bool:
+    """The "H" of "Glucose H" is a flag; that of "Factor H" and the "#" of "Lymph #" are part of the name."""
+    last = tokens[-1]
+    if last.kind is not Kind.FLAG or last.text == "#":
+        return False
+    is_joined_to_value = last.cell.text[last.end : last.end + 1].isdecimal()
+    return is_joined_to_value or not last.text[0].isalpha() or not is_known_name(join_tokens(tokens).text)
+
+
+def _can_be_name(tokens: list[Token], line: Line, columns: Columns) -> bool:
+    part = join_tokens(tokens)
+    if not _NAME_LETTER.search(part.text):
+        return False
+    role = columns.get_role(part.box)
+    is_first = tokens[0].cell is line.cells[0]
+    if is_known_name(part.text, line.page.is_ocr):
+        return is_first or role in (Role.NAME, None)
+    has_words = any(token.kind in (Kind.TEXT, Kind.QUALITATIVE) for token in tokens)
+    if is_first and part.box.left < MAX_FIRST_COLUMN_LEFT * line.page.width:
+        # In the name column, even "60 min" names a row.
+        return role is Role.NAME or (has_words and role not in RANGE_ROLES)
+    return has_words and role in (Role.NAME, None) and not any(token.kind in RANGE_KINDS for token in tokens)
+
+
+def _merge_close_groups(groups: list[list[Token]]) -> list[list[Token]]:
+    """Rejoin a name that a double space or justified text split into cells."""
+    merged = groups[:1]
+    for group in groups[1:]:
+        previous, box = merged[-1], group[0].box
+        is_close = box.left - previous[-1].box.right <= MAX_NAME_GAP * box.height
+        if is_close and (_is_known(previous + group) or not _is_known(previous)):
+            merged[-1] = previous + group
+        else:
+            merged.append(group)
+    return merged
+
+
+def _is_known(tokens: list[Token]) -> bool:
+    return is_known_name(_join_group(tokens).text)
+
+
+def _join_group(tokens: list[Token]) -> Cell:
+    return join_cells([join_tokens(group) for group in group_by_cell(tokens)])

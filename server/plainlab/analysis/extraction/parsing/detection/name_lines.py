@@ -1,0 +1,63 @@
+"""Finds the name of a value that has none on its own line."""
+
+from collections.abc import Sequence
+
+from plainlab.analysis.extraction.parsing.detection.results import Result
+from plainlab.analysis.extraction.parsing.layout.cells import measure_pitch
+from plainlab.analysis.extraction.parsing.layout.lines import Line
+from plainlab.analysis.extraction.parsing.syntax.names import is_generic_name, is_known_name, is_label, is_range_label
+from plainlab.analysis.extraction.parsing.syntax.text import count_words
+from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind
+
+MAX_SEARCHED_LINE_COUNT = 5
+MAX_NAME_WORD_COUNT = 12
+# In heights of the text.
+MAX_CENTRED_PITCH = 1
+MAX_WRAPPED_PITCH = 2
+MAX_HEADING_PITCH = 9
+
+
+def find_name_line(result: Result, preceding: Sequence[Line], following: Sequence[Line]) -> Line | None:
+    """Return the line whose first cell names `result`: a wrapped name's first line, a heading or a card's title."""
+    if result.name is None and not _stands_alone(result, preceding):
+        return None
+    above = [line for line in reversed(preceding[-MAX_SEARCHED_LINE_COUNT:]) if _can_name(line, result)]
+    below = [line for line in following if _can_name(line, result)]
+    has_companion = result.unit is not None or bool(result.references) or result.name is not None
+    rules = [
+        (above, MAX_CENTRED_PITCH, False),
+        (below, MAX_CENTRED_PITCH, False),
+        (above, MAX_HEADING_PITCH if result.name or not result.references else MAX_WRAPPED_PITCH, True),
+        (below if result.references and not result.name else [], MAX_WRAPPED_PITCH, True),
+        (above if has_companion else [], MAX_HEADING_PITCH, False),
+    ]
+    for lines, max_pitch, must_be_known in rules:
+        for line in lines:
+            is_close = measure_pitch(line.cells[0].box, result.value.box) <= max_pitch
+            if is_close and (not must_be_known or is_known_name(line.cells[0].text, line.page.is_ocr)):
+                return line
+    return None
+
+
+def _stands_alone(result: Result, preceding: Sequence[Line]) -> bool:
+    """Reject a range's line, the end labels of a gauge and the numbers along a chart's axis."""
+    is_after_range = any(part.box.right < result.value.box.left for part in result.references + result.remainder)
+    if is_after_range and result.kind is not Kind.NUMBER:
+        return False
+    if result.kind in RANGE_KINDS:
+        is_tier = any(count_words(part.text) for part in result.remainder + result.references) and not result.is_aligned
+        is_announced = bool(preceding) and is_generic_name(preceding[-1].text)
+        return not is_tier and (result.is_aligned or is_announced or (result.kind is Kind.LIMIT and bool(result.unit)))
+    return result.kind is not Kind.TEXT and not result.has_rival and result.is_detached
+
+
+def _can_name(line: Line, result: Result) -> bool:
+    cell = line.cells[0]
+    if line.page is not result.line.page or cell.box.left > result.value.box.right:
+        return False
+    if is_known_name(cell.text, line.page.is_ocr):
+        return True
+    kinds = {token.kind for token in line.tokens if token.cell is cell}
+    is_text = Kind.TEXT in kinds and kinds.isdisjoint(RANGE_KINDS)
+    is_other = is_label(cell.text) or is_range_label(cell.text) or is_generic_name(cell.text) or ": " in cell.text
+    return 0 < count_words(cell.text) <= MAX_NAME_WORD_COUNT and is_text and not is_other

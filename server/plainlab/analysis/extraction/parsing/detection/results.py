@@ -1,0 +1,159 @@
+"""Reads one line into results: a value with the name, unit, range and flags that share its line."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from itertools import pairwise
+
+from plainlab.analysis.extraction.parsing.detection.name_cells import read_name
+from plainlab.analysis.extraction.parsing.detection.unit_cells import follows_range, select_unit
+from plainlab.analysis.extraction.parsing.detection.values import is_candidate, is_detached, select_value
+from plainlab.analysis.extraction.parsing.layout.cells import Cell
+from plainlab.analysis.extraction.parsing.layout.columns import RANGE_ROLES, Columns, Role
+from plainlab.analysis.extraction.parsing.layout.lines import Line, Token, group_by_cell, join_tokens
+from plainlab.analysis.extraction.parsing.syntax.names import is_condition
+from plainlab.analysis.extraction.parsing.syntax.text import has_digit
+from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind
+
+MAX_LETTER_FLAG_LENGTH = 2
+_DASHES = "-–—"
+
+
+@dataclass(frozen=True, slots=True, repr=False)
+class Result:
+    line: Line
+    columns: Columns
+    name: Cell | None
+    kind: Kind
+    value: Cell
+    # False when the value runs on from the name, with no gap or colon.
+    is_detached: bool
+    unit: Cell | None
+    references: tuple[Cell, ...]
+    flags: tuple[str, ...]
+    # The remaining text: comments, methods, earlier results.
+    remainder: tuple[Cell, ...]
+    # True when another number on the line could be the result just as well.
+    has_rival: bool
+
+    @property
+    def is_aligned(self) -> bool:
+        return self.columns.get_role(self.value.box) is Role.RESULT
+
+
+def read_results(line: Line, columns: Columns) -> list[Result]:
+    """Return no result, one, or several when the line gives one test in several units."""
+    value_index = select_value(line, columns)
+    if value_index is None:
+        return []
+    value_indexes = _find_value_indexes(line, value_index, columns)
+    name, name_end = read_name(line, value_indexes[0], columns)
+    edges = pairwise([name_end, *value_indexes[1:], len(line.tokens)])
+    return [
+        _read_result(line, columns, name, index, line.tokens[start:end])
+        for index, (start, end) in zip(value_indexes, edges, strict=True)
+    ]
+
+
+def _find_value_indexes(line: Line, value_index: int, columns: Columns) -> list[int]:
+    """Return `value_index` with the indexes of other numbers that each carry a different unit."""
+    indexes_by_unit: dict[str, int] = {}
+    for index, following in enumerate(line.tokens[1:]):
+        if following.kind is Kind.UNIT and (
+            index == value_index or _is_further_value(line, index, value_index, columns)
+        ):
+            indexes_by_unit.setdefault(following.text, index)
+    return sorted(indexes_by_unit.values()) if value_index in indexes_by_unit.values() else [value_index]
+
+
+def _is_further_value(line: Line, index: int, value_index: int, columns: Columns) -> bool:
+    token = line.tokens[index]
+    if token.kind is not Kind.NUMBER or columns.get_role(token.box) in (Role.OTHER, Role.NAME, *RANGE_ROLES):
+        return False
+    if token.cell is line.cells[0]:
+        return index > value_index and is_candidate(line, index, columns)
+    is_in_comment = line.tokens[index - 1].kind is Kind.TEXT and not is_detached(line, index)
+    return not is_in_comment and is_candidate(line, index, columns)
+
+
+def _read_result(line: Line, columns: Columns, name: Cell | None, index: int, tokens: Sequence[Token]) -> Result:
+    value_tokens = _extend_value(line, index)
+    others = [t for t in tokens if t not in value_tokens and not _is_earlier_result(t, value_tokens[0], columns)]
+    unit_tokens = select_unit(others, value_tokens[-1], columns, line.page.is_ocr)
+    flag_tokens = [token for token in others if token not in unit_tokens and _is_flag(token, others, columns)]
+    is_unit_in_range = bool(unit_tokens) and follows_range(unit_tokens[0], others)
+    groups = group_by_cell([t for t in others if t not in flag_tokens and (is_unit_in_range or t not in unit_tokens)])
+    reference_groups = [group for group in groups if _is_reference(group, columns)]
+    return Result(
+        line=line,
+        columns=columns,
+        name=name,
+        kind=value_tokens[0].kind,
+        value=join_tokens(value_tokens),
+        is_detached=is_detached(line, index),
+        unit=join_tokens(unit_tokens) if unit_tokens else None,
+        references=tuple(map(join_tokens, reference_groups)),
+        flags=tuple(token.text for token in flag_tokens),
+        remainder=tuple(join_tokens(group) for group in groups if group not in reference_groups),
+        has_rival=not columns.printed
+        and any(_is_rival(token, columns) for token in others if token not in unit_tokens),
+    )
+
+
+def _is_rival(token: Token, columns: Columns) -> bool:
+    return token.kind is Kind.NUMBER and token.text == token.cell.text and columns.get_role(token.box) is None
+
+
+def _is_earlier_result(token: Token, value: Token, columns: Columns) -> bool:
+    if token.cell is value.cell or token.kind is Kind.UNIT or not columns.has_role(Role.PREVIOUS):
+        return False
+    if columns.get_role(token.box) not in (Role.PREVIOUS, None):
+        return False
+    is_number = token.kind in (Kind.NUMBER, Kind.FLAG) and columns.is_previous(token.box)
+    return is_number or columns.get_role(token.cell.box) is Role.PREVIOUS
+
+
+def _extend_value(line: Line, index: int) -> list[Token]:
+    """A worded result runs to the end of its cell, or up to a unit, a range or its own repetition as the range."""
+    first = line.tokens[index]
+    if first.kind not in (Kind.QUALITATIVE, Kind.TEXT):
+        return [first]
+    rest = [token for token in line.tokens[index + 1 :] if token.cell is first.cell]
+    if first.kind is Kind.TEXT and not any(token.kind in RANGE_KINDS or "/" in token.text for token in rest):
+        return [first, *rest]
+    tokens = [first]
+    for token in rest:
+        is_word = token.kind in (Kind.QUALITATIVE, Kind.TEXT) or "+" in token.text or token.text == ","
+        if not is_word or token.text == first.text:
+            break
+        tokens.append(token)
+    return tokens
+
+
+def _is_flag(token: Token, tokens: list[Token], columns: Columns) -> bool:
+    """Tell a flag from a tier's label ("High: >240"), a sex ("H 13-17"), a comment's first word and a range's dash."""
+    if token.kind is not Kind.FLAG or columns.get_role(token.box) is Role.OTHER:
+        return False
+    if token.text in _DASHES and columns.get_role(token.cell.box) is Role.RANGE:
+        return False
+    kinds = [other.kind for other in tokens if other.cell is token.cell and other.kind is not Kind.FLAG]
+    if token.start == 0 and kinds and kinds[0] in (Kind.TEXT, Kind.NUMBER):
+        return False
+    is_word = token.text[0].isalpha() or token.text in _DASHES
+    if not is_word or token.cell.text[0].isdecimal() or not any(kind in RANGE_KINDS for kind in kinds):
+        return True
+    if columns.has_role(Role.RANGE):
+        return columns.get_role(token.box) is not Role.RANGE
+    is_label = len(token.text) > MAX_LETTER_FLAG_LENGTH or token.cell.text.startswith(":", token.end)
+    return token.start > 0 or not is_label
+
+
+def _is_reference(tokens: list[Token], columns: Columns) -> bool:
+    part = join_tokens(tokens)
+    role = columns.get_role(part.box)
+    if role in RANGE_ROLES or is_condition(part.text):
+        return True
+    if role in (Role.OTHER, Role.FLAG, Role.PREVIOUS):
+        return False
+    kinds = {token.kind for token in tokens}
+    is_expectation = Kind.QUALITATIVE in kinds and not has_digit(part.text) and not columns.has_role(Role.RANGE)
+    return is_expectation or not kinds.isdisjoint(RANGE_KINDS)

@@ -1,0 +1,105 @@
+"""Splits the lines into tables and reads each table twice: to learn its columns, then to read its rows."""
+
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass, field, replace
+
+from plainlab.analysis.extraction.parsing.detection.evidence import is_certain
+from plainlab.analysis.extraction.parsing.detection.results import Result, read_results
+from plainlab.analysis.extraction.parsing.layout.cells import join_cells, merge_overlapping
+from plainlab.analysis.extraction.parsing.layout.columns import RANGE_ROLES, Column, Columns, Role, infer_column
+from plainlab.analysis.extraction.parsing.layout.headers import read_header
+from plainlab.analysis.extraction.parsing.layout.lines import Line
+from plainlab.analysis.extraction.parsing.syntax.names import is_known_name
+from plainlab.analysis.extraction.parsing.syntax.tokens import Kind
+
+# A header follows its line of dates within this many lines.
+MAX_HEADER_LINE_COUNT = 4
+MIN_UNIT_SHARE = 0.4
+
+
+@dataclass(slots=True)
+class Table:
+    """The lines of one page under one header. A page's first table has the previous page's header, or none."""
+
+    columns: Columns
+    has_header: bool
+    lines: list[Line] = field(default_factory=list)
+
+
+def split_tables(pages: Sequence[Sequence[Line]], is_day_first: bool) -> list[Table]:
+    tables: list[Table] = []
+    for lines in filter(None, pages):
+        # Two photos of one report do not share their coordinates.
+        is_continued = bool(tables) and not lines[0].page.is_ocr
+        tables.append(Table(tables[-1].columns if is_continued else Columns(), has_header=False))
+        for index, line in enumerate(lines):
+            if columns := read_header(lines, index, is_day_first):
+                tables.append(Table(_keep_dated_columns(tables[-1], columns), has_header=True))
+            else:
+                tables[-1].lines.append(line)
+    for table in tables:
+        table.columns = _align_result_columns(table)
+        table.columns = _infer_columns(table)
+    return tables
+
+
+def _keep_dated_columns(previous: Table, columns: Columns) -> Columns:
+    """Combine a line of dates with the header printed a few lines below it."""
+    is_adjacent = previous.has_header and len(previous.lines) < MAX_HEADER_LINE_COUNT
+    if not (is_adjacent and previous.columns.result_date and columns.result_date is None):
+        return columns
+    headings = [column for column in columns.printed if column.role not in (Role.RESULT, Role.PREVIOUS)]
+    return replace(previous.columns, printed=(*previous.columns.printed, *headings))
+
+
+def _align_result_columns(table: Table) -> Columns:
+    """Pair the current and previous results' headings with the columns of numbers by order, not by nearness.
+
+    A value at the far end of a wide column can be nearer to the next heading than to its own.
+    """
+    columns = table.columns
+    headings = sorted((c for c in columns.printed if c.role in (Role.RESULT, Role.PREVIOUS)), key=lambda c: c.box.left)
+    if not columns.has_role(Role.PREVIOUS):
+        return columns
+    boxes = [
+        token.box
+        for line in table.lines
+        for token in line.tokens
+        if token.kind is Kind.NUMBER and token.start == 0 and token.cell is not line.cells[0]
+        if columns.get_role(token.box) in (None, Role.RESULT, Role.PREVIOUS) and is_known_name(line.cells[0].text)
+    ]
+    extents = merge_overlapping(boxes)
+    if len(extents) != len(headings):
+        return columns
+    aligned = [Column(heading.role, extent) for heading, extent in zip(headings, extents, strict=True)]
+    return replace(columns, printed=(*aligned, *(column for column in columns.printed if column not in headings)))
+
+
+def _infer_columns(table: Table) -> Columns:
+    results = list(_read_certain_results(table))
+    detached = [result for result in results if result.is_detached]
+    boxes_by_role = {
+        Role.NAME: [result.name.box for result in detached if result.name],
+        Role.RESULT: [result.value.box for result in detached],
+        Role.UNIT: [result.unit.box for result in detached if result.unit and not _is_unit_in_range(result)],
+        Role.RANGE: [join_cells(result.references).box for result in detached if result.references],
+    }
+    if sum(column.role in RANGE_ROLES for column in table.columns.printed) > 1:
+        del boxes_by_role[Role.RANGE]
+    # A few units that stand alone in the range column do not make a unit column.
+    if MIN_UNIT_SHARE * len(boxes_by_role.get(Role.RANGE, ())) > len(boxes_by_role[Role.UNIT]):
+        del boxes_by_role[Role.UNIT]
+    inferred = (infer_column(role, boxes) for role, boxes in boxes_by_role.items())
+    return replace(table.columns, inferred=tuple(filter(None, inferred)) if 2 * len(detached) > len(results) else ())
+
+
+def _read_certain_results(table: Table) -> Iterator[Result]:
+    for line in table.lines:
+        results = read_results(line, table.columns)
+        if results and is_certain(results[0]):
+            yield results[0]
+
+
+def _is_unit_in_range(result: Result) -> bool:
+    unit = result.unit
+    return unit is not None and any(part.box.left <= unit.box.center_x <= part.box.right for part in result.references)

@@ -1,0 +1,65 @@
+"""Chooses the unit among the tokens that share a line with a value."""
+
+import re
+
+from plainlab.analysis.extraction.parsing.layout.columns import RANGE_ROLES, Columns, Role
+from plainlab.analysis.extraction.parsing.layout.lines import Token, join_tokens
+from plainlab.analysis.extraction.parsing.syntax.names import is_condition
+from plainlab.analysis.extraction.parsing.syntax.text import count_words
+from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind
+from plainlab.analysis.extraction.parsing.vocabulary import find_terms
+from plainlab.catalog.unit_repair import repair_unit
+
+MAX_UNIT_WORD_COUNT = 4
+_FRACTION = re.compile(r"(?!n/a$)\S*(?: \S+)?/ ?\S{1,10}", re.IGNORECASE)
+_PLACEHOLDER = re.compile(r"[-–—.]+")
+
+
+def select_unit(tokens: list[Token], value: Token, columns: Columns, is_ocr: bool) -> list[Token]:
+    """Prefer a unit outside the range, and the one nearest after the value."""
+
+    def rank(token: Token) -> tuple[bool, bool]:
+        is_in_range = columns.get_role(token.box) in RANGE_ROLES or follows_range(token, tokens)
+        return is_in_range, token.box.left < value.box.left
+
+    candidates = [token for token in tokens if token.kind in (Kind.UNIT, Kind.TEXT, Kind.NUMBER, Kind.FLAG)]
+    for token in sorted(candidates, key=rank):
+        role = columns.get_role(token.box)
+        if role is Role.OTHER or (token.start == 0 and is_condition(token.text)):
+            continue
+        rest = [other for other in tokens if other.cell is token.cell and other.start >= token.start]
+        if (token.start == 0 or _is_right_after(token, value)) and _is_whole_unit(rest, role, is_ocr):
+            return rest
+        if token.kind is Kind.UNIT or _is_damaged_unit(token, [value, *tokens], is_ocr):
+            return [token]
+    return []
+
+
+def follows_range(token: Token, tokens: list[Token]) -> bool:
+    return any(other.cell is token.cell and other.kind in RANGE_KINDS and other.start < token.start for other in tokens)
+
+
+def _is_whole_unit(tokens: list[Token], role: Role | None, is_ocr: bool) -> bool:
+    """Tell whether the rest of a cell is a unit, also one that the catalog lacks or that OCR damaged."""
+    text = join_tokens(tokens).text
+    if len(text.split()) > MAX_UNIT_WORD_COUNT or _PLACEHOLDER.fullmatch(text):
+        return False
+    if any(token.kind not in (Kind.UNIT, Kind.TEXT, Kind.NUMBER) for token in tokens):
+        # OCR reads "%" and "l/l" as marks and letters.
+        return is_ocr and role is Role.UNIT and len(tokens) == 1 and tokens[0].text.islower()
+    if role is Role.UNIT:
+        return not find_terms("qualitative", text) and not is_condition(text)
+    if role not in (None, Role.RESULT) or not (is_ocr or (count_words(text) and tokens[0].kind is not Kind.NUMBER)):
+        return False
+    return _FRACTION.fullmatch(text) is not None or (is_ocr and repair_unit(text, None) is not None)
+
+
+def _is_damaged_unit(token: Token, tokens: list[Token], is_ocr: bool) -> bool:
+    """Tell whether `token` is one unknown word right after the value, which is `tokens[0]`, or after a range."""
+    if token.kind is not Kind.TEXT or " " in token.text or not ("/" in token.text or is_ocr) or token.text[-1] == ":":
+        return False
+    return any(_is_right_after(token, other) for other in tokens if other is tokens[0] or other.kind in RANGE_KINDS)
+
+
+def _is_right_after(token: Token, other: Token) -> bool:
+    return other.cell is token.cell and 0 <= token.start - other.end <= 1

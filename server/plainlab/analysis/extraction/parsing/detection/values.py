@@ -1,0 +1,124 @@
+"""Chooses which token of a line is the result."""
+
+import re
+
+from plainlab.analysis.extraction.parsing.layout.columns import Columns, Role
+from plainlab.analysis.extraction.parsing.layout.lines import Line, Token
+from plainlab.analysis.extraction.parsing.syntax.names import is_known_name
+from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind
+from plainlab.analysis.extraction.parsing.vocabulary import find_terms
+
+# Sediment counts such as "2-3".
+_COUNT_INTERVAL = re.compile(r"\d{1,3}\s?(?:\W|a|to)\s?\d{1,3}")
+_PLUS_GRADE = re.compile(r"\(?\++\)?")
+
+_KIND_SCORES = {Kind.NUMBER: 6, Kind.QUALITATIVE: 6, Kind.LIMIT: 3, Kind.INTERVAL: 2, Kind.FLAG: 1, Kind.TEXT: 0}
+RESULT_COLUMN_BONUS = 7
+UNIT_BONUS = 2
+# A limit or an interval that another range follows is not itself the range.
+LATER_RANGE_BONUS = 3
+RUN_IN_PENALTY = 3
+NAMELESS_PENALTY = 5
+
+
+def select_value(line: Line, columns: Columns) -> int | None:
+    """Return the index in `line.tokens` of the likeliest result; of equals, the leftmost."""
+    indexes = [index for index in range(len(line.tokens)) if is_candidate(line, index, columns)]
+    return max(indexes, key=lambda index: _score_candidate(line, index, columns), default=None)
+
+
+def is_candidate(line: Line, index: int, columns: Columns) -> bool:
+    token = line.tokens[index]
+    if token.kind not in _KIND_SCORES or columns.is_previous(token.box) or _is_inside_phrase(line, index):
+        return False
+    role = columns.get_role(token.box)
+    if token.kind is Kind.NUMBER:
+        return role in (Role.RESULT, None) or _has_unit(line, index)
+    if token.kind is Kind.TEXT:
+        return role is Role.RESULT and token.start == 0 and token.cell is not line.cells[0]
+    if token.kind is Kind.FLAG:
+        is_own_word = is_detached(line, index) or token.cell is line.cells[0]
+        return role in (Role.RESULT, None) and index > 0 and is_own_word and bool(_PLUS_GRADE.fullmatch(token.text))
+    if token.kind is Kind.QUALITATIVE and token.cell is not line.cells[0] and not is_detached(line, index):
+        # The whole cell is the result, as in "A Rh(D) positive".
+        return False
+    if token.kind is Kind.INTERVAL and not _COUNT_INTERVAL.fullmatch(token.text):
+        return False
+    return role in (Role.RESULT, None) or (token.cell is line.cells[0] and not is_detached(line, index))
+
+
+def is_detached(line: Line, index: int) -> bool:
+    """Tell whether only flags, or a word such as "Positive", stand before the token in its cell or after a colon."""
+    token = line.tokens[index]
+    for previous in reversed(line.tokens[:index]):
+        if previous.cell is not token.cell or previous.text.endswith((":", "=")):
+            return True
+        is_verdict = previous.kind is Kind.QUALITATIVE and token.kind is Kind.NUMBER
+        is_misread_mark = line.page.is_ocr and previous.start == 0 and len(previous.text) == 1
+        if not (previous.kind is Kind.FLAG or is_verdict or (is_misread_mark and token.cell is not line.cells[0])):
+            return False
+    return True
+
+
+def _is_inside_phrase(line: Line, index: int) -> bool:
+    """Tell whether the token is part of a name, of a bracketed remark or of a labelled range."""
+    token = line.tokens[index]
+    prefix = token.cell.text[: token.start]
+    if prefix.count("(") + prefix.count("[") > prefix.count(")") + prefix.count("]"):
+        return True
+    if token.kind in RANGE_KINDS and _ends_with_range_label(prefix) and not _has_later_range(line, index):
+        return True
+    following = line.tokens[index + 1] if index + 1 < len(line.tokens) else None
+    if following and following.cell is token.cell and _continues_phrase(line, index, following):
+        return True
+    return token.cell is line.cells[0] and len(line.cells) > 1 and is_known_name(token.cell.text, line.page.is_ocr)
+
+
+def _ends_with_range_label(text: str) -> bool:
+    """The name "Serum CRP level" also ends with a word of the range vocabulary."""
+    terms = find_terms("range_labels", text)
+    return bool(terms) and terms[-1].end >= len(text.rstrip(" :.")) and not is_known_name(text)
+
+
+def _continues_phrase(line: Line, index: int, following: Token) -> bool:
+    token = line.tokens[index]
+    if token.kind is Kind.QUALITATIVE:
+        # A tier's label, as in "Normal: <150", or a name's first word, as in "Red cells".
+        is_tier = following.kind in RANGE_KINDS or following.text == ":"
+        return is_tier or (following.kind is Kind.TEXT and token.cell is line.cells[0])
+    is_word = following.kind is Kind.TEXT and not _may_be_unit(line, index + 1)
+    return is_word and token.kind is not Kind.TEXT and (token.cell is line.cells[0] or not is_detached(line, index))
+
+
+def _may_be_unit(line: Line, index: int) -> bool:
+    """Tell whether the text at `index`, which follows a number, can be a unit that is unknown or misread."""
+    words = line.tokens[index].text.split()
+    if re.search(r"[/%]", words[0]):
+        return True
+    has_same_cell_range = _has_later_range(line, index) and line.tokens[index].cell is line.cells[-1]
+    return len(words) == 1 and (has_same_cell_range or (line.page.is_ocr and len(line.cells) == 1))
+
+
+def _score_candidate(line: Line, index: int, columns: Columns) -> int:
+    token = line.tokens[index]
+    score = _KIND_SCORES[token.kind]
+    if columns.get_role(token.box) is Role.RESULT and token.kind is not Kind.TEXT:
+        score += RESULT_COLUMN_BONUS
+    if _has_unit(line, index):
+        score += UNIT_BONUS
+    if token.kind in RANGE_KINDS and _has_later_range(line, index):
+        score += LATER_RANGE_BONUS
+    if not is_detached(line, index):
+        score -= RUN_IN_PENALTY
+    if index == 0:
+        score -= NAMELESS_PENALTY
+    return score
+
+
+def _has_unit(line: Line, index: int) -> bool:
+    following = (token for token in line.tokens[index + 1 :] if token.kind not in (Kind.FLAG, Kind.PUNCTUATION))
+    return next((token.kind is Kind.UNIT for token in following), False)
+
+
+def _has_later_range(line: Line, index: int) -> bool:
+    return any(token.kind in RANGE_KINDS for token in line.tokens[index + 1 :])

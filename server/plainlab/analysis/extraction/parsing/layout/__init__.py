@@ -1,0 +1,1 @@
+"""The geometry of a page: lines, cells, panes, headers and columns."""

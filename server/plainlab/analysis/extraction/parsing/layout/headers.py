@@ -1,0 +1,146 @@
+"""Recognises a table's header and gives each heading a role."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from datetime import date
+
+from plainlab.analysis.extraction.page import Box
+from plainlab.analysis.extraction.parsing.layout.cells import Cell, measure_overlap, measure_pitch
+from plainlab.analysis.extraction.parsing.layout.columns import Column, Columns, Role
+from plainlab.analysis.extraction.parsing.layout.lines import Line
+from plainlab.analysis.extraction.parsing.syntax.conditions import parse_condition
+from plainlab.analysis.extraction.parsing.syntax.dates import find_dates
+from plainlab.analysis.extraction.parsing.syntax.names import is_condition
+from plainlab.analysis.extraction.parsing.syntax.text import count_words, has_digit
+from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind
+from plainlab.analysis.extraction.parsing.vocabulary import find_terms, match_whole, remove_terms
+
+MAX_HEADING_WORD_COUNT = 7
+MAX_CELLS_PER_HEADING = 3
+MAX_WRAP_PITCH = 1.6
+MIN_DATED_COLUMN_COUNT = 2
+DATED_ROW_SEARCH_COUNT = 12
+_MAIN_CATEGORIES = {"name", "result", "unit", "range", "target", "previous", "normal", "abnormal"}
+_ROLES_BESIDE_RESULT = {"normal": Role.RANGE, "abnormal": Role.FLAG}
+_SPLIT_RESULT_CATEGORIES = ("low", "high", "normal", "abnormal")
+
+
+@dataclass(frozen=True, slots=True)
+class Heading:
+    category: str
+    box: Box
+    printed_date: date | None = None
+    label: str = ""
+
+
+def read_header(lines: Sequence[Line], index: int, is_day_first: bool) -> Columns | None:
+    """Return the columns if `lines[index]` is a table's header, or a line of dates over result columns."""
+    line = lines[index]
+    if len(line.cells) == 1 and match_whole("columns", line.text) is None:
+        return None
+    dated_headings = _find_dated_headings(line, is_day_first)
+    headings = [heading for cell in line.cells for heading in _find_headings(cell)]
+    categories = {heading.category for heading in headings}
+    is_mostly_headings = MAX_CELLS_PER_HEADING * (len(headings) + len(dated_headings)) >= len(line.cells)
+    if len(categories & _MAIN_CATEGORIES) >= 2 and is_mostly_headings and not _has_results(line):
+        for neighbour in lines[max(0, index - 1) : index + 2]:
+            if neighbour is not line and _is_header_wrap(neighbour, line):
+                headings = _merge_wrapped(headings, neighbour)
+                dated_headings += _find_dated_headings(neighbour, is_day_first)
+        return _assign_roles(headings, dated_headings)
+    if _has_dated_rows(dated_headings, lines[index + 1 : index + DATED_ROW_SEARCH_COUNT]):
+        return _assign_roles([heading for heading in headings if heading.category != "other"], dated_headings)
+    return None
+
+
+def _find_headings(cell: Cell) -> list[Heading]:
+    terms = find_terms("columns", cell.text)
+    word_count = count_words(cell.text)
+    if word_count <= MAX_HEADING_WORD_COUNT and _names_sex(remove_terms("columns", cell.text)):
+        return [Heading("range", cell.box, label=cell.text)]
+    if not terms or count_words(remove_terms("columns", cell.text)) > min(2 * len(terms), MAX_HEADING_WORD_COUNT // 2):
+        return []
+    categories = {term.category for term in terms}
+    for category in ("previous", "target"):
+        if category in categories:
+            return [Heading(category, cell.box)]
+    if len(categories) == 1 or (word_count <= MAX_HEADING_WORD_COUNT and not categories <= _MAIN_CATEGORIES):
+        return [Heading("range" if "range" in categories else terms[0].category, cell.box)]
+    return [Heading(term.category, cell.slice(term.start, term.end).box) for term in terms]
+
+
+def _names_sex(text: str) -> bool:
+    return not has_digit(text) and is_condition(text) and parse_condition(text).sex is not None
+
+
+def _find_dated_headings(line: Line, is_day_first: bool) -> list[Heading]:
+    """A date after a label such as "Reported:" is a form field."""
+    return [
+        Heading("date", token.box, find_dates(token.text)[0].resolve(is_day_first))
+        for token in line.tokens
+        if token.kind is Kind.DATE and find_dates(token.text) and ":" not in token.cell.text[: token.start]
+    ]
+
+
+def _has_results(line: Line) -> bool:
+    """Tell a header from a line such as "Result: 5.4 | Reference range: 3-7"."""
+    has_field = any(": " in cell.text and not find_dates(cell.text) for cell in line.cells)
+    return has_field or any(token.kind in RANGE_KINDS for token in line.tokens)
+
+
+def _is_header_wrap(line: Line, header: Line) -> bool:
+    has_numbers = any(token.kind in (Kind.NUMBER, *RANGE_KINDS) for token in line.tokens)
+    is_close = not has_numbers and measure_pitch(line.cells[0].box, header.cells[0].box) <= MAX_WRAP_PITCH
+    return is_close and all(_is_heading_text(cell.text) for cell in line.cells)
+
+
+def _is_heading_text(text: str) -> bool:
+    return not count_words(text) or match_whole("columns", text) is not None or _names_sex(text)
+
+
+def _merge_wrapped(headings: list[Heading], line: Line) -> list[Heading]:
+    """Add the headings of a wrapped header line. "Previous" or "Reference" changes what "value" under it means."""
+    for addition in (heading for cell in line.cells for heading in _find_headings(cell)):
+        stacked = [heading for heading in headings if measure_overlap(heading.box, addition.box) > 0]
+        if addition.category in ("previous", "low", "high") or (addition.category == "range" and len(stacked) == 1):
+            headings = [heading for heading in headings if heading not in stacked or heading.category == "previous"]
+            stacked = []
+        if not stacked:
+            headings = [*headings, addition]
+    return headings
+
+
+def _has_dated_rows(dated_headings: list[Heading], lines: Sequence[Line]) -> bool:
+    if len({heading.printed_date for heading in dated_headings}) < MIN_DATED_COLUMN_COUNT:
+        return False
+    for line in lines:
+        numbers = [token.box for token in line.tokens if token.kind is Kind.NUMBER and token.start == 0]
+        filled = [h for h in dated_headings if any(measure_overlap(h.box, number) > 0 for number in numbers)]
+        if len(filled) >= MIN_DATED_COLUMN_COUNT:
+            return True
+    return False
+
+
+def _assign_roles(headings: list[Heading], dated_headings: list[Heading]) -> Columns:
+    # An "optimal" column is the range only where the lab prints no other.
+    target_category = "other" if any(heading.category == "range" for heading in headings) else "range"
+    headings = [replace(h, category=target_category) if h.category == "target" else h for h in headings]
+    categories = {heading.category for heading in headings}
+    # A date under a heading of its own, as in "Previous 03.12.25", belongs to that heading.
+    is_cumulative = len(dated_headings) >= MIN_DATED_COLUMN_COUNT and "previous" not in categories
+    if is_cumulative or (dated_headings and not categories & {"result", *_SPLIT_RESULT_CATEGORIES}):
+        newest = max(dated_headings, key=lambda heading: (heading.printed_date, heading.box.left))
+        columns = [Column(Role.RESULT if h is newest else Role.PREVIOUS, h.box) for h in dated_headings]
+        columns += [Column(_get_role(h.category, True), h.box, h.label) for h in headings if h.category != "result"]
+        return Columns(tuple(columns), result_date=newest.printed_date)
+    has_result = "result" in categories or not categories & {"normal", "abnormal"}
+    columns = [Column(_get_role(heading.category, has_result), heading.box, heading.label) for heading in headings]
+    free_dates = [d for d in dated_headings if all(measure_overlap(d.box, h.box) < -d.box.height for h in headings)]
+    return Columns((*columns, *(Column(Role.PREVIOUS, heading.box) for heading in free_dates)))
+
+
+def _get_role(category: str, has_result: bool) -> Role:
+    """Without a result heading, "Low | Normal | High" or "In range | Out of range" are result columns."""
+    if category in _SPLIT_RESULT_CATEGORIES and not has_result:
+        return Role.RESULT
+    return _ROLES_BESIDE_RESULT.get(category) or Role(category)

@@ -1,0 +1,64 @@
+"""Removes typographic decoration from words: leaders, rules, text gauges and footnote marks."""
+
+import re
+from collections.abc import Iterable
+from dataclasses import replace
+
+from plainlab.analysis.extraction.page import Page, Word
+from plainlab.analysis.extraction.parsing.layout.cells import build_cell
+
+_SUPERSCRIPTS = "⁰¹²³⁴⁵⁶⁷⁸⁹⁽⁾⁺⁻"
+_EXPONENT = r"(?<![\d.,])10(?:[³⁴⁵⁶⁹]|¹²)|[mмt][²³]"
+_FOOTNOTE = re.compile(rf"({_EXPONENT})|[{_SUPERSCRIPTS}][{_SUPERSCRIPTS},]*\)?|[†‡✓✔®™]")
+# Three points between digits are a range's dash.
+_SEPARATOR = re.compile(r"(?!(?<=\d)\.{3}\d)[.·]{3,}|…{2,}\.*|[-_=─—]{3,}|[|│¦]")
+_GAUGE = re.compile(r"(?=.*[-.·_])[^\w+]{6,}")
+_BULLET = re.compile(r"[·•_]{1,2}|\.\.")
+_FOOTNOTE_LABEL = re.compile(r"\d\)(?=[^\W\d]|$)")
+_DIGIT_LOOKALIKES = str.maketrans("OoОоlIЗзбS:;", "0000113365.,")
+_MISREAD_NUMBER = re.compile(r"(?=.*\d)[<>]?[\dOoОоlIЗзбS]+[.,][\dOoОоlIЗзбS]*[\dOoОо]|\d[\dOoОо]+|(?!1:)\d+[:;]\d")
+_SPECK = re.compile(
+    r"(?<=\d)[`'‘’“”\"_](?=\D|$)(?!/)|(?<=[.,]\d):(?=\w$)|^[`'‘’“”\"_]+(?=[\d<>])|(?<=:)\.(?=\d[.,])|(?<=\d)\.(?=[^\W\d]{1,4}/)"
+)
+
+
+def clean_words(page: Page) -> list[Word]:
+    words = [part for word in page.words if word.box.height > 0 for part in _clean_word(word)]
+    return [_repair_number(word) for word in words] if page.is_ocr else words
+
+
+def find_footnote_labels(words: Iterable[Word]) -> tuple[str, ...]:
+    """Return the labels, such as "1)", that open the page's footnotes."""
+    return tuple({match.group() for word in words if (match := _FOOTNOTE_LABEL.match(word.text))})
+
+
+def strip_footnote_labels(line_words: list[Word], labels: tuple[str, ...]) -> list[Word]:
+    """Cut a label that is printed in full size from the number before it: "1.01)" is 1.0 with footnote 1."""
+    if not labels or any("(" in word.text for word in line_words):
+        return line_words
+    return [
+        replace(word, text=word.text[:-2]) if word.text.endswith(labels) and word.text[-3:-2].isdecimal() else word
+        for word in line_words
+    ]
+
+
+def _repair_number(word: Word) -> Word:
+    """Remove specks beside a number. A number that held letters is corrected, and marked as disputed."""
+    text = word.text if word.text.startswith(("10", "x10")) else _SPECK.sub(" ", word.text).strip()
+    if _MISREAD_NUMBER.fullmatch(text) and (digits := text.translate(_DIGIT_LOOKALIKES)) != text:
+        return replace(word, text=digits, is_disputed=True)
+    return word if text == word.text else replace(word, text=text)
+
+
+def _clean_word(word: Word) -> list[Word]:
+    if word.text.isascii() and word.text.isalnum():
+        return [word]
+    if _GAUGE.fullmatch(word.text) or _BULLET.fullmatch(word.text):
+        return []
+    text = _FOOTNOTE.sub(lambda match: match[1] or "", word.text)
+    if not _SEPARATOR.search(text):
+        return [replace(word, text=text)] if text else []
+    cell = build_cell([replace(word, text=text)])
+    masked_text = _SEPARATOR.sub(lambda match: " " * len(match.group()), text)
+    parts = (cell.slice(*match.span()) for match in re.finditer(r"\S+", masked_text))
+    return [replace(word, text=part.text, box=part.box) for part in parts]

@@ -1,0 +1,1 @@
+"""What a report says besides its results: dates, language, lab and patient."""

@@ -1,0 +1,109 @@
+"""Parses reference text into ranges with their conditions."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+
+from plainlab.analysis.extraction.parsing.syntax.bounds import Bounds
+from plainlab.analysis.extraction.parsing.syntax.conditions import Condition, parse_condition
+from plainlab.analysis.extraction.parsing.syntax.text import count_words, fold_text
+from plainlab.analysis.extraction.parsing.syntax.tokens import Kind, scan_text
+from plainlab.enums import Sex
+
+_SEPARATOR = re.compile(r"[;|]|^\W*,\s|(?<=\))[,\s]")
+_LABEL_EDGES = " :;,.-–—=[]()*/|"
+_SPANISH_INITIALS = {"H": Sex.MALE, "V": Sex.MALE, "M": Sex.FEMALE}
+
+
+@dataclass(frozen=True, slots=True)
+class LabelledRange:
+    text: str
+    bounds: Bounds
+    unit: str
+    label: str
+    condition: Condition
+
+
+def parse_ranges(lines: Sequence[str]) -> list[LabelledRange]:
+    """Return every range of `lines`. A line without a range, such as "Adults:", labels the lines after it."""
+    ranges: list[LabelledRange] = []
+    context = Condition()
+    pending_label = ""
+    for line in lines:
+        line_ranges = split_ranges(line)
+        if not line_ranges:
+            context = _merge_heading(context, parse_condition(line))
+            pending_label = line
+            continue
+        if not line_ranges[0].label and pending_label and not parse_condition(pending_label).has_age_group:
+            line_ranges[0] = replace(line_ranges[0], label=pending_label, condition=parse_condition(pending_label))
+        pending_label = ""
+        for labelled in line_ranges:
+            ranges.append(replace(labelled, condition=_inherit(labelled.condition, context)))
+            if labelled.condition.sex and (labelled.condition.has_age or context.sex):
+                context = replace(context, sex=labelled.condition.sex)
+    return _resolve_spanish_initials(ranges)
+
+
+def split_ranges(line: str) -> list[LabelledRange]:
+    """Return the ranges of one line. Labels precede their ranges unless the line opens with a range."""
+    spans = scan_text(line)
+    expressions = []
+    for span, following in zip(spans, [*spans[1:], None], strict=False):
+        if span.bounds:
+            unit = following if following and following.kind is Kind.UNIT else None
+            expressions.append((span.bounds, line[unit.start : unit.end] if unit else "", (unit or span).end))
+    if not expressions:
+        return []
+    are_labels_after = not re.search(r"\w", fold_text(line[: expressions[0][0].start]))
+    ranges = []
+    start = 0
+    for index, (bounds, unit_text, end) in enumerate(expressions):
+        label_end = len(line)
+        if index + 1 < len(expressions):
+            label_end = end + _find_label_end(line[end : expressions[index + 1][0].start], are_labels_after)
+        label = f"{line[start : bounds.start]} {line[end:label_end]}".strip(_LABEL_EDGES)
+        text = line[start:label_end].strip(" ;,-–")
+        label = label if count_words(label) else ""
+        ranges.append(LabelledRange(text, bounds, unit_text.strip("()[] "), label, parse_condition(label)))
+        start = label_end
+    return ranges
+
+
+def _resolve_spanish_initials(ranges: list[LabelledRange]) -> list[LabelledRange]:
+    """Beside "H" (hombre) or "V" (varón), "M" is "mujer" and not "male"."""
+    if not any(labelled.label in ("H", "V") for labelled in ranges):
+        return ranges
+    return [
+        replace(labelled, condition=Condition(sex=_SPANISH_INITIALS[labelled.label], is_recognised=True))
+        if labelled.label in _SPANISH_INITIALS
+        else labelled
+        for labelled in ranges
+    ]
+
+
+def _find_label_end(gap: str, are_labels_after: bool) -> int:
+    """Return how much of the text between two ranges belongs to the first."""
+    if separator := _SEPARATOR.search(gap):
+        return separator.start()
+    return len(gap) if are_labels_after and not gap.rstrip().endswith(":") else 0
+
+
+def _merge_heading(context: Condition, heading: Condition) -> Condition:
+    if heading.has_age:
+        sex = heading.sex or (None if heading.has_age_group else context.sex)
+        return replace(heading, sex=sex, cycle_phase=None)
+    if heading.sex:
+        is_adult_context = context.max_age_years is None
+        return replace(context if is_adult_context else Condition(), sex=heading.sex, reproductive_state=None)
+    return replace(context, reproductive_state=heading.reproductive_state or context.reproductive_state)
+
+
+def _inherit(condition: Condition, context: Condition) -> Condition:
+    if condition.cycle_phase or condition.reproductive_state or condition.has_age_group:
+        return condition
+    if not condition.has_age and not (condition.sex and context.max_age_years):
+        condition = replace(condition, min_age_years=context.min_age_years, max_age_years=context.max_age_years)
+    if condition.sex:
+        return condition
+    return replace(condition, sex=context.sex, reproductive_state=context.reproductive_state)
