@@ -1,12 +1,14 @@
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useRef, useState } from 'react';
+import { cloneElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useTheme } from '../context/ThemeContext';
 import Icon from './Icon';
 import Text from './Text';
+
+// Under reduced motion the row closes before the release of the swipe is delivered.
+const PRESS_DELAY_MS = 100;
 
 function DeleteAction({ progress }) {
   const { tw } = useTheme();
@@ -35,13 +37,31 @@ function DeleteAction({ progress }) {
 const renderDeleteAction = progress => <DeleteAction progress={progress} />;
 
 /**
- * Calls `onDelete`, which should ask for confirmation, when the row is swiped left.
+ * Calls `onDelete`, which should ask for confirmation, when its one child is swiped left.
  * Spread `useDeleteActionProps` on the row for people who cannot swipe.
  */
 export default function SwipeToDelete({ onDelete, children }) {
   const { tw } = useTheme();
   const swipeableRef = useRef(null);
-  const [isSwiping, setIsSwiping] = useState(false);
+  const hasSwiped = useRef(false);
+  const { onPress } = children.props;
+
+  // The end of a swipe must not also count as a press on the row.
+  const pressProps = onPress && {
+    onPress: event => {
+      if (!hasSwiped.current) {
+        onPress(event);
+      }
+    },
+  };
+
+  const blockPress = () => {
+    hasSwiped.current = true;
+  };
+
+  const allowPress = () => {
+    hasSwiped.current = false;
+  };
 
   const handleOpen = () => {
     swipeableRef.current.close();
@@ -53,13 +73,12 @@ export default function SwipeToDelete({ onDelete, children }) {
       ref={swipeableRef}
       overshootRight={false}
       renderRightActions={renderDeleteAction}
-      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-      onSwipeableWillClose={() => setIsSwiping(false)}
+      onSwipeableOpenStartDrag={blockPress}
+      onSwipeableClose={() => setTimeout(allowPress, PRESS_DELAY_MS)}
       onSwipeableWillOpen={handleOpen}
       childrenContainerStyle={tw`bg-card`}
     >
-      {/* The end of a swipe must not count as a press on the row. */}
-      <View pointerEvents={isSwiping ? 'none' : 'auto'}>{children}</View>
+      {cloneElement(children, pressProps)}
     </Swipeable>
   );
 }

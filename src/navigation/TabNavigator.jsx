@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../context/ThemeContext';
 import { useReminderPresses } from '../screens/Reminders/useReminderPresses';
@@ -8,13 +9,19 @@ import { FONTS, SHADOWS } from '../theme/tokens';
 import { TABS } from './routes';
 
 const TAB_BAR_HEIGHT = 56;
-const LABEL_STYLE = {
-  fontFamily: FONTS.medium,
-  fontWeight: 'normal',
-  fontSize: 11,
-  lineHeight: 14,
-  marginHorizontal: -5,
-};
+const NARROW_TAB_WIDTH = 72;
+
+/** A label may use its tab's padding: "Щоденник" needs all of it on a 320 pt screen. */
+function getLabelStyle(tabWidth) {
+  return {
+    fontFamily: FONTS.medium,
+    fontWeight: 'normal',
+    fontSize: tabWidth < NARROW_TAB_WIDTH ? 10 : 11,
+    lineHeight: 14,
+    width: tabWidth,
+    maxWidth: tabWidth,
+  };
+}
 
 const Tab = createBottomTabNavigator();
 
@@ -39,6 +46,7 @@ const TAB_STACKS = TABS.map(({ name, screen, icon: Glyph, labelKey }) => ({
 export default function TabNavigator() {
   const { tw, colors } = useTheme();
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   useReminderPresses();
 
@@ -48,7 +56,7 @@ export default function TabNavigator() {
     tabBarInactiveTintColor: colors.muted,
     tabBarAllowFontScaling: false,
     tabBarLabelPosition: 'below-icon',
-    tabBarLabelStyle: LABEL_STYLE,
+    tabBarLabelStyle: getLabelStyle(width / TABS.length),
     tabBarStyle: tw.style('rounded-t-2xl border-t-0 bg-card pt-0.5', {
       height: TAB_BAR_HEIGHT + insets.bottom,
       boxShadow: SHADOWS.tabBar,

@@ -2,13 +2,16 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import Droplet from 'lucide-react-native/icons/droplet';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import FadeIn from '../../components/FadeIn';
 import Icon from '../../components/Icon';
 import ResultRow from '../../components/ResultRow';
 import Text from '../../components/Text';
 import { useTheme } from '../../context/ThemeContext';
 import { SHADOWS } from '../../theme/tokens';
+
+// On a shorter screen it would push the sign-in button out of view.
+const MIN_HEIGHT_FOR_ILLUSTRATION = 760;
 
 const ILLUSTRATION_RESULT = {
   value: '42',
@@ -25,6 +28,7 @@ const BENEFITS = [
 
 export default function WelcomeHero() {
   const { tw } = useTheme();
+  const { height } = useWindowDimensions();
   const { t } = useTranslation('auth');
 
   return (
@@ -49,20 +53,22 @@ export default function WelcomeHero() {
       >
         {t('welcome.headline')}
       </Text>
-      <FadeIn
-        index={1}
-        style={tw.style('-mx-3 rounded-2xl bg-card py-0.5', {
-          boxShadow: SHADOWS.floating,
-        })}
-      >
-        <ResultRow
-          result={{
-            ...ILLUSTRATION_RESULT,
-            displayName: t('welcome.exampleName'),
-            explanation: t('welcome.exampleExplanation'),
-          }}
-        />
-      </FadeIn>
+      {height >= MIN_HEIGHT_FOR_ILLUSTRATION && (
+        <FadeIn
+          index={1}
+          style={tw.style('-mx-3 rounded-2xl bg-card py-0.5', {
+            boxShadow: SHADOWS.floating,
+          })}
+        >
+          <ResultRow
+            result={{
+              ...ILLUSTRATION_RESULT,
+              displayName: t('welcome.exampleName'),
+              explanation: t('welcome.exampleExplanation'),
+            }}
+          />
+        </FadeIn>
+      )}
       <FadeIn index={2} style={tw`gap-2`}>
         {BENEFITS.map(({ icon, key }) => (
           <View key={key} style={tw`flex-row items-center gap-2.5`}>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import Badge from '../../components/Badge';
 import ListRow from '../../components/ListRow';
 import SwipeToDelete, {
@@ -11,10 +12,14 @@ import { useTheme } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/useFormat';
 import { getFailureKey, STATUS_TONES } from './reportStatus';
 
+// On a narrow screen or with large text, the date and the badge need the icon's space.
+const MIN_WIDTH_FOR_ICON = 350;
+
 function ReportRow({ report, onDelete }) {
   const { tw } = useTheme();
   const { t } = useTranslation('reports');
   const { formatDate } = useFormat();
+  const { width, fontScale } = useWindowDimensions();
   const navigation = useNavigation();
   const requestDeletion = () => onDelete(report.id);
   const deleteActionProps = useDeleteActionProps(requestDeletion);
@@ -23,7 +28,7 @@ function ReportRow({ report, onDelete }) {
   return (
     <SwipeToDelete onDelete={requestDeletion}>
       <ListRow
-        icon={FileText}
+        icon={width / fontScale >= MIN_WIDTH_FOR_ICON ? FileText : undefined}
         title={
           labDate
             ? formatDate(labDate, 'dayMonth')
