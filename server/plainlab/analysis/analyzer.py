@@ -37,6 +37,10 @@ class LocalLabAnalyzer:
     """Reads the PDF text layer or runs OCR, in this process."""
 
     def preload(self) -> None:
+        # Imported here, since the API and the command line must start without OpenCV and Tesseract.
+        from plainlab.analysis.extraction.ocr.pipeline import preload_models
+
+        preload_models()
         match_analyte("glucose")
 
     def analyse(self, files: Sequence[bytes], patient: Patient, on_progress: ProgressCallback) -> Analysis:

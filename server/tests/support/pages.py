@@ -1,52 +1,93 @@
-"""Builds Pages from text that is laid out like a monospaced printout."""
+"""Draws invented pages as images and PDFs, for the tests of decoding and OCR."""
 
-import re
-from textwrap import dedent
+import io
 
-from plainlab.analysis.extraction.page import Box, Page, Word
-from plainlab.analysis.extraction.parsing.report import parse_pages
+import cv2
+import numpy as np
+from PIL import Image, ImageDraw, ImageFont
+from reportlab.lib.utils import ImageReader
+from reportlab.pdfgen.canvas import Canvas
 
-CHARACTER_WIDTH = 5
-TEXT_HEIGHT = 10
-LINE_PITCH = 14
-MARGIN = 30
-DISPUTED_MARK = "¿"
-HALF_LINE_MARK = "½"
+from dev.sample_reports import FONT_DIRECTORY, REGULAR_FONT
+from plainlab.analysis.extraction.ocr.cells import find_cells
+from plainlab.analysis.extraction.ocr.ink import extract_ink
 
-
-def build_page(text, index=0, is_ocr=False, illegible_boxes=()):
-    """A word that ends in ¿ is disputed. A line that starts with ½ stands half a line below the previous one."""
-    words = []
-    top = MARGIN
-    for line in dedent(text).strip("\n").splitlines():
-        top += LINE_PITCH / 2 if line.startswith(HALF_LINE_MARK) else LINE_PITCH
-        for match in re.finditer(r"\S+", line.replace(HALF_LINE_MARK, " ")):
-            word_text = match.group().removesuffix(DISPUTED_MARK)
-            left = MARGIN + match.start() * CHARACTER_WIDTH
-            box = Box(left, top, left + len(word_text) * CHARACTER_WIDTH, top + TEXT_HEIGHT)
-            words.append(Word(word_text, box, is_disputed=word_text != match.group()))
-    return Page(index, 600, 840, tuple(words), is_ocr, illegible_boxes=illegible_boxes)
-
-
-def parse_text(*page_texts, is_ocr=False):
-    return parse_pages([build_page(text, index, is_ocr) for index, text in enumerate(page_texts)])
+# Digits of this size are GLYPH_HEIGHT pixels high.
+FONT_SIZE = 30
+ROW_PITCH = 52
+COLUMN_LEFTS = (60, 520, 720, 940)
+PDF_SIZE = (600, 800)
+ROWS = (
+    ("Total cholesterol", "4.85", "mmol/L", "3.10-5.20"),
+    ("Triglycerides", "1.37", "mmol/L", "0.45-1.70"),
+    ("Creatinine serum", "0.92", "mg/dL", "0.60-1.25"),
+    ("Alkaline phosphatase", "78", "U/L", "40-129"),
+    ("Hemoglobin", "13.6", "g/dL", "12.0-15.5"),
+    ("Rheumatoid factor", "<10", "IU/mL", "<14"),
+)
 
 
-def parse_row(text, is_ocr=False):
-    (row,) = parse_text(text, is_ocr=is_ocr).rows
-    return row
+def draw_texts(texts, size, font_size=FONT_SIZE):
+    """Return a grey array with each (left, baseline, text) in black on white."""
+    image = Image.new("L", size, 255)
+    font = ImageFont.truetype(FONT_DIRECTORY / f"{REGULAR_FONT}.ttf", font_size)
+    for left, baseline, text in texts:
+        ImageDraw.Draw(image).text((left, baseline), text, fill=0, font=font, anchor="ls")
+    return np.array(image)
 
 
-def describe_rows(report):
-    """Return each row as "name | result | unit | bounds", with the bounds of its first normal range."""
-    return [_describe_row(row) for row in report.rows]
+def draw_table(rows=ROWS):
+    texts = [
+        (left, ROW_PITCH * (index + 2), text)
+        for index, row in enumerate(rows)
+        for left, text in zip(COLUMN_LEFTS, row, strict=True)
+    ]
+    return draw_texts(texts, (1200, ROW_PITCH * (len(rows) + 3)))
 
 
-def _describe_row(row):
-    result = row.text_value or f"{row.comparator or ''}{row.value}"
-    printed = next((printed for printed in row.ranges if not printed.is_abnormal_tier), None)
-    bounds = ""
-    if printed:
-        low, high = ("" if bound is None else bound for bound in (printed.low, printed.high))
-        bounds = printed.expected_text or f"{low}..{high}"
-    return f"{row.printed_name} | {result} | {row.unit} | {bounds}".rstrip()
+def draw_cell(text):
+    [cell] = find_cells(extract_ink(draw_texts([(40, 60, text)], (700, 100))))
+    return cell
+
+
+def curl_page(gray, amplitude):
+    xs, ys = np.meshgrid(np.arange(gray.shape[1], dtype=np.float32), np.arange(gray.shape[0], dtype=np.float32))
+    return cv2.remap(gray, xs, ys + amplitude * np.sin(xs / gray.shape[1] * 4), cv2.INTER_LINEAR, borderValue=255)
+
+
+def place_on_desk(gray, corners, size):
+    height, width = gray.shape
+    source = np.float32([(0, 0), (width, 0), (width, height), (0, height)])
+    return cv2.warpPerspective(gray, cv2.getPerspectiveTransform(source, np.float32(corners)), size, borderValue=70)
+
+
+def encode_image(image, image_format="PNG", **options):
+    output = io.BytesIO()
+    (image if isinstance(image, Image.Image) else Image.fromarray(image)).save(output, image_format, **options)
+    return output.getvalue()
+
+
+def build_pdf(*draw_pages, **options):
+    """Each argument draws one page on a ReportLab canvas, whose origin is at the bottom left."""
+    output = io.BytesIO()
+    canvas = Canvas(output, pagesize=PDF_SIZE, **options)
+    for draw_page in draw_pages:
+        canvas.setFont(REGULAR_FONT, 10)
+        draw_page(canvas)
+        canvas.showPage()
+    canvas.save()
+    return output.getvalue()
+
+
+def draw_picture(canvas, gray, left, bottom, width, height):
+    canvas.drawImage(ImageReader(io.BytesIO(encode_image(gray, "JPEG", quality=90))), left, bottom, width, height)
+
+
+def list_rows(page):
+    """Return the texts of the page's words, grouped into rows by their height on the page."""
+    rows = []
+    for word in sorted(page.words, key=lambda word: word.box.bottom):
+        if not rows or word.box.bottom - rows[-1][0].box.bottom > word.box.height / 3:
+            rows.append([])
+        rows[-1].append(word)
+    return [" ".join(word.text for word in sorted(row, key=lambda word: word.box.left)) for row in rows]

@@ -46,8 +46,9 @@ def _is_complete(row: PrintedRow) -> bool:
 
 def _explain_failure(pages: Sequence[Page], report: PrintedReport) -> AnalysisError:
     words = [word for page in pages for word in page.words]
+    defect = next((page.likely_defect for page in pages if page.likely_defect), ErrorDetail.NO_TEXT)
     if len(words) < MIN_WORD_COUNT:
-        return AnalysisError(ErrorCode.UNREADABLE, ErrorDetail.NO_TEXT)
+        return AnalysisError(ErrorCode.UNREADABLE, defect)
     if sum(word.confidence >= MIN_LEGIBLE_CONFIDENCE for word in words) < MIN_LEGIBLE_SHARE * len(words):
-        return AnalysisError(ErrorCode.UNREADABLE, ErrorDetail.LOW_SHARPNESS)
+        return AnalysisError(ErrorCode.UNREADABLE, defect)
     return AnalysisError(ErrorCode.UNREADABLE if report.unread_lines else ErrorCode.NOT_A_LAB_REPORT)

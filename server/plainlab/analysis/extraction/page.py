@@ -2,6 +2,8 @@
 
 from dataclasses import dataclass
 
+from plainlab.analysis.errors import ErrorDetail
+
 
 @dataclass(frozen=True, slots=True)
 class Box:
@@ -27,6 +29,9 @@ class Box:
     @property
     def center_y(self) -> float:
         return (self.top + self.bottom) / 2
+
+    def contains_center(self, other: "Box") -> bool:
+        return self.left <= other.center_x <= self.right and self.top <= other.center_y <= self.bottom
 
 
 @dataclass(frozen=True, slots=True)
@@ -56,3 +61,5 @@ class Page:
     image: bytes | None = None
     # Regions that hold ink but that OCR could not read.
     illegible_boxes: tuple[Box, ...] = ()
+    # For an OCR page with marks that look like text: why, should they turn out to be illegible.
+    likely_defect: ErrorDetail | None = None

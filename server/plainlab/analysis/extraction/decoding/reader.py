@@ -3,13 +3,17 @@
 from collections.abc import Iterator, Sequence
 from contextlib import closing
 
+import pypdfium2 as pdfium
 from PIL import Image
 
 from plainlab.analysis.extraction.decoding.images import decode_image
 from plainlab.analysis.extraction.decoding.inspection import PDF_MEDIA_TYPE, check_page_count, inspect_file
+from plainlab.analysis.extraction.decoding.ocr_need import find_pasted_tables, needs_ocr
+from plainlab.analysis.extraction.decoding.pasted_tables import convert_to_pixels, has_numbers, insert_table
 from plainlab.analysis.extraction.decoding.pdf import open_pdf, render_pdf_page
-from plainlab.analysis.extraction.decoding.text_layer import read_text_layer
-from plainlab.analysis.extraction.page import Page
+from plainlab.analysis.extraction.decoding.pictures import find_pictures
+from plainlab.analysis.extraction.decoding.text_layer import drop_hidden_words, read_text_layer
+from plainlab.analysis.extraction.page import Box, Page
 
 OCR_DPI = 300
 
@@ -23,7 +27,7 @@ def read_pages(files: Sequence[bytes]) -> Iterator[Page]:
         if file_info.media_type == PDF_MEDIA_TYPE:
             yield from read_pdf_pages(data, first_index)
         else:
-            yield recognize_image(decode_image(data), first_index)
+            yield recognize_image(decode_image(data).convert("L"), first_index)
         first_index += file_info.page_count
 
 
@@ -31,12 +35,28 @@ def read_pdf_pages(data: bytes, first_index: int) -> Iterator[Page]:
     with open_pdf(data) as document:
         for index, pdf_page in enumerate(document, first_index):
             with closing(pdf_page):
-                words = read_text_layer(pdf_page)
-                width, height = pdf_page.get_size()
-                page = Page(index, width, height, tuple(words))
-                if not words:
-                    page = recognize_image(render_pdf_page(pdf_page, OCR_DPI, is_grayscale=True), index)
+                page = read_pdf_page(pdf_page, index)
             yield page
+
+
+def read_pdf_page(pdf_page: pdfium.PdfPage, index: int) -> Page:
+    words = read_text_layer(pdf_page)
+    pictures = find_pictures(pdf_page)
+    width, height = pdf_page.get_size()
+    page = Page(index, width, height, tuple(drop_hidden_words(words, pdf_page, pictures)))
+    if needs_ocr(page, pictures, pdf_page):
+        return recognize_image(render_pdf_page(pdf_page, OCR_DPI, is_grayscale=True), index)
+    if table_boxes := find_pasted_tables(page, pictures):
+        return read_pasted_tables(page, render_pdf_page(pdf_page, OCR_DPI, is_grayscale=True), table_boxes)
+    return page
+
+
+def read_pasted_tables(page: Page, page_image: Image.Image, boxes: list[Box]) -> Page:
+    for box in boxes:
+        image = page_image.crop(convert_to_pixels(box, page_image.width / page.width))
+        if has_numbers(table := recognize_image(image, page.index)):
+            page = insert_table(page, page_image, table, box)
+    return page
 
 
 def recognize_image(image: Image.Image, index: int) -> Page:

@@ -4,11 +4,13 @@ import re
 from collections import defaultdict
 from contextlib import closing
 from dataclasses import replace
+from typing import cast
 
 import pypdfium2 as pdfium
 
 from plainlab.analysis.extraction.decoding.characters import SUPERSCRIPTS, normalize_word
 from plainlab.analysis.extraction.decoding.pdf import POINTS_PER_INCH, render_pdf_page
+from plainlab.analysis.extraction.decoding.pictures import Picture, hide_pictures
 from plainlab.analysis.extraction.decoding.text_runs import DESCENT, TextRun, read_runs, rotate_upright
 from plainlab.analysis.extraction.page import Box, Word
 
@@ -26,12 +28,12 @@ MIN_VISIBLE_CONTRAST = 8
 
 
 def read_text_layer(pdf_page: pdfium.PdfPage) -> list[Word]:
-    """Return the visible words in points, and turn `pdf_page` so that they are upright."""
+    """Return the words in points, and turn `pdf_page` so that they are upright."""
     with closing(pdf_page.get_textpage()) as text_page:
         rotate_upright(pdf_page, text_page)
         runs = read_runs(pdf_page, text_page)
     mark_superscripts(runs)
-    return drop_hidden_words(merge_overprinted_words(join_runs(runs)), pdf_page)
+    return merge_overprinted_words(join_runs(runs))
 
 
 def mark_superscripts(runs: list[TextRun]) -> None:
@@ -86,10 +88,21 @@ def merge_overprinted_words(words: list[Word]) -> list[Word]:
     return merged_words
 
 
-def drop_hidden_words(words: list[Word], pdf_page: pdfium.PdfPage) -> list[Word]:
+def drop_hidden_words(words: list[Word], pdf_page: pdfium.PdfPage, pictures: list[Picture]) -> list[Word]:
     """Drop words that leave no mark on the rendered page: white on white, covered, clipped or off the page."""
     if not words:
         return []
+    # Decoding the pictures would take most of the time, and only light text needs them to show.
+    with hide_pictures(pictures):
+        visible_words = select_visible_words(words, pdf_page)
+    hidden_words = set(words).difference(visible_words) if pictures and len(visible_words) < len(words) else set()
+    is_on_picture = any(
+        picture.box.contains_center(word.box) for word in hidden_words if word.text[0].isalnum() for picture in pictures
+    )
+    return select_visible_words(words, pdf_page) if is_on_picture else visible_words
+
+
+def select_visible_words(words: list[Word], pdf_page: pdfium.PdfPage) -> list[Word]:
     image = render_pdf_page(pdf_page, POINTS_PER_INCH, is_grayscale=True)
     width, height = pdf_page.get_size()
     scale = image.width / width
@@ -98,7 +111,7 @@ def drop_hidden_words(words: list[Word], pdf_page: pdfium.PdfPage) -> list[Word]
         if not (0 <= box.center_x <= width and 0 <= box.center_y <= height):
             return False
         region = image.crop((box.left * scale, box.top * scale, box.right * scale + 1, box.bottom * scale + 1))
-        darkest, lightest = region.getextrema()
-        return bool(lightest - darkest >= MIN_VISIBLE_CONTRAST)  # type: ignore[operator]
+        darkest, lightest = cast("tuple[int, int]", region.getextrema())
+        return lightest - darkest >= MIN_VISIBLE_CONTRAST
 
     return [word for word in words if is_visible(word.box)]

@@ -8,10 +8,12 @@ import numpy as np
 
 from plainlab.analysis.extraction.ocr.raster import (
     GLYPH_HEIGHT,
+    Components,
     Raster,
     apply_closing,
     apply_dilation,
     apply_threshold,
+    compute_weighted_quantile,
     find_components,
     find_runs,
 )
@@ -22,9 +24,11 @@ MAX_WORD_GAP = 1.3
 MIN_TEXT_HEIGHT = 0.45
 MAX_TEXT_HEIGHT = 5
 MIN_SPLIT_HEIGHT = 1.7
+MAX_DASH_GAP = 5
 # Between two touching lines the ink per pixel row falls below this share of its level within the lines.
 MAX_VALLEY_SHARE = 0.25
 FAINT_INK_LEVEL = 100
+MIN_PEAK_INK_LEVEL = 165
 X_HEIGHT = 0.72
 # Pixels of left and right stroke edges per pixel of line length. Text has 2 to 4.
 MIN_EDGE_DENSITY = 0.7
@@ -55,9 +59,35 @@ def find_cells(ink: Raster) -> list[Cell]:
         window = np.s_[top : top + blobs.heights[label], left : left + blobs.widths[label]]
         blob = np.where(blobs.labels[window] == label, mask[window], 0)
         for line_mask, line_left, line_top in split_lines(blob, left, top):
-            if cell := cut_cell(ink, tall_mask, line_mask, line_left, line_top):
+            cell = cut_cell(ink, tall_mask, line_mask, line_left, line_top)
+            if cell and not is_smudge(cell):
                 cells.append(cell)
+    cells += find_lone_dashes(ink, glyphs, cells)
     return sorted(cells, key=lambda cell: (cell.box.bottom, cell.box.left))
+
+
+def is_smudge(cell: Cell) -> bool:
+    return cell.box.width < 2 * GLYPH_HEIGHT and int(cell.ink.max()) < MIN_PEAK_INK_LEVEL
+
+
+def find_lone_dashes(ink: Raster, glyphs: Components, cells: list[Cell]) -> list[Cell]:
+    """Return the dashes of ranges whose bounds are set so far apart that the dash belongs to neither."""
+    is_dash = (glyphs.widths >= np.maximum(1.5 * glyphs.heights, 0.25 * GLYPH_HEIGHT)) & (
+        glyphs.widths <= 1.3 * GLYPH_HEIGHT
+    )
+    dashes = []
+    for label in np.flatnonzero(is_dash & (glyphs.heights <= 0.3 * GLYPH_HEIGHT) & (glyphs.heights >= 2)):
+        left, y = int(glyphs.lefts[label]), glyphs.tops[label] + glyphs.heights[label] / 2
+        right, reach = left + int(glyphs.widths[label]), MAX_DASH_GAP * GLYPH_HEIGHT
+        boxes = [
+            cell.box for cell in cells if abs(cell.box.center_y + 0.1 * cell.box.height - y) < 0.2 * cell.box.height
+        ]
+        before = [box for box in boxes if 0 < left - box.right < reach]
+        is_inside = any(box.left <= left <= box.right for box in boxes)
+        if before and not is_inside and any(0 < box.left - right < reach for box in boxes):
+            top, bottom = max(0, round(before[0].top)), round(before[0].bottom)
+            dashes.append(Cell(ink[top:bottom, left - 1 : right + 1], left - 1, top, Box(left, top, right, bottom)))
+    return dashes
 
 
 def split_lines(mask: Raster, left: int, top: int) -> Iterator[tuple[Raster, int, int]]:
@@ -100,8 +130,8 @@ def cut_cell(ink: Raster, tall_mask: Raster, line_mask: Raster, left: int, top: 
         return None
     tops, bottoms = glyphs.tops[is_tall], (glyphs.tops + glyphs.heights)[is_tall]
     # The upper ring of "%" and exponents end above the baseline; descenders and brackets end below it.
-    bottoms = bottoms[bottoms >= tops.min() + 0.62 * (bottoms.max() - tops.min())]
-    baseline = top + float(np.quantile(bottoms, 0.35, method="lower"))
+    is_low = bottoms >= tops.min() + 0.62 * (bottoms.max() - tops.min())
+    baseline = top + compute_weighted_quantile(bottoms[is_low], glyphs.areas[is_tall][is_low], 0.42)
     text_height = max(baseline - top - float(tops.min()), MIN_TEXT_HEIGHT * GLYPH_HEIGHT)
     # A word such as "normal" or "мин" may have no tall letter to measure.
     cap_line = baseline - max(text_height, min(0.9 * GLYPH_HEIGHT, text_height / X_HEIGHT))

@@ -6,12 +6,11 @@ from functools import cache
 import numpy as np
 
 from plainlab.analysis.extraction.ocr.cells import Cell
-from plainlab.analysis.extraction.ocr.engine import Token, Variant, read_cell
+from plainlab.analysis.extraction.ocr.engine import CYRILLIC_MODELS, LATIN_MODELS, Variant, read_cell
 from plainlab.analysis.extraction.ocr.raster import GLYPH_HEIGHT
+from plainlab.analysis.extraction.ocr.tokens import Token
 from plainlab.analysis.extraction.page import Box
 
-LATIN_MODELS = ("eng", "spa", "deu")
-CYRILLIC_MODELS = ("rus", "ukr")
 SAMPLE_COUNT = 12
 SAMPLE_WIDTH = 10 * GLYPH_HEIGHT
 # Samples are read a few at a time. After each round, a hypothesis this far behind the best one is dropped.
@@ -30,7 +29,8 @@ class ModelChoice:
     is_upside_down: bool = False
 
 
-def choose_model(cells: list[Cell]) -> ModelChoice:
+def choose_model(cells: list[Cell]) -> tuple[ModelChoice, float]:
+    """Return the best choice and its score, which is about its mean confidence on a sample."""
     samples = sample_cells(cells, SAMPLE_COUNT)
 
     @cache
@@ -53,15 +53,14 @@ def choose_model(cells: list[Cell]) -> ModelChoice:
             choice for choice in choices if score_choice(choice, sample_count) >= best_score - MAX_SCRIPT_DEFICIT
         ]
     best = max(choices, key=lambda choice: score_choice(choice, SAMPLE_COUNT))
-    if best.model not in LATIN_MODELS:
-        return best
-    return max(
-        (replace(best, model=model) for model in LATIN_MODELS), key=lambda choice: score_choice(choice, SAMPLE_COUNT)
-    )
+    if best.model in LATIN_MODELS:
+        siblings = [replace(best, model=model) for model in LATIN_MODELS]
+        best = max(siblings, key=lambda choice: score_choice(choice, SAMPLE_COUNT))
+    return best, score_choice(best, SAMPLE_COUNT)
 
 
 def score_tokens(tokens: list[Token], model: str) -> float:
-    """Return the mean confidence per letter, since any model reads digits, and a bonus for the language's own letters."""
+    """Return the mean confidence per letter, since any model reads digits, plus a bonus for distinctive letters."""
     letter_counts = [sum(map(str.isalpha, token.text)) for token in tokens]
     confidence_sum = sum(token.confidence * count for token, count in zip(tokens, letter_counts, strict=True))
     letters = set(DISTINCTIVE_LETTERS[model])
@@ -87,7 +86,8 @@ def truncate_cell(cell: Cell) -> Cell:
         return cell
     start = SAMPLE_WIDTH // 2
     profile = np.convolve(cell.ink[:, start : start + SAMPLE_WIDTH].sum(axis=0), np.ones(GLYPH_HEIGHT // 3), "valid")
-    return replace(cell, ink=cell.ink[:, : start + int(np.argmin(profile)) + GLYPH_HEIGHT // 6])
+    width = start + int(np.argmin(profile)) + GLYPH_HEIGHT // 6
+    return replace(cell, ink=cell.ink[:, :width], box=replace(cell.box, right=cell.left + width))
 
 
 def flip_cell(cell: Cell) -> Cell:

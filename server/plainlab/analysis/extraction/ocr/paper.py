@@ -10,6 +10,7 @@ MIN_AREA_SHARE = 0.12
 MIN_OUTLINE_FIT = 0.93
 MIN_INSIDE_WORD_SHARE = 0.9
 BORDER_PIXELS = 2
+EDGE_SHARE = 0.008
 
 
 def find_paper_corners(gray: Raster, word_centers: Vector) -> Vector | None:
@@ -47,10 +48,10 @@ def has_words_inside(corners: Vector, word_centers: Vector) -> bool:
 
 
 def warp_to_paper(gray: Raster, corners: Vector) -> Raster:
-    """Return the paper as seen from straight above, with a margin for edges that bulge."""
+    """Return the paper as seen from straight above, less its very edge, where slivers of the desk would show."""
     top, right, bottom, left = np.linalg.norm(np.roll(corners, -1, axis=0) - corners, axis=1)
     width, height = max(top, bottom), max(left, right)
-    margin = 0.01 * max(width, height)
+    margin = -EDGE_SHARE * min(width, height)
     target = np.array([(0, 0), (width, 0), (width, height), (0, height)], np.float32) + margin
     matrix = cv2.getPerspectiveTransform(corners, target)
     size = round(width + 2 * margin), round(height + 2 * margin)

@@ -1,12 +1,17 @@
 """The stages from an image to a Page."""
 
+from dataclasses import replace
+
 import cv2
 import numpy as np
 from PIL import Image
 
+from plainlab.analysis.errors import ErrorDetail
 from plainlab.analysis.extraction.decoding.images import encode_jpeg
 from plainlab.analysis.extraction.ocr.cells import Cell, find_cells
+from plainlab.analysis.extraction.ocr.engine import CYRILLIC_MODELS, LATIN_MODELS, load_model
 from plainlab.analysis.extraction.ocr.ink import extract_ink, invert_filled_regions, normalize_polarity
+from plainlab.analysis.extraction.ocr.lexicon import is_known_text, load_name_words
 from plainlab.analysis.extraction.ocr.model_selection import choose_model
 from plainlab.analysis.extraction.ocr.raster import Raster
 from plainlab.analysis.extraction.ocr.recognition import recognize_cell
@@ -17,30 +22,60 @@ from plainlab.analysis.extraction.ocr.text_metrics import measure_text
 from plainlab.analysis.extraction.page import Box, Page, Word
 
 MIN_CELL_CONFIDENCE = 30
+MIN_WORD_LENGTH = 4
+# Below this score of its sample, a page would give only guesses, and slowly.
+MIN_PAGE_SCORE = 22
+# In pixels of the uploaded image. An illegible page with smaller glyphs needs a closer photo, not a steadier one.
+MIN_SOURCE_GLYPH_HEIGHT = 8
+
+
+def preload_models() -> None:
+    load_name_words()
+    for model in (*LATIN_MODELS, *CYRILLIC_MODELS):
+        load_model(model)
 
 
 def recognize_page(image: Image.Image, index: int) -> Page:
-    gray = smooth_surroundings(normalize_polarity(np.asarray(image.convert("L"))))
+    source = np.asarray(image.convert("L"))
+    gray = smooth_surroundings(normalize_polarity(source))
     metrics = measure_text(gray)
     if metrics is None:
-        return Page(index, image.width, image.height, (), is_ocr=True, image=encode_jpeg(image))
+        return build_page(index, source)
     deskewed = deskew_page(gray, metrics)
     gray, cells = segment_page(deskewed)
-    choice = choose_model(cells)
+    choice, score = choose_model(cells)
+    defect = ErrorDetail.LOW_RESOLUTION if metrics.glyph_height < MIN_SOURCE_GLYPH_HEIGHT else ErrorDetail.LOW_SHARPNESS
+    if score < MIN_PAGE_SCORE:
+        page = build_page(index, source)
+        return replace(page, illegible_boxes=(Box(0, 0, page.width, page.height),), likely_defect=defect)
     if choice.is_upside_down:
         gray, cells = segment_page(cv2.rotate(deskewed, cv2.ROTATE_180))
-    words: list[Word] = []
-    illegible_boxes: list[Box] = []
-    for cell in cells:
-        cell_words = recognize_cell(cell, choice.model)
-        if any(word.confidence >= MIN_CELL_CONFIDENCE or len(word.text) > 3 for word in cell_words):
-            words += cell_words
-        elif cell.box.width >= cell.box.height:
-            illegible_boxes.append(cell.box)
-    height, width = gray.shape
-    return Page(index, width, height, tuple(words), True, encode_jpeg(Image.fromarray(gray)), tuple(illegible_boxes))
+    words, illegible_boxes = recognize_cells(cells, choice.model)
+    return replace(build_page(index, gray), words=words, illegible_boxes=illegible_boxes, likely_defect=defect)
 
 
 def segment_page(deskewed: Raster) -> tuple[Raster, list[Cell]]:
     gray = dewarp_page(deskewed)
     return gray, find_cells(erase_rules(extract_ink(invert_filled_regions(gray))))
+
+
+def recognize_cells(cells: list[Cell], model: str) -> tuple[tuple[Word, ...], tuple[Box, ...]]:
+    """Return the words, and the boxes of the cells that have the shape of text and gave none."""
+    words: list[Word] = []
+    illegible_boxes = []
+    for cell in cells:
+        cell_words = recognize_cell(cell, model)
+        if any(map(is_legible, cell_words)):
+            words += cell_words
+        elif cell.box.width >= cell.box.height:
+            illegible_boxes.append(cell.box)
+    return tuple(words), tuple(illegible_boxes)
+
+
+def is_legible(word: Word) -> bool:
+    return word.confidence >= MIN_CELL_CONFIDENCE or len(word.text) >= MIN_WORD_LENGTH or is_known_text(word.text)
+
+
+def build_page(index: int, gray: Raster) -> Page:
+    height, width = gray.shape
+    return Page(index, width, height, words=(), is_ocr=True, image=encode_jpeg(Image.fromarray(gray)))

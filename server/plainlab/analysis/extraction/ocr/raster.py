@@ -14,6 +14,8 @@ type Vector = NDArray[Any]
 
 # Rectification scales each page so that its digits and capitals are this many pixels high.
 GLYPH_HEIGHT = 22
+# In units of the text's height.
+SHARPENING_RADIUS = 0.11
 
 
 @dataclass(frozen=True, slots=True)
@@ -79,3 +81,8 @@ def find_runs(is_set: Vector) -> list[tuple[int, int]]:
 
 def compute_weighted_quantile(values: Vector, weights: Vector, quantile: float = 0.5) -> float:
     return float(np.quantile(values, quantile, weights=weights, method="inverted_cdf"))
+
+
+def sharpen_raster(raster: Raster, text_height: float, amount: float) -> Raster:
+    blurred = cv2.GaussianBlur(raster, (0, 0), SHARPENING_RADIUS * text_height)
+    return cv2.addWeighted(raster, 1 + amount, blurred, -amount, 0)

@@ -20,38 +20,38 @@ MAX_RULE_THICKNESS = 0.38
 MAX_DOT_GAP = 0.75
 MIN_DIVIDER_HEIGHT = 1.45
 MIN_DIVIDER_ELONGATION = 6
+MIN_FAINT_VERTICAL_LENGTH = 5
+
 RULE_INK_LEVEL = 70
 FAINT_RULE_INK_LEVEL = 50
-MIN_FAINT_VERTICAL_LENGTH = 5
+WORD_INK_LEVEL = 100
+TEXT_COLUMN_INK_LEVEL = 45
 
 
 def erase_rules(ink: Raster) -> Raster:
-    return erase_broken_rules(erase_solid_rules(ink))
+    return erase_broken_rules(cv2.subtract(ink, cv2.bitwise_or(find_horizontal_rules(ink), find_vertical_rules(ink))))
 
 
-def erase_solid_rules(ink: Raster) -> Raster:
-    """Subtract the ink of long strokes, which leaves what is darker in a glyph that crosses one."""
-    horizontal = apply_opening(ink, MIN_HORIZONTAL_LENGTH * GLYPH_HEIGHT, 1)
+def find_horizontal_rules(ink: Raster) -> Raster:
+    strokes = apply_opening(ink, MIN_HORIZONTAL_LENGTH * GLYPH_HEIGHT, 1)
     # Blurred letters merge into a long band too, but it is thicker than a rule.
-    bands = apply_opening(horizontal, 1, MAX_RULE_THICKNESS * GLYPH_HEIGHT)
-    horizontal = apply_threshold(cv2.subtract(horizontal, bands), RULE_INK_LEVEL)
-    text = apply_opening(
-        apply_closing(apply_threshold(ink, 100), 0.5 * GLYPH_HEIGHT, 1), 2 * GLYPH_HEIGHT, 0.42 * GLYPH_HEIGHT
-    )
-    long_horizontal = apply_opening(horizontal, 3 * MIN_HORIZONTAL_LENGTH * GLYPH_HEIGHT, 1)
-    horizontal = cv2.bitwise_or(cv2.subtract(horizontal, text), long_horizontal)
-    vertical = apply_threshold(apply_opening(ink, 1, MIN_VERTICAL_LENGTH * GLYPH_HEIGHT), RULE_INK_LEVEL)
+    thin_strokes = cv2.subtract(strokes, apply_opening(strokes, 1, MAX_RULE_THICKNESS * GLYPH_HEIGHT))
+    rules = apply_threshold(thin_strokes, RULE_INK_LEVEL)
+    # So do their serifs, which lie within a word. Only a much longer stroke counts there.
+    words = apply_closing(apply_threshold(ink, WORD_INK_LEVEL), 0.5 * GLYPH_HEIGHT, 1)
+    words = apply_opening(words, 2 * GLYPH_HEIGHT, 0.42 * GLYPH_HEIGHT)
+    long_rules = apply_opening(rules, 3 * MIN_HORIZONTAL_LENGTH * GLYPH_HEIGHT, 1)
+    return apply_dilation(cv2.bitwise_or(cv2.subtract(rules, words), long_rules), 7, 3)
+
+
+def find_vertical_rules(ink: Raster) -> Raster:
+    rules = apply_opening(apply_threshold(ink, RULE_INK_LEVEL), 1, MIN_VERTICAL_LENGTH * GLYPH_HEIGHT)
     # Faint rules, and rules that wander by a pixel on curved paper, need a longer stretch as evidence.
-    vertical |= (
-        apply_opening(
-            apply_dilation(apply_threshold(ink, FAINT_RULE_INK_LEVEL), 3, 3),
-            1,
-            MIN_FAINT_VERTICAL_LENGTH * GLYPH_HEIGHT,
-        )
-        & ~text
-    )
-    rules = cv2.bitwise_or(apply_dilation(horizontal, 7, 3), apply_dilation(vertical, 3, 7))
-    return cv2.subtract(ink, rules)
+    faint_ink = apply_dilation(apply_threshold(ink, FAINT_RULE_INK_LEVEL), 3, 3)
+    rules = cv2.bitwise_or(rules, apply_opening(faint_ink, 1, MIN_FAINT_VERTICAL_LENGTH * GLYPH_HEIGHT))
+    # The digits of a tight column line up into long strokes too, but with ink all around them.
+    column_levels = apply_opening(cv2.blur(ink, (1, 3 * GLYPH_HEIGHT)), 0.5 * GLYPH_HEIGHT, 1)
+    return apply_dilation(cv2.subtract(rules, apply_threshold(column_levels, TEXT_COLUMN_INK_LEVEL)), 3, 7)
 
 
 def erase_broken_rules(ink: Raster) -> Raster:

@@ -2,19 +2,27 @@
 
 import re
 from collections import Counter
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from itertools import pairwise
 
 from rapidfuzz.distance import Levenshtein
 
-from plainlab.analysis.extraction.ocr.engine import Token
+from plainlab.analysis.extraction.ocr.engine import CYRILLIC_MODELS
+from plainlab.analysis.extraction.ocr.lexicon import is_known_text, transliterate_to_known_text
+from plainlab.analysis.extraction.ocr.tokens import Token
 
 NUMBER = re.compile(r"[<>]|\d+(?:[.,]\d+)*")
+MARK = re.compile(r"[<>]|(?<=\d)(?:[.,]| ?[-–—] ?)(?=\d)")
 # A stretch with fewer digits than this share is a word, such as "B12" or "HbA1c".
 MIN_DIGIT_SHARE = 0.34
 CYRILLIC_LETTER = re.compile("[а-яіїєґё]", re.IGNORECASE)
-# A reading by another model replaces a word only when it is this much more confident.
-MIN_CONFIDENCE_GAIN = 12
+LATIN_LETTER = re.compile("[A-Za-z]")
+LATIN_ONLY_LETTER = re.compile("[DFGLQRSVWZdfghlqsvwz]")
+# In points of confidence.
+FIRST_READING_BONUS = 12
+KNOWN_TEXT_BONUS = 70
+MIN_TRANSLITERATION_CONFIDENCE = 40
+FOREIGN_SCRIPT_PENALTY = 45
 
 
 @dataclass(frozen=True, slots=True)
@@ -49,7 +57,7 @@ class Candidate:
 class Verdict:
     winner: Candidate
     is_disputed: bool = False
-    alternatives: tuple[str, ...] = ()
+    rivals: tuple[Candidate, ...] = ()
 
 
 def align_readings(readings: list[list[Token]]) -> list[list[Candidate]]:
@@ -75,22 +83,53 @@ def map_boundaries(reference: list[Token], reading: list[Token]) -> dict[int, in
     return boundaries
 
 
-def choose_candidate(candidates: list[Candidate]) -> Verdict:
-    """The first candidate is from the page's own model."""
+def choose_candidate(candidates: list[Candidate], model: str) -> Verdict:
+    """The first candidate is from `model`, the page's own."""
     numeric_count = sum(candidate.is_numeric for candidate in candidates)
-    if 2 * numeric_count >= len(candidates) or max(candidates, key=lambda candidate: candidate.confidence).is_numeric:
-        return vote_on_numbers(candidates)
-    winner = choose_spelling(candidates)
-    others = dict.fromkeys(candidate.text for candidate in candidates if candidate.text not in ("", winner.text))
-    return Verdict(winner, alternatives=tuple(others))
+    is_name = any(not candidate.is_numeric and is_known_text(candidate.text) for candidate in candidates)
+    is_best_numeric = max(candidates, key=lambda candidate: candidate.confidence).is_numeric
+    if 2 * numeric_count > len(candidates) or (is_best_numeric and not is_name):
+        return vote_on_numbers(candidates, model)
+    winner = choose_spelling(
+        candidates + transliterate_candidates(candidates) if model in CYRILLIC_MODELS else candidates, model
+    )
+    return Verdict(winner, winner.is_numeric, tuple(candidate for candidate in candidates if candidate is not winner))
 
 
-def choose_spelling(candidates: list[Candidate]) -> Candidate:
-    best = max(candidates, key=lambda candidate: candidate.confidence)
-    return best if best.confidence >= max(60, candidates[0].confidence + MIN_CONFIDENCE_GAIN) else candidates[0]
+def transliterate_candidates(candidates: list[Candidate]) -> list[Candidate]:
+    """Return known spellings for readings in the wrong script, such as "MCV" for "МСУ" and "ТТГ" for "TTr"."""
+    tokens = [candidate.tokens[0] for candidate in candidates if len(candidate.tokens) == 1]
+    return [
+        Candidate(
+            (
+                replace(
+                    token,
+                    text=text,
+                    confidence=max(MIN_TRANSLITERATION_CONFIDENCE, token.confidence - FIRST_READING_BONUS),
+                ),
+            )
+        )
+        for token in tokens
+        if (text := transliterate_to_known_text(token.text))
+    ]
 
 
-def vote_on_numbers(candidates: list[Candidate]) -> Verdict:
+def choose_spelling(candidates: list[Candidate], model: str) -> Candidate:
+    def score_candidate(candidate: Candidate) -> float:
+        known_share = sum(is_known_text(token.text) for token in candidate.tokens) / len(candidate.tokens)
+        score = (
+            candidate.confidence + KNOWN_TEXT_BONUS * known_share + FIRST_READING_BONUS * (candidate is candidates[0])
+        )
+        if model not in CYRILLIC_MODELS:
+            return score - FOREIGN_SCRIPT_PENALTY * bool(CYRILLIC_LETTER.search(candidate.text))
+        # A Latin model reads Cyrillic with confidence, as letters of a similar shape: "нг/мл" as "Hr/mn".
+        is_transliterated = LATIN_LETTER.search(candidate.text) and not LATIN_ONLY_LETTER.search(candidate.text)
+        return score - FOREIGN_SCRIPT_PENALTY * bool(is_transliterated)
+
+    return max(candidates, key=score_candidate)
+
+
+def vote_on_numbers(candidates: list[Candidate], model: str) -> Verdict:
     """The most common digits win. Then a separator or comparator wins: it is lost more often than invented."""
     numeric = [candidate for candidate in candidates if candidate.digits]
     digit_votes: Counter[str] = Counter()
@@ -100,17 +139,12 @@ def vote_on_numbers(candidates: list[Candidate]) -> Verdict:
     finalists = [candidate for candidate in numeric if candidate.digits == digits]
     votes = Counter(candidate.numbers for candidate in finalists)
     numbers = max(
-        votes,
-        key=lambda numbers: (
-            sum(number.count(".") + (number in "<>") for number in numbers),
-            votes[numbers],
-            len(numbers),
-        ),
-    )
-    winner = choose_spelling([candidate for candidate in finalists if candidate.numbers == numbers])
+        finalists, key=lambda candidate: (len(MARK.findall(candidate.text)), votes[candidate.numbers])
+    ).numbers
+    winner = choose_spelling([candidate for candidate in finalists if candidate.numbers == numbers], model)
     rivals = [candidate for candidate in numeric if candidate.numbers != numbers]
     has_confident_rival = any(
         rival.digits != digits and rival.confidence >= max(80, winner.confidence) for rival in rivals
     )
     is_disputed = len(finalists) < 2 or 2 * len(finalists) <= len(numeric) or has_confident_rival
-    return Verdict(winner, is_disputed, tuple(dict.fromkeys(rival.text for rival in rivals)))
+    return Verdict(winner, is_disputed, tuple(candidate for candidate in candidates if candidate is not winner))

@@ -20,7 +20,7 @@ from plainlab.analysis.extraction.parsing.metadata.report_dates import (
     select_lab_date,
 )
 from plainlab.analysis.extraction.validation.rows import validate_rows
-from plainlab.analysis.extraction.validation.unread_lines import find_unread_lines
+from plainlab.analysis.extraction.validation.unread_lines import find_illegible_pages, find_unread_lines
 from plainlab.analysis.printed import PrintedReport, ReportReviewReason
 
 
@@ -51,7 +51,7 @@ def parse_pages(pages: Sequence[Page]) -> PrintedReport:
         lab_name=find_lab_name(letterhead),
         sex=find_sex(letterhead),
         birth_date=select_birth_date(dates, date_order),
-        unread_lines=find_unread_lines(tables, rows),
+        unread_lines=find_unread_lines(tables, rows) + find_illegible_pages(pages),
         date_review_reason=date_review_reason,
         page_images={page.index: page.image for page in pages if page.image},
     )

@@ -3,6 +3,7 @@
 import re
 from collections.abc import Sequence
 
+from plainlab.analysis.extraction.page import Page
 from plainlab.analysis.extraction.parsing.assembly.rows import ParsedRow, build_region
 from plainlab.analysis.extraction.parsing.detection.tables import Table
 from plainlab.analysis.extraction.parsing.layout.columns import Columns, Role
@@ -28,6 +29,15 @@ def find_unread_lines(tables: Sequence[Table], rows: Sequence[ParsedRow]) -> tup
         if line not in read_lines
         and id(line.cells[0].words[0]) not in used_words
         and (_looks_like_result(line, table.columns) or _has_lost_value(line, table.columns, has_cards))
+    )
+
+
+def find_illegible_pages(pages: Sequence[Page]) -> tuple[UnreadLine, ...]:
+    """One blurred photo among several must reach Review, since its results are missing."""
+    return tuple(
+        UnreadLine("", build_region(page, page.illegible_boxes[0]))
+        for page in pages
+        if page.illegible_boxes and not page.words
     )
 
 

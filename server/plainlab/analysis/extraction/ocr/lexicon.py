@@ -1,0 +1,51 @@
+"""Tells whether a reading is a word that lab reports print, which decides between readings better than confidence."""
+
+import re
+from functools import cache
+from itertools import product
+
+from plainlab.catalog.analytes import list_analytes
+from plainlab.catalog.units import parse_unit
+
+WORD = re.compile(r"[^\W_]+")
+MIN_KNOWN_LENGTH = 2
+MIN_TRANSLITERATION_LENGTH = 3
+MAX_TRANSLITERATION_LENGTH = 9
+# What a model of one script writes for the letters of the other.
+CYRILLIC_LOOK_ALIKES = {
+    **dict(zip("ABCEHKMOPTXFceopxykmb", "АВСЕНКМОРТХГсеорхукмь", strict=True)),
+    **{"a": "ад", "r": "г", "n": "лп"},
+}
+LATIN_LOOK_ALIKES = {**dict(zip("АСЕНКМРТХ", "ACEHKMPTX", strict=True)), **{"В": "BR", "О": "OGD", "У": "VY"}}
+SIMPLE_UNITS = frozenset(("fL", "fl", "pg", "фл", "пг", "сек", "sec", "seg"))
+
+
+@cache
+def load_name_words() -> frozenset[str]:
+    aliases = (alias for analyte in list_analytes() for alias in analyte.list_aliases())
+    return frozenset(word for alias in aliases for word in WORD.findall(alias.lower()))
+
+
+def is_known_text(text: str) -> bool:
+    """True for a unit, or for words that all occur in the catalog's test names."""
+    if text == "%":
+        return True
+    if len(text) < MIN_KNOWN_LENGTH or not any(map(str.isalpha, text)):
+        return False
+    # Without its slash "г/л" is read as "Мл", which is a unit too, but not one that results have.
+    if ("/" in text or text in SIMPLE_UNITS) and parse_unit(text.strip("()[],")) is not None:
+        return True
+    words = WORD.findall(text.lower())
+    return "/" not in text and max(map(len, words)) >= MIN_KNOWN_LENGTH and load_name_words().issuperset(words)
+
+
+def transliterate_to_known_text(text: str) -> str | None:
+    """Return the known text that `text` is when its letters are taken for their look-alikes in the other script."""
+    if not MIN_TRANSLITERATION_LENGTH <= len(text) <= MAX_TRANSLITERATION_LENGTH or is_known_text(text):
+        return None
+    for look_alikes in (CYRILLIC_LOOK_ALIKES, LATIN_LOOK_ALIKES):
+        options = [look_alikes.get(character, "") if character.isalpha() else character for character in text]
+        if known_text := next(filter(is_known_text, map("".join, product(*options))), None):
+            # The letters are told apart by shape, which says little about their case.
+            return known_text.lower() if "/" in text else known_text.upper() if text[:2].isupper() else known_text
+    return None

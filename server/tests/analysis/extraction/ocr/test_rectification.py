@@ -1,0 +1,78 @@
+import cv2
+import numpy as np
+import pytest
+from PIL import Image
+
+from plainlab.analysis.extraction.ocr.cells import find_cells
+from plainlab.analysis.extraction.ocr.ink import extract_ink
+from plainlab.analysis.extraction.ocr.paper import find_paper_corners
+from plainlab.analysis.extraction.ocr.raster import GLYPH_HEIGHT, resize_raster
+from plainlab.analysis.extraction.ocr.rectification import dewarp_page
+from plainlab.analysis.extraction.ocr.surroundings import smooth_surroundings
+from plainlab.analysis.extraction.ocr.text_metrics import measure_text
+from tests.support.pages import ROWS, curl_page, draw_table, place_on_desk
+
+PAPER_CORNERS = [(180, 90), (1150, 140), (1260, 900), (70, 850)]
+
+
+def list_cell_rows(gray):
+    boxes = [cell.box for cell in find_cells(extract_ink(gray))]
+    return [sorted(boxes[index : index + 4], key=lambda box: box.left) for index in range(0, len(boxes), 4)]
+
+
+@pytest.mark.parametrize("angle", [-20, 0, 7, 90])
+def test_text_angle_is_measured(angle):
+    gray = np.asarray(Image.fromarray(draw_table()).rotate(-angle, Image.Resampling.BICUBIC, True, fillcolor=255))
+    assert measure_text(gray).angle_degrees == pytest.approx(angle, abs=1.5)
+
+
+@pytest.mark.parametrize("scale", [0.45, 1, 2.5])
+def test_glyph_height_is_measured(scale):
+    metrics = measure_text(resize_raster(draw_table(), scale))
+    assert metrics.glyph_height == pytest.approx(scale * GLYPH_HEIGHT, rel=0.15)
+
+
+def test_blank_image_has_no_text():
+    assert measure_text(np.full((400, 300), 230, np.uint8)) is None
+
+
+def test_paper_corners_are_found_on_a_desk():
+    photo = place_on_desk(draw_table(ROWS * 2), PAPER_CORNERS, (1350, 1000))
+    corners = find_paper_corners(photo, measure_text(photo).word_centers)
+    assert np.abs(corners - PAPER_CORNERS).max() < 15
+
+
+def test_outline_that_leaves_text_outside_is_not_the_paper():
+    photo = place_on_desk(draw_table(ROWS * 2), PAPER_CORNERS, (1350, 1000))
+    assert find_paper_corners(photo, np.array([(600.0, 500.0), (20.0, 20.0)])) is None
+
+
+def test_desk_texture_is_smoothed_and_the_text_is_kept():
+    grain = cv2.resize(np.random.default_rng(0).integers(60, 150, (130, 250), np.uint8), (1500, 780))
+    photo = grain.copy()
+    photo[150:618, 150:1350] = draw_table()
+
+    smoothed = smooth_surroundings(photo)
+
+    assert extract_ink(smoothed)[:100].max() < 128 <= extract_ink(photo)[:100].max()
+    assert np.array_equal(smoothed[200:570, 200:1300], photo[200:570, 200:1300])
+
+
+def test_rows_come_out_level_when_curl_moves_them_by_more_than_a_row():
+    curled = curl_page(np.pad(draw_table(ROWS * 3), ((40, 40), (0, 0)), constant_values=255), amplitude=36)
+
+    rows = list_cell_rows(dewarp_page(curled))
+
+    assert len(rows) == 3 * len(ROWS)
+    assert max(np.ptp([box.bottom for box in row]) for row in rows) <= GLYPH_HEIGHT / 4
+
+
+def test_leaning_columns_come_out_vertical():
+    table = draw_table(ROWS * 3)
+    leaning = cv2.warpAffine(table, np.array([(1, 0.08, 0), (0, 1, 0)]), (1320, table.shape[0]), borderValue=255)
+    assert np.ptp([row[1].left for row in list_cell_rows(dewarp_page(leaning))]) <= GLYPH_HEIGHT / 2
+
+
+def test_flat_page_is_left_unchanged():
+    table = draw_table(ROWS * 2)
+    assert np.array_equal(dewarp_page(table), table)

@@ -1,0 +1,96 @@
+import numpy as np
+import pytest
+
+from plainlab.analysis.extraction.ocr.glyphs import LABELS, Glyph, classify_glyphs
+from plainlab.analysis.extraction.ocr.tokens import Token
+from plainlab.analysis.extraction.ocr.verification import verify_number
+from plainlab.analysis.extraction.ocr.voting import Candidate, align_readings, choose_candidate
+from tests.support.pages import draw_cell
+
+
+def build_reading(text, confidence=90):
+    return [Token(word, 0, 100, confidence) for word in text.split()]
+
+
+def vote(*texts, model="eng"):
+    return choose_candidate([Candidate(tuple(build_reading(text))) for text in texts], model)
+
+
+def verify(verdict, labels):
+    glyphs = [Glyph(np.eye(len(LABELS))[LABELS.index(label)], index, index + 1) for index, label in enumerate(labels)]
+    verified = verify_number(verdict, glyphs)
+    return verified.winner.text, verified.is_disputed
+
+
+def test_readings_are_cut_only_at_spaces_that_all_have():
+    stretches = align_readings([build_reading("5.1 3.9 - 10.2"), build_reading("5,1 3.9-10.2")])
+    assert [[candidate.text for candidate in stretch] for stretch in stretches] == [
+        ["5.1", "5,1"],
+        ["3.9 - 10.2", "3.9-10.2"],
+    ]
+
+
+def test_most_common_digits_win():
+    verdict = vote("18.4", "13.4", "13,4", "13.4")
+    assert verdict.winner.numbers == ("13.4",)
+
+
+@pytest.mark.parametrize(("texts", "expected"), [(("45", "4.5", "45"), "4.5"), (("10", "<10", "10"), "<10")])
+def test_separator_or_comparator_that_one_reading_saw_wins(texts, expected):
+    assert vote(*texts).winner.text == expected
+
+
+def test_dash_that_most_readings_saw_is_not_a_decimal_point():
+    assert vote("19-37", "19.37", "19 - 37").winner.numbers == ("19", "37")
+
+
+@pytest.mark.parametrize("texts", [("13.4",), ("13.4", "18.4"), ("13.4", "18.4", "13.4", "18.4")])
+def test_number_without_a_majority_is_disputed(texts):
+    assert vote(*texts).is_disputed
+
+
+def test_decimal_comma_and_point_agree():
+    assert not vote("13,4", "13.4").is_disputed
+
+
+def test_known_test_name_beats_its_cyrillic_look_alike():
+    assert vote("ВВС", "RBC", model="rus").winner.text == "RBC"
+
+
+def test_cyrillic_word_is_not_replaced_by_its_latin_look_alike():
+    candidates = [Candidate(tuple(build_reading("Врач", 60))), Candidate(tuple(build_reading("Bpay", 95)))]
+    assert choose_candidate(candidates, "rus").winner.text == "Врач"
+
+
+@pytest.mark.parametrize(("texts", "expected"), [(("МСУ", "Mcy"), "MCV"), (("иг", "TTr"), "ТТГ")])
+def test_abbreviation_in_the_wrong_script_is_transliterated(texts, expected):
+    assert vote(*texts, model="rus").winner.text == expected
+
+
+def test_mark_that_is_no_digit_disputes_the_number():
+    assert verify(vote("451", "451"), "45?") == ("451", True)
+
+
+def test_separator_that_every_reading_lost_is_restored_from_the_glyphs():
+    assert verify(vote("23", "23"), "2.3") == ("2.3", False)
+
+
+def test_separator_beside_an_unclear_glyph_disputes_the_number():
+    assert verify(vote("123", "123"), "?.3") == ("123", True)
+
+
+def test_separator_that_the_glyphs_lack_is_kept():
+    assert verify(vote("2.3", "2.3"), "23") == ("2.3", False)
+
+
+def test_glyphs_that_show_other_digits_dispute_the_number():
+    assert verify(vote("42.6", "42.6"), "12.6") == ("42.6", True)
+
+
+def test_glyphs_that_show_the_same_number_settle_a_dispute():
+    assert verify(vote("13.4", "18.4"), "13.4") == ("13.4", False)
+
+
+@pytest.mark.parametrize("text", ["0123456789", "4.5-6,2", "<7", "≥60", "≤5", "9.1↑", "3↓"])
+def test_classifier_reads_digits_separators_and_symbols(text):
+    assert "".join(glyph.label for glyph in classify_glyphs(draw_cell(text))) == text
