@@ -19,7 +19,7 @@ def list_templates(language):
 
 def list_parameters(language):
     return {
-        key: {field for form in forms.values() for _, field, _, _ in Formatter().parse(form) if field}
+        key: {field.lower() for form in forms.values() for _, field, _, _ in Formatter().parse(form) if field}
         for key, forms in list_templates(language).items()
     }
 

@@ -82,7 +82,7 @@ def test_unconfirmed_report_has_explanations_but_no_summary_or_questions(account
 
 def test_confirmed_report_has_a_summary_and_questions(account):
     report = add_results(account, "2026-06-01", build_ferritin("11"))
-    assert report["summary"] == "Below the lab’s range: Ferritin."
+    assert report["summary"] == "Ferritin came back low."
     assert report["doctorQuestions"][0] == "Ferritin came back low, at 11 ng/mL. What could explain that?"
 
 

@@ -20,7 +20,7 @@ def test_summary_text_holds_results_changes_and_questions(account):
     assert text.startswith("Lab results: Anna, 1 June 2026\n")
     assert "• Ferritin: 11 ng/mL (range 15–150), low." in text
     assert "• Ferritin: 24 → 11 ng/mL" in text
-    assert "• When should I have Ferritin tested again?" in text
+    assert "• When should I have ferritin tested again?" in text
 
 
 def test_text_is_written_in_the_requested_language(account):

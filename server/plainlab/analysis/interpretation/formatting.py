@@ -15,6 +15,8 @@ from plainlab.enums import Language
 MAX_LISTED_NAMES = 4
 PAIR_LENGTH = 2
 
+_FIRST_WORD = re.compile(r"[^\W\d_]{3,}")
+_PROPER_NOUNS = {"Epstein", "Lyme", "Mentzer"}
 _COMMA_OUTSIDE_PARENTHESES = re.compile(r", (?![^(]*\))")
 _DOUBLE_FULL_STOP = re.compile(r"(?<=[рг])\.\.")
 
@@ -67,6 +69,27 @@ def format_names(names: Sequence[str], language: Language) -> str:
     if len(listed_names) > PAIR_LENGTH and any(_COMMA_OUTSIDE_PARENTHESES.search(name) for name in listed_names):
         return "; ".join(listed_names)
     return lists.format_list(listed_names, locale=_get_locale(language))
+
+
+def render_names(key: str, names: Sequence[str], language: Language, **parameters: str | int) -> str:
+    """Fill a template that lists `names`, as {Names} at the start of a sentence or as {names} inside one."""
+    inner_names = [_lower_name(name, language) for name in names]
+    return render_template(
+        key,
+        language,
+        Names=format_names([names[0], *inner_names[1:]], language),
+        names=format_names(inner_names, language),
+        count=len(names),
+        **parameters,
+    )
+
+
+def _lower_name(name: str, language: Language) -> str:
+    """Lower an ordinary first word, but not an abbreviation such as "TSH" or "HbA1c", a surname or a German noun."""
+    word = _FIRST_WORD.match(name)
+    if language is Language.DE or word is None or not word[0].istitle() or word[0] in _PROPER_NOUNS:
+        return name
+    return name[0].lower() + name[1:]
 
 
 def join_sentences(sentences: Iterable[str | None]) -> str:

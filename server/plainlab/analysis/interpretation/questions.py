@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 
 from plainlab.analysis.interpretation.comparisons import Direction
-from plainlab.analysis.interpretation.formatting import format_month, format_names, format_number, format_result
+from plainlab.analysis.interpretation.formatting import format_month, format_number, format_result, render_names
 from plainlab.analysis.interpretation.values import InterpretedValue, rank_values
 from plainlab.catalog.analytes import get_analyte
 from plainlab.catalog.templates import render_template
@@ -21,10 +21,9 @@ def write_questions(values: Sequence[InterpretedValue], language: Language) -> l
     groups = _group_findings([value for value in ranked_values if value.is_finding])
     questions = [_write_group_question(group, language) for group in groups]
     if groups:
-        names = format_names([group[0].display_name for group in groups], language)
-        questions.append(render_template("question.retest", language, names=names))
+        questions.append(render_names("question.retest", [group[0].display_name for group in groups], language))
     if unchecked_names := [value.display_name for value in ranked_values if _is_unchecked_number(value)]:
-        questions.append(render_template("question.unknown", language, names=format_names(unchecked_names, language)))
+        questions.append(render_names("question.unknown", unchecked_names, language))
     if ranked_values and not groups:
         questions.append(render_template("question.routine", language))
     return questions[:MAX_QUESTION_COUNT]
@@ -54,7 +53,7 @@ def _write_group_question(group: Sequence[InterpretedValue], language: Language)
         )
         for value in group
     ]
-    return render_template("question.group", language, findings=format_names(findings, language))
+    return render_names("question.group", findings, language)
 
 
 def _write_value_question(value: InterpretedValue, language: Language) -> str:

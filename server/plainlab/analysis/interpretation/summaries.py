@@ -7,7 +7,7 @@ from datetime import timedelta
 from itertools import pairwise
 
 from plainlab.analysis.interpretation.comparisons import DatedRow, Direction
-from plainlab.analysis.interpretation.formatting import format_names
+from plainlab.analysis.interpretation.formatting import join_sentences, render_names
 from plainlab.analysis.interpretation.values import InterpretedValue, interpret_value, rank_values
 from plainlab.catalog.templates import render_template
 from plainlab.enums import Flag, Language
@@ -100,18 +100,18 @@ def _write_text(
     trend_topics: Mapping[str, str],
     language: Language,
 ) -> str:
-    """Write one line for each of `topics` that has results. `trend_topics` overrides an analyte's topic."""
+    """Write one sentence for each of `topics` that has results. `trend_topics` overrides an analyte's topic."""
     names_by_topic = defaultdict(list)
     for value in ranked_values:
         names_by_topic[trend_topics.get(value.row.analyte_code) or _get_topic(value)].append(value.display_name)
-    lines = [
-        render_template(f"summary.{topic}", language, names=format_names(names, language), count=TREND_RESULT_COUNT)
+    sentences = [
+        render_names(f"summary.{topic}", names, language, test_count=TREND_RESULT_COUNT)
         for topic in topics
         if (names := names_by_topic[topic])
     ]
     if unknown_count := sum(value.flag is Flag.UNKNOWN for value in ranked_values):
-        lines.append(render_template("summary.unknown", language, count=unknown_count))
-    return "\n".join(lines) or render_template("summary.nothing_stands_out", language)
+        sentences.append(render_template("summary.unknown", language, count=unknown_count))
+    return join_sentences(sentences) or render_template("summary.nothing_stands_out", language)
 
 
 def _get_topic(value: InterpretedValue) -> str:

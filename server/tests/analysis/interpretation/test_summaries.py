@@ -1,4 +1,7 @@
+from dataclasses import replace
 from datetime import date
+
+import pytest
 
 from plainlab.analysis.interpretation.summaries import summarize_history, summarize_report
 from plainlab.analysis.interpretation.values import interpret_value
@@ -9,7 +12,7 @@ NORMAL_ROWS = [build_row(f"other_{index}", "15", range_text="10-20") for index i
 
 
 def summarize_rows(*rows, language=Language.EN):
-    return summarize_report([interpret_value(row, WOMAN) for row in rows], language)
+    return summarize_report([interpret_value(row, replace(WOMAN, language=language)) for row in rows], language)
 
 
 def build_history(code, *results, range_text="15-150", last_year=2026):
@@ -26,7 +29,7 @@ def test_report_without_findings_is_all_in_range():
 
 def test_summary_names_what_is_outside_the_range():
     summary = summarize_rows(*NORMAL_ROWS, build_row("ferritin", "11", "ng/mL", "15-150"))
-    assert (summary.headline, summary.text) == ("Most results are in range", "Below the lab’s range: Ferritin.")
+    assert (summary.headline, summary.text) == ("Most results are in range", "Ferritin came back low.")
 
 
 def test_result_with_a_notice_leads_the_summary():
@@ -50,9 +53,23 @@ def test_count_takes_the_plural_form_of_the_language():
     assert summarize_rows(*rows, language=Language.UK).text.startswith("5 результатів")
 
 
+@pytest.mark.parametrize(
+    ("language", "expected"),
+    [
+        (Language.EN, "Ferritin, TSH and vitamin D came back low."),
+        (Language.ES, "Los valores de ferritina, TSH y vitamina D están bajos."),
+        (Language.DE, "Die Werte für Ferritin, TSH und Vitamin D sind niedrig."),
+        (Language.RU, "Ферритин, ТТГ и витамин D ниже нормы."),
+    ],
+)
+def test_names_inside_a_sentence_take_the_case_of_the_language(language, expected):
+    rows = [build_row(code, "1", range_text="2-3") for code in ("ferritin", "tsh", "vitamin_d")]
+    assert summarize_rows(*rows, language=language).text == expected
+
+
 def test_long_list_of_names_ends_in_a_count():
     rows = [build_row(f"other_{index}", "1", range_text="2-3") for index in range(7)]
-    assert summarize_rows(*rows).text.endswith("other_2 and 4 more.")
+    assert summarize_rows(*rows).text.endswith("other_2 and 4 more came back low.")
 
 
 def test_names_with_commas_are_separated_by_semicolons():
@@ -67,13 +84,13 @@ def test_steady_fall_below_the_range_is_described():
 
 def test_uneven_history_is_not_called_a_fall():
     overall = summarize_history([build_history("ferritin", "24", "35", "11")], Language.EN)
-    assert overall.summary.text == "Below the lab’s range: Ferritin."
+    assert overall.summary.text == "Ferritin came back low."
 
 
 def test_return_into_the_range_is_described():
     assert (
         summarize_history([build_history("ferritin", "11", "60")], Language.EN).summary.text
-        == "Back in range: Ferritin."
+        == "Ferritin returned to the lab’s range."
     )
 
 

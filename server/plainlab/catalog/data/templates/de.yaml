@@ -74,7 +74,7 @@ question:
   still_low: "{name}: Der Wert ist mit {value} erneut niedrig. Sollten wir dem weiter nachgehen?"
   still_high: "{name}: Der Wert ist mit {value} erneut erhöht. Sollten wir dem weiter nachgehen?"
   urgent: "{name}: Der Wert liegt bei {value}. Wie bald sollte das abgeklärt werden?"
-  group: "{findings} fallen zusammen auf. Kann das zusammenhängen, und was sollte als Nächstes untersucht werden?"
+  group: "{Names} fallen zusammen auf. Kann das zusammenhängen, und was sollte als Nächstes untersucht werden?"
   unknown: "Hier konnte ich dem Befund nicht entnehmen, ob alles im Referenzbereich liegt: {names}. Ist das bei mir in Ordnung?"
   retest: Wann sollte ich {names} erneut messen lassen?
   routine: Wann ist meine nächste Routineuntersuchung sinnvoll?
@@ -90,14 +90,26 @@ headline:
   some_outside: Einige Werte verdienen einen Blick
   unknown: Einige Werte lassen sich mit keinem Bereich vergleichen
 summary:
-  urgent: "Bitte ärztlich ansehen lassen: {names}."
-  low: "Unter dem Referenzbereich: {names}."
-  high: "Über dem Referenzbereich: {names}."
-  discuss: "Zum Besprechen: {names}."
-  near_bound: "Im Bereich, aber nahe an einer Grenze: {names}."
-  back_in_range: "Wieder im Referenzbereich: {names}."
-  falling: "Über die letzten {count} Messungen gesunken und jetzt niedrig: {names}."
-  rising: "Über die letzten {count} Messungen gestiegen und jetzt erhöht: {names}."
+  urgent: "Bitte lassen Sie {names} ärztlich ansehen."
+  low:
+    one: "Der Wert für {names} ist niedrig."
+    other: "Die Werte für {names} sind niedrig."
+  high:
+    one: "Der Wert für {names} ist erhöht."
+    other: "Die Werte für {names} sind erhöht."
+  discuss: "Sprechen Sie {names} in der Praxis an."
+  near_bound:
+    one: "Der Wert für {names} liegt im Bereich, aber nahe an einer Grenze."
+    other: "Die Werte für {names} liegen im Bereich, aber nahe an einer Grenze."
+  back_in_range:
+    one: "Der Wert für {names} liegt wieder im Bereich."
+    other: "Die Werte für {names} liegen wieder im Bereich."
+  falling:
+    one: "Der Wert für {names} ist über {test_count} Messungen gesunken und jetzt niedrig."
+    other: "Die Werte für {names} sind über {test_count} Messungen gesunken und jetzt niedrig."
+  rising:
+    one: "Der Wert für {names} ist über {test_count} Messungen gestiegen und jetzt erhöht."
+    other: "Die Werte für {names} sind über {test_count} Messungen gestiegen und jetzt erhöht."
   nothing_stands_out: Gemessen an den Bereichen des Labors fällt nichts auf.
   unknown:
     one: "{count} Ergebnis ließ sich mit keinem Bereich vergleichen."

@@ -1,4 +1,5 @@
 # Sentence templates. An analyte's name is never inflected and may be singular or plural, so no verb agrees with it.
+# {Names} starts a sentence and {names} stands inside one, in lower case where the language has it so.
 # A mapping of CLDR plural categories is selected by {count}. month_pattern is a CLDR date pattern.
 month_pattern: MMMM y
 position:
@@ -76,7 +77,7 @@ question:
   still_low: "{name} came back low again, at {value}. Should we look into it further?"
   still_high: "{name} came back high again, at {value}. Should we look into it further?"
   urgent: "{name} came back at {value}. How soon should this be looked into?"
-  group: "{findings} stood out together. Could they be related, and what should be checked next?"
+  group: "{Names} stood out together. Could they be related, and what should be checked next?"
   unknown: "The report doesn’t show whether {names} came back in range. Is there anything I should know?"
   retest: When should I have {names} tested again?
   routine: When should I have my next routine tests?
@@ -92,14 +93,14 @@ headline:
   some_outside: Some results are worth a look
   unknown: Some results can’t be checked against a range
 summary:
-  urgent: "Show a doctor: {names}."
-  low: "Below the lab’s range: {names}."
-  high: "Above the lab’s range: {names}."
-  discuss: "Worth discussing: {names}."
-  near_bound: "In range, but close to a limit: {names}."
-  back_in_range: "Back in range: {names}."
-  falling: "{names} fell over the last {count} tests, to below the lab’s range."
-  rising: "{names} rose over the last {count} tests, to above the lab’s range."
+  urgent: "Ask a doctor to look at {names}."
+  low: "{Names} came back low."
+  high: "{Names} came back high."
+  discuss: "Ask your doctor about {names}."
+  near_bound: "{Names} came back in range, but close to a limit."
+  back_in_range: "{Names} returned to the lab’s range."
+  falling: "{Names} fell over the last {test_count} tests, to below the lab’s range."
+  rising: "{Names} rose over the last {test_count} tests, to above the lab’s range."
   nothing_stands_out: Nothing stands out against the lab’s ranges.
   unknown:
     one: "{count} result couldn’t be checked against a range."

@@ -74,9 +74,9 @@ question:
   still_low: "{name}: el valor volvió a salir bajo, {value}. ¿Conviene estudiarlo más a fondo?"
   still_high: "{name}: el valor volvió a salir alto, {value}. ¿Conviene estudiarlo más a fondo?"
   urgent: "{name}: el resultado fue {value}. ¿Con qué urgencia hay que estudiarlo?"
-  group: "Llaman la atención a la vez: {findings}. ¿Pueden estar relacionados y qué habría que revisar ahora?"
+  group: "Llaman la atención a la vez: {names}. ¿Pueden estar relacionados y qué habría que revisar ahora?"
   unknown: "Con el informe no pude saber si esto está dentro del rango: {names}. ¿Está bien en mi caso?"
-  retest: "{names}: ¿cuándo debería repetir el análisis?"
+  retest: "{Names}: ¿cuándo debería repetir el análisis?"
   routine: ¿Cuándo debería hacerme los próximos análisis de rutina?
 finding:
   low: "{name} ({value}, valor bajo)"
@@ -90,14 +90,30 @@ headline:
   some_outside: Algunos resultados merecen atención
   unknown: Algunos resultados no se pueden comparar con un rango
 summary:
-  urgent: "Para mostrar a un médico: {names}."
-  low: "Por debajo del rango del laboratorio: {names}."
-  high: "Por encima del rango del laboratorio: {names}."
-  discuss: "Conviene comentar: {names}."
-  near_bound: "Dentro del rango, pero cerca de un límite: {names}."
-  back_in_range: "De nuevo dentro del rango: {names}."
-  falling: "En descenso en los últimos {count} análisis y por debajo del rango: {names}."
-  rising: "En aumento en los últimos {count} análisis y por encima del rango: {names}."
+  urgent:
+    one: "Muestre a un médico el valor de {names}."
+    other: "Muestre a un médico los valores de {names}."
+  low:
+    one: "El valor de {names} está bajo."
+    other: "Los valores de {names} están bajos."
+  high:
+    one: "El valor de {names} está alto."
+    other: "Los valores de {names} están altos."
+  discuss:
+    one: "Conviene comentar el resultado de {names}."
+    other: "Conviene comentar los resultados de {names}."
+  near_bound:
+    one: "El valor de {names} está en rango, pero cerca de un límite."
+    other: "Los valores de {names} están en rango, pero cerca de un límite."
+  back_in_range:
+    one: "El valor de {names} ha vuelto al rango."
+    other: "Los valores de {names} han vuelto al rango."
+  falling:
+    one: "El valor de {names} ha ido bajando en los últimos {test_count} análisis y ahora está bajo."
+    other: "Los valores de {names} han ido bajando en los últimos {test_count} análisis y ahora están bajos."
+  rising:
+    one: "El valor de {names} ha ido subiendo en los últimos {test_count} análisis y ahora está alto."
+    other: "Los valores de {names} han ido subiendo en los últimos {test_count} análisis y ahora están altos."
   nothing_stands_out: Nada destaca frente a los rangos del laboratorio.
   unknown:
     one: "{count} resultado no se pudo comparar con un rango."
