@@ -29,11 +29,9 @@ def validate_rows(rows: Sequence[ParsedRow]) -> tuple[PrintedRow, ...]:
     ocr_row_checks = _OCR_CHECKS + _CONTENT_CHECKS
     if ocr_checks.are_abnormal_values_marked(rows):
         ocr_row_checks += ((ocr_checks.is_unmarked_and_abnormal, RowReviewReason.FLAG_MISMATCH),)
-    return tuple(
-        replace(parsed.row, review_reason=_find_reason(parsed, ocr_row_checks if parsed.is_ocr else _CONTENT_CHECKS))
-        for parsed in rows
-    )
+    return tuple(_validate_row(parsed, ocr_row_checks if parsed.is_ocr else _CONTENT_CHECKS) for parsed in rows)
 
 
-def _find_reason(parsed: ParsedRow, checks: Sequence[Check]) -> RowReviewReason | None:
-    return next((reason for has_failed, reason in checks if has_failed(parsed)), None)
+def _validate_row(parsed: ParsedRow, checks: Sequence[Check]) -> PrintedRow:
+    reason = next((reason for has_failed, reason in checks if has_failed(parsed)), None)
+    return replace(parsed.row, review_reason=reason) if reason else parsed.row

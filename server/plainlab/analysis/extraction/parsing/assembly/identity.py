@@ -46,11 +46,11 @@ def identify_test(name: str, unit: str, specimen: Specimen | None, is_text: bool
 
 def prefer_plausible_specimen(row: PrintedRow, reference: Reference) -> PrintedRow:
     """File a row under urine if neither its value nor its range is possible in blood: "Protein 0.03 g/L, <0.14"."""
-    highs = [parse_number(labelled.bounds.high, ".") for labelled in reference.ranges if labelled.bounds.high]
-    if row.specimen is not Specimen.BLOOD or not highs or is_plausible(highs[0], row.unit, row.analyte_code):
-        return row
     match = match_analyte(row.printed_name, row.unit, Specimen.URINE)
-    if match is None or row.value is None or is_plausible(row.value, row.unit, row.analyte_code):
+    if match is None or row.specimen is not Specimen.BLOOD or row.value is None:
+        return row
+    highs = [parse_number(labelled.bounds.high, ".") for labelled in reference.ranges if labelled.bounds.high]
+    if not highs or any(is_plausible(number, row.unit, row.analyte_code) for number in (row.value, *highs)):
         return row
     return replace(row, analyte_code=match.code, specimen=match.analyte.specimen)
 

@@ -40,7 +40,7 @@ def read_ranges(
             low, high = (_convert_bound(bound, labelled.unit, unit, analyte_code) for bound in (low, high))
         if low is not None or high is not None:
             printed_ranges.append(_build_range(labelled, low, high, is_alone=len(ranges) == 1))
-    return _trim_age_overlaps(_keep_first_general_range(printed_ranges))
+    return _trim_age_overlaps(_keep_first_general_range(printed_ranges)) if len(ranges) > 1 else printed_ranges
 
 
 def _read_bounds(

@@ -64,7 +64,8 @@ def build_rows(blocks: Sequence[Block], style: ReportStyle) -> list[ParsedRow]:
         name_parts = collect_name_parts(block, previous_parts, neighbours, row_pitch)
         section = advance_section(section, block.preceding, previous_parts + name_parts)
         for result_index, result in enumerate(block.results):
-            result = replace(result, unit=find_unit(block)) if result_index == 0 else result
+            if result_index == 0 and (unit := find_unit(block)) is not result.unit:
+                result = replace(result, unit=unit)
             reference = collect_reference(block, result_index, name_parts)
             rows.append(_build_row(result, name_parts, reference, section, style))
         if section.specimen and rows[-1].row.specimen is Specimen.BLOOD:
@@ -95,7 +96,7 @@ def _build_row(
     if text_value is None:
         row = prefer_plausible_specimen(_add_value(row, result, reference, style.decimal_separator), reference)
     # A range's unit that OCR read the same way as the row's has the same repair.
-    labelled_ranges = [replace(r, unit=row.unit) if r.unit == unit_text else r for r in reference.ranges]
+    labelled_ranges = [replace(r, unit=row.unit) if r.unit == unit_text != row.unit else r for r in reference.ranges]
     ranges = read_ranges(labelled_ranges, row.value, row.unit, row.analyte_code, style.decimal_separator)
     box = merge_boxes([result.line.box, *(part.box for part in name_parts)])
     row = replace(

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, field, replace
+from itertools import islice
 
 from plainlab.analysis.extraction.parsing.detection.evidence import is_certain
 from plainlab.analysis.extraction.parsing.detection.results import Result, read_results
@@ -15,6 +16,8 @@ from plainlab.analysis.extraction.parsing.syntax.tokens import Kind
 # A header follows its line of dates within this many lines.
 MAX_HEADER_LINE_COUNT = 4
 MIN_UNIT_SHARE = 0.4
+MAX_SAMPLE_COUNT = 10
+SAMPLE_STRIDE = 3
 
 
 @dataclass(slots=True)
@@ -76,7 +79,7 @@ def _align_result_columns(table: Table) -> Columns:
 
 
 def _infer_columns(table: Table) -> Columns:
-    results = list(_read_certain_results(table))
+    results = list(islice(_read_certain_results(table), MAX_SAMPLE_COUNT))
     detached = [result for result in results if result.is_detached]
     boxes_by_role = {
         Role.NAME: [result.name.box for result in detached if result.name],
@@ -94,10 +97,12 @@ def _infer_columns(table: Table) -> Columns:
 
 
 def _read_certain_results(table: Table) -> Iterator[Result]:
-    for line in table.lines:
-        results = read_results(line, table.columns)
-        if results and is_certain(results[0]):
-            yield results[0]
+    """Read every third line first, so that a limited sample covers the whole table."""
+    for offset in range(SAMPLE_STRIDE):
+        for line in table.lines[offset::SAMPLE_STRIDE]:
+            results = read_results(line, table.columns)
+            if results and is_certain(results[0]):
+                yield results[0]
 
 
 def _is_unit_in_range(result: Result) -> bool:

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from plainlab.analysis.extraction.page import Box, Word
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True, slots=True, eq=False, repr=False)
 class Cell:
     text: str
     box: Box
@@ -32,7 +32,7 @@ class Cell:
 
 
 def build_cell(words: Sequence[Word]) -> Cell:
-    return Cell(" ".join(word.text for word in words), merge_boxes(word.box for word in words), tuple(words))
+    return Cell(" ".join([word.text for word in words]), merge_boxes([word.box for word in words]), tuple(words))
 
 
 def join_cells(cells: Sequence[Cell]) -> Cell:
@@ -44,8 +44,14 @@ def join_cells(cells: Sequence[Cell]) -> Cell:
 
 
 def merge_boxes(boxes: Iterable[Box]) -> Box:
-    lefts, tops, rights, bottoms = zip(*((box.left, box.top, box.right, box.bottom) for box in boxes), strict=True)
-    return Box(min(lefts), min(tops), max(rights), max(bottoms))
+    first, *others = boxes
+    if not others:
+        return first
+    left, top, right, bottom = first.left, first.top, first.right, first.bottom
+    for box in others:
+        left, top = min(left, box.left), min(top, box.top)
+        right, bottom = max(right, box.right), max(bottom, box.bottom)
+    return Box(left, top, right, bottom)
 
 
 def merge_overlapping(boxes: Iterable[Box]) -> list[Box]:

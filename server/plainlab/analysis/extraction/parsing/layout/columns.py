@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 from enum import StrEnum, auto
+from functools import cached_property
 from statistics import median
 
 from plainlab.analysis.extraction.page import Box
@@ -37,7 +38,7 @@ class Column:
     label: str = ""
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True)
 class Columns:
     printed: tuple[Column, ...] = ()
     # These override `printed`, because a heading is often aligned differently from its cells.
@@ -61,7 +62,11 @@ class Columns:
         return column.label if column else ""
 
     def has_role(self, role: Role) -> bool:
-        return any(column.role is role for column in self.inferred + self.printed)
+        return role in self._roles
+
+    @cached_property
+    def _roles(self) -> frozenset[Role]:
+        return frozenset(column.role for column in self.inferred + self.printed)
 
     def get_inferred_box(self, role: Role) -> Box | None:
         return next((column.box for column in self.inferred if column.role is role), None)

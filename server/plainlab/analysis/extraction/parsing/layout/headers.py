@@ -38,11 +38,13 @@ def read_header(lines: Sequence[Line], index: int, is_day_first: bool) -> Column
     line = lines[index]
     if len(line.cells) == 1 and match_whole("columns", line.text) is None:
         return None
+    if _has_results(line):
+        return None
     dated_headings = _find_dated_headings(line, is_day_first)
     headings = [heading for cell in line.cells for heading in _find_headings(cell)]
     categories = {heading.category for heading in headings}
     is_mostly_headings = MAX_CELLS_PER_HEADING * (len(headings) + len(dated_headings)) >= len(line.cells)
-    if len(categories & _MAIN_CATEGORIES) >= 2 and is_mostly_headings and not _has_results(line):
+    if len(categories & _MAIN_CATEGORIES) >= 2 and is_mostly_headings:
         for neighbour in lines[max(0, index - 1) : index + 2]:
             if neighbour is not line and _is_header_wrap(neighbour, line):
                 headings = _merge_wrapped(headings, neighbour)

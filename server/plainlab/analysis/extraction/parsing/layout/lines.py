@@ -1,6 +1,6 @@
 """Groups a page's words into lines, cells and tokens."""
 
-from bisect import bisect_left, bisect_right, insort
+from bisect import bisect_left, bisect_right
 from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cached_property
@@ -9,8 +9,7 @@ from itertools import groupby
 from plainlab.analysis.extraction.page import Box, Page, Word
 from plainlab.analysis.extraction.parsing.layout.cells import Cell, build_cell, merge_boxes
 from plainlab.analysis.extraction.parsing.layout.words import clean_words, find_footnote_labels, strip_footnote_labels
-from plainlab.analysis.extraction.parsing.syntax.bounds import Bounds
-from plainlab.analysis.extraction.parsing.syntax.tokens import Kind, scan_text
+from plainlab.analysis.extraction.parsing.syntax.tokens import Kind, Span, scan_text
 
 # As a share of the smaller word's height.
 MIN_LINE_OVERLAP = 0.55
@@ -24,22 +23,14 @@ MAX_SPACE_CHARACTERS = 1.65
 
 @dataclass(frozen=True, slots=True, eq=False, repr=False)
 class Token:
-    """A typed span of `cell`; `part` holds its own text and box."""
+    """A typed span of `cell`."""
 
     kind: Kind
     cell: Cell
     start: int
     end: int
-    part: Cell
-    bounds: Bounds | None
-
-    @property
-    def text(self) -> str:
-        return self.part.text
-
-    @property
-    def box(self) -> Box:
-        return self.part.box
+    text: str
+    box: Box
 
 
 # No repr: an exception message must not carry the report's text into a log.
@@ -58,11 +49,7 @@ class Line:
 
     @cached_property
     def tokens(self) -> tuple[Token, ...]:
-        return tuple(
-            Token(span.kind, cell, span.start, span.end, cell.slice(span.start, span.end), span.bounds)
-            for cell in self.cells
-            for span in scan_text(cell.text)
-        )
+        return tuple(_build_token(cell, span) for cell in self.cells for span in scan_text(cell.text))
 
 
 def build_lines(page: Page) -> list[Line]:
@@ -82,42 +69,61 @@ def join_tokens(tokens: Sequence[Token]) -> Cell:
     return tokens[0].cell.slice(tokens[0].start, tokens[-1].end)
 
 
+def _build_token(cell: Cell, span: Span) -> Token:
+    part = cell.slice(span.start, span.end)
+    return Token(span.kind, cell, span.start, span.end, part.text, part.box)
+
+
 def _chain_words(words: list[Word]) -> list[list[Word]]:
     """Append each word to the chain whose last word is level with it, so that a line may drift across a photo."""
-
-    def get_level(chain: list[Word]) -> float:
-        return chain[-1].box.center_y
-
     chains: list[list[Word]] = []
+    # The centre of each chain's last word, in ascending order.
+    levels: list[float] = []
     for word in sorted(words, key=lambda word: word.box.left):
-        first = bisect_left(chains, word.box.top - word.box.height / 2, key=get_level)
-        last = bisect_right(chains, word.box.bottom + word.box.height / 2, key=get_level)
-        indexes = [index for index in range(first, last) if _can_follow(chains[index][-1].box, word.box)]
-        nearest = min(indexes, key=lambda index: abs(get_level(chains[index]) - word.box.center_y), default=None)
-        chain = [] if nearest is None else chains.pop(nearest)
-        insort(chains, [*chain, word], key=get_level)
+        level = word.box.center_y
+        index = _find_chain_index(chains, levels, word.box)
+        if index is not None and levels[index] == level:
+            chains[index].append(word)
+            continue
+        chain = [word]
+        if index is not None:
+            chain = [*chains.pop(index), word]
+            del levels[index]
+        index = bisect_right(levels, level)
+        chains.insert(index, chain)
+        levels.insert(index, level)
     return chains
 
 
+def _find_chain_index(chains: list[list[Word]], levels: list[float], box: Box) -> int | None:
+    level, height = box.center_y, box.height
+    indexes = range(bisect_left(levels, level - height), bisect_right(levels, level + height))
+    for index in sorted(indexes, key=lambda index: abs(levels[index] - level)):
+        if _can_follow(chains[index][-1].box, box):
+            return index
+    return None
+
+
 def _can_follow(previous: Box, box: Box) -> bool:
+    # The words of one OCR cell share their top, and their boxes can overlap.
+    if previous.top == box.top and previous.bottom == box.bottom:
+        return True
     height = min(previous.height, box.height)
     if max(previous.height, box.height) > MAX_HEIGHT_RATIO * height:
         return False
     vertical_overlap = min(previous.bottom, box.bottom) - max(previous.top, box.top)
-    # OCR boxes of neighbouring words can overlap, but the words of one cell share their top.
-    is_beside = previous.right - box.left <= MAX_WORD_OVERLAP * height or previous.top == box.top
+    is_beside = previous.right - box.left <= MAX_WORD_OVERLAP * height
     return vertical_overlap >= MIN_LINE_OVERLAP * height and is_beside
 
 
 def _split_cells(words: list[Word]) -> tuple[Cell, ...]:
     character_width = sum(word.box.width for word in words) / sum(len(word.text) for word in words)
+    max_space = MAX_SPACE_CHARACTERS * character_width
     groups = [[words[0]]]
     for word in words[1:]:
         previous = groups[-1][-1].box
-        max_space = max(
-            MAX_SPACE_HEIGHTS * min(previous.height, word.box.height), MAX_SPACE_CHARACTERS * character_width
-        )
-        if word.box.left - previous.right > max_space:
+        gap = word.box.left - previous.right
+        if gap > max_space and gap > MAX_SPACE_HEIGHTS * min(previous.height, word.box.height):
             groups.append([])
         groups[-1].append(word)
     return tuple(build_cell(group) for group in groups)

@@ -13,6 +13,8 @@ _FOOTNOTE = re.compile(rf"({_EXPONENT})|[{_SUPERSCRIPTS}][{_SUPERSCRIPTS},]*\)?|
 # Three points between digits are a range's dash.
 _SEPARATOR = re.compile(r"(?!(?<=\d)\.{3}\d)[.·]{3,}|…{2,}\.*|[-_=─—]{3,}|[|│¦]")
 _GAUGE = re.compile(r"(?=.*[-.·_])[^\w+]{6,}")
+# Most words need no cleaning: they have no superscript, and no two marks in a row.
+_PLAIN_WORD = re.compile(r"[-<>(]?[0-9A-Za-zÀ-ɏЀ-ӿµ%]*(?:[-.,/^:][0-9A-Za-zÀ-ɏЀ-ӿµ%]+)*[,:)]?")
 _BULLET = re.compile(r"[·•_]{1,2}|\.\.")
 _FOOTNOTE_LABEL = re.compile(r"\d\)(?=[^\W\d]|$)")
 _DIGIT_LOOKALIKES = str.maketrans("OoОоlIЗзбS:;", "0000113365.,")
@@ -51,7 +53,7 @@ def _repair_number(word: Word) -> Word:
 
 
 def _clean_word(word: Word) -> list[Word]:
-    if word.text.isascii() and word.text.isalnum():
+    if _PLAIN_WORD.fullmatch(word.text):
         return [word]
     if _GAUGE.fullmatch(word.text) or _BULLET.fullmatch(word.text):
         return []

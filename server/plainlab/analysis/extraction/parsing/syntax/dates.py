@@ -23,7 +23,8 @@ _DAY_MONTH = (
 )
 _MONTH_DAY = rf"{WORD_START}(?P<month>{_MONTH_NAME})[\s./-]*(?P<day>\d\d?){_DAY_SUFFIX}[\s,/-]+(?P<year>{_YEAR})"
 _PATTERNS = [re.compile(pattern) for pattern in (NUMERIC_DATE, _LOOSE_DATE, _MONTH_DAY, _DAY_MONTH)]
-_TWO_NUMBERS = re.compile(r"\d\D+\d\d")
+# Every date has a four-digit year, three numbers in a row or a word between two numbers.
+_DATE_HINT = re.compile(rf"\d ?([-./]) ?\d\d? ?\1 ?\d\d|{_YEAR}|\d\W{{0,2}}{LETTER}{{3,10}}\W+\d\d")
 
 
 @dataclass(frozen=True, slots=True)
@@ -47,7 +48,7 @@ class PrintedDate:
 
 def find_dates(text: str) -> list[PrintedDate]:
     """Return the dates in `text` from left to right. A two-digit year is read as 20YY."""
-    if not _TWO_NUMBERS.search(text):
+    if not _DATE_HINT.search(text):
         return []
     dates: list[PrintedDate] = []
     for pattern in _PATTERNS:

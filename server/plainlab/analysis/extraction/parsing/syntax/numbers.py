@@ -11,12 +11,15 @@ _SPACED = r"(?:[1-9]\d?(?: \d{3})+|[1-9]\d\d(?: \d00)+)(?:[.,]\d+)?"
 _PLAIN = r"\d+(?:(?:,| ?\.)\d+)?|(?<![\w.,])\.\d+"
 NUMBER = rf"(?:{_GROUPED}|{_SPACED}|{_PLAIN})(?![.,]?\d)"
 
+_SIMPLE = re.compile(r"\d+(?:[.,]\d\d?)?")
 _AMBIGUOUS = re.compile(r"[-+]?[1-9]\d{0,2}([.,])\d{3}")
 _CERTAIN_DECIMAL = re.compile(r"(?<![\w.,])(?:\d+([.,])\d{1,2}|0([.,])\d+)(?![.,]?\d)")
 
 
 def parse_number(text: str, decimal_separator: str) -> Decimal:
     """Parse a match of NUMBER with an optional sign. `decimal_separator` decides only forms such as "1,250"."""
+    if _SIMPLE.fullmatch(text):
+        return Decimal(text.replace(",", "."))
     compact = re.sub(r"[ '’]", "", text)
     separators = re.findall(r"[.,]", compact)
     if not separators:

@@ -3,10 +3,11 @@
 import re
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
+from functools import lru_cache
 
 from plainlab.analysis.extraction.parsing.syntax.bounds import Bounds
 from plainlab.analysis.extraction.parsing.syntax.conditions import Condition, parse_condition
-from plainlab.analysis.extraction.parsing.syntax.text import count_words, fold_text
+from plainlab.analysis.extraction.parsing.syntax.text import TEXT_CACHE_SIZE, count_words, fold_text
 from plainlab.analysis.extraction.parsing.syntax.tokens import Kind, scan_text
 from plainlab.enums import Sex
 
@@ -30,7 +31,7 @@ def parse_ranges(lines: Sequence[str]) -> list[LabelledRange]:
     context = Condition()
     pending_label = ""
     for line in lines:
-        line_ranges = split_ranges(line)
+        line_ranges = list(split_ranges(line))
         if not line_ranges:
             context = _merge_heading(context, parse_condition(line))
             pending_label = line
@@ -39,13 +40,15 @@ def parse_ranges(lines: Sequence[str]) -> list[LabelledRange]:
             line_ranges[0] = replace(line_ranges[0], label=pending_label, condition=parse_condition(pending_label))
         pending_label = ""
         for labelled in line_ranges:
-            ranges.append(replace(labelled, condition=_inherit(labelled.condition, context)))
+            condition = _inherit(labelled.condition, context)
+            ranges.append(labelled if condition is labelled.condition else replace(labelled, condition=condition))
             if labelled.condition.sex and (labelled.condition.has_age or context.sex):
                 context = replace(context, sex=labelled.condition.sex)
     return _resolve_spanish_initials(ranges)
 
 
-def split_ranges(line: str) -> list[LabelledRange]:
+@lru_cache(maxsize=TEXT_CACHE_SIZE)
+def split_ranges(line: str) -> tuple[LabelledRange, ...]:
     """Return the ranges of one line. Labels precede their ranges unless the line opens with a range."""
     spans = scan_text(line)
     expressions = []
@@ -54,7 +57,7 @@ def split_ranges(line: str) -> list[LabelledRange]:
             unit = following if following and following.kind is Kind.UNIT else None
             expressions.append((span.bounds, line[unit.start : unit.end] if unit else "", (unit or span).end))
     if not expressions:
-        return []
+        return ()
     are_labels_after = not re.search(r"\w", fold_text(line[: expressions[0][0].start]))
     ranges = []
     start = 0
@@ -67,7 +70,7 @@ def split_ranges(line: str) -> list[LabelledRange]:
         label = label if count_words(label) else ""
         ranges.append(LabelledRange(text, bounds, unit_text.strip("()[] "), label, parse_condition(label)))
         start = label_end
-    return ranges
+    return tuple(ranges)
 
 
 def _resolve_spanish_initials(ranges: list[LabelledRange]) -> list[LabelledRange]:
@@ -100,6 +103,8 @@ def _merge_heading(context: Condition, heading: Condition) -> Condition:
 
 
 def _inherit(condition: Condition, context: Condition) -> Condition:
+    if not context.depends_on_patient:
+        return condition
     if condition.cycle_phase or condition.reproductive_state or condition.has_age_group:
         return condition
     if not condition.has_age and not (condition.sex and context.max_age_years):
