@@ -6,7 +6,7 @@ from dev.sample_reports import SampleReport, SampleRow, render_pdf, render_photo
 from plainlab.analysis.errors import AnalysisError, ErrorCode
 from plainlab.analysis.extraction.extractor import extract_report
 from plainlab.enums import Language
-from tests.support.pages import describe_rows
+from tests.support.text_pages import describe_rows
 
 ROWS = [SampleRow("Hemoglobin", "13.4", "g/dL", "12.0 - 15.6"), SampleRow("Ferritin", "<5", "ng/mL", "15 - 150")]
 EXPECTED_ROWS = ["Hemoglobin | 13.4 | g/dL | 12.0..15.6", "Ferritin | <5 | ng/mL | 15..150"]

@@ -11,7 +11,7 @@ from plainlab.analysis.printed import ReportReviewReason
 from plainlab.catalog.analytes import get_analyte, list_analytes
 from plainlab.catalog.conversion import convert_value
 from plainlab.enums import Comparator, Flag, Specimen
-from tests.support.pages import describe_rows, parse_row, parse_text
+from tests.support.text_pages import describe_rows, parse_row, parse_text
 
 
 def get_flag(row):

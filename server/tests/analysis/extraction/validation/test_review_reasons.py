@@ -1,7 +1,7 @@
 import pytest
 
 from plainlab.analysis.printed import RowReviewReason
-from tests.support.pages import parse_row, parse_text
+from tests.support.text_pages import parse_row, parse_text
 
 HEADER = "Test          Result   Units     Range"
 

@@ -1,6 +1,6 @@
 from plainlab.analysis.extraction.page import Box
 from plainlab.analysis.extraction.parsing.report import parse_pages
-from tests.support.pages import build_page, parse_text
+from tests.support.text_pages import build_page, parse_text
 
 TABLE = """
 Test          Result   Units     Range

@@ -3,7 +3,7 @@
 from decimal import Decimal
 
 from plainlab.enums import CyclePhase, Sex
-from tests.support.pages import describe_rows, parse_row, parse_text
+from tests.support.text_pages import describe_rows, parse_row, parse_text
 
 
 def list_bounds(row):

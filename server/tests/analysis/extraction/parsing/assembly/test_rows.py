@@ -3,7 +3,7 @@ from decimal import Decimal
 import pytest
 
 from plainlab.analysis.printed import LabFlag
-from tests.support.pages import parse_row, parse_text
+from tests.support.text_pages import parse_row, parse_text
 
 
 @pytest.mark.parametrize(

@@ -2,7 +2,7 @@
 
 import pytest
 
-from tests.support.pages import describe_rows, parse_row, parse_text
+from tests.support.text_pages import describe_rows, parse_row, parse_text
 
 
 def read_names(text):

@@ -4,7 +4,7 @@ from datetime import date
 
 import pytest
 
-from tests.support.pages import describe_rows, parse_text
+from tests.support.text_pages import describe_rows, parse_text
 
 SODIUM = "Sodium | 140 | mmol/L | 135..145"
 

@@ -1,6 +1,6 @@
 from plainlab.analysis.extraction.page import Box, Page, Word
 from plainlab.analysis.extraction.parsing.layout.lines import build_lines
-from tests.support.pages import build_page
+from tests.support.text_pages import build_page
 
 
 def read_cells(page):

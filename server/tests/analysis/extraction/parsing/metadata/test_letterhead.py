@@ -2,7 +2,7 @@ import pytest
 
 from plainlab.analysis.extraction.parsing.metadata.letterhead import detect_language
 from plainlab.enums import Language, Sex
-from tests.support.pages import parse_text
+from tests.support.text_pages import parse_text
 
 ROW = "Sodium    140    mmol/L    135-145"
 

@@ -3,7 +3,7 @@ from datetime import date
 import pytest
 
 from plainlab.analysis.printed import ReportReviewReason
-from tests.support.pages import parse_text
+from tests.support.text_pages import parse_text
 
 ROW = "Sodium    140    mmol/L    135-145"
 
