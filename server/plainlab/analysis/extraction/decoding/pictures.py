@@ -36,6 +36,12 @@ class Picture:
 
 
 def find_pictures(pdf_page: pdfium.PdfPage) -> list[Picture]:
+    # Most pages have no picture, and listing the types alone is several times faster than get_objects.
+    handles = (
+        pdfium_c.FPDFPage_GetObject(pdf_page.raw, index) for index in range(pdfium_c.FPDFPage_CountObjects(pdf_page))
+    )
+    if {pdfium_c.FPDF_PAGEOBJ_IMAGE, pdfium_c.FPDF_PAGEOBJ_FORM}.isdisjoint(map(pdfium_c.FPDFPageObj_GetType, handles)):
+        return []
     text_count = 0
     images = []
     for pdf_object in pdf_page.get_objects(filter=(pdfium_c.FPDF_PAGEOBJ_TEXT, pdfium_c.FPDF_PAGEOBJ_IMAGE)):

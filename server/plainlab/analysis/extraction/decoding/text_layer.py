@@ -4,7 +4,6 @@ import re
 from collections import defaultdict
 from contextlib import closing
 from dataclasses import replace
-from typing import cast
 
 import pypdfium2 as pdfium
 
@@ -105,13 +104,19 @@ def drop_hidden_words(words: list[Word], pdf_page: pdfium.PdfPage, pictures: lis
 def select_visible_words(words: list[Word], pdf_page: pdfium.PdfPage) -> list[Word]:
     image = render_pdf_page(pdf_page, POINTS_PER_INCH, is_grayscale=True)
     width, height = pdf_page.get_size()
-    scale = image.width / width
+    scale, stride = image.width / width, image.width
+    pixels = image.tobytes()
 
     def is_visible(box: Box) -> bool:
-        if not (0 <= box.center_x <= width and 0 <= box.center_y <= height):
+        x, y = box.center_x, box.center_y
+        if not (0 <= x < width and 0 <= y < height):
             return False
-        region = image.crop((box.left * scale, box.top * scale, box.right * scale + 1, box.bottom * scale + 1))
-        darkest, lightest = cast("tuple[int, int]", region.getextrema())
-        return lightest - darkest >= MIN_VISIBLE_CONTRAST
+        left, right = max(0, int(box.left * scale)), int(box.right * scale) + 1
+        # The middle row settles almost every word.
+        for row in (int(y * scale), *range(max(0, int(box.top * scale)), int(box.bottom * scale))):
+            levels = pixels[row * stride + left : row * stride + right]
+            if levels and max(levels) - min(levels) >= MIN_VISIBLE_CONTRAST:
+                return True
+        return False
 
     return [word for word in words if is_visible(word.box)]

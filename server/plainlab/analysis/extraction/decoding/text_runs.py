@@ -15,7 +15,7 @@ from plainlab.analysis.extraction.decoding.characters import decode_character
 BOLD_FONT_NAMES = ("bold", "black", "heavy", "demi")
 MAX_ANGLE_DEGREES = 3
 MIN_FONT_SIZE = 1.5
-ROTATION_SAMPLE_COUNT = 60
+ROTATION_SAMPLE_COUNT = 30
 FONT_NAME_BUFFER_BYTES = 128
 # In units of the font size.
 MIN_INFERRED_SPACE = 0.08
@@ -62,6 +62,13 @@ class PageTransform:
 
     def map_x(self, x: float, y: float) -> float:
         return float(self.matrix[0] * x + self.matrix[1] * y + self.matrix[2])
+
+    def map_sides(self, box: pdfium_c.FS_RECTF) -> tuple[float, float]:
+        """Return the box's left and right side. This runs for every character, so the usual case is short."""
+        if self.rotation == 0:
+            return box.left + self.matrix[2], box.right + self.matrix[2]
+        start, end = self.map_x(box.left, box.top), self.map_x(box.right, box.bottom)
+        return min(start, end), max(start, end)
 
     def map_y(self, x: float, y: float) -> float:
         return float(self.matrix[3] * x + self.matrix[4] * y + self.matrix[5])
@@ -132,8 +139,8 @@ def read_characters(
             style = styles[object_address] = read_style(text_page, index, transform)
         if style.is_readable:
             pdfium_c.FPDFText_GetLooseCharBox(handle, index, box)
-            start, end = transform.map_x(box.left, box.top), transform.map_x(box.right, box.bottom)
-            yield decode_cached_character(code_point, style.font_name), min(start, end), max(start, end), style
+            left, right = transform.map_sides(box)
+            yield decode_cached_character(code_point, style.font_name), left, right, style
 
 
 def read_runs(pdf_page: pdfium.PdfPage, text_page: pdfium.PdfTextPage) -> list[TextRun]:

@@ -9,7 +9,7 @@ from plainlab.analysis.extraction.ocr.columns import straighten_columns
 from plainlab.analysis.extraction.ocr.ink import extract_ink
 from plainlab.analysis.extraction.ocr.leveling import fit_row_offsets, level_rows
 from plainlab.analysis.extraction.ocr.paper import find_paper_corners, warp_to_paper
-from plainlab.analysis.extraction.ocr.raster import GLYPH_HEIGHT, Raster, resize_raster
+from plainlab.analysis.extraction.ocr.raster import GLYPH_HEIGHT, Raster, apply_closing, resize_raster
 from plainlab.analysis.extraction.ocr.text_metrics import TextMetrics, measure_text
 
 MAX_PAGE_PIXELS = 20_000_000
@@ -42,13 +42,20 @@ def deskew_page(gray: Raster, metrics: TextMetrics) -> Raster:
     reduction = min(scale, 1)
     matrix = np.column_stack([rotation * scale / reduction, -origin * scale])
     return cv2.warpAffine(
-        resize_raster(gray, reduction),
+        clear_frame(resize_raster(gray, reduction)),
         matrix,
         np.ceil(size * scale).astype(int).tolist(),
         flags=cv2.INTER_CUBIC,
-        borderMode=cv2.BORDER_CONSTANT,
-        borderValue=(float(np.median(gray[::8, ::8])),),
+        borderMode=cv2.BORDER_REPLICATE,
     )
+
+
+def clear_frame(gray: Raster) -> Raster:
+    """Add a frame without ink, so that extending the image outwards draws neither streaks nor a new edge."""
+    framed = cv2.copyMakeBorder(gray, 1, 1, 1, 1, cv2.BORDER_REPLICATE)
+    for edge in (np.s_[:1], np.s_[-1:], np.s_[:, :1], np.s_[:, -1:]):
+        framed[edge] = apply_closing(framed[edge], 3 * GLYPH_HEIGHT, 3 * GLYPH_HEIGHT)
+    return framed
 
 
 def dewarp_page(gray: Raster) -> Raster:
