@@ -1,3 +1,4 @@
+import { addDays, differenceInCalendarDays, parseISO } from 'date-fns';
 import { lightFormat } from 'date-fns/lightFormat';
 
 // A calendar date is a `YYYY-MM-DD` string, so no time zone can shift it.
@@ -9,4 +10,24 @@ export function toCalendarDate(date) {
 
 export function getToday() {
   return toCalendarDate(new Date());
+}
+
+export function shiftDate(date, dayCount) {
+  return toCalendarDate(addDays(parseISO(date), dayCount));
+}
+
+/** Counts calendar days, so a day of 23 or 25 hours is still one. */
+export function countDaysBetween(startDate, endDate) {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+}
+
+export function listDates(startDate, dayCount) {
+  return Array.from({ length: dayCount }, (_, index) =>
+    shiftDate(startDate, index),
+  );
+}
+
+/** Both ends are inclusive, and a null `endDate` is open. */
+export function containsDate({ startDate, endDate }, date) {
+  return startDate <= date && date <= (endDate ?? date);
 }

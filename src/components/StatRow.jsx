@@ -1,0 +1,26 @@
+import { View } from 'react-native';
+import { useTheme } from '../context/ThemeContext';
+import Text from './Text';
+
+/** Figures side by side. `stats` are `{ label, value }`. */
+export default function StatRow({ stats }) {
+  const { tw } = useTheme();
+
+  return (
+    <View style={tw`flex-row flex-wrap gap-2`}>
+      {stats.map(({ label, value }) => (
+        <View
+          key={label}
+          accessible
+          aria-label={`${label}: ${value}`}
+          style={tw`max-w-full grow rounded-xl bg-neutralTint px-3 py-2`}
+        >
+          <Text variant="caption" color="muted">
+            {label}
+          </Text>
+          <Text variant="value">{value}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}

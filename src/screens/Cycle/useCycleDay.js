@@ -1,0 +1,41 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { selectCycleDay, updateCycleDay } from '../../store/diary/cycle';
+
+const SAVE_DELAY_MS = 700;
+
+/**
+ * Returns a day's log and a function that changes it. Changes are saved after a pause and on
+ * unmount, so that typing makes one edit and not one per letter. Key the caller by its arguments.
+ */
+export function useCycleDay(profileId, date) {
+  const dispatch = useDispatch();
+  const savedDay = useSelector(state => selectCycleDay(state, date, profileId));
+  const [unsavedChanges, setUnsavedChanges] = useState(null);
+  // Kept apart from the saved note, which the server trims while the user may still be typing.
+  const [typedNote, setTypedNote] = useState(null);
+
+  const saveChanges = useEffectEvent(() => {
+    if (unsavedChanges) {
+      dispatch(updateCycleDay(profileId, date, unsavedChanges));
+      setUnsavedChanges(null);
+    }
+  });
+
+  useEffect(() => {
+    const timer = setTimeout(() => saveChanges(), SAVE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [unsavedChanges]);
+
+  useEffect(() => () => saveChanges(), []);
+
+  const changeDay = changes => {
+    setUnsavedChanges(previous => ({ ...previous, ...changes }));
+    setTypedNote(previous => changes.note ?? previous);
+  };
+
+  return [
+    { ...savedDay, ...unsavedChanges, note: typedNote ?? savedDay.note },
+    changeDay,
+  ];
+}

@@ -1,0 +1,25 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { compareNewestFirst } from '../../utils/timestamps';
+import { createCollectionSelectors } from '../records';
+import { createRecordEdits } from './edits';
+
+export const { selectEntities: selectTrackerEntriesById } =
+  createCollectionSelectors('trackerEntries');
+
+/** Newest first. */
+export const selectTrackerEntries = createSelector(
+  [state => selectTrackerEntriesById(state), (_state, kind) => kind],
+  (entriesById, kind) =>
+    Object.values(entriesById)
+      .filter(entry => entry.kind === kind)
+      .sort(compareNewestFirst),
+);
+
+export const { save: saveTrackerEntry, remove: deleteTrackerEntry } =
+  createRecordEdits({
+    collection: 'trackerEntries',
+    saveEndpoint: api.endpoints.saveTrackerEntry,
+    deleteEndpoint: api.endpoints.deleteTrackerEntry,
+    getPathArgs: ({ id }) => ({ entryId: id }),
+    bodyName: 'trackerEntryInput',
+  });
