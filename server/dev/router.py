@@ -4,6 +4,7 @@ from typing import Literal, cast
 
 from fastapi import APIRouter, Response
 
+from dev.demo_diary import seed_demo_diary
 from dev.mailer import ConsoleMailer
 from dev.sample_reports import SampleReport, render_pdf, render_photos
 from plainlab.account.models import Entitlement
@@ -14,6 +15,7 @@ from plainlab.auth.service import sign_in_user
 from plainlab.dependencies import AppResources, DatabaseSession
 from plainlab.enums import Language
 from plainlab.errors import NotFoundError
+from plainlab.ownership import OwnedProfile
 from plainlab.schemas import RequestSchema
 
 router = APIRouter(prefix="/dev")
@@ -51,3 +53,8 @@ async def render_sample_report(body: SampleReportRequest) -> Response:
     if body.format == "jpeg":
         return Response(render_photos(body)[0], media_type="image/jpeg")
     return Response(render_pdf(body), media_type="application/pdf")
+
+
+@router.post("/profiles/{profileId}/demo-diary")
+def add_demo_diary(session: DatabaseSession, profile: OwnedProfile) -> None:
+    seed_demo_diary(session, profile)

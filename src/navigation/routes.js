@@ -6,8 +6,18 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import AssistantScreen from '../screens/Assistant/AssistantScreen';
 import CodeScreen from '../screens/Auth/CodeScreen';
 import WelcomeScreen from '../screens/Auth/WelcomeScreen';
+import CycleHistoryScreen from '../screens/Cycle/CycleHistoryScreen';
+import CycleScreen from '../screens/Cycle/CycleScreen';
+import LogPeriodScreen from '../screens/Cycle/LogPeriodScreen';
+import ReproductiveStateScreen from '../screens/Cycle/ReproductiveStateScreen';
 import DiaryScreen from '../screens/Diary/DiaryScreen';
+import HabitFormScreen from '../screens/Habits/HabitFormScreen';
+import HabitScreen from '../screens/Habits/HabitScreen';
 import HomeScreen from '../screens/Home/HomeScreen';
+import EpisodeFormScreen from '../screens/Illness/EpisodeFormScreen';
+import EpisodeScreen from '../screens/Illness/EpisodeScreen';
+import IllnessEntryScreen from '../screens/Illness/IllnessEntryScreen';
+import IllnessScreen from '../screens/Illness/IllnessScreen';
 import OriginalScreen from '../screens/Original/OriginalScreen';
 import AddProfileScreen from '../screens/Profiles/AddProfileScreen';
 import ProfileSetupScreen from '../screens/Profiles/ProfileSetupScreen';
@@ -16,10 +26,12 @@ import ReportListScreen from '../screens/Reports/ReportListScreen';
 import ReviewScreen from '../screens/Review/ReviewScreen';
 import DisclaimerScreen from '../screens/Settings/DisclaimerScreen';
 import MoreScreen from '../screens/Settings/MoreScreen';
+import TrackerEntryScreen from '../screens/Trackers/TrackerEntryScreen';
+import TrackerScreen from '../screens/Trackers/TrackerScreen';
+import ValueDetailScreen from '../screens/Trends/ValueDetailScreen';
 import AddReportScreen from '../screens/Upload/AddReportScreen';
 import CameraScreen from '../screens/Upload/CameraScreen';
 import GroupPagesScreen from '../screens/Upload/GroupPagesScreen';
-import ValueDetailScreen from '../screens/Trends/ValueDetailScreen';
 
 export const SIGN_IN_SCREENS = {
   Welcome: WelcomeScreen,
@@ -65,4 +77,16 @@ export const DETAIL_SCREENS = {
   ReportDetail: ReportDetailScreen,
   Review: ReviewScreen,
   ValueDetail: ValueDetailScreen,
+  Cycle: CycleScreen,
+  CycleHistory: CycleHistoryScreen,
+  LogPeriod: LogPeriodScreen,
+  ReproductiveState: ReproductiveStateScreen,
+  Illness: IllnessScreen,
+  Episode: EpisodeScreen,
+  EpisodeForm: EpisodeFormScreen,
+  IllnessEntry: IllnessEntryScreen,
+  Tracker: TrackerScreen,
+  TrackerEntry: TrackerEntryScreen,
+  Habit: HabitScreen,
+  HabitForm: HabitFormScreen,
 };

@@ -1,4 +1,7 @@
-import { addMonths, eachWeekOfInterval, endOfMonth, parseISO } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { parseISO } from 'date-fns/parseISO';
 import { listDates, toCalendarDate } from './dates';
 
 export const WEEK_LENGTH = 7;

@@ -1,5 +1,7 @@
+import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import Calendar from 'lucide-react-native/icons/calendar';
+import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,11 +14,29 @@ import Button from '../Button';
 import Field from './Field';
 import SelectButton from './SelectButton';
 
+const MODES = {
+  date: {
+    icon: Calendar,
+    dateStyle: 'long',
+    parse: parseISO,
+    serialize: toCalendarDate,
+  },
+  time: {
+    icon: Clock,
+    dateStyle: 'time',
+    // Any date without a daylight saving change.
+    parse: time => parseISO(`2000-01-01T${time}`),
+    serialize: date => lightFormat(date, 'HH:mm'),
+  },
+};
+
 /**
- * A calendar date (`YYYY-MM-DD`) chosen with the system's picker, which opens at `initialDate`
+ * A calendar date (`YYYY-MM-DD`), or a time (`HH:mm`) if `mode` is 'time', chosen with the
+ * system's picker, which opens at `initialDate`
  * while the field is empty. `maximumDate` defaults to today; null allows future dates.
  */
 export default function FormDateField({
+  mode = 'date',
   control,
   name,
   rules,
@@ -33,6 +53,7 @@ export default function FormDateField({
   const { formatDate } = useFormat();
   const { field, fieldState } = useController({ control, name, rules });
   const [isOpen, setIsOpen] = useState(false);
+  const { icon, dateStyle, parse, serialize } = MODES[mode];
   const pickerDate = field.value || initialDate;
 
   const togglePicker = () => {
@@ -55,21 +76,24 @@ export default function FormDateField({
     >
       <SelectButton
         label={label}
-        text={field.value ? formatDate(field.value) : undefined}
+        text={
+          field.value ? formatDate(parse(field.value), dateStyle) : undefined
+        }
         placeholder={t('chooseDate')}
-        icon={Calendar}
+        icon={icon}
         hasError={fieldState.invalid}
         onPress={togglePicker}
       />
       {isOpen && (
         <DatePicker
-          value={parseISO(pickerDate)}
+          mode={mode}
+          value={parse(pickerDate)}
           minimumDate={minimumDate ? parseISO(minimumDate) : undefined}
           maximumDate={maximumDate ? parseISO(maximumDate) : undefined}
           language={i18n.language}
           isDark={isDark}
           accessibilityLabel={label}
-          onChange={date => field.onChange(toCalendarDate(date))}
+          onChange={date => field.onChange(serialize(date))}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -13,7 +13,7 @@ export default function UnitSelector({ name, label, style }) {
   return (
     <Field label={label} style={style}>
       <SegmentedControl
-        label={t(`unitSettings.${name}`)}
+        label={t('unitOf', { quantity: t(`unitSettings.${name}`) })}
         options={UNIT_OPTIONS[name].map(value => ({
           value,
           label: t(`units.${value}`),

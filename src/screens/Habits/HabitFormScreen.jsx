@@ -10,7 +10,7 @@ import {
   saveHabit,
   selectHabitsById,
 } from '../../store/diary/habits';
-import NameField from '../Diary/NameField';
+import RequiredTextField from '../Diary/RequiredTextField';
 import RecordFormScreen from '../Diary/RecordFormScreen';
 import { useEditedRecord } from '../Diary/useEditedRecord';
 
@@ -38,7 +38,7 @@ export default function HabitFormScreen({ route }) {
       deleteTitle={t('habits.deleteTitle')}
       deleteMessage={t('habits.deleteMessage')}
     >
-      <NameField
+      <RequiredTextField
         control={form.control}
         name="name"
         label={t('habits.name')}

@@ -13,7 +13,7 @@ import {
 import { getToday } from '../../utils/dates';
 import { getLocalDate } from '../../utils/timestamps';
 import DateRangeFields from '../Diary/DateRangeFields';
-import NameField from '../Diary/NameField';
+import RequiredTextField from '../Diary/RequiredTextField';
 import RecordFormScreen from '../Diary/RecordFormScreen';
 import { useEditedRecord } from '../Diary/useEditedRecord';
 
@@ -60,7 +60,7 @@ export default function EpisodeFormScreen({ route }) {
       deleteTitle={t('form.deleteTitle')}
       deleteMessage={t('form.deleteMessage')}
     >
-      <NameField
+      <RequiredTextField
         control={form.control}
         name="title"
         label={t('form.name')}

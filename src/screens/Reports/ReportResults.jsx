@@ -9,6 +9,8 @@ import ResultNotices from '../../components/ResultNotices';
 import ResultRow from '../../components/ResultRow';
 import Text from '../../components/Text';
 import { useTheme } from '../../context/ThemeContext';
+import CyclePhaseNote from '../Cycle/CyclePhaseNote';
+import IllnessNote from '../Illness/IllnessNote';
 import ReportOverviewCard from './ReportOverviewCard';
 import { groupResults } from './resultSections';
 import { useInsightSections } from './useInsightSections';
@@ -81,6 +83,8 @@ export default function ReportResults({ report }) {
             />
           )}
           <ReportOverviewCard report={report} />
+          <IllnessNote report={report} />
+          <CyclePhaseNote report={report} results={report.values} />
         </View>
       }
       ListFooterComponent={

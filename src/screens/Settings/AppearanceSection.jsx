@@ -14,6 +14,7 @@ import {
   selectThemePreference,
   themeSelected,
 } from '../../store/preferences';
+import UnitsRow from './UnitsRow';
 
 const THEMES = ['system', 'light', 'dark'];
 
@@ -41,6 +42,7 @@ export default function AppearanceSection() {
           subtitle={t(`theme.${theme}`)}
           onPress={() => setOpenSheet('theme')}
         />
+        <UnitsRow />
       </CardList>
       <LanguageSheet
         isVisible={openSheet === 'language'}

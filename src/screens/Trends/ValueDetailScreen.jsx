@@ -17,6 +17,8 @@ import ShareSheet from '../../components/ShareSheet';
 import SyncGate from '../../components/SyncGate';
 import { useTheme } from '../../context/ThemeContext';
 import { selectHistory } from '../../store/trends/selectors';
+import CyclePhaseNote from '../Cycle/CyclePhaseNote';
+import IllnessNote from '../Illness/IllnessNote';
 import SourceCrop from '../Original/SourceCrop';
 import ReminderButton from '../Reminders/ReminderButton';
 import { useReport } from '../Reports/useReport';
@@ -71,6 +73,8 @@ function ValueDetail({ entry, history }) {
               <Notice tone="discuss" message={t('unconfirmed')} />
             )}
             <TrendCard entry={entry} history={history} />
+            <CyclePhaseNote report={report} results={[result]} />
+            <IllnessNote report={report} />
             <ExplanationCard result={result} />
             {result.source && (
               <Card>

@@ -1,3 +1,4 @@
+import { api } from '../../api/generated/endpoints';
 import { countDaysBetween, listDates } from '../../utils/dates';
 import { selectActiveProfileId } from '../account';
 import { selectHasPendingEdits } from '../outbox/slice';

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { api } from '../../api/generated/endpoints';
 import { createCollectionSelectors } from '../records';
 import { createRecordEdits } from './edits';
 

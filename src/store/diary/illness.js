@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { api } from '../../api/generated/endpoints';
 import { compareNewestFirst } from '../../utils/timestamps';
 import { createCollectionSelectors } from '../records';
 import { compareLatestStartFirst, createRecordEdits } from './edits';

@@ -1,3 +1,4 @@
+import { api } from '../../api/generated/endpoints';
 import { enums } from '../../api/generated/limits';
 import { selectUser } from '../account';
 import { putRecord } from '../outbox/thunks';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import FormTextField from '../../components/form/FormTextField';
 
 /** A text field that must hold more than white space. */
-export default function NameField(fieldProps) {
+export default function RequiredTextField(fieldProps) {
   const { t } = useTranslation();
 
   return (

@@ -1,0 +1,122 @@
+import { format, subDays } from 'date-fns';
+import {
+  getButton,
+  openApp,
+  setAirplaneMode,
+  test,
+} from './support/fixtures.mjs';
+
+test.use({ isLifetime: true });
+
+const getPastDate = daysAgo =>
+  format(subDays(new Date(), daysAgo), 'yyyy-MM-dd');
+
+async function openDiary(page, account, t) {
+  await openApp(page, account);
+  await page.getByRole('tab', { name: t('tabs.diary') }).click();
+  await page.getByText(t('trackers:habits.title')).waitFor();
+}
+
+async function openDemoDiary(page, account, t) {
+  await account.request(
+    'POST',
+    `/dev/profiles/${account.profile.id}/demo-diary`,
+  );
+  await openDiary(page, account, t);
+}
+
+const press = (page, name) => getButton(page, name).last().click();
+
+test('diary and cycle', async ({ page, account, t, capture }) => {
+  await openDemoDiary(page, account, t);
+  await capture('diary', { height: 900 });
+
+  await press(page, t('cycle:title'));
+  await capture('cycle', { height: 1700 });
+  await press(page, t('cycle:history.all'));
+  await capture('cycle-history');
+  await press(page, t('back'));
+  await press(page, t('cycle:stateForm.choices'));
+  await capture('cycle-state-form');
+});
+
+test('illness', async ({ page, account, t, capture }) => {
+  await openDemoDiary(page, account, t);
+  await press(page, t('illness:title'));
+  await capture('illness');
+  await press(page, 'Cold');
+  await capture('illness-episode', { height: 1100 });
+  await press(page, t('diary:addEntry'));
+  await page.getByRole('radio', { name: t('illness:wellbeing.3') }).click();
+  await page.getByRole('checkbox', { name: t('diary:symptoms.cough') }).click();
+  await capture('illness-entry-form', { height: 950 });
+});
+
+test('trackers and habits', async ({ page, account, t, capture }) => {
+  await openDemoDiary(page, account, t);
+  await press(page, t('trackers:bp.title'));
+  await capture('tracker-pressure-week');
+  await press(page, t('diary:addEntry'));
+  await page.getByLabel(t('trackers:bp.systolic')).fill('90');
+  await page.getByLabel(t('trackers:bp.diastolic')).fill('95');
+  await press(page, t('save'));
+  await capture('tracker-form-invalid');
+  await press(page, t('back'));
+  await press(page, t('discard.confirm'));
+  await press(page, t('back'));
+
+  await press(page, t('trackers:sleep.title'));
+  await page.getByRole('radio', { name: t('trackers:span.year') }).click();
+  await capture('tracker-sleep-year');
+  await press(page, t('back'));
+  await press(page, 'Walk');
+  await capture('habit');
+});
+
+test('empty diary', async ({ page, account, t, capture }) => {
+  await openDiary(page, account, t);
+  await capture('diary-empty');
+  await press(page, t('trackers:glucose.title'));
+  await capture('tracker-empty');
+  await press(page, t('diary:addEntry'));
+  await capture('tracker-form-glucose');
+  await press(page, t('back'));
+  await press(page, t('back'));
+  await press(page, t('illness:title'));
+  await capture('illness-empty');
+  await press(page, t('back'));
+
+  await press(page, t('cycle:row.empty'));
+  await setAirplaneMode(page, true);
+  await page.getByRole('radio', { name: t('cycle:flow.medium') }).click();
+  await page.getByText(t('cycle:offline')).last().waitFor();
+  await capture('cycle-offline', { height: 1100 });
+  await press(page, t('back'));
+
+  await page.getByRole('tab', { name: t('tabs.more') }).click();
+  await press(page, t('diary:unitSettings.title'));
+  await capture('units');
+});
+
+test('notes on a report', async ({ page, account, t, capture }) => {
+  await account.request(
+    'PUT',
+    `/profiles/${account.profile.id}/illness-episodes/flu`,
+    {
+      title: 'Flu',
+      startDate: getPastDate(12),
+    },
+  );
+  await account.addReport({
+    labDate: getPastDate(10),
+    rows: [['LH', '6.1', 'IU/L', '2.4 - 12.6']],
+  });
+  await openApp(page, account);
+  await page.getByText('Northside Laboratory').click();
+  await capture('report-diary-notes', { height: 950 });
+  await press(page, t('cycle:note.setPhase'));
+  await capture('report-phase-sheet');
+  await page.getByRole('radio', { name: t('cycle:note.useLog') }).click();
+  await press(page, t('cycle:logPeriod.title'));
+  await capture('cycle-log-period');
+});
