@@ -20,6 +20,8 @@ DERIVED_CODE_DIGEST_BYTES = 8
 BRACKETED_TEXT = re.compile(r"[(\[]([^()\[\]]*)(?:[)\]]+|$)")
 # A row number, or the "S." and "Sr." that stand for serum.
 NAME_PREFIX = re.compile(r"^\s*(?:\d{1,2}[.)]\s+)?(?:S[rR]?[.-]\s*(?=\w{3}))?")
+# Punctuation is ignored, which would turn ionized calcium, "Ca++", into total calcium, "Ca".
+CALCIUM_ION = re.compile(r"\b[CС][aа] ?\+\+")
 MIN_BRACKETED_ALIAS_LENGTH = 3
 # Labs print "units" or "index" beside any kind of result.
 UNSPECIFIC_DIMENSIONS = (DIMENSIONLESS, "activity", "arbitrary")
@@ -43,7 +45,7 @@ def match_analyte(
     """`specimen` is that of the report's section; a specimen in `printed_name` overrides it."""
     if len(printed_name) > MAX_NAME_LENGTH:
         return None
-    text = NAME_PREFIX.sub("", printed_name)
+    text = CALCIUM_ION.sub("Ca2+", NAME_PREFIX.sub("", printed_name))
     if analyte := _match_text(text, unit, specimen, normalize_name):
         return AnalyteMatch(analyte, is_exact=True)
     if analyte := _match_text(text, unit, specimen, partial(correct_name, is_ocr=is_ocr)):

@@ -62,6 +62,11 @@ def test_unit_chooses_between_tests_of_one_name(printed_name, unit, code):
     assert match_code(printed_name, unit) == code
 
 
+@pytest.mark.parametrize("printed_name", ["Ca++", "Ca2+", "Кальций ионизированный (Са++)"])
+def test_calcium_ion_is_ionized_calcium(printed_name):
+    assert match_code(printed_name, "mmol/L") == "ionized_calcium"
+
+
 def test_abbreviation_of_two_tests_without_a_unit_is_unknown():
     assert match_code("PCT") is None
 
