@@ -17,6 +17,8 @@ class Audience(StrEnum):
     CHILD = auto()
     ADULT = auto()
     WOMAN = auto()
+    # Includes a pregnant woman, which MENSTRUATING_AGE does not.
+    CHILDBEARING_AGE = auto()
     MENSTRUATING_AGE = auto()
     MAN = auto()
     OLDER_ADULT = auto()

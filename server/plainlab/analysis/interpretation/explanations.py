@@ -145,12 +145,15 @@ def _list_audiences(context: PatientContext) -> set[Audience]:
     if context.is_child:
         return {Audience.CHILD}
     is_woman = context.sex is Sex.FEMALE
-    has_periods = context.reproductive_state not in (ReproductiveState.MENOPAUSE, ReproductiveState.PREGNANCY)
+    state = context.reproductive_state
+    is_pregnant = state is ReproductiveState.PREGNANCY
+    is_premenopausal = state is not ReproductiveState.MENOPAUSE and context.age_years < MAX_MENSTRUATING_AGE_YEARS
     membership = {
         Audience.ADULT: True,
         Audience.WOMAN: is_woman,
         Audience.MAN: context.sex is Sex.MALE,
-        Audience.MENSTRUATING_AGE: is_woman and has_periods and context.age_years < MAX_MENSTRUATING_AGE_YEARS,
+        Audience.CHILDBEARING_AGE: is_woman and (is_premenopausal or is_pregnant),
+        Audience.MENSTRUATING_AGE: is_woman and is_premenopausal and not is_pregnant,
         Audience.OLDER_ADULT: context.age_years >= OLDER_ADULT_AGE_YEARS,
     }
     return {audience for audience, is_member in membership.items() if is_member}

@@ -104,6 +104,12 @@ def test_hormone_of_a_man_has_no_cycle_remark():
     assert "cycle data" not in interpret_value(build_row("lh", "5", "IU/L", "1.7-8.6"), MAN).full_explanation
 
 
+def test_pregnant_woman_gets_the_remark_about_pregnancy():
+    row = build_row("bile_acids", "25", "µmol/L", "<10")
+    value = interpret_value(row, replace(WOMAN, reproductive_state=ReproductiveState.PREGNANCY))
+    assert get_analyte_text("bile_acids", Language.EN).remarks[0].text in value.full_explanation
+
+
 def test_pregnancy_qualifies_any_result_outside_a_general_range():
     value = interpret_value(LOW_FERRITIN, replace(WOMAN, reproductive_state=ReproductiveState.PREGNANCY))
     assert "Taken during pregnancy. The lab printed no separate range" in value.full_explanation

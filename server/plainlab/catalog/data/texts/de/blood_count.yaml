@@ -7,7 +7,7 @@ hemoglobin:
   factors: Große Höhe steigert den Wert, Blutverlust senkt ihn für Wochen.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Starke Regelblutungen und Schwangerschaft sind in Ihrem Alter häufige Gründe.
   - flag: high
     audience: adult
@@ -265,5 +265,5 @@ rh_factor:
   factors: Eine schwache Form des Merkmals kann je nach Labor anders angegeben werden.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: In einer Schwangerschaft wird ein negativer Rhesusfaktor besonders beachtet.

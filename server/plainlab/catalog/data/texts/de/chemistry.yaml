@@ -66,7 +66,7 @@ total_protein:
   factors: Langes Stehen oder langes Stauen bei der Blutabnahme erhöht ihn etwas.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: In der Schwangerschaft sinkt er normalerweise.
 
 albumin:
@@ -78,7 +78,7 @@ albumin:
   factors: Eine eben überstandene Krankheit, Operationen und Infusionen senken ihn.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: In der Schwangerschaft sinkt er normalerweise.
 
 globulin:

@@ -63,7 +63,7 @@ fibrinogen:
   factors: Operationen, Verletzungen und Östrogenmittel erhöhen ihn.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: In der Schwangerschaft steigt es von Natur aus.
 
 d_dimer:
@@ -78,7 +78,7 @@ d_dimer:
     audience: older_adult
     text: Der Wert steigt mit dem Alter, daher gilt oft eine höhere Grenze.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Der Wert steigt in der Schwangerschaft und nach der Geburt.
 
 antithrombin:
@@ -106,7 +106,7 @@ protein_s:
   factors: Phenprocoumon, Warfarin, Östrogenmittel und Entzündungen senken ihn.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: In der Schwangerschaft und mit der Pille sinkt es üblicherweise.
 
 factor_vii:
@@ -154,7 +154,7 @@ lupus_anticoagulant:
   factors: Gerinnungshemmer und Entzündungen können das Ergebnis verfälschen.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Bleibt es bestehen, ist es bei Kinderwunsch wichtig.
 
 bleeding_time:

@@ -7,7 +7,7 @@ glucose:
   factors: Essen, Stress und Kortison erhöhen ihn. Steht die Probe zu lange, sinkt er.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: In der Schwangerschaft gelten strengere Grenzen.
   - flag: low
     audience: adult
@@ -22,7 +22,7 @@ glucose_1h:
   factors: Zuckermenge, genauer Zeitpunkt und Bewegung während des Tests beeinflussen ihn.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: In der Schwangerschaft dient der Test der Suche nach Schwangerschaftsdiabetes.
 
 glucose_2h:
@@ -34,7 +34,7 @@ glucose_2h:
   factors: Krankheit, Kortison und sehr wenige Kohlenhydrate in den Tagen davor können ihn erhöhen.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: In der Schwangerschaft dient der Test der Suche nach Schwangerschaftsdiabetes.
 
 hba1c:
@@ -97,7 +97,7 @@ homa_ir:
     audience: child
     text: In der Pubertät steigt er vorübergehend von selbst.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Auch beim PCO-Syndrom und in der Schwangerschaft ist er oft hoch.
 
 gad_antibodies:

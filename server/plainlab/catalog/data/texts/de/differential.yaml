@@ -135,7 +135,7 @@ immature_granulocytes_percent:
   factors: Kortison, Operationen und Verletzungen können sie erhöhen.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: In der Schwangerschaft ist ein leichter Anstieg häufig.
 
 immature_granulocytes_count:
@@ -147,7 +147,7 @@ immature_granulocytes_count:
   factors: Kortison, Operationen und Verletzungen können sie erhöhen.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: In der Schwangerschaft ist ein leichter Anstieg häufig.
 
 granulocytes_percent:
@@ -207,7 +207,7 @@ myelocytes_percent:
   factors: Kortison und Mittel, die die Bildung weißer Blutkörperchen anregen, können sie ins Blut bringen.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Einzelne kommen auch in einer gesunden Schwangerschaft vor.
 
 metamyelocytes_percent:

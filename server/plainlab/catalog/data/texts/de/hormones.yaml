@@ -52,7 +52,7 @@ estradiol:
     audience: woman
     text: Am Zyklusanfang, mit der Pille und nach den Wechseljahren ist es niedrig.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Es steigt vor dem Eisprung und in der Schwangerschaft.
 
 estrone:
@@ -80,7 +80,7 @@ progesterone:
   factors: Der Tag der Abnahme zählt am meisten, und der Wert schwankt binnen Stunden.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: In der zweiten Zyklushälfte und in der Schwangerschaft ist es hoch.
 
 hydroxyprogesterone_17:
@@ -92,7 +92,7 @@ hydroxyprogesterone_17:
   factors: Morgens und bei Neugeborenen ist es am höchsten.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Nach dem Eisprung und in der Schwangerschaft steigt es von Natur aus.
 
 prolactin:
@@ -104,7 +104,7 @@ prolactin:
   factors: Schlaf, Sport und manche Mittel für die Psyche oder gegen Übelkeit erhöhen es.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: In Schwangerschaft und Stillzeit ist es von Natur aus hoch.
 
 macroprolactin:
@@ -199,7 +199,7 @@ shbg:
   factors: Östrogen und manche Epilepsiemittel erhöhen es, Steroide senken es.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Pille und Schwangerschaft erhöhen es oft stark.
 
 free_androgen_index:

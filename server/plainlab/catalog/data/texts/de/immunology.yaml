@@ -95,7 +95,7 @@ anti_ssa:
   factors: Sie bleiben meist jahrelang und folgen den Beschwerden nicht.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: In der Schwangerschaft sind sie wichtig, weil sie selten den Herzrhythmus des Kindes stören.
 
 anti_ssb:
@@ -131,7 +131,7 @@ cardiolipin_igg:
   factors: Infekte und manche Medikamente können sie zeitweise auslösen.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Ein bleibend positiver Wert ist bei Kinderwunsch wichtig.
 
 cardiolipin_igm:

@@ -34,7 +34,7 @@ esr:
     audience: older_adult
     text: Im Alter steigt er auch bei guter Gesundheit.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Periode, Schwangerschaft und Pille können ihn erhöhen.
 
 esr_2h:

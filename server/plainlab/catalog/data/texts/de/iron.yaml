@@ -33,7 +33,7 @@ transferrin:
   factors: Infekte senken den Wert, Mittel mit Östrogen erhöhen ihn.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Schwangerschaft und Pille erhöhen den Wert oft.
 
 transferrin_saturation:

@@ -10,7 +10,7 @@ creatinine:
     audience: child
     text: Kinder haben weniger Muskeln und daher niedrigere Werte.
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: In der Schwangerschaft sinkt er normalerweise.
 
 egfr:
@@ -57,7 +57,7 @@ urea:
   factors: Entwässernde Mittel, Kortison und Fieber können ihn erhöhen.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: In der Schwangerschaft sinkt er normalerweise.
 
 bun:
@@ -69,7 +69,7 @@ bun:
   factors: Entwässernde Mittel, Kortison und Fieber können ihn erhöhen.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: In der Schwangerschaft sinkt er normalerweise.
 
 bun_creatinine_ratio:
@@ -115,5 +115,5 @@ creatinine_clearance:
     audience: older_adult
     text: Mit dem Alter lässt die Filterleistung allmählich nach.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: In der Schwangerschaft steigt sie normalerweise.

@@ -61,7 +61,7 @@ alkaline_phosphatase:
     audience: child
     text: Im Wachstum sind bei Kindern und Jugendlichen viel höhere Werte normal.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Später in der Schwangerschaft steigt er normalerweise.
 
 total_bilirubin:
@@ -117,7 +117,7 @@ bile_acids:
   factors: Sie steigen nach dem Essen und durch Medikamente mit Gallensäuren.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: In der Schwangerschaft gehört ein hoher Wert rasch abgeklärt, besonders bei Juckreiz.
 
 thymol_test:
@@ -155,7 +155,7 @@ ceruloplasmin:
   factors: Östrogen erhöht ihn, viel Zink kann ihn senken.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Schwangerschaft und Pille erhöhen den Wert oft.
 
 alpha1_antitrypsin:

@@ -95,7 +95,7 @@ rpr:
   factors: Virusinfekte, kürzliche Impfungen und Immunkrankheiten können ihn reaktiv machen. Nach einer Behandlung sinkt er.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Eine Schwangerschaft kann einen Fehlalarm auslösen, doch gerade dann ist rasche Klärung wichtig.
 
 rubella_igg:
@@ -107,7 +107,7 @@ rubella_igg:
   factors: Der Wert kann über die Jahre sinken, und Labore nutzen verschiedene Grenzen.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Der Schutz ist vor einer Schwangerschaft wichtig, da Röteln dem Ungeborenen schaden können.
 
 rubella_igm:
@@ -119,7 +119,7 @@ rubella_igm:
   factors: Andere Viren und der Rheumafaktor können den Test anschlagen lassen.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: In der Schwangerschaft ist eine rasche Klärung wichtig.
 
 toxoplasma_igg:
@@ -139,7 +139,7 @@ toxoplasma_igm:
   factors: Sie können über ein Jahr bleiben und verraten allein nicht den Zeitpunkt der Infektion.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: In der Schwangerschaft ist rasche Klärung wichtig, da eine Erstinfektion das Kind erreichen kann.
 
 cmv_igg:
@@ -159,7 +159,7 @@ cmv_igm:
   factors: Sie können monatelang bleiben, und das Epstein-Barr-Virus kann den Test anschlagen lassen.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: In der Schwangerschaft ist es wichtig, bald zu klären, ob die Infektion neu ist.
 
 ebv_vca_igg:
@@ -211,7 +211,7 @@ varicella_igg:
   factors: Der Test kann die niedrigeren Werte nach einer Impfung übersehen.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Der Schutz ist vor einer Schwangerschaft wichtig, da Windpocken dann riskanter sind.
 
 measles_igg:

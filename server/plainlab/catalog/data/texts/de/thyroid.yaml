@@ -7,7 +7,7 @@ tsh:
   factors: Er schwankt mit der Tageszeit und nach Krankheit. Biotin kann ihn zu niedrig erscheinen lassen.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: In der frühen Schwangerschaft sinkt er oft.
   - flag: high
     audience: older_adult
@@ -25,7 +25,7 @@ free_t4:
   factors: Schilddrüsentabletten kurz vor dem Test und Biotin können das Ergebnis erhöhen.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Später in der Schwangerschaft ist er meist niedriger.
 
 free_t3:
@@ -49,7 +49,7 @@ total_t4:
   factors: Östrogen, Schilddrüsentabletten sowie Leber- und Nierenprobleme verändern ihn.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Schwangerschaft und Pille erhöhen ihn oft, auch bei gesunder Schilddrüse.
 
 total_t3:
@@ -85,7 +85,7 @@ tpo_antibodies:
   factors: Sie liegen oft in der Familie und können jahrelang erhöht bleiben. Werte verschiedener Labore sind kaum vergleichbar.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Mit ihnen sind Schilddrüsenstörungen in und nach einer Schwangerschaft häufiger.
 
 thyroglobulin_antibodies:
@@ -105,7 +105,7 @@ tsh_receptor_antibodies:
   factors: Unter Behandlung sinken sie oft. Biotin kann das Ergebnis fälschlich erhöhen.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: In der Schwangerschaft können sie das Kind erreichen und werden daher eng kontrolliert.
 
 thyroglobulin:

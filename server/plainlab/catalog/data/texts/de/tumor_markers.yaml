@@ -55,7 +55,7 @@ afp:
   factors: Bei Babys ist es von Natur aus sehr hoch, in manchen Familien dauerhaft erhöht.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: In der Schwangerschaft steigt es von Natur aus und wird nach der Woche beurteilt.
 
 ca_125:
@@ -67,7 +67,7 @@ ca_125:
   factors: Bauchoperationen sowie Leber- und Herzleiden erhöhen ihn.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Periode, Schwangerschaft, Myome und Endometriose erhöhen ihn oft.
 
 ca_15_3:

@@ -50,7 +50,7 @@ urine_protein:
     audience: child
     text: Bei Jugendlichen kann nach langem Stehen harmlos Eiweiß auftreten, das im Morgenurin fehlt.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: In der Schwangerschaft ist es wichtiger, weil es mit hohem Blutdruck einhergehen kann.
 
 urine_glucose:
@@ -217,7 +217,7 @@ urine_bacteria:
     audience: older_adult
     text: Bakterien ohne Beschwerden sind im Alter häufig und oft harmlos.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: In der Schwangerschaft können Bakterien auch ohne Beschwerden wichtig sein.
 
 urine_yeast:

@@ -33,7 +33,7 @@ vitamin_b12:
     audience: older_adult
     text: Im Alter nimmt der Körper es schlechter auf.
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Schwangerschaft und Pille können den Wert ohne echten Mangel senken.
 
 active_b12:
@@ -53,7 +53,7 @@ folate:
   factors: Eine Mahlzeit oder Vitamintablette erhöht ihn rasch.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Vor und zu Beginn einer Schwangerschaft ist Folat besonders wichtig.
   - flag: low
     audience: adult
@@ -84,7 +84,7 @@ vitamin_a:
   factors: Infekte senken ihn vorübergehend. Auch Licht auf der Probe senkt ihn.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Zu viel Vitamin A kann in der Schwangerschaft dem Kind schaden.
 
 vitamin_b1:
@@ -212,7 +212,7 @@ copper:
   factors: Infekte und Mittel mit Östrogen erhöhen ihn.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Schwangerschaft und Pille erhöhen den Wert oft.
 
 selenium:
@@ -235,7 +235,7 @@ lead:
     audience: child
     text: Kinder reagieren empfindlicher auf Blei, daher zählen schon kleine Anstiege.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: In der Schwangerschaft kann Blei das Kind erreichen.
 
 mercury:
@@ -247,7 +247,7 @@ mercury:
   factors: Fisch und Meeresfrüchte in den Tagen und Wochen vor dem Test erhöhen ihn.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: In der Schwangerschaft kann Quecksilber das Kind erreichen.
 
 pth:

@@ -7,7 +7,7 @@ hemoglobin:
   factors: High altitude raises it, and blood loss lowers it for weeks.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Heavy periods and pregnancy are common reasons at your age.
   - flag: high
     audience: adult
@@ -265,5 +265,5 @@ rh_factor:
   factors: A weak form of the marker can be reported differently by different labs.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: In pregnancy, the care team takes a negative Rh into account.

@@ -66,7 +66,7 @@ total_protein:
   factors: Long standing or a tight band during the blood draw raises it a little.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: It normally falls in pregnancy.
 
 albumin:
@@ -78,7 +78,7 @@ albumin:
   factors: Recent illness, surgery and drips lower it.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: It normally falls in pregnancy.
 
 globulin:

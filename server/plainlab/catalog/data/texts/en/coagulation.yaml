@@ -63,7 +63,7 @@ fibrinogen:
   factors: Recent surgery, injury and estrogen medicines raise it.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: It rises naturally in pregnancy.
 
 d_dimer:
@@ -78,7 +78,7 @@ d_dimer:
     audience: older_adult
     text: It rises with age, so doctors often use a higher limit.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: It rises in pregnancy and after a birth.
 
 antithrombin:
@@ -106,7 +106,7 @@ protein_s:
   factors: Warfarin, estrogen medicines and inflammation lower it.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: It falls naturally in pregnancy and on the pill.
 
 factor_vii:
@@ -154,7 +154,7 @@ lupus_anticoagulant:
   factors: Blood thinners and inflammation can give a false result.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: If it lasts, it matters when planning a pregnancy.
 
 bleeding_time:

@@ -7,7 +7,7 @@ glucose:
   factors: Food, stress and steroid medicines raise it. It falls if the sample waits too long.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: In pregnancy, stricter limits apply.
   - flag: low
     audience: adult
@@ -22,7 +22,7 @@ glucose_1h:
   factors: The amount of sugar, exact timing and moving around during the test affect it.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: In pregnancy, this test helps to look for gestational diabetes.
 
 glucose_2h:
@@ -34,7 +34,7 @@ glucose_2h:
   factors: Illness, steroid medicines and eating very few carbs in the days before can raise it.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: In pregnancy, this test helps to look for gestational diabetes.
 
 hba1c:
@@ -97,7 +97,7 @@ homa_ir:
     audience: child
     text: It rises naturally for a while during puberty.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: A high value is also common with polycystic ovary syndrome and in pregnancy.
 
 gad_antibodies:

@@ -135,7 +135,7 @@ immature_granulocytes_percent:
   factors: Steroid medicines, surgery and injuries can raise them.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: A small rise is common in pregnancy.
 
 immature_granulocytes_count:
@@ -147,7 +147,7 @@ immature_granulocytes_count:
   factors: Steroid medicines, surgery and injuries can raise them.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: A small rise is common in pregnancy.
 
 granulocytes_percent:
@@ -207,7 +207,7 @@ myelocytes_percent:
   factors: Steroids and medicines that boost white cells can bring them into the blood.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: A few can appear in a healthy pregnancy.
 
 metamyelocytes_percent:

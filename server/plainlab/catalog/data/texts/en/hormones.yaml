@@ -52,7 +52,7 @@ estradiol:
     audience: woman
     text: It is low early in the cycle, on the pill and after menopause.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: It rises before ovulation and in pregnancy.
 
 estrone:
@@ -80,7 +80,7 @@ progesterone:
   factors: The day of the test matters most, and it can swing within hours.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: It is high in the second half of the cycle and in pregnancy.
 
 hydroxyprogesterone_17:
@@ -92,7 +92,7 @@ hydroxyprogesterone_17:
   factors: It is highest in the morning and in newborns.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: It rises naturally after ovulation and in pregnancy.
 
 prolactin:
@@ -104,7 +104,7 @@ prolactin:
   factors: Sleep, exercise and some medicines for mood or nausea raise it.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: It is naturally high in pregnancy and while breastfeeding.
 
 macroprolactin:
@@ -199,7 +199,7 @@ shbg:
   factors: Estrogen and some seizure medicines raise it, and steroids lower it.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: The pill and pregnancy often raise it a lot.
 
 free_androgen_index:

@@ -95,7 +95,7 @@ anti_ssa:
   factors: They tend to stay for years and do not track symptoms.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: They matter in pregnancy, because in rare cases they affect the baby's heartbeat.
 
 anti_ssb:
@@ -131,7 +131,7 @@ cardiolipin_igg:
   factors: Infections and some medicines can bring them on for a while.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: A lasting positive result matters when planning a pregnancy.
 
 cardiolipin_igm:

@@ -34,7 +34,7 @@ esr:
     audience: older_adult
     text: It rises with age, even in good health.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Periods, pregnancy and the pill can raise it.
 
 esr_2h:

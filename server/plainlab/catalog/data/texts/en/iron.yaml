@@ -33,7 +33,7 @@ transferrin:
   factors: Infections lower it, and medicines with estrogen raise it.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Pregnancy and the pill often raise it.
 
 transferrin_saturation:

@@ -10,7 +10,7 @@ creatinine:
     audience: child
     text: Children have less muscle, so their levels are lower than adults'.
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: It normally falls in pregnancy.
 
 egfr:
@@ -57,7 +57,7 @@ urea:
   factors: Water pills, steroid medicines and fever can raise it.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: It normally falls in pregnancy.
 
 bun:
@@ -69,7 +69,7 @@ bun:
   factors: Water pills, steroid medicines and fever can raise it.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: It normally falls in pregnancy.
 
 bun_creatinine_ratio:
@@ -115,5 +115,5 @@ creatinine_clearance:
     audience: older_adult
     text: Filtering slows gradually with age.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: It normally rises in pregnancy.

@@ -61,7 +61,7 @@ alkaline_phosphatase:
     audience: child
     text: Growing bones make much higher levels normal in children and teens.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: It normally rises later in pregnancy.
 
 total_bilirubin:
@@ -117,7 +117,7 @@ bile_acids:
   factors: They rise after meals and with medicines that contain bile acids.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: In pregnancy, a high level needs prompt review, above all with itching.
 
 thymol_test:
@@ -155,7 +155,7 @@ ceruloplasmin:
   factors: Estrogen raises it, and a lot of zinc can lower it.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Pregnancy and the pill often raise it.
 
 alpha1_antitrypsin:

@@ -95,7 +95,7 @@ rpr:
   factors: Viral infections, recent vaccines and immune conditions can make it reactive. It falls after treatment.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Pregnancy can cause a false alarm, but a quick confirming test matters most then.
 
 rubella_igg:
@@ -107,7 +107,7 @@ rubella_igg:
   factors: Levels can fade over the years, and labs use different limits.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Protection matters before a pregnancy, as rubella can harm an unborn baby.
 
 rubella_igm:
@@ -119,7 +119,7 @@ rubella_igm:
   factors: Other viruses and rheumatoid factor can trigger the test.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: In pregnancy, it is important to clear this up quickly.
 
 toxoplasma_igg:
@@ -139,7 +139,7 @@ toxoplasma_igm:
   factors: They can linger for more than a year, so they can't date an infection alone.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: In pregnancy, a quick check matters, as a first infection can reach the baby.
 
 cmv_igg:
@@ -159,7 +159,7 @@ cmv_igm:
   factors: They can linger for months, and Epstein-Barr virus can trigger the test.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: In pregnancy, it is important to find out soon whether the infection is new.
 
 ebv_vca_igg:
@@ -211,7 +211,7 @@ varicella_igg:
   factors: The test can miss the lower levels that follow vaccination.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Protection matters before a pregnancy, when chickenpox carries more risk.
 
 measles_igg:

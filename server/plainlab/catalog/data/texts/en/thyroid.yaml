@@ -7,7 +7,7 @@ tsh:
   factors: It varies with the time of day and after illness. Biotin supplements can make it look low.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: It often dips in early pregnancy.
   - flag: high
     audience: older_adult
@@ -25,7 +25,7 @@ free_t4:
   factors: Thyroid tablets taken just before the test and biotin supplements can raise the result.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: It tends to be lower later in pregnancy.
 
 free_t3:
@@ -49,7 +49,7 @@ total_t4:
   factors: Estrogen, thyroid medicine and liver or kidney problems change it.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Pregnancy and the pill often raise it without any thyroid problem.
 
 total_t3:
@@ -85,7 +85,7 @@ tpo_antibodies:
   factors: They often run in families and can stay raised for years. Values from different labs do not compare well.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: They make thyroid changes more likely during and after pregnancy.
 
 thyroglobulin_antibodies:
@@ -105,7 +105,7 @@ tsh_receptor_antibodies:
   factors: They often fall with treatment. Biotin supplements can falsely raise the result.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: In pregnancy they can reach the baby, so they are followed closely.
 
 thyroglobulin:

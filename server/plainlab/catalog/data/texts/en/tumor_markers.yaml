@@ -55,7 +55,7 @@ afp:
   factors: It is naturally very high in babies, and runs high in some families.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: It rises naturally in pregnancy, when it is read by the week.
 
 ca_125:
@@ -67,7 +67,7 @@ ca_125:
   factors: Recent belly surgery and liver or heart conditions raise it.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Periods, pregnancy, fibroids and endometriosis often raise it.
 
 ca_15_3:

@@ -50,7 +50,7 @@ urine_protein:
     audience: child
     text: In teenagers, protein can appear harmlessly after hours upright and be gone in the first morning urine.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: In pregnancy it matters more, because it can go with high blood pressure.
 
 urine_glucose:
@@ -217,7 +217,7 @@ urine_bacteria:
     audience: older_adult
     text: Bacteria without symptoms are common in later life and often harmless.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: In pregnancy, bacteria matter even without symptoms.
 
 urine_yeast:

@@ -33,7 +33,7 @@ vitamin_b12:
     audience: older_adult
     text: The body takes it up less well with age.
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Pregnancy and the pill can lower the reading without a true lack.
 
 active_b12:
@@ -53,7 +53,7 @@ folate:
   factors: A recent meal or vitamin tablet raises it quickly.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Folate matters most before and in early pregnancy.
   - flag: low
     audience: adult
@@ -84,7 +84,7 @@ vitamin_a:
   factors: Infections lower it for a while. Light on the sample lowers it too.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Too much vitamin A can harm a baby during pregnancy.
 
 vitamin_b1:
@@ -212,7 +212,7 @@ copper:
   factors: Infections and medicines with estrogen raise it.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Pregnancy and the pill often raise it.
 
 selenium:
@@ -235,7 +235,7 @@ lead:
     audience: child
     text: Children are more sensitive to lead, so even small rises matter.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: In pregnancy, lead can reach the baby.
 
 mercury:
@@ -247,7 +247,7 @@ mercury:
   factors: Seafood in the days and weeks before the test raises it.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: In pregnancy, mercury can reach the baby.
 
 pth:

@@ -7,7 +7,7 @@ hemoglobin:
   factors: La altitud la eleva y perder sangre la baja durante semanas.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Las reglas abundantes y el embarazo son causas comunes a su edad.
   - flag: high
     audience: adult
@@ -265,5 +265,5 @@ rh_factor:
   factors: Una forma débil de la marca puede informarse distinto según el laboratorio.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: En el embarazo, el equipo médico tiene en cuenta el Rh negativo.

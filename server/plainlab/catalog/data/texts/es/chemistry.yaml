@@ -66,7 +66,7 @@ total_protein:
   factors: Estar mucho de pie o un torniquete apretado las elevan un poco.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Es normal que bajen en el embarazo.
 
 albumin:
@@ -78,7 +78,7 @@ albumin:
   factors: La bajan una enfermedad reciente, una operación y los sueros.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Es normal que baje en el embarazo.
 
 globulin:

@@ -63,7 +63,7 @@ fibrinogen:
   factors: Lo suben una cirugía o lesión reciente y los fármacos con estrógenos.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Sube de forma natural en el embarazo.
 
 d_dimer:
@@ -78,7 +78,7 @@ d_dimer:
     audience: older_adult
     text: Sube con la edad, por lo que suele aplicarse un límite más alto.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Sube en el embarazo y tras el parto.
 
 antithrombin:
@@ -106,7 +106,7 @@ protein_s:
   factors: La bajan la warfarina, el acenocumarol, los estrógenos y la inflamación.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Baja de forma natural en el embarazo y con la píldora.
 
 factor_vii:
@@ -154,7 +154,7 @@ lupus_anticoagulant:
   factors: Los anticoagulantes y la inflamación pueden falsear el resultado.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Si persiste, importa al planear un embarazo.
 
 bleeding_time:

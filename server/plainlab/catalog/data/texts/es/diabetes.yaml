@@ -7,7 +7,7 @@ glucose:
   factors: La comida, el estrés y los corticoides la suben. Baja si la muestra espera demasiado.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: En el embarazo se usan límites más estrictos.
   - flag: low
     audience: adult
@@ -22,7 +22,7 @@ glucose_1h:
   factors: Influyen la cantidad de azúcar, la hora exacta y moverse durante la prueba.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: En el embarazo, esta prueba ayuda a buscar diabetes gestacional.
 
 glucose_2h:
@@ -34,7 +34,7 @@ glucose_2h:
   factors: Pueden elevarla una enfermedad, los corticoides y comer muy pocos carbohidratos los días previos.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: En el embarazo, esta prueba ayuda a buscar diabetes gestacional.
 
 hba1c:
@@ -97,7 +97,7 @@ homa_ir:
     audience: child
     text: Sube de forma natural durante la pubertad.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Un valor alto también es común con ovario poliquístico y en el embarazo.
 
 gad_antibodies:

@@ -135,7 +135,7 @@ immature_granulocytes_percent:
   factors: Los corticoides, las operaciones y las lesiones pueden elevarlos.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Un pequeño aumento es común en el embarazo.
 
 immature_granulocytes_count:
@@ -147,7 +147,7 @@ immature_granulocytes_count:
   factors: Los corticoides, las operaciones y las lesiones pueden elevarlos.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Un pequeño aumento es común en el embarazo.
 
 granulocytes_percent:
@@ -207,7 +207,7 @@ myelocytes_percent:
   factors: Los corticoides y los fármacos que estimulan los glóbulos blancos pueden hacerlos aparecer.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Pueden verse unos pocos en un embarazo sano.
 
 metamyelocytes_percent:

@@ -52,7 +52,7 @@ estradiol:
     audience: woman
     text: Es bajo al inicio del ciclo, con la píldora y tras la menopausia.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Sube antes de ovular y en el embarazo.
 
 estrone:
@@ -80,7 +80,7 @@ progesterone:
   factors: El día de la prueba es lo que más influye, y puede variar en horas.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Es alta en la segunda mitad del ciclo y en el embarazo.
 
 hydroxyprogesterone_17:
@@ -92,7 +92,7 @@ hydroxyprogesterone_17:
   factors: Es más alta por la mañana y en recién nacidos.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Sube de forma natural tras ovular y en el embarazo.
 
 prolactin:
@@ -104,7 +104,7 @@ prolactin:
   factors: La suben el sueño, el ejercicio y algunos fármacos para el ánimo o las náuseas.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Es alta de forma natural en el embarazo y la lactancia.
 
 macroprolactin:
@@ -199,7 +199,7 @@ shbg:
   factors: La suben los estrógenos y algunos antiepilépticos, y la bajan los esteroides.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: La píldora y el embarazo suelen subirla mucho.
 
 free_androgen_index:

@@ -95,7 +95,7 @@ anti_ssa:
   factors: Suelen durar años y no varían con los síntomas.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Importan en el embarazo, porque en casos raros afectan al ritmo del corazón del bebé.
 
 anti_ssb:
@@ -131,7 +131,7 @@ cardiolipin_igg:
   factors: Las infecciones y algunos fármacos pueden provocarlos por un tiempo.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Un positivo que persiste importa al planear un embarazo.
 
 cardiolipin_igm:

@@ -34,7 +34,7 @@ esr:
     audience: older_adult
     text: Sube con la edad, incluso con buena salud.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: La menstruación, el embarazo y la píldora pueden elevarla.
 
 esr_2h:

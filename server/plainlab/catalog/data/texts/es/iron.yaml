@@ -33,7 +33,7 @@ transferrin:
   factors: Las infecciones la bajan y los medicamentos con estrógenos la suben.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: El embarazo y la píldora suelen elevarla.
 
 transferrin_saturation:

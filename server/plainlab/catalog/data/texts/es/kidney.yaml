@@ -10,7 +10,7 @@ creatinine:
     audience: child
     text: Los niños tienen menos músculo y, por eso, niveles más bajos.
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Es normal que baje en el embarazo.
 
 egfr:
@@ -57,7 +57,7 @@ urea:
   factors: Los diuréticos, los corticoides y la fiebre pueden elevarla.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Es normal que baje en el embarazo.
 
 bun:
@@ -69,7 +69,7 @@ bun:
   factors: Los diuréticos, los corticoides y la fiebre pueden elevarlo.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Es normal que baje en el embarazo.
 
 bun_creatinine_ratio:
@@ -115,5 +115,5 @@ creatinine_clearance:
     audience: older_adult
     text: El filtrado disminuye poco a poco con la edad.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Es normal que suba en el embarazo.

@@ -61,7 +61,7 @@ alkaline_phosphatase:
     audience: child
     text: Por el crecimiento, en niños y adolescentes son normales niveles mucho más altos.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Es normal que suba al avanzar el embarazo.
 
 total_bilirubin:
@@ -117,7 +117,7 @@ bile_acids:
   factors: Suben tras las comidas y con fármacos que contienen ácidos biliares.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: En el embarazo, un nivel alto requiere revisión pronta, sobre todo con picor.
 
 thymol_test:
@@ -155,7 +155,7 @@ ceruloplasmin:
   factors: Los estrógenos la suben y mucho zinc puede bajarla.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: El embarazo y la píldora suelen elevarla.
 
 alpha1_antitrypsin:

@@ -95,7 +95,7 @@ rpr:
   factors: Pueden hacerlo reactivo los virus, las vacunas recientes y los trastornos inmunitarios. Baja tras el tratamiento.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: El embarazo puede dar una falsa alarma, pero es cuando más importa confirmarlo pronto.
 
 rubella_igg:
@@ -107,7 +107,7 @@ rubella_igg:
   factors: Pueden bajar con los años, y los límites varían entre laboratorios.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: La protección importa antes de un embarazo, pues la rubéola puede dañar al bebé.
 
 rubella_igm:
@@ -119,7 +119,7 @@ rubella_igm:
   factors: Otros virus y el factor reumatoide pueden hacer reaccionar la prueba.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: En el embarazo es importante aclararlo pronto.
 
 toxoplasma_igg:
@@ -139,7 +139,7 @@ toxoplasma_igm:
   factors: Pueden durar más de un año, así que por sí solos no fechan la infección.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: En el embarazo importa comprobarlo pronto, pues una primera infección puede llegar al bebé.
 
 cmv_igg:
@@ -159,7 +159,7 @@ cmv_igm:
   factors: Pueden durar meses, y el virus de Epstein-Barr puede hacer reaccionar la prueba.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: En el embarazo importa saber pronto si la infección es nueva.
 
 ebv_vca_igg:
@@ -211,7 +211,7 @@ varicella_igg:
   factors: La prueba puede no detectar los niveles más bajos que deja la vacuna.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: La protección importa antes de un embarazo, cuando la varicela tiene más riesgo.
 
 measles_igg:

@@ -7,7 +7,7 @@ tsh:
   factors: Varía con la hora y tras una enfermedad. La biotina puede hacerla parecer baja.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Suele bajar al inicio del embarazo.
   - flag: high
     audience: older_adult
@@ -25,7 +25,7 @@ free_t4:
   factors: Tomar hormona tiroidea justo antes del análisis o biotina puede elevar el resultado.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Tiende a bajar al avanzar el embarazo.
 
 free_t3:
@@ -49,7 +49,7 @@ total_t4:
   factors: Cambia con los estrógenos, la medicación tiroidea y los problemas de hígado o riñón.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: El embarazo y la píldora suelen elevarla sin que haya un problema de tiroides.
 
 total_t3:
@@ -85,7 +85,7 @@ tpo_antibodies:
   factors: Suelen ser de familia y pueden seguir altos durante años. Las cifras varían entre laboratorios.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Hacen más probables los cambios de tiroides durante y tras el embarazo.
 
 thyroglobulin_antibodies:
@@ -105,7 +105,7 @@ tsh_receptor_antibodies:
   factors: Suelen bajar con tratamiento. La biotina puede elevar falsamente el resultado.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: En el embarazo pueden llegar al bebé, por eso se vigilan de cerca.
 
 thyroglobulin:

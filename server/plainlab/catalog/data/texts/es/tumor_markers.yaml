@@ -55,7 +55,7 @@ afp:
   factors: Es muy alta de forma natural en bebés, y alta en algunas familias.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Sube de forma natural en el embarazo, y entonces se lee según la semana.
 
 ca_125:
@@ -67,7 +67,7 @@ ca_125:
   factors: Lo suben una cirugía abdominal reciente y los problemas de hígado o corazón.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: La regla, el embarazo, los miomas y la endometriosis suelen subirlo.
 
 ca_15_3:

@@ -50,7 +50,7 @@ urine_protein:
     audience: child
     text: En adolescentes pueden aparecer sin daño tras horas de pie y faltar en la primera orina de la mañana.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: En el embarazo importa más, porque puede acompañar a la presión alta.
 
 urine_glucose:
@@ -217,7 +217,7 @@ urine_bacteria:
     audience: older_adult
     text: A edades mayores es común tener bacterias sin síntomas, y suele ser inofensivo.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: En el embarazo, las bacterias importan aunque no haya síntomas.
 
 urine_yeast:

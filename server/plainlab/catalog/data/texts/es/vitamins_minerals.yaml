@@ -33,7 +33,7 @@ vitamin_b12:
     audience: older_adult
     text: Con la edad se absorbe peor.
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: El embarazo y la píldora pueden bajar la cifra sin que haya carencia.
 
 active_b12:
@@ -53,7 +53,7 @@ folate:
   factors: Una comida o vitamina reciente lo eleva enseguida.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: El folato es muy importante antes del embarazo y en su inicio.
   - flag: low
     audience: adult
@@ -84,7 +84,7 @@ vitamin_a:
   factors: Las infecciones la bajan un tiempo. La luz sobre la muestra también.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: El exceso de vitamina A puede dañar al bebé durante el embarazo.
 
 vitamin_b1:
@@ -212,7 +212,7 @@ copper:
   factors: Lo elevan las infecciones y los fármacos con estrógenos.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: El embarazo y la píldora suelen elevarlo.
 
 selenium:
@@ -235,7 +235,7 @@ lead:
     audience: child
     text: Los niños son más sensibles al plomo, así que importan hasta las subidas pequeñas.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: En el embarazo, el plomo puede llegar al bebé.
 
 mercury:
@@ -247,7 +247,7 @@ mercury:
   factors: Comer pescado o marisco en los días y semanas previos lo eleva.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: En el embarazo, el mercurio puede llegar al bebé.
 
 pth:

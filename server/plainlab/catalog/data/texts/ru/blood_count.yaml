@@ -7,7 +7,7 @@ hemoglobin:
   factors: В горах он растёт, а после потери крови снижается на несколько недель.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: В вашем возрасте частые причины — обильные менструации и беременность.
   - flag: high
     audience: adult
@@ -265,5 +265,5 @@ rh_factor:
   factors: Слабую форму этого белка разные лаборатории могут оценить по-разному.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: При беременности врачи учитывают отрицательный резус.

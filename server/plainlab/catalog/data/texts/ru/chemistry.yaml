@@ -66,7 +66,7 @@ total_protein:
   factors: Долгое стояние или тугой жгут при взятии крови немного его повышают.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: При беременности он обычно снижается.
 
 albumin:
@@ -78,7 +78,7 @@ albumin:
   factors: Его снижают недавняя болезнь, операции и капельницы.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: При беременности он обычно снижается.
 
 globulin:

@@ -63,7 +63,7 @@ fibrinogen:
   factors: Его повышают недавняя операция, травма и лекарства с эстрогеном.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: При беременности он естественно растёт.
 
 d_dimer:
@@ -78,7 +78,7 @@ d_dimer:
     audience: older_adult
     text: Он растёт с возрастом, поэтому врачи часто используют более высокую границу.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Он растёт при беременности и после родов.
 
 antithrombin:
@@ -106,7 +106,7 @@ protein_s:
   factors: Его снижают варфарин, лекарства с эстрогеном и воспаление.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Он обычно снижается при беременности и на фоне противозачаточных таблеток.
 
 factor_vii:
@@ -154,7 +154,7 @@ lupus_anticoagulant:
   factors: Антикоагулянты и воспаление могут исказить результат.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Стойкий результат важно учитывать при планировании беременности.
 
 bleeding_time:

@@ -7,7 +7,7 @@ glucose:
   factors: Еда, стресс и кортикостероиды повышают её. Если образец долго стоит, уровень падает.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: При беременности границы строже.
   - flag: low
     audience: adult
@@ -22,7 +22,7 @@ glucose_1h:
   factors: Влияют количество сахара, точное время взятия крови и движение во время теста.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: При беременности этот тест помогает выявить гестационный диабет.
 
 glucose_2h:
@@ -34,7 +34,7 @@ glucose_2h:
   factors: Её могут повысить болезнь, кортикостероиды и очень мало углеводов в предыдущие дни.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: При беременности этот тест помогает выявить гестационный диабет.
 
 hba1c:
@@ -97,7 +97,7 @@ homa_ir:
     audience: child
     text: В подростковом возрасте он на время естественно растёт.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Высокое значение часто бывает также при поликистозе яичников и беременности.
 
 gad_antibodies:

@@ -135,7 +135,7 @@ immature_granulocytes_percent:
   factors: Их могут повысить кортикостероиды, операции и травмы.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Небольшое повышение часто бывает при беременности.
 
 immature_granulocytes_count:
@@ -147,7 +147,7 @@ immature_granulocytes_count:
   factors: Их могут повысить кортикостероиды, операции и травмы.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Небольшое повышение часто бывает при беременности.
 
 granulocytes_percent:
@@ -207,7 +207,7 @@ myelocytes_percent:
   factors: Их появление могут вызвать кортикостероиды и лекарства, стимулирующие образование лейкоцитов.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Единичные клетки бывают и при здоровой беременности.
 
 metamyelocytes_percent:

@@ -52,7 +52,7 @@ estradiol:
     audience: woman
     text: Он низкий в начале цикла, на фоне противозачаточных таблеток и после менопаузы.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Он растёт перед овуляцией и при беременности.
 
 estrone:
@@ -80,7 +80,7 @@ progesterone:
   factors: Важнее всего день анализа; уровень может измениться за несколько часов.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Он высокий во второй половине цикла и при беременности.
 
 hydroxyprogesterone_17:
@@ -92,7 +92,7 @@ hydroxyprogesterone_17:
   factors: Выше всего утром и у новорождённых.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Он естественно растёт после овуляции и при беременности.
 
 prolactin:
@@ -104,7 +104,7 @@ prolactin:
   factors: Его повышают сон, тренировки, некоторые лекарства от тошноты и психических расстройств.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: При беременности и кормлении грудью он естественно высокий.
 
 macroprolactin:
@@ -199,7 +199,7 @@ shbg:
   factors: Эстрогены и некоторые лекарства от судорог его повышают, а стероиды снижают.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Противозачаточные таблетки и беременность часто сильно его повышают.
 
 free_androgen_index:

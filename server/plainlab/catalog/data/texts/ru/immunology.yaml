@@ -95,7 +95,7 @@ anti_ssa:
   factors: Обычно они сохраняются годами и не зависят от симптомов.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Они важны при беременности, так как изредка влияют на ритм сердца ребёнка.
 
 anti_ssb:
@@ -131,7 +131,7 @@ cardiolipin_igg:
   factors: Они могут ненадолго появляться из-за инфекций и некоторых лекарств.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Стойкий положительный результат важно учитывать при планировании беременности.
 
 cardiolipin_igm:

@@ -34,7 +34,7 @@ esr:
     audience: older_adult
     text: С возрастом она растёт даже у здоровых людей.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Её могут повысить менструация, беременность и противозачаточные таблетки.
 
 esr_2h:

@@ -33,7 +33,7 @@ transferrin:
   factors: Инфекции снижают его, а лекарства с эстрогенами повышают.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Беременность и противозачаточные таблетки часто его повышают.
 
 transferrin_saturation:

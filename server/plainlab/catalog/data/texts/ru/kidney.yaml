@@ -10,7 +10,7 @@ creatinine:
     audience: child
     text: У детей меньше мышц, поэтому и уровень ниже.
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: При беременности он обычно снижается.
 
 egfr:
@@ -57,7 +57,7 @@ urea:
   factors: Её могут повысить мочегонные, кортикостероиды и высокая температура.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: При беременности она обычно снижается.
 
 bun:
@@ -69,7 +69,7 @@ bun:
   factors: Его могут повысить мочегонные, кортикостероиды и высокая температура.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: При беременности он обычно снижается.
 
 bun_creatinine_ratio:
@@ -115,5 +115,5 @@ creatinine_clearance:
     audience: older_adult
     text: С возрастом фильтрация постепенно замедляется.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: При беременности он обычно растёт.

@@ -61,7 +61,7 @@ alkaline_phosphatase:
     audience: child
     text: У детей и подростков кости растут, поэтому гораздо более высокий уровень — норма.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: На поздних сроках беременности она обычно растёт.
 
 total_bilirubin:
@@ -117,7 +117,7 @@ bile_acids:
   factors: Они растут после еды и от лекарств с желчными кислотами.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: При беременности высокий уровень требует скорой проверки, особенно если есть зуд.
 
 thymol_test:
@@ -155,7 +155,7 @@ ceruloplasmin:
   factors: Эстрогены повышают его, а избыток цинка может снизить.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Беременность и противозачаточные таблетки часто его повышают.
 
 alpha1_antitrypsin:

@@ -95,7 +95,7 @@ rpr:
   factors: Его могут вызвать вирусы, недавние прививки и иммунные болезни. После лечения показатель снижается.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Беременность может дать ложный результат, но именно тогда его важно быстро перепроверить.
 
 rubella_igg:
@@ -107,7 +107,7 @@ rubella_igg:
   factors: С годами уровень может снижаться, а границы в лабораториях разные.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Защита важна перед беременностью, так как краснуха может навредить будущему ребёнку.
 
 rubella_igm:
@@ -119,7 +119,7 @@ rubella_igm:
   factors: Тест может реагировать на другие вирусы и ревматоидный фактор.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: При беременности это важно быстро выяснить.
 
 toxoplasma_igg:
@@ -139,7 +139,7 @@ toxoplasma_igm:
   factors: Они могут сохраняться больше года, поэтому сами не показывают давность заражения.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: При беременности важна быстрая проверка, так как первое заражение может передаться ребёнку.
 
 cmv_igg:
@@ -159,7 +159,7 @@ cmv_igm:
   factors: Они могут сохраняться месяцами; тест также может реагировать на вирус Эпштейна — Барр.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: При беременности важно быстро выяснить, новая ли это инфекция.
 
 ebv_vca_igg:
@@ -211,7 +211,7 @@ varicella_igg:
   factors: Тест может не заметить более низкий уровень антител после прививки.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Защита важна перед беременностью, когда ветрянка опаснее.
 
 measles_igg:

@@ -7,7 +7,7 @@ tsh:
   factors: Он меняется в течение суток и после болезни. Биотин может занизить результат.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: В начале беременности он часто снижается.
   - flag: high
     audience: older_adult
@@ -25,7 +25,7 @@ free_t4:
   factors: Таблетка тироксина перед анализом и биотин могут повысить результат.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: На поздних сроках беременности он обычно ниже.
 
 free_t3:
@@ -49,7 +49,7 @@ total_t4:
   factors: На него влияют эстрогены, приём тироксина, болезни печени или почек.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Беременность и противозачаточные таблетки часто повышают его и при здоровой железе.
 
 total_t3:
@@ -85,7 +85,7 @@ tpo_antibodies:
   factors: Они часто встречаются у родственников и могут быть повышены годами. Цифры разных лабораторий трудно сравнивать.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: С ними изменения в работе железы во время и после беременности вероятнее.
 
 thyroglobulin_antibodies:
@@ -105,7 +105,7 @@ tsh_receptor_antibodies:
   factors: При лечении они часто снижаются. Биотин может завысить результат.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: При беременности они могут попасть к ребёнку, поэтому за ними внимательно следят.
 
 thyroglobulin:

@@ -55,7 +55,7 @@ afp:
   factors: У младенцев он естественно очень высокий, а в некоторых семьях повышен наследственно.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: При беременности он естественно растёт, и его оценивают по сроку.
 
 ca_125:
@@ -67,7 +67,7 @@ ca_125:
   factors: Его повышают недавняя операция на животе, болезни печени или сердца.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Его часто повышают месячные, беременность, миома и эндометриоз.
 
 ca_15_3:

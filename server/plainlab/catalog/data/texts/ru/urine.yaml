@@ -50,7 +50,7 @@ urine_protein:
     audience: child
     text: У подростков белок может без вреда появляться после дня на ногах и исчезать в утренней моче.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: При беременности это важнее, так как может сопровождать высокое давление.
 
 urine_glucose:
@@ -217,7 +217,7 @@ urine_bacteria:
     audience: older_adult
     text: В пожилом возрасте бактерии без симптомов встречаются часто и обычно не вредят.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: При беременности бактерии имеют значение даже без симптомов.
 
 urine_yeast:

@@ -33,7 +33,7 @@ vitamin_b12:
     audience: older_adult
     text: С возрастом он усваивается хуже.
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Беременность и противозачаточные таблетки могут снизить показатель без настоящей нехватки.
 
 active_b12:
@@ -53,7 +53,7 @@ folate:
   factors: Недавняя еда или витамины быстро повышают уровень.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Фолаты особенно важны до беременности и в её начале.
   - flag: low
     audience: adult
@@ -84,7 +84,7 @@ vitamin_a:
   factors: Инфекции временно снижают его. Свет разрушает его в образце.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Избыток витамина A при беременности может навредить ребёнку.
 
 vitamin_b1:
@@ -212,7 +212,7 @@ copper:
   factors: Её повышают инфекции и лекарства с эстрогенами.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Беременность и противозачаточные таблетки часто её повышают.
 
 selenium:
@@ -235,7 +235,7 @@ lead:
     audience: child
     text: Дети чувствительнее к свинцу, поэтому важно даже небольшое повышение.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: При беременности свинец может попасть к ребёнку.
 
 mercury:
@@ -247,7 +247,7 @@ mercury:
   factors: Рыба и морепродукты за дни и недели до анализа повышают уровень.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: При беременности ртуть может попасть к ребёнку.
 
 pth:

@@ -7,7 +7,7 @@ hemoglobin:
   factors: У горах він зростає, а після крововтрати знижується на кілька тижнів.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: У вашому віці поширені причини — рясні менструації та вагітність.
   - flag: high
     audience: adult
@@ -265,5 +265,5 @@ rh_factor:
   factors: Слабку форму цього білка різні лабораторії можуть оцінити по-різному.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Під час вагітності лікарі зважають на негативний резус.

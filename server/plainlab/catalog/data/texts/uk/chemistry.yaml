@@ -66,7 +66,7 @@ total_protein:
   factors: Довге стояння чи туго затягнутий джгут під час забору крові трохи його підвищують.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Під час вагітності він зазвичай знижується.
 
 albumin:
@@ -78,7 +78,7 @@ albumin:
   factors: Його знижують недавня хвороба, операції та крапельниці.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Під час вагітності він зазвичай знижується.
 
 globulin:

@@ -63,7 +63,7 @@ fibrinogen:
   factors: Його підвищують нещодавня операція, травма й ліки з естрогеном.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Під час вагітності він природно зростає.
 
 d_dimer:
@@ -78,7 +78,7 @@ d_dimer:
     audience: older_adult
     text: Він зростає з віком, тому лікарі часто беруть вищу межу.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Він зростає під час вагітності та після пологів.
 
 antithrombin:
@@ -106,7 +106,7 @@ protein_s:
   factors: Його знижують варфарин, ліки з естрогеном і запалення.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Він зазвичай знижується під час вагітності та на тлі протизаплідних таблеток.
 
 factor_vii:
@@ -154,7 +154,7 @@ lupus_anticoagulant:
   factors: Антикоагулянти й запалення можуть спотворити результат.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Стійкий результат важливо враховувати, плануючи вагітність.
 
 bleeding_time:

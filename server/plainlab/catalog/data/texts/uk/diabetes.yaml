@@ -7,7 +7,7 @@ glucose:
   factors: Їжа, стрес і кортикостероїди підвищують її. Якщо зразок довго стоїть, рівень падає.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Під час вагітності межі суворіші.
   - flag: low
     audience: adult
@@ -22,7 +22,7 @@ glucose_1h:
   factors: Впливають кількість цукру, точний час забору крові та рух під час тесту.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Під час вагітності цей тест допомагає виявити гестаційний діабет.
 
 glucose_2h:
@@ -34,7 +34,7 @@ glucose_2h:
   factors: Її можуть підвищити хвороба, кортикостероїди та дуже мало вуглеводів у попередні дні.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Під час вагітності цей тест допомагає виявити гестаційний діабет.
 
 hba1c:
@@ -97,7 +97,7 @@ homa_ir:
     audience: child
     text: У підлітковому віці він на певний час природно зростає.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Високе значення часто буває також при полікістозі яєчників і вагітності.
 
 gad_antibodies:

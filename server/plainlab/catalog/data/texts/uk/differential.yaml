@@ -135,7 +135,7 @@ immature_granulocytes_percent:
   factors: Їх може побільшати через кортикостероїди, операції та травми.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Невелике підвищення часто буває під час вагітності.
 
 immature_granulocytes_count:
@@ -147,7 +147,7 @@ immature_granulocytes_count:
   factors: Їх може побільшати через кортикостероїди, операції та травми.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Невелике підвищення часто буває під час вагітності.
 
 granulocytes_percent:
@@ -207,7 +207,7 @@ myelocytes_percent:
   factors: Їхню появу можуть спричинити кортикостероїди та ліки, що стимулюють утворення лейкоцитів.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Поодинокі клітини бувають і за здорової вагітності.
 
 metamyelocytes_percent:

@@ -52,7 +52,7 @@ estradiol:
     audience: woman
     text: Він низький на початку циклу, на тлі протизаплідних таблеток і після менопаузи.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Він зростає перед овуляцією та під час вагітності.
 
 estrone:
@@ -80,7 +80,7 @@ progesterone:
   factors: Найбільше важить день аналізу; рівень може змінитися за кілька годин.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Він високий у другій половині циклу та під час вагітності.
 
 hydroxyprogesterone_17:
@@ -92,7 +92,7 @@ hydroxyprogesterone_17:
   factors: Найвищий уранці та в новонароджених.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Він природно зростає після овуляції та під час вагітності.
 
 prolactin:
@@ -104,7 +104,7 @@ prolactin:
   factors: Його підвищують сон, тренування, деякі ліки від нудоти й психічних розладів.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Під час вагітності та грудного вигодовування він природно високий.
 
 macroprolactin:
@@ -199,7 +199,7 @@ shbg:
   factors: Естрогени й деякі ліки від судом його підвищують, а стероїди знижують.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Протизаплідні таблетки й вагітність часто значно його підвищують.
 
 free_androgen_index:

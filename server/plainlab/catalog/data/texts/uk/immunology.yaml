@@ -95,7 +95,7 @@ anti_ssa:
   factors: Зазвичай вони зберігаються роками й не залежать від симптомів.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Вони важливі під час вагітності, бо зрідка впливають на ритм серця дитини.
 
 anti_ssb:
@@ -131,7 +131,7 @@ cardiolipin_igg:
   factors: Вони можуть ненадовго з’являтися через інфекції й деякі ліки.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Стійкий позитивний результат важливо враховувати, плануючи вагітність.
 
 cardiolipin_igm:

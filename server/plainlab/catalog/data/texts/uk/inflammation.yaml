@@ -34,7 +34,7 @@ esr:
     audience: older_adult
     text: З віком вона зростає навіть у здорових людей.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Її можуть підвищити менструація, вагітність і протизаплідні таблетки.
 
 esr_2h:

@@ -33,7 +33,7 @@ transferrin:
   factors: Інфекції знижують його, а ліки з естрогенами підвищують.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Вагітність і протизаплідні таблетки часто його підвищують.
 
 transferrin_saturation:

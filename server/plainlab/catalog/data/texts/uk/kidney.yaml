@@ -10,7 +10,7 @@ creatinine:
     audience: child
     text: У дітей менше м’язів, тому й рівень нижчий.
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Під час вагітності він зазвичай знижується.
 
 egfr:
@@ -57,7 +57,7 @@ urea:
   factors: Її можуть підвищити сечогінні, кортикостероїди та гарячка.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Під час вагітності вона зазвичай знижується.
 
 bun:
@@ -69,7 +69,7 @@ bun:
   factors: Його можуть підвищити сечогінні, кортикостероїди та гарячка.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Під час вагітності він зазвичай знижується.
 
 bun_creatinine_ratio:
@@ -115,5 +115,5 @@ creatinine_clearance:
     audience: older_adult
     text: З віком фільтрація поступово сповільнюється.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Під час вагітності він зазвичай зростає.

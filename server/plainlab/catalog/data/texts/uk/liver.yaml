@@ -61,7 +61,7 @@ alkaline_phosphatase:
     audience: child
     text: У дітей і підлітків кістки ростуть, тож значно вищий рівень є нормою.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: На пізніх термінах вагітності вона зазвичай зростає.
 
 total_bilirubin:
@@ -117,7 +117,7 @@ bile_acids:
   factors: Вони зростають після їди та від ліків із жовчними кислотами.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Під час вагітності високий рівень потребує швидкої перевірки, надто якщо є свербіж.
 
 thymol_test:
@@ -155,7 +155,7 @@ ceruloplasmin:
   factors: Естрогени підвищують його, а надлишок цинку може знизити.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Вагітність і протизаплідні таблетки часто його підвищують.
 
 alpha1_antitrypsin:

@@ -95,7 +95,7 @@ rpr:
   factors: Його можуть спричинити віруси, нещодавні щеплення та імунні хвороби. Після лікування показник спадає.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Вагітність може дати хибний результат, але саме тоді його важливо швидко перевірити.
 
 rubella_igg:
@@ -107,7 +107,7 @@ rubella_igg:
   factors: Із роками рівень може спадати, а межі в лабораторіях різні.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Захист важливий перед вагітністю, бо краснуха може зашкодити майбутній дитині.
 
 rubella_igm:
@@ -119,7 +119,7 @@ rubella_igm:
   factors: Тест може реагувати на інші віруси й ревматоїдний фактор.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Під час вагітності це важливо швидко з’ясувати.
 
 toxoplasma_igg:
@@ -139,7 +139,7 @@ toxoplasma_igm:
   factors: Вони можуть зберігатися понад рік, тому самі не показують давності зараження.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Під час вагітності важлива швидка перевірка, бо перше зараження може передатися дитині.
 
 cmv_igg:
@@ -159,7 +159,7 @@ cmv_igm:
   factors: Вони можуть зберігатися місяцями; тест також може реагувати на вірус Епштейна — Барр.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Під час вагітності важливо швидко з’ясувати, чи інфекція нова.
 
 ebv_vca_igg:
@@ -211,7 +211,7 @@ varicella_igg:
   factors: Тест може не помітити нижчого рівня антитіл після щеплення.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Захист важливий перед вагітністю, коли вітрянка небезпечніша.
 
 measles_igg:

@@ -7,7 +7,7 @@ tsh:
   factors: Він змінюється протягом доби та після хвороби. Біотин може занизити результат.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: На початку вагітності він часто знижується.
   - flag: high
     audience: older_adult
@@ -25,7 +25,7 @@ free_t4:
   factors: Таблетка тироксину перед аналізом і біотин можуть підвищити результат.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: На пізніх термінах вагітності він зазвичай нижчий.
 
 free_t3:
@@ -49,7 +49,7 @@ total_t4:
   factors: На нього впливають естрогени, приймання тироксину, хвороби печінки чи нирок.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Вагітність і протизаплідні таблетки часто підвищують його й за здорової залози.
 
 total_t3:
@@ -85,7 +85,7 @@ tpo_antibodies:
   factors: Вони часто трапляються в родичів і можуть бути підвищені роками. Числа різних лабораторій важко порівнювати.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: З ними зміни в роботі залози під час і після вагітності ймовірніші.
 
 thyroglobulin_antibodies:
@@ -105,7 +105,7 @@ tsh_receptor_antibodies:
   factors: Під час лікування вони часто знижуються. Біотин може завищити результат.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Під час вагітності вони можуть потрапити до дитини, тому за ними уважно стежать.
 
 thyroglobulin:

@@ -55,7 +55,7 @@ afp:
   factors: У немовлят він природно дуже високий, а в деяких родинах підвищений спадково.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Під час вагітності він природно зростає, і його оцінюють за терміном.
 
 ca_125:
@@ -67,7 +67,7 @@ ca_125:
   factors: Його підвищують нещодавня операція на животі, хвороби печінки чи серця.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Його часто підвищують місячні, вагітність, міома та ендометріоз.
 
 ca_15_3:

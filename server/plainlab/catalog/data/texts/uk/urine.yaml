@@ -50,7 +50,7 @@ urine_protein:
     audience: child
     text: У підлітків білок може без шкоди з’являтися після дня на ногах і зникати в ранковій сечі.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Під час вагітності це важливіше, бо може супроводжувати високий тиск.
 
 urine_glucose:
@@ -217,7 +217,7 @@ urine_bacteria:
     audience: older_adult
     text: У старшому віці бактерії без симптомів трапляються часто й зазвичай не шкодять.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Під час вагітності бактерії мають значення навіть без симптомів.
 
 urine_yeast:

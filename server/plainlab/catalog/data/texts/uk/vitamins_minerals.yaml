@@ -33,7 +33,7 @@ vitamin_b12:
     audience: older_adult
     text: З віком він засвоюється гірше.
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Вагітність і протизаплідні таблетки можуть знизити показник без справжньої нестачі.
 
 active_b12:
@@ -53,7 +53,7 @@ folate:
   factors: Недавня їжа чи вітаміни швидко підвищують рівень.
   remarks:
   - flag: low
-    audience: menstruating_age
+    audience: childbearing_age
     text: Фолати особливо важливі до вагітності та на її початку.
   - flag: low
     audience: adult
@@ -84,7 +84,7 @@ vitamin_a:
   factors: Інфекції тимчасово знижують його. Світло руйнує його в зразку.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Надлишок вітаміну A під час вагітності може зашкодити дитині.
 
 vitamin_b1:
@@ -212,7 +212,7 @@ copper:
   factors: Її підвищують інфекції та ліки з естрогенами.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Вагітність і протизаплідні таблетки часто її підвищують.
 
 selenium:
@@ -235,7 +235,7 @@ lead:
     audience: child
     text: Діти чутливіші до свинцю, тому важливе навіть невелике підвищення.
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Під час вагітності свинець може потрапити до дитини.
 
 mercury:
@@ -247,7 +247,7 @@ mercury:
   factors: Риба й морепродукти за дні й тижні до аналізу підвищують рівень.
   remarks:
   - flag: high
-    audience: menstruating_age
+    audience: childbearing_age
     text: Під час вагітності ртуть може потрапити до дитини.
 
 pth:
