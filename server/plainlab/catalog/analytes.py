@@ -24,6 +24,8 @@ class Limits(CatalogModel):
 class DoctorSoonLimits(Limits):
     # The threshold as a multiple of the printed upper limit, for tests whose scale depends on the assay.
     high_multiple: Decimal | None = None
+    # Units that do not convert to the canonical one, but in which `low` and `high` hold unchanged.
+    also_in_units: tuple[str, ...] = ()
 
 
 class Equivalent(CatalogModel):

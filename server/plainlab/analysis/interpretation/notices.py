@@ -10,7 +10,8 @@ from plainlab.analysis.printed import PrintedRange, PrintedRow
 from plainlab.catalog.analytes import Analyte, Limits, get_analyte
 from plainlab.catalog.conversion import convert_to_canonical
 from plainlab.catalog.templates import render_template
-from plainlab.enums import Comparator, Language
+from plainlab.catalog.units import parse_unit
+from plainlab.enums import Comparator, Flag, Language
 
 RECENT_REPORT_DAYS = 14
 
@@ -28,10 +29,10 @@ def select_notice(
         return None
     is_far_outside = position in (Position.FAR_BELOW, Position.FAR_ABOVE)
     is_unit_usable = is_far_outside or not _is_unit_misprinted(row, selected_range, analyte)
-    # The catalog's absolute limits are for adults. A multiple of the printed limit holds at any age.
-    if is_unit_usable and not context.is_child:
-        canonical_value = convert_to_canonical(row.value, row.unit, analyte.code)
-        if _is_beyond_limits(canonical_value, row.comparator, analyte.critical):
+    # The catalog's absolute limits are for adults, so a child's result must also be outside the printed range.
+    if is_unit_usable and (not context.is_child or position.flag in (Flag.LOW, Flag.HIGH)):
+        canonical_value = _convert_to_limit_unit(row.value, row.unit, analyte)
+        if not context.is_child and _is_beyond_limits(canonical_value, row.comparator, analyte.critical):
             return Notice.CRITICAL
         if _is_beyond_limits(canonical_value, row.comparator, analyte.doctor_soon):
             return Notice.SOON
@@ -47,6 +48,13 @@ def describe_notice(notice: Notice, names: str, lab_date: date | None, today: da
     is_old = lab_date is not None and (today - lab_date).days > RECENT_REPORT_DAYS
     key = "old" if is_old else notice
     return render_template(f"notice.{key}", language, names=names)
+
+
+def _convert_to_limit_unit(value: Decimal, unit: str, analyte: Analyte) -> Decimal | None:
+    also_in_units = analyte.doctor_soon.also_in_units if analyte.doctor_soon else ()
+    if parse_unit(unit) in map(parse_unit, also_in_units):
+        return value
+    return convert_to_canonical(value, unit, analyte.code)
 
 
 def _is_beyond_limits(value: Decimal | None, comparator: Comparator | None, limits: Limits | None) -> bool:

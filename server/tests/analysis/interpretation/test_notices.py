@@ -35,6 +35,19 @@ def test_adult_limits_do_not_apply_to_a_child():
     assert interpret_value(build_row("potassium", "6.5", "mmol/L"), GIRL).notice is None
 
 
+@pytest.mark.parametrize(("result", "expected"), [("6.0", None), ("28", Notice.SOON)])
+def test_child_gets_the_soon_notice_outside_both_the_printed_range_and_the_threshold(result, expected):
+    assert interpret_value(build_row("glucose", result, "mmol/L", "3.3-5.6"), GIRL).notice is expected
+
+
+def test_egfr_printed_without_body_surface_area_gets_the_soon_notice():
+    assert interpret_value(build_row("egfr", "25", "ml/min", ">59"), MAN).notice is Notice.SOON
+
+
+def test_any_share_of_blasts_gets_the_soon_notice():
+    assert interpret_value(build_row("blasts_percent", "1", "%"), MAN).notice is Notice.SOON
+
+
 def test_urine_result_gets_no_blood_notice():
     assert interpret_value(build_row("urine_wbc", "1", "/hpf"), MAN).notice is None
 

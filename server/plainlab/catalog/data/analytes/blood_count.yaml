@@ -18,6 +18,7 @@ hematocrit:
   specimen: blood
   unit: '%'
   plausible: {low: 5, high: 85}
+  doctor_soon: {high: 56}
   group: anemia
   aliases:
     any: [HCT, Ht, Hkt, Hto, HK, PCV]

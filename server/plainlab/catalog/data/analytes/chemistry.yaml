@@ -56,9 +56,9 @@ bicarbonate:
   group: acid_base
   aliases:
     any: [HCO3, CO2, TCO2]
-    en: [Bicarbonate, Carbon dioxide, Standard bicarbonate]
+    en: [Bicarbonate, Carbon dioxide]
     es: [Bicarbonato, Dióxido de carbono]
-    de: [Bikarbonat, Standardbikarbonat]
+    de: [Bikarbonat]
     uk: [Бікарбонат]
     ru: [Бикарбонат]
 
@@ -81,6 +81,7 @@ osmolality:
   unit: mOsm/kg
   other_units: [mmol/kg, mOsm/L]
   plausible: {low: 190, high: 450}
+  doctor_soon: {low: 260, high: 325}
   group: electrolytes
   aliases:
     en: [Osmolality, Osmolarity]
@@ -93,6 +94,7 @@ total_protein:
   specimen: blood
   unit: g/L
   plausible: {low: 20, high: 160}
+  doctor_soon: {high: 100}
   group: proteins
   aliases:
     any: [TP]
@@ -297,7 +299,7 @@ ldh:
 amylase:
   specimen: blood
   unit: U/L
-  plausible: {low: 0}
+  plausible: {low: 0, high: 30000}
   doctor_soon: {high_multiple: 3}
   group: pancreas
   aliases:
@@ -382,6 +384,7 @@ pco2:
   specimen: blood
   unit: mmHg
   plausible: {low: 5, high: 200}
+  doctor_soon: {high: 60}
   group: acid_base
   aliases:
     any: [pCO2, PaCO2]

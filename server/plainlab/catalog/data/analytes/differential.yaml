@@ -158,6 +158,7 @@ eosinophils_count:
   specimen: blood
   unit: 10^9/L
   plausible: {low: 0, high: 100}
+  doctor_soon: {high: 5}
   has_near_bound_margin: false
   group: white_cells
   aliases:
@@ -242,6 +243,7 @@ granulocytes_count:
   specimen: blood
   unit: 10^9/L
   plausible: {low: 0, high: 300}
+  doctor_soon: {low: 1}
   has_near_bound_margin: false
   group: white_cells
   aliases:
@@ -338,6 +340,7 @@ promyelocytes_percent:
   specimen: blood
   unit: '%'
   plausible: {low: 0, high: 100}
+  doctor_soon: {high: 0}
   has_near_bound_margin: false
   group: white_cells
   aliases:
@@ -351,7 +354,7 @@ blasts_percent:
   specimen: blood
   unit: '%'
   plausible: {low: 0, high: 100}
-  doctor_soon: {high: 1}
+  doctor_soon: {high: 0}
   has_near_bound_margin: false
   group: white_cells
   aliases:

@@ -90,6 +90,7 @@ antistreptolysin_o:
   specimen: blood
   unit: IU/mL
   plausible: {low: 0, high: 10000}
+  has_near_bound_margin: false
   group: inflammation
   aliases:
     any: [ASO, ASLO, ASL, ASTO]

@@ -18,7 +18,7 @@ egfr:
   unit: mL/min/1.73m²
   other_units: [mL/min]
   plausible: {low: 1, high: 250}
-  doctor_soon: {low: 30}
+  doctor_soon: {low: 30, also_in_units: [mL/min]}
   has_near_bound_margin: false
   group: kidney
   aliases:
@@ -37,7 +37,7 @@ egfr_cystatin_c:
   unit: mL/min/1.73m²
   other_units: [mL/min]
   plausible: {low: 1, high: 250}
-  doctor_soon: {low: 30}
+  doctor_soon: {low: 30, also_in_units: [mL/min]}
   has_near_bound_margin: false
   group: kidney
   aliases:
@@ -52,6 +52,7 @@ cystatin_c:
   specimen: blood
   unit: mg/L
   plausible: {low: 0.1, high: 12}
+  doctor_soon: {high_multiple: 2}
   group: kidney
   aliases:
     en: [Cystatin C]
@@ -119,6 +120,7 @@ uric_acid:
   unit: µmol/L
   molar_mass: 168.11
   plausible: {low: 5, high: 2500}
+  doctor_soon: {high: 770}
   group: uric_acid
   aliases:
     any: [UA]
@@ -133,7 +135,7 @@ creatinine_clearance:
   unit: mL/min
   other_units: [mL/min/1.73m²]
   plausible: {low: 0, high: 350}
-  doctor_soon: {low: 30}
+  doctor_soon: {low: 30, also_in_units: [mL/min/1.73m²]}
   group: kidney
   aliases:
     any: [CrCl]

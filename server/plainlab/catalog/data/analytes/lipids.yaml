@@ -47,6 +47,7 @@ non_hdl_cholesterol:
   unit: mmol/L
   molar_mass: 386.65
   plausible: {low: 0.1, high: 38}
+  doctor_soon: {high: 7.5}
   group: lipids
   aliases:
     any: [Non-HDL, Non-HDL-C]

@@ -151,6 +151,7 @@ thyroglobulin:
   specimen: blood
   unit: ng/mL
   plausible: {low: 0, high: 100000}
+  has_near_bound_margin: false
   group: thyroid
   aliases:
     en: [Thyroglobulin]
@@ -165,6 +166,7 @@ calcitonin:
   molar_mass: 3418
   plausible: {low: 0, high: 100000}
   doctor_soon: {high: 100}
+  has_near_bound_margin: false
   group: thyroid
   aliases:
     en: [Calcitonin]

@@ -245,7 +245,7 @@ phosphate:
   unit: mmol/L
   molar_mass: 30.974
   plausible: {low: 0.05, high: 8}
-  doctor_soon: {low: 0.4}
+  doctor_soon: {low: 0.4, high: 2.8}
   group: bone
   aliases:
     any: [P, PHOS, PO4]
