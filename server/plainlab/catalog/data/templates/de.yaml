@@ -9,9 +9,9 @@ position:
   slightly_above: Etwas über dem Referenzbereich.
   above: Über dem Referenzbereich.
   far_above: Deutlich über dem Referenzbereich.
-  as_expected: Dieses Ergebnis erwartet das Labor.
+  as_expected: Das entspricht dem erwarteten Ergebnis.
   not_as_expected: Das weicht vom erwarteten Ergebnis ab.
-  positive: Dieser Test ist meist negativ. Sprechen Sie das in der Praxis an.
+  positive: Dieser Test ist normalerweise negativ. Sprechen Sie das in der Praxis an.
   lab_marked: Das Labor hat dieses Ergebnis markiert. Sprechen Sie es in der Praxis an.
   no_range: Das Labor hat keinen Referenzbereich angegeben.
   no_matching_range: Keiner der angegebenen Bereiche passt eindeutig.
@@ -28,7 +28,7 @@ result:
   far_above: Das Ergebnis liegt mit {value} deutlich über dem Referenzbereich des Labors ({range}).
   as_expected: Das Ergebnis lautet {value} und entspricht dem, was das Labor erwartet ({range}).
   not_as_expected: Das Ergebnis lautet {value} und weicht von dem ab, was das Labor erwartet ({range}).
-  positive: Das Ergebnis lautet {value}. Dieser Test ist meist negativ.
+  positive: Das Ergebnis lautet {value}. Dieser Test ist normalerweise negativ.
   lab_marked: Das Ergebnis lautet {value}. Das Labor hat es als auffällig markiert.
   no_range: Das Ergebnis lautet {value}. Das Labor hat keinen Referenzbereich angegeben, daher kann Plainlab nicht sagen, ob es niedrig oder hoch ist.
   no_matching_range: Das Ergebnis lautet {value}. Es ist nicht klar, welcher Bereich des Labors gilt ({range}).
@@ -83,14 +83,14 @@ finding:
   high: "{name} ({value}, erhöht)"
   discuss: "{name} ({value})"
 headline:
-  critical: Ein Ergebnis muss ärztlich angesehen werden
+  critical: Ein Ergebnis muss ärztlich abgeklärt werden
   soon: Ein Ergebnis sollte ärztlich besprochen werden
   all_in_range: Alle Werte liegen im Referenzbereich
   most_in_range: Die meisten Werte liegen im Referenzbereich
-  some_outside: Einige Werte verdienen einen Blick
+  some_outside: Bei einigen Werten lohnt ein genauerer Blick
   unknown: Einige Werte lassen sich mit keinem Bereich vergleichen
 summary:
-  urgent: "Bitte lassen Sie {names} ärztlich ansehen."
+  urgent: "Bitte lassen Sie {names} ärztlich abklären."
   low:
     one: "Der Wert für {names} ist niedrig."
     other: "Die Werte für {names} sind niedrig."

@@ -63,7 +63,7 @@ change:
   back_in_range: Back in range since the last test.
 explanation:
   outside_catalog: Plainlab has no description of this test. A doctor or the lab can tell you what it measures.
-  ask_doctor: A doctor can tell what applies in this case.
+  ask_doctor: A doctor can tell you what applies in this case.
 notice:
   soon: "{names}: far enough from the usual level to see a doctor soon."
   critical: "{names}: please contact a doctor or the lab today."

@@ -62,7 +62,7 @@ explanation:
   outside_catalog: Plainlab no tiene una descripción de esta prueba. Su médico o el laboratorio pueden explicarle qué mide.
   ask_doctor: Un médico puede decirle qué significa en este caso.
 notice:
-  soon: "{names}: se aleja lo bastante de lo habitual como para consultar pronto a un médico."
+  soon: "{names}: el resultado se aleja lo bastante de lo habitual como para consultar pronto a un médico."
   critical: "{names}: póngase en contacto hoy con un médico o con el laboratorio."
   old: "{names}: asegúrese de que un médico haya visto este resultado."
 question:

@@ -1,6 +1,6 @@
 hemoglobin:
   name: Hämoglobin
-  brief: Bringt Sauerstoff in Ihren Körper.
+  brief: Verteilt Sauerstoff in Ihrem Körper.
   about: Der rote Blutfarbstoff trägt Sauerstoff von der Lunge in den ganzen Körper.
   low: Ein niedriger Wert hängt oft mit Eisen- oder Vitaminmangel, Blutverlust oder langer Krankheit zusammen.
   high: Ein hoher Wert liegt oft an zu wenig Flüssigkeit, seltener an Sauerstoffmangel oder zu vielen roten Blutkörperchen.
@@ -35,7 +35,7 @@ wbc:
   about: Leukozyten schützen den Körper vor Keimen. Hier werden alle Arten zusammengezählt.
   low: Eine niedrige Zahl folgt oft auf Viren oder manche Medikamente, seltener liegt es am Knochenmark.
   high: Eine hohe Zahl begleitet meist einen Infekt oder eine Entzündung.
-  factors: Stress, harter Sport und Kortison können die Zahl erhöhen.
+  factors: Stress, intensiver Sport und Kortison können die Zahl erhöhen.
   remarks:
   - flag: high
     audience: adult
@@ -48,7 +48,7 @@ platelets:
   name: Blutplättchen
   brief: Zählt die Zellen, die Blutungen stillen.
   about: Thrombozyten sind winzige Zellteile, die verkleben und so Wunden verschließen.
-  low: Eine niedrige Zahl kann mit Viren, Medikamenten, der Abwehr, der Leber oder der Milz zusammenhängen.
+  low: Eine niedrige Zahl kann mit Viren, Medikamenten, der Abwehr, der Leber oder der Milz zusammenhängen. Sehr niedrige Zahlen begünstigen Blutungen.
   high: Eine hohe Zahl ist oft eine Reaktion auf Infekt, Entzündung oder Eisenmangel.
   factors: Verklumpen sie im Röhrchen, erscheint die Zahl zu niedrig.
 
@@ -62,7 +62,7 @@ mcv:
   remarks:
   - flag: high
     audience: adult
-    text: Regelmäßiger Alkohol ist ein häufiger Grund.
+    text: Regelmäßiger Alkoholkonsum ist ein häufiger Grund.
 
 mch:
   name: Hämoglobin je Zelle (MCH)
@@ -90,9 +90,9 @@ rdw_cv:
 
 rdw_sd:
   name: Erythrozyten-Verteilungsbreite (RDW-SD)
-  brief: Zeigt den Abstand zwischen kleinen und großen Blutkörperchen.
+  brief: Zeigt den Unterschied zwischen kleinen und großen Blutkörperchen.
   about: Der Wert misst die Größenunterschiede roter Blutkörperchen direkt als Volumen.
-  low: Ein niedriger Wert allein bedeutet meist nichts. Bei kleinen Zellen ist er häufig.
+  low: Ein niedriger Wert allein bedeutet meist wenig. Bei kleinen Zellen ist er häufig.
   high: Ein hoher Wert kann an wenig Vitamin B12, Folat oder Eisen oder an vielen jungen Zellen liegen.
   factors: Nach einer Transfusion oder wenn sich eine Blutarmut bessert, kann er zeitweise steigen.
 
@@ -114,7 +114,7 @@ pdw_percent:
 
 pdw_sd:
   name: Thrombozyten-Verteilungsbreite (PDW, fl)
-  brief: Zeigt den Abstand zwischen kleinen und großen Blutplättchen.
+  brief: Zeigt den Unterschied zwischen kleinen und großen Blutplättchen.
   about: Der Wert misst die Größenunterschiede der Plättchen direkt als Volumen.
   low: Ein niedriger Wert steht für gleichmäßige Plättchen und ist selten wichtig.
   high: Ein hoher Wert zeigt gemischte Größen, etwa bei rascher Erneuerung. Allein sagt er wenig.

@@ -43,7 +43,7 @@ anion_gap:
   about: Sie wird aus Natrium, Chlorid und Bikarbonat berechnet und zeigt Säuren an, die nicht direkt gemessen werden.
   low: Ein niedriger Wert liegt meist an wenig Albumin oder kleinen Messabweichungen.
   high: Ein hoher Wert kann heißen, dass sich Säuren wie Laktat oder Ketone ansammeln oder die Nieren langsamer arbeiten.
-  factors: Fasten, harter Sport und eine spät gemessene Probe können ihn erhöhen.
+  factors: Fasten, intensiver Sport und eine spät gemessene Probe können ihn erhöhen.
 
 osmolality:
   name: Osmolalität im Blut
@@ -86,7 +86,7 @@ globulin:
   brief: Eine Gruppe von Eiweißen, zu der Antikörper gehören.
   about: Das sind alle Serumeiweiße außer Albumin. Sie wehren Keime ab und befördern Stoffe.
   low: Ein niedriger Wert kann an wenigen Antikörpern oder Eiweißverlust liegen.
-  high: Ein hoher Wert begleitet oft Infekte, anhaltende Entzündungen oder Leberprobleme, seltener einen einzelnen überzähligen Antikörper.
+  high: Ein hoher Wert begleitet oft Infekte, anhaltende Entzündungen oder Leberprobleme, seltener den Überschuss eines einzelnen Antikörpers.
   factors: Er wird aus Gesamteiweiß und Albumin berechnet. Zu wenig Flüssigkeit erhöht ihn.
 
 albumin_globulin_ratio:
@@ -134,7 +134,7 @@ beta_globulin_percent:
   brief: Der Anteil der Eiweiße, die Eisen und Fett befördern.
   about: Dazu gehören der Eisenträger Transferrin, Fettträger und einige Abwehreiweiße.
   low: Ein niedriger Wert kann an Mangelernährung, der Leber oder Eiweißverlust liegen.
-  high: Ein hoher Wert begleitet oft Eisenmangel oder hohes Cholesterin, seltener einen überzähligen Antikörper.
+  high: Ein hoher Wert begleitet oft Eisenmangel oder hohes Cholesterin, seltener den Überschuss eines Antikörpers.
   factors: Mittel mit Östrogen und eine beschädigte Probe können sie erhöhen.
 
 gamma_globulin_percent:
@@ -166,7 +166,7 @@ beta_globulin:
   brief: Die Menge der Eiweiße, die Eisen und Fett befördern.
   about: Dazu gehören der Eisenträger Transferrin, Fettträger und einige Abwehreiweiße.
   low: Ein niedriger Wert kann an Mangelernährung, der Leber oder Eiweißverlust liegen.
-  high: Ein hoher Wert begleitet oft Eisenmangel oder hohes Cholesterin, seltener einen überzähligen Antikörper.
+  high: Ein hoher Wert begleitet oft Eisenmangel oder hohes Cholesterin, seltener den Überschuss eines Antikörpers.
   factors: Mittel mit Östrogen und eine beschädigte Probe können sie erhöhen.
 
 gamma_globulin:
@@ -182,8 +182,8 @@ ldh:
   brief: Ein allgemeines Zeichen für belastete Zellen.
   about: Fast alle Zellen enthalten dieses Enzym und geben es bei Schäden ab. Den Ort zeigt es nicht.
   low: Ein niedriger Wert bedeutet meist nichts.
-  high: Ein hoher Wert kann aus Muskeln, Leber, roten Blutkörperchen oder anderem Gewebe stammen und wird mit weiteren Werten gelesen.
-  factors: Eine beschädigte Probe erhöht ihn oft fälschlich. Auch harter Sport lässt ihn steigen.
+  high: Ein hoher Wert kann aus Muskeln, Leber, roten Blutkörperchen oder anderem Gewebe stammen und wird mit weiteren Werten beurteilt.
+  factors: Eine beschädigte Probe erhöht ihn oft fälschlich. Auch intensiver Sport lässt ihn steigen.
   remarks:
   - flag: high
     audience: child
@@ -226,7 +226,7 @@ lactate:
   brief: Steigt, wenn Ihren Zellen Sauerstoff fehlt.
   about: Zellen bilden Laktat, wenn der Sauerstoff für ihren Energiebedarf nicht reicht. Die Leber baut es ab.
   low: Ein niedriger Wert ist normal.
-  high: Nach hartem Sport ist ein hoher Wert zu erwarten. In Ruhe kann er an schwerem Infekt, schlechter Durchblutung oder der Leber liegen.
+  high: Nach intensivem Sport ist ein hoher Wert zu erwarten. In Ruhe kann er an schwerem Infekt, schlechter Durchblutung oder der Leber liegen.
   factors: Langes Stauen, eine spät gemessene Probe, Metformin und Asthmasprays können ihn erhöhen.
 
 ammonia:
@@ -271,7 +271,7 @@ base_excess:
   about: Sie zeigt, ob zu viele oder zu wenige Stoffe da sind, die Säure ausgleichen.
   low: Ein niedriger Wert bedeutet mehr Säure oder Verlust von Bikarbonat, etwa bei Durchfall, Ketonen oder schwächeren Nieren.
   high: Ein hoher Wert folgt oft auf Erbrechen oder entwässernde Mittel oder gleicht dauerhaft flache Atmung aus.
-  factors: Er wird aus pH-Wert und Kohlendioxid berechnet. Harter Sport senkt ihn kurz.
+  factors: Er wird aus pH-Wert und Kohlendioxid berechnet. Intensiver Sport senkt ihn kurz.
 
 ace:
   name: Angiotensin-Converting-Enzym (ACE)

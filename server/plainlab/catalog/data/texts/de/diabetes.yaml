@@ -2,7 +2,7 @@ glucose:
   name: Blutzucker (Glukose)
   brief: Zeigt Ihren Blutzucker zum Zeitpunkt des Tests.
   about: Glukose ist der wichtigste Brennstoff des Körpers. Das Hormon Insulin hält den Spiegel stabil.
-  low: Ein niedriger Wert kann auf langes Fasten, harten Sport oder Diabetesmittel folgen.
+  low: Ein niedriger Wert kann auf langes Fasten, intensiven Sport oder Diabetesmittel folgen. Bei Zittern, Schwitzen oder Verwirrtheit ist sofort Hilfe nötig.
   high: Ein hoher Wert kann an Essen oder Krankheit liegen. Bleibt er nüchtern hoch, kann er mit Diabetes oder einer Vorstufe zusammenhängen.
   factors: Essen, Stress und Kortison erhöhen ihn. Steht die Probe zu lange, sinkt er.
   remarks:
@@ -12,6 +12,9 @@ glucose:
   - flag: low
     audience: adult
     text: Alkohol auf leeren Magen kann ihn senken.
+  - flag: high
+    audience: child
+    text: Bei starkem Durst, häufigem Wasserlassen oder Gewichtsverlust braucht ein Kind noch am selben Tag ärztliche Hilfe.
 
 glucose_1h:
   name: Blutzucker nach 1 Stunde
@@ -29,7 +32,7 @@ glucose_2h:
   name: Blutzucker nach 2 Stunden
   brief: Zeigt, wie gut Ihr Blutzucker wieder sinkt.
   about: Er wird zwei Stunden nach einem Zuckergetränk oder einer Mahlzeit gemessen.
-  low: Ein niedriger Wert kann auf viel Insulin folgen und ist ohne Beschwerden oft harmlos.
+  low: Ein etwas niedriger Wert kann auf viel Insulin folgen und ist ohne Beschwerden oft harmlos.
   high: Bei hohem Wert wird Zucker langsam abgebaut. Das kann mit Diabetes oder einer Vorstufe zusammenhängen.
   factors: Krankheit, Kortison und sehr wenige Kohlenhydrate in den Tagen davor können ihn erhöhen.
   remarks:
@@ -68,7 +71,7 @@ fructosamine:
 insulin:
   name: Insulin
   brief: Das Hormon, das Zucker in die Zellen bringt.
-  about: Die Bauchspeicheldrüse gibt Insulin ab, um den Blutzucker zu senken. Man liest beide Werte zusammen.
+  about: Die Bauchspeicheldrüse gibt Insulin ab, um den Blutzucker zu senken. Man beurteilt beide Werte zusammen.
   low: Nüchtern ist ein niedriger Wert häufig. Bei hohem Zucker kann er auf zu geringe Bildung hinweisen.
   high: Ein hoher Wert heißt oft, dass der Körper für dieselbe Wirkung mehr Insulin braucht, etwa bei Übergewicht.
   factors: Essen erhöht ihn. Gespritztes Insulin und Biotin können das Ergebnis verändern.
@@ -113,7 +116,7 @@ beta_hydroxybutyrate:
   brief: Zeigt, ob Ihr Körper Fett als Brennstoff nutzt.
   about: Die Leber bildet dieses Keton aus Fett, wenn den Zellen Zucker fehlt.
   low: Bei normalem Essen ist ein niedriger Wert üblich.
-  high: Er steigt bei Fasten, Erbrechen oder wenig Kohlenhydraten. Bei Diabetes kann er einen Insulinmangel anzeigen, der sofort Hilfe braucht.
+  high: Er steigt bei Fasten, Erbrechen oder wenig Kohlenhydraten. Bei Diabetes kann er einen Insulinmangel anzeigen, bei dem sofort Hilfe nötig ist.
   factors: Langer Sport und manche Diabetestabletten erhöhen ihn, auch bei normalem Blutzucker.
 
 leptin:

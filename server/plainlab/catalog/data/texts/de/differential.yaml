@@ -4,7 +4,7 @@ neutrophils_percent:
   about: Neutrophile sind bei einem Infekt zuerst zur Stelle. Dies ist ihr Anteil an allen weißen Blutkörperchen.
   low: Ein niedriger Anteil ist bei Viren häufig oder wenn Lymphozyten überwiegen. Die Anzahl sagt mehr.
   high: Ein hoher Anteil begleitet oft bakterielle Infekte, Entzündungen oder körperliche Belastung.
-  factors: Harter Sport, Stress und Kortison können sie binnen Stunden erhöhen.
+  factors: Intensiver Sport, Stress und Kortison können sie binnen Stunden erhöhen.
   remarks:
   - flag: low
     audience: child
@@ -16,7 +16,7 @@ neutrophils_count:
   about: Neutrophile sind bei einem Infekt zuerst zur Stelle und fressen Keime.
   low: Eine niedrige Zahl kann an Viren, Medikamenten oder einer harmlosen Anlage liegen. Sehr niedrige Zahlen begünstigen Infekte.
   high: Eine hohe Zahl begleitet oft bakterielle Infekte, Entzündungen oder Verletzungen.
-  factors: Harter Sport, Stress und Kortison können sie binnen Stunden erhöhen.
+  factors: Intensiver Sport, Stress und Kortison können sie binnen Stunden erhöhen.
   remarks:
   - flag: high
     audience: adult
@@ -84,7 +84,7 @@ monocytes_percent:
   about: Monozyten beseitigen Keime und alte Zellen. Dies ist ihr Anteil an allen weißen Blutkörperchen.
   low: Ein niedriger Anteil allein bedeutet meist nichts.
   high: Ein leicht hoher Anteil ist häufig, wenn ein Infekt abklingt.
-  factors: Eine eben überstandene Krankheit, harter Sport und Kortison können sie verändern.
+  factors: Eine eben überstandene Krankheit, intensiver Sport und Kortison können sie verändern.
 
 monocytes_count:
   name: Monozyten, Anzahl
@@ -92,7 +92,7 @@ monocytes_count:
   about: Monozyten wandern ins Gewebe, beseitigen dort Keime und helfen beim Heilen.
   low: Eine niedrige Zahl ist selten wichtig, wenn die übrigen Blutzellen stimmen.
   high: Eine hohe Zahl passt oft zu einem abklingenden Infekt oder einer anhaltenden Entzündung.
-  factors: Eine eben überstandene Krankheit, harter Sport und Kortison können sie verändern.
+  factors: Eine eben überstandene Krankheit, intensiver Sport und Kortison können sie verändern.
 
 eosinophils_percent:
   name: Eosinophile, %
@@ -248,7 +248,7 @@ neutrophil_lymphocyte_ratio:
   about: Er ist ein grobes Zeichen für Entzündung oder körperlichen Stress und nennt keine Ursache.
   low: Ein niedriger Wert kommt oft bei Viren vor und bedeutet allein meist wenig.
   high: Ein hoher Wert begleitet oft Infekte, Entzündungen oder Verletzungen.
-  factors: Kortison und harter Sport erhöhen ihn.
+  factors: Kortison und intensiver Sport erhöhen ihn.
   remarks:
   - flag: low
     audience: child

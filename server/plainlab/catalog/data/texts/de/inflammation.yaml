@@ -16,7 +16,7 @@ hs_crp:
   about: Dieser feinere CRP-Test misst sehr kleine Mengen. Oft hilft er, das Herzrisiko einzuschätzen.
   low: Ein niedriger Wert ist günstig.
   high: Ein leichter, dauerhafter Anstieg geht mit höherem Herzrisiko einher. Ein starker kommt meist von Infekt oder Verletzung.
-  factors: Eine Erkältung, entzündetes Zahnfleisch, harter Sport und Übergewicht erhöhen ihn.
+  factors: Eine Erkältung, entzündetes Zahnfleisch, intensiver Sport und Übergewicht erhöhen ihn.
   remarks:
   - flag: high
     audience: adult
@@ -32,7 +32,7 @@ esr:
   remarks:
   - flag: high
     audience: older_adult
-    text: Im Alter steigt er auch bei guter Gesundheit.
+    text: Im Alter steigt er auch bei guter Gesundheit etwas.
   - flag: high
     audience: childbearing_age
     text: Periode, Schwangerschaft und Pille können ihn erhöhen.
@@ -63,7 +63,7 @@ interleukin_6:
   about: Abwehrzellen setzen es zu Beginn einer Entzündung frei. Es löst Fieber und die Bildung von CRP aus.
   low: Ein niedriger oder nicht messbarer Wert ist üblich.
   high: Ein hoher Wert begleitet Infekte, Verletzungen oder entzündliche Erkrankungen, ohne sie zu unterscheiden.
-  factors: Er ändert sich binnen Stunden. Harter Sport und Übergewicht erhöhen ihn.
+  factors: Er ändert sich binnen Stunden. Intensiver Sport und Übergewicht erhöhen ihn.
 
 antistreptolysin_o:
   name: Antistreptolysin O (ASL)

@@ -4,7 +4,7 @@ creatinine:
   about: Die Muskeln bilden ständig Kreatinin, und die Nieren filtern es heraus.
   low: Ein niedriger Wert spiegelt meist weniger Muskeln wider und ist selten bedenklich.
   high: Ein hoher Wert kann heißen, dass die Nieren langsamer filtern. Er kommt auch bei wenig Flüssigkeit oder vielen Muskeln vor.
-  factors: Fleisch, Kreatinpräparate, harter Sport und manche Schmerzmittel können ihn erhöhen.
+  factors: Fleisch, Kreatinpräparate, intensiver Sport und manche Schmerzmittel können ihn erhöhen.
   remarks:
   - flag: low
     audience: child
@@ -23,10 +23,10 @@ egfr:
   remarks:
   - flag: low
     audience: older_adult
-    text: Mit dem Alter lässt die Filterleistung allmählich nach.
+    text: Mit dem Alter lässt die Filterleistung allmählich nach. Einen starken Abfall erklärt das allein aber nicht.
   - flag: low
     audience: child
-    text: Kinder brauchen eine eigene Formel, die für Erwachsene kann täuschen.
+    text: Kinder brauchen eine eigene Formel. Die Formel für Erwachsene kann täuschen.
 
 egfr_cystatin_c:
   name: eGFR nach Cystatin C
@@ -38,7 +38,7 @@ egfr_cystatin_c:
   remarks:
   - flag: low
     audience: older_adult
-    text: Mit dem Alter lässt die Filterleistung allmählich nach.
+    text: Mit dem Alter lässt die Filterleistung allmählich nach. Einen starken Abfall erklärt das allein aber nicht.
 
 cystatin_c:
   name: Cystatin C
@@ -113,7 +113,7 @@ creatinine_clearance:
   remarks:
   - flag: low
     audience: older_adult
-    text: Mit dem Alter lässt die Filterleistung allmählich nach.
+    text: Mit dem Alter lässt die Filterleistung allmählich nach. Einen starken Abfall erklärt das allein aber nicht.
   - flag: high
     audience: childbearing_age
     text: In der Schwangerschaft steigt sie normalerweise.

@@ -4,7 +4,7 @@ alt:
   about: ALT arbeitet in den Leberzellen. Sind sie gereizt, gelangt mehr davon ins Blut.
   low: Ein niedriger Wert bedeutet meist nichts.
   high: Ein hoher Wert hängt oft mit Leberfett, Medikamenten oder Viren zusammen. Leichte Anstiege sind häufig und oft vorübergehend.
-  factors: Harter Sport, manche Schmerzmittel und pflanzliche Präparate können ihn erhöhen.
+  factors: Intensiver Sport, manche Schmerzmittel und pflanzliche Präparate können ihn erhöhen.
   remarks:
   - flag: high
     audience: adult
@@ -13,14 +13,14 @@ alt:
 ast:
   name: AST (GOT)
   brief: Ein Enzym aus Leber und Muskeln.
-  about: AST kommt in Leber, Muskeln und Herz vor. Meist liest man es zusammen mit ALT.
+  about: AST kommt in Leber, Muskeln und Herz vor. Meist beurteilt man es zusammen mit ALT.
   low: Ein niedriger Wert bedeutet meist nichts.
   high: Ein hoher Wert kann von der Leber oder beanspruchten Muskeln stammen. Ist auch ALT erhöht, spricht das eher für die Leber.
   factors: Hartes Training, manche Medikamente oder eine beschädigte Probe können ihn erhöhen.
   remarks:
   - flag: high
     audience: adult
-    text: Regelmäßiger Alkohol erhöht AST oft stärker als ALT.
+    text: Regelmäßiger Alkoholkonsum erhöht AST oft stärker als ALT.
   - flag: high
     audience: child
     text: Kleine Kinder haben meist etwas höhere Werte.
@@ -31,11 +31,11 @@ ast_alt_ratio:
   about: Er deutet an, warum AST oder ALT erhöht ist. Sind beide normal, bedeutet er wenig.
   low: Bei erhöhten Enzymen passt ein niedriger Wert oft zu Leberfett oder einem Virus.
   high: Bei erhöhten Enzymen kann ein hoher Wert mit den Muskeln oder länger bestehenden Leberveränderungen zusammenhängen.
-  factors: Harter Sport in den Tagen davor erhöht ihn.
+  factors: Intensiver Sport in den Tagen davor erhöht ihn.
   remarks:
   - flag: high
     audience: adult
-    text: Regelmäßiger Alkohol ist ein häufiger Grund für einen hohen Wert.
+    text: Regelmäßiger Alkoholkonsum ist ein häufiger Grund für einen hohen Wert.
 
 ggt:
   name: Gamma-GT
@@ -47,7 +47,7 @@ ggt:
   remarks:
   - flag: high
     audience: adult
-    text: Regelmäßiger Alkohol ist einer der häufigsten Gründe.
+    text: Regelmäßiger Alkoholkonsum ist einer der häufigsten Gründe.
 
 alkaline_phosphatase:
   name: Alkalische Phosphatase
@@ -59,7 +59,7 @@ alkaline_phosphatase:
   remarks:
   - flag: high
     audience: child
-    text: Im Wachstum sind bei Kindern und Jugendlichen viel höhere Werte normal.
+    text: Im Wachstum sind die Werte viel höher als bei Erwachsenen, daher gilt nur ein Bereich für das passende Alter.
   - flag: high
     audience: childbearing_age
     text: Später in der Schwangerschaft steigt er normalerweise.
@@ -70,7 +70,7 @@ total_bilirubin:
   about: Bilirubin entsteht beim Abbau alter roter Blutkörperchen. Die Leber gibt es in die Galle ab.
   low: Ein niedriger Wert ist unbedenklich.
   high: Ein leichter Anstieg ist oft eine harmlose Anlage, das Gilbert-Syndrom. Er kann auch an Leber, Gallenfluss oder schnellerem Blutabbau liegen.
-  factors: Fasten, Krankheit und harter Sport erhöhen ihn. Licht auf der Probe senkt ihn.
+  factors: Fasten, Krankheit und intensiver Sport erhöhen ihn. Licht auf der Probe senkt ihn.
   remarks:
   - flag: high
     audience: child
@@ -83,6 +83,10 @@ direct_bilirubin:
   low: Ein niedriger Wert, selbst null, ist normal.
   high: Ein hoher Wert kann heißen, dass Galle schlecht abfließt, etwa bei Gallensteinen oder gereizter Leber.
   factors: Manche Medikamente erhöhen ihn. Kleine Mengen sind schwer genau zu messen.
+  remarks:
+  - flag: high
+    audience: child
+    text: Bei einem Baby gehört ein hoher Wert rasch abgeklärt, besonders bei hellem Stuhl.
 
 indirect_bilirubin:
   name: Bilirubin indirekt
@@ -91,6 +95,10 @@ indirect_bilirubin:
   low: Ein niedriger Wert hat keine bekannte Bedeutung.
   high: Ein hoher Wert liegt oft am harmlosen Gilbert-Syndrom, seltener an schnellerem Abbau roter Blutkörperchen.
   factors: Ausgelassene Mahlzeiten, Infekte und große Blutergüsse können ihn erhöhen.
+  remarks:
+  - flag: high
+    audience: child
+    text: Bei Neugeborenen ist er oft hoch, wird nach Lebensstunden beurteilt und kann rasche Behandlung erfordern.
 
 cholinesterase:
   name: Cholinesterase
@@ -134,7 +142,7 @@ fib4_index:
   about: Er wird aus Alter, AST, ALT und Blutplättchen berechnet und dient nur als erste Einschätzung.
   low: Ein niedriger Wert macht eine fortgeschrittene Vernarbung unwahrscheinlich.
   high: Bei hohem Wert ist eine Vernarbung möglich, doch weitere Tests finden oft keine.
-  factors: Eine akute Krankheit, harter Sport oder wenige Blutplättchen aus anderem Grund können ihn erhöhen.
+  factors: Eine akute Krankheit, intensiver Sport oder wenige Blutplättchen aus anderem Grund können ihn erhöhen.
   remarks:
   - flag: high
     audience: older_adult

@@ -14,7 +14,7 @@ tsh:
     text: Im höheren Alter sind etwas höhere Werte häufig.
   - flag: high
     audience: child
-    text: Kinder haben meist etwas höhere Werte als Erwachsene.
+    text: Kinder haben etwas höhere Werte als Erwachsene. Bei einem Baby gehört ein hoher Wert rasch abgeklärt.
 
 free_t4:
   name: Freies T4 (fT4)
@@ -34,7 +34,7 @@ free_t3:
   about: Der Körper bildet T3 größtenteils aus T4. Es wirkt auf Puls, Wärme und Energieverbrauch.
   low: Ein niedriger Wert ist bei Krankheit oder strenger Diät häufig und kommt auch bei Unterfunktion vor.
   high: Ein hoher Wert hängt oft mit einer Überfunktion zusammen, vor allem bei niedrigem TSH.
-  factors: Medikamente mit T3 und Biotin können das Ergebnis erhöhen.
+  factors: Biotin und Medikamente mit T3 können das Ergebnis erhöhen.
   remarks:
   - flag: high
     audience: child
@@ -110,10 +110,10 @@ tsh_receptor_antibodies:
 
 thyroglobulin:
   name: Thyreoglobulin
-  brief: Ein Eiweiß, das nur Schilddrüsengewebe bildet.
+  brief: Ein Eiweiß, das nur im Schilddrüsengewebe entsteht.
   about: Es spiegelt die Menge an Schilddrüsengewebe wider und wird vor allem nach Operationen verfolgt.
   low: Nach Entfernung der Schilddrüse wird ein niedriger Wert erwartet. Auch Hormontabletten können ihn senken.
-  high: Ein hoher Wert ist bei vergrößerter oder entzündeter Schilddrüse oder Jodmangel häufig. Nach einer Entfernung kann ein Anstieg Schilddrüsengewebe anzeigen.
+  high: Ein hoher Wert ist bei vergrößerter oder entzündeter Schilddrüse oder Jodmangel häufig. Nach einer Entfernung kann ein Anstieg Schilddrüsengewebe anzeigen. Das gehört abgeklärt.
   factors: Antikörper können ihn zu niedrig erscheinen lassen. Hohes TSH oder eine Gewebeprobe erhöhen ihn.
 
 calcitonin:
@@ -121,7 +121,7 @@ calcitonin:
   brief: Ein Hormon aus besonderen Zellen Ihrer Schilddrüse.
   about: Es stammt aus den C-Zellen und wird meist bei Schilddrüsenknoten oder nach einer Operation gemessen.
   low: Ein niedriger oder nicht messbarer Wert ist normal.
-  high: Leichte Anstiege haben oft andere Gründe wie schwächere Nieren. Ein deutlicher Anstieg kann an wuchernden C-Zellen liegen und gehört abgeklärt.
+  high: Leichte Anstiege haben oft Gründe außerhalb der Schilddrüse, etwa schwächere Nieren. Ein deutlicher Anstieg kann an einer Vermehrung der C-Zellen liegen und gehört abgeklärt.
   factors: Magensäureblocker und Infekte können ihn erhöhen.
   remarks:
   - flag: high

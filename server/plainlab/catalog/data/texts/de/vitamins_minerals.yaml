@@ -57,7 +57,7 @@ folate:
     text: Vor und zu Beginn einer Schwangerschaft ist Folat besonders wichtig.
   - flag: low
     audience: adult
-    text: Regelmäßiger Alkohol senkt den Wert.
+    text: Regelmäßiger Alkoholkonsum senkt den Wert.
 
 rbc_folate:
   name: Folat in roten Blutkörperchen
@@ -78,7 +78,7 @@ methylmalonic_acid:
 vitamin_a:
   name: Vitamin A
   brief: Ein Vitamin für Augen, Haut und Abwehr.
-  about: Es stammt aus Leber, Eiern, Milch und orangem Gemüse und wird im Körper gespeichert.
+  about: Es stammt aus Leber, Eiern, Milch und orangefarbenem Gemüse und wird im Körper gespeichert.
   low: Ein niedriger Wert kann an Ernährung, schlechter Fettaufnahme oder Leberproblemen liegen.
   high: Ein hoher Wert kommt meist von Präparaten, manchmal von schwächeren Nieren.
   factors: Infekte senken ihn vorübergehend. Auch Licht auf der Probe senkt ihn.
@@ -177,7 +177,7 @@ phosphate:
   about: Phosphat baut mit Kalzium Knochen auf und hilft, Energie zu speichern. Die Nieren regeln den Spiegel.
   low: Ein niedriger Wert kann an wenig Vitamin D, überaktiven Nebenschilddrüsen oder Mangelernährung liegen.
   high: Ein hoher Wert hängt oft mit schwächeren Nieren zusammen, manchmal mit zu viel Vitamin D.
-  factors: Essen und Tageszeit verändern ihn. Eine beschädigte oder alte Probe misst zu hoch.
+  factors: Essen und Tageszeit verändern ihn. Eine beschädigte oder alte Probe ergibt zu hohe Werte.
   remarks:
   - flag: high
     audience: child
@@ -193,7 +193,7 @@ magnesium:
   remarks:
   - flag: low
     audience: adult
-    text: Regelmäßiger Alkohol kann den Wert senken.
+    text: Regelmäßiger Alkoholkonsum kann den Wert senken.
 
 zinc:
   name: Zink
@@ -206,7 +206,7 @@ zinc:
 copper:
   name: Kupfer
   brief: Ein Spurenelement für Blut und Nerven.
-  about: Kupfer hilft, Eisen zu nutzen, und hält Nerven gesund. Man liest es mit seinem Träger Coeruloplasmin.
+  about: Kupfer hilft, Eisen zu nutzen, und hält Nerven gesund. Man beurteilt es mit seinem Träger Coeruloplasmin.
   low: Ein niedriger Wert kann an schlechter Aufnahme, viel Zink oder selten an einer Erbkrankheit liegen.
   high: Ein hoher Wert begleitet meist Entzündungen, manchmal einen Gallenstau.
   factors: Infekte und Mittel mit Östrogen erhöhen ihn.
@@ -253,7 +253,7 @@ mercury:
 pth:
   name: Parathormon (PTH)
   brief: Das Hormon, das Ihr Kalzium stabil hält.
-  about: Die vier kleinen Nebenschilddrüsen am Hals heben damit das Kalzium an. Man liest beide Werte zusammen.
+  about: Die vier kleinen Nebenschilddrüsen am Hals heben damit das Kalzium an. Man beurteilt beide Werte zusammen.
   low: Ein niedriger Wert kann die normale Antwort auf hohes Kalzium sein oder auf eine Halsoperation oder sehr wenig Magnesium folgen.
   high: Ein hoher Wert ist oft eine Antwort auf wenig Vitamin D oder schwächere Nieren. Bei hohem Kalzium kann eine Drüse überaktiv sein.
   factors: Er schwankt über den Tag. Biotin kann ihn zu niedrig erscheinen lassen.

@@ -48,7 +48,7 @@ platelets:
   name: Platelets
   brief: Counts the cells that help stop bleeding.
   about: Platelets are tiny cell pieces that stick together to seal a wound.
-  low: A low count can relate to a virus, medicines, the immune system, the liver or the spleen.
+  low: A low count can relate to a virus, medicines, the immune system, the liver or the spleen. Very low counts make bleeding more likely.
   high: A high count is often a reaction to infection, inflammation or a lack of iron.
   factors: Platelets can clump in the tube, which makes the count look too low.
 
@@ -90,9 +90,9 @@ rdw_cv:
 
 rdw_sd:
   name: Red cell size spread (RDW-SD)
-  brief: Shows the gap between small and large red cells.
+  brief: Shows the size gap between small and large red cells.
   about: It measures the spread of red cell sizes directly, as a volume.
-  low: A low value alone usually means nothing. It is common when cells are small.
+  low: A low value alone usually means little. It is common when cells are small.
   high: A wide spread can relate to low vitamin B12, folate or iron, or to many young cells.
   factors: It can rise for a while after a transfusion or as anemia gets better.
 
@@ -114,7 +114,7 @@ pdw_percent:
 
 pdw_sd:
   name: Platelet size spread (PDW, fL)
-  brief: Shows the gap between small and large platelets.
+  brief: Shows the size gap between small and large platelets.
   about: It measures the spread of platelet sizes directly, as a volume.
   low: A low value means platelets of even size and is rarely important.
   high: A high value means a mix of sizes, as when platelets renew faster. Alone it says little.
@@ -180,7 +180,7 @@ reticulocyte_hemoglobin:
   name: Reticulocyte hemoglobin
   brief: Shows whether new red cells get enough iron.
   about: It measures hemoglobin in the youngest red cells, so it reflects the last few days.
-  low: A low value is often an early sign that too little iron is at hand.
+  low: A low value is often an early sign that too little iron is available.
   high: A high value usually matters little and can go with large red cells.
   factors: It responds to iron treatment within days. Some inherited traits keep it low.
 
@@ -194,7 +194,7 @@ immature_reticulocyte_fraction:
 
 nrbc_percent:
   name: Nucleated red cells, %
-  brief: Compares unripe red cells with white cells.
+  brief: Compares immature red cells with white cells.
   about: These red cells still have a nucleus and normally stay in the bone marrow. They are counted per hundred white cells.
   low: Finding none is the usual result.
   high: They can appear when the marrow is under strain, as with marked anemia, low oxygen or serious illness.
@@ -202,8 +202,8 @@ nrbc_percent:
 
 nrbc_count:
   name: Nucleated red cells, count
-  brief: Counts unripe red cells in your blood.
-  about: These red cells still have a nucleus and normally stay in the bone marrow until they ripen.
+  brief: Counts immature red cells in your blood.
+  about: These red cells still have a nucleus and normally stay in the bone marrow until they mature.
   low: Finding none is the usual result.
   high: They can appear when the marrow is under strain, as with marked anemia, low oxygen or serious illness.
   factors: They are normal in newborns and can appear after the spleen is removed.

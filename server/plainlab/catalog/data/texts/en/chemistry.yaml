@@ -206,7 +206,7 @@ pancreatic_amylase:
   brief: The starch enzyme that comes from your pancreas.
   about: This test leaves out amylase from saliva, so it reflects the pancreas more closely.
   low: A low level can mean the pancreas makes fewer enzymes, but alone it says little.
-  high: A high level can relate to an irritated pancreas or a blocked duct, above all with belly pain.
+  high: A high level can relate to an irritated pancreas or a blocked duct, especially with belly pain.
   factors: Slower kidneys and some medicines can raise it.
 
 lipase:
@@ -214,7 +214,7 @@ lipase:
   brief: A pancreas enzyme that helps you digest fat.
   about: The pancreas sends lipase into the gut. More enters the blood when the pancreas is irritated.
   low: A low level usually means little, and sometimes reflects a less active pancreas.
-  high: A large rise, above all with belly pain, can relate to an inflamed pancreas. Small rises have many other causes.
+  high: A large rise, especially with belly pain, can relate to an inflamed pancreas. Small rises have many other causes.
   factors: Slower kidneys, gut infections and some diabetes or weight-loss medicines can raise it.
   remarks:
   - flag: high

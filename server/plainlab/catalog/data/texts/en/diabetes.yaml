@@ -2,7 +2,7 @@ glucose:
   name: Glucose
   brief: Shows your blood sugar at the time of testing.
   about: Glucose is the body's main fuel. The hormone insulin keeps its level steady.
-  low: A low level can follow a long fast, hard exercise or diabetes medicines.
+  low: A low level can follow a long fast, hard exercise or diabetes medicines. With shaking, sweating or confusion, it needs urgent care.
   high: A high level can follow a meal or an illness. If it stays high when fasting, it can relate to prediabetes or diabetes.
   factors: Food, stress and steroid medicines raise it. It falls if the sample waits too long.
   remarks:
@@ -12,6 +12,9 @@ glucose:
   - flag: low
     audience: adult
     text: Alcohol on an empty stomach can lower it.
+  - flag: high
+    audience: child
+    text: With strong thirst, frequent urination or weight loss, a child needs a doctor the same day.
 
 glucose_1h:
   name: Glucose after 1 hour
@@ -29,7 +32,7 @@ glucose_2h:
   name: Glucose after 2 hours
   brief: Shows how well your blood sugar comes back down.
   about: It is measured two hours after a sweet test drink or a meal.
-  low: A low value can follow a strong release of insulin, and is often harmless without symptoms.
+  low: A slightly low value can follow a strong release of insulin, and is often harmless without symptoms.
   high: A high value means sugar is cleared slowly, which can relate to prediabetes or diabetes.
   factors: Illness, steroid medicines and eating very few carbs in the days before can raise it.
   remarks:

@@ -187,7 +187,7 @@ reactive_lymphocytes_percent:
   brief: Shows immune cells that are busy responding.
   about: Lymphocytes grow larger and change their look when they respond to a germ.
   low: None or a few is the usual result.
-  high: A higher share most often goes with a viral infection, such as mono.
+  high: A higher share most often goes with a viral infection, such as mononucleosis (mono).
   factors: They can stay raised for weeks after an illness, or appear with a reaction to a medicine.
 
 large_unstained_cells_percent:

@@ -2,7 +2,7 @@ crp:
   name: C-reactive protein (CRP)
   brief: Shows whether there is inflammation in your body.
   about: The liver makes CRP within hours when there is inflammation. It does not show where or why.
-  low: A low level is the usual result and speaks against strong inflammation.
+  low: A low level is the usual result and makes strong inflammation unlikely.
   high: A high level most often goes with an infection, an injury or an inflammatory condition.
   factors: Even a cold, a vaccination or surgery raises it. It falls within days of recovery.
   remarks:
@@ -32,7 +32,7 @@ esr:
   remarks:
   - flag: high
     audience: older_adult
-    text: It rises with age, even in good health.
+    text: It rises a little with age, even in good health.
   - flag: high
     audience: childbearing_age
     text: Periods, pregnancy and the pill can raise it.
@@ -60,7 +60,7 @@ procalcitonin:
 interleukin_6:
   name: Interleukin-6
   brief: An early messenger of inflammation.
-  about: Immune cells release it at the start of inflammation. It brings on fever and the making of CRP.
+  about: Immune cells release it at the start of inflammation. It brings on fever and tells the liver to make CRP.
   low: A low or undetectable level is usual.
   high: A high level goes with infection, injury or inflammatory conditions, and does not show which.
   factors: It changes within hours. Hard exercise and extra weight raise it.

@@ -40,7 +40,7 @@ transferrin_saturation:
   name: Transferrin saturation
   brief: Shows how full your iron carriers are.
   about: This is the share of the carrier protein transferrin that is loaded with iron.
-  low: A low value means little iron is at hand, often from low stores or inflammation.
+  low: A low value means little iron is available, often from low stores or inflammation.
   high: A high value can follow iron supplements or relate to iron build-up, which may run in families.
   factors: Meals and the time of day change it.
 
@@ -64,8 +64,8 @@ soluble_transferrin_receptor:
   name: Soluble transferrin receptor
   brief: Shows how much your cells need iron.
   about: Cells use this protein to take in iron, and make more when they run short.
-  low: A low level usually matters little. It can go with slow making of red cells.
-  high: A high level often relates to a lack of iron or fast making of red cells.
+  low: A low level usually matters little. It can go with slow red cell production.
+  high: A high level often relates to a lack of iron or fast red cell production.
   factors: Inflammation affects it less than ferritin. Living at high altitude raises it.
 
 haptoglobin:
@@ -81,5 +81,5 @@ erythropoietin:
   brief: The hormone that signals for new red cells.
   about: The kidneys release it to tell the bone marrow to make red blood cells.
   low: A low level can relate to weaker kidneys or to having many red cells already.
-  high: A high level is often the body's answer to anemia or low oxygen.
+  high: A high level is often the body's response to anemia or low oxygen.
   factors: High altitude, blood loss and EPO medicines raise it.

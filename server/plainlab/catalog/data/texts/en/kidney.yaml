@@ -23,7 +23,7 @@ egfr:
   remarks:
   - flag: low
     audience: older_adult
-    text: Filtering slows gradually with age.
+    text: Filtering slows gradually with age, but age alone does not explain a large drop.
   - flag: low
     audience: child
     text: Children need their own formula, so an adult estimate can mislead.
@@ -38,7 +38,7 @@ egfr_cystatin_c:
   remarks:
   - flag: low
     audience: older_adult
-    text: Filtering slows gradually with age.
+    text: Filtering slows gradually with age, but age alone does not explain a large drop.
 
 cystatin_c:
   name: Cystatin C
@@ -98,7 +98,7 @@ uric_acid:
   remarks:
   - flag: high
     audience: adult
-    text: Alcohol, above all beer, raises it.
+    text: Alcohol, especially beer, raises it.
   - flag: high
     audience: woman
     text: It often rises after menopause.
@@ -113,7 +113,7 @@ creatinine_clearance:
   remarks:
   - flag: low
     audience: older_adult
-    text: Filtering slows gradually with age.
+    text: Filtering slows gradually with age, but age alone does not explain a large drop.
   - flag: high
     audience: childbearing_age
     text: It normally rises in pregnancy.

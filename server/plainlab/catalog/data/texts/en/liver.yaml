@@ -59,7 +59,7 @@ alkaline_phosphatase:
   remarks:
   - flag: high
     audience: child
-    text: Growing bones make much higher levels normal in children and teens.
+    text: Growing bones give much higher levels than in adults, so only a range for the right age applies.
   - flag: high
     audience: childbearing_age
     text: It normally rises later in pregnancy.
@@ -83,6 +83,10 @@ direct_bilirubin:
   low: A low level, even zero, is normal.
   high: A high level can mean that bile drains slowly, as with gallstones or an irritated liver.
   factors: Some medicines raise it, and small amounts are hard to measure exactly.
+  remarks:
+  - flag: high
+    audience: child
+    text: In a baby, a high level needs prompt review, especially with pale stools.
 
 indirect_bilirubin:
   name: Indirect bilirubin
@@ -91,6 +95,10 @@ indirect_bilirubin:
   low: A low level has no known importance.
   high: A high level often comes from Gilbert's syndrome, a harmless trait, and less often from faster red cell breakdown.
   factors: Skipped meals, infections and large bruises can raise it.
+  remarks:
+  - flag: high
+    audience: child
+    text: Newborns often have high levels, which are judged by their age in hours and can need prompt care.
 
 cholinesterase:
   name: Cholinesterase
@@ -118,7 +126,7 @@ bile_acids:
   remarks:
   - flag: high
     audience: childbearing_age
-    text: In pregnancy, a high level needs prompt review, above all with itching.
+    text: In pregnancy, a high level needs prompt review, especially with itching.
 
 thymol_test:
   name: Thymol test

@@ -14,13 +14,13 @@ tsh:
     text: Slightly higher levels are common in later life.
   - flag: high
     audience: child
-    text: Children normally have somewhat higher levels than adults.
+    text: Children have somewhat higher levels than adults. In a baby, a high level needs prompt review.
 
 free_t4:
   name: Free T4
   brief: The main thyroid hormone, ready for use.
   about: T4 helps set how fast the body uses energy. The free part is what cells can take up.
-  low: A low level often relates to a slow thyroid, above all when TSH is high.
+  low: A low level often relates to a slow thyroid, especially when TSH is high.
   high: A high level often relates to an overactive or inflamed thyroid, or to thyroid medicine.
   factors: Thyroid tablets taken just before the test and biotin supplements can raise the result.
   remarks:
@@ -33,7 +33,7 @@ free_t3:
   brief: The active form of thyroid hormone.
   about: The body makes most T3 from T4. It acts on heart rate, warmth and energy use.
   low: A low level is common during illness or strict dieting, and can also go with a slow thyroid.
-  high: A high level often relates to an overactive thyroid, above all when TSH is low.
+  high: A high level often relates to an overactive thyroid, especially when TSH is low.
   factors: Medicines containing T3 and biotin supplements can raise the result.
   remarks:
   - flag: high
@@ -113,7 +113,7 @@ thyroglobulin:
   brief: A protein made only by thyroid tissue.
   about: It reflects how much thyroid tissue there is. It is mainly followed over time after thyroid surgery.
   low: A low level is expected after the thyroid is removed, and can follow thyroid hormone tablets.
-  high: A high level is common with an enlarged or inflamed thyroid or low iodine. After removal, a rise can mean that thyroid tissue is present.
+  high: A high level is common with an enlarged or inflamed thyroid or low iodine. After removal, a rise can mean that thyroid tissue is present. That needs a closer look.
   factors: Thyroglobulin antibodies can make it look low. A high TSH or a recent biopsy raises it.
 
 calcitonin:
@@ -121,7 +121,7 @@ calcitonin:
   brief: A hormone from special cells in your thyroid.
   about: It comes from the thyroid's C cells. It is mostly measured when checking a thyroid lump or after surgery.
   low: A low or undetectable level is normal.
-  high: Small rises often have other causes, such as weaker kidneys. A clear rise can relate to a growth of C cells and needs a closer look.
+  high: Small rises often have causes outside the thyroid, such as weaker kidneys. A clear rise can relate to a growth of C cells and needs a closer look.
   factors: Stomach acid blockers and infections can raise it.
   remarks:
   - flag: high

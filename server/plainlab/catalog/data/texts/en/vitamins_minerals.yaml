@@ -132,7 +132,7 @@ vitamin_e:
   brief: A vitamin that protects your cells.
   about: It comes from plant oils, nuts and seeds, and protects nerves and red cells from damage.
   low: A low level is uncommon and mostly relates to poor uptake of fat.
-  high: A high level usually comes from supplements or high blood fats. A large excess can make bleeding easier.
+  high: A high level usually comes from supplements or high blood fats. A large excess can make bleeding more likely.
   factors: It travels with blood fats, so cholesterol and recent meals affect it.
 
 vitamin_k:

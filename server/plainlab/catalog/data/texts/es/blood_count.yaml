@@ -48,7 +48,7 @@ platelets:
   name: Plaquetas
   brief: Cuenta las células que ayudan a frenar sangrados.
   about: Son pequeños fragmentos de células que se unen para cerrar una herida.
-  low: Un recuento bajo puede relacionarse con virus, fármacos, las defensas, el hígado o el bazo.
+  low: Un recuento bajo puede relacionarse con virus, fármacos, las defensas, el hígado o el bazo. Si es muy bajo, facilita los sangrados.
   high: Un recuento alto suele ser una reacción a infección, inflamación o falta de hierro.
   factors: Pueden agruparse en el tubo y dar un recuento falsamente bajo.
 
@@ -81,7 +81,7 @@ mchc:
   factors: Una muestra grasa, fría o dañada puede elevarla falsamente.
 
 rdw_cv:
-  name: Variación de glóbulos rojos (RDW-CV)
+  name: Amplitud de distribución eritrocitaria (RDW-CV)
   brief: Muestra cuánto difieren en tamaño sus glóbulos rojos.
   about: Expresa la variedad de tamaños como porcentaje del tamaño medio.
   low: Un valor bajo indica glóbulos muy parejos y no es preocupante.
@@ -89,10 +89,10 @@ rdw_cv:
   factors: Puede subir un tiempo tras una transfusión o al mejorar una anemia.
 
 rdw_sd:
-  name: Amplitud de glóbulos rojos (RDW-SD)
+  name: Amplitud de distribución eritrocitaria (RDW-SD)
   brief: Muestra la diferencia entre glóbulos rojos pequeños y grandes.
   about: Mide la variedad de tamaños de forma directa, como volumen.
-  low: Un valor bajo aislado no suele significar nada. Es común con glóbulos pequeños.
+  low: Un valor bajo aislado suele importar poco. Es común con glóbulos pequeños.
   high: Un valor alto puede relacionarse con poca vitamina B12, folato o hierro, o con muchos glóbulos jóvenes.
   factors: Puede subir un tiempo tras una transfusión o al mejorar una anemia.
 
@@ -105,7 +105,7 @@ mpv:
   factors: Se hinchan mientras la muestra espera en el tubo.
 
 pdw_percent:
-  name: Variación de plaquetas (PDW, %)
+  name: Amplitud de distribución plaquetaria (PDW, %)
   brief: Muestra cuánto difieren en tamaño sus plaquetas.
   about: Expresa la variedad de tamaños de las plaquetas como porcentaje.
   low: Un valor bajo indica plaquetas parejas y rara vez importa.
@@ -113,7 +113,7 @@ pdw_percent:
   factors: Depende del equipo del laboratorio y de cuánto esperó la muestra.
 
 pdw_sd:
-  name: Amplitud de plaquetas (PDW, fL)
+  name: Amplitud de distribución plaquetaria (PDW, fL)
   brief: Muestra la diferencia entre plaquetas pequeñas y grandes.
   about: Mide la variedad de tamaños de las plaquetas como volumen.
   low: Un valor bajo indica plaquetas parejas y rara vez importa.
@@ -242,7 +242,7 @@ hemoglobin_f:
 
 blood_smear:
   name: Frotis de sangre
-  brief: Una mirada a sus células sanguíneas al microscopio.
+  brief: Un examen de sus células sanguíneas al microscopio.
   about: Un especialista revisa el tamaño, la forma y la madurez de las células.
   low: Un resultado habitual indica que las células tienen el aspecto esperado.
   high: Las células inusuales pueden relacionarse con poco hierro o vitaminas, una infección o, menos a menudo, una afección de la sangre.

@@ -130,7 +130,7 @@ alpha2_globulin_percent:
   factors: Los corticoides y una muestra dañada pueden elevarlas.
 
 beta_globulin_percent:
-  name: Beta globulinas, %
+  name: Betaglobulinas, %
   brief: La proporción de proteínas que llevan hierro y grasa.
   about: Incluyen la transferrina, que lleva hierro, transportadores de grasa y algunas proteínas de defensa.
   low: Un resultado bajo puede relacionarse con mala nutrición, el hígado o pérdida de proteínas.
@@ -138,9 +138,9 @@ beta_globulin_percent:
   factors: Los estrógenos y una muestra dañada pueden elevarlas.
 
 gamma_globulin_percent:
-  name: Gamma globulinas, %
+  name: Gammaglobulinas, %
   brief: La proporción de anticuerpos entre sus proteínas.
-  about: Este grupo son sobre todo anticuerpos, que las defensas producen contra los gérmenes.
+  about: Este grupo lo forman sobre todo anticuerpos, que las defensas producen contra los gérmenes.
   low: Un resultado bajo puede relacionarse con menor producción de anticuerpos o pérdida de proteínas.
   high: Un resultado alto suele ir con infección o inflamación duraderas o problemas del hígado. Menos a menudo, unas células producen un solo anticuerpo en exceso.
   factors: Los fármacos que frenan las defensas las bajan y las infusiones de anticuerpos las suben.
@@ -162,7 +162,7 @@ alpha2_globulin:
   factors: Los corticoides y una muestra dañada pueden elevarlas.
 
 beta_globulin:
-  name: Beta globulinas
+  name: Betaglobulinas
   brief: La cantidad de proteínas que llevan hierro y grasa.
   about: Incluyen la transferrina, que lleva hierro, transportadores de grasa y algunas proteínas de defensa.
   low: Un resultado bajo puede relacionarse con mala nutrición, el hígado o pérdida de proteínas.
@@ -170,9 +170,9 @@ beta_globulin:
   factors: Los estrógenos y una muestra dañada pueden elevarlas.
 
 gamma_globulin:
-  name: Gamma globulinas
+  name: Gammaglobulinas
   brief: La cantidad de anticuerpos en su sangre.
-  about: Este grupo son sobre todo anticuerpos, que las defensas producen contra los gérmenes.
+  about: Este grupo lo forman sobre todo anticuerpos, que las defensas producen contra los gérmenes.
   low: Un resultado bajo puede relacionarse con menor producción de anticuerpos o pérdida de proteínas.
   high: Un resultado alto suele ir con infección o inflamación duraderas o problemas del hígado. Menos a menudo, unas células producen un solo anticuerpo en exceso.
   factors: Los fármacos que frenan las defensas las bajan y las infusiones de anticuerpos las suben.

@@ -2,7 +2,7 @@ glucose:
   name: Glucosa
   brief: Muestra su azúcar en sangre al hacer el análisis.
   about: Es el combustible principal del cuerpo. La hormona insulina mantiene estable su nivel.
-  low: Un nivel bajo puede deberse a ayuno largo, ejercicio intenso o fármacos para la diabetes.
+  low: Un nivel bajo puede deberse a ayuno largo, ejercicio intenso o fármacos para la diabetes. Con temblor, sudor o confusión, requiere atención urgente.
   high: Un nivel alto puede seguir a una comida o enfermedad. Si se repite en ayunas, puede relacionarse con prediabetes o diabetes.
   factors: La comida, el estrés y los corticoides la suben. Baja si la muestra espera demasiado.
   remarks:
@@ -12,6 +12,9 @@ glucose:
   - flag: low
     audience: adult
     text: El alcohol en ayunas puede bajarla.
+  - flag: high
+    audience: child
+    text: Con mucha sed, orina frecuente o pérdida de peso, un niño necesita atención médica el mismo día.
 
 glucose_1h:
   name: Glucosa a la hora
@@ -29,7 +32,7 @@ glucose_2h:
   name: Glucosa a las 2 horas
   brief: Muestra cómo vuelve a bajar su azúcar.
   about: Se mide dos horas después de una bebida dulce o una comida.
-  low: Un valor bajo puede seguir a una gran liberación de insulina y suele ser inofensivo sin síntomas.
+  low: Un valor algo bajo puede seguir a una gran liberación de insulina y suele ser inofensivo sin síntomas.
   high: Un valor alto indica que el azúcar baja despacio, lo que puede relacionarse con prediabetes o diabetes.
   factors: Pueden elevarla una enfermedad, los corticoides y comer muy pocos carbohidratos los días previos.
   remarks:

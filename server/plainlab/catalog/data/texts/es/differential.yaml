@@ -223,7 +223,7 @@ promyelocytes_percent:
   brief: Muestra glóbulos blancos muy jóvenes en la sangre.
   about: Son una etapa temprana de las defensas y normalmente solo están en la médula ósea.
   low: Lo habitual es no encontrar ninguno.
-  high: Pueden relacionarse con una infección grave o una afección de la médula, por lo que requieren revisión pronta.
+  high: Pueden relacionarse con una infección grave o una afección de la médula, por lo que requieren revisión médica sin demora.
   factors: Pueden aparecer con fármacos que estimulan los glóbulos blancos o tras la quimioterapia.
 
 blasts_percent:
@@ -231,14 +231,14 @@ blasts_percent:
   brief: Muestra las células sanguíneas más inmaduras.
   about: De los blastos nacen las células de la sangre. Normalmente se quedan en la médula ósea.
   low: Lo habitual es no encontrar ninguno.
-  high: Su presencia requiere revisión pronta. Puede relacionarse con una afección de la médula o, a veces, una infección grave.
+  high: Su presencia requiere revisión médica sin demora. Puede relacionarse con una afección de la médula o, a veces, una infección grave.
   factors: Los equipos pueden confundirlos con defensas activas, por eso se comprueban al microscopio.
 
 plasma_cells_percent:
   name: Células plasmáticas, %
   brief: Muestra células productoras de anticuerpos en la sangre.
   about: Producen anticuerpos y viven sobre todo en la médula ósea y los ganglios.
-  low: Lo habitual es no encontrar ninguno.
+  low: Lo habitual es no encontrar ninguna.
   high: Pueden verse unas pocas durante una infección. Si son muchas o persisten, pueden relacionarse con la médula.
   factors: Un virus o una vacuna recientes pueden hacerlas aparecer por poco tiempo.
 

@@ -32,7 +32,7 @@ esr:
   remarks:
   - flag: high
     audience: older_adult
-    text: Sube con la edad, incluso con buena salud.
+    text: Sube un poco con la edad, incluso con buena salud.
   - flag: high
     audience: childbearing_age
     text: La menstruación, el embarazo y la píldora pueden elevarla.
@@ -50,7 +50,7 @@ procalcitonin:
   brief: Ayuda a distinguir infecciones bacterianas de otras causas.
   about: El cuerpo la libera sobre todo ante bacterias y mucho menos ante virus.
   low: Un nivel bajo hace menos probable una infección bacteriana extendida, pero no descarta una inicial o local.
-  high: Un nivel alto puede relacionarse con una infección bacteriana que requiere atención pronta.
+  high: Un nivel alto puede relacionarse con una infección bacteriana que requiere atención médica sin demora.
   factors: Una operación, lesiones graves o una menor función renal pueden elevarla sin infección.
   remarks:
   - flag: high

@@ -18,12 +18,12 @@ egfr:
   brief: Estima a qué ritmo filtran sus riñones.
   about: Se calcula con la creatinina y datos como edad y sexo. Más alto suele ser mejor.
   low: Un valor bajo puede indicar un filtrado más lento. Puede ser pasajero, como con falta de líquido, por eso importa la evolución.
-  high: Un valor alto no suele preocupar. Tener poco músculo puede elevarlo.
+  high: Un valor alto no suele preocupar. Tener poco músculo puede hacerlo parecer más alto.
   factors: Mucho músculo, la carne o la creatina pueden hacerlo parecer más bajo.
   remarks:
   - flag: low
     audience: older_adult
-    text: El filtrado disminuye poco a poco con la edad.
+    text: El filtrado disminuye poco a poco con la edad, pero la edad sola no explica una gran bajada.
   - flag: low
     audience: child
     text: Los niños necesitan su propia fórmula; la de adultos puede confundir.
@@ -38,7 +38,7 @@ egfr_cystatin_c:
   remarks:
   - flag: low
     audience: older_adult
-    text: El filtrado disminuye poco a poco con la edad.
+    text: El filtrado disminuye poco a poco con la edad, pero la edad sola no explica una gran bajada.
 
 cystatin_c:
   name: Cistatina C
@@ -113,7 +113,7 @@ creatinine_clearance:
   remarks:
   - flag: low
     audience: older_adult
-    text: El filtrado disminuye poco a poco con la edad.
+    text: El filtrado disminuye poco a poco con la edad, pero la edad sola no explica una gran bajada.
   - flag: high
     audience: childbearing_age
     text: Es normal que suba en el embarazo.

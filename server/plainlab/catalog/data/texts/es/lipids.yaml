@@ -76,7 +76,7 @@ cholesterol_hdl_ratio:
   brief: Compara su colesterol total con el bueno.
   about: Divide el colesterol total entre el HDL y da una idea del riesgo cardíaco.
   low: Un índice bajo suele ser favorable.
-  high: Un índice alto indica que poco del colesterol es HDL, lo que se asocia a más riesgo cardíaco.
+  high: Un índice alto indica que solo una pequeña parte del colesterol es HDL, lo que se asocia a más riesgo cardíaco.
   factors: Cambia con la dieta, la actividad y los fármacos para el colesterol.
 
 ldl_hdl_ratio:

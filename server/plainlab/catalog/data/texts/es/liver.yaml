@@ -3,7 +3,7 @@ alt:
   brief: Una enzima que muestra sobrecarga del hígado.
   about: Trabaja dentro de las células del hígado. Pasa más a la sangre cuando se irritan.
   low: Un nivel bajo no suele significar nada.
-  high: Un nivel alto suele relacionarse con grasa en el hígado, fármacos o un virus. Las subidas pequeñas son comunes y suelen pasar.
+  high: Un nivel alto suele relacionarse con grasa en el hígado, fármacos o un virus. Las subidas pequeñas son comunes y a menudo pasajeras.
   factors: El ejercicio intenso, algunos analgésicos y los productos de hierbas pueden elevarla.
   remarks:
   - flag: high
@@ -20,7 +20,7 @@ ast:
   remarks:
   - flag: high
     audience: adult
-    text: El alcohol habitual suele elevar más la AST que la ALT.
+    text: El consumo habitual de alcohol suele elevar más la AST que la ALT.
   - flag: high
     audience: child
     text: Los niños pequeños suelen tener niveles algo más altos.
@@ -35,7 +35,7 @@ ast_alt_ratio:
   remarks:
   - flag: high
     audience: adult
-    text: El alcohol habitual es una causa común de un índice alto.
+    text: El consumo habitual de alcohol es una causa común de un índice alto.
 
 ggt:
   name: GGT
@@ -47,7 +47,7 @@ ggt:
   remarks:
   - flag: high
     audience: adult
-    text: El alcohol habitual es una de las causas más comunes.
+    text: El consumo habitual de alcohol es una de las causas más comunes.
 
 alkaline_phosphatase:
   name: Fosfatasa alcalina
@@ -59,7 +59,7 @@ alkaline_phosphatase:
   remarks:
   - flag: high
     audience: child
-    text: Por el crecimiento, en niños y adolescentes son normales niveles mucho más altos.
+    text: Por el crecimiento, los niveles son mucho más altos que en adultos, así que solo sirve un rango para su edad.
   - flag: high
     audience: childbearing_age
     text: Es normal que suba al avanzar el embarazo.
@@ -74,7 +74,7 @@ total_bilirubin:
   remarks:
   - flag: high
     audience: child
-    text: En recién nacidos suele estar alta; se valora según sus horas de vida y puede requerir atención pronta.
+    text: En recién nacidos suele estar alta; se valora según sus horas de vida y puede requerir atención médica sin demora.
 
 direct_bilirubin:
   name: Bilirrubina directa
@@ -83,6 +83,10 @@ direct_bilirubin:
   low: Un nivel bajo, incluso cero, es normal.
   high: Un nivel alto puede indicar que la bilis sale despacio, como con cálculos o un hígado irritado.
   factors: Algunos fármacos la elevan, y las cantidades pequeñas son difíciles de medir.
+  remarks:
+  - flag: high
+    audience: child
+    text: En un bebé, un nivel alto requiere revisión médica sin demora, sobre todo con heces pálidas.
 
 indirect_bilirubin:
   name: Bilirrubina indirecta
@@ -91,6 +95,10 @@ indirect_bilirubin:
   low: Un nivel bajo no tiene importancia conocida.
   high: Un nivel alto suele deberse al síndrome de Gilbert, un rasgo inofensivo, y menos a menudo a rotura de glóbulos rojos.
   factors: Saltarse comidas, las infecciones y los moretones grandes pueden elevarla.
+  remarks:
+  - flag: high
+    audience: child
+    text: En recién nacidos suele estar alta; se valora según sus horas de vida y puede requerir atención médica sin demora.
 
 cholinesterase:
   name: Colinesterasa
@@ -118,7 +126,7 @@ bile_acids:
   remarks:
   - flag: high
     audience: childbearing_age
-    text: En el embarazo, un nivel alto requiere revisión pronta, sobre todo con picor.
+    text: En el embarazo, un nivel alto requiere revisión médica sin demora, sobre todo con picor.
 
 thymol_test:
   name: Prueba del timol

@@ -14,7 +14,7 @@ tsh:
     text: Los niveles algo más altos son comunes a edades avanzadas.
   - flag: high
     audience: child
-    text: Los niños suelen tener niveles algo más altos que los adultos.
+    text: Los niños tienen niveles algo más altos que los adultos. En un bebé, un nivel alto requiere revisión médica sin demora.
 
 free_t4:
   name: T4 libre
@@ -22,7 +22,7 @@ free_t4:
   about: La T4 regula el ritmo al que el cuerpo gasta energía. La parte libre es la que usan las células.
   low: Un nivel bajo suele relacionarse con una tiroides lenta, sobre todo si la TSH está alta.
   high: Un nivel alto suele relacionarse con una tiroides muy activa o inflamada, o con su medicación.
-  factors: Tomar hormona tiroidea justo antes del análisis o biotina puede elevar el resultado.
+  factors: Tomar biotina, o la hormona tiroidea justo antes del análisis, puede elevar el resultado.
   remarks:
   - flag: low
     audience: childbearing_age
@@ -113,7 +113,7 @@ thyroglobulin:
   brief: Una proteína que solo produce el tejido tiroideo.
   about: Refleja cuánto tejido tiroideo hay. Se sigue sobre todo tras una operación de tiroides.
   low: Un nivel bajo es lo esperado tras extirpar la tiroides y puede deberse a tomar hormona tiroidea.
-  high: Un nivel alto es común con tiroides grande o inflamada o con poco yodo. Tras extirparla, un aumento puede indicar que hay tejido tiroideo.
+  high: Un nivel alto es común con tiroides grande o inflamada o con poco yodo. Tras extirparla, un aumento puede indicar que hay tejido tiroideo. Eso requiere estudio.
   factors: Sus anticuerpos pueden hacerla parecer baja. Una TSH alta o una biopsia reciente la elevan.
 
 calcitonin:
@@ -121,7 +121,7 @@ calcitonin:
   brief: Una hormona de células especiales de su tiroides.
   about: Procede de las células C de la tiroides. Se mide sobre todo al estudiar un nódulo o tras una operación.
   low: Un nivel bajo o indetectable es normal.
-  high: Las subidas pequeñas suelen tener otras causas, como menor función renal. Una subida clara puede deberse a un crecimiento de células C y requiere estudio.
+  high: Las subidas pequeñas suelen tener causas ajenas a la tiroides, como menor función renal. Una subida clara puede deberse a un crecimiento de células C y requiere estudio.
   factors: Los fármacos que reducen el ácido del estómago y las infecciones pueden elevarla.
   remarks:
   - flag: high

@@ -25,7 +25,7 @@ vitamin_b12:
   name: Vitamina B12
   brief: Una vitamina para sus nervios y glóbulos rojos.
   about: Viene de la carne, el pescado, los huevos y la leche. Sirve para formar sangre y cuidar los nervios.
-  low: Un nivel bajo suele deberse a comer pocos alimentos animales o a mala absorción.
+  low: Un nivel bajo suele deberse a comer pocos alimentos de origen animal o a mala absorción.
   high: Un nivel alto suele deberse a suplementos o inyecciones y, menos a menudo, al hígado, los riñones o la sangre.
   factors: El uso prolongado de metformina o de fármacos contra la acidez puede bajarla.
   remarks:
@@ -57,7 +57,7 @@ folate:
     text: El folato es muy importante antes del embarazo y en su inicio.
   - flag: low
     audience: adult
-    text: El alcohol habitual lo baja.
+    text: El consumo habitual de alcohol lo baja.
 
 rbc_folate:
   name: Folato en glóbulos rojos
@@ -101,7 +101,7 @@ vitamin_b1:
 
 vitamin_b2:
   name: Vitamina B2 (riboflavina)
-  brief: Una vitamina para la energía, piel y ojos.
+  brief: Una vitamina para la energía, la piel y los ojos.
   about: Viene de la leche, los huevos y la carne, y ayuda a actuar a otras vitaminas B.
   low: Un nivel bajo suele deberse a la dieta o a mala absorción, y a menudo faltan otras vitaminas B.
   high: Un nivel alto suele deberse a suplementos. El exceso sale por la orina.
@@ -117,7 +117,7 @@ vitamin_b6:
 
 vitamin_c:
   name: Vitamina C
-  brief: Una vitamina para la piel, encías y cicatrización.
+  brief: Una vitamina para la piel, las encías y la cicatrización.
   about: Viene de frutas y verduras, y ayuda a cerrar heridas y absorber hierro.
   low: Un nivel bajo suele deberse a comer poca fruta y verdura, o a una enfermedad.
   high: Un nivel alto suele deberse a suplementos. El exceso sale por la orina.
@@ -193,11 +193,11 @@ magnesium:
   remarks:
   - flag: low
     audience: adult
-    text: El alcohol habitual puede bajarlo.
+    text: El consumo habitual de alcohol puede bajarlo.
 
 zinc:
   name: Zinc
-  brief: Un mineral para las defensas, piel y gusto.
+  brief: Un mineral para las defensas, la piel y el gusto.
   about: Ayuda a cicatrizar y a crecer. Viene de la carne, el marisco, los frutos secos y las legumbres.
   low: Un nivel bajo puede relacionarse con la dieta, mala absorción o diarrea prolongada.
   high: Un nivel alto suele deberse a suplementos, que con el tiempo pueden bajar el cobre.
@@ -217,7 +217,7 @@ copper:
 
 selenium:
   name: Selenio
-  brief: Un mineral que apoya su tiroides y sus células.
+  brief: Un mineral para su tiroides y sus células.
   about: El cuerpo necesita muy poco para proteger las células y activar la hormona tiroidea.
   low: Un nivel bajo suele relacionarse con la dieta o con mala absorción.
   high: Un nivel alto suele deberse a suplementos o muchas nueces de Brasil. El exceso puede afectar al pelo, las uñas y los nervios.

@@ -32,7 +32,7 @@ esr:
   remarks:
   - flag: high
     audience: older_adult
-    text: С возрастом она растёт даже у здоровых людей.
+    text: С возрастом она немного растёт даже у здоровых людей.
   - flag: high
     audience: childbearing_age
     text: Её могут повысить менструация, беременность и противозачаточные таблетки.
