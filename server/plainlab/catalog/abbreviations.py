@@ -1,16 +1,34 @@
-"""Abbreviations that OCR read in the wrong script: Cyrillic "МСУ" for MCV, Latin "MHO" for МНО."""
+"""Shortened words ("Alk. Phosph."), and abbreviations that OCR read in the wrong script ("МСУ" for MCV)."""
 
 import re
 from functools import cache
 from itertools import product
+from math import prod
 
 from plainlab.catalog.analytes import list_analytes
 from plainlab.catalog.data_files import read_data_file
 
+MAX_EXPANDED_WORD_COUNT = 4
+MAX_EXPANSION_COUNT = 40
+_SHORTENED_WORD = re.compile(r"([^\W\d_]{2,})\.")
 _CYRILLIC_ABBREVIATION = re.compile(r"(?<![\w-])(?:[А-Я]{2,4}/|[А-Я]{3,5}|б[а-я]{3})(?![^\W\d])")
 _LOOKALIKE_ABBREVIATION = re.compile(r"\b[ABCEHKMOPTX]{2,4}[ABCEHKMOPTXr3]\b")
 _CYRILLIC_LOOKALIKES = str.maketrans("ABCEHKMOPTXr3", "АВСЕНКМОРТХГЭ")
 _LATIN_ABBREVIATION = re.compile(r"[A-Za-z]{3,5}")
+
+
+def list_expansions(name: str) -> list[str]:
+    """Return `name` with each word that ends in a point replaced by every alias word that starts like it."""
+    parts = _SHORTENED_WORD.split(name)
+    if len(parts) == 1 or len(name.split()) > MAX_EXPANDED_WORD_COUNT:
+        return []
+    options = [_list_completions(part.casefold()) if index % 2 else [part] for index, part in enumerate(parts)]
+    return [" ".join(words) for words in product(*options)] if prod(map(len, options)) <= MAX_EXPANSION_COUNT else []
+
+
+def _list_completions(prefix: str) -> list[str]:
+    _, alias_words = _load_aliases()
+    return [prefix] if prefix in alias_words else sorted(word for word in alias_words if word.startswith(prefix))
 
 
 def restore_abbreviations(name: str) -> str:

@@ -6,6 +6,7 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from functools import lru_cache, partial
 
+from plainlab.catalog.abbreviations import list_expansions
 from plainlab.catalog.alias_index import Alias, load_alias_index
 from plainlab.catalog.analytes import Analyte, list_analytes
 from plainlab.catalog.conversion import is_unit_expected
@@ -50,7 +51,9 @@ def match_analyte(
         return AnalyteMatch(analyte, is_exact=True)
     if analyte := _match_text(text, unit, specimen, partial(correct_name, is_ocr=is_ocr)):
         return AnalyteMatch(analyte, is_exact=False)
-    return None
+    expanded = (_match_text(expansion, unit, specimen, normalize_name) for expansion in list_expansions(text))
+    analytes = {analyte.code: analyte for analyte in expanded if analyte}
+    return AnalyteMatch(analytes.popitem()[1], is_exact=False) if len(analytes) == 1 else None
 
 
 def derive_analyte_code(printed_name: str, unit: str = "", specimen: Specimen | None = None) -> str:

@@ -15,7 +15,8 @@ substitutions:
   - ['^([muµk]?U)[l1|](?=/)', '\1I']
   - ['(?<=mm)[?°*’”®]$', '³']
   - ['(?<=73)(\s?[mм]t?)[?°*’”®]$', '\1²']
-  - ['^(?:[°o0]/[o0]|Yo|%o)$', '%']
+  - ['^(?:[°o0]/[o0]|Yo)$', '%']
+  - ['^%[oо0]$', '‰']
 
 # Each string is a set of lower-case characters that OCR confuses.
 similar_characters: [aа, bвьъ6, cс, eе, hн, kк, mм, oо0, pр, tт, xх×, yу, rг, nлпji, l1|!, uμи, dд, gq]

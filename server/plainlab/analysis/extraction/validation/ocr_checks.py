@@ -15,6 +15,7 @@ from plainlab.analysis.extraction.validation.content_checks import has_unread_nu
 from plainlab.analysis.printed import PrintedRange, PrintedRow
 from plainlab.catalog.analytes import get_analyte
 from plainlab.catalog.conversion import is_plausible
+from plainlab.enums import Specimen
 
 # A lost point or an extra digit moves a value by a factor of 10, which puts most values this far outside the range.
 FAR_OUTSIDE_FACTOR = 3
@@ -37,12 +38,12 @@ def is_decimal_point_lost(parsed: ParsedRow) -> bool:
 
 def is_value_doubtful(parsed: ParsedRow) -> bool:
     row, result = parsed.row, parsed.result
-    if _is_disputed(result.value.words) or _has_other_digits(result):
+    if result.kind is Kind.TEXT or _is_disputed(result.value.words) or _has_other_digits(result):
         return True
     if row.value is None:
-        is_known_word = result.kind is not Kind.TEXT and match_whole("qualitative", result.value.text) is not None
+        is_known_word = match_whole("qualitative", result.value.text) is not None
         analyte = get_analyte(row.analyte_code)
-        is_quantity = result.kind is Kind.INTERVAL and analyte is not None and analyte.specimen == "blood"
+        is_quantity = result.kind is Kind.INTERVAL and analyte is not None and analyte.specimen is Specimen.BLOOD
         return is_quantity or not (is_known_word or result.kind in (Kind.INTERVAL, Kind.FLAG, Kind.NUMBER))
     if not _is_abnormal(row):
         return False
@@ -83,7 +84,9 @@ def is_range_doubtful(parsed: ParsedRow) -> bool:
         return False
     if not row.ranges:
         return parsed.result.columns.has_role(Role.RANGE)
-    if _is_disputed(word for cell in reference.cells for word in cell.words if _is_bound_word(word, row)):
+    if reference.is_guessed or _is_disputed(
+        word for cell in reference.cells for word in cell.words if _is_bound_word(word, row)
+    ):
         return True
     has_unread_bound = any(has_unread_number(line) for line in reference.lines)
     return has_unread_bound or any(_has_misread_bound(printed, row) for printed in _list_normal_ranges(row))

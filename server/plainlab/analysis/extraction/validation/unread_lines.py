@@ -65,6 +65,7 @@ def _looks_like_result(line: Line, columns: Columns) -> bool:
     has_range = not kinds.isdisjoint(RANGE_KINDS)
     evidence_count = is_known_name(name, line.page.is_ocr) + has_range + (Kind.UNIT in kinds)
     # In a text layer an empty result cell is empty; OCR may have missed what was there.
+    has_value = has_value and (evidence_count > 1 or has_digit(line.text) or is_known_name(name, line.page.is_ocr))
     return (has_value and evidence_count >= 1) or (line.page.is_ocr and evidence_count >= 2)
 
 

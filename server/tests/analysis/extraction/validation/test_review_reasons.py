@@ -83,3 +83,8 @@ def test_abnormal_value_without_the_mark_that_others_have_needs_review():
 
 def test_two_ranges_without_labels_need_review():
     assert find_reason("Hemoglobin    13.1     g/dL      13-17    12-15", False) is RowReviewReason.UNCERTAIN_RANGE
+
+
+def test_range_whose_dash_ocr_misread_is_proposed_for_review():
+    row = parse_row(f"{HEADER}\nPotassium     4.1      mmol/L    3.5:5.1", is_ocr=True)
+    assert (str(row.ranges[0].high), row.review_reason) == ("5.1", RowReviewReason.UNCERTAIN_RANGE)

@@ -28,12 +28,12 @@ def separate_unit(name: str, unit: str) -> tuple[str, str]:
     return (match["name"], text) if is_unit else (name, "")
 
 
-def identify_test(name: str, unit: str, specimen: Specimen | None, is_text: bool, is_ocr: bool) -> PrintedRow:
+def identify_test(name: str, unit: str, specimen: Specimen | None, is_worded: bool, is_ocr: bool) -> PrintedRow:
     """Return a row that has only its name, code, unit and specimen. `specimen` is that of the section."""
     match = match_analyte(name, unit, specimen, is_ocr)
     if specimen in (None, Specimen.BLOOD):
         # "Glucose: negative" and "pH 6" come from a test strip, also where no heading says so.
-        is_strip = is_text and bool(match.analyte.unit) if match else not unit and (is_text or specimen is None)
+        is_strip = is_worded and bool(match.analyte.unit) if match else not unit and (is_worded or specimen is None)
         match = (match_analyte(name, unit, Specimen.URINE, is_ocr) or match) if is_strip else match
     elif match is None and unit and specimen is not Specimen.OTHER:
         # The section has ended without a heading if the test exists only for blood.

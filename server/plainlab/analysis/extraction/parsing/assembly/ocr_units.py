@@ -21,7 +21,7 @@ from plainlab.catalog.units import parse_unit
 from plainlab.enums import Specimen
 
 # A name such as "Lymphocytes" has a form for each of these; "" finds its usual form.
-_FORM_UNITS = ("", "%", "10^9/L", "/HPF")
+_FORM_UNITS = ("", "%", "10^9/L")
 # A bound of a normal range, as a share of the catalog's upper limit for seeing a doctor.
 MIN_LIMIT_SHARE = Decimal("0.002")
 MAX_LIMIT_SHARE = Decimal(2)

@@ -14,6 +14,7 @@ from plainlab.catalog.units import COUNT_PER_VOLUME, parse_unit
 
 # The other reading of "1,250" differs by three orders of magnitude; it must be closer by this many to win.
 MIN_MAGNITUDE_GAIN = 1.5
+MAX_YOUTH_AGE = 21
 
 
 def read_value(text: str, ranges: Sequence[LabelledRange], unit: str, analyte_code: str, separator: str) -> Decimal:
@@ -120,13 +121,16 @@ def _keep_first_general_range(ranges: list[PrintedRange]) -> list[PrintedRange]:
 
 
 def _trim_age_overlaps(ranges: list[PrintedRange]) -> list[PrintedRange]:
-    """In "18-60 years" and "60-90 years", 60 belongs to the second band."""
-    trimmed = []
-    for printed in ranges:
-        max_age = printed.max_age_years
-        for other in ranges:
-            start = other.min_age_years
-            if max_age and start and other.sex == printed.sex and (printed.min_age_years or 0) < start:
-                max_age = start if start < max_age <= start + 1 else max_age
-        trimmed.append(replace(printed, max_age_years=max_age))
-    return trimmed
+    return [_trim_ages(printed, [other for other in ranges if other.sex == printed.sex]) for printed in ranges]
+
+
+def _trim_ages(printed: PrintedRange, others: list[PrintedRange]) -> PrintedRange:
+    """In "18-60" and "60-90 years", 60 belongs to the second band. Beside "11-20 years", "Adults" starts at 21."""
+    min_age, max_age = printed.min_age_years, printed.max_age_years
+    for other in others:
+        other_min, other_max = other.min_age_years or 0, other.max_age_years
+        if max_age and (min_age or 0) < other_min < max_age <= other_min + 1:
+            max_age = other_min
+        if min_age and not max_age and other_max and other_min < min_age < other_max - 1 <= MAX_YOUTH_AGE:
+            min_age = other_max
+    return replace(printed, min_age_years=min_age, max_age_years=max_age)

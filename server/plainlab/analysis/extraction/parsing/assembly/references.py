@@ -21,6 +21,7 @@ MAX_CELL_GAP = 2
 _DASH = r"[-–—]"
 _FRAGMENT = re.compile(rf"{_DASH}?\s?{NUMBER}\s?{_DASH}?")
 _TWO_BOUNDS = re.compile(rf"([-+]?{NUMBER}) (?:{_DASH} )?([-+]?{NUMBER})")
+_MISREAD_INTERVAL = re.compile(r"\W*(\d+[.,]\d+|[1-9]\d*)\W+(\d+[.,]\d+|[1-9]\d*)\W*")
 _BROKEN_RANGE = re.compile(rf"(?<=\d)( ?{_DASH})\n(?=\d)|(?<=\d)\n(?={_DASH} ?\d)")
 
 
@@ -31,6 +32,8 @@ class Reference:
     ranges: tuple[LabelledRange, ...]
     # The cells that the lines were read from.
     cells: tuple[Cell, ...]
+    # True when the range is two numbers between which OCR did not read a dash.
+    is_guessed: bool = False
 
 
 def collect_reference(block: Block, result_index: int, name_parts: Sequence[Cell]) -> Reference:
@@ -52,6 +55,8 @@ def collect_reference(block: Block, result_index: int, name_parts: Sequence[Cell
             lines += [remark.text for remark in remarks]
             ranges += [labelled for labelled in remark_ranges if not ranges or labelled.condition.is_recognised]
             cells += remarks
+    if result.line.page.is_ocr and not ranges and len(lines) == 1 and (match := _MISREAD_INTERVAL.fullmatch(lines[0])):
+        return Reference(tuple(lines), split_ranges(f"{match[1]} - {match[2]}"), tuple(cells), is_guessed=True)
     return Reference(tuple(lines), tuple(ranges), tuple(cells))
 
 

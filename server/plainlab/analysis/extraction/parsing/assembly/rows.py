@@ -27,15 +27,16 @@ from plainlab.analysis.extraction.parsing.detection.results import Result
 from plainlab.analysis.extraction.parsing.layout.cells import Cell, merge_boxes
 from plainlab.analysis.extraction.parsing.syntax.bounds import find_bounds
 from plainlab.analysis.extraction.parsing.syntax.lab_flags import read_lab_flag
-from plainlab.analysis.extraction.parsing.syntax.text import fold_text
+from plainlab.analysis.extraction.parsing.syntax.text import fold_text, has_digit
 from plainlab.analysis.extraction.parsing.syntax.tokens import Kind
-from plainlab.analysis.extraction.parsing.vocabulary import find_category
+from plainlab.analysis.extraction.parsing.vocabulary import find_category, match_whole
 from plainlab.analysis.printed import LabFlag, PrintedRange, PrintedRow, SourceRegion
 from plainlab.catalog.abbreviations import restore_abbreviations
 from plainlab.catalog.unit_guessing import UnitGuess
 from plainlab.enums import Specimen
 
 _RANGE_LABEL = re.compile(r"^\D*:")
+_DIGIT_LOOKALIKES = str.maketrans("oOоОlIi", "0000111")
 _GRADE = re.compile(r"[1-4] ?\+")
 
 
@@ -92,9 +93,11 @@ def _build_row(
     unit = UnitGuess(unit_text, is_certain=True)
     if is_ocr and (unit_text or text_value is None):
         unit = restore_unit(name, unit_text, section.specimen, result, reference, style)
-    row = identify_test(name, unit.text, section.specimen, text_value is not None, is_ocr)
+    row = identify_test(name, unit.text, section.specimen, _is_strip_result(result, text_value), is_ocr)
     if text_value is None:
-        row = prefer_plausible_specimen(_add_value(row, result, reference, style.decimal_separator), reference)
+        row = _add_value(row, result, reference, style.decimal_separator)
+        # With OCR, an impossible number is more probably misread, and validation must see it.
+        row = row if is_ocr else prefer_plausible_specimen(row, reference)
     # A range's unit that OCR read the same way as the row's has the same repair.
     labelled_ranges = [replace(r, unit=row.unit) if r.unit == unit_text != row.unit else r for r in reference.ranges]
     ranges = read_ranges(labelled_ranges, row.value, row.unit, row.analyte_code, style.decimal_separator)
@@ -112,7 +115,7 @@ def _build_row(
 
 
 def _read_text_value(result: Result, reference: Reference) -> str | None:
-    if result.kind is Kind.LIMIT:
+    if result.kind is Kind.LIMIT or _read_misread_digits(result):
         return None
     if result.kind is not Kind.NUMBER:
         return result.value.text
@@ -122,8 +125,21 @@ def _read_text_value(result: Result, reference: Reference) -> str | None:
     return grade.group() if grade and not is_count else None
 
 
+def _read_misread_digits(result: Result) -> str | None:
+    """Return "0" for an "o" and "1" for an "l" that OCR read in the result column."""
+    digits = result.value.text.translate(_DIGIT_LOOKALIKES)
+    return digits if result.line.page.is_ocr and result.kind is Kind.TEXT and digits.isdecimal() else None
+
+
+def _is_strip_result(result: Result, text_value: str | None) -> bool:
+    """Tell whether the result or its expectation is a word or a grade, as on a urine test strip."""
+    is_expected_in_words = any(match_whole("qualitative", part.text) == "result" for part in result.references)
+    has_only_words = is_expected_in_words and not any(has_digit(part.text) for part in result.references)
+    return has_only_words or (text_value is not None and (result.kind is not Kind.TEXT or result.unit is None))
+
+
 def _add_value(row: PrintedRow, result: Result, reference: Reference, separator: str) -> PrintedRow:
-    text, comparator = fold_text(result.value.text), None
+    text, comparator = _read_misread_digits(result) or fold_text(result.value.text), None
     if result.kind is Kind.LIMIT:
         bounds = find_bounds(result.value.text)[0]
         text, comparator = bounds.low or bounds.high or "", bounds.comparator

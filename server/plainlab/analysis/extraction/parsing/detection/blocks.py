@@ -11,7 +11,7 @@ from plainlab.analysis.extraction.parsing.detection.tables import Table
 from plainlab.analysis.extraction.parsing.layout.cells import measure_pitch
 from plainlab.analysis.extraction.parsing.layout.columns import Columns, Role
 from plainlab.analysis.extraction.parsing.layout.lines import Line
-from plainlab.analysis.extraction.parsing.syntax.names import is_generic_name
+from plainlab.analysis.extraction.parsing.syntax.names import is_generic_name, is_known_name
 from plainlab.analysis.extraction.parsing.syntax.tokens import Kind
 from plainlab.analysis.extraction.parsing.vocabulary import match_whole
 from plainlab.catalog.matching import match_analyte
@@ -65,7 +65,11 @@ def find_blocks(tables: Sequence[Table]) -> list[Block]:
         skipped: list[Line] = []
         for index, line in enumerate(table.lines):
             is_in_table = is_open and _is_adjacent(table.lines[max(0, index - len(skipped) - 1) : index + 1], skipped)
-            block = _read_block(table, index, pending, is_in_table) or _read_second_unit(line, table, blocks, pending)
+            block = (
+                _read_block(table, index, pending, is_in_table)
+                or _read_second_unit(line, table, blocks, pending)
+                or _read_outside_columns(line, table, pending)
+            )
             if block:
                 blocks.append(block)
                 pending, skipped, is_open = block.following, [], True
@@ -114,6 +118,16 @@ def _read_second_unit(line: Line, table: Table, blocks: list[Block], preceding: 
     if results[0].unit.text == above.unit.text or not match_analyte(above.name.text, results[0].unit.text):
         return None
     return Block([replace(results[0], name=above.name)], line, preceding)
+
+
+def _read_outside_columns(line: Line, table: Table, preceding: list[Line]) -> Block | None:
+    """Read a complete row of a following table that has other columns and no header of its own."""
+    if len(line.cells) == 1 or table.columns == Columns() or table.columns.has_role(Role.PREVIOUS):
+        return None
+    results = read_results(line, Columns()) if is_known_name(line.cells[0].text, line.page.is_ocr) else []
+    if not results or not results[0].references or not (results[0].unit or results[0].kind is Kind.QUALITATIVE):
+        return None
+    return Block(results, line, preceding) if results[0].name and is_result(results[0], is_in_table=False) else None
 
 
 def _share_lines(block: Block | None, next_block: Block | None) -> None:

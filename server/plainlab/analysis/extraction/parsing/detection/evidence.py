@@ -16,6 +16,7 @@ MAX_NAME_WORD_COUNT = 14
 MAX_TRAILING_WORD_COUNT = 2
 MAX_TEXT_VALUE_WORD_COUNT = 6
 MAX_REFERENCE_WORD_COUNT = 5
+MIN_OCR_NAME_LENGTH = 4
 # In heights of the text.
 MAX_INDENT = 3
 _IDENTIFIER = re.compile(r"\d{8,}|0\d{3,}")
@@ -31,7 +32,7 @@ def is_certain(result: Result) -> bool:
     if has_range and result.unit is not None:
         return True
     is_named = _is_known(result) or is_generic_name(result.name.text)
-    return is_named and (has_range or result.unit is not None)
+    return is_named and (has_range or (result.unit is not None and not _is_ocr_noise(result)))
 
 
 def is_result(result: Result, is_in_table: bool) -> bool:
@@ -40,6 +41,8 @@ def is_result(result: Result, is_in_table: bool) -> bool:
         return False
     if is_certain(result):
         return True
+    if _is_ocr_noise(result):
+        return False
     is_in_columns = result.is_aligned and result.is_detached and _is_name_aligned(result)
     if result.kind is Kind.TEXT:
         return is_in_columns and is_in_table and _is_text_value(result)
@@ -88,6 +91,17 @@ def _is_excluded(result: Result) -> bool:
     is_complete = result.unit is not None and _has_range(result) and result.is_aligned and result.kind is Kind.NUMBER
     is_other = count_words(name) > MAX_NAME_WORD_COUNT or is_label(name) or is_range_label(name)
     return is_other and not is_generic_name(name) and not is_complete
+
+
+def _is_ocr_noise(result: Result) -> bool:
+    """Logos, stamps and stains are read as short words and digits, with no range and outside the columns."""
+    if not result.line.page.is_ocr or result.name is None or _has_range(result) or result.is_aligned:
+        return False
+    name = result.name.text
+    is_legible = _is_known(result) and (len(name) >= MIN_OCR_NAME_LENGTH or name.isupper()) and not name.islower()
+    has_legible_value = result.kind is not Kind.FLAG and not any(word.is_disputed for word in result.value.words)
+    has_unit = result.unit is not None and "/" in result.unit.text and _has_known_unit(result)
+    return not (has_unit or (is_legible and (has_legible_value or result.unit is not None)))
 
 
 def _is_field_label(cell: Cell, name: Cell) -> bool:

@@ -55,6 +55,9 @@ def _can_name(line: Line, result: Result) -> bool:
     cell = line.cells[0]
     if line.page is not result.line.page or cell.box.left > result.value.box.right:
         return False
+    # A line with a number of its own is a row that was not read.
+    if any(token.kind is Kind.NUMBER and token.text == token.cell.text for token in line.tokens[1:]):
+        return False
     if is_known_name(cell.text, line.page.is_ocr):
         return True
     kinds = {token.kind for token in line.tokens if token.cell is cell}

@@ -12,15 +12,17 @@ from plainlab.catalog.unit_repair import repair_unit
 
 MAX_UNIT_WORD_COUNT = 4
 _FRACTION = re.compile(r"(?!n/a$)\S*(?: \S+)?/ ?\S{1,10}", re.IGNORECASE)
-_PLACEHOLDER = re.compile(r"[-–—.]+")
+_FOOTNOTE_LETTER = re.compile(r"(?:^|\s)\([^\W\d]\)?$")
+_PLACEHOLDER = re.compile(r"[^\w%‰]+")
 
 
 def select_unit(tokens: list[Token], value: Token, columns: Columns, is_ocr: bool) -> list[Token]:
-    """Prefer a unit outside the range, and the one nearest after the value."""
+    """Prefer a unit that is no footnote mark such as "(k)", stands outside the range and is nearest after the value."""
 
-    def rank(token: Token) -> tuple[bool, bool]:
-        is_in_range = columns.get_role(token.box) in RANGE_ROLES or follows_range(token, tokens)
-        return is_in_range, token.box.left < value.box.left
+    def rank(token: Token) -> tuple[bool, bool, bool]:
+        role = columns.get_role(token.box)
+        is_mark = _FOOTNOTE_LETTER.search(token.cell.text[: token.end + 1]) is not None
+        return is_mark, role in RANGE_ROLES or follows_range(token, tokens), token.box.left < value.box.left
 
     candidates = [token for token in tokens if token.kind in (Kind.UNIT, Kind.TEXT, Kind.NUMBER, Kind.FLAG)]
     for token in sorted(candidates, key=rank):
@@ -45,8 +47,10 @@ def _is_whole_unit(tokens: list[Token], role: Role | None, is_ocr: bool) -> bool
     if len(text.split()) > MAX_UNIT_WORD_COUNT or _PLACEHOLDER.fullmatch(text):
         return False
     if any(token.kind not in (Kind.UNIT, Kind.TEXT, Kind.NUMBER) for token in tokens):
-        # OCR reads "%" and "l/l" as marks and letters.
-        return is_ocr and role is Role.UNIT and len(tokens) == 1 and tokens[0].text.islower()
+        # OCR reads an exponent or a slash as a mark: "X 10* / uL".
+        has_range = any(token.kind in RANGE_KINDS for token in tokens)
+        is_marked_unit = ("/" in text and tokens[0].kind is not Kind.FLAG) or text.islower()
+        return is_ocr and role is Role.UNIT and is_marked_unit and not has_range
     if role is Role.UNIT:
         return not find_terms("qualitative", text) and not is_condition(text)
     if role not in (None, Role.RESULT) or not (is_ocr or (count_words(text) and tokens[0].kind is not Kind.NUMBER)):
@@ -57,6 +61,8 @@ def _is_whole_unit(tokens: list[Token], role: Role | None, is_ocr: bool) -> bool
 def _is_damaged_unit(token: Token, tokens: list[Token], is_ocr: bool) -> bool:
     """Tell whether `token` is one unknown word right after the value, which is `tokens[0]`, or after a range."""
     if token.kind is not Kind.TEXT or " " in token.text or not ("/" in token.text or is_ocr) or token.text[-1] == ":":
+        return False
+    if _PLACEHOLDER.fullmatch(token.text):
         return False
     return any(_is_right_after(token, other) for other in tokens if other is tokens[0] or other.kind in RANGE_KINDS)
 

@@ -16,6 +16,7 @@ LETTERHEAD_HEIGHT = 0.3
 MAX_LAB_NAME_WORD_COUNT = 8
 MAX_SEX_DISTANCE = 16
 _DISTINCT_LETTERS = {Language.UK: "іїєґ", Language.RU: "ыэъё", Language.DE: "äöüß", Language.ES: "ñáéíóú"}
+_CYRILLIC = frozenset("абвгдежзийклмнопрстуфхцчшщьюя")
 _WORD = re.compile(rf"{LETTER}+")
 
 
@@ -24,9 +25,13 @@ def detect_language(texts: Sequence[str]) -> Language:
 
     def count_evidence(language: Language) -> int:
         letters, common_words = set(_DISTINCT_LETTERS.get(language, "")), _get_common_words(language)
-        return sum(count for word, count in word_counts.items() if word in common_words or letters.intersection(word))
+        is_cyrillic = language in (Language.RU, Language.UK)
+        return sum(
+            count * ((word in common_words or not letters.isdisjoint(word)) + (is_cyrillic and word[0] in _CYRILLIC))
+            for word, count in word_counts.items()
+        )
 
-    return max(Language, key=count_evidence)
+    return max((Language.EN, Language.ES, Language.DE, Language.RU, Language.UK), key=count_evidence)
 
 
 def find_lab_name(lines: Sequence[Line]) -> str | None:

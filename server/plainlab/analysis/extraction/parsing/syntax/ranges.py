@@ -8,7 +8,7 @@ from functools import lru_cache
 from plainlab.analysis.extraction.parsing.syntax.bounds import Bounds
 from plainlab.analysis.extraction.parsing.syntax.conditions import Condition, parse_condition
 from plainlab.analysis.extraction.parsing.syntax.text import TEXT_CACHE_SIZE, count_words, fold_text
-from plainlab.analysis.extraction.parsing.syntax.tokens import Kind, scan_text
+from plainlab.analysis.extraction.parsing.syntax.tokens import Kind, Span, scan_text
 from plainlab.enums import Sex
 
 _SEPARATOR = re.compile(r"[;|]|^\W*,\s|(?<=\))[,\s]")
@@ -54,7 +54,7 @@ def split_ranges(line: str) -> tuple[LabelledRange, ...]:
     expressions = []
     for span, following in zip(spans, [*spans[1:], None], strict=False):
         if span.bounds:
-            unit = following if following and following.kind is Kind.UNIT else None
+            unit = following if following and _is_range_unit(following, line) else None
             expressions.append((span.bounds, line[unit.start : unit.end] if unit else "", (unit or span).end))
     if not expressions:
         return ()
@@ -67,7 +67,9 @@ def split_ranges(line: str) -> tuple[LabelledRange, ...]:
             label_end = end + _find_label_end(line[end : expressions[index + 1][0].start], are_labels_after)
         label = f"{line[start : bounds.start]} {line[end:label_end]}".strip(_LABEL_EDGES)
         text = line[start:label_end].strip(" ;,-–")
-        label = label if count_words(label) else ""
+        # One letter after the only range is a speck of OCR or a footnote mark, not a sex.
+        is_mark = len(expressions) == 1 and are_labels_after and len(label) == 1 and label.islower()
+        label = label if count_words(label) and not is_mark else ""
         ranges.append(LabelledRange(text, bounds, unit_text.strip("()[] "), label, parse_condition(label)))
         start = label_end
     return tuple(ranges)
@@ -83,6 +85,12 @@ def _resolve_spanish_initials(ranges: list[LabelledRange]) -> list[LabelledRange
         else labelled
         for labelled in ranges
     ]
+
+
+def _is_range_unit(span: Span, line: str) -> bool:
+    """After a range, "h" or "(2 hr" starts a label more often than it is a unit."""
+    text = line[span.start : span.end]
+    return span.kind is Kind.UNIT and (len(text) > 1 or text in "%‰s") and text.count("(") == text.count(")")
 
 
 def _find_label_end(gap: str, are_labels_after: bool) -> int:

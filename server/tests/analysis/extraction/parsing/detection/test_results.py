@@ -133,3 +133,16 @@ def test_value_in_a_second_unit_under_a_row_takes_its_name():
                     5,3     mmol/L    3,9 - 5,6
     """)
     assert describe_rows(report) == ["Glucosa | 95 | mg/dL | 70..100", "Glucosa | 5.3 | mmol/L | 3.9..5.6"]
+
+
+def test_following_table_with_other_columns_is_read():
+    report = parse_text("""
+        Test       Result    Range       Units
+        Sodium     140       135-145     mmol/L
+        CRP                  <0.6 mg/L            (normal: up to 5)
+    """)
+    assert describe_rows(report) == [SODIUM, "CRP | <0.6 | mg/L | ..5"]
+
+
+def test_speck_that_ocr_read_as_a_short_name_gives_no_row():
+    assert describe_rows(parse_text("ne   12\n\nSodium   140   mmol/L   135-145", is_ocr=True)) == [SODIUM]
