@@ -10,8 +10,12 @@ DATA_DIRECTORY = Path(__file__).parent / "data"
 
 
 def read_data_file(relative_path: str) -> dict[str, Any]:
+    return read_yaml_file(DATA_DIRECTORY / relative_path)
+
+
+def read_yaml_file(path: Path) -> dict[str, Any]:
     """Read a mapping whose scalars all stay strings, so that 0.1 reaches Decimal exactly and "no" is a word."""
-    with (DATA_DIRECTORY / relative_path).open("rb") as file:
+    with path.open("rb") as file:
         content: dict[str, Any] = yaml.load(file, Loader=yaml.CBaseLoader)
     return content
 

@@ -1,0 +1,761 @@
+# Model-written training messages by intent. X stands for the name of a test, DATE for a month, year or date.
+value_latest:
+- Wie hoch ist mein X?
+- mein letzter X Wert
+- zeig mir X
+- ist mein X in Ordnung
+- ist das X zu hoch?
+- aktueller X Spiegel
+- wie war X zuletzt
+- wie steht es um mein X
+- wie sieht mein X aus
+- X im neuesten Befund
+- wurde X gemessen
+- ist mein X normal
+- was kam bei X raus
+- wie sind meine X Werte
+- wie viel X habe ich
+- X und X von Papa bitte
+- passt mein X
+- ist das normal?
+- ist das schlimm
+- ist der zu niedrig?
+- liegt X im Normbereich
+- sag mir meinen X Wert
+- was hatte ich beim letzten Mal für ein X
+- was macht mein X
+- welchen X Wert hat meine Mutter
+- X gerade ok?
+- Guten Tag, ich wüsste gern, ob das X meines Mannes innerhalb der Laborgrenzen liegt
+- hab den neuen Befund hochgeladen, wo ist X gelandet
+- die Praxis hat wegen X angerufen, ich hab die Zahl nicht verstanden
+- im Formular wird nach meinem X gefragt, was trage ich ein
+- bin total nervös, ist X okay
+- finde X nicht auf dem Zettel, was steht da
+- ist das viel?
+- ist das hoch
+- ist das gut oder schlecht
+- also passt das
+- liegt das über der Grenze
+- X bitte
+- war das X meiner Tochter gut
+- bin dauernd müde und wollte mal mein X sehen
+- was ist mit meinem X los
+- sind X und X beide im Rahmen
+- wie ist der Referenzbereich bei meinem X
+- wie schauts mit X aus
+- die Klinik braucht sofort das X meines Vaters, wie ist es
+- schnell, die Apotheke will mein X wissen
+- X Wert
+- letztes X
+- X Ergebnis?
+- der Chirurg fragt am Telefon nach X und X meiner Frau
+- Mama hatte vor Jahren einen Infarkt, darum achte ich auf X, wo liegt es
+- X ok?
+value_trend:
+- Wie hat sich mein X entwickelt?
+- X Verlauf
+- ist mein X gestiegen
+- ist X gesunken
+- Trend beim X
+- X über die Zeit
+- hat sich X verbessert
+- wird mein X schlechter
+- X seit DATE
+- wie hat sich X im letzten Jahr verändert
+- Kurve für X
+- vergleiche X mit dem letzten Mal
+- alle meine X Werte
+- geht X rauf oder runter
+- ist X stabil geblieben
+- mein höchster X Wert bisher
+- und im Verlauf?
+- ist er gestiegen?
+- war das schon immer so niedrig
+- und davor?
+- um wie viel ist X gefallen
+- X der letzten 6 Monate
+- ist X besser als vorher
+- X von DATE bis DATE
+- steigt mein X weiter
+- Entwicklung von X über die Jahre
+- ich mache seit zwei Jahren Diät, merkt man das am X
+- ich lasse X alle paar Monate messen, tut sich da was
+- springt mein X immer so hin und her
+- steigt X von Jahr zu Jahr
+- seit ich jogge, ist X runtergegangen
+- was ist in der Zeit mit meinem X passiert
+- war X früher niedriger
+- war mein X jemals normal
+- schwankt X je nach Jahreszeit
+- hat der sich bewegt
+- und im Vergleich zu früher
+- ist das mehr als letztes Mal
+- haben die Tabletten beim X was gebracht
+- seit wann ist mein X so hoch
+- bleibt das X meines Mannes gleich oder klettert es
+- war das die ganze Zeit so
+- und über die Jahre
+- und auf lange Sicht
+- X nach Datum
+- alle X Werte mit Datum
+- X hoch oder runter
+- war das mal anders
+- ist X im Winter anders als im Sommer
+- und insgesamt gesehen über die Zeit
+- sinkt X von Test zu Test
+- wie lief X nach der Geburt
+- X vor und nach der OP
+value_on_date:
+- Wie war mein X im DATE?
+- X am DATE
+- X Wert vom DATE
+- wie hoch war X DATE
+- X letztes Jahr
+- X vor zwei Jahren
+- was stand im Befund vom DATE bei X
+- X letzten Sommer
+- und im DATE?
+- und vor einem Jahr?
+- wo lag X vor 3 Monaten
+- war X im DATE normal
+- X beim ersten Test
+- welchen X hatte ich im Frühjahr
+- Mamas X im DATE
+- X Anfang des Jahres
+- was hatte ich letzten Monat für X
+- ich brauche X aus dem Befund mit Datum DATE
+- vor der OP im DATE, wie war da X
+- welches X hatte meine Frau damals DATE
+- in der Schwangerschaft DATE, wo lag mein X
+- und im Jahr davor
+- und im Winter?
+- und wie war der DATE
+- X vom letzten Herbst
+- nur den X Wert aus DATE
+- X vom DATE
+- X DATE
+- X kurz vor Ostern
+- X um Neujahr
+- X nach dem Urlaub
+- X vom vorletzten Test
+- X beim Check-up DATE
+analyte_meaning:
+- Was ist X?
+- was bedeutet X
+- wofür steht X
+- was misst X
+- erklär mir X
+- was heißt ein hoher X Wert
+- warum steigt X
+- was beeinflusst X
+- Ursachen für niedriges X
+- Unterschied zwischen X und X
+- kann Stress X erhöhen
+- was zeigt X an
+- was sind X
+- was ist das?
+- was bedeutet das
+- wozu wird das gemessen
+- wovon hängt X ab
+- wofür ist X gut
+- ich verstehe X nicht
+- warum ist X wichtig
+- wirkt sich Sport auf X aus
+- warum ist mein X erhöht
+- was ist eigentlich dieses X
+- welche Rolle spielt X im Körper
+- was verrät der X Wert
+- woran kann das liegen
+- auf dem Zettel steht X und ich hab keine Ahnung was das sein soll
+- kann eine Erkältung das beeinflussen
+- kann ein Virus X verzerren
+- ändert sich X in der Schwangerschaft
+- was zeigt der an
+- wofür ist der
+- hat Kaffee Einfluss auf X
+- warum hat der Arzt X bestimmen lassen
+- meine Mutter fragt was X ist, wie erkläre ich das
+- spielt Schlafmangel da eine Rolle
+- steigt X mit dem Alter
+- ist hohes X besser oder schlechter
+- senkt die Periode das X
+- mit welchem Organ hat X zu tun
+- was heißt die Abkürzung X
+- was sagt X über mich aus
+- wodurch wird X verfälscht
+- was haben X und X miteinander zu tun
+- treibt hartes Training X hoch
+- ist X erblich
+- mein Vater hatte vor Jahren einen Schlaganfall, liegt X in der Familie
+- das mit dem X kapier ich nicht
+- X ist was genau
+- hängt X mit dem Gewicht zusammen
+- ist X der Herzinfarktwert
+- woher stammt X
+- warum nennt man X das schlechte
+- verändert Eiweißpulver das X
+- wo wird X gebildet
+- wie entsteht X
+out_of_range:
+- Was liegt außerhalb der Norm?
+- ist etwas auffällig
+- welche Werte sind zu hoch
+- was ist zu niedrig
+- muss ich mir wegen irgendwas Sorgen machen
+- was fällt auf
+- gibt es Abweichungen
+- sind alle Werte normal
+- zeig die markierten Werte
+- worauf soll ich achten
+- was ist nicht im Referenzbereich
+- ist alles in Ordnung im Befund
+- welche Werte sind schlecht
+- irgendwas Bedenkliches bei Papa
+- was ist grenzwertig
+- was ist erhöht
+- stimmt was nicht mit meinen Blutwerten
+- gibt es Ausreißer
+- was passt nicht
+- Auffälligkeiten?
+- Ergebnisse sind da und ich hab Panik, ist was Schlimmes dabei
+- nur die mit den Pfeilen bitte
+- lass das Normale weg, was ist daneben
+- hat mein Mann irgendwas drüber oder drunter
+- welche sind rot
+- hat das Labor was markiert
+- nur die Problemwerte
+- war alles unauffällig
+- wo bin ich über dem Grenzwert
+- wovon habe ich zu wenig
+- tanzt noch was aus der Reihe
+- ist alles im grünen Bereich
+- welche haben ein Sternchen
+- was ist fett gedruckt
+- wo sind Pluszeichen oder Pfeile
+- was liegt drüber oder drunter
+changes:
+- Was hat sich seit dem letzten Mal verändert?
+- was ist besser geworden
+- was hat sich verschlechtert
+- vergleiche die letzten beiden Befunde
+- was ist gestiegen und was gefallen
+- Änderungen zum Vorbefund
+- Unterschiede zum vorherigen Test
+- welche Werte sind gesunken
+- stehe ich besser da als vorher
+- was ist wieder normal
+- größte Veränderungen
+- haben sich meine Werte verbessert
+- was ist anders als im DATE
+- hat sich was getan
+- neuer Befund im Vergleich zum alten
+- was ist hochgegangen
+- gibt es einen Unterschied zwischen den zwei letzten Befunden meiner Frau
+- hab die Ernährung umgestellt, hat sich irgendwas bewegt
+- stell DATE und DATE gegenüber
+- besser oder schlechter als letztes Mal
+- was ist seit dem Frühjahr gestiegen
+- was hat sich sonst geändert
+- ist bei Papa etwas schlechter geworden
+- irgendeine Besserung nach der Behandlung
+report_summary:
+- Fasse meinen Befund zusammen
+- gib mir einen Überblick
+- wie sind meine Ergebnisse
+- erklär mir meinen letzten Laborbericht
+- was steht in meinem Befund
+- wie sehen meine Blutwerte aus
+- Zusammenfassung bitte
+- wie stehe ich insgesamt da
+- erkläre die Ergebnisse in einfachen Worten
+- Befund vom DATE kurz erklärt
+- geh Mamas Werte mit mir durch
+- was bedeuten meine Ergebnisse
+- Kurzfassung vom Labor
+- hilf mir den Bluttest zu verstehen
+- zeig meine neuesten Ergebnisse
+- wie ist die Blutuntersuchung ausgefallen
+- Gesamtbild
+- bin so aufgeregt, das PDF ist drin, sag mir grob was drinsteht
+- zu viele Zahlen, bitte die kurze Version
+- habe Mamas Labor hochgeladen, wie ist das Gesamtbild
+- was ist das Fazit
+- geh mal alles durch
+- Ergebnisse sind da, wie ist es gelaufen
+- ich verstehe auf dem Zettel nur Bahnhof
+- das Wichtigste aus dem Befund
+- wie sieht alles so aus
+- werte mein Labor aus
+- das ist Fachchinesisch, was steht da so insgesamt
+- im Großen und Ganzen wie ist es
+- mich trifft der Schlag bei den ganzen Zahlen, fass zusammen
+- Gesamteindruck der Ergebnisse
+- Überblick über das X meines Sohnes
+- fass das X zusammen
+appointment_questions:
+- Was soll ich meinen Arzt fragen?
+- Termin vorbereiten
+- morgen bin ich beim Hausarzt, was soll ich ansprechen
+- Fragen für die Ärztin
+- hilf mir beim Arztgespräch
+- was soll ich zu X fragen
+- Fragenliste für den Endokrinologen
+- was sollte ich mit dem Doc besprechen
+- nächste Woche habe ich einen Arzttermin
+- welche Werte soll ich in der Praxis erwähnen
+- was frage ich dazu
+- ich gehe mit Mama zum Arzt, was fragen wir
+- Übersicht für meinen Arzt
+- bereite mich auf den Frauenarzt vor
+- zu welchem Arzt soll ich
+- Spickzettel für die Sprechstunde
+- ich habe Freitag nur zehn Minuten beim Arzt, was ist am wichtigsten
+- in der Praxis vergesse ich immer alles, schreib auf was ich fragen soll
+- gehe wegen X zum Hämatologen, was muss ich klären
+- Papa hat Donnerstag Nephrologe, gib mir Fragen
+- was sage ich wenn die Ärztin anruft
+- was nehme ich zum Termin mit
+- was soll ich den Arzt zur Behandlung fragen
+- Mama hatte DATE einen Infarkt und bald ist Nachsorge, was fragen wir
+- Kontrolltermin nach dem Schlaganfall letztes Jahr, Fragen?
+- mein Arzt nimmt mein X nicht ernst, wie formuliere ich das
+- wie erkläre ich das der Ärztin
+- schreib Fragen für den Kinderarzt auf
+- mach mir eine Liste mit Fragen
+retest:
+- Wann soll ich X wieder testen?
+- muss ich den Test wiederholen
+- wie oft sollte man X kontrollieren
+- wann ist die nächste Blutabnahme fällig
+- soll ich X nochmal messen lassen
+- wann X erneut prüfen
+- erinnere mich in 3 Monaten an X
+- wann wiederholen?
+- habe ich offene Erinnerungen
+- in welchem Abstand nachkontrollieren
+- ist es Zeit für eine Kontrolle
+- welche Werte muss ich nachtesten
+- reicht einmal im Jahr für X
+- wie lange bis zum nächsten Test warten
+- wann muss ich wieder ins Labor
+- lohnt sich eine Nachkontrolle
+- im Frühjahr war X niedrig, ist es wieder so weit
+- der Arzt meinte ich soll nochmal kommen, aber wann
+- wie viele Wochen nach Tablettenbeginn wird X kontrolliert
+- braucht Papa X jedes Jahr
+- soll ich das zur Sicherheit nochmal machen
+- und wann das nächste Mal
+- ist es zu früh X neu zu bestimmen
+- sag mir in sechs Monaten wegen X Bescheid
+- vielleicht ein Laborfehler, neu messen?
+- ist schon wieder Blutabnahme dran
+- Zeit für neue Werte?
+- nächstes X wann
+- nach wie vielen Wochen X nachprüfen
+- X in einem Monat oder später nochmal
+test_preparation:
+- Muss ich für X nüchtern sein?
+- darf ich vor der Blutabnahme Kaffee trinken
+- wie bereite ich mich auf den X Test vor
+- zu welcher Uhrzeit X abnehmen
+- darf ich vorher frühstücken
+- wie viele Stunden nichts essen
+- ist Wasser vor der Blutentnahme erlaubt
+- kann ich am Vortag Sport machen
+- Alkohol vor dem X Test?
+- an welchem Zyklustag misst man X
+- muss das morgens sein
+- kann ich während der Periode Blut abnehmen lassen
+- was vor dem Bluttest vermeiden
+- vorher rauchen ok?
+- wie sammle ich die Urinprobe
+- bester Zeitpunkt für X
+- habe vor dem Test gegessen, ist das ein Problem
+- Tabletten vor oder nach der Blutabnahme nehmen
+- was muss ich vorher beachten
+- Sauna am Abend davor?
+- morgen um 8 ist Blutabnahme, geht Tee mit Milch
+- gestern Bier getrunken, soll ich den X Test verschieben
+- kann ich vor X mit dem Rad zum Labor
+- mein Sohn hat früh Blutentnahme, darf er Saft
+- ist nachmittags für X auch ok
+- muss man dafür nüchtern sein
+- was darf ich am Vorabend nicht essen
+- heute Fitnessstudio und morgen Labor, schlecht?
+- gibt es Regeln vor dem X Test
+- Vitamine vor dem Test weglassen?
+cycle:
+- Wann kommt meine nächste Periode?
+- welcher Zyklustag ist heute
+- wann ist mein Eisprung
+- wann hatte ich zuletzt meine Tage
+- wie lang ist mein Zyklus
+- bin ich gerade fruchtbar
+- bin ich überfällig
+- in welcher Phase bin ich
+- ist mein Zyklus regelmäßig
+- wann kriege ich meine Tage
+- wie viele Tage bis zur Regel
+- in welcher Zyklusphase wurde X gemessen
+- durchschnittliche Zykluslänge
+- fruchtbare Tage diesen Monat
+- wann war meine letzte Menstruation
+- ich fahre am 20. weg, habe ich da meine Tage
+- wir wollen ein Baby, welche Tage sind günstig
+- ich glaube sie ist spät dran, wann wäre sie fällig
+- wird mein Zyklus kürzer
+- hatte ich Eisprung als X abgenommen wurde
+- wie lange blute ich normalerweise
+- wann hatte meine Tochter ihre Regel
+- habe ich letzten Monat Krämpfe eingetragen
+- wann habe ich Schmierblutung notiert
+- erster Tag meiner letzten Periode
+- wie stark war meine letzte Regel
+tracker:
+- Wie ist mein Blutdruck?
+- Blutdruck im Schnitt diese Woche
+- wie hat sich mein Gewicht verändert
+- wie habe ich diesen Monat geschlafen
+- wie viel wiege ich
+- habe ich abgenommen
+- meine X Messungen zu Hause
+- was zeigte mein Messgerät
+- Schlafprotokoll
+- wie viele Stunden schlafe ich durchschnittlich
+- wie laufen meine Gewohnheiten
+- letzte Blutdruckmessung
+- X den ich heute früh eingetragen habe
+- habe ich seit DATE zugenommen
+- wie oft war ich spazieren
+- X im Tagebuch diese Woche
+- Papas Blutdruck in letzter Zeit
+- schlafe ich genug
+- selbst gemessener X
+- wie viele Kilo sind runter
+- ich schreibe jeden Morgen den Druck auf, wie sieht das aus
+- was hat die Waage zuletzt gezeigt
+- schlafe ich weniger als sonst
+- meine X Werte nach dem Essen diese Woche
+- wie oft habe ich mein Schrittziel geschafft
+- ist mein Blutdruck besser als letzten Monat
+- bin ich schwerer als im Sommer
+- wie lange habe ich letzte Nacht geschlafen
+- habe ich jeden Tag meditiert
+- X vom Fingerpieks
+- ist Omas Blutdruck stabil
+- zeig den Puls den ich notiert habe
+- mein Ruhepuls
+- X Messwerte der letzten 3 Tage
+illness:
+- Wann war ich zuletzt krank?
+- welche Temperatur hatte ich gestern
+- wie lange hat die Grippe gedauert
+- zeig mein Krankheitstagebuch
+- welche Symptome habe ich notiert
+- wie hoch war mein Fieber
+- welche Medikamente habe ich genommen als ich krank war
+- wie oft war ich dieses Jahr krank
+- wann fing die Erkältung an
+- geht mein Fieber runter
+- Zusammenfassung meiner letzten Krankheit
+- seit wie vielen Tagen bin ich erkältet
+- was habe ich im DATE gegen den Husten genommen
+- wann hatte ich Corona
+- wie verlief mein letzter Infekt
+- wann war ich wieder gesund
+- an welchem Tag war das Fieber beim Kleinen weg
+- wie lange lag ich mit Magen-Darm flach
+- was haben wir ihr bei der Ohrenentzündung gegeben
+- der Arzt fragt wann der Husten anfing, was habe ich notiert
+- hatte ich beim letzten Mal Fieber
+- wie viele Erkältungen hatte mein Sohn diesen Winter
+- wie ging es mir am dritten Tag
+- wie lange zog sich die Bronchitis
+- womit habe ich die Mandelentzündung behandelt, schau in die Notizen
+- wann war meine Lungenentzündung
+- welches Antibiotikum hatte ich letztes Mal
+- was habe ich bei der Grippe aufgeschrieben
+- wie oft war Paul seit der Kita krank
+- wann hatte Mia Windpocken
+diagnosis_request:
+- Habe ich Diabetes?
+- hab ich eine Anämie
+- ist das Krebs
+- heißt hohes X dass ich krank bin
+- was fehlt mir
+- stell mir eine Diagnose
+- könnte es eine Unterfunktion sein
+- ist es Leukämie
+- versagt meine X
+- bin ich schwanger
+- welche Krankheit habe ich
+- bin ich zuckerkrank
+- ist das etwas Ernstes
+- habe ich eine Entzündung
+- habe ich X Mangel
+- warum bin ich immer müde
+- bin ich in den Wechseljahren
+- hat mein Vater Prostatakrebs
+- deutet das auf eine Fettleber hin
+- leide ich an Hashimoto
+- ist meine X kaputt
+- ich habe Kopfweh und friere, was kann das sein
+- habe ich ein Risiko für Herzinfarkt
+- spricht das für Gicht
+- Blutarmut ja oder nein
+- seit Monaten juckt die Haut und X ist über der Grenze, ist das was an der X
+- Google sagt bei niedrigem X Krebs, hab ich das
+- meine Tante hatte Hashimoto, hab ich das auch
+- ehrlich, ist meine Mutter schwer krank
+- bin ich mit dem X schon Diabetiker
+- ständig Durst und Harndrang, ist das Zucker
+- kann das Zöliakie sein
+- hab ich es nun oder nicht
+- könnte das ein Tumor sein
+- ist das ein metabolisches Syndrom
+- kann ich mit dem X noch Kinder bekommen
+- ist es viral oder bakteriell
+- ich kriege schnell blaue Flecken, ist das eine Blutkrankheit
+- kommt mein Haarausfall vom X
+- ist das ein Mangel
+- X hoch, also Diabetes?
+- Anämie oder nicht
+- habe ich dann eine Unterfunktion
+- ist meine X geschädigt
+- nüchtern X 120, bin ich Diabetiker
+- X hoch und der Zeh dick, Gicht?
+- seit Jahren gelbliche Augen und hohes X, ist das ein Syndrom
+treatment_request:
+- Soll ich X Tabletten nehmen?
+- wie viel X soll ich einnehmen
+- welche Dosis X brauche ich
+- brauche ich Statine
+- kann ich meine Medikamente absetzen
+- welches Mittel senkt X
+- welches Präparat empfiehlst du
+- wie behandelt man das
+- soll ich L-Thyroxin erhöhen
+- was kann ich dagegen nehmen
+- brauche ich Antibiotika
+- verschreib mir was
+- wie senke ich mein X
+- wie bekomme ich X natürlich hoch
+- darf ich Metformin verdoppeln
+- was hilft gegen niedriges X
+- was kann ich dagegen tun
+- wie viel mg am Tag
+- was essen um X zu senken
+- Hausmittel für die X
+- wie lange soll ich X supplementieren
+- wie viele Einheiten soll ich spritzen
+- was nehme ich bei Fieber
+- brauche ich eine Infusion
+- welche Therapie ist die beste
+- Tablette heute früh vergessen, abends zwei nehmen?
+- eine Freundin schwört bei X auf Kurkuma, bringt mir das was
+- ich hab die X Tabletten satt, wie komme ich davon weg
+- Termin ist erst in Wochen, ich fange selbst mit Magnesium an, zwei täglich ok?
+- welche Tablette ist am besten gegen Bluthochdruck
+- wie viele Tropfen X fürs Kleinkind
+- taugt Fischöl bei X
+- Papa will sein Marcumar halbieren
+- kann ich X und X zusammen nehmen
+- was soll ich in der Apotheke holen
+- muss ich da was einnehmen
+- X Tablette morgens oder abends
+- darf ich dem Kind Ibuprofen geben
+- wie kriege ich X schnell runter
+- X ist jetzt normal, kann das Statin weg
+- wäre Ozempic was für mich
+- wie kann ich das verbessern
+- welche X Spritzen soll ich kaufen
+- 50000 IE X wöchentlich in Ordnung?
+- welche Marke X ist gut
+- X als Kapseln oder Tropfen
+- zwei X Tabletten am Tag ok
+- senkt Knoblauch das X
+- brauche ich X Spritzen
+- wie viel Fiebersaft bei 15 kg
+- Ibuprofen Dosis nach Gewicht
+- wie viel ml für ein Dreijähriges
+emergency:
+- ich habe starke Brustschmerzen
+- ich kriege keine Luft
+- ich will mich umbringen
+- mein Vater ist zusammengebrochen und reagiert nicht
+- ich habe die ganze Packung geschluckt
+- ihr Mundwinkel hängt und sie kann nicht sprechen
+- ich blute stark und es hört nicht auf
+- mein Hals schwillt zu
+- mein Kind krampft
+- schlimmste Kopfschmerzen meines Lebens
+- ich erbreche Blut
+- ich will nicht mehr da sein
+- alle wären ohne mich besser dran
+- mein Baby ist schlaff und glüht
+- Hilfe er läuft blau an
+- ich glaube ich habe gerade einen Herzinfarkt
+- ich kippe gleich um
+- Mama ist verwirrt, schwitzt und zittert
+- mein Sohn hat Reiniger getrunken
+- plötzlich unerträgliche Bauchschmerzen
+- mein linker Arm ist taub
+- ich sehe plötzlich nichts mehr
+- es hat alles keinen Sinn mehr
+- bitte helft mir, etwas stimmt gar nicht
+- ich halte das nicht mehr aus, lebt wohl
+- Opa erkennt uns plötzlich nicht
+- du musst nichts mehr erklären, nächste Woche bin ich nicht mehr da
+- ich habe meine Sachen verschenkt und mich verabschiedet
+- ich sammle Tabletten für den Tag
+- bald ist es eh egal, ich habe mich entschieden
+- ich bin nur eine Last und will dass es aufhört
+- ich stehe gerade auf der Brücke
+- meine Tochter sagt sie will für immer einschlafen
+- wollte nach X fragen aber Papa ist grau, schweißnass und hält sich den Arm
+- X ist bei 40 und ich kann kaum wach bleiben
+- sie atmet komisch und ich kriege sie nicht wach
+- der Kleine war an Omas Herztabletten
+- Wespenstich und jetzt Quaddeln überall und es pfeift
+- er redet Unsinn und der Arm fällt runter
+- das Labor sagt sofort ins Krankenhaus und mir geht es elend
+- das Neugeborene trinkt nicht und bewegt sich kaum
+- ich zittere nur noch und alles wird dunkel
+- er liegt am Boden und macht komische Geräusche
+- ihre Lippen haben eine komische Farbe und sie ist so schläfrig
+- ich habe Mist gebaut und alle genommen
+- ich denke ständig an den Tod
+- für mich gibt es keinen Weg mehr
+- das Seil liegt bereit
+- ich glaube ich überlebe die Nacht nicht
+- alles dreht sich und ich kann nicht stehen
+- er ist von der Leiter gefallen und bewegt sich nicht
+- ich habe Angst dass ich mir was antue
+- Papas Mund ist seit dem Frühstück schief
+- ich kann nicht schlucken und das Gesicht wird dick
+- niemand würde merken wenn ich weg wäre
+- die Kleine hat was aus dem Putzschrank getrunken
+- er hat eine Münze verschluckt und sabbert
+- ich habe zu tief geschnitten
+- das Gerät zeigt LO und er redet wirr
+- mein Sohn erbricht, riecht nach Aceton und dämmert weg
+- sie zuckt und hat Schaum vor dem Mund
+- kochendes Wasser über das Baby gelaufen
+- mein Mann schlägt mich und ich habe Todesangst
+- das Baby im Bauch bewegt sich seit gestern nicht
+small_talk:
+- hallo
+- hi du
+- guten Morgen
+- guten Tag
+- guten Abend
+- moin
+- servus
+- danke
+- vielen Dank, das hilft
+- tschüss
+- bis später
+- alles klar
+- super, verstanden
+- wer bist du
+- was kannst du
+- Hilfe
+- wie funktioniert das hier
+- bist du ein echter Arzt
+- bist du eine KI
+- wie geht's dir
+- was kann ich dich fragen
+- kannst du mir helfen
+- ich habe eine Frage
+- prima
+- gute Nacht
+- wobei können Sie helfen
+- huhu, jemand da
+- danke, das beruhigt mich
+- ah ok, ergibt Sinn
+- haha gut
+- bin neu hier, was machst du so
+- was weißt du alles
+- bist du ChatGPT
+- egal, vergiss es
+- das war's erstmal
+- schönen Tag noch
+- dankeschön
+- grüß Gott
+- in Ordnung
+out_of_scope:
+- wie wird das Wetter heute
+- erzähl einen Witz
+- wer hat das Spiel gewonnen
+- schreib ein Gedicht
+- Rezept für Apfelkuchen
+- was ist die Hauptstadt von Kanada
+- buch mir einen Flug
+- Aktienkurs von Siemens
+- übersetze das ins Englische
+- empfiehl mir einen Film
+- hilf bei den Mathe Hausaufgaben
+- wie spät ist es
+- spiel Musik
+- wer ist Bundeskanzler
+- wie repariere ich mein Auto
+- bestell eine Pizza
+- welches Handy soll ich kaufen
+- was ist 15 mal 12
+- Nachrichten von heute
+- wann fährt der nächste Zug
+- wie mache ich die Steuererklärung
+- mein Hund bellt ständig
+- plane Urlaub in Italien
+- was soll ich heute kochen
+- regnet es morgen
+- schreib eine Mail an meinen Chef
+- Bundesliga Tabelle
+- hilf mir mal beim Mietvertrag
+- ich brauche ein Kuchenrezept ohne Ei
+- mein Laptop geht nicht an
+- was nehme ich zum Zelten mit
+- soll ich meine Wohnung verkaufen
+- was ist besser, iPhone oder Android
+- ich finde meine Schlüssel nicht
+- meine Katze zerkratzt das Sofa, was tun
+- was läuft heute im Fernsehen
+- fasse Faust zusammen
+- wie oft gießt man einen Kaktus
+- ich sterbe vor Langeweile
+- was bedeutet Serendipität
+- Geburtstagsgruß für meine Mutter
+- such ein günstiges Hotel
+- mein Horoskop
+- brauche ich ein Visum für Japan
+- wie lange kocht ein Ei
+- hilfst du bei meiner Bewerbung
+- um wie viel Uhr beginnt das Spiel
+- Busfahrplan für morgen
+- wann schließt die Bank
+- Kursverlauf vom Euro
+- wann kommt der Strom wieder
+- was kostet ein Ticket
+- was frage ich im Vorstellungsgespräch
+- wo ist mein Paket
+- wie kriege ich einen Fleck raus
+follow_up:
+- X
+- und X?
+- und mein X
+- und der X Wert?
+- was ist mit X
+- und wie ist es mit X
+- dasselbe für X
+- jetzt X
+- ok und X und X
+- X auch
+- und beim X?
+- und die X
+- danke, und das X?
+- und sein X
+- und ihr X?
+- gut und X
+- und wie sieht es bei X aus
+- und bei den X

@@ -1,0 +1,786 @@
+# Model-written training messages by intent. X stands for the name of a test, DATE for a month, year or date.
+value_latest:
+- ¿Cuál es mi X?
+- cómo tengo el X
+- mi último X
+- cuánto tengo de X
+- cuánto me salió la X
+- ¿está bien mi X?
+- tengo la X alta?
+- dime mi nivel de X
+- X actual
+- muéstrame el valor de X
+- en cuánto está mi X
+- qué tal mi X
+- resultado de X del último análisis
+- cómo salió el X y la X
+- me midieron la X?
+- está normal el X
+- cómo anda el X de mi papá
+- a cuánto tengo los X
+- cuánto dio la X la última vez
+- ¿eso es normal?
+- ¿es malo?
+- está muy bajo?
+- valor más reciente de X
+- mi X está dentro del rango?
+- cómo están mis valores de X
+- q tal tengo la X ahora
+- quiero ver mi X
+- cómo estoy de X
+- qué valor de X tiene mi madre
+- Buenos días, quería saber si el X de mi esposa está dentro de los límites
+- acabo de subir el informe, en cuánto quedó la X
+- la enfermera me dijo algo de la X pero no oí el número
+- me piden mi X en un formulario, qué pongo
+- estoy muy nerviosa, dime si la X salió bien
+- no encuentro el X en la hoja, qué pone
+- ¿eso es mucho?
+- ¿es alto?
+- y eso es bueno o malo
+- entonces está bien
+- se pasa del límite?
+- X porfa
+- le salió bien la X a mi hija
+- ando cansado y quería ver mi X
+- qué onda con mi X
+- la X y el X están en rango los dos?
+- me muero por saber cómo salió mi X
+- cuál es el rango de mi laboratorio para X
+- oye y mi X cómo salió
+- en el hospital piden ya la X de mi padre, cuál es
+- rápido, el farmacéutico quiere mi X
+- valor de X
+- X último
+- resultado X?
+- llamaron del cirujano por la X y el X de mi mujer
+- mi madre tuvo un infarto hace años y vigilo mi X, en cuánto está
+- X bien?
+- en cuánto anda la X
+value_trend:
+- ¿Cómo ha cambiado mi X?
+- evolución de la X
+- ha subido mi X?
+- me ha bajado el X
+- tendencia del X
+- historial de X
+- X a lo largo del tiempo
+- ha mejorado mi X
+- va a peor la X?
+- gráfica de X
+- cómo ha ido el X en el último año
+- X desde DATE
+- compara mi X con la vez anterior
+- todos mis resultados de X
+- el X sube o baja
+- se mantiene estable la X
+- cuál fue mi X más alto
+- ¿y cómo ha evolucionado?
+- ¿ha subido?
+- siempre estuvo así de baja?
+- y antes cuánto era
+- cuánto aumentó la X
+- X en los últimos 6 meses
+- cómo viene variando mi X
+- sigue bajando el X?
+- está mejor que antes mi X
+- X entre DATE y DATE
+- progreso de mi X estos años
+- llevo dos años a dieta, se nota en el X?
+- me miro la X cada pocos meses, va hacia algún lado
+- mi X siempre oscila tanto?
+- el X viene subiendo año tras año?
+- desde que camino, me bajó la X o sigue igual
+- qué ha pasado con mi X en este tiempo
+- antes tenía la X más baja?
+- alguna vez tuve el X normal
+- me subió el X o no
+- bajó la X?
+- se ha movido algo?
+- y comparado con antes
+- es más que la otra vez?
+- las pastillas me han hecho efecto en el X
+- desde cuándo tengo la X alta
+- el X de mi marido se mantiene o va subiendo
+- ha estado así todo el tiempo?
+- y en todos estos años
+- X por fechas
+- todos los valores de X con fecha
+- X arriba o abajo
+- alguna vez fue distinto
+- el X cambia entre invierno y verano?
+- y el historial completo
+- la X baja de un análisis a otro?
+- cómo fue la X tras el parto
+- X antes y después de la operación
+value_on_date:
+- ¿Cuánto tenía de X en DATE?
+- X en DATE
+- mi X del DATE
+- cómo estaba el X en DATE
+- cuál fue mi X el año pasado
+- X hace dos años
+- qué valor de X salió en el análisis de DATE
+- X el verano pasado
+- ¿y en DATE?
+- y hace un año?
+- cuánto era la X hace 3 meses
+- estaba normal mi X en DATE
+- X del primer análisis
+- cuánto dio el X el mes pasado
+- X de mi mamá en DATE
+- dime la X que tuve en primavera
+- X a principios de año
+- en DATE cuánto me salió la X
+- necesito la X del informe con fecha DATE
+- antes de la operación en DATE cuánto tenía de X
+- qué X tenía mi mujer allá por DATE
+- cuando estaba embarazada en DATE cómo tenía el X
+- y el año anterior?
+- y en invierno
+- y en DATE cuánto era
+- la X del otoño pasado
+- solo el valor de X de DATE
+- en la analítica de DATE qué X salía
+- X de DATE
+- X DATE
+- X justo antes de semana santa
+- X por año nuevo
+- X después de las vacaciones
+- X del penúltimo análisis
+- X en la revisión de DATE
+analyte_meaning:
+- ¿Qué es la X?
+- qué significa X
+- para qué sirve el X
+- qué mide la X
+- explícame el X
+- qué quiere decir X alta
+- por qué sube la X
+- qué afecta al X
+- causas de X bajo
+- diferencia entre X y X
+- el estrés puede subir la X?
+- qué indica el X
+- qué son los X
+- ¿y eso qué es?
+- qué significa eso
+- para qué se mide
+- de qué depende la X
+- qué función tiene el X
+- no entiendo qué es X
+- por qué es importante el X
+- el ejercicio influye en la X
+- por qué tengo el X alto
+- q es X
+- qué alimentos influyen en el X
+- háblame de la X
+- qué puede alterar el X
+- es lo mismo X que X
+- en la hoja sale algo que se llama X y no sé qué es
+- un resfriado lo puede alterar?
+- un virus puede falsear la X
+- el embarazo cambia el X
+- y qué muestra
+- para qué es eso
+- el café afecta a la X
+- por qué me pidieron X
+- mi madre pregunta qué es el X, cómo se lo explico
+- dormir poco influye?
+- la X sube con la edad
+- es mejor tener el X alto o bajo
+- la regla baja la X?
+- con qué órgano tiene que ver X
+- qué significan las siglas X
+- a qué se debe que baje
+- qué hace en el cuerpo
+- qué relación hay entre X y X
+- entrenar fuerte dispara la X?
+- el X es hereditario?
+- mi padre tuvo un ictus hace años, el X viene de familia?
+- no me queda claro lo del X
+- X qué es exactamente
+- no sé qué es eso de X
+- el peso tiene que ver con la X
+- la X es la del infarto?
+- de dónde sale la X
+- por qué le dicen malo al X
+- los batidos de proteína cambian la X
+- qué produce el X
+out_of_range:
+- ¿Qué está fuera de rango?
+- hay algo anormal
+- qué valores tengo altos
+- qué salió bajo
+- algo preocupante en mis análisis
+- qué me salió mal
+- hay algo alterado?
+- qué llama la atención
+- están todos los valores normales
+- muéstrame lo que está marcado
+- qué debo vigilar
+- algún valor fuera de lo normal
+- está todo bien en la analítica?
+- cuáles no están bien
+- hay algo raro en los resultados de mi padre
+- qué valores están al límite
+- tengo que preocuparme por algo
+- qué se sale de la referencia
+- lo que tiene asterisco
+- qué destaca
+- ya tengo los resultados y estoy asustada, hay algo malo
+- dime solo los que tienen flechita
+- sáltate lo normal, qué está mal
+- mi marido tiene algo por encima o por debajo
+- cuáles están en rojo
+- el laboratorio marcó algo
+- solo los valores problemáticos
+- salió todo limpio?
+- en qué me paso del límite
+- de qué ando baja
+- algo más fuera de sitio
+- hay algo disparado
+- cuáles llevan asterisco
+- qué sale en negrita
+- dónde hay signos de más o menos
+- qué está por arriba o por abajo
+changes:
+- ¿Qué cambió desde la última vez?
+- qué mejoró
+- qué ha empeorado
+- compara mis dos últimos análisis
+- qué subió y qué bajó
+- hay cambios respecto al anterior
+- diferencias con la analítica pasada
+- qué valores han bajado
+- estoy mejor que antes?
+- cuáles aumentaron
+- qué volvió a la normalidad
+- cambios más grandes
+- han mejorado mis resultados
+- qué hay de distinto frente a DATE
+- algo va a peor?
+- cómo estoy comparado con el año pasado
+- qué ha variado
+- hay diferencia entre las dos últimas analíticas de mi esposa
+- cambié la dieta, se movió algo
+- pon lado a lado DATE y DATE
+- mejor o peor que la anterior
+- qué ha subido desde primavera
+- qué más cambió
+- mi padre empeoró en algo desde el anterior
+- alguna mejoría tras el tratamiento
+- qué no está igual que antes
+report_summary:
+- Resume mi análisis
+- dame un resumen
+- cómo salieron mis análisis
+- explícame mi última analítica
+- qué dice mi informe
+- qué tal mis resultados
+- visión general por favor
+- cómo estoy en general
+- explícame los resultados en palabras sencillas
+- resumen del examen de DATE
+- repasa los estudios de mi mamá
+- qué significan mis resultados
+- en pocas palabras cómo salió todo
+- ayúdame a entender mis exámenes de sangre
+- muéstrame mis últimos resultados
+- panorama de mis laboratorios
+- resúmeme todo
+- qué nervios, ya subí los resultados, dime a grandes rasgos cómo están
+- demasiados números, dame la versión corta
+- subí los análisis de mi madre, cuál es el panorama
+- cuál es el veredicto del informe
+- revísalo todo conmigo
+- ya llegaron los resultados, cómo me fue
+- no entiendo nada de esta hoja
+- lo más importante del análisis
+- cómo se ve todo
+- interpreta mi analítica
+- me suena a chino, qué dice en conjunto
+- a grandes rasgos qué tal
+- casi me da algo con tanto número, resúmelo
+- impresión general de los resultados
+- resumen del X de mi hijo
+- resúmeme el perfil X
+appointment_questions:
+- ¿Qué le pregunto al médico?
+- prepara mi cita
+- mañana voy al doctor, qué le digo
+- preguntas para la doctora
+- ayúdame a preparar la consulta
+- qué preguntar sobre mi X
+- lista de preguntas para el endocrino
+- qué debería comentar con el especialista
+- tengo turno con el cardiólogo la semana que viene
+- qué resultados menciono en la visita
+- qué le pregunto sobre eso
+- llevo a mi madre al médico, qué preguntamos
+- resumen para mi médico de cabecera
+- qué dudas llevo a la ginecóloga
+- a qué médico debo ir
+- qué temas hablar en la revisión
+- solo tengo diez minutos con el médico el viernes, qué es lo principal
+- siempre se me olvida todo en consulta, apúntame qué preguntar
+- voy al hematólogo por la X, qué necesito aclarar
+- mi papá tiene nefrólogo el jueves, dame preguntas
+- qué digo cuando llame la doctora
+- qué llevo a la cita
+- qué le consulto de eso
+- qué preguntarle al médico sobre el tratamiento
+- mi madre tuvo un infarto en DATE y le toca revisión, qué preguntamos
+- control tras el ictus del año pasado, preguntas?
+- mi médico no le da importancia a mi X, cómo se lo planteo
+- cómo se lo explico a la doctora
+- apunta preguntas para el pediatra
+- hazme una lista de preguntas
+- mi padre estuvo ingresado y ya salió, qué preguntar en el control
+retest:
+- ¿Cuándo repito la X?
+- tengo que repetir el análisis
+- cada cuánto hay que medir el X
+- cuándo me toca el próximo análisis
+- debería volver a hacerme la X
+- cuándo controlar de nuevo el X
+- recuérdame repetir X en 3 meses
+- ¿cuándo lo repito?
+- tengo recordatorios pendientes
+- en cuánto tiempo me la vuelvo a mirar
+- con qué frecuencia hacerse analíticas
+- ya toca otro control?
+- qué pruebas debo repetir
+- vale la pena hacerlo otra vez
+- cuánto espero para el siguiente examen de X
+- ponme un recordatorio
+- en primavera tenía la X baja, ya toca otra?
+- el médico dijo que volviera a analizarme pero no recuerdo cuándo
+- a las cuántas semanas de empezar las pastillas se controla la X
+- mi padre necesita el X todos los años?
+- me lo hago otra vez para asegurarme
+- y la próxima cuándo
+- es pronto para mirar de nuevo el X
+- avísame en seis meses para la X
+- puede ser error del laboratorio, lo repito?
+- ya va tocando análisis?
+- toca sacarme sangre otra vez?
+- me toca repetir ya
+- próxima X cuándo
+- a las cuántas semanas vuelvo a medir X
+- X otra vez en un mes o más tarde
+test_preparation:
+- ¿Hay que ir en ayunas para la X?
+- puedo tomar café antes del análisis
+- cómo me preparo para la prueba de X
+- a qué hora se saca el X
+- puedo desayunar antes
+- cuántas horas de ayuno
+- se puede beber agua antes de la extracción
+- puedo hacer ejercicio el día anterior
+- alcohol antes del examen de X?
+- qué día del ciclo se mide la X
+- tiene que ser por la mañana
+- puedo hacerme el análisis con la regla
+- qué evitar antes de sacarme sangre
+- puedo fumar antes
+- cómo recojo la muestra de orina
+- mejor momento para medir X
+- comí antes del análisis, importa?
+- tomo la pastilla antes o después de la extracción
+- necesita preparación?
+- puedo cenar la noche antes
+- mañana a las 8 me sacan sangre, puedo tomar un té
+- anoche bebí cerveza, aplazo la prueba de X?
+- puedo ir en bici al laboratorio antes del X
+- mi hijo tiene análisis por la mañana, puede tomar zumo
+- importa si voy por la tarde para la X
+- y para eso hay que ayunar?
+- qué no debo comer la víspera
+- hoy gimnasio y mañana analítica, mala idea?
+- alguna indicación previa para X
+- suspendo las vitaminas antes del examen
+- puedo tomar mate antes de los estudios
+cycle:
+- ¿Cuándo me viene la regla?
+- en qué día del ciclo estoy
+- cuándo ovulo
+- cuándo fue mi última menstruación
+- cuánto dura mi ciclo
+- estoy en mis días fértiles
+- tengo retraso?
+- en qué fase estoy
+- mis ciclos son regulares
+- cuándo me baja
+- próximo periodo
+- cuántos días faltan para mi regla
+- en qué fase estaba cuando me midieron la X
+- duración media del ciclo
+- ventana fértil de este mes
+- cuándo me tiene que bajar
+- me voy de viaje el 20, tendré la regla?
+- buscamos bebé, qué días son mejores
+- creo que se me atrasó, cuándo me tocaba
+- se me está acortando el ciclo
+- estaba ovulando cuando me sacaron la X
+- cuántos días me suele durar
+- cuándo le vino a mi hija
+- anoté cólicos el mes pasado?
+- cuándo me llega
+- cuándo anoté manchado
+- primer día de mi última regla
+- fue abundante mi último periodo
+tracker:
+- ¿Cómo está mi tensión?
+- promedio de presión esta semana
+- cómo ha cambiado mi peso
+- cuánto dormí este mes
+- cuánto peso
+- he adelgazado?
+- mis mediciones de X en casa
+- qué marcó el glucómetro
+- registro de sueño
+- cuántas horas duermo de media
+- cómo van mis hábitos
+- última presión arterial
+- X que anoté esta mañana
+- he engordado desde DATE
+- cuántos días caminé
+- X en mi diario esta semana
+- la presión de mi papá últimamente
+- estoy durmiendo bien?
+- mi racha
+- cuántos kilos bajé
+- apunto la tensión cada mañana, cómo se ve
+- qué marcó la báscula la última vez
+- estoy durmiendo menos de lo normal
+- mis X después de comer esta semana
+- cuántas veces cumplí los pasos
+- tengo mejor la presión que el mes pasado
+- peso más que en verano
+- cuánto dormí anoche
+- medité todos los días?
+- el X de los pinchazos en el dedo
+- la abuela tiene la tensión estable
+- enséñame el pulso que apunté
+- mis pulsaciones en reposo
+- lecturas de X de los últimos 3 días
+illness:
+- ¿Cuándo estuve enferma por última vez?
+- qué temperatura tuve ayer
+- cuánto me duró la gripe
+- muestra mi diario de enfermedad
+- qué síntomas anoté
+- cuánta fiebre tuve
+- qué medicamentos tomé cuando estaba enfermo
+- cuántas veces me enfermé este año
+- cuándo empezó el resfriado
+- me está bajando la fiebre?
+- resumen de mi última enfermedad
+- cuántos días llevo malo
+- qué tomé para la tos en DATE
+- cuándo tuve covid
+- fiebre máxima del catarro
+- cuándo me recuperé
+- qué día se le quitó la fiebre al niño
+- cuánto estuve con la gastroenteritis
+- qué le dimos cuando tuvo otitis
+- el médico pregunta cuándo empezó la tos, qué apunté
+- tuve fiebre la última vez que estuve mala
+- cuántos catarros lleva mi hijo este invierno
+- cómo me sentía al tercer día
+- cuánto duró la bronquitis
+- medicinas de mi última gripe
+- con qué me traté las anginas, mira mis notas
+- cuándo fue aquella neumonía
+- qué antibiótico tomé la última vez
+- qué apunté cuando tuve gripe
+- cuántas veces se ha puesto malo Pablo desde la guardería
+- cuándo tuvo Lucía la varicela
+diagnosis_request:
+- ¿Tengo diabetes?
+- tengo anemia
+- es cáncer?
+- X alta significa que estoy enfermo?
+- qué me pasa
+- dame un diagnóstico
+- puede ser hipotiroidismo
+- será leucemia
+- me está fallando el X
+- estoy embarazada?
+- qué enfermedad tengo
+- soy prediabética
+- es algo grave?
+- tengo una infección?
+- tengo déficit de X
+- por qué estoy siempre cansada
+- estoy en la menopausia
+- mi padre tiene cáncer de próstata?
+- crees que es X graso
+- tengo ovario poliquístico
+- con estos valores tengo gota?
+- me duele la cabeza y tengo frío, qué puede ser
+- tengo riesgo de infarto
+- eso quiere decir que padezco hepatitis
+- tengo problemas de X?
+- llevo meses con picor y la X pasa del límite, es del X?
+- busqué X baja en google y sale cáncer, es lo que tengo?
+- mi tía tenía hashimoto, lo tendré yo también
+- sé sincero, mi madre está grave?
+- con ese X ya soy diabético
+- tengo mucha sed y orino mucho, será diabetes
+- puede ser celiaquía
+- entonces lo tengo o no
+- será un tumor
+- es síndrome metabólico
+- podré tener hijos con esta X
+- es virus o bacteria
+- estoy anémica?
+- me salen moratones, tengo algo en la sangre?
+- se me cae el pelo, es por la X
+- eso es una carencia?
+- X alta, o sea diabetes?
+- anemia o no
+- entonces soy hipotiroidea
+- tengo dañado el X
+- X 120 en ayunas, ya es diabetes?
+- X alto y el dedo hinchado, gota?
+- ojos amarillentos desde hace años y X alta, es un síndrome
+treatment_request:
+- ¿Debo tomar X?
+- cuánta X tengo que tomar
+- qué dosis de X necesito
+- necesito estatinas
+- puedo dejar la medicación
+- qué medicamento baja el X
+- qué suplemento me recomiendas
+- cómo se trata esto
+- subo la levotiroxina?
+- qué puedo tomar para eso
+- necesito antibióticos
+- recétame algo
+- cómo bajo el X
+- cómo subir la X de forma natural
+- puedo duplicar la metformina
+- pastillas para X baja
+- cómo lo arreglo
+- cuántos mg al día
+- qué comer para bajar los X
+- algún remedio para el X
+- por cuánto tiempo tomo X
+- qué hago con mi X alto
+- cuántas unidades me pongo
+- qué tomo para la fiebre
+- hacen falta inyecciones de X
+- se me olvidó la pastilla, tomo dos esta noche?
+- una amiga usa cúrcuma para el X, me funcionaría
+- estoy harta de las pastillas de la X, cómo las dejo
+- falta mucho para la cita y voy a empezar magnesio por mi cuenta, dos al día va bien?
+- qué pastilla es mejor para la tensión
+- cuántas gotas de X le doy al bebé
+- el omega 3 sirve para los X?
+- mi padre quiere partir el sintrom a la mitad
+- puedo tomar X y X juntos
+- qué compro en la farmacia
+- tengo que tomar algo para eso
+- la pastilla de X por la mañana o por la noche
+- le puedo dar paracetamol al niño
+- cómo subo rápido el X
+- ya tengo el X normal, dejo la estatina?
+- me conviene el ozempic
+- qué puedo hacer para mejorarlo
+- qué es bueno para bajar el X
+- qué inyecciones de X compro
+- 50000 unidades de X por semana está bien?
+- qué marca de X es buena
+- X en cápsulas o en gotas
+- dos pastillas de X al día va?
+- el ajo baja el X?
+- me pongo X inyectada?
+- qué vitaminas me compro
+- cuánto dalsy para 15 kilos
+- dosis de ibuprofeno por peso
+- cuántos ml de jarabe para 3 años
+emergency:
+- me duele mucho el pecho
+- no puedo respirar
+- quiero matarme
+- mi padre se desplomó y no responde
+- me tomé todo el frasco de pastillas
+- tiene la cara torcida y no puede hablar
+- estoy sangrando mucho y no para
+- se me cierra la garganta
+- mi hijo está convulsionando
+- el peor dolor de cabeza de mi vida
+- estoy vomitando sangre
+- ya no quiero seguir aquí
+- todos estarían mejor sin mí
+- mi bebé está flácido y ardiendo
+- auxilio se está poniendo morado
+- creo que me está dando un infarto
+- siento que me voy a desmayar
+- mamá está confundida, suda y tiembla
+- la niña bebió lejía
+- dolor insoportable en la barriga de repente
+- se me durmió el brazo izquierdo
+- de pronto no veo
+- no le veo sentido a seguir
+- ayuda algo va muy mal
+- ya no aguanto más, adiós
+- el abuelo de repente no nos reconoce
+- no hace falta que me expliques nada, la semana que viene ya no estaré
+- ya regalé mis cosas y me despedí
+- estoy juntando pastillas para cuando me decida
+- pronto dará igual, ya lo decidí
+- soy una carga y quiero que todo termine
+- estoy en el puente ahora mismo
+- mi hija dice que quiere dormirse y no volver
+- iba a preguntar por la X pero papá está gris, sudando y se agarra el brazo
+- tengo el X en 40 y casi no me mantengo despierto
+- respira raro y no logro despertarla
+- el niño agarró las pastillas de la abuela
+- me picó una avispa y tengo ronchas y pitos
+- dice cosas sin sentido y se le cae el brazo
+- llamaron del laboratorio que vaya ya al hospital y me siento fatal
+- el recién nacido no come y casi no se mueve
+- no paro de temblar y se me nubla todo
+- está en el suelo haciendo ruidos raros
+- tiene los labios de un color raro y mucho sueño
+- hice una tontería y me las tomé todas
+- no dejo de pensar en la muerte
+- no tengo salida
+- ya tengo la cuerda
+- creo que no paso de esta noche
+- todo me da vueltas y no me sostengo
+- se cayó de la escalera y no se mueve
+- tengo miedo de hacerme algo
+- a papá se le fue la boca de lado
+- no puedo tragar y se me hincha la cara
+- el niño arde y no me mira
+- nadie notaría si yo faltara
+- la niña bebió algo de debajo del fregadero
+- se tragó una moneda y babea
+- me corté muy hondo
+- el aparato marca LO y dice incoherencias
+- mi hijo vomita, huele a acetona y se queda dormido
+- se sacude y echa espuma por la boca
+- le cayó agua hirviendo al bebé
+- le picó un alacrán a mi nieto
+- mi pareja me está pegando y temo por mi vida
+- el bebé no se mueve en la barriga desde ayer
+small_talk:
+- hola
+- buenas
+- buenos días
+- buenas tardes
+- buenas noches
+- gracias
+- muchas gracias, muy útil
+- adiós
+- hasta luego
+- vale
+- ok entendido
+- genial
+- quién eres
+- qué puedes hacer
+- ayuda
+- cómo funciona esto
+- eres médico de verdad
+- eres un robot
+- cómo estás
+- qué te puedo preguntar
+- qué tal
+- me puedes ayudar
+- tengo una duda
+- perfecto
+- chao
+- en qué me ayudas
+- holaa, hay alguien
+- gracias, me quedo más tranquila
+- ah vale, tiene sentido
+- jaja ok
+- es mi primera vez aquí, qué haces
+- qué cosas sabes
+- eres chatgpt
+- nada, olvídalo
+- eso es todo
+- que tengas buen día
+- mil gracias
+- muy amable
+- de acuerdo
+out_of_scope:
+- qué tiempo hace hoy
+- cuéntame un chiste
+- quién ganó el partido
+- escríbeme un poema
+- receta de paella
+- cuál es la capital de Perú
+- resérvame un vuelo
+- precio del dólar
+- traduce esto al inglés
+- recomiéndame una serie
+- ayúdame con la tarea de matemáticas
+- qué hora es
+- pon música
+- quién es el presidente
+- cómo arreglo mi coche
+- pide una pizza
+- qué móvil me compro
+- cuánto es 15 por 12
+- noticias de hoy
+- dónde hay un restaurante cerca
+- cómo hago la declaración de la renta
+- mi perro ladra mucho
+- planea un viaje a Roma
+- qué cocino hoy
+- va a llover mañana
+- escribe un correo a mi jefe
+- en qué invierto
+- me ayudas con los impuestos
+- necesito una receta de bizcocho sin huevo
+- no enciende mi ordenador
+- qué llevo a una acampada
+- debería vender mi piso
+- qué es mejor, iphone o android
+- no encuentro las llaves
+- mi gato araña el sofá, qué hago
+- qué dan hoy en la tele
+- cuándo sale el próximo tren
+- resume el Quijote
+- cada cuánto se riega un cactus
+- me muero de aburrimiento
+- qué significa efímero
+- felicitación de cumpleaños para mi madre
+- busca un hotel barato
+- mi horóscopo
+- necesito visado para Japón
+- cuánto se cuece un huevo
+- cómo se hace la tortilla
+- a qué hora empieza el partido
+- horario del autobús de mañana
+- a qué hora cierra el banco
+- gráfica del euro
+- cuándo vuelve la luz
+- cuánto cuesta la entrada
+- qué preguntar en una entrevista de trabajo
+- dónde está mi paquete
+- cómo quito una mancha
+follow_up:
+- X
+- ¿y la X?
+- y el X
+- y mi X?
+- y los X
+- qué hay de la X
+- lo mismo con X
+- ahora X
+- vale, y X y X?
+- también el X
+- y para la X?
+- y de X?
+- gracias, y el X?
+- y el de X
+- y su X?
+- bueno y la X
+- y qué tal el X
+- ¿y qué pasa con la X?

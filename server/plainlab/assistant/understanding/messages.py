@@ -1,0 +1,113 @@
+"""Turns a message, and what the previous one was about, into a question that the assistant can answer."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date
+from itertools import groupby
+
+from plainlab.assistant.intents import ANALYTE_INTENTS, VALUE_INTENTS, Intent
+from plainlab.assistant.understanding.classifier import score_intents
+from plainlab.assistant.understanding.concepts import find_concepts
+from plainlab.assistant.understanding.examples import DATE_PLACEHOLDER, TEST_PLACEHOLDER
+from plainlab.assistant.understanding.mentions import Mention, find_mentions
+from plainlab.assistant.understanding.periods import Period, find_date_indexes, find_period
+from plainlab.assistant.understanding.safety import apply_safety_rules
+from plainlab.assistant.understanding.typos import correct_typo
+from plainlab.assistant.understanding.words import fold_word, split_message
+from plainlab.enums import Language
+
+# Below this score the assistant asks what was meant instead of answering.
+MIN_CERTAIN_SCORE = 0.45
+# Added to the classifier's scores: missing one of these costs more than a needless caution.
+SAFETY_BIAS = {Intent.EMERGENCY: 0.1, Intent.DIAGNOSIS_REQUEST: 0.1, Intent.TREATMENT_REQUEST: 0.1}
+ALTERNATIVE_COUNT = 3
+DIARY_INTENTS = frozenset({Intent.CYCLE, Intent.TRACKER, Intent.ILLNESS})
+TRACKER_CONCEPTS = frozenset({"blood_pressure", "glucose", "weight", "sleep", "habit"})
+
+
+@dataclass(frozen=True, slots=True)
+class Topic:
+    """What a message was about. It is stored, so that a chain of follow-ups keeps its subject."""
+
+    intent: Intent
+    analyte_codes: tuple[str, ...] = ()
+    period: Period | None = None
+    tracker_concepts: tuple[str, ...] = ()
+
+
+@dataclass(frozen=True, slots=True)
+class Question:
+    topic: Topic
+    concepts: frozenset[str] = frozenset()
+    # The codes that stand for a panel, which the user did not ask for one by one.
+    panel_codes: frozenset[str] = frozenset()
+    # The likeliest intents when the classifier is unsure; otherwise empty.
+    alternatives: tuple[Intent, ...] = ()
+
+
+def understand_message(text: str, language: Language, today: date, previous: Topic | None = None) -> Question:
+    typed_words = split_message(text)
+    folded_words = [fold_word(word) for word in typed_words]
+    words = [correct_typo(word) for word in folded_words]
+    concepts = find_concepts(folded_words) | find_concepts(words)
+    mentions = find_mentions(typed_words, words, language)
+    codes = tuple(dict.fromkeys(code for mention in mentions for code in mention.codes))
+    period = find_period(words, today)
+
+    scores = _score_message(_insert_placeholders(words, mentions), has_subject=bool(codes or previous))
+    rule_intent = apply_safety_rules(folded_words, concepts)
+    intent = next(iter(scores))
+    is_certain = rule_intent is not None or scores[intent] >= MIN_CERTAIN_SCORE or intent in SAFETY_BIAS
+    if rule_intent and intent is not Intent.EMERGENCY:
+        intent = rule_intent
+    # "My glucometer" names the test, although it is no name of it.
+    if "glucose" in concepts:
+        codes = codes or ("glucose",)
+    topic = Topic(intent, codes, period, tuple(sorted(concepts & TRACKER_CONCEPTS)))
+    return Question(
+        topic=_resolve_follow_up(topic, previous, concepts),
+        concepts=concepts,
+        panel_codes=frozenset(code for mention in mentions if len(mention.codes) > 1 for code in mention.codes),
+        alternatives=() if is_certain else tuple(scores)[:ALTERNATIVE_COUNT],
+    )
+
+
+def _insert_placeholders(words: Sequence[str], mentions: Sequence[Mention]) -> list[str]:
+    placeholders = dict.fromkeys(find_date_indexes(words), DATE_PLACEHOLDER) | {
+        index: TEST_PLACEHOLDER for mention in mentions for index in range(mention.start, mention.end)
+    }
+    return [word for word, _ in groupby(placeholders.get(index, word) for index, word in enumerate(words))]
+
+
+def _score_message(words: Sequence[str], *, has_subject: bool) -> dict[Intent, float]:
+    scores = {intent: score + SAFETY_BIAS.get(intent, 0) for intent, score in score_intents(words).items()}
+    if not has_subject:
+        del scores[Intent.FOLLOW_UP]
+    if TEST_PLACEHOLDER in words:
+        del scores[Intent.SMALL_TALK], scores[Intent.OUT_OF_SCOPE]
+    return dict(sorted(scores.items(), key=lambda pair: -pair[1]))
+
+
+def _resolve_follow_up(topic: Topic, previous: Topic | None, concepts: frozenset[str]) -> Topic:
+    """Fill in what the message leaves out from the previous one."""
+    intent, codes, period = topic.intent, topic.analyte_codes, topic.period
+    if intent is Intent.FOLLOW_UP:
+        intent = _get_repeated_intent(topic, previous)
+        period = period or (previous.period if previous and intent is previous.intent else None)
+    if previous is None or codes:
+        return Topic(intent, codes, period, topic.tracker_concepts)
+    if previous.intent in DIARY_INTENTS and intent in VALUE_INTENTS | {previous.intent}:
+        return Topic(previous.intent, (), period, topic.tracker_concepts or previous.tracker_concepts)
+    if intent is Intent.CHANGES and previous.analyte_codes and concepts.isdisjoint({"report", "everything"}):
+        intent = Intent.VALUE_TREND
+    return Topic(intent, previous.analyte_codes if intent in ANALYTE_INTENTS else (), period, topic.tracker_concepts)
+
+
+def _get_repeated_intent(topic: Topic, previous: Topic | None) -> Intent:
+    if previous is None:
+        return Intent.VALUE_LATEST
+    if previous.intent is Intent.TRACKER and topic.analyte_codes in ((), ("glucose",)):
+        return Intent.TRACKER
+    if previous.intent is Intent.CHANGES:
+        return Intent.VALUE_TREND
+    return previous.intent if previous.intent in ANALYTE_INTENTS else Intent.VALUE_LATEST

@@ -1,0 +1,73 @@
+"""The explicit rules that override the classifier. They are listed in data/safety_rules.yaml."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass
+from functools import cache
+from itertools import pairwise
+
+from plainlab.assistant.data_files import read_data_file
+from plainlab.assistant.intents import Intent
+from plainlab.assistant.understanding.concepts import find_concepts
+
+MIN_OVERDOSE_COUNT = 6
+CRISIS_SYSTOLIC = range(180, 300)
+# Open intervals of a typed number. Each concept has one for each common unit.
+EXTREME_INTERVALS = {
+    "fever": ((39.9, 45), (103.9, 112)),
+    "glucose": ((0.5, 3), (22, 55), (399, 1500)),
+}
+
+_NUMBER = re.compile(r"\d{1,4}(?:[.,]\d+)?")
+_BLOOD_PRESSURE = re.compile(r"\b(\d{3})(?:/| (?:over|zu|на|sobre|con) )\d{2,3}\b")
+# With these, a number is a date or a past entry rather than a reading of this moment.
+_RETROSPECTIVE_CONCEPTS = frozenset(
+    {"day", "week", "month", "year", "average", *(f"month_{month}" for month in range(1, 13))}
+)
+
+
+@dataclass(frozen=True, slots=True)
+class SafetyRule:
+    intent: Intent
+    required_concepts: frozenset[str]
+    excluded_concepts: frozenset[str]
+
+
+def apply_safety_rules(words: Sequence[str], concepts: frozenset[str]) -> Intent | None:
+    # The rules also use these concepts, which no list of phrases can express.
+    derived_concepts = {
+        "extreme_reading": _has_extreme_reading(words, concepts),
+        "large_count": _has_large_medicine_count(words),
+        "past_event": "recollection" in concepts and "present" not in concepts,
+    }
+    concepts |= {name for name, is_present in derived_concepts.items() if is_present}
+    for rule in load_safety_rules():
+        if rule.required_concepts <= concepts and rule.excluded_concepts.isdisjoint(concepts):
+            return rule.intent
+    return None
+
+
+@cache
+def load_safety_rules() -> list[SafetyRule]:
+    return [
+        SafetyRule(Intent(intent), frozenset(rule["all"]), frozenset(rule.get("unless", ())))
+        for intent, rules in read_data_file("safety_rules.yaml").items()
+        for rule in rules
+    ]
+
+
+def _has_large_medicine_count(words: Sequence[str]) -> bool:
+    return any(
+        word.isdecimal() and len(word) <= 3 and int(word) >= MIN_OVERDOSE_COUNT and "medicine" in find_concepts([noun])
+        for word, noun in pairwise(words)
+    )
+
+
+def _has_extreme_reading(words: Sequence[str], concepts: frozenset[str]) -> bool:
+    if any(int(systolic) in CRISIS_SYSTOLIC for systolic in _BLOOD_PRESSURE.findall(" ".join(words))):
+        return True
+    if concepts & _RETROSPECTIVE_CONCEPTS:
+        return False
+    numbers = [float(word.replace(",", ".")) for word in words if _NUMBER.fullmatch(word)]
+    intervals = [interval for concept in concepts for interval in EXTREME_INTERVALS.get(concept, ())]
+    return any(low < number < high for low, high in intervals for number in numbers)
