@@ -31,6 +31,7 @@ dependencies:
   # Text, assistant and PDF output
   - babel
   - pyyaml
+  - python-dateutil
   - dateparser
   - snowballstemmer
   - scikit-learn

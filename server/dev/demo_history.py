@@ -7,6 +7,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy.orm import Session
 
+from dev.demo_chat import seed_demo_chat
 from dev.demo_diary import seed_demo_diary
 from dev.sample_reports import SampleReport, SampleRow, render_pdf
 from plainlab.account.locking import lock_account
@@ -106,6 +107,7 @@ def seed_demo_history(resources: Resources, user_id: UUID) -> None:
         due_reminder = ReminderInput(analyte_code="tsh", due_date=date.today() - timedelta(days=7))
         save_reminder(session, anna, uuid4().hex, due_reminder)
         seed_demo_diary(session, anna)
+        seed_demo_chat(session, user, anna)
 
 
 def add_reports(

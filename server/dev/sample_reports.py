@@ -6,18 +6,13 @@ from itertools import batched
 from typing import NamedTuple
 
 from reportlab.lib.pagesizes import A4
-from reportlab.pdfbase import pdfmetrics
-from reportlab.pdfbase.ttfonts import TTFont
 from reportlab.pdfgen.canvas import Canvas
 
-from dev.settings import SERVER_DIRECTORY
 from plainlab.analysis.extraction.decoding.pdf import open_pdf, render_pdf_page
 from plainlab.enums import Language
+from plainlab.fonts import BOLD_FONT, REGULAR_FONT
 from plainlab.schemas import Schema
 
-FONT_DIRECTORY = SERVER_DIRECTORY.parent / "src" / "assets" / "fonts"
-REGULAR_FONT = "Inter-Regular"
-BOLD_FONT = "Inter-Bold"
 COLUMN_POSITIONS = (48, 250, 330, 420)
 LINE_HEIGHT = 22
 PHOTO_DPI = 170
@@ -36,9 +31,6 @@ COLUMN_HEADERS = {
     Language.UK: ("Показник", "Результат", "Одиниці", "Референтні значення"),
     Language.RU: ("Исследование", "Результат", "Единицы", "Референсные значения"),
 }
-
-for font_name in (REGULAR_FONT, BOLD_FONT):
-    pdfmetrics.registerFont(TTFont(font_name, FONT_DIRECTORY / f"{font_name}.ttf"))
 
 
 class SampleRow(NamedTuple):

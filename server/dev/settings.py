@@ -19,3 +19,4 @@ class DevSettings(Settings):
     mail_sender: str = "Plainlab <no-reply@example.com>"
 
     use_fake_analyzer: bool = False
+    use_fake_assistant: bool = False

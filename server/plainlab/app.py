@@ -9,6 +9,8 @@ from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.middleware.gzip import GZipMiddleware
 
 from plainlab.account.router import router as account_router
+from plainlab.assistant.assistant import Assistant, LocalAssistant
+from plainlab.assistant.router import router as assistant_router
 from plainlab.auth.mailer import Mailer, SmtpMailer
 from plainlab.auth.router import router as auth_router
 from plainlab.database import POOL_SIZE
@@ -43,6 +45,7 @@ ROUTERS: list[APIRouter] = [
     cycle_router,
     illness_router,
     trackers_router,
+    assistant_router,
 ]
 
 # The fastest level already shrinks a sync page several times over.
@@ -75,14 +78,17 @@ async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     app.state.resources.close()
 
 
-def create_app(settings: Settings, *, mailer: Mailer) -> FastAPI:
+def create_app(settings: Settings, *, mailer: Mailer, assistant: Assistant) -> FastAPI:
     app = create_api()
     app.state.resources = Resources(settings)
     app.state.mailer = mailer
+    app.state.assistant = assistant
     return app
 
 
 def create_production_app() -> FastAPI:
     configure_logging()
     settings = Settings()
-    return create_app(settings, mailer=SmtpMailer(settings))
+    assistant = LocalAssistant()
+    assistant.preload()
+    return create_app(settings, mailer=SmtpMailer(settings), assistant=assistant)

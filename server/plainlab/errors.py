@@ -29,6 +29,8 @@ class ApiErrorCode(StrEnum):
     WRONG_PASSWORD = auto()
     FILE_UNREADABLE = auto()
 
+    MESSAGE_LIMIT_REACHED = auto()
+
 
 class ErrorResponse(Schema):
     code: ApiErrorCode

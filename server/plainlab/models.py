@@ -1,6 +1,7 @@
 """Imports every model, so that `metadata` describes the whole schema."""
 
 import plainlab.account.models
+import plainlab.assistant.models
 import plainlab.auth.models
 import plainlab.diary.cycle.models
 import plainlab.diary.illness.models

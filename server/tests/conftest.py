@@ -6,6 +6,7 @@ from fastapi.testclient import TestClient
 from dev.database import create_temporary_storage, delete_redis_keys
 from dev.mailer import ConsoleMailer
 from plainlab.app import create_app
+from plainlab.assistant.assistant import LocalAssistant
 from plainlab.models import metadata
 from tests.support.accounts import TestAccount
 
@@ -18,7 +19,7 @@ def settings():
 
 @pytest.fixture(scope="session")
 def running_client(settings):
-    with TestClient(create_app(settings, mailer=ConsoleMailer())) as client:
+    with TestClient(create_app(settings, mailer=ConsoleMailer(), assistant=LocalAssistant())) as client:
         yield client
 
 

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
@@ -27,6 +27,10 @@ class User(Base):
     entitlement: Mapped[Entitlement] = mapped_column(default=Entitlement.FREE)
     # Never decreases: deleting a report refunds nothing.
     analysed_report_count: Mapped[int] = mapped_column(default=0)
+    # The assistant's daily limit; see billing/message_quota.py.
+    message_count: Mapped[int] = mapped_column(server_default="0")
+    message_date: Mapped[date | None]
+    message_day_ends_at: Mapped[datetime | None]
     # Workers serve the user who has waited longest since this time.
     last_analysis_started_at: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)

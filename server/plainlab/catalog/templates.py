@@ -10,8 +10,12 @@ from plainlab.enums import Language
 
 
 def render_template(key: str, language: Language, **parameters: str | int) -> str:
+    return fill_template(load_templates(language), key, language, parameters)
+
+
+def fill_template(templates: dict[str, Any], key: str, language: Language, parameters: dict[str, str | int]) -> str:
     """Fill the template at the dotted `key`. The parameter `count` selects among plural forms."""
-    template: Any = load_templates(language)
+    template: Any = templates
     for name in key.split("."):
         template = template[name]
     if isinstance(template, dict):

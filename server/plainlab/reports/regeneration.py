@@ -6,6 +6,7 @@ from collections.abc import Iterable, Sequence
 from sqlalchemy import inspect, select
 from sqlalchemy.orm import Session, lazyload, selectinload
 
+from plainlab.assistant.history import delete_orphaned_messages
 from plainlab.diary.cycle.history import load_cycle_history
 from plainlab.diary.illness.reports import link_illness_episodes
 from plainlab.profiles.models import Profile
@@ -45,6 +46,7 @@ def regenerate_profile(session: Session, profile: Profile) -> None:
         entry.report.input_hash = input_hashes[entry]
     update_overall_summary(session, profile, timeline, recent_by_code)
     update_reminders(session, profile, timeline)
+    delete_orphaned_messages(session, profile, [report.id for report in reports])
 
 
 def load_reports(session: Session, profile: Profile) -> Sequence[Report]:

@@ -2,6 +2,8 @@
 
 from dataclasses import dataclass
 
+from plainlab.assistant.models import ChatMessage, VisitPlan
+from plainlab.assistant.schemas import ChatMessageResponse, VisitPlanResponse
 from plainlab.diary.cycle.models import CycleDay, CycleSummary, ReproductiveStateEntry
 from plainlab.diary.cycle.schemas import CycleDayResponse, CycleSummaryResponse, ReproductiveStateResponse
 from plainlab.diary.illness.models import IllnessEntry, IllnessEpisode
@@ -38,6 +40,8 @@ COLLECTIONS = [
     Collection(TrackerEntry, TrackerEntryResponse),
     Collection(Habit, HabitResponse),
     Collection(HabitDay, HabitDayResponse),
+    Collection(ChatMessage, ChatMessageResponse, record_weight=4),
+    Collection(VisitPlan, VisitPlanResponse),
 ]
 
 COLLECTIONS_BY_NAME = {collection.model.sync_collection: collection for collection in COLLECTIONS}

@@ -20,6 +20,7 @@ class OverallSummary(SyncedRecord):
     headline: Mapped[str]
     text: Mapped[str]
     watched_codes: Mapped[tuple[str, ...]] = mapped_column(TypedJson(tuple[str, ...]))
+    doctor_questions: Mapped[tuple[str, ...]] = mapped_column(TypedJson(tuple[str, ...]), server_default="[]")
     based_on_report_ids: Mapped[tuple[UUID, ...]] = mapped_column(TypedJson(tuple[UUID, ...]))
     # The phone words the age of the data from it, since stored wording would go stale.
     latest_lab_date: Mapped[date]

@@ -12,6 +12,7 @@ class OverallSummaryResponse(Schema):
     text: str
     # The analytes whose latest result stands out, the most important first.
     watched_codes: list[str]
+    doctor_questions: list[str]
     based_on_report_ids: list[UUID]
     latest_lab_date: date
     updated_at: datetime

@@ -4,6 +4,7 @@ from collections.abc import Mapping, Sequence
 
 from sqlalchemy.orm import Session
 
+from plainlab.analysis.interpretation.questions import write_questions
 from plainlab.analysis.interpretation.summaries import TREND_RESULT_COUNT, summarize_history
 from plainlab.profiles.models import Profile
 from plainlab.trends.models import OverallSummary
@@ -37,6 +38,7 @@ def update_overall_summary(
     stored.headline = overall.summary.headline
     stored.text = overall.summary.text
     stored.watched_codes = tuple(overall.watched_codes)
+    stored.doctor_questions = tuple(write_questions(overall.values, profile.language))
     stored.based_on_report_ids = tuple(entry.report.id for entry in history_entries)
     stored.latest_lab_date = history_entries[-1].lab_date
     session.add(stored)

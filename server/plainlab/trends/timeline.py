@@ -53,6 +53,10 @@ class Timeline:
     history_by_code: Mapping[str, Sequence[TimelineEntry]]
 
 
+# The rule of is_in_history, for queries.
+IS_IN_HISTORY = (Report.status == ReportStatus.READY) & Report.duplicate_of_id.is_(None)
+
+
 def is_in_history(report: Report) -> bool:
     return report.status == ReportStatus.READY and report.duplicate_of_id is None
 

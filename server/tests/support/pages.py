@@ -8,9 +8,9 @@ from PIL import Image, ImageDraw, ImageFont
 from reportlab.lib.utils import ImageReader
 from reportlab.pdfgen.canvas import Canvas
 
-from dev.sample_reports import FONT_DIRECTORY, REGULAR_FONT
 from plainlab.analysis.extraction.ocr.cells import find_cells
 from plainlab.analysis.extraction.ocr.ink import extract_ink
+from plainlab.fonts import FONT_DIRECTORY, REGULAR_FONT
 
 # Digits of this size are GLYPH_HEIGHT pixels high.
 FONT_SIZE = 30

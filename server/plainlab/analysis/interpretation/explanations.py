@@ -52,15 +52,15 @@ def write_full_explanation(facts: ExplanationInput) -> str:
     """Return paragraphs separated by a blank line: the test, this result, its range, its meaning, its factors."""
     paragraphs = [
         facts.text.about if facts.text else render_template("explanation.outside_catalog", facts.context.language),
-        join_sentences([_describe_result(facts), *_describe_change(facts)]),
-        join_sentences([*_describe_range(facts), *_describe_cycle(facts)]),
-        join_sentences(_describe_meaning(facts)),
+        join_sentences([describe_result(facts), *describe_change(facts)]),
+        join_sentences([*_describe_range(facts), *describe_cycle(facts)]),
+        join_sentences(describe_meaning(facts)),
         facts.text.factors if facts.text else None,
     ]
     return "\n\n".join(filter(None, paragraphs))
 
 
-def _describe_result(facts: ExplanationInput) -> str:
+def describe_result(facts: ExplanationInput) -> str:
     row, language = facts.row, facts.context.language
     if facts.selected_range:
         range_text = format_range(facts.selected_range, language)
@@ -86,7 +86,7 @@ def _describe_special_condition(facts: ExplanationInput) -> str | None:
     return condition and render_template("range.special_condition", facts.context.language, condition=condition)
 
 
-def _describe_cycle(facts: ExplanationInput) -> list[str]:
+def describe_cycle(facts: ExplanationInput) -> list[str]:
     selected_range, state = facts.selected_range, facts.context.reproductive_state
     range_status = selected_range and (selected_range.reproductive_state or selected_range.cycle_phase)
     status = range_status or get_cycle_status(facts.row.analyte_code, facts.context)
@@ -103,7 +103,7 @@ def _describe_cycle(facts: ExplanationInput) -> list[str]:
     return [render_template(f"cycle.{key}", facts.context.language) for key in keys]
 
 
-def _describe_change(facts: ExplanationInput) -> list[str]:
+def describe_change(facts: ExplanationInput) -> list[str]:
     change, language = facts.change, facts.context.language
     if change is None or (change.direction is Direction.NOT_COMPARABLE and facts.row.value is None):
         return []
@@ -115,7 +115,7 @@ def _describe_change(facts: ExplanationInput) -> list[str]:
     return sentences
 
 
-def _describe_meaning(facts: ExplanationInput) -> list[str]:
+def describe_meaning(facts: ExplanationInput) -> list[str]:
     text, side = facts.text, _get_side(facts)
     if text is None:
         return []

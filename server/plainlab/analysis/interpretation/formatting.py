@@ -55,6 +55,12 @@ def format_date(day: date, language: Language) -> str:
     return dates.format_date(day, "long", _get_locale(language))
 
 
+def format_short_date(day: date, language: Language) -> str:
+    return dates.format_date(
+        day, "medium" if language in (Language.EN, Language.ES) else "dd.MM.y", _get_locale(language)
+    )
+
+
 def format_month(day: date, language: Language) -> str:
     return dates.format_date(day, render_template("month_pattern", language), language)
 
@@ -73,7 +79,7 @@ def format_names(names: Sequence[str], language: Language) -> str:
 
 def render_names(key: str, names: Sequence[str], language: Language, **parameters: str | int) -> str:
     """Fill a template that lists `names`, as {Names} at the start of a sentence or as {names} inside one."""
-    inner_names = [_lower_name(name, language) for name in names]
+    inner_names = [lower_name(name, language) for name in names]
     return render_template(
         key,
         language,
@@ -84,7 +90,7 @@ def render_names(key: str, names: Sequence[str], language: Language, **parameter
     )
 
 
-def _lower_name(name: str, language: Language) -> str:
+def lower_name(name: str, language: Language) -> str:
     """Lower an ordinary first word, but not an abbreviation such as "TSH" or "HbA1c", a surname or a German noun."""
     word = _FIRST_WORD.match(name)
     if language is Language.DE or word is None or not word[0].istitle() or word[0] in _PROPER_NOUNS:

@@ -32,6 +32,8 @@ class Summary:
 class HistorySummary:
     summary: Summary
     watched_codes: list[str]
+    # The latest result of each analyte that it covers, the most important first.
+    values: list[InterpretedValue]
 
 
 def summarize_report(values: Sequence[InterpretedValue], language: Language) -> Summary:
@@ -58,6 +60,7 @@ def summarize_history(histories: Sequence[Sequence[DatedRow]], language: Languag
     return HistorySummary(
         Summary(_write_headline(ranked_values, language), text),
         [value.row.analyte_code for value in watched_values[:MAX_WATCHED_COUNT]],
+        ranked_values,
     )
 
 

@@ -1,13 +1,13 @@
 """Finds the tests and panels that a message names."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
 from functools import cache
 
 from plainlab.assistant.data_files import read_data_file
 from plainlab.assistant.understanding.concepts import PhraseIndex
 from plainlab.assistant.understanding.examples import load_example_words
-from plainlab.assistant.understanding.words import fold_word
+from plainlab.assistant.understanding.words import fold_word, split_folded_words
 from plainlab.catalog.alias_index import load_alias_index
 from plainlab.catalog.matching import match_analyte
 from plainlab.catalog.names import normalize_name
@@ -27,7 +27,9 @@ class Mention:
     end: int
 
 
-def find_mentions(typed_words: Sequence[str], words: Sequence[str], language: Language) -> list[Mention]:
+def find_mentions(
+    typed_words: Sequence[str], words: Sequence[str], language: Language, other_names: Mapping[str, str]
+) -> list[Mention]:
     """`words` are `typed_words` after folding and correction. Of overlapping names, the longest wins."""
     everyday_mentions = [
         Mention(tuple(match.name.split()), match.start, match.end)
@@ -36,7 +38,11 @@ def find_mentions(typed_words: Sequence[str], words: Sequence[str], language: La
     corrected_words = [
         typed if fold_word(typed) == word else word for typed, word in zip(typed_words, words, strict=True)
     ]
-    candidates = [*everyday_mentions, *_find_catalog_names(typed_words, language)]
+    candidates = [
+        *_find_other_names(typed_words, other_names),
+        *everyday_mentions,
+        *_find_catalog_names(typed_words, language),
+    ]
     if corrected_words != typed_words:
         candidates += _find_catalog_names(corrected_words, language)
     mentions: list[Mention] = []
@@ -49,6 +55,15 @@ def find_mentions(typed_words: Sequence[str], words: Sequence[str], language: La
 @cache
 def load_test_name_index() -> PhraseIndex:
     return PhraseIndex(read_data_file("test_names.yaml"))
+
+
+def _find_other_names(typed_words: Sequence[str], names_by_code: Mapping[str, str]) -> Iterator[Mention]:
+    words = [fold_word(word) for word in typed_words]
+    for code, name in names_by_code.items():
+        name_words = split_folded_words(name)
+        for start in range(len(words)):
+            if name_words and words[start : start + len(name_words)] == name_words:
+                yield Mention((code,), start, start + len(name_words))
 
 
 def _find_catalog_names(typed_words: Sequence[str], language: Language) -> Iterator[Mention]:

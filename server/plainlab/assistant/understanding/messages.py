@@ -1,16 +1,17 @@
 """Turns a message, and what the previous one was about, into a question that the assistant can answer."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date
 from itertools import groupby
 
 from plainlab.assistant.intents import ANALYTE_INTENTS, VALUE_INTENTS, Intent
+from plainlab.assistant.topic import Topic
 from plainlab.assistant.understanding.classifier import score_intents
 from plainlab.assistant.understanding.concepts import find_concepts
 from plainlab.assistant.understanding.examples import DATE_PLACEHOLDER, TEST_PLACEHOLDER
 from plainlab.assistant.understanding.mentions import Mention, find_mentions
-from plainlab.assistant.understanding.periods import Period, find_date_indexes, find_period
+from plainlab.assistant.understanding.periods import find_date_indexes, find_period
 from plainlab.assistant.understanding.safety import apply_safety_rules
 from plainlab.assistant.understanding.typos import correct_typo
 from plainlab.assistant.understanding.words import fold_word, split_message
@@ -26,31 +27,30 @@ TRACKER_CONCEPTS = frozenset({"blood_pressure", "glucose", "weight", "sleep", "h
 
 
 @dataclass(frozen=True, slots=True)
-class Topic:
-    """What a message was about. It is stored, so that a chain of follow-ups keeps its subject."""
-
-    intent: Intent
-    analyte_codes: tuple[str, ...] = ()
-    period: Period | None = None
-    tracker_concepts: tuple[str, ...] = ()
-
-
-@dataclass(frozen=True, slots=True)
 class Question:
     topic: Topic
-    concepts: frozenset[str] = frozenset()
+    words: Sequence[str]
+    concepts: frozenset[str]
     # The codes that stand for a panel, which the user did not ask for one by one.
-    panel_codes: frozenset[str] = frozenset()
+    panel_codes: frozenset[str]
+    is_decided_by_rule: bool
     # The likeliest intents when the classifier is unsure; otherwise empty.
-    alternatives: tuple[Intent, ...] = ()
+    alternatives: tuple[Intent, ...]
 
 
-def understand_message(text: str, language: Language, today: date, previous: Topic | None = None) -> Question:
+def understand_message(
+    text: str,
+    language: Language,
+    today: date,
+    previous: Topic | None = None,
+    other_names: Mapping[str, str] | None = None,
+) -> Question:
+    """`other_names` are the profile's tests outside the catalog, by code."""
     typed_words = split_message(text)
     folded_words = [fold_word(word) for word in typed_words]
     words = [correct_typo(word) for word in folded_words]
     concepts = find_concepts(folded_words) | find_concepts(words)
-    mentions = find_mentions(typed_words, words, language)
+    mentions = find_mentions(typed_words, words, language, other_names or {})
     codes = tuple(dict.fromkeys(code for mention in mentions for code in mention.codes))
     period = find_period(words, today)
 
@@ -66,7 +66,9 @@ def understand_message(text: str, language: Language, today: date, previous: Top
     topic = Topic(intent, codes, period, tuple(sorted(concepts & TRACKER_CONCEPTS)))
     return Question(
         topic=_resolve_follow_up(topic, previous, concepts),
+        words=words,
         concepts=concepts,
+        is_decided_by_rule=intent is rule_intent,
         panel_codes=frozenset(code for mention in mentions if len(mention.codes) > 1 for code in mention.codes),
         alternatives=() if is_certain else tuple(scores)[:ALTERNATIVE_COUNT],
     )
@@ -96,7 +98,7 @@ def _resolve_follow_up(topic: Topic, previous: Topic | None, concepts: frozenset
         period = period or (previous.period if previous and intent is previous.intent else None)
     if previous is None or codes:
         return Topic(intent, codes, period, topic.tracker_concepts)
-    if previous.intent in DIARY_INTENTS and intent in VALUE_INTENTS | {previous.intent}:
+    if previous.intent in DIARY_INTENTS and (intent in VALUE_INTENTS or (intent is previous.intent and period)):
         return Topic(previous.intent, (), period, topic.tracker_concepts or previous.tracker_concepts)
     if intent is Intent.CHANGES and previous.analyte_codes and concepts.isdisjoint({"report", "everything"}):
         intent = Intent.VALUE_TREND

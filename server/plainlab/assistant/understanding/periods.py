@@ -2,11 +2,11 @@
 
 import re
 from collections.abc import Sequence
-from dataclasses import dataclass
 from datetime import date, timedelta
 
 from dateutil.relativedelta import relativedelta
 
+from plainlab.assistant.topic import Period
 from plainlab.assistant.understanding.concepts import PhraseMatch, load_concept_index
 
 _YEAR = re.compile(r"(?:19|20)\d\d")
@@ -34,17 +34,6 @@ MONTH_COUNT = 12
 CENTURY_START = 2000
 MAX_UNIT_COUNT = 99
 ONE_DAY = timedelta(days=1)
-
-
-@dataclass(frozen=True, slots=True)
-class Period:
-    """Both dates are included."""
-
-    start: date
-    end: date
-
-    def __contains__(self, day: date) -> bool:
-        return self.start <= day <= self.end
 
 
 def find_date_indexes(words: Sequence[str]) -> set[int]:

@@ -150,3 +150,5 @@ everything: >-
 in_range: >-
   in range, within, normal, ok, okay, fine, alright, im rahmen, in ordnung, normbereich, innerhalb, dentro, bien,
   в норме, нормальн*, в пределах, в нормі, у нормі, в межах, у межах
+fertility: >-
+  fertil*, ovulat*, ovul*, conceiv*, baby, fruchtbar*, eisprung*, bebe, овуляц*, фертильн*, зачат*, ребенка, дитину

@@ -52,6 +52,8 @@ value_latest:
 - der Chirurg fragt am Telefon nach X und X meiner Frau
 - Mama hatte vor Jahren einen Infarkt, darum achte ich auf X, wo liegt es
 - X ok?
+- X Ergebnisse
+- meine X Werte
 value_trend:
 - Wie hat sich mein X entwickelt?
 - X Verlauf

@@ -79,6 +79,10 @@ value_latest:
 - last known X
 - what's the X reading
 - latest reading for X
+- X results
+- my X results
+- X levels
+- X numbers
 value_trend:
 - How has my X changed?
 - X trend

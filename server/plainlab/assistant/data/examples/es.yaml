@@ -57,6 +57,8 @@ value_latest:
 - mi madre tuvo un infarto hace años y vigilo mi X, en cuánto está
 - X bien?
 - en cuánto anda la X
+- resultados de X
+- mis niveles de X
 value_trend:
 - ¿Cómo ha cambiado mi X?
 - evolución de la X

@@ -1,0 +1,53 @@
+"""Small talk, replies to what was not understood, and the prompts that open a conversation."""
+
+from plainlab.assistant.answers.writer import MAX_SUGGESTION_COUNT, AnswerWriter
+from plainlab.assistant.intents import Intent
+from plainlab.assistant.records import ProfileRecords
+from plainlab.assistant.templates import load_texts
+from plainlab.assistant.understanding.messages import Question
+from plainlab.trends.models import OverallSummary
+
+# In order of precedence: "hi, who are you?" asks who.
+SMALL_TALK_CONCEPTS = ("identity", "thanks", "farewell", "acknowledgement", "greeting")
+INTENTS_WITH_NAME = (Intent.VALUE_LATEST, Intent.VALUE_TREND, Intent.ANALYTE_MEANING, Intent.RETEST)
+
+
+def answer_small_talk(writer: AnswerWriter, question: Question) -> None:
+    key = next((concept for concept in SMALL_TALK_CONCEPTS if concept in question.concepts), "help")
+    writer.add_paragraph(writer.render(f"talk.{key}"))
+
+
+def answer_out_of_scope(writer: AnswerWriter, _question: Question) -> None:
+    writer.add_paragraph(writer.render("talk.out_of_scope"), writer.render("urgent_hint"))
+
+
+def ask_for_clarification(writer: AnswerWriter, question: Question) -> None:
+    writer.add_paragraph(writer.render("talk.unsure"))
+    writer.add_paragraph(writer.render("urgent_hint"))
+    code = next(iter(question.topic.analyte_codes), None)
+    fallbacks = INTENTS_WITH_NAME if code else (Intent.REPORT_SUMMARY, Intent.OUT_OF_RANGE, Intent.SMALL_TALK)
+    for intent in (*question.alternatives, *fallbacks):
+        if intent in load_texts(writer.language)["prompt"] and (intent in INTENTS_WITH_NAME) == bool(code):
+            writer.suggest(intent, code)
+
+
+def list_watched_codes(records: ProfileRecords) -> list[str]:
+    """Return the analytes that Home says to watch, then others that have results."""
+    summary = records.session.get(OverallSummary, records.profile.id)
+    codes = [*(summary.watched_codes if summary else ()), *sorted(records.names_by_code)]
+    return list(dict.fromkeys(codes))[:MAX_SUGGESTION_COUNT]
+
+
+def list_opening_prompts(records: ProfileRecords) -> list[str]:
+    writer = AnswerWriter(records)
+    codes = list_watched_codes(records)
+    if not codes:
+        return [writer.render(f"prompt.{intent}") for intent in (Intent.SMALL_TALK, Intent.TEST_PREPARATION)]
+    has_history = len(records.list_lab_dates()) > 1
+    return [
+        writer.render(f"prompt.{Intent.OUT_OF_RANGE}"),
+        writer.render_with_name(f"prompt.{Intent.VALUE_TREND if has_history else Intent.VALUE_LATEST}", codes[0]),
+        writer.render(f"prompt.{Intent.CHANGES if has_history else Intent.REPORT_SUMMARY}"),
+        writer.render_with_name(f"prompt.{Intent.ANALYTE_MEANING}", codes[1] if len(codes) > 1 else codes[0]),
+        writer.render(f"prompt.{Intent.APPOINTMENT_QUESTIONS}"),
+    ]
