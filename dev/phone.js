@@ -2,5 +2,9 @@
 import { registerApp } from '../src/native/registerApp';
 import { createNativeServices } from '../src/native/services';
 import App from '../App';
+import { createFakeBilling } from './fakeBilling';
 
-registerApp(App, createNativeServices);
+registerApp(App, apiUrl => {
+  const services = createNativeServices(apiUrl);
+  return { ...services, billing: createFakeBilling(services.storage) };
+});

@@ -66,6 +66,13 @@ function createFiles() {
 export function createTestServices(overrides = {}) {
   return {
     apiUrl: 'https://api.plainlab.test',
+    billing: {
+      getPrice: jest.fn(async () => '$19.99'),
+      purchase: jest.fn(async () => ({ status: 'cancelled' })),
+      restore: jest.fn(async () => ({ status: 'none' })),
+      getEntitlement: jest.fn(async () => ({ status: 'none' })),
+      finishPurchase: jest.fn(async () => {}),
+    },
     clipboard: { copyText: jest.fn(async () => {}) },
     files: createFiles(),
     network: createNetwork(),
@@ -77,6 +84,11 @@ export function createTestServices(overrides = {}) {
       subscribeToPresses: jest.fn(() => () => {}),
     },
     openSocket: jest.fn(() => ({ send: jest.fn(), close: jest.fn() })),
+    passkeys: {
+      isSupported: jest.fn(() => true),
+      create: jest.fn(async () => null),
+      get: jest.fn(async () => null),
+    },
     permissions: {
       requestCamera: jest.fn(async () => 'granted'),
       openSettings: jest.fn(async () => {}),

@@ -36,6 +36,7 @@ export function buildAccount({ user, ...overrides } = {}) {
       ...user,
     },
     profiles: [PROFILE],
+    passkeys: [],
     remainingReportCount: 3,
     ...overrides,
   };

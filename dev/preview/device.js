@@ -6,6 +6,7 @@ const DEFAULT_SETTINGS = {
   cameraPermission: 'granted',
   libraryPermission: 'granted',
   notificationPermission: 'granted',
+  purchase: 'purchased',
   scanner: 'available',
 };
 

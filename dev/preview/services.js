@@ -1,9 +1,11 @@
 // Browser stand-ins for the adapters in src/native/, which document the contracts.
+import { createFakeBilling } from '../fakeBilling';
 import { permissions, pickers, scanner } from './capture';
 import { CameraView, DatePicker, PdfView } from './components';
 import { device, getDeviceSetting } from './device';
 import { downloadNames, files } from './files';
 import { createObjectStore } from './objectStore';
+import { passkeys } from './passkeys';
 
 const TOKEN_KEY = 'device.token';
 const records = createObjectStore('plainlab-storage');
@@ -79,11 +81,13 @@ const notifications = {
 /** @type {import('../../src/native/services').Services} */
 export const previewServices = {
   apiUrl: `${location.origin}/api`,
+  billing: createFakeBilling(storage, () => getDeviceSetting('purchase')),
   clipboard,
   files,
   network,
   notifications,
   openSocket: url => new WebSocket(url),
+  passkeys,
   permissions,
   pickers,
   scanner,

@@ -17,6 +17,13 @@ class DevSettings(Settings):
     file_encryption_keys: list[SecretStr] = Field([SecretStr("ZGV2ZWxvcG1lbnQtb25seS1lbmNyeXB0aW9uLWtleSE=")])
     smtp_host: str = "localhost"
     mail_sender: str = "Plainlab <no-reply@example.com>"
+    passkey_domain: str = "localhost"
+    apple_team_id: str = "DEVELOPER0"
+    android_certificate_fingerprints: list[str] = Field([":".join(["FB"] * 32)])
 
     use_fake_analyzer: bool = False
     use_fake_assistant: bool = False
+
+    def is_passkey_origin(self, origin: str) -> bool:
+        """Also accept the browser preview, whose port varies."""
+        return origin.startswith("http://localhost:") or super().is_passkey_origin(origin)

@@ -13,15 +13,21 @@ from plainlab.assistant.assistant import Assistant, LocalAssistant
 from plainlab.assistant.router import router as assistant_router
 from plainlab.auth.mailer import Mailer, SmtpMailer
 from plainlab.auth.router import router as auth_router
+from plainlab.billing.receipts import ReceiptVerifier
+from plainlab.billing.router import router as billing_router
+from plainlab.billing.verifier import StoreReceiptVerifier, StoreSettings
 from plainlab.database import POOL_SIZE
 from plainlab.diary.cycle.router import router as cycle_router
 from plainlab.diary.illness.router import router as illness_router
 from plainlab.diary.trackers.router import router as trackers_router
 from plainlab.error_handlers import add_error_handlers
 from plainlab.errors import ErrorResponse
+from plainlab.export.router import router as export_router
 from plainlab.operations.logs import configure_logging
 from plainlab.operations.middleware import RequestLogMiddleware
 from plainlab.operations.router import router as operations_router
+from plainlab.passkeys.association_router import router as association_router
+from plainlab.passkeys.router import router as passkeys_router
 from plainlab.profiles.router import router as profiles_router
 from plainlab.reminders.router import router as reminders_router
 from plainlab.reports.file_router import router as report_files_router
@@ -35,7 +41,11 @@ from plainlab.trends.router import router as trends_router
 ROUTERS: list[APIRouter] = [
     operations_router,
     auth_router,
+    passkeys_router,
+    association_router,
     account_router,
+    export_router,
+    billing_router,
     profiles_router,
     sync_router,
     reports_router,
@@ -78,17 +88,21 @@ async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     app.state.resources.close()
 
 
-def create_app(settings: Settings, *, mailer: Mailer, assistant: Assistant) -> FastAPI:
+def create_app(
+    settings: Settings, *, mailer: Mailer, assistant: Assistant, receipt_verifier: ReceiptVerifier
+) -> FastAPI:
     app = create_api()
     app.state.resources = Resources(settings)
     app.state.mailer = mailer
     app.state.assistant = assistant
+    app.state.receipt_verifier = receipt_verifier
     return app
 
 
 def create_production_app() -> FastAPI:
     configure_logging()
     settings = Settings()
+    receipt_verifier = StoreReceiptVerifier(settings.app_id, StoreSettings())
     assistant = LocalAssistant()
     assistant.preload()
-    return create_app(settings, mailer=SmtpMailer(settings), assistant=assistant)
+    return create_app(settings, mailer=SmtpMailer(settings), assistant=assistant, receipt_verifier=receipt_verifier)

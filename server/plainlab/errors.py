@@ -18,6 +18,10 @@ class ApiErrorCode(StrEnum):
     MAIL_UNAVAILABLE = auto()
     SESSION_EXPIRED = auto()
     ACCOUNT_DELETED = auto()
+    INVALID_PASSKEY = auto()
+
+    INVALID_RECEIPT = auto()
+    PURCHASE_IN_USE = auto()
 
     DUPLICATE_REPORT = auto()
     FILE_TOO_LARGE = auto()

@@ -1,8 +1,11 @@
 from pathlib import Path
-from typing import Literal
+from typing import Annotated, Literal
 
+from fido2.utils import websafe_encode
 from pydantic import Field, SecretStr
 from pydantic_settings import BaseSettings
+
+CertificateFingerprint = Annotated[str, Field(pattern=r"^([0-9A-F]{2}:){31}[0-9A-F]{2}$")]
 
 
 class Settings(BaseSettings):
@@ -25,6 +28,22 @@ class Settings(BaseSettings):
     smtp_password: SecretStr | None = None
     mail_sender: str
 
+    # The iOS bundle identifier and the Android application id.
+    app_id: str = "com.plainlab"
+    # The WebAuthn relying party id. Changing it invalidates every passkey.
+    passkey_domain: str
+    apple_team_id: str
+    # The SHA-256 fingerprints of the certificates that sign the Android app, as a JSON list.
+    android_certificate_fingerprints: list[CertificateFingerprint] = Field(min_length=1)
+
     # In the notation of the `limits` package.
     code_request_limit_per_address: str = "5 per 15 minutes; 20 per day"
     sign_in_limit_per_client: str = "60 per hour"
+
+    def is_passkey_origin(self, origin: str) -> bool:
+        """iOS reports the associated domain as the origin, and Android the hash of the app's signing certificate."""
+        android_origins = [
+            f"android:apk-key-hash:{websafe_encode(bytes.fromhex(fingerprint.replace(':', '')))}"
+            for fingerprint in self.android_certificate_fingerprints
+        ]
+        return origin in [f"https://{self.passkey_domain}", *android_origins]

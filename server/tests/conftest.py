@@ -3,10 +3,8 @@ import shutil
 import pytest
 from fastapi.testclient import TestClient
 
+from dev.app import create_dev_app
 from dev.database import create_temporary_storage, delete_redis_keys
-from dev.mailer import ConsoleMailer
-from plainlab.app import create_app
-from plainlab.assistant.assistant import LocalAssistant
 from plainlab.models import metadata
 from tests.support.accounts import TestAccount
 
@@ -19,7 +17,7 @@ def settings():
 
 @pytest.fixture(scope="session")
 def running_client(settings):
-    with TestClient(create_app(settings, mailer=ConsoleMailer(), assistant=LocalAssistant())) as client:
+    with TestClient(create_dev_app(settings)) as client:
         yield client
 
 

@@ -46,3 +46,7 @@ export const fetchQuery = (endpoint, argument) => dispatch =>
   dispatch(
     endpoint.initiate(argument, { forceRefetch: true, subscribe: false }),
   ).unwrap();
+
+/** Runs a mutation endpoint and resolves with its data; rejects with an API error. */
+export const runMutation = (endpoint, argument) => dispatch =>
+  dispatch(endpoint.initiate(argument, { track: false })).unwrap();

@@ -1,9 +1,11 @@
+import { billing } from './billing';
 import { CameraView } from './CameraView';
 import { clipboard } from './clipboard';
 import { DatePicker } from './DatePicker';
 import { files } from './files';
 import { network } from './network';
 import { notifications } from './notifications';
+import { passkeys } from './passkeys';
 import { PdfView } from './PdfView';
 import { permissions } from './permissions';
 import { pickers } from './pickers';
@@ -23,11 +25,13 @@ import { tokenStore } from './tokenStore';
 export function createNativeServices(apiUrl) {
   return {
     apiUrl,
+    billing,
     clipboard,
     files,
     network,
     notifications,
     openSocket: url => new WebSocket(url),
+    passkeys,
     permissions,
     pickers,
     scanner,

@@ -9,6 +9,7 @@ import { StatusBar } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useSession } from '../context/SessionContext';
 import { useTheme } from '../context/ThemeContext';
+import PaywallSheet from '../screens/Paywall/PaywallSheet';
 import { selectProfiles } from '../store/account';
 import { DETAIL_SCREENS, SETUP_SCREENS, SIGN_IN_SCREENS } from './routes';
 import TabNavigator from './TabNavigator';
@@ -56,6 +57,7 @@ export default function RootNavigator({ initialState }) {
           <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
+      <PaywallSheet />
     </NavigationContainer>
   );
 }

@@ -1,10 +1,19 @@
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { api } from '../api/generated/endpoints';
+import { limits } from '../api/generated/limits';
+
+export const FREE_REPORT_LIMIT =
+  limits.AccountResponse.remainingReportCount.maximum;
 
 /** Holds the response of `GET /me` and the selected profile. */
 export const accountSlice = createSlice({
   name: 'account',
-  initialState: { user: null, profiles: [], activeProfileId: null },
+  initialState: {
+    user: null,
+    profiles: [],
+    passkeys: [],
+    activeProfileId: null,
+  },
   reducers: {
     accountReceived(state, { payload: account }) {
       for (const [name, value] of Object.entries(account)) {
@@ -42,6 +51,9 @@ export const accountSlice = createSlice({
   selectors: {
     selectAccount: state => state,
     selectUser: state => state.user,
+    selectIsLifetime: state => state.user?.entitlement === 'lifetime',
+    selectRemainingReportCount: state => state.remainingReportCount,
+    selectPasskeys: state => state.passkeys,
     selectProfiles: state => state.profiles,
     selectActiveProfileId: state => state.activeProfileId,
     selectActiveProfile: state =>
@@ -53,6 +65,9 @@ export const { accountReceived, profileSelected } = accountSlice.actions;
 export const {
   selectAccount,
   selectUser,
+  selectIsLifetime,
+  selectRemainingReportCount,
+  selectPasskeys,
   selectProfiles,
   selectActiveProfileId,
   selectActiveProfile,

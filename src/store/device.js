@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 
 export const deviceSlice = createSlice({
   name: 'device',
@@ -42,3 +42,7 @@ export const {
   selectNotificationPermission,
   selectHasStorageError,
 } = deviceSlice.selectors;
+
+/** Matches a reconnect and a return to the foreground. */
+export const isResumed = action =>
+  isAnyOf(connectivityChanged, foregroundChanged)(action) && action.payload;

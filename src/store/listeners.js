@@ -1,3 +1,5 @@
+import { addAccountListeners } from './accountListeners';
+import { addBillingListeners } from './billing/listeners';
 import { addEventListeners } from './events';
 import { addOutboxListeners } from './outbox/listeners';
 import { addReminderListeners } from './reminders/listeners';
@@ -9,6 +11,8 @@ import { addUploadListeners } from './uploads/listeners';
 /** Each function receives the listener middleware's `startListening`. */
 export const LISTENER_REGISTRATIONS = [
   addSessionListeners,
+  addAccountListeners,
+  addBillingListeners,
   addSyncListeners,
   addEventListeners,
   addReportListeners,

@@ -1,6 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { baseApi } from '../api/baseApi';
 import { accountSlice } from './account';
+import { billingSlice } from './billing/slice';
 import { deviceSlice } from './device';
 import { outboxSlice } from './outbox/slice';
 import { preferencesSlice } from './preferences';
@@ -16,6 +17,7 @@ import { uploadsSlice } from './uploads/slice';
 const combinedReducer = combineSlices(
   accountSlice,
   baseApi,
+  billingSlice,
   deviceSlice,
   outboxSlice,
   preferencesSlice,

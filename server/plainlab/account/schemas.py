@@ -1,8 +1,12 @@
 from uuid import UUID
 
+from pydantic import Field
+
 from plainlab.account.models import Entitlement
+from plainlab.billing.quota import FREE_REPORT_LIMIT
 from plainlab.diary.units import GlucoseUnit, TemperatureUnit, WeightUnit
 from plainlab.enums import Language
+from plainlab.passkeys.schemas import PasskeyResponse
 from plainlab.profiles.schemas import ProfileResponse
 from plainlab.schemas import RequestSchema, Schema
 
@@ -20,8 +24,9 @@ class UserResponse(Schema):
 class AccountResponse(Schema):
     user: UserResponse
     profiles: list[ProfileResponse]
+    passkeys: list[PasskeyResponse]
     # None for a lifetime user.
-    remaining_report_count: int | None
+    remaining_report_count: int | None = Field(le=FREE_REPORT_LIMIT)
 
 
 class AccountUpdate(RequestSchema):

@@ -6,6 +6,8 @@ from plainlab.account.models import User
 from plainlab.account.schemas import AccountResponse, AccountUpdate, UserResponse
 from plainlab.billing.quota import count_remaining_reports
 from plainlab.enums import Language
+from plainlab.passkeys.schemas import PasskeyResponse
+from plainlab.passkeys.service import list_passkeys
 from plainlab.profiles.schemas import ProfileResponse
 from plainlab.profiles.service import list_profiles
 from plainlab.reports.regeneration import regenerate_profile
@@ -20,6 +22,7 @@ def describe_account(session: Session, user: User) -> AccountResponse:
     return AccountResponse(
         user=UserResponse.model_validate(user),
         profiles=[ProfileResponse.model_validate(profile) for profile in list_profiles(session, user)],
+        passkeys=[PasskeyResponse.model_validate(passkey) for passkey in list_passkeys(session, user)],
         remaining_report_count=count_remaining_reports(user),
     )
 

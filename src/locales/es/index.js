@@ -1,5 +1,6 @@
 export { default as assistant } from './assistant.json';
 export { default as auth } from './auth.json';
+export { default as billing } from './billing.json';
 export { default as common } from './common.json';
 export { default as cycle } from './cycle.json';
 export { default as diary } from './diary.json';

@@ -3,22 +3,23 @@ import FileX from 'lucide-react-native/icons/file-x';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 import { useRetryReportMutation } from '../../api/generated/endpoints';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import ErrorNotice from '../../components/ErrorNotice';
+import { paywallOpened } from '../../store/billing/slice';
 import PasswordSheet from './PasswordSheet';
 import { getFailureKey } from './reportStatus';
 
 // A second analysis of the same file can end differently only after these.
 const isTransient = ({ errorCode, errorDetail }) =>
-  errorCode === 'timeout' ||
-  errorCode === 'quota' ||
-  errorDetail === 'internal_error';
+  errorCode === 'timeout' || errorDetail === 'internal_error';
 
 export default function FailedReport({ report }) {
   const { t } = useTranslation('reports');
   const navigation = useNavigation();
+  const dispatch = useDispatch();
   const [retryReport, { error, isLoading }] = useRetryReportMutation();
   const [isAskingPassword, setIsAskingPassword] = useState(false);
   const reportId = report.id;
@@ -28,6 +29,16 @@ export default function FailedReport({ report }) {
     message: t(`${failureKey}.message`),
   };
 
+  if (report.errorCode === 'quota') {
+    return (
+      <EmptyState
+        icon={Lock}
+        {...texts}
+        actionLabel={t('billing:unlock')}
+        onAction={() => dispatch(paywallOpened('reports'))}
+      />
+    );
+  }
   if (report.errorDetail === 'password_required') {
     return (
       <EmptyState
@@ -55,13 +66,11 @@ export default function FailedReport({ report }) {
           }
         />
       )}
-      {report.errorCode !== 'quota' && (
-        <Button
-          variant="secondary"
-          label={t('enterByHand')}
-          onPress={() => navigation.navigate('Review', { reportId })}
-        />
-      )}
+      <Button
+        variant="secondary"
+        label={t('enterByHand')}
+        onPress={() => navigation.navigate('Review', { reportId })}
+      />
       <Button
         variant={isTransient(report) ? 'primary' : 'link'}
         label={t('common:retry')}

@@ -12,6 +12,7 @@ import SectionHeader from '../../components/SectionHeader';
 import { useTheme } from '../../context/ThemeContext';
 import { selectUploadItems } from '../../store/uploads/selectors';
 import { dismissFinishedUploads } from '../../store/uploads/thunks';
+import RemainingReportsNotice from '../Paywall/RemainingReportsNotice';
 import CaptureProblemNotice from './CaptureProblemNotice';
 import CaptureTips from './CaptureTips';
 import SourceChoices from './SourceChoices';
@@ -53,6 +54,7 @@ export default function AddReportScreen({ navigation, route }) {
         onPickPhotos={capture.pickPhotos}
         onPickPdfs={capture.pickPdfs}
       />
+      <RemainingReportsNotice />
       {items.length > 0 && (
         <SectionHeader
           title={t('list.title')}

@@ -12,6 +12,7 @@ import ProgressBar from '../../components/ProgressBar';
 import { useTheme } from '../../context/ThemeContext';
 import { useToast } from '../../context/ToastContext';
 import { useFormat } from '../../hooks/useFormat';
+import { paywallOpened } from '../../store/billing/slice';
 import { selectIsOnline } from '../../store/device';
 import { uploadRetried } from '../../store/uploads/slice';
 import { cancelUpload } from '../../store/uploads/thunks';
@@ -38,7 +39,7 @@ function useUploadActions(upload, report, onRetake) {
   return {
     open,
     fix: open,
-    unlock: open,
+    unlock: () => dispatch(paywallOpened('reports')),
     view: () =>
       navigation.navigate('ReportDetail', {
         reportId: report.duplicateOfId ?? reportId,

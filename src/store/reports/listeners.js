@@ -4,6 +4,7 @@ import { api } from '../../api/generated/endpoints';
 import { selectIsForeground, selectIsOnline } from '../device';
 import { recordRemoved, recordUpserted } from '../records';
 import { selectIsSignedIn } from '../session/slice';
+import { changesReceived } from '../sync/slice';
 import { syncAccount } from '../sync/thunks';
 import {
   isPendingReport,
@@ -99,6 +100,16 @@ export function addReportListeners(startListening) {
       dispatch(removeReport(meta.arg.originalArgs.reportId));
       await extra.services.files.clearDownloads();
     },
+  });
+
+  // A report that another device deleted.
+  startListening({
+    predicate: (action, _state, previousState) =>
+      changesReceived.match(action) &&
+      (action.payload.deleted.reports ?? []).some(id =>
+        selectReport(previousState, id),
+      ),
+    effect: (_action, { extra }) => extra.services.files.clearDownloads(),
   });
 
   startListening({

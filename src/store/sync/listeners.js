@@ -1,11 +1,8 @@
 import { isAnyOf, isFulfilled } from '@reduxjs/toolkit';
-import { connectivityChanged, foregroundChanged } from '../device';
+import { isResumed } from '../device';
 import { languageSelected } from '../preferences';
 import { sessionStarted } from '../session/slice';
 import { syncAccount } from './thunks';
-
-const isResumed = action =>
-  isAnyOf(connectivityChanged, foregroundChanged)(action) && action.payload;
 
 const isCompletedCommand = action =>
   isFulfilled(action) && action.meta.arg?.type === 'mutation';

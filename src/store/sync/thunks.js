@@ -1,4 +1,4 @@
-import { fetchQuery } from '../../api/baseApi';
+import { fetchQuery, runMutation } from '../../api/baseApi';
 import { api } from '../../api/generated/endpoints';
 import {
   accountReceived,
@@ -20,9 +20,7 @@ const fetchAccount = () => (dispatch, getState) => {
     return dispatch(fetchQuery(api.endpoints.getAccount));
   }
   const accountUpdate = { language: selectLanguage(getState()) };
-  return dispatch(
-    api.endpoints.updateAccount.initiate({ accountUpdate }, { track: false }),
-  ).unwrap();
+  return dispatch(runMutation(api.endpoints.updateAccount, { accountUpdate }));
 };
 
 /** Returns the profile ids with the active one first, so that the visible screen fills first. */

@@ -8,6 +8,7 @@ import { sessionStarted } from '../session/slice';
  *
  * @typedef {object} Upload
  * @property {string} id The server keeps it as the report's `uploadId`.
+ * @property {string} batchId Shared by the uploads that were picked together.
  * @property {string} profileId
  * @property {'scan' | 'photo' | 'pdf'} source
  * @property {string | null} name

@@ -49,6 +49,7 @@ export const queueUploads =
   ({ source, reports, replacedReportId }) =>
   async (dispatch, getState, { services }) => {
     const profileId = selectActiveProfileId(getState());
+    const batchId = nanoid();
     let failureCount = 0;
     for (const [index, pickedFiles] of reports.entries()) {
       const id = nanoid();
@@ -57,6 +58,7 @@ export const queueUploads =
         dispatch(
           uploadAdded({
             id,
+            batchId,
             profileId,
             source,
             files,

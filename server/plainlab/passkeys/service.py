@@ -1,0 +1,20 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from plainlab.account.models import User
+from plainlab.errors import NotFoundError
+from plainlab.passkeys.models import Passkey
+
+
+def list_passkeys(session: Session, user: User) -> Sequence[Passkey]:
+    return session.scalars(select(Passkey).where(Passkey.user_id == user.id).order_by(Passkey.created_at)).all()
+
+
+def delete_passkey(session: Session, user: User, passkey_id: UUID) -> None:
+    passkey = session.scalar(select(Passkey).where(Passkey.id == passkey_id, Passkey.user_id == user.id))
+    if passkey is None:
+        raise NotFoundError("passkey", passkey_id)
+    session.delete(passkey)

@@ -1,0 +1,38 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import EmptyState from '../../components/EmptyState';
+import Sheet from '../../components/Sheet';
+import { selectIsLifetime } from '../../store/account';
+import { paywallClosed, selectBilling } from '../../store/billing/slice';
+import Offer from './Offer';
+
+/** Mounted once, above every screen. `paywallOpened` shows it. */
+export default function PaywallSheet() {
+  const { t } = useTranslation('billing');
+  const dispatch = useDispatch();
+  const { isPaywallOpen, paywallReason } = useSelector(selectBilling);
+  const isLifetime = useSelector(selectIsLifetime);
+  const close = () => dispatch(paywallClosed());
+
+  return (
+    <Sheet isVisible={isPaywallOpen} onClose={close}>
+      {isLifetime ? (
+        <EmptyState
+          icon={CircleCheck}
+          tone="inRange"
+          title={t('unlocked.title')}
+          message={t(
+            paywallReason === 'reports'
+              ? 'unlocked.reportsResume'
+              : 'unlocked.message',
+          )}
+          actionLabel={t('common:done')}
+          onAction={close}
+        />
+      ) : (
+        <Offer />
+      )}
+    </Sheet>
+  );
+}
