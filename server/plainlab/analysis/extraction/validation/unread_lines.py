@@ -72,8 +72,7 @@ def _looks_like_result(line: Line, columns: Columns) -> bool:
 def _has_lost_value(line: Line, columns: Columns, has_cards: bool) -> bool:
     if not line.page.is_ocr or not is_known_name(line.cells[0].text, is_ocr=True):
         return False
-    level_boxes = [box for box in line.page.illegible_boxes if box.top < line.box.center_y < box.bottom]
-    return has_cards or any(columns.get_role(box) is Role.RESULT for box in level_boxes)
+    return has_cards or any(columns.get_role(box) is Role.RESULT for box in line.list_illegible_boxes())
 
 
 def _is_guideline(line: Line) -> bool:

@@ -88,3 +88,8 @@ def test_two_ranges_without_labels_need_review():
 def test_range_whose_dash_ocr_misread_is_proposed_for_review():
     row = parse_row(f"{HEADER}\nPotassium     4.1      mmol/L    3.5:5.1", is_ocr=True)
     assert (str(row.ranges[0].high), row.review_reason) == ("5.1", RowReviewReason.UNCERTAIN_RANGE)
+
+
+def test_two_filled_result_columns_need_review():
+    row = parse_row("Test         Result    Result    Units\nPotassium    4.1       4.6       mmol/L")
+    assert row.review_reason is RowReviewReason.UNCERTAIN_VALUE

@@ -112,9 +112,10 @@ def _restore_script(unit: str, analyte: Analyte, style: ReportStyle) -> str:
 
 
 def _propose_unit(fitting_units: list[str], result: Result) -> UnitGuess:
-    """Fill an empty cell of the unit column if only one of the report's units can belong there."""
-    is_unique = len({parse_unit(text) for text in fitting_units}) == 1 and result.columns.has_role(Role.UNIT)
-    return UnitGuess(fitting_units[0] if is_unique else "", is_certain=False)
+    """Fill an illegible cell of the unit column if only one of the report's units can belong there."""
+    is_illegible = any(result.columns.get_role(box) is Role.UNIT for box in result.line.list_illegible_boxes())
+    is_unique = len({parse_unit(text) for text in fitting_units}) == 1
+    return UnitGuess(fitting_units[0] if is_illegible and is_unique else "", is_certain=False)
 
 
 def _restore_case(unit: str, analyte: Analyte) -> str:

@@ -107,7 +107,7 @@ def _build_row(
         text_value=text_value,
         ranges=tuple(ranges) or _read_expectation(reference, is_text=text_value is not None),
         ref_text="\n".join(reference.lines) or None,
-        lab_flag=read_lab_flag([mark for mark in result.flags if mark not in (text_value or "")]),
+        lab_flag=read_lab_flag([mark for mark in result.flags if mark not in (text_value or "")], is_ocr),
         panel=section.panel,
         source=build_region(result.line.page, box, result.value.box),
     )

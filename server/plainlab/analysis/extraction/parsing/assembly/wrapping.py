@@ -3,6 +3,7 @@
 import math
 import re
 from collections.abc import Sequence
+from dataclasses import replace
 from itertools import pairwise
 from statistics import median
 
@@ -20,6 +21,7 @@ MAX_WRAP_PITCH = 1.8
 MAX_TIGHT_PITCH_RATIO = 0.85
 MIN_HEIGHT_RATIO = 0.9
 MAX_PART_WORD_COUNT = 8
+_UNIT_BREAK = re.compile(r" ?/ ?")
 
 
 def measure_row_pitch(blocks: Sequence[Block]) -> float:
@@ -83,7 +85,7 @@ def find_unit(block: Block) -> Cell | None:
             if unit is None and [span.kind for span in scan_text(cell.text)] == [Kind.UNIT]:
                 unit = cell
             elif unit and measure_overlap(cell.box, unit.box) > 0 and _continues_unit(unit, cell):
-                unit = join_cells([unit, cell])
+                unit = replace(join_cells([unit, cell]), text=_UNIT_BREAK.sub("/", f"{unit.text} {cell.text}"))
     return unit
 
 

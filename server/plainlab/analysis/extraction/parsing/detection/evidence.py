@@ -10,6 +10,7 @@ from plainlab.analysis.extraction.parsing.syntax.names import is_generic_name, i
 from plainlab.analysis.extraction.parsing.syntax.text import count_words
 from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind, scan_text
 from plainlab.analysis.extraction.parsing.vocabulary import find_category
+from plainlab.catalog.matching import match_analyte
 from plainlab.catalog.units import COUNT_PER_FIELD, parse_unit
 
 MAX_NAME_WORD_COUNT = 14
@@ -82,7 +83,7 @@ def _is_bounded_result(result: Result, is_in_columns: bool, is_in_table: bool) -
 
 def _is_excluded(result: Result) -> bool:
     name = result.name.text if result.name else ""
-    if _IDENTIFIER.fullmatch(result.value.text) or _is_sentence(result):
+    if _IDENTIFIER.fullmatch(result.value.text) or _is_sentence(result) or _is_end_of_heading(result):
         return True
     if result.name and any(_is_field_label(cell, result.name) for cell in result.line.cells):
         return True
@@ -91,6 +92,14 @@ def _is_excluded(result: Result) -> bool:
     is_complete = result.unit is not None and _has_range(result) and result.is_aligned and result.kind is Kind.NUMBER
     is_other = count_words(name) > MAX_NAME_WORD_COUNT or is_label(name) or is_range_label(name)
     return is_other and not is_generic_name(name) and not is_complete
+
+
+def _is_end_of_heading(result: Result) -> bool:
+    """Tell whether the number and unit finish a title, as in "Creatinine clearance in urine of 24 hours"."""
+    if result.is_detached or result.references or result.name is None or result.unit is None:
+        return False
+    is_measurement = re.search(r"[/%]", result.unit.text) or match_analyte(result.name.text, result.unit.text)
+    return not is_measurement and not (result.line.page.is_ocr and _is_known(result) and not _has_known_unit(result))
 
 
 def _is_ocr_noise(result: Result) -> bool:

@@ -11,6 +11,7 @@ from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind
 
 MAX_SEARCHED_LINE_COUNT = 5
 MAX_NAME_WORD_COUNT = 12
+MIN_AXIS_NUMBER_COUNT = 3
 # In heights of the text.
 MAX_CENTRED_PITCH = 1
 MAX_WRAPPED_PITCH = 2
@@ -48,7 +49,9 @@ def _stands_alone(result: Result, preceding: Sequence[Line]) -> bool:
         is_tier = any(count_words(part.text) for part in result.remainder + result.references) and not result.is_aligned
         is_announced = bool(preceding) and is_generic_name(preceding[-1].text)
         return not is_tier and (result.is_aligned or is_announced or (result.kind is Kind.LIMIT and bool(result.unit)))
-    return result.kind is not Kind.TEXT and not result.has_rival and result.is_detached
+    number_count = sum(token.kind is Kind.NUMBER for token in result.line.tokens)
+    is_scale = number_count >= MIN_AXIS_NUMBER_COUNT and not result.references
+    return result.kind is not Kind.TEXT and not result.has_rival and not is_scale and result.is_detached
 
 
 def _can_name(line: Line, result: Result) -> bool:

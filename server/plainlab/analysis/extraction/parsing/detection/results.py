@@ -79,7 +79,9 @@ def _read_result(line: Line, columns: Columns, name: Cell | None, index: int, to
     value_tokens = _extend_value(line, index)
     others = [t for t in tokens if t not in value_tokens and not _is_earlier_result(t, value_tokens[0], columns)]
     unit_tokens = select_unit(others, value_tokens[-1], columns, line.page.is_ocr)
-    flag_tokens = [token for token in others if token not in unit_tokens and _is_flag(token, others, columns)]
+    flag_tokens = [
+        token for token in others if token not in unit_tokens and _is_flag(token, others, value_tokens[0], columns)
+    ]
     is_unit_in_range = bool(unit_tokens) and follows_range(unit_tokens[0], others)
     groups = group_by_cell([t for t in others if t not in flag_tokens and (is_unit_in_range or t not in unit_tokens)])
     reference_groups = [group for group in groups if _is_reference(group, columns)]
@@ -94,13 +96,18 @@ def _read_result(line: Line, columns: Columns, name: Cell | None, index: int, to
         references=tuple(map(join_tokens, reference_groups)),
         flags=tuple(token.text for token in flag_tokens),
         remainder=tuple(join_tokens(group) for group in groups if group not in reference_groups),
-        has_rival=not columns.printed
-        and any(_is_rival(token, columns) for token in others if token not in unit_tokens),
+        has_rival=any(_is_rival(token, value_tokens[0], columns) for token in others if token not in unit_tokens),
     )
 
 
-def _is_rival(token: Token, columns: Columns) -> bool:
-    return token.kind is Kind.NUMBER and token.text == token.cell.text and columns.get_role(token.box) is None
+def _is_rival(token: Token, value: Token, columns: Columns) -> bool:
+    """Tell whether `token` is a bare number that the header, if any, does not tell apart from `value`."""
+    if token.kind is not Kind.NUMBER or token.text != token.cell.text:
+        return False
+    header = Columns(columns.printed)
+    if header.get_role(value.box) is Role.RESULT:
+        return header.get_role(token.box) is Role.RESULT
+    return columns.get_role(token.box) is None
 
 
 def _is_earlier_result(token: Token, value: Token, columns: Columns) -> bool:
@@ -129,7 +136,7 @@ def _extend_value(line: Line, index: int) -> list[Token]:
     return tokens
 
 
-def _is_flag(token: Token, tokens: list[Token], columns: Columns) -> bool:
+def _is_flag(token: Token, tokens: list[Token], value: Token, columns: Columns) -> bool:
     """Tell a flag from a tier's label ("High: >240"), a sex ("H 13-17"), a comment's first word and a range's dash."""
     if token.kind is not Kind.FLAG or columns.get_role(token.box) is Role.OTHER:
         return False
@@ -139,7 +146,7 @@ def _is_flag(token: Token, tokens: list[Token], columns: Columns) -> bool:
     if token.start == 0 and kinds and kinds[0] in (Kind.TEXT, Kind.NUMBER):
         return False
     is_word = token.text[0].isalpha() or token.text in _DASHES
-    if not is_word or token.cell.text[0].isdecimal() or not any(kind in RANGE_KINDS for kind in kinds):
+    if not is_word or token.cell is value.cell or not any(kind in RANGE_KINDS for kind in kinds):
         return True
     if columns.has_role(Role.RANGE):
         return columns.get_role(token.box) is not Role.RANGE

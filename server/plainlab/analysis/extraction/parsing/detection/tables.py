@@ -8,7 +8,7 @@ from plainlab.analysis.extraction.parsing.detection.evidence import is_certain
 from plainlab.analysis.extraction.parsing.detection.results import Result, read_results
 from plainlab.analysis.extraction.parsing.layout.cells import join_cells, merge_overlapping
 from plainlab.analysis.extraction.parsing.layout.columns import RANGE_ROLES, Column, Columns, Role, infer_column
-from plainlab.analysis.extraction.parsing.layout.headers import read_header
+from plainlab.analysis.extraction.parsing.layout.headers import is_header_wrap, read_header
 from plainlab.analysis.extraction.parsing.layout.lines import Line
 from plainlab.analysis.extraction.parsing.syntax.names import is_known_name
 from plainlab.analysis.extraction.parsing.syntax.tokens import Kind
@@ -36,10 +36,15 @@ def split_tables(pages: Sequence[Sequence[Line]], is_day_first: bool) -> list[Ta
         is_continued = bool(tables) and not lines[0].page.is_ocr
         tables.append(Table(tables[-1].columns if is_continued else Columns(), has_header=False))
         for index, line in enumerate(lines):
+            table = tables[-1]
+            # The header above has already taken in its second line.
+            is_second_line = table.has_header and not table.lines and is_header_wrap(line, lines[index - 1])
+            if is_second_line and table.columns.has_role(Role.NAME):
+                continue
             if columns := read_header(lines, index, is_day_first):
-                tables.append(Table(_keep_dated_columns(tables[-1], columns), has_header=True))
+                tables.append(Table(_keep_dated_columns(table, columns), has_header=True))
             else:
-                tables[-1].lines.append(line)
+                table.lines.append(line)
     for table in tables:
         table.columns = _align_result_columns(table)
         table.columns = _infer_columns(table)

@@ -17,6 +17,7 @@ from plainlab.analysis.extraction.parsing.vocabulary import find_terms, match_wh
 
 MAX_HEADING_WORD_COUNT = 7
 MAX_CELLS_PER_HEADING = 3
+MIN_CELLS_PER_UNKNOWN_WORD = 2
 MAX_WRAP_PITCH = 1.6
 MIN_DATED_COLUMN_COUNT = 2
 DATED_ROW_SEARCH_COUNT = 12
@@ -46,7 +47,7 @@ def read_header(lines: Sequence[Line], index: int, is_day_first: bool) -> Column
     is_mostly_headings = MAX_CELLS_PER_HEADING * (len(headings) + len(dated_headings)) >= len(line.cells)
     if len(categories & _MAIN_CATEGORIES) >= 2 and is_mostly_headings:
         for neighbour in lines[max(0, index - 1) : index + 2]:
-            if neighbour is not line and _is_header_wrap(neighbour, line):
+            if neighbour is not line and is_header_wrap(neighbour, line):
                 headings = _merge_wrapped(headings, neighbour)
                 dated_headings += _find_dated_headings(neighbour, is_day_first)
         return _assign_roles(headings, dated_headings)
@@ -90,10 +91,11 @@ def _has_results(line: Line) -> bool:
     return has_field or any(token.kind in RANGE_KINDS for token in line.tokens)
 
 
-def _is_header_wrap(line: Line, header: Line) -> bool:
+def is_header_wrap(line: Line, header: Line) -> bool:
     has_numbers = any(token.kind in (Kind.NUMBER, *RANGE_KINDS) for token in line.tokens)
     is_close = not has_numbers and measure_pitch(line.cells[0].box, header.cells[0].box) <= MAX_WRAP_PITCH
-    return is_close and all(_is_heading_text(cell.text) for cell in line.cells)
+    unknown_count = sum(not _is_heading_text(cell.text) for cell in line.cells)
+    return is_close and MIN_CELLS_PER_UNKNOWN_WORD * unknown_count < len(line.cells)
 
 
 def _is_heading_text(text: str) -> bool:

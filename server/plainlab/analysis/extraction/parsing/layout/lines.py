@@ -51,6 +51,9 @@ class Line:
     def tokens(self) -> tuple[Token, ...]:
         return tuple(_build_token(cell, span) for cell in self.cells for span in scan_text(cell.text))
 
+    def list_illegible_boxes(self) -> list[Box]:
+        return [box for box in self.page.illegible_boxes if box.top < self.box.center_y < box.bottom]
+
 
 def build_lines(page: Page) -> list[Line]:
     """Return the page's lines from top to bottom."""

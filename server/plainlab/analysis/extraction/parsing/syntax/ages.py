@@ -21,6 +21,8 @@ _AGE = re.compile(
     rf"(?P<last>{_COUNT})\s*(?P<plus>\+)?\s*(?P<unit>{_UNIT})"
     rf"(?P<suffix>\s*{build_pattern('limits', 'or_more')}{WORD_END})?"
 )
+# "Age 31-35: 115-307" leaves out the unit.
+_BARE_YEARS = re.compile(r"(?<![\d.,:])(\d\d?) ?- ?(\d\d?)(?= ?:(?: [<>\d]|$))")
 
 
 @dataclass(frozen=True, slots=True)
@@ -34,9 +36,11 @@ class AgeSpan:
 
 
 def find_age_spans(text: str) -> list[AgeSpan]:
-    if not find_terms("age_units", text):
-        return []
-    return [AgeSpan(*match.span(), *_compute_limits(match)) for match in _AGE.finditer(fold_text(text))]
+    folded = fold_text(text)
+    matches = _AGE.finditer(folded) if find_terms("age_units", text) else ()
+    spans = [AgeSpan(*match.span(), *_compute_limits(match)) for match in matches]
+    bare_matches = _BARE_YEARS.finditer(folded) if not spans and ":" in text else ()
+    return spans or [AgeSpan(*match.span(), float(match[1]), float(match[2]) + 1) for match in bare_matches]
 
 
 def _compute_limits(match: re.Match[str]) -> tuple[float | None, float | None]:

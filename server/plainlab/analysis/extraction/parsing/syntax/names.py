@@ -41,8 +41,9 @@ def is_generic_name(text: str) -> bool:
 
 
 def is_label(text: str) -> bool:
-    """Tell whether `text` opens a form field ("Age: 54") or a note ("Method: ECLIA")."""
-    return match_start("labels", text) in ("field", "note") and not is_known_name(text)
+    """Tell whether `text` opens a form field ("Age: 54"), a note ("Method: ECLIA") or an earlier result."""
+    is_labelled = match_start("labels", text) in ("field", "note") or match_start("columns", text) == "previous"
+    return is_labelled and not is_known_name(text)
 
 
 def is_range_label(text: str) -> bool:

@@ -7,7 +7,7 @@ from functools import lru_cache
 
 from plainlab.analysis.extraction.parsing.syntax.bounds import Bounds
 from plainlab.analysis.extraction.parsing.syntax.conditions import Condition, parse_condition
-from plainlab.analysis.extraction.parsing.syntax.text import TEXT_CACHE_SIZE, count_words, fold_text
+from plainlab.analysis.extraction.parsing.syntax.text import TEXT_CACHE_SIZE, fold_text
 from plainlab.analysis.extraction.parsing.syntax.tokens import Kind, Span, scan_text
 from plainlab.enums import Sex
 
@@ -69,8 +69,8 @@ def split_ranges(line: str) -> tuple[LabelledRange, ...]:
         text = line[start:label_end].strip(" ;,-–")
         # One letter after the only range is a speck of OCR or a footnote mark, not a sex.
         is_mark = len(expressions) == 1 and are_labels_after and len(label) == 1 and label.islower()
-        label = label if count_words(label) and not is_mark else ""
-        ranges.append(LabelledRange(text, bounds, unit_text.strip("()[] "), label, parse_condition(label)))
+        label = label if re.search(r"\w", fold_text(label)) and not is_mark else ""
+        ranges.append(LabelledRange(text, bounds, unit_text.strip("()[] "), label, parse_condition(f"{label}:")))
         start = label_end
     return tuple(ranges)
 

@@ -65,4 +65,4 @@ def test_card_is_read_without_its_gauge_labels():
 
 def test_unit_continues_on_the_next_line():
     text = "eGFR     88     mL/min/     >60\n                1.73m2"
-    assert parse_row(text).unit == "mL/min/ 1.73m2"
+    assert parse_row(text).unit == "mL/min/1.73m2"

@@ -96,6 +96,7 @@ def test_results_listed_in_a_sentence_are_rows():
         "Cholesterol  <200     200-239    >240",
         "Ferritin              ng/mL      30-400",
         "Ferritin     pending",
+        "Previous     131      mmol/L",
     ],
 )
 def test_line_that_only_resembles_a_result_gives_no_row(line):
@@ -146,3 +147,20 @@ def test_following_table_with_other_columns_is_read():
 
 def test_speck_that_ocr_read_as_a_short_name_gives_no_row():
     assert describe_rows(parse_text("ne   12\n\nSodium   140   mmol/L   135-145", is_ocr=True)) == [SODIUM]
+
+
+def test_header_of_two_lines_keeps_previous_and_current_apart():
+    report = parse_text("""
+        Test       Previous    Today's    Units      Reference
+                   result      result     (SI)       range
+        Sodium     131         140        mmol/L     135-145
+    """)
+    assert describe_rows(report) == [SODIUM]
+
+
+def test_axis_of_a_histogram_gives_no_row():
+    assert describe_rows(parse_text("Sodium    140    mmol/L    135-145\nWBC\n0    100    200    300   fL")) == [SODIUM]
+
+
+def test_duration_at_the_end_of_a_heading_gives_no_row():
+    assert describe_rows(parse_text("Sodium 140 mmol/L [135-145]\nCreatinine clearance of 24 hrs")) == [SODIUM]

@@ -58,6 +58,7 @@ def test_age_or_time_span_is_not_a_range(label):
         ("ab 80 Jahre", (80, None)),
         ("> or = 20 Years", (20, None)),
         ("< 49 a", (None, 49)),
+        ("Age 31-35", (31, 36)),
         ("Adultos", (18, None)),
         ("Діти >6 міс.", (0.5, 18)),
         ("219 р.", (19, None)),
