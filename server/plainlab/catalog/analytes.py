@@ -1,6 +1,7 @@
 """The analytes and panels of the catalog."""
 
 from decimal import Decimal
+from enum import StrEnum, auto
 from functools import cache
 from typing import Literal
 
@@ -24,6 +25,8 @@ class Limits(CatalogModel):
 class DoctorSoonLimits(Limits):
     # The threshold as a multiple of the printed upper limit, for tests whose scale depends on the assay.
     high_multiple: Decimal | None = None
+    # Whether a positive word, such as "reactive", also gets the notice.
+    is_positive: bool = False
     # Units that do not convert to the canonical one, but in which `low` and `high` hold unchanged.
     also_in_units: tuple[str, ...] = ()
 
@@ -34,6 +37,11 @@ class Equivalent(CatalogModel):
     unit: str
     factor: Decimal
     offset: Decimal = Decimal(0)
+
+
+class PositiveMeaning(StrEnum):
+    PROTECTION = auto()
+    SCREENING = auto()
 
 
 class Analyte(CatalogModel):
@@ -53,7 +61,10 @@ class Analyte(CatalogModel):
     critical: Limits | None = None
     has_near_bound_margin: bool = True
     is_normally_negative: bool = False
+    is_read_by_cutoff: bool = False
+    positive_meaning: PositiveMeaning | None = None
     is_cycle_dependent: bool = False
+    is_raised_in_pregnancy: bool = False
     group: str
     aliases: dict[Language | Literal["any"], tuple[str, ...]]
 

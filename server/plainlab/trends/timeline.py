@@ -16,7 +16,7 @@ from plainlab.analysis.interpretation.context import PatientContext
 from plainlab.reports.models import PRINTED_ROW_FIELD_NAMES, Report, ReportStatus, ResultValue
 
 # Increase it when a rule or a text changes, so that each profile's next regeneration rewrites its reports.
-INTERPRETATION_VERSION = 1
+INTERPRETATION_VERSION = 2
 
 
 @dataclass(frozen=True, slots=True, eq=False)

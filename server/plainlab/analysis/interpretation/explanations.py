@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from plainlab.analysis.interpretation.comparisons import Change, Direction
 from plainlab.analysis.interpretation.context import PatientContext
 from plainlab.analysis.interpretation.cycle import get_cycle_status
-from plainlab.analysis.interpretation.flags import Position
+from plainlab.analysis.interpretation.flags import Position, compute_flag
 from plainlab.analysis.interpretation.formatting import (
     format_date,
     format_quantity,
@@ -13,8 +13,8 @@ from plainlab.analysis.interpretation.formatting import (
     format_result,
     join_sentences,
 )
-from plainlab.analysis.interpretation.qualitative import Polarity, get_polarity
-from plainlab.analysis.printed import LabFlag, PrintedRange, PrintedRow
+from plainlab.analysis.interpretation.meanings import Caveat
+from plainlab.analysis.printed import PrintedRange, PrintedRow
 from plainlab.catalog.templates import render_template
 from plainlab.catalog.texts import AnalyteText, Audience
 from plainlab.enums import CyclePhase, Flag, ReproductiveState, Sex
@@ -29,6 +29,8 @@ class ExplanationInput:
     context: PatientContext
     selected_range: PrintedRange | None
     position: Position
+    side: Flag | None
+    caveat: Caveat | None
     change: Change | None
     # None for an analyte outside the catalog.
     text: AnalyteText | None
@@ -36,13 +38,15 @@ class ExplanationInput:
 
 def write_short_explanation(facts: ExplanationInput) -> str:
     language = facts.context.language
-    is_back_in_range = facts.change is not None and facts.change.is_back_in_range and not facts.position.is_near_bound
+    has_returned = facts.change is not None and facts.change.is_back_in_range
+    is_back_in_range = has_returned and not facts.position.is_near_bound and facts.caveat is None
     cycle_status = get_cycle_status(facts.row.analyte_code, facts.context)
+    cycle_sentence = cycle_status and render_template(f"cycle.{cycle_status}", language)
     return join_sentences(
         [
             facts.text.brief if facts.text else None,
             render_template("change.back_in_range" if is_back_in_range else f"position.{facts.position}", language),
-            cycle_status and render_template(f"cycle.{cycle_status}", language),
+            describe_caveat(facts) or cycle_sentence,
             _describe_special_condition(facts),
         ]
     )
@@ -53,7 +57,7 @@ def write_full_explanation(facts: ExplanationInput) -> str:
     paragraphs = [
         facts.text.about if facts.text else render_template("explanation.outside_catalog", facts.context.language),
         join_sentences([describe_result(facts), *describe_change(facts)]),
-        join_sentences([*_describe_range(facts), *describe_cycle(facts)]),
+        join_sentences([*_describe_range(facts), _describe_alternative_range(facts), *describe_cycle(facts)]),
         join_sentences(describe_meaning(facts)),
         facts.text.factors if facts.text else None,
     ]
@@ -66,7 +70,12 @@ def describe_result(facts: ExplanationInput) -> str:
         range_text = format_range(facts.selected_range, language)
     else:
         range_text = "; ".join(printed_range.text for printed_range in row.ranges)
-    return render_template(f"result.{facts.position}", language, value=format_result(row, language), range=range_text)
+    key = "word" if facts.position is Position.NO_RANGE and row.value is None else facts.position
+    return render_template(f"result.{key}", language, value=format_result(row, language), range=range_text)
+
+
+def describe_caveat(facts: ExplanationInput) -> str | None:
+    return facts.caveat and render_template(f"caveat.{facts.caveat}", facts.context.language)
 
 
 def _describe_range(facts: ExplanationInput) -> list[str | None]:
@@ -86,12 +95,26 @@ def _describe_special_condition(facts: ExplanationInput) -> str | None:
     return condition and render_template("range.special_condition", facts.context.language, condition=condition)
 
 
+def _describe_alternative_range(facts: ExplanationInput) -> str | None:
+    """Name a printed special-case range, such as "on anticoagulants", for a result outside the selected range."""
+    if facts.position.flag not in (Flag.LOW, Flag.HIGH):
+        return None
+    language = facts.context.language
+    for printed_range in facts.row.ranges:
+        condition = printed_range.special_condition
+        if condition and compute_flag(facts.row, printed_range) not in (Flag.LOW, Flag.HIGH, Flag.UNKNOWN):
+            range_text = format_range(printed_range, language)
+            return render_template("range.alternative", language, condition=condition, range=range_text)
+    return None
+
+
 def describe_cycle(facts: ExplanationInput) -> list[str]:
     selected_range, state = facts.selected_range, facts.context.reproductive_state
     range_status = selected_range and (selected_range.reproductive_state or selected_range.cycle_phase)
     status = range_status or get_cycle_status(facts.row.analyte_code, facts.context)
     # Pregnancy moves most values, not only the hormones of the cycle.
-    if status is None and state is ReproductiveState.PREGNANCY and not facts.position.is_inside_range:
+    is_range_doubtful = not facts.position.is_inside_range or facts.caveat is Caveat.PREGNANCY
+    if status is None and state is ReproductiveState.PREGNANCY and is_range_doubtful:
         status = state
     if status is None:
         return []
@@ -116,27 +139,17 @@ def describe_change(facts: ExplanationInput) -> list[str]:
 
 
 def describe_meaning(facts: ExplanationInput) -> list[str]:
-    text, side = facts.text, _get_side(facts)
+    text, side = facts.text, facts.side
     if text is None:
         return []
     is_finding = facts.position.flag is not Flag.UNKNOWN and not facts.position.is_inside_range
-    closing = [render_template("explanation.ask_doctor", facts.context.language)] if is_finding else []
+    needs_doctor = is_finding and facts.caveat is not Caveat.PROTECTION
+    closing = [render_template("explanation.ask_doctor", facts.context.language)] if needs_doctor else []
     if side is None:
         return closing
     audiences = _list_audiences(facts.context)
     remarks = [remark.text for remark in text.remarks if remark.flag == side and remark.audience in audiences]
     return [text.low if side is Flag.LOW else text.high, *remarks, *closing]
-
-
-def _get_side(facts: ExplanationInput) -> Flag | None:
-    """Return which of the catalog's two texts, low (or negative) and high (or positive), describes the result."""
-    if facts.position.flag in (Flag.LOW, Flag.HIGH):
-        return facts.position.flag
-    if facts.position is Position.LAB_MARKED and facts.row.lab_flag in (LabFlag.LOW, LabFlag.HIGH):
-        return Flag(facts.row.lab_flag)
-    if facts.position not in (Position.POSITIVE, Position.NOT_AS_EXPECTED):
-        return None
-    return Flag.LOW if get_polarity(facts.row.text_value or "") is Polarity.NEGATIVE else Flag.HIGH
 
 
 def _list_audiences(context: PatientContext) -> set[Audience]:

@@ -154,6 +154,8 @@ def _compare_text(text: str, selected_range: PrintedRange) -> Position:
     quantity = qualitative.parse_quantity(text)
     if bounds and quantity:
         return _compare_extremes(*get_possible_extremes(*quantity), bounds)
+    if quantity and quantity[1] in (Comparator.LESS, Comparator.LESS_OR_EQUAL):
+        return Position.UNDETERMINED
     if bounds and not bounds.low and qualitative.get_polarity(text) is Polarity.NEGATIVE:
         return Position.AS_EXPECTED
     if expected_text or (bounds and bounds.high == 0):

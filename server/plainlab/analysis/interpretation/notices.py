@@ -6,6 +6,8 @@ from enum import StrEnum, auto
 
 from plainlab.analysis.interpretation.context import PatientContext
 from plainlab.analysis.interpretation.flags import Position, get_possible_extremes
+from plainlab.analysis.interpretation.meanings import is_range_too_low_for_pregnancy
+from plainlab.analysis.interpretation.qualitative import Polarity, get_polarity
 from plainlab.analysis.printed import PrintedRange, PrintedRow
 from plainlab.catalog.analytes import Analyte, Limits, get_analyte
 from plainlab.catalog.conversion import convert_to_canonical
@@ -25,8 +27,11 @@ def select_notice(
     row: PrintedRow, selected_range: PrintedRange | None, position: Position, context: PatientContext
 ) -> Notice | None:
     analyte = get_analyte(row.analyte_code)
-    if analyte is None or row.value is None or row.specimen not in (None, analyte.specimen) or position.is_inside_range:
+    if analyte is None or row.specimen not in (None, analyte.specimen) or position.is_inside_range:
         return None
+    if row.value is None:
+        is_positive = get_polarity(row.text_value or "") is Polarity.POSITIVE
+        return Notice.SOON if is_positive and analyte.doctor_soon and analyte.doctor_soon.is_positive else None
     is_far_outside = position in (Position.FAR_BELOW, Position.FAR_ABOVE)
     is_unit_usable = is_far_outside or not _is_unit_misprinted(row, selected_range, analyte)
     # The catalog's absolute limits are for adults, so a child's result must also be outside the printed range.
@@ -36,6 +41,8 @@ def select_notice(
             return Notice.CRITICAL
         if _is_beyond_limits(canonical_value, row.comparator, analyte.doctor_soon):
             return Notice.SOON
+    if is_range_too_low_for_pregnancy(analyte, selected_range, context):
+        return None
     multiple = analyte.doctor_soon.high_multiple if analyte.doctor_soon else None
     if multiple and selected_range and selected_range.high:
         limits = Limits(high=selected_range.high * multiple)

@@ -16,14 +16,23 @@ class Polarity(StrEnum):
 
 _NEGATIVE_PATTERN = re.compile(
     r"(?:[-–—]+|0|nil|nad|none|no|nr|nein|нет|ні|немає|нема)$"
-    r"|(?:neg\b|negativ|absent|ausen|non ?-?react|not (?:detect|seen|found|present|observed)"
-    r"|undetect|none \w+|no growth"
-    r"|no (?:se |react|detect|contiene|hay)|nicht (?:nachweis|reaktiv|nachgewiesen|vorhanden)|kein"
-    r"|отр\b|отриц|отсут|не ?обнар|не ?выявл|не ?наиден|нег\b|негатив|не ?виявл|не ?знаиден|відсут)"
+    r"|(?:neg\b|negativ|absent|ausen|non ?-?(?:react|immun)|not (?:react|immun|detect|seen|found|present|observed)"
+    r"|[ui]ndetect|none \w+|no growth"
+    r"|no (?:se |inmun|react|detect|contiene|hay)|nicht (?:immun|nachweis|reaktiv|nachgewiesen|vorhanden)|kein"
+    r"|не ?реактив|отр\b|отриц|отсут|не ?обнар|не ?выявл|не ?наиден|нег\b|негатив|не ?виявл|не ?знаиден|відсут)"
 )
 _POSITIVE_PATTERN = re.compile(
-    r"[1-4]? ?\+|pos\b|positiv|present|reactiv|reaktiv|detect|nachweisbar|nachgewiesen|vorhanden"
-    r"|полож|обнаруж|выявл|присут|позитив|виявл"
+    r"(?:(?:weak|strong|repeated)(?:ly)?|debil(?:mente)?|schwach|stark|слабк?о|резко|різко)?[ -]?"
+    r"(?:[1-4]? ?\+|pos\b|positiv|present|reactiv|reaktiv|detect|nachweisbar|nachgewiesen|vorhanden"
+    r"|полож|обнаруж|выявл|присут|позитив|виявл|реактив|i[mn]mune?$)"
+)
+# Labs word the usual colour and clarity of urine differently in the result and in the expectation.
+_USUAL_APPEARANCE_PATTERNS = (
+    re.compile(
+        r"(?:(?:pale|light|straw|hell|blass|stroh|светло|соломенно|світло|солом.?яно)[ -]?)?"
+        r"(?:yellow|straw|gelb|amarill[oa](?: (?:claro|palido|paja|pajizo))?|желт(?:ыи|ая)|жовт(?:ии|а))"
+    ),
+    re.compile(r"clear|transparente?|limpid[oa]?|klar|прозрачн\w+|полная|прозор\w+|повна"),
 )
 _NORMAL_PATTERN = re.compile(r"norm|норм|в норм|unauffallig|o\.? ?b\.?$")
 _INTERVAL_PATTERN = re.compile(r"(?:\d+(?:[.,]\d+)? ?[-–—] ?)+(\d+(?:[.,]\d+)?)(?![\d:])")
@@ -66,6 +75,8 @@ def matches_expected_text(text: str, expected_text: str) -> bool:
 
 def _is_equivalent(result: str, expected: str) -> bool:
     if result == expected:
+        return True
+    if any(pattern.fullmatch(result) and pattern.fullmatch(expected) for pattern in _USUAL_APPEARANCE_PATTERNS):
         return True
     polarity = get_polarity(result)
     if _NORMAL_PATTERN.match(expected):

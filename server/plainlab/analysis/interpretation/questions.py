@@ -5,6 +5,7 @@ from collections.abc import Sequence
 
 from plainlab.analysis.interpretation.comparisons import Direction
 from plainlab.analysis.interpretation.formatting import format_month, format_number, format_result, render_names
+from plainlab.analysis.interpretation.meanings import Caveat
 from plainlab.analysis.interpretation.values import InterpretedValue, rank_values
 from plainlab.catalog.analytes import get_analyte
 from plainlab.catalog.templates import render_template
@@ -30,7 +31,7 @@ def write_questions(values: Sequence[InterpretedValue], language: Language) -> l
 
 
 def _is_unchecked_number(value: InterpretedValue) -> bool:
-    return value.flag is Flag.UNKNOWN and value.row.value is not None and not value.is_finding
+    return value.flag is Flag.UNKNOWN and value.row.value is not None and not value.is_finding and not value.caveat
 
 
 def _group_findings(findings: Sequence[InterpretedValue]) -> list[list[InterpretedValue]]:
@@ -61,6 +62,8 @@ def _write_value_question(value: InterpretedValue, language: Language) -> str:
     change, key = value.change, _get_flag_key(value)
     if value.notice:
         key = "urgent"
+    elif value.caveat is Caveat.PREGNANCY:
+        key = "pregnancy"
     elif change and value.flag in _DIRECTION_AWAY_FROM_RANGE and not change.is_phase_different:
         if change.direction is _DIRECTION_AWAY_FROM_RANGE[value.flag] and change.previous_value is not None:
             key = change.direction

@@ -8,6 +8,7 @@ from itertools import pairwise
 
 from plainlab.analysis.interpretation.comparisons import DatedRow, Direction
 from plainlab.analysis.interpretation.formatting import join_sentences, render_names
+from plainlab.analysis.interpretation.meanings import Caveat
 from plainlab.analysis.interpretation.values import InterpretedValue, interpret_value, rank_values
 from plainlab.catalog.templates import render_template
 from plainlab.enums import Flag, Language
@@ -18,8 +19,9 @@ MAX_WATCHED_COUNT = 5
 # Counted back from the newest report, not from today, so that a stored summary stays true.
 SUMMARY_PERIOD = timedelta(days=730)
 
-_REPORT_TOPICS = ("urgent", "low", "high", "discuss", "back_in_range", "near_bound")
-_HISTORY_TOPICS = ("urgent", "falling", "rising", "low", "high", "discuss", "back_in_range")
+_CAVEAT_TOPICS = (Caveat.PREGNANCY, Caveat.NO_PROTECTION, Caveat.PROTECTION)
+_REPORT_TOPICS = ("urgent", "low", "high", "discuss", *_CAVEAT_TOPICS, "back_in_range", "near_bound")
+_HISTORY_TOPICS = ("urgent", "falling", "rising", "low", "high", "discuss", *_CAVEAT_TOPICS, "back_in_range")
 
 
 @dataclass(frozen=True, slots=True)
@@ -73,7 +75,7 @@ def _interpret_last_steps(history: Sequence[DatedRow]) -> list[InterpretedValue]
 
 def _get_trend_topic(steps: Sequence[InterpretedValue]) -> str | None:
     changes = [step.change for step in steps if step.change and not step.change.is_phase_different]
-    if len(changes) < TREND_RESULT_COUNT - 1 or steps[-1].notice:
+    if len(changes) < TREND_RESULT_COUNT - 1 or steps[-1].notice or _has_caveat_topic(steps[-1]):
         return None
     directions = {change.direction for change in changes}
     if directions == {Direction.FELL} and steps[-1].flag is Flag.LOW:
@@ -85,15 +87,17 @@ def _get_trend_topic(steps: Sequence[InterpretedValue]) -> str | None:
 
 def _write_headline(ranked_values: Sequence[InterpretedValue], language: Language) -> str:
     notice = ranked_values[0].notice
-    inside_count = sum(value.position.is_inside_range for value in ranked_values)
+    inside_count = sum(value.position.is_inside_range and not value.is_finding for value in ranked_values)
     if notice:
         key = str(notice)
     elif inside_count == len(ranked_values):
         key = "all_in_range"
     elif inside_count > len(ranked_values) / 2:
         key = "most_in_range"
+    elif ranked_values[0].is_finding:
+        key = "some_outside"
     else:
-        key = "some_outside" if ranked_values[0].is_finding else "unknown"
+        key = "unknown" if any(value.flag is Flag.UNKNOWN for value in ranked_values) else "protection"
     return render_template(f"headline.{key}", language)
 
 
@@ -117,9 +121,19 @@ def _write_text(
     return join_sentences(sentences) or render_template("summary.nothing_stands_out", language)
 
 
+def _has_caveat_topic(value: InterpretedValue) -> bool:
+    if value.caveat is Caveat.PREGNANCY:
+        return value.flag is Flag.HIGH
+    return value.caveat in _CAVEAT_TOPICS
+
+
 def _get_topic(value: InterpretedValue) -> str:
     if value.notice:
         return "urgent"
+    if _has_caveat_topic(value):
+        return str(value.caveat)
+    if value.is_finding and value.position.is_inside_range:
+        return Flag.DISCUSS
     if value.change and value.change.is_back_in_range:
         return "back_in_range"
     return "near_bound" if value.position.is_near_bound else value.flag

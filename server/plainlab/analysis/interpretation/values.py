@@ -12,6 +12,7 @@ from plainlab.analysis.interpretation.explanations import (
     write_short_explanation,
 )
 from plainlab.analysis.interpretation.flags import Position, compute_position
+from plainlab.analysis.interpretation.meanings import Caveat, select_caveat, select_side
 from plainlab.analysis.interpretation.notices import Notice, select_notice
 from plainlab.analysis.interpretation.ranges import select_range
 from plainlab.analysis.printed import PrintedRange, PrintedRow
@@ -30,6 +31,8 @@ class InterpretedValue:
     display_name: str
     selected_range: PrintedRange | None
     position: Position
+    side: Flag | None
+    caveat: Caveat | None
     explanation: str
     full_explanation: str
     notice: Notice | None
@@ -45,6 +48,11 @@ class InterpretedValue:
         """The order of importance; 0 is the most important."""
         if self.notice:
             return _RANK_BY_NOTICE[self.notice]
+        if self.caveat is Caveat.PROTECTION:
+            return _RANK_BY_FLAG[Flag.IN_RANGE]
+        # In range, yet low for its purpose: no protective antibodies, or a negative hCG in pregnancy.
+        if self.caveat and self.side is Flag.LOW and self.position.is_inside_range:
+            return _RANK_BY_FLAG[Flag.DISCUSS]
         if self.position in (Position.SLIGHTLY_BELOW, Position.SLIGHTLY_ABOVE):
             return _SLIGHTLY_OUTSIDE_RANK
         return _NEAR_BOUND_RANK if self.position.is_near_bound else _RANK_BY_FLAG[self.flag]
@@ -60,12 +68,16 @@ def interpret_value(row: PrintedRow, context: PatientContext, previous: DatedRow
     position = compute_position(row, selected_range)
     change = compare_with_previous(row, position, context, previous) if previous else None
     text = get_analyte_text(row.analyte_code, context.language)
-    facts = ExplanationInput(row, context, selected_range, position, change, text)
+    side = select_side(row, selected_range, position)
+    caveat = select_caveat(row, selected_range, side, context)
+    facts = ExplanationInput(row, context, selected_range, position, side, caveat, change, text)
     return InterpretedValue(
         row=row,
         display_name=text.name if text else row.printed_name,
         selected_range=selected_range,
         position=position,
+        side=side,
+        caveat=caveat,
         explanation=write_short_explanation(facts),
         full_explanation=write_full_explanation(facts),
         notice=select_notice(row, selected_range, position, context),

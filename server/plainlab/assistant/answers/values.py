@@ -6,6 +6,7 @@ from datetime import timedelta
 from plainlab.analysis.interpretation.comparisons import Direction
 from plainlab.analysis.interpretation.explanations import (
     ExplanationInput,
+    describe_caveat,
     describe_change,
     describe_cycle,
     describe_meaning,
@@ -112,6 +113,7 @@ def _describe_last_result(writer: AnswerWriter, key: str, history: History, clos
     writer.add_paragraph(
         writer.render_with_name(key, result.row.analyte_code, date=result.lab_date),
         describe_result(facts),
+        describe_caveat(facts),
         *describe_cycle(facts)[:1],
         *describe_change(facts),
         closing,
@@ -185,7 +187,9 @@ def _explain_analyte(
 
 def _build_facts(result: Result, value: InterpretedValue) -> ExplanationInput:
     text = get_analyte_text(result.row.analyte_code, result.context.language)
-    return ExplanationInput(result.row, result.context, value.selected_range, value.position, value.change, text)
+    return ExplanationInput(
+        result.row, result.context, value.selected_range, value.position, value.side, value.caveat, value.change, text
+    )
 
 
 def _cut_at_period(history: History, period: Period | None) -> History:

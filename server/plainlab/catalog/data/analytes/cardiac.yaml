@@ -2,8 +2,10 @@ troponin_i:
   specimen: blood
   unit: ng/L
   plausible: {low: 0, high: 1000000}
-  doctor_soon: {high_multiple: 1}
+  doctor_soon: {high_multiple: 1, is_positive: true}
+  critical: {high: 120}
   has_near_bound_margin: false
+  is_normally_negative: true
   group: heart
   aliases:
     any: [TnI, cTnI, hs-TnI, hs-cTnI]
@@ -17,8 +19,10 @@ troponin_t:
   specimen: blood
   unit: ng/L
   plausible: {low: 0, high: 100000}
-  doctor_soon: {high_multiple: 1}
+  doctor_soon: {high_multiple: 1, is_positive: true}
+  critical: {high: 52}
   has_near_bound_margin: false
+  is_normally_negative: true
   group: heart
   aliases:
     any: [TnT, cTnT, hs-TnT, hs-cTnT]
@@ -75,6 +79,7 @@ myoglobin:
   specimen: blood
   unit: ng/mL
   plausible: {low: 0, high: 200000}
+  doctor_soon: {high_multiple: 5}
   group: muscle
   aliases:
     en: [Myoglobin]
@@ -89,6 +94,7 @@ bnp:
   molar_mass: 3464
   plausible: {low: 0, high: 30000}
   doctor_soon: {high: 400}
+  is_read_by_cutoff: true
   group: heart
   aliases:
     any: [BNP]
@@ -104,6 +110,7 @@ nt_probnp:
   molar_mass: 8457
   plausible: {low: 0, high: 200000}
   doctor_soon: {high: 2000}
+  is_read_by_cutoff: true
   group: heart
   aliases:
     any: [NT-proBNP, NT-pro BNP, proBNP]
@@ -118,6 +125,7 @@ homocysteine:
   unit: µmol/L
   molar_mass: 135.18
   plausible: {low: 0.5, high: 600}
+  doctor_soon: {high: 100}
   group: homocysteine
   aliases:
     any: [HCY]

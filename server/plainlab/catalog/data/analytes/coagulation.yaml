@@ -15,6 +15,7 @@ prothrombin_activity:
   specimen: blood
   unit: '%'
   plausible: {low: 2, high: 200}
+  doctor_soon: {low: 10}
   group: clotting
   aliases:
     any: [Quick, PT, TP, PTZ, TPZ]
@@ -41,6 +42,7 @@ inr:
   specimen: blood
   plausible: {low: 0.5, high: 20}
   doctor_soon: {high: 4.5}
+  critical: {high: 5}
   has_near_bound_margin: false
   group: clotting
   aliases:
@@ -69,6 +71,7 @@ aptt:
 aptt_ratio:
   specimen: blood
   plausible: {low: 0.3, high: 10}
+  doctor_soon: {high: 3}
   has_near_bound_margin: false
   group: clotting
   aliases:
@@ -97,6 +100,7 @@ fibrinogen:
   unit: g/L
   plausible: {low: 0.1, high: 16}
   doctor_soon: {low: 1}
+  is_raised_in_pregnancy: true
   group: clotting
   aliases:
     any: [FIB]
@@ -112,6 +116,7 @@ d_dimer:
   needs_unit_qualifier: true
   plausible: {low: 0, high: 200}
   doctor_soon: {high_multiple: 2}
+  is_normally_negative: true
   group: clotting
   aliases:
     en: [D-dimer]
@@ -154,7 +159,7 @@ protein_s:
   plausible: {low: 0, high: 300}
   group: clotting
   aliases:
-    en: [Protein S, Protein S activity, Free protein S]
+    en: [Protein S, Protein S activity]
     es: [Proteína S funcional]
     de: [Protein S Aktivität]
     uk: [Протеїн S]
@@ -179,6 +184,7 @@ factor_viii:
   unit: '%'
   equivalents: [{unit: IU/dL, factor: 1}]
   plausible: {low: 0, high: 800}
+  doctor_soon: {low: 10}
   group: clotting
   aliases:
     any: [FVIII]
@@ -193,6 +199,7 @@ factor_ix:
   unit: '%'
   equivalents: [{unit: IU/dL, factor: 1}]
   plausible: {low: 0, high: 500}
+  doctor_soon: {low: 10}
   group: clotting
   aliases:
     any: [FIX]

@@ -44,8 +44,9 @@ estradiol:
   specimen: blood
   unit: pmol/L
   molar_mass: 272.38
-  plausible: {low: 0, high: 200000}
+  plausible: {low: 0, high: 400000}
   is_cycle_dependent: true
+  is_raised_in_pregnancy: true
   group: sex_hormones
   aliases:
     any: [E2]
@@ -61,6 +62,7 @@ estrone:
   molar_mass: 270.37
   plausible: {low: 0, high: 100000}
   is_cycle_dependent: true
+  is_raised_in_pregnancy: true
   group: sex_hormones
   aliases:
     any: [E1]
@@ -75,6 +77,7 @@ free_estriol:
   unit: nmol/L
   molar_mass: 288.38
   plausible: {low: 0, high: 300}
+  has_near_bound_margin: false
   group: pregnancy
   aliases:
     any: [uE3]
@@ -90,6 +93,7 @@ progesterone:
   molar_mass: 314.46
   plausible: {low: 0, high: 2000}
   is_cycle_dependent: true
+  is_raised_in_pregnancy: true
   group: sex_hormones
   aliases:
     any: [PROG, P4]
@@ -105,6 +109,7 @@ hydroxyprogesterone_17:
   molar_mass: 330.46
   plausible: {low: 0, high: 2000}
   is_cycle_dependent: true
+  is_raised_in_pregnancy: true
   group: sex_hormones
   aliases:
     any: [17-OHP]
@@ -120,6 +125,7 @@ prolactin:
   equivalents: [{unit: mIU/L, factor: 0.04717}]
   plausible: {low: 0, high: 30000}
   doctor_soon: {high_multiple: 5}
+  is_raised_in_pregnancy: true
   group: sex_hormones
   aliases:
     any: [PRL]
@@ -147,7 +153,7 @@ amh:
   specimen: blood
   unit: ng/mL
   equivalents: [{unit: pmol/L, factor: 0.14}]
-  plausible: {low: 0, high: 600}
+  plausible: {low: 0, high: 1200}
   group: sex_hormones
   aliases:
     any: [AMH]
@@ -175,6 +181,8 @@ hcg:
   unit: IU/L
   plausible: {low: 0, high: 3000000}
   has_near_bound_margin: false
+  is_read_by_cutoff: true
+  is_raised_in_pregnancy: true
   group: pregnancy
   aliases:
     any: [hCG, Beta-hCG, b-hCG, ß-hCG]
@@ -259,7 +267,8 @@ shbg:
   specimen: blood
   unit: nmol/L
   other_units: [µg/mL]
-  plausible: {low: 1, high: 900}
+  plausible: {low: 1, high: 1200}
+  is_raised_in_pregnancy: true
   group: sex_hormones
   aliases:
     any: [SHBG]
@@ -330,6 +339,7 @@ cortisol:
   unit: nmol/L
   molar_mass: 362.46
   plausible: {low: 0, high: 8000}
+  doctor_soon: {low: 80}
   group: adrenal
   aliases:
     en: [Cortisol, Cortisol AM, Cortisol PM, Morning cortisol]
@@ -450,6 +460,7 @@ growth_hormone:
   unit: ng/mL
   equivalents: [{unit: mIU/L, factor: 0.333333}]
   plausible: {low: 0, high: 1000}
+  has_near_bound_margin: false
   group: growth
   aliases:
     any: [GH, hGH, STH]

@@ -15,6 +15,7 @@ igg:
   specimen: blood
   unit: g/L
   plausible: {low: 0, high: 150}
+  doctor_soon: {low: 3}
   group: immunoglobulins
   aliases:
     any: [IgG]
@@ -42,6 +43,8 @@ ige:
   unit: IU/mL
   equivalents: [{unit: ng/mL, factor: 0.416667}]
   plausible: {low: 0, high: 100000}
+  has_near_bound_margin: false
+  is_read_by_cutoff: true
   group: allergy
   aliases:
     any: [IgE]
@@ -249,6 +252,7 @@ beta2_glycoprotein_igm:
 ttg_iga:
   specimen: blood
   other_units: [U/mL, AU/mL]
+  doctor_soon: {high_multiple: 10}
   has_near_bound_margin: false
   is_normally_negative: true
   group: celiac
@@ -436,7 +440,7 @@ nk_cells_percent:
   has_near_bound_margin: false
   group: lymphocyte_subsets
   aliases:
-    any: [NK, CD16 CD56, CD3 CD16 CD56]
+    any: [NK, CD16 CD56]
     en: [NK cells, Natural killer cells]
     es: [Linfocitos NK]
     de: [NK-Zellen, Natürliche Killerzellen]
@@ -471,6 +475,7 @@ lambda_free_light_chains:
 
 kappa_lambda_ratio:
   specimen: blood
+  doctor_soon: {low: 0.125, high: 8}
   has_near_bound_margin: false
   group: immunoglobulins
   aliases:

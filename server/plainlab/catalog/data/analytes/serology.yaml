@@ -1,8 +1,10 @@
 hbsag:
   specimen: blood
   other_units: [U/mL, AU/mL]
+  doctor_soon: {high_multiple: 1, is_positive: true}
   has_near_bound_margin: false
   is_normally_negative: true
+  positive_meaning: screening
   group: hepatitis_b
   aliases:
     any: [HBsAg, HBs Ag, HBs antigen]
@@ -16,6 +18,8 @@ anti_hbs:
   specimen: blood
   other_units: [U/mL, AU/mL]
   has_near_bound_margin: false
+  positive_meaning: protection
+  is_read_by_cutoff: true
   group: hepatitis_b
   aliases:
     any: [Anti-HBs, HBsAb, Anti-HBsAg]
@@ -84,8 +88,10 @@ anti_hbe:
 anti_hcv:
   specimen: blood
   other_units: [U/mL, AU/mL]
+  doctor_soon: {high_multiple: 1, is_positive: true}
   has_near_bound_margin: false
   is_normally_negative: true
+  positive_meaning: screening
   group: hepatitis_c
   aliases:
     any: [Anti-HCV, HCV, Anti-VHC]
@@ -99,6 +105,8 @@ hepatitis_a_igg:
   specimen: blood
   other_units: [U/mL, AU/mL]
   has_near_bound_margin: false
+  positive_meaning: protection
+  is_read_by_cutoff: true
   group: hepatitis_a
   aliases:
     any: [Anti-HAV IgG, Anti-VHA IgG]
@@ -125,8 +133,10 @@ hepatitis_a_igm:
 hiv_screen:
   specimen: blood
   other_units: [U/mL, AU/mL]
+  doctor_soon: {high_multiple: 1, is_positive: true}
   has_near_bound_margin: false
   is_normally_negative: true
+  positive_meaning: screening
   group: hiv
   aliases:
     any: [HIV, HIV 1 2, Anti-HIV, Anti-HIV 1 2, HIV Ag Ab, HIV 1 2 Ag Ab, HIV Ag Ab combo]
@@ -140,8 +150,10 @@ hiv_screen:
 syphilis_antibodies:
   specimen: blood
   other_units: [U/mL, AU/mL]
+  doctor_soon: {high_multiple: 1, is_positive: true}
   has_near_bound_margin: false
   is_normally_negative: true
+  positive_meaning: screening
   group: syphilis
   aliases:
     any: [TPHA, TPPA, FTA-ABS]
@@ -154,8 +166,10 @@ syphilis_antibodies:
 rpr:
   specimen: blood
   other_units: [U/mL, AU/mL]
+  doctor_soon: {high_multiple: 1, is_positive: true}
   has_near_bound_margin: false
   is_normally_negative: true
+  positive_meaning: screening
   group: syphilis
   aliases:
     any: [RPR, VDRL]
@@ -169,6 +183,8 @@ rubella_igg:
   specimen: blood
   other_units: [U/mL, AU/mL]
   has_near_bound_margin: false
+  positive_meaning: protection
+  is_read_by_cutoff: true
   group: rubella
   aliases:
     en: [Rubella IgG antibodies]
@@ -194,6 +210,7 @@ toxoplasma_igg:
   specimen: blood
   other_units: [U/mL, AU/mL]
   has_near_bound_margin: false
+  is_read_by_cutoff: true
   group: toxoplasma
   aliases:
     any: [Anti-Toxo IgG]
@@ -221,6 +238,7 @@ cmv_igg:
   specimen: blood
   other_units: [U/mL, AU/mL]
   has_near_bound_margin: false
+  is_read_by_cutoff: true
   group: cmv
   aliases:
     any: [Anti-CMV IgG]
@@ -248,6 +266,7 @@ ebv_vca_igg:
   specimen: blood
   other_units: [U/mL, AU/mL]
   has_near_bound_margin: false
+  is_read_by_cutoff: true
   group: ebv
   aliases:
     any: [Anti-EBV VCA IgG, Anti-VCA IgG]
@@ -275,6 +294,7 @@ ebv_ebna_igg:
   specimen: blood
   other_units: [U/mL, AU/mL]
   has_near_bound_margin: false
+  is_read_by_cutoff: true
   group: ebv
   aliases:
     any: [Anti-EBV EBNA IgG, Anti-EBNA IgG, Anti-EBNA-1 IgG]
@@ -288,6 +308,7 @@ hsv_igg:
   specimen: blood
   other_units: [U/mL, AU/mL]
   has_near_bound_margin: false
+  is_read_by_cutoff: true
   group: hsv
   aliases:
     any: [Anti-HSV IgG, Anti-HSV 1 2 IgG]
@@ -315,6 +336,8 @@ varicella_igg:
   specimen: blood
   other_units: [U/mL, AU/mL]
   has_near_bound_margin: false
+  positive_meaning: protection
+  is_read_by_cutoff: true
   group: varicella
   aliases:
     any: [Anti-VZV IgG]
@@ -328,6 +351,8 @@ measles_igg:
   specimen: blood
   other_units: [U/mL, AU/mL]
   has_near_bound_margin: false
+  positive_meaning: protection
+  is_read_by_cutoff: true
   group: measles
   aliases:
     en: [Measles IgG antibodies, Rubeola measles IgG antibodies]
@@ -380,6 +405,7 @@ sars_cov2_igg:
   specimen: blood
   other_units: [U/mL, AU/mL]
   has_near_bound_margin: false
+  is_read_by_cutoff: true
   group: sars_cov2
   aliases:
     any: [Anti-SARS-CoV-2 IgG]

@@ -1,8 +1,10 @@
 stool_occult_blood:
   specimen: stool
   other_units: [ng/mL, µg/g]
+  doctor_soon: {high_multiple: 1, is_positive: true}
   has_near_bound_margin: false
   is_normally_negative: true
+  positive_meaning: screening
   group: bowel
   aliases:
     any: [FOBT, FOB, iFOBT, FIT]
@@ -19,6 +21,7 @@ stool_calprotectin:
   plausible: {low: 0, high: 30000}
   doctor_soon: {high: 250}
   has_near_bound_margin: false
+  is_read_by_cutoff: true
   group: bowel
   aliases:
     en: [Calprotectin]
@@ -31,7 +34,9 @@ stool_elastase:
   specimen: stool
   unit: µg/g
   plausible: {low: 0, high: 3000}
+  doctor_soon: {low: 100}
   has_near_bound_margin: false
+  is_read_by_cutoff: true
   group: pancreas
   aliases:
     en: [Pancreatic elastase, Pancreatic elastase 1, Elastase]

@@ -4,6 +4,7 @@ psa:
   plausible: {low: 0, high: 20000}
   doctor_soon: {high: 10}
   has_near_bound_margin: false
+  is_read_by_cutoff: true
   group: prostate
   aliases:
     any: [PSA, tPSA, APE]
@@ -31,6 +32,7 @@ complexed_psa:
   specimen: blood
   unit: ng/mL
   plausible: {low: 0, high: 20000}
+  doctor_soon: {high: 10}
   has_near_bound_margin: false
   group: prostate
   aliases:
@@ -46,6 +48,7 @@ free_psa_ratio:
   unit: '%'
   plausible: {low: 0, high: 100}
   has_near_bound_margin: false
+  is_read_by_cutoff: true
   group: prostate
   aliases:
     any: [fPSA/PSA, fPSA/tPSA]
@@ -61,6 +64,7 @@ cea:
   plausible: {low: 0, high: 100000}
   doctor_soon: {high_multiple: 4}
   has_near_bound_margin: false
+  is_read_by_cutoff: true
   group: tumor_markers
   aliases:
     any: [CEA]
@@ -75,7 +79,9 @@ afp:
   unit: ng/mL
   equivalents: [{unit: IU/mL, factor: 1.21}]
   plausible: {low: 0, high: 2000000}
+  doctor_soon: {high: 400}
   has_near_bound_margin: false
+  is_read_by_cutoff: true
   group: tumor_markers
   aliases:
     any: [AFP]
@@ -91,6 +97,7 @@ ca_125:
   plausible: {low: 0, high: 100000}
   doctor_soon: {high_multiple: 5}
   has_near_bound_margin: false
+  is_read_by_cutoff: true
   group: tumor_markers
   aliases:
     any: [CA 125]
@@ -106,6 +113,7 @@ ca_15_3:
   plausible: {low: 0, high: 50000}
   doctor_soon: {high_multiple: 4}
   has_near_bound_margin: false
+  is_read_by_cutoff: true
   group: tumor_markers
   aliases:
     any: [CA 15-3]
@@ -121,6 +129,7 @@ ca_19_9:
   plausible: {low: 0, high: 1000000}
   doctor_soon: {high_multiple: 5}
   has_near_bound_margin: false
+  is_read_by_cutoff: true
   group: tumor_markers
   aliases:
     any: [CA 19-9]
@@ -134,7 +143,9 @@ ca_72_4:
   specimen: blood
   unit: U/mL
   plausible: {low: 0, high: 20000}
+  doctor_soon: {high_multiple: 5}
   has_near_bound_margin: false
+  is_read_by_cutoff: true
   group: tumor_markers
   aliases:
     any: [CA 72-4]
@@ -148,7 +159,9 @@ he4:
   specimen: blood
   unit: pmol/L
   plausible: {low: 0, high: 30000}
+  doctor_soon: {high_multiple: 3}
   has_near_bound_margin: false
+  is_read_by_cutoff: true
   group: tumor_markers
   aliases:
     any: [HE4]
@@ -162,7 +175,9 @@ cyfra_21_1:
   specimen: blood
   unit: ng/mL
   plausible: {low: 0, high: 5000}
+  doctor_soon: {high_multiple: 4}
   has_near_bound_margin: false
+  is_read_by_cutoff: true
   group: tumor_markers
   aliases:
     any: [CYFRA 21-1]
@@ -176,6 +191,7 @@ nse:
   specimen: blood
   unit: ng/mL
   plausible: {low: 0, high: 5000}
+  doctor_soon: {high_multiple: 4}
   has_near_bound_margin: false
   group: tumor_markers
   aliases:
@@ -190,6 +206,7 @@ scc_antigen:
   specimen: blood
   unit: ng/mL
   plausible: {low: 0, high: 1000}
+  doctor_soon: {high_multiple: 4}
   has_near_bound_margin: false
   group: tumor_markers
   aliases:
@@ -205,6 +222,7 @@ chromogranin_a:
   unit: ng/mL
   other_units: [nmol/L, U/L]
   plausible: {low: 0, high: 500000}
+  doctor_soon: {high_multiple: 10}
   has_near_bound_margin: false
   group: tumor_markers
   aliases:

@@ -64,6 +64,7 @@ urine_protein:
   specimen: urine
   unit: g/L
   plausible: {low: 0, high: 60}
+  doctor_soon: {high: 3}
   has_near_bound_margin: false
   is_normally_negative: true
   group: kidney
@@ -366,6 +367,7 @@ urine_albumin:
   unit: mg/L
   other_units: [mg/24h, µg/min]
   plausible: {low: 0, high: 30000}
+  doctor_soon: {high: 300}
   has_near_bound_margin: false
   group: kidney
   aliases:
@@ -456,6 +458,7 @@ urine_cortisol_24h:
   unit: µg/24h
   equivalents: [{unit: nmol/24h, factor: 0.36246}]
   plausible: {low: 0, high: 30000}
+  doctor_soon: {high_multiple: 3}
   has_near_bound_margin: false
   group: adrenal
   aliases:
@@ -515,6 +518,7 @@ urine_amylase:
   specimen: urine
   unit: U/L
   plausible: {low: 0, high: 100000}
+  doctor_soon: {high_multiple: 3}
   has_near_bound_margin: false
   group: pancreas
   aliases:

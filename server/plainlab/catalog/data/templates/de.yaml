@@ -33,12 +33,19 @@ result:
   no_range: Das Ergebnis lautet {value}. Das Labor hat keinen Referenzbereich angegeben, daher kann Plainlab nicht sagen, ob es niedrig oder hoch ist.
   no_matching_range: Das Ergebnis lautet {value}. Es ist nicht klar, welcher Bereich des Labors gilt ({range}).
   undetermined: Das Ergebnis lautet {value} und lässt sich nicht genau mit dem Referenzbereich des Labors vergleichen ({range}).
+  word: "Das Ergebnis lautet {value}. Das Labor hat kein erwartetes Ergebnis angegeben."
+caveat:
+  protection: "Hier bedeutet das meist Schutz, keine Krankheit."
+  no_protection: "Der Test zeigt keinen Schutz."
+  screening: "Ein Suchtest ist keine Diagnose und braucht eine weitere Untersuchung."
+  pregnancy: "In der Schwangerschaft steigt der Wert meist, daher kann dieser Bereich zu niedrig sein."
 range:
   female: Verwendet wird der Bereich für Frauen.
   male: Verwendet wird der Bereich für Männer.
   age: Verwendet wird der Bereich für das Alter am Tag der Untersuchung.
   special_condition: "Das Labor nennt diesen Bereich für einen Sonderfall: {condition}. Sonst gilt er möglicherweise nicht."
   child: Bei Kindern ändern sich die Bereiche mit dem Alter. Prüfen Sie, ob das Labor das richtige Alter verwendet hat.
+  alternative: "Das Ergebnis liegt in dem Bereich ({range}), den das Labor für einen Sonderfall nennt: {condition}."
 cycle:
   follicular: In der Follikelphase des Zyklus gemessen.
   ovulatory: In der Ovulationsphase des Zyklus gemessen.
@@ -62,7 +69,7 @@ explanation:
   outside_catalog: Zu diesem Test hat Plainlab keine Beschreibung. Ihre Arztpraxis oder das Labor kann Ihnen sagen, was er misst.
   ask_doctor: Was in diesem Fall zutrifft, kann Ihre Ärztin oder Ihr Arzt einordnen.
 notice:
-  soon: "{names}: so weit vom Üblichen entfernt, dass Sie bald ärztlichen Rat einholen sollten."
+  soon: "{names}: Dazu sollten Sie bald ärztlichen Rat einholen."
   critical: "{names}: Bitte wenden Sie sich noch heute an eine Arztpraxis oder das Labor."
   old: "{names}: Bitte stellen Sie sicher, dass eine Ärztin oder ein Arzt dieses Ergebnis gesehen hat."
 question:
@@ -73,11 +80,12 @@ question:
   rose: "{name}: Der Wert ist seit {month} von {previous} auf {value} gestiegen. Woran könnte das liegen?"
   still_low: "{name}: Der Wert ist mit {value} erneut niedrig. Sollten wir dem weiter nachgehen?"
   still_high: "{name}: Der Wert ist mit {value} erneut erhöht. Sollten wir dem weiter nachgehen?"
-  urgent: "{name}: Der Wert liegt bei {value}. Wie bald sollte das abgeklärt werden?"
+  urgent: "{name}: Das Ergebnis lautet {value}. Wie bald sollte das abgeklärt werden?"
   group: "{Names} fallen zusammen auf. Kann das zusammenhängen, und was sollte als Nächstes untersucht werden?"
   unknown: "Hier konnte ich dem Befund nicht entnehmen, ob alles im Referenzbereich liegt: {names}. Ist das bei mir in Ordnung?"
   retest: Wann sollte ich {names} erneut messen lassen?
   routine: Wann ist meine nächste Routineuntersuchung sinnvoll?
+  pregnancy: "{name}: Der Wert liegt bei {value}. Ist das in dieser Phase der Schwangerschaft zu erwarten?"
 finding:
   low: "{name} ({value}, niedrig)"
   high: "{name} ({value}, erhöht)"
@@ -89,6 +97,7 @@ headline:
   most_in_range: Die meisten Werte liegen im Referenzbereich
   some_outside: Bei einigen Werten lohnt ein genauerer Blick
   unknown: Einige Werte lassen sich mit keinem Bereich vergleichen
+  protection: "Einige Ergebnisse sprechen für einen Schutz"
 summary:
   urgent: "Bitte lassen Sie {names} ärztlich abklären."
   low:
@@ -115,6 +124,9 @@ summary:
     one: "{count} Ergebnis ließ sich mit keinem Bereich vergleichen."
     other: "{count} Ergebnisse ließen sich mit keinem Bereich vergleichen."
   more: "{count} weitere"
+  protection: "Für einen Schutz spricht das Ergebnis bei: {names}."
+  no_protection: "Kein Schutz zeigt sich bei: {names}."
+  pregnancy: "Die Werte für {names} sind erhöht, was in der Schwangerschaft häufig ist."
 flag:
   in_range: im Bereich
   low: niedrig

@@ -36,12 +36,19 @@ result:
   no_range: The result is {value}. The lab printed no range, so Plainlab can’t say whether it is low or high.
   no_matching_range: The result is {value}. It isn’t clear which of the lab’s ranges applies ({range}).
   undetermined: The result, {value}, can’t be compared exactly with the lab’s range ({range}).
+  word: "The result is {value}. The lab printed no expected result."
+caveat:
+  protection: "Here that usually means protection, not illness."
+  no_protection: "The test did not show protection."
+  screening: "A screening result is not a diagnosis and needs a follow-up test."
+  pregnancy: "Levels usually rise in pregnancy, so this range may be too low."
 range:
   female: The range is the one printed for women.
   male: The range is the one printed for men.
   age: The range is the one printed for the age on the day of the test.
   special_condition: "The lab printed this range for a special case: {condition}. It may not apply otherwise."
   child: Children’s ranges change with age, so check that the lab used the right age.
+  alternative: "The result is within the range ({range}) that the lab printed for a special case: {condition}."
 cycle:
   follicular: Taken in the follicular phase of the cycle.
   ovulatory: Taken in the ovulatory phase of the cycle.
@@ -65,7 +72,7 @@ explanation:
   outside_catalog: Plainlab has no description of this test. A doctor or the lab can tell you what it measures.
   ask_doctor: A doctor can tell you what applies in this case.
 notice:
-  soon: "{names}: far enough from the usual level to see a doctor soon."
+  soon: "{names}: it is best to see a doctor about this soon."
   critical: "{names}: please contact a doctor or the lab today."
   old: "{names}: please make sure that a doctor has seen this result."
 question:
@@ -76,11 +83,12 @@ question:
   rose: "{name} rose from {previous} to {value} since {month}. What could explain that?"
   still_low: "{name} came back low again, at {value}. Should we look into it further?"
   still_high: "{name} came back high again, at {value}. Should we look into it further?"
-  urgent: "{name} came back at {value}. How soon should this be looked into?"
+  urgent: "{name} came back as {value}. How soon should this be looked into?"
   group: "{Names} stood out together. Could they be related, and what should be checked next?"
   unknown: "The report doesn’t show whether {names} came back in range. Is there anything I should know?"
   retest: When should I have {names} tested again?
   routine: When should I have my next routine tests?
+  pregnancy: "{name} came back at {value}. Is that expected at this stage of pregnancy?"
 finding:
   low: "{name} ({value}, low)"
   high: "{name} ({value}, high)"
@@ -92,6 +100,7 @@ headline:
   most_in_range: Most results are in range
   some_outside: Some results are worth a look
   unknown: Some results can’t be checked against a range
+  protection: "Some results suggest protection"
 summary:
   urgent: "Ask a doctor to look at {names}."
   low: "{Names} came back low."
@@ -106,6 +115,9 @@ summary:
     one: "{count} result couldn’t be checked against a range."
     other: "{count} results couldn’t be checked against a range."
   more: "{count} more"
+  protection: "{Names} showed likely protection."
+  no_protection: "{Names} did not show protection."
+  pregnancy: "{Names} came back high, which is common in pregnancy."
 flag:
   in_range: in range
   low: low

@@ -33,12 +33,19 @@ result:
   no_range: El resultado es {value}. El laboratorio no indicó un rango, así que Plainlab no puede decir si es bajo o alto.
   no_matching_range: El resultado es {value}. No está claro cuál de los rangos del laboratorio corresponde ({range}).
   undetermined: El resultado, {value}, no se puede comparar con exactitud con el rango del laboratorio ({range}).
+  word: "El resultado es {value}. El laboratorio no indicó un resultado esperado."
+caveat:
+  protection: "Aquí eso suele indicar protección, no enfermedad."
+  no_protection: "La prueba no mostró protección."
+  screening: "Una prueba de detección no es un diagnóstico y requiere otra prueba."
+  pregnancy: "El nivel suele subir en el embarazo, así que este rango puede quedarse bajo."
 range:
   female: Se usa el rango impreso para mujeres.
   male: Se usa el rango impreso para hombres.
   age: Se usa el rango impreso para la edad en el día del análisis.
   special_condition: "El laboratorio indicó este rango para un caso especial: {condition}. Puede no servir en otros casos."
   child: Los rangos infantiles cambian con la edad; compruebe que el laboratorio usó la edad correcta.
+  alternative: "El resultado está dentro del rango ({range}) que el laboratorio indicó para un caso especial: {condition}."
 cycle:
   follicular: Muestra tomada en la fase folicular del ciclo.
   ovulatory: Muestra tomada en la fase ovulatoria del ciclo.
@@ -62,7 +69,7 @@ explanation:
   outside_catalog: Plainlab no tiene una descripción de esta prueba. Su médico o el laboratorio pueden explicarle qué mide.
   ask_doctor: Un médico puede decirle qué significa en este caso.
 notice:
-  soon: "{names}: el resultado se aleja lo bastante de lo habitual como para consultar pronto a un médico."
+  soon: "{names}: conviene consultarlo pronto con un médico."
   critical: "{names}: póngase en contacto hoy con un médico o con el laboratorio."
   old: "{names}: asegúrese de que un médico haya visto este resultado."
 question:
@@ -78,6 +85,7 @@ question:
   unknown: "Con el informe no pude saber si esto está dentro del rango: {names}. ¿Está bien en mi caso?"
   retest: "{Names}: ¿cuándo debería repetir el análisis?"
   routine: ¿Cuándo debería hacerme los próximos análisis de rutina?
+  pregnancy: "{name}: el resultado fue {value}. ¿Es lo esperado en esta etapa del embarazo?"
 finding:
   low: "{name} ({value}, valor bajo)"
   high: "{name} ({value}, valor alto)"
@@ -89,6 +97,7 @@ headline:
   most_in_range: La mayoría de los resultados está dentro del rango
   some_outside: Algunos resultados merecen atención
   unknown: Algunos resultados no se pueden comparar con un rango
+  protection: "Algunos resultados sugieren protección"
 summary:
   urgent:
     one: "Muestre a un médico el valor de {names}."
@@ -119,6 +128,9 @@ summary:
     one: "{count} resultado no se pudo comparar con un rango."
     other: "{count} resultados no se pudieron comparar con un rango."
   more: "{count} más"
+  protection: "Hay señales de protección en {names}."
+  no_protection: "No se vio protección en {names}."
+  pregnancy: "Hay valores altos de {names}, algo común en el embarazo."
 flag:
   in_range: dentro del rango
   low: bajo

@@ -1,6 +1,6 @@
 troponin_i:
   name: Troponin I
-  brief: Ein Zeichen für Schäden am Herzmuskel.
+  brief: Sucht nach Schäden am Herzmuskel.
   about: Troponin I ist ein Eiweiß der Herzzellen und tritt aus, wenn sie geschädigt werden.
   low: Ein niedriger Wert ist zu erwarten. In den ersten Stunden von Brustschmerz schließt ein einzelner Wert einen Infarkt nicht aus.
   high: Ein hoher Wert zeigt Belastung oder Schaden am Herzen, etwa bei Infarkt, Entzündung oder schwerer Krankheit. Mit Brustschmerz oder Atemnot ist das ein Notfall.

@@ -24,10 +24,10 @@ prothrombin_index:
 
 inr:
   name: INR
-  brief: Ein Standardmaß für das Tempo der Gerinnung.
+  brief: Misst die Gerinnung; mit Phenprocoumon oder Warfarin gilt ein eigenes Ziel.
   about: Die INR macht Gerinnungszeiten zwischen Laboren vergleichbar. Wer Phenprocoumon oder Warfarin nimmt, hat ein eigenes, höheres Ziel.
-  low: Ein niedriger Wert ist meist ohne Bedeutung. Mit diesen Mitteln heißt ein Wert unter dem eigenen Ziel weniger Schutz vor Gerinnseln.
-  high: Ein hoher Wert bedeutet langsamere Gerinnung und leichteres Bluten. Er hängt mit Gerinnungshemmern, wenig Vitamin K oder der Leber zusammen.
+  low: Ein niedriger Wert ist meist ohne Bedeutung. Unter Gerinnungshemmern heißt ein Wert unter dem eigenen Ziel weniger Schutz vor Gerinnseln.
+  high: Ein hoher Wert bedeutet langsamere Gerinnung und eine höhere Blutungsneigung. Er hängt mit Gerinnungshemmern, wenig Vitamin K oder der Leber zusammen. Eine anhaltende Blutung, schwarzer Stuhl oder ein Schlag auf den Kopf ist dann ein Notfall.
   factors: Blattgemüse, Antibiotika, pflanzliche Mittel und Krankheit verändern ihn, vor allem unter Gerinnungshemmern.
 
 aptt:
@@ -71,7 +71,7 @@ d_dimer:
   brief: Bruchstücke, die beim Auflösen von Gerinnseln entstehen.
   about: Der Test hilft vor allem, ein Gerinnsel in einer Vene oder der Lunge auszuschließen.
   low: Ein niedriger Wert macht ein frisches Gerinnsel unwahrscheinlich, doch Beschwerden zählen weiterhin.
-  high: Ein hoher Wert kann von einem Gerinnsel kommen, oft aber von Infekt, Verletzung oder Entzündung. Allein beweist er kein Gerinnsel.
+  high: Ein hoher Wert kann von einem Gerinnsel kommen, oft aber von Infekt, Verletzung oder Entzündung. Allein beweist er kein Gerinnsel. Mit Brustschmerz, Atemnot oder einem geschwollenen Bein ist das ein Notfall.
   factors: Operationen erhöhen ihn für Wochen, Gerinnungshemmer senken ihn. Labore nutzen verschiedene Einheiten.
   remarks:
   - flag: high
@@ -130,7 +130,7 @@ factor_ix:
   brief: Ein Gerinnungseiweiß, das Vitamin K braucht.
   about: Die Leber bildet ihn, und er stillt mit Faktor VIII Blutungen.
   low: Ein niedriger Wert kann mit wenig Vitamin K, der Leber oder der erblichen Hämophilie B zusammenhängen.
-  high: Ein hoher Wert bedeutet meist wenig, kann Gerinnsel aber leicht begünstigen.
+  high: Ein hoher Wert bedeutet meist wenig, kann Gerinnsel aber etwas begünstigen.
   factors: Phenprocoumon und Warfarin senken ihn, und bei Babys ist er von Natur aus niedrig.
 
 von_willebrand_antigen:

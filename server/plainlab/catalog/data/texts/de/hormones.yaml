@@ -54,6 +54,9 @@ estradiol:
   - flag: high
     audience: childbearing_age
     text: Es steigt vor dem Eisprung und in der Schwangerschaft.
+  - flag: low
+    audience: child
+    text: Vor der Pubertät sind niedrige Werte üblich.
 
 estrone:
   name: Östron
@@ -119,13 +122,16 @@ amh:
   name: AMH (Anti-Müller-Hormon)
   brief: Spiegelt Eizellvorrat oder Hodenfunktion wider.
   about: AMH entsteht in Eierstöcken oder Hoden. Es zeigt grob die Zahl der Eizellen, nicht ihre Qualität.
-  low: Ein niedriger Wert spricht für weniger Eizellen oder weniger aktive Hoden. Allein sagt er die Fruchtbarkeit nicht voraus.
+  low: Ein niedriger Wert spricht für weniger Eizellen oder weniger aktive Hoden.
   high: Ein hoher Wert passt oft zu vielen kleinen Eibläschen und ist bei kleinen Jungen üblich.
   factors: Alter, Hormonmittel und die Messmethode verändern ihn.
   remarks:
   - flag: low
     audience: woman
     text: AMH sinkt mit dem Alter und ist in den Wechseljahren sehr niedrig.
+  - flag: low
+    audience: adult
+    text: AMH allein sagt die Fruchtbarkeit nicht voraus.
 
 inhibin_b:
   name: Inhibin B
@@ -140,8 +146,12 @@ hcg:
   brief: Bekannt als das Schwangerschaftshormon.
   about: hCG wird von der Plazenta gebildet. Sonst dient es manchmal zur Kontrolle seltener Tumoren.
   low: Ohne Schwangerschaft ist ein niedriges oder negatives Ergebnis üblich, eine sehr frühe kann aber unerkannt bleiben. In der Schwangerschaft sagt der Verlauf mehr als ein Wert.
-  high: Der häufigste Grund ist eine Schwangerschaft. Andere sind hCG-Spritzen, eine Fehlmessung oder selten ein Tumor.
+  high: In der Schwangerschaft ist hCG hoch. Sonst kann es an hCG-Spritzen, einer Fehlmessung oder einem Tumor liegen, daher muss die Ursache geklärt werden.
   factors: Am meisten zählt die Schwangerschaftswoche, und danach sinkt es erst über Wochen.
+  remarks:
+  - flag: high
+    audience: man
+    text: Bei Männern sollte ein erhöhter Wert rasch abgeklärt werden, auch mit Blick auf die Hoden.
 
 free_beta_hcg:
   name: Freies Beta-hCG
@@ -173,6 +183,9 @@ testosterone:
   - flag: low
     audience: man
     text: Bei Männern sinkt es langsam mit dem Alter, und ein niedriger Wert wird oft morgens nachgeprüft.
+  - flag: low
+    audience: child
+    text: Vor der Pubertät sind niedrige Werte üblich.
 
 free_testosterone:
   name: Freies Testosteron
@@ -242,7 +255,7 @@ cortisol:
   name: Cortisol
   brief: Das wichtigste Stresshormon.
   about: Die Nebennieren bilden Cortisol. Es regelt Blutzucker, Blutdruck und die Antwort auf Stress.
-  low: Ein niedriger Wert kann an später Abnahme, Kortison oder einer Schwäche von Nebennieren oder Hirnanhangsdrüse liegen.
+  low: Ein niedriger Wert kann an später Abnahme, Kortison oder einer Schwäche von Nebennieren oder Hirnanhangsdrüse liegen. Mit Erbrechen, Ohnmacht oder großer Schwäche ist das ein Notfall.
   high: Ein hoher Wert zeigt oft Stress, Schmerz oder Krankheit und selten einen dauerhaften Überschuss.
   factors: Es ist morgens am höchsten und nachts am niedrigsten. Östrogenmittel erhöhen es.
 
@@ -313,7 +326,7 @@ normetanephrine:
 growth_hormone:
   name: Wachstumshormon
   brief: Fördert Wachstum, Muskeln und Knochen.
-  about: Die Hirnanhangsdrüse gibt es in kurzen Schüben ab, daher sagt ein Wert wenig.
+  about: Die Hirnanhangsdrüse schüttet es in kurzen Schüben aus, daher sagt ein Wert wenig.
   low: Zwischen den Schüben ist ein niedriger Wert üblich und beweist keinen Mangel.
   high: Ein hoher Wert ist oft nur ein natürlicher Schub und selten ein dauerhafter Überschuss.
   factors: Schlaf, Sport, Fasten und Stress erhöhen es, Zucker senkt es.
@@ -323,7 +336,7 @@ igf1:
   brief: Ein stabiles Maß für die Wirkung des Wachstumshormons.
   about: Die Leber bildet IGF-1 als Antwort auf Wachstumshormon. Der Wert bleibt über den Tag gleich.
   low: Ein niedriger Wert kann an knapper Ernährung, Leber, Schilddrüse oder zu wenig Wachstumshormon liegen.
-  high: Ein hoher Wert ist im Wachstumsschub üblich und kann sonst zu viel Wachstumshormon anzeigen.
+  high: Ein hoher Wert ist im Wachstumsschub üblich und kann sonst auf einen Überschuss an Wachstumshormon hinweisen.
   factors: Er hängt stark von Alter und Ernährung ab.
 
 gastrin:

@@ -18,7 +18,7 @@ igm:
   name: Immunglobulin M (IgM)
   brief: Die ersten Antikörper bei einem Infekt.
   about: Der Körper bildet IgM früh, bevor langlebigere Antikörper übernehmen.
-  low: Ein leicht niedriger Wert ist häufig und oft harmlos. Ein sehr niedriger kann mit vielen Infekten einhergehen.
+  low: Ein etwas niedriger Wert ist häufig und oft harmlos. Ein sehr niedriger kann mit vielen Infekten einhergehen.
   high: Ein hoher Wert folgt oft auf einen Infekt. Hält er an, kann er mit der Leber, einer Entzündung oder einer Blutkrankheit zusammenhängen.
   factors: Das Alter und Mittel, die die Abwehr dämpfen, beeinflussen ihn.
 
@@ -96,7 +96,7 @@ anti_ssa:
   remarks:
   - flag: high
     audience: childbearing_age
-    text: In der Schwangerschaft sind sie wichtig, weil sie selten den Herzrhythmus des Kindes stören.
+    text: In der Schwangerschaft sind sie wichtig, weil sie in seltenen Fällen den Herzrhythmus des Kindes stören.
 
 anti_ssb:
   name: SSB-Antikörper (La)
@@ -266,7 +266,7 @@ nk_cells_percent:
   name: Natürliche Killerzellen (NK), %
   brief: Der Anteil Ihrer schnellen Abwehrzellen.
   about: NK-Zellen zerstören befallene oder veränderte Zellen, ohne sie vorher zu kennen.
-  low: Ein leicht niedriger Anteil ist häufig und bedeutet meist wenig. Ein dauerhaft sehr niedriger kann mit vielen Virusinfekten einhergehen.
+  low: Ein etwas niedriger Anteil ist häufig und bedeutet meist wenig. Ein dauerhaft sehr niedriger kann mit vielen Virusinfekten einhergehen.
   high: Ein hoher Anteil folgt oft auf Sport, Stress oder ein Virus.
   factors: Er kann binnen Minuten schwanken, und alte Proben können ihn verfälschen.
 
@@ -291,7 +291,7 @@ kappa_lambda_ratio:
   brief: Zeigt, ob antikörperbildende Zellen im Gleichgewicht sind.
   about: Er vergleicht zwei Arten überzähliger Antikörperteile. Bei deutlicher Verschiebung bildet eine Zellgruppe vielleicht zu viel.
   low: Ein niedriger Quotient bedeutet mehr Lambda. Das kann eine gutartige Veränderung sein, die nur beobachtet wird, oder eine Krankheit des Knochenmarks.
-  high: Ein leicht hoher Quotient ist bei schwächeren Nieren oder Entzündungen häufig. Ein viel höherer kann mit einer Krankheit des Knochenmarks zusammenhängen.
+  high: Ein leicht erhöhter Quotient ist bei schwächeren Nieren oder Entzündungen häufig. Ein viel höherer kann mit einer Krankheit des Knochenmarks zusammenhängen.
   factors: Nierenfunktion und Messmethode verschieben den erwarteten Bereich.
 
 tryptase:

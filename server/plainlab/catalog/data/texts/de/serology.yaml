@@ -8,7 +8,7 @@ hbsag:
 
 anti_hbs:
   name: Hepatitis-B-Schutzantikörper (Anti-HBs)
-  brief: Zeigt den Schutz vor Hepatitis B.
+  brief: Prüft den Schutz vor Hepatitis B.
   about: Der Körper bildet diese Antikörper nach einer Impfung oder einer überstandenen Infektion.
   low: Ein niedriger Wert bedeutet keine Impfung, eine schwache Antwort oder gesunkene Antikörper. Der Schutz kann trotz des Absinkens anhalten.
   high: Ein hohes oder positives Ergebnis bedeutet meist Schutz und ist kein Krankheitszeichen.
@@ -43,7 +43,7 @@ anti_hbe:
   brief: Hilft, die Phase einer Hepatitis B zu bestimmen.
   about: Diese Antikörper treten oft auf, wenn der Körper das Virus unter Kontrolle bringt.
   low: Ohne Infektion ist negativ üblich. Mit Infektion kann es eine frühere oder aktivere Phase anzeigen.
-  high: Positiv bedeutet oft eine ruhigere oder frühere Infektion. Es beweist nicht, dass das Virus weg ist.
+  high: Positiv bedeutet oft eine ruhigere oder überstandene Infektion. Es beweist nicht, dass das Virus weg ist.
   factors: Sie können unter Behandlung entstehen, nicht aber durch die Impfung.
 
 anti_hcv:
@@ -56,7 +56,7 @@ anti_hcv:
 
 hepatitis_a_igg:
   name: Hepatitis-A-IgG
-  brief: Zeigt den Schutz vor Hepatitis A.
+  brief: Prüft den Schutz vor Hepatitis A.
   about: Diese bleibenden Antikörper entstehen nach Impfung oder Infektion mit dem Lebervirus, das über Essen und Wasser übertragen wird.
   low: Negativ heißt, dass kein Schutz erkennbar ist. Eine ganz neue Infektion zeigt sich vielleicht noch nicht.
   high: Positiv bedeutet meist dauerhaften Schutz durch Impfung oder frühere Infektion.
@@ -100,7 +100,7 @@ rpr:
 
 rubella_igg:
   name: Röteln-IgG
-  brief: Zeigt den Schutz vor Röteln.
+  brief: Prüft den Schutz vor Röteln.
   about: Diese bleibenden Antikörper entstehen nach der Impfung oder nach Röteln, einer Viruskrankheit mit Ausschlag.
   low: Ein niedriges oder negatives Ergebnis heißt, dass der Schutz fehlt oder nicht nachweisbar ist.
   high: Ein positives Ergebnis bedeutet meist Schutz. Eine hohe Zahl ist kein Krankheitszeichen.
@@ -124,7 +124,7 @@ rubella_igm:
 
 toxoplasma_igg:
   name: Toxoplasma-IgG
-  brief: Zeigt früheren Kontakt mit Toxoplasmen.
+  brief: Prüft auf früheren Kontakt mit Toxoplasmen.
   about: Dieser häufige Parasit wird über rohes Fleisch, Erde und Katzenkot übertragen. Die meisten bemerken ihn nie.
   low: Negativ heißt, dass nichts auf einen Kontakt hinweist. Eine ganz neue Infektion zeigt sich vielleicht noch nicht.
   high: Positiv bedeutet meist eine alte Infektion, die bei gesunder Abwehr selten Probleme macht.
@@ -144,7 +144,7 @@ toxoplasma_igm:
 
 cmv_igg:
   name: Zytomegalievirus (CMV) IgG
-  brief: Zeigt früheren Kontakt mit einem sehr häufigen Virus.
+  brief: Prüft auf früheren Kontakt mit einem sehr häufigen Virus.
   about: Viele stecken sich irgendwann mit CMV an, oft ohne Beschwerden. Danach ruht es im Körper.
   low: Negativ heißt, dass nichts auf einen Kontakt hinweist. Eine ganz neue Infektion zeigt sich vielleicht noch nicht.
   high: Positiv bedeutet meist eine alte Infektion. Eine hohe Zahl heißt nicht, dass das Virus aktiv ist.
@@ -164,7 +164,7 @@ cmv_igm:
 
 ebv_vca_igg:
   name: Epstein-Barr-Virus VCA-IgG
-  brief: Zeigt Kontakt mit dem Erreger des Drüsenfiebers.
+  brief: Prüft auf Kontakt mit dem Erreger des Drüsenfiebers.
   about: Fast alle stecken sich irgendwann mit diesem Virus an. Die Antikörper gegen seine Kapsel bleiben lebenslang.
   low: Negativ bedeutet keinen erkennbaren Kontakt oder einen sehr frühen Test.
   high: Positiv bedeutet meist eine frühere Infektion. Eine hohe Zahl allein zeigt keine aktive an.
@@ -180,7 +180,7 @@ ebv_vca_igm:
 
 ebv_ebna_igg:
   name: Epstein-Barr-Virus EBNA-IgG
-  brief: Zeigt eine länger zurückliegende Epstein-Barr-Infektion.
+  brief: Prüft auf eine länger zurückliegende Epstein-Barr-Infektion.
   about: Diese späten Antikörper treten einige Monate nach der Infektion auf und bleiben dann.
   low: Negativ bedeutet noch keinen Kontakt oder eine frische Infektion. Wenige Menschen bilden sie nie.
   high: Positiv heißt, dass die erste Infektion Monate oder Jahre zurückliegt. Das ist sehr häufig.
@@ -188,7 +188,7 @@ ebv_ebna_igg:
 
 hsv_igg:
   name: Herpes-simplex-IgG
-  brief: Zeigt früheren Kontakt mit dem Herpesvirus.
+  brief: Prüft auf früheren Kontakt mit dem Herpesvirus.
   about: Dieses sehr häufige Virus verursacht Lippenherpes und ähnliche Bläschen. Es ruht im Körper, oft ohne Beschwerden.
   low: Negativ heißt, dass nichts auf einen Kontakt hinweist. Eine Ansteckung der letzten Monate zeigt sich vielleicht noch nicht.
   high: Positiv bedeutet früheren Kontakt, keinen Ausbruch, und verrät weder Zeit noch Stelle. Schwache Ergebnisse brauchen manchmal eine Bestätigung.
@@ -204,7 +204,7 @@ hsv_igm:
 
 varicella_igg:
   name: Windpocken-IgG (Varizellen)
-  brief: Zeigt den Schutz vor Windpocken.
+  brief: Prüft den Schutz vor Windpocken.
   about: Diese Antikörper entstehen nach Windpocken oder der Impfung. Dasselbe Virus kann später Gürtelrose auslösen.
   low: Negativ heißt, dass kein Schutz nachweisbar ist.
   high: Positiv bedeutet meist Schutz vor Windpocken, nicht aber vor Gürtelrose.
@@ -216,7 +216,7 @@ varicella_igg:
 
 measles_igg:
   name: Masern-IgG
-  brief: Zeigt den Schutz vor Masern.
+  brief: Prüft den Schutz vor Masern.
   about: Diese bleibenden Antikörper entstehen nach der Impfung oder nach Masern.
   low: Bei einem niedrigen oder negativen Ergebnis ist kein Schutz nachweisbar. Vollständig Geimpfte können trotzdem geschützt sein.
   high: Ein positives Ergebnis bedeutet meist Schutz und keine bestehende Krankheit.
@@ -224,7 +224,7 @@ measles_igg:
 
 borrelia_igg:
   name: Borrelien-IgG
-  brief: Zeigt Kontakt mit Borrelien aus Zecken.
+  brief: Prüft auf Kontakt mit Borrelien aus Zecken.
   about: Diese Antikörper entstehen erst mehrere Wochen nach dem Stich einer infizierten Zecke.
   low: Negativ macht eine länger bestehende Infektion unwahrscheinlich, kann eine frühe aber übersehen.
   high: Positiv kann eine frühere oder bestehende Infektion oder einen Fehlalarm bedeuten. Es braucht einen Bestätigungstest und zählt nur zusammen mit Beschwerden.
@@ -240,7 +240,7 @@ borrelia_igm:
 
 h_pylori_igg:
   name: Helicobacter-pylori-IgG
-  brief: Zeigt Kontakt mit einem häufigen Magenkeim.
+  brief: Prüft auf Kontakt mit einem häufigen Magenkeim.
   about: H. pylori kann in der Magenschleimhaut leben und Reizungen oder Geschwüre auslösen. Der Test findet Antikörper dagegen.
   low: Negativ macht eine Infektion unwahrscheinlich, kann eine frische aber übersehen.
   high: Positiv bedeutet eine frühere oder bestehende Infektion. Ein Atem- oder Stuhltest zeigt, ob der Keim noch da ist.
@@ -248,7 +248,7 @@ h_pylori_igg:
 
 sars_cov2_igg:
   name: COVID-19 (SARS-CoV-2) IgG
-  brief: Zeigt eine frühere Corona-Infektion oder Impfung.
+  brief: Prüft auf eine frühere Corona-Infektion oder Impfung.
   about: Der Test findet Antikörper gegen das Coronavirus. Ob Sie gerade infiziert sind, zeigt er nicht.
   low: Negativ heißt, dass keine Antikörper gefunden wurden. Sie können geschwunden oder noch nicht gebildet sein.
   high: Positiv bedeutet eine frühere Infektion oder Impfung. Kein Wert garantiert Schutz.

@@ -29,8 +29,8 @@ stool_elastase:
   name: Pankreas-Elastase im Stuhl
   brief: Zeigt die Verdauungsleistung der Bauchspeicheldrüse.
   about: Die Bauchspeicheldrüse bildet dieses Enzym, das den Darm unverändert passiert.
-  low: Ein niedriger Wert kann heißen, dass sie zu wenig Enzyme für eine gute Verdauung abgibt.
-  high: Ein hoher Wert ist ein gutes Zeichen dafür, dass sie genug bildet.
+  low: Ein niedriger Wert kann heißen, dass die Bauchspeicheldrüse zu wenig Enzyme für eine gute Verdauung abgibt.
+  high: Ein hoher Wert ist ein gutes Zeichen dafür, dass die Bauchspeicheldrüse genug bildet.
   factors: Wässriger Stuhl kann ihn fälschlich senken. Enzymkapseln beeinflussen ihn meist nicht.
 
 stool_h_pylori_antigen:
@@ -62,8 +62,8 @@ stool_color:
   brief: Spiegelt Ernährung und Gallenfluss wider.
   about: Gallenfarbstoffe geben dem Stuhl seine braune Farbe.
   low: Jeder Braunton ist üblich, und Grün oder Gelb ist meist harmlos.
-  high: Eine ungewohnte Farbe kommt oft vom Essen. Teerschwarz oder Rot kann eine Blutung anzeigen, sehr Helles einen Gallenstau, und beides gehört rasch abgeklärt.
-  factors: Eisen, Bismut, Rote Bete und Heidelbeeren verändern die Farbe.
+  high: Eine ungewohnte Farbe kommt oft vom Essen.
+  factors: Eisen, Bismut, Rote Bete und Heidelbeeren verändern die Farbe. Teerschwarz oder Rot kann eine Blutung anzeigen, sehr Helles einen Gallenstau, und beides gehört rasch abgeklärt.
 
 stool_consistency:
   name: Stuhlkonsistenz

@@ -3,19 +3,22 @@ psa:
   brief: Ein Eiweiß aus der Prostata.
   about: PSA steigt bei vielen Veränderungen der Prostata. Allein kann es Krebs weder nachweisen noch ausschließen.
   low: Ein niedriger Wert ist üblich, schließt eine Erkrankung der Prostata aber nicht ganz aus.
-  high: Ein hoher Wert kommt oft von einer gutartigen Vergrößerung oder Entzündung, seltener von Krebs. Der Verlauf sagt mehr als ein Wert.
-  factors: Radfahren, Samenerguss, ein Harnwegsinfekt oder ein Katheter können ihn erhöhen. Manche Prostata- und Haarwuchsmittel senken ihn.
+  high: Ein leichter Anstieg kommt oft von einer gutartigen Vergrößerung oder Entzündung, seltener von Krebs. Ein starker oder stetiger Anstieg sollte rasch abgeklärt werden.
+  factors: Radfahren, ein Harnwegsinfekt oder ein Katheter können ihn erhöhen. Manche Prostata- und Haarwuchsmittel senken ihn.
   remarks:
   - flag: high
     audience: older_adult
     text: Die Prostata wächst mit dem Alter, und meist steigt dabei auch das PSA.
+  - flag: high
+    audience: man
+    text: Ein Samenerguss in den zwei Tagen davor kann den Wert etwas erhöhen.
 
 free_psa:
   name: Freies PSA
   brief: Der Teil des PSA, der ungebunden ist.
   about: Damit wird der freie Anteil am gesamten PSA berechnet. Allein kann es Krebs weder nachweisen noch ausschließen.
   low: Eine geringe Menge bedeutet wenig, solange das gesamte PSA nicht erhöht ist.
-  high: Eine große Menge geht oft mit einer gutartig vergrößerten Prostata einher.
+  high: Eine große Menge folgt meist einem hohen Gesamt-PSA. Ihr Anteil daran sagt mehr als die Menge.
   factors: Eine Tastuntersuchung kann es erhöhen, und bei langem Transport zerfällt es.
 
 complexed_psa:
@@ -23,7 +26,7 @@ complexed_psa:
   brief: Der an Eiweiße gebundene Teil des PSA.
   about: Das meiste PSA liegt im Blut gebunden vor. Wie das gesamte PSA kann es Krebs allein weder nachweisen noch ausschließen.
   low: Ein niedriger Wert ist der übliche Befund.
-  high: Ein hoher Wert kommt oft von einer vergrößerten oder entzündeten Prostata, seltener von Krebs.
+  high: Ein leichter Anstieg kommt oft von einer vergrößerten oder entzündeten Prostata, seltener von Krebs. Ein starker oder stetiger Anstieg sollte rasch abgeklärt werden.
   factors: Ein Harnwegsinfekt oder ein Eingriff an der Prostata erhöht ihn. Manche Prostatamittel senken ihn.
 
 free_psa_ratio:
@@ -63,7 +66,7 @@ ca_125:
   brief: Ein Marker, vor allem für die Eierstöcke.
   about: Dieses Eiweiß stammt aus der Auskleidung von Bauch und Becken. Allein kann es Krebs weder nachweisen noch ausschließen.
   low: Ein niedriger Wert ist üblich, doch ein früher Tumor erhöht ihn nicht immer.
-  high: Ein Anstieg kommt oft von harmlosen Zysten, Entzündungen oder Flüssigkeit im Bauch, seltener von Eierstockkrebs.
+  high: Ein leichter Anstieg kommt oft von harmlosen Zysten, Entzündungen oder Flüssigkeit im Bauch, seltener von Eierstockkrebs. Ein starker oder stetiger Anstieg sollte rasch abgeklärt werden.
   factors: Bauchoperationen sowie Leber- und Herzleiden erhöhen ihn.
   remarks:
   - flag: high
@@ -83,7 +86,7 @@ ca_19_9:
   brief: Ein Marker für Bauchspeicheldrüse und Gallenwege.
   about: Er dient vor allem zur Kontrolle bekannter Tumoren dieser Organe. Allein kann er Krebs weder nachweisen noch ausschließen.
   low: Ein niedriger Wert ist üblich. Manche Menschen bilden diesen Marker gar nicht.
-  high: Ein Anstieg kommt oft von Gallensteinen, Gallenstau oder Entzündungen, seltener von einem Tumor.
+  high: Ein leichter Anstieg kommt oft von Gallensteinen, Gallenstau oder Entzündungen, seltener von einem Tumor. Ein starker oder stetiger Anstieg sollte rasch abgeklärt werden.
   factors: Diabetes und Leberleiden können ihn erhöhen, und die Methoden unterscheiden sich stark.
 
 ca_72_4:
@@ -91,14 +94,14 @@ ca_72_4:
   brief: Ein Marker zur Kontrolle einer Magenbehandlung.
   about: Er hilft, bekannte Tumoren von Magen oder Eierstöcken zu verfolgen. Allein kann er Krebs weder nachweisen noch ausschließen.
   low: Ein niedriger Wert ist üblich, sagt aber wenig über die Gesundheit des Magens.
-  high: Ein Anstieg hat oft harmlose Gründe wie eine gereizte Magenschleimhaut oder Zysten und kann von selbst zurückgehen.
+  high: Ein leichter Anstieg hat oft harmlose Gründe wie eine gereizte Magenschleimhaut oder Zysten und kann von selbst zurückgehen. Ein starker oder stetiger Anstieg sollte rasch abgeklärt werden.
   factors: Gichtmittel, manche Schmerzmittel und einige Pilzpräparate können ihn stark erhöhen.
 
 he4:
   name: HE4
   brief: Hilft, einen Befund am Eierstock einzuordnen.
   about: HE4 wird mit CA-125 und Ultraschall beurteilt, wenn am Eierstock etwas auffällt. Allein kann es Krebs weder nachweisen noch ausschließen.
-  low: Ein niedriger Wert ist üblich und macht eine gutartige Ursache wahrscheinlicher.
+  low: Ein niedriger Wert ist üblich, doch ein früher Tumor erhöht ihn nicht immer.
   high: Ein Anstieg kommt oft von schwächeren Nieren, kann aber auch mit einem Tumor von Eierstock oder Gebärmutter zusammenhängen.
   factors: Nierenfunktion, Alter und Messmethode beeinflussen ihn.
   remarks:
@@ -135,7 +138,7 @@ chromogranin_a:
   brief: Ein Eiweiß aus hormonbildenden Zellen.
   about: Es hilft, seltene Tumoren dieser Zellen zu verfolgen, oft im Darm. Allein kann es sie weder nachweisen noch ausschließen.
   low: Ein niedriger Wert ist der übliche Befund.
-  high: Ein Anstieg kommt meist von Säureblockern, einer entzündeten Magenschleimhaut oder schwächeren Nieren.
+  high: Ein Anstieg kommt meist von Säureblockern, einer entzündeten Magenschleimhaut oder schwächeren Nieren. Ein starker oder stetiger Anstieg sollte rasch abgeklärt werden.
   factors: Säureblocker können ihn wochenlang hoch halten. Essen und Sport erhöhen ihn etwas.
 
 beta2_microglobulin:

@@ -3,8 +3,8 @@ urine_color:
   brief: Zeigt vor allem, wie viel Sie trinken.
   about: Urin ist meist hell- bis dunkelgelb. Die Farbe stammt von Farbstoffen, die der Körper ausscheidet.
   low: Heller oder gelber Urin ist üblich. Sehr blass ist er oft nach reichlichem Trinken.
-  high: Dunkler Urin ist oft nur konzentriert. Rot oder Braun kann von Speisen, Blut oder Gallenfarbstoff kommen.
-  factors: Rote Bete, B-Vitamine und manche Medikamente verändern die Farbe.
+  high: Dunkler Urin ist oft nur konzentriert.
+  factors: Rote Bete, B-Vitamine und manche Medikamente verändern die Farbe. Rot oder Braun kann von Speisen, Blut oder Gallenfarbstoff kommen.
 
 urine_clarity:
   name: Klarheit des Urins
@@ -57,7 +57,7 @@ urine_glucose:
   name: Zucker im Urin
   brief: Sucht nach Zucker in Ihrem Urin.
   about: Die Nieren holen Zucker normalerweise ins Blut zurück. Bei einem Überschuss gelangt er in den Urin.
-  low: Kein Zucker ist der übliche Befund, schließt erhöhten Blutzucker aber nicht aus.
+  low: Üblicherweise findet sich kein Zucker. Das schließt erhöhten Blutzucker aber nicht aus.
   high: Zucker im Urin geht oft mit hohem Blutzucker einher. Manche Nieren lassen ihn auch bei normalen Werten durch.
   factors: Einige Diabetes-, Herz- und Nierenmittel bewirken das gezielt. Vitamin C kann ihn verdecken.
 
@@ -65,7 +65,7 @@ urine_ketones:
   name: Ketone im Urin
   brief: Zeigt, ob Ihr Körper Fett verbrennt.
   about: Ketone entstehen, wenn der Körper Fett nutzt, weil zu wenig Zucker in die Zellen gelangt.
-  low: Keine Ketone sind der übliche Befund.
+  low: Üblicherweise finden sich keine Ketone.
   high: Ketone folgen oft auf Fasten, Erbrechen oder kohlenhydratarme Kost. Bei Diabetes oder hohem Blutzucker können sie ein dringendes Zeichen für Insulinmangel sein.
   factors: Fieber und harter Sport erhöhen sie, in alten Proben verfliegen sie.
 
@@ -73,7 +73,7 @@ urine_bilirubin:
   name: Bilirubin im Urin
   brief: Sucht nach Gallenfarbstoff in Ihrem Urin.
   about: Bilirubin ist ein gelber Farbstoff, der den Körper normalerweise über die Galle verlässt.
-  low: Kein Bilirubin ist der übliche Befund.
+  low: Üblicherweise findet sich kein Bilirubin.
   high: Ein Nachweis kann mit der Leber oder gestauter Galle zusammenhängen. Der Teststreifen schlägt recht oft falsch an.
   factors: Färbende Medikamente können es vortäuschen. Licht und Vitamin C können es verdecken.
 
@@ -97,13 +97,16 @@ urine_blood:
   name: Blut im Urin
   brief: Sucht nach unsichtbaren Blutspuren.
   about: Der Teststreifen reagiert auf den roten Blutfarbstoff und einen ähnlichen Stoff aus den Muskeln.
-  low: Kein Blut ist der übliche Befund.
+  low: Üblicherweise findet sich kein Blut.
   high: Ein positives Ergebnis kann von einem Infekt, einem Stein, den Nieren oder der Blase kommen. Das Mikroskop zeigt, ob wirklich Blutzellen da sind.
   factors: Harter Sport kann es kurz auslösen. Vitamin C kann es verdecken.
   remarks:
   - flag: high
     audience: menstruating_age
     text: Während der Periode gelangt oft Blut in die Probe.
+  - flag: high
+    audience: older_adult
+    text: Im Alter sollte Blut im Urin auch ohne Beschwerden abgeklärt werden.
 
 urine_leukocyte_esterase:
   name: Leukozytenesterase im Urin
@@ -117,7 +120,7 @@ urine_wbc:
   name: Leukozyten im Urin
   brief: Zählt Abwehrzellen in Ihrem Urin.
   about: Weiße Blutkörperchen gelangen in den Urin, wenn Blase, Nieren oder Harnwege entzündet sind.
-  low: Keine oder wenige sind der übliche Befund.
+  low: Üblicherweise finden sich keine oder nur wenige.
   high: Mehr Zellen gehen oft mit einem Harnwegsinfekt einher, manchmal mit einem Stein oder einer anderen Reizung.
   factors: Vorheriges Waschen und Mittelstrahlurin halten fremde Zellen fern.
 
@@ -125,19 +128,22 @@ urine_rbc:
   name: Erythrozyten im Urin
   brief: Zählt rote Blutkörperchen in Ihrem Urin.
   about: Sie können von jeder Stelle zwischen Nieren und Harnröhre stammen.
-  low: Keine oder wenige sind der übliche Befund.
+  low: Üblicherweise finden sich keine oder nur wenige.
   high: Mehr Zellen können von einem Infekt oder Stein kommen. Treten sie wiederholt auf, kann die Quelle in Nieren oder Blase liegen.
   factors: Harter Sport, Fieber und ein Katheter können die Zahl erhöhen.
   remarks:
   - flag: high
     audience: menstruating_age
     text: Proben aus den Tagen um die Periode enthalten oft mehr davon.
+  - flag: high
+    audience: older_adult
+    text: Im Alter sollte Blut im Urin auch ohne Beschwerden abgeklärt werden.
 
 urine_epithelial_cells:
   name: Epithelzellen im Urin
   brief: Deckzellen, die in den Urin abgestoßen werden.
   about: Die Schleimhaut der Harnwege erneuert sich, dabei werden alte Zellen ausgespült.
-  low: Keine oder wenige sind der übliche Befund.
+  low: Üblicherweise finden sich keine oder nur wenige.
   high: Viele Zellen stammen meist von der Haut beim Auffangen, seltener von einer Reizung.
   factors: Mittelstrahlurin enthält weniger davon.
 
@@ -153,7 +159,7 @@ urine_transitional_cells:
   name: Übergangsepithelien im Urin
   brief: Zellen aus der Schleimhaut der Blase.
   about: Sie kleiden die Blase und die Harnleiter aus.
-  low: Keine oder wenige sind der übliche Befund.
+  low: Üblicherweise finden sich keine oder nur wenige.
   high: Mehr Zellen kommen bei einem Infekt, einem Stein oder einer anderen Reizung vor.
   factors: Ein Katheter oder eine Blasenspiegelung löst zusätzliche Zellen.
 
@@ -161,7 +167,7 @@ urine_renal_cells:
   name: Nierenepithelien im Urin
   brief: Zellen aus den feinen Nierenkanälchen.
   about: Sie kleiden die Kanälchen aus, in denen die Nieren den Urin bilden.
-  low: Keine oder vereinzelte sind der übliche Befund.
+  low: Üblicherweise finden sich keine oder nur vereinzelte.
   high: Mehr Zellen können eine Belastung oder Schädigung dieser Kanälchen anzeigen.
   factors: Fieber, starker Flüssigkeitsverlust und manche Medikamente können die Zahl erhöhen.
 
@@ -169,7 +175,7 @@ urine_casts:
   name: Zylinder im Urin
   brief: Winzige Ausgüsse der Nierenkanälchen.
   about: Zylinder sind Eiweißteilchen, die sich in den Nierenkanälchen formen. Ihre Art zählt mehr als ihre Zahl.
-  low: Keine Zylinder sind der übliche Befund.
+  low: Üblicherweise finden sich keine Zylinder.
   high: Klare Zylinder sind oft harmlos. Solche mit Zellen oder Körnchen können auf belastete Nieren hinweisen.
   factors: Sport, Fieber und wenig Trinken lassen mehr entstehen.
 
@@ -177,7 +183,7 @@ urine_hyaline_casts:
   name: Hyaline Zylinder im Urin
   brief: Klare Eiweißgebilde, die oft harmlos sind.
   about: Sie entstehen aus einem normalen Eiweiß der Nierenkanälchen.
-  low: Keine oder wenige sind der übliche Befund.
+  low: Üblicherweise finden sich keine oder nur wenige.
   high: Mehr davon zeigen meist konzentrierten Urin an. Zusammen mit Eiweiß im Urin können sie auf die Nieren hinweisen.
   factors: Sport, Hitze, Fieber und Entwässerungsmittel erhöhen die Zahl.
 
@@ -201,7 +207,7 @@ urine_crystals:
   name: Kristalle im Urin
   brief: Salze, die im Urin fest geworden sind.
   about: Salze wie Oxalate, Urate und Phosphate können winzige Kristalle bilden.
-  low: Keine oder wenige sind der übliche Befund.
+  low: Üblicherweise finden sich keine oder nur wenige.
   high: Kristalle sind häufig und meist harmlos. Wiederholt große Mengen oder seltene Arten können mit Nierensteinen einhergehen.
   factors: Ernährung, wenig Trinken und eine abgekühlte Probe begünstigen sie.
 
@@ -209,7 +215,7 @@ urine_bacteria:
   name: Bakterien im Urin
   brief: Sucht nach Bakterien in Ihrem Urin.
   about: Das Labor sucht in der Probe nach Bakterien. Welche es sind, zeigt erst eine Kultur.
-  low: Keine oder sehr wenige sind der übliche Befund.
+  low: Üblicherweise finden sich keine oder sehr wenige.
   high: Bakterien stammen oft von der Haut. Mit Beschwerden und weißen Blutkörperchen können sie auf einen Infekt hinweisen.
   factors: In warmen oder alten Proben vermehren sie sich. Antibiotika können sie verdecken.
   remarks:
@@ -241,7 +247,7 @@ urine_albumin:
   brief: Ein früher Test der Nierenfilter.
   about: Albumin ist ein Bluteiweiß. Der Test findet schon sehr kleine Mengen im Urin.
   low: Ein niedriger Wert ist der erwartete Befund.
-  high: Ein hoher Wert kann vorübergehen. Hält er an, kann er früh belastete Nieren anzeigen, oft durch hohen Blutzucker oder Blutdruck.
+  high: Ein hoher Wert kann vorübergehen. Hält er an, kann er ein frühes Zeichen belasteter Nieren sein, oft durch hohen Blutzucker oder Blutdruck.
   factors: Sport, Fieber, ein Harnwegsinfekt und konzentrierter Urin erhöhen ihn.
 
 urine_creatinine:

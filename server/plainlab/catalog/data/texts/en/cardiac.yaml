@@ -1,6 +1,6 @@
 troponin_i:
   name: Troponin I
-  brief: A sign of injury to heart muscle.
+  brief: Checks for injury to heart muscle.
   about: Troponin I is a protein inside heart cells that leaks out when they are harmed.
   low: A low level is expected. In the first hours of chest pain, one low result can't rule out a heart attack.
   high: A high level shows heart muscle strain or injury, as with a heart attack, inflammation or severe illness. With chest pain or breathlessness it is an emergency.
@@ -58,7 +58,7 @@ nt_probnp:
   name: NT-proBNP
   brief: A marker of stretch in the heart's walls.
   about: It is released along with the heart hormone BNP. It helps find out whether breathlessness or swelling comes from the heart.
-  low: A low level speaks against a weak heart pump.
+  low: A low level makes a weak heart pump unlikely.
   high: A high level can go with a strained heart, valve or rhythm problems, or weaker kidneys. It can't show the cause alone.
   factors: It depends on age. Severe infection raises it and extra body weight lowers it.
   remarks:

@@ -24,10 +24,10 @@ prothrombin_index:
 
 inr:
   name: INR
-  brief: A standard measure of how fast blood clots.
+  brief: Shows clotting speed; on warfarin, a personal target applies.
   about: INR makes clotting times comparable between labs. People on warfarin or a similar medicine have their own, higher target.
   low: A low value usually means nothing. On warfarin, a value below the personal target means less protection from clots.
-  high: A high value means slower clotting and easier bleeding. It relates to blood thinners, low vitamin K or the liver.
+  high: A high value means slower clotting and easier bleeding. It relates to blood thinners, low vitamin K or the liver. Bleeding that won't stop, black stool or a blow to the head is then an emergency.
   factors: Leafy greens, antibiotics, herbal products and illness shift it, above all on warfarin.
 
 aptt:
@@ -71,7 +71,7 @@ d_dimer:
   brief: A fragment left when the body dissolves clots.
   about: The test mainly helps to rule out a clot in a vein or the lungs.
   low: A low level makes a fresh clot unlikely, though symptoms still count.
-  high: A high level can come from a clot, but often from infection, injury or inflammation. It can't show a clot by itself.
+  high: A high level can come from a clot, but often from infection, injury or inflammation. It can't show a clot by itself. With chest pain, breathlessness or a swollen leg it is an emergency.
   factors: Surgery raises it for weeks, and blood thinners lower it. Labs use different units.
   remarks:
   - flag: high

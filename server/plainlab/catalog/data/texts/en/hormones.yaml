@@ -54,6 +54,9 @@ estradiol:
   - flag: high
     audience: childbearing_age
     text: It rises before ovulation and in pregnancy.
+  - flag: low
+    audience: child
+    text: Low levels are usual before puberty.
 
 estrone:
   name: Estrone
@@ -119,13 +122,16 @@ amh:
   name: AMH (anti-Müllerian hormone)
   brief: Reflects the egg reserve or testicle activity.
   about: AMH is made in the ovaries or testicles. In the ovaries it gives a rough idea of the number of eggs, not their quality.
-  low: A low level suggests a smaller egg reserve or less active testicles. It can't predict fertility alone.
+  low: A low level suggests a smaller egg reserve or less active testicles.
   high: A high level often goes with many small egg sacs in the ovaries, and is usual in young boys.
   factors: Age, hormone medicines and the lab's method change it.
   remarks:
   - flag: low
     audience: woman
     text: AMH falls naturally with age and is very low by menopause.
+  - flag: low
+    audience: adult
+    text: AMH alone can't predict fertility.
 
 inhibin_b:
   name: Inhibin B
@@ -140,8 +146,12 @@ hcg:
   brief: Best known as the pregnancy hormone.
   about: hCG is made by the placenta. Outside pregnancy it is sometimes used to follow certain rare growths.
   low: A low or negative result is usual without a pregnancy, but can miss a very early one. In pregnancy, the change over days says more than one value.
-  high: Pregnancy is the most common reason. Other reasons are hCG injections, a false reading or, rarely, a growth.
+  high: hCG is high in pregnancy. Without one, it can come from hCG injections, a false reading or a growth, so the cause needs to be found.
   factors: The week of pregnancy matters most, and it stays up for weeks after one ends.
+  remarks:
+  - flag: high
+    audience: man
+    text: In men, a raised level needs a prompt check, including of the testicles.
 
 free_beta_hcg:
   name: Free beta-hCG
@@ -173,6 +183,9 @@ testosterone:
   - flag: low
     audience: man
     text: In men it falls slowly with age, and one low value is often rechecked in the morning.
+  - flag: low
+    audience: child
+    text: Low levels are usual before puberty.
 
 free_testosterone:
   name: Free testosterone
@@ -242,7 +255,7 @@ cortisol:
   name: Cortisol
   brief: Your body's main stress hormone.
   about: The adrenal glands make cortisol. It helps control blood sugar, blood pressure and the response to stress.
-  low: A low level can come from a late sample, steroid medicines or less active adrenal or pituitary glands.
+  low: A low level can come from a late sample, steroid medicines or less active adrenal or pituitary glands. With vomiting, fainting or great weakness it is an emergency.
   high: A high level often reflects stress, pain or illness, and rarely a lasting excess.
   factors: It peaks in the morning and is lowest at night. Estrogen medicines raise it.
 

@@ -3,12 +3,12 @@ hbsag:
   brief: Screens for a current hepatitis B infection.
   about: HBsAg is a protein from the outer coat of the hepatitis B virus, which affects the liver.
   low: Negative means no sign of a current infection. One caught in the last weeks or months may not show yet.
-  high: A reactive result can mean the virus is present and needs a confirming test. It does not show since when.
+  high: A reactive result can mean the virus is present and needs a confirming test. It does not show when an infection began.
   factors: A hepatitis B vaccine can make it positive for a few weeks.
 
 anti_hbs:
   name: Hepatitis B surface antibodies (anti-HBs)
-  brief: Shows protection against hepatitis B.
+  brief: Checks for protection against hepatitis B.
   about: The body makes these antibodies after vaccination or after clearing the virus.
   low: A low level means no vaccination, a weak response, or antibodies that have faded. Protection can last even after they fade.
   high: A high or positive result usually means protection and is not a sign of illness.
@@ -16,7 +16,7 @@ anti_hbs:
 
 anti_hbc_total:
   name: Hepatitis B core antibodies (anti-HBc)
-  brief: Shows whether you ever met hepatitis B.
+  brief: Shows whether you ever had hepatitis B.
   about: These antibodies form after contact with the virus itself, not after vaccination, and usually stay for life.
   low: Negative means no sign of past contact. A very recent infection may not show yet.
   high: Positive means a past or current infection, and HBsAg and anti-HBs help tell which. On its own it can be a false alarm.
@@ -26,7 +26,7 @@ anti_hbc_igm:
   name: Hepatitis B core IgM
   brief: Looks for a recent hepatitis B infection.
   about: These early antibodies appear in the first months of an infection.
-  low: Negative speaks against a recent infection, but can't rule out a very new or long-standing one.
+  low: Negative makes a recent infection unlikely, but can't rule out a very new or long-standing one.
   high: Positive can mean a recent infection or a flare of an old one. Other hepatitis B tests are needed to confirm it.
   factors: It fades over about half a year. Weak results can be false.
 
@@ -56,7 +56,7 @@ anti_hcv:
 
 hepatitis_a_igg:
   name: Hepatitis A IgG
-  brief: Shows protection against hepatitis A.
+  brief: Checks for protection against hepatitis A.
   about: These lasting antibodies form after vaccination or infection with this liver virus, which spreads through food and water.
   low: Negative means no sign of protection. A very new infection may not show yet.
   high: Positive usually means lasting protection from a vaccine or a past infection.
@@ -66,7 +66,7 @@ hepatitis_a_igm:
   name: Hepatitis A IgM
   brief: Looks for a recent hepatitis A infection.
   about: These early antibodies appear around the start of symptoms and fade within months.
-  low: Negative speaks against a recent infection, unless the test was done very early.
+  low: Negative makes a recent infection unlikely, unless the test was done very early.
   high: Positive can mean a recent infection. Without symptoms or raised liver tests it is often a false alarm and needs confirming.
   factors: A recent hepatitis A vaccine can make it positive.
 
@@ -90,7 +90,7 @@ rpr:
   name: RPR / VDRL (syphilis screen)
   brief: Screens for active syphilis and follows treatment.
   about: It finds antibodies that rise with syphilis, but with some other conditions too.
-  low: Negative speaks against active syphilis, but can miss a very early or late stage.
+  low: Negative makes active syphilis unlikely, but can miss a very early or late stage.
   high: A reactive result needs a specific syphilis test to confirm it, as false alarms are fairly common.
   factors: Viral infections, recent vaccines and immune conditions can make it reactive. It falls after treatment.
   remarks:
@@ -100,7 +100,7 @@ rpr:
 
 rubella_igg:
   name: Rubella IgG
-  brief: Shows protection against rubella.
+  brief: Checks for protection against rubella.
   about: These lasting antibodies form after vaccination or after having rubella, a viral illness with a rash.
   low: A low or negative result means protection is missing or could not be shown.
   high: A positive result usually means protection. A high number is not a sign of illness.
@@ -114,7 +114,7 @@ rubella_igm:
   name: Rubella IgM
   brief: Looks for a recent rubella infection.
   about: These early antibodies appear a few days after the rash and fade over weeks.
-  low: Negative speaks against a recent infection, but can miss one in its first days.
+  low: Negative makes a recent infection unlikely, but can miss one in its first days.
   high: Positive can mean a recent infection or vaccine. False alarms are common where rubella is rare, so it needs confirming.
   factors: Other viruses and rheumatoid factor can trigger the test.
   remarks:
@@ -124,7 +124,7 @@ rubella_igm:
 
 toxoplasma_igg:
   name: Toxoplasma IgG
-  brief: Shows past contact with the toxoplasma parasite.
+  brief: Checks for past contact with the toxoplasma parasite.
   about: This common parasite spreads through undercooked meat, soil and cat litter. Most people never notice it.
   low: Negative means no sign of past contact. A very new infection may not show yet.
   high: Positive usually means an old infection, which rarely causes trouble with a healthy immune system.
@@ -144,7 +144,7 @@ toxoplasma_igm:
 
 cmv_igg:
   name: Cytomegalovirus (CMV) IgG
-  brief: Shows past contact with a very common virus.
+  brief: Checks for past contact with a very common virus.
   about: Most people catch CMV at some point, often without symptoms. It then rests in the body.
   low: Negative means no sign of past contact. A very new infection may not show yet.
   high: Positive usually means an old infection. A high number does not mean the virus is active.
@@ -154,7 +154,7 @@ cmv_igm:
   name: Cytomegalovirus (CMV) IgM
   brief: Looks for recent CMV activity.
   about: These antibodies appear with a first CMV infection, and sometimes when the resting virus wakes up.
-  low: Negative speaks against a recent infection, but can miss a very early one.
+  low: Negative makes a recent infection unlikely, but can miss a very early one.
   high: Positive can mean a new or reawakened infection, or a false alarm. Further tests are needed to tell.
   factors: They can linger for months, and Epstein-Barr virus can trigger the test.
   remarks:
@@ -164,7 +164,7 @@ cmv_igm:
 
 ebv_vca_igg:
   name: Epstein-Barr virus VCA IgG
-  brief: Shows contact with the virus behind mono.
+  brief: Checks for contact with the virus behind mono.
   about: Nearly everyone catches Epstein-Barr virus at some point. These antibodies to its shell then stay for life.
   low: Negative means no sign of contact, or a test done very early.
   high: Positive mostly means a past infection. A high number alone does not show an active one.
@@ -174,21 +174,21 @@ ebv_vca_igm:
   name: Epstein-Barr virus VCA IgM
   brief: Looks for a recent Epstein-Barr infection.
   about: These early antibodies appear with mono (glandular fever) and fade within a few months.
-  low: Negative speaks against a recent infection, but can miss one in its first days.
+  low: Negative makes a recent infection unlikely, but can miss one in its first days.
   high: Positive often means a recent infection, above all while EBNA IgG is still negative. Other tests help confirm it.
   factors: CMV and other viruses can cause a false result.
 
 ebv_ebna_igg:
   name: Epstein-Barr virus EBNA IgG
-  brief: Shows that an Epstein-Barr infection is long past.
+  brief: Checks whether an Epstein-Barr infection is long past.
   about: These late antibodies appear a few months after the infection and then stay.
   low: Negative means no contact yet or a recent infection. A few people never make them.
-  high: Positive means the first infection lies months or years back. This is very common.
+  high: Positive means the first infection was months or years ago. This is very common.
   factors: A weakened immune system can lower them.
 
 hsv_igg:
   name: Herpes simplex IgG
-  brief: Shows past contact with the herpes virus.
+  brief: Checks for past contact with the herpes virus.
   about: This very common virus causes cold sores and similar blisters. It rests in the body, often without symptoms.
   low: Negative means no sign of contact. An infection from the last few months may not show yet.
   high: Positive means past contact, not an active outbreak, and can't tell when or where. Weak results may need confirming.
@@ -204,7 +204,7 @@ hsv_igm:
 
 varicella_igg:
   name: Chickenpox (varicella) IgG
-  brief: Shows protection against chickenpox.
+  brief: Checks for protection against chickenpox.
   about: These antibodies form after chickenpox or its vaccine. The same virus can later cause shingles.
   low: Negative means protection could not be shown.
   high: Positive usually means protection from chickenpox, though not from shingles.
@@ -216,7 +216,7 @@ varicella_igg:
 
 measles_igg:
   name: Measles IgG
-  brief: Shows protection against measles.
+  brief: Checks for protection against measles.
   about: These lasting antibodies form after vaccination or after having measles.
   low: A low or negative result means protection could not be shown. Fully vaccinated people may still be protected.
   high: A positive result usually means protection, not a current illness.
@@ -224,7 +224,7 @@ measles_igg:
 
 borrelia_igg:
   name: Lyme (Borrelia) IgG
-  brief: Shows contact with the Lyme bacteria from ticks.
+  brief: Checks for contact with the Lyme bacteria from ticks.
   about: These antibodies take several weeks to form after an infected tick bite.
   low: Negative makes a long-standing infection unlikely, but can miss an early one.
   high: Positive can mean a past or current infection, or a false alarm. It needs a confirming test and counts only along with symptoms.
@@ -240,7 +240,7 @@ borrelia_igm:
 
 h_pylori_igg:
   name: H. pylori IgG
-  brief: Shows contact with a common stomach germ.
+  brief: Checks for contact with a common stomach germ.
   about: H. pylori can live in the stomach lining and cause irritation or ulcers. This test finds antibodies to it.
   low: Negative makes an infection unlikely, but can miss a recent one.
   high: Positive means a past or current infection. A breath or stool test shows whether the germ is still there.
@@ -248,7 +248,7 @@ h_pylori_igg:
 
 sars_cov2_igg:
   name: COVID-19 (SARS-CoV-2) IgG
-  brief: Shows past COVID-19 infection or vaccination.
+  brief: Checks for past COVID-19 infection or vaccination.
   about: The test finds antibodies to the coronavirus. It can't tell whether you are infected now.
   low: Negative means no antibodies were found. They may have faded or not formed yet.
   high: Positive means a past infection or vaccination. No level guarantees protection.

@@ -62,8 +62,8 @@ stool_color:
   brief: Reflects your food and the flow of bile.
   about: Bile pigments give stool its brown color.
   low: Any shade of brown is usual, and green or yellow is mostly harmless.
-  high: An unusual color often comes from food. Tar-black or red can mean bleeding and very pale can mean blocked bile, and these need prompt attention.
-  factors: Iron, bismuth, beets and blueberries change the color.
+  high: An unusual color often comes from food.
+  factors: Iron, bismuth, beets and blueberries change the color. Tar-black or red can mean bleeding and very pale can mean blocked bile, and these need prompt attention.
 
 stool_consistency:
   name: Stool consistency

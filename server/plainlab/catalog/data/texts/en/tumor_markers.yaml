@@ -3,19 +3,22 @@ psa:
   brief: A protein made by the prostate.
   about: PSA rises with many changes in the prostate. It can't show or rule out cancer by itself.
   low: A low level is the usual finding, though it can't fully rule out a prostate condition.
-  high: A high level often comes from a harmless enlarged prostate or inflammation, and less often from cancer. The trend says more than one value.
-  factors: Cycling, ejaculation, a urinary infection or a catheter can raise it. Some prostate and hair-loss medicines lower it.
+  high: A mild rise often comes from a harmless enlarged prostate or inflammation, and less often from cancer. A large or steady rise needs a prompt check.
+  factors: Cycling, a urinary infection or a catheter can raise it. Some prostate and hair-loss medicines lower it.
   remarks:
   - flag: high
     audience: older_adult
     text: The prostate grows with age, and PSA tends to rise with it.
+  - flag: high
+    audience: man
+    text: Ejaculation in the two days before the test can raise it a little.
 
 free_psa:
   name: Free PSA
   brief: The part of PSA not bound to proteins.
   about: It is used to work out the free share of total PSA. Alone it can't show or rule out cancer.
   low: A low amount means little unless total PSA is raised.
-  high: A high amount often goes with a harmless enlarged prostate.
+  high: A high amount usually follows a high total PSA. Its share of the total says more than the amount.
   factors: A prostate exam can raise it, and it breaks down if the sample waits.
 
 complexed_psa:
@@ -23,7 +26,7 @@ complexed_psa:
   brief: The part of PSA bound to proteins.
   about: Most PSA in blood travels in this bound form. Like total PSA, it can't show or rule out cancer alone.
   low: A low level is the usual finding.
-  high: A high level often comes from an enlarged or inflamed prostate, and less often from cancer.
+  high: A mild rise often comes from an enlarged or inflamed prostate, and less often from cancer. A large or steady rise needs a prompt check.
   factors: A urinary infection or a prostate procedure raises it. Some prostate medicines lower it.
 
 free_psa_ratio:
@@ -63,7 +66,7 @@ ca_125:
   brief: A marker mainly used for ovary conditions.
   about: This protein comes from the linings of the belly and pelvis. It can't show or rule out cancer alone.
   low: A low level is usual, though an early growth may not raise it.
-  high: A rise often comes from harmless cysts, inflammation or fluid in the belly, and less often from ovarian cancer.
+  high: A mild rise often comes from harmless cysts, inflammation or fluid in the belly, and less often from ovarian cancer. A large or steady rise needs a prompt check.
   factors: Recent belly surgery and liver or heart conditions raise it.
   remarks:
   - flag: high
@@ -83,7 +86,7 @@ ca_19_9:
   brief: A marker linked to the pancreas and bile ducts.
   about: It is mainly used to follow known growths in these organs. It can't show or rule out cancer alone.
   low: A low level is usual. Some people can't make this marker at all.
-  high: A rise often comes from gallstones, slowed bile flow or inflammation, and less often from a growth.
+  high: A mild rise often comes from gallstones, slowed bile flow or inflammation, and less often from a growth. A large or steady rise needs a prompt check.
   factors: Diabetes and liver conditions can raise it, and methods differ a lot.
 
 ca_72_4:
@@ -91,14 +94,14 @@ ca_72_4:
   brief: A marker mainly used to follow stomach treatment.
   about: It helps follow known growths of the stomach or ovaries. It can't show or rule out cancer alone.
   low: A low level is usual, but says little about the health of the stomach.
-  high: A rise often has harmless causes, such as an inflamed stomach lining or cysts, and may settle on its own.
+  high: A mild rise often has harmless causes, such as an inflamed stomach lining or cysts, and may settle on its own. A large or steady rise needs a prompt check.
   factors: Gout medicines, some painkillers and some mushroom supplements can raise it a lot.
 
 he4:
   name: HE4
   brief: A marker that helps assess an ovary finding.
   about: HE4 is read with CA-125 and a scan when a lump is found in an ovary. It can't show or rule out cancer alone.
-  low: A low level is usual and makes a harmless cause of a lump more likely.
+  low: A low level is usual, though an early growth may not raise it.
   high: A rise often comes from weaker kidneys, and can also relate to a growth in the ovaries or womb.
   factors: Kidney function, age and the lab's method affect it.
   remarks:
@@ -135,7 +138,7 @@ chromogranin_a:
   brief: A protein from hormone-making cells.
   about: It helps follow rare growths of hormone-making cells, often in the gut. It can't show or rule out such a growth alone.
   low: A low level is the usual finding.
-  high: A rise most often comes from acid-blocking medicines, an inflamed stomach lining or weaker kidneys.
+  high: A rise most often comes from acid-blocking medicines, an inflamed stomach lining or weaker kidneys. A large or steady rise needs a prompt check.
   factors: Acid blockers can keep it high for weeks. Meals and exercise raise it a little.
 
 beta2_microglobulin:

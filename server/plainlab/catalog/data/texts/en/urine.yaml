@@ -3,8 +3,8 @@ urine_color:
   brief: Mostly reflects how much you drink.
   about: Urine is usually pale to deep yellow. Its color comes from pigments that the body clears.
   low: Pale or yellow urine is usual. Very pale urine often follows drinking a lot.
-  high: Dark urine is often just concentrated. Red or brown can come from food, blood or bile pigment.
-  factors: Beets, B vitamins and some medicines change the color.
+  high: Dark urine is often just concentrated.
+  factors: Beets, B vitamins and some medicines change the color. Red or brown can come from food, blood or bile pigment.
 
 urine_clarity:
   name: Urine clarity
@@ -65,7 +65,7 @@ urine_ketones:
   name: Urine ketones
   brief: Shows whether your body is burning fat for fuel.
   about: Ketones form when the body uses fat because too little sugar reaches its cells.
-  low: No ketones is the usual finding.
+  low: Usually there are no ketones.
   high: Ketones often follow fasting, vomiting or a low-carb diet. With diabetes or high blood sugar, they can be an urgent sign of too little insulin.
   factors: Fever and hard exercise raise them, and they fade in an old sample.
 
@@ -104,6 +104,9 @@ urine_blood:
   - flag: high
     audience: menstruating_age
     text: Period blood often gets into the sample.
+  - flag: high
+    audience: older_adult
+    text: In later life, blood in urine needs a check even without symptoms.
 
 urine_leukocyte_esterase:
   name: Urine leukocyte esterase
@@ -132,6 +135,9 @@ urine_rbc:
   - flag: high
     audience: menstruating_age
     text: A sample taken around a period often holds extra red cells.
+  - flag: high
+    audience: older_adult
+    text: In later life, blood in urine needs a check even without symptoms.
 
 urine_epithelial_cells:
   name: Urine epithelial cells
@@ -169,7 +175,7 @@ urine_casts:
   name: Urine casts
   brief: Tiny tube shapes that form in the kidneys.
   about: Casts are bits of protein molded in the kidneys' small tubes. Their type matters more than their number.
-  low: No casts is the usual finding.
+  low: Usually there are no casts.
   high: Clear casts are often harmless. Those with cells or grains can relate to kidney strain.
   factors: Exercise, fever and drinking little make more of them.
 
@@ -257,7 +263,7 @@ urine_albumin_creatinine_ratio:
   brief: Finds small protein leaks in the kidneys.
   about: It measures the protein albumin while allowing for how dilute the urine is.
   low: A low ratio means the filters hold albumin back well.
-  high: A high ratio that lasts over months can be an early sign of kidney damage. A single one is often brief.
+  high: A high ratio that lasts over months can be an early sign of kidney damage. A single rise often passes.
   factors: Hard exercise, fever, infection and blood in the sample raise it.
 
 urine_protein_creatinine_ratio:

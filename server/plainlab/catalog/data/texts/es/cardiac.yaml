@@ -1,10 +1,10 @@
 troponin_i:
   name: Troponina I
-  brief: Una señal de daño en el músculo del corazón.
+  brief: Busca daño en el músculo del corazón.
   about: Es una proteína de las células del corazón que sale a la sangre cuando sufren.
   low: Un nivel bajo es lo esperado. En las primeras horas de un dolor de pecho, un solo valor bajo no descarta un infarto.
   high: Un nivel alto indica sobrecarga o daño del corazón, como en un infarto, una inflamación o una enfermedad grave. Con dolor de pecho o falta de aire es una emergencia.
-  factors: Pueden subirla el deporte de resistencia y unos riñones débiles. Los distintos métodos no son comparables.
+  factors: Pueden subirla el deporte de resistencia y una función renal baja. Los distintos métodos no son comparables.
 
 troponin_t:
   name: Troponina T
@@ -44,7 +44,7 @@ myoglobin:
   about: Pasa pronto a la sangre cuando se daña cualquier músculo, incluido el corazón.
   low: Un nivel bajo no suele tener importancia.
   high: Un nivel alto indica esfuerzo o daño muscular reciente, pero no de qué músculo. Si es muy alto, puede sobrecargar los riñones.
-  factors: La suben el ejercicio, las caídas, las inyecciones en el músculo y unos riñones débiles.
+  factors: La suben el ejercicio, las caídas, las inyecciones en el músculo y una función renal baja.
 
 bnp:
   name: BNP
@@ -58,8 +58,8 @@ nt_probnp:
   name: NT-proBNP
   brief: Marcador del estiramiento de las paredes del corazón.
   about: Se libera junto con la hormona BNP. Ayuda a saber si la falta de aire o la hinchazón vienen del corazón.
-  low: Un nivel bajo va en contra de que el corazón bombee mal.
-  high: Un nivel alto puede acompañar a sobrecarga del corazón, problemas de válvulas o ritmo, o riñones débiles. Por sí solo no indica la causa.
+  low: Un nivel bajo hace poco probable que el corazón bombee mal.
+  high: Un nivel alto puede acompañar a sobrecarga del corazón, problemas de válvulas o ritmo, o función renal baja. Por sí solo no indica la causa.
   factors: Depende de la edad. Una infección grave lo sube y el sobrepeso lo baja.
   remarks:
   - flag: high
@@ -71,7 +71,7 @@ homocysteine:
   brief: Sustancia que las vitaminas B ayudan a eliminar.
   about: Se forma cuando el cuerpo usa proteínas. La descomponen el folato y las vitaminas B12 y B6.
   low: Un nivel bajo no suele tener importancia.
-  high: Un nivel alto suele deberse a poco folato o B12, riñones débiles o la herencia. Se asocia a más riesgo para los vasos sanguíneos.
+  high: Un nivel alto suele deberse a poco folato o B12, función renal baja o la herencia. Se asocia a más riesgo para los vasos sanguíneos.
   factors: La suben una comida rica en proteínas, algunos fármacos y una muestra demorada.
   remarks:
   - flag: high

@@ -24,10 +24,10 @@ prothrombin_index:
 
 inr:
   name: INR
-  brief: Medida estándar de la rapidez de la coagulación.
+  brief: Mide la coagulación; con warfarina o acenocumarol rige un objetivo propio.
   about: Permite comparar resultados entre laboratorios. Quien toma warfarina o acenocumarol tiene su propio objetivo, más alto.
-  low: Un valor bajo no suele importar. Con esos fármacos, estar bajo el objetivo personal protege menos de los coágulos.
-  high: Un valor alto indica coagulación más lenta y sangrado más fácil. Se relaciona con anticoagulantes, poca vitamina K o el hígado.
+  low: Un valor bajo no suele importar. Con anticoagulantes, estar por debajo del objetivo personal protege menos de los coágulos.
+  high: Un valor alto indica coagulación más lenta y sangrado más fácil. Se relaciona con anticoagulantes, poca vitamina K o el hígado. Un sangrado que no cede, heces negras o un golpe en la cabeza son entonces una emergencia.
   factors: Influyen las verduras de hoja, los antibióticos, las hierbas y las enfermedades, sobre todo con anticoagulantes.
 
 aptt:
@@ -71,7 +71,7 @@ d_dimer:
   brief: Un resto que queda al disolverse los coágulos.
   about: La prueba sirve sobre todo para descartar un coágulo en una vena o en los pulmones.
   low: Un nivel bajo hace poco probable un coágulo reciente, aunque los síntomas siguen contando.
-  high: Un nivel alto puede deberse a un coágulo, pero a menudo a infección, lesión o inflamación. Por sí solo no lo demuestra.
+  high: Un nivel alto puede deberse a un coágulo, pero a menudo a infección, lesión o inflamación. Por sí solo no lo demuestra. Con dolor de pecho, falta de aire o una pierna hinchada es una emergencia.
   factors: Una cirugía lo sube durante semanas y los anticoagulantes lo bajan. Las unidades varían entre laboratorios.
   remarks:
   - flag: high
@@ -94,7 +94,7 @@ protein_c:
   brief: Ayuda a detener la coagulación.
   about: El hígado la produce con vitamina K. Frena la coagulación cuando la herida ya está cerrada.
   low: Un nivel bajo puede favorecer los coágulos. Puede ser heredado o deberse a poca vitamina K, al hígado o a una enfermedad aguda.
-  high: No se sabe que un nivel alto cause daño.
+  high: No se conocen daños por un nivel alto.
   factors: La bajan la warfarina y el acenocumarol, y es más baja en la infancia.
 
 protein_s:

@@ -54,6 +54,9 @@ estradiol:
   - flag: high
     audience: childbearing_age
     text: Sube antes de ovular y en el embarazo.
+  - flag: low
+    audience: child
+    text: Antes de la pubertad son habituales los niveles bajos.
 
 estrone:
   name: Estrona
@@ -88,7 +91,7 @@ hydroxyprogesterone_17:
   brief: Materia prima de la hormona cortisol.
   about: Las glándulas suprarrenales, sobre los riñones, la convierten en cortisol.
   low: Un nivel bajo no suele tener importancia, o se debe a corticoides.
-  high: Una subida leve suele deberse al estrés o al momento de la prueba. Una clara puede indicar un cambio de nacimiento en la producción de cortisol.
+  high: Una subida leve suele deberse al estrés o al momento de la prueba. Una clara puede indicar una alteración congénita en la producción de cortisol.
   factors: Es más alta por la mañana y en recién nacidos.
   remarks:
   - flag: high
@@ -119,13 +122,16 @@ amh:
   name: Hormona antimülleriana (AMH)
   brief: Refleja la reserva de óvulos o la actividad testicular.
   about: Se produce en los ovarios o los testículos. En los ovarios orienta sobre el número de óvulos, no sobre su calidad.
-  low: Un nivel bajo sugiere menor reserva de óvulos o testículos menos activos. Por sí solo no predice la fertilidad.
+  low: Un nivel bajo sugiere menor reserva de óvulos o testículos menos activos.
   high: Un nivel alto suele acompañar a muchos folículos pequeños en los ovarios, y es habitual en niños varones.
   factors: Influyen la edad, los fármacos hormonales y el método del laboratorio.
   remarks:
   - flag: low
     audience: woman
     text: Baja de forma natural con la edad y es muy baja en la menopausia.
+  - flag: low
+    audience: adult
+    text: La AMH por sí sola no predice la fertilidad.
 
 inhibin_b:
   name: Inhibina B
@@ -140,8 +146,12 @@ hcg:
   brief: Conocida como la hormona del embarazo.
   about: La produce la placenta. Fuera del embarazo, a veces sirve para seguir ciertos tumores raros.
   low: Un resultado bajo o negativo es lo habitual sin embarazo, pero puede no detectar uno muy reciente. En el embarazo, la evolución dice más que un valor.
-  high: El embarazo es la causa más común. Otras son las inyecciones de hCG, una lectura falsa o, rara vez, un tumor.
+  high: La hCG es alta en el embarazo. Sin embarazo, puede deberse a inyecciones de hCG, una lectura falsa o un tumor, por lo que hay que buscar la causa.
   factors: Influye sobre todo la semana de embarazo, y tarda semanas en bajar cuando este termina.
+  remarks:
+  - flag: high
+    audience: man
+    text: En hombres, un nivel alto requiere una revisión pronto, también de los testículos.
 
 free_beta_hcg:
   name: Beta-hCG libre
@@ -161,7 +171,7 @@ papp_a:
 
 testosterone:
   name: Testosterona
-  brief: Hormona sexual que sostiene músculos y huesos.
+  brief: Hormona sexual que mantiene músculos y huesos.
   about: Es la principal hormona de tipo masculino, y todas las personas la producen. La prueba suma la unida y la libre.
   low: Un nivel bajo puede acompañar a enfermedad, sobrepeso, mal sueño o glándulas sexuales poco activas.
   high: Un nivel alto puede deberse a productos hormonales o a glándulas sexuales o suprarrenales más activas.
@@ -172,7 +182,10 @@ testosterone:
     text: En mujeres, una subida leve suele acompañar a los ovarios poliquísticos.
   - flag: low
     audience: man
-    text: En hombres baja despacio con la edad, y un valor bajo suele repetirse por la mañana.
+    text: En hombres baja despacio con la edad, y un valor bajo suele comprobarse de nuevo por la mañana.
+  - flag: low
+    audience: child
+    text: Antes de la pubertad son habituales los niveles bajos.
 
 free_testosterone:
   name: Testosterona libre
@@ -214,7 +227,7 @@ dihydrotestosterone:
   name: Dihidrotestosterona (DHT)
   brief: Una forma más potente de testosterona.
   about: El cuerpo la forma a partir de la testosterona. Actúa en la piel, el pelo y los órganos sexuales.
-  low: Un nivel bajo puede deberse a poca testosterona o, rara vez, a una dificultad de nacimiento para convertirla.
+  low: Un nivel bajo puede deberse a poca testosterona o, rara vez, a una dificultad congénita para convertirla.
   high: Un nivel alto puede acompañarse de acné, más vello o pérdida de cabello.
   factors: La bajan algunos fármacos contra la caída del pelo y la suben los geles de testosterona.
 
@@ -242,7 +255,7 @@ cortisol:
   name: Cortisol
   brief: La principal hormona del estrés.
   about: Lo producen las glándulas suprarrenales. Regula el azúcar, la presión arterial y la respuesta al estrés.
-  low: Un nivel bajo puede deberse a una muestra tardía, a corticoides o a suprarrenales o hipófisis poco activas.
+  low: Un nivel bajo puede deberse a una muestra tardía, a corticoides o a suprarrenales o hipófisis poco activas. Con vómitos, desmayo o mucha debilidad es una emergencia.
   high: Un nivel alto suele reflejar estrés, dolor o enfermedad, y rara vez un exceso duradero.
   factors: Es máximo por la mañana y mínimo de noche. Lo suben los fármacos con estrógenos.
 
@@ -312,7 +325,7 @@ normetanephrine:
 
 growth_hormone:
   name: Hormona del crecimiento
-  brief: Sostiene el crecimiento, los músculos y los huesos.
+  brief: Favorece el crecimiento, los músculos y los huesos.
   about: La hipófisis la libera en pulsos breves, así que un solo valor dice poco.
   low: Un nivel bajo es habitual entre pulsos y no demuestra una falta.
   high: Un nivel alto suele ser un pulso natural, y rara vez un exceso duradero.
@@ -332,4 +345,4 @@ gastrin:
   about: El estómago la libera tras comer y cuando hay poco ácido.
   low: Un nivel bajo suele decir poco y puede acompañar a mucho ácido.
   high: Un nivel alto suele deberse a fármacos contra la acidez o a un estómago inflamado, y rara vez a un tumor.
-  factors: La suben una comida reciente, el H. pylori y unos riñones débiles.
+  factors: La suben una comida reciente, el H. pylori y una función renal baja.

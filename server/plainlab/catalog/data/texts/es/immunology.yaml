@@ -275,7 +275,7 @@ kappa_free_light_chains:
   brief: Piezas sobrantes de la fabricación de anticuerpos.
   about: Las células que fabrican anticuerpos sueltan dos tipos de cadena, kappa y lambda. Su cociente dice más que cada una.
   low: Un nivel bajo puede deberse a tratamientos que frenan esas células, y suele decir poco.
-  high: Si lambda también está alta, suele ser por inflamación o riñones débiles. Si solo sube kappa, puede haber un grupo de células demasiado activo.
+  high: Si lambda también está alta, suele ser por inflamación o función renal baja. Si solo sube kappa, puede haber un grupo de células demasiado activo.
   factors: La función renal influye mucho, y los métodos varían entre laboratorios.
 
 lambda_free_light_chains:
@@ -283,7 +283,7 @@ lambda_free_light_chains:
   brief: Un tipo de piezas sobrantes de los anticuerpos.
   about: Proceden de las células de la médula ósea que fabrican anticuerpos. Se leen junto con las kappa.
   low: Un nivel bajo rara vez importa por sí solo y puede acompañar a una menor producción de anticuerpos.
-  high: Si sube junto con kappa, suele reflejar inflamación o riñones débiles. Si solo sube lambda, puede haber un grupo de células demasiado activo.
+  high: Si sube junto con kappa, suele reflejar inflamación o función renal baja. Si solo sube lambda, puede haber un grupo de células demasiado activo.
   factors: Las infecciones las suben un tiempo, y su eliminación depende de los riñones.
 
 kappa_lambda_ratio:
@@ -291,7 +291,7 @@ kappa_lambda_ratio:
   brief: Indica si las células productoras de anticuerpos están equilibradas.
   about: Compara dos tipos de piezas sobrantes de anticuerpos. Un desvío claro puede indicar que un grupo de células produce de más.
   low: Un cociente bajo indica más lambda. Puede ser un cambio benigno que solo se vigila, o un trastorno de la médula ósea.
-  high: Un cociente algo alto es común con riñones débiles o inflamación. Uno mucho mayor puede relacionarse con un trastorno de la médula ósea.
+  high: Un cociente algo alto es común con función renal baja o inflamación. Uno mucho mayor puede relacionarse con un trastorno de la médula ósea.
   factors: La función renal y el método cambian el rango esperado.
 
 tryptase:
@@ -300,7 +300,7 @@ tryptase:
   about: Procede de los mastocitos, células que causan picor e hinchazón en una alergia.
   low: Un nivel bajo es lo habitual, pero no descarta una reacción alérgica.
   high: Sube unas horas tras una reacción alérgica fuerte. Si sigue alta, suele ser un rasgo heredado y a veces indica más mastocitos.
-  factors: Influye sobre todo el tiempo desde la reacción. También la suben unos riñones débiles.
+  factors: Influye sobre todo el tiempo desde la reacción. También la suben una función renal baja.
 
 eosinophil_cationic_protein:
   name: Proteína catiónica del eosinófilo (ECP)

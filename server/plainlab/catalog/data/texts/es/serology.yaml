@@ -8,7 +8,7 @@ hbsag:
 
 anti_hbs:
   name: Anticuerpos de superficie de hepatitis B (anti-HBs)
-  brief: Indica protección frente a la hepatitis B.
+  brief: Comprueba si hay protección frente a la hepatitis B.
   about: El cuerpo los produce tras la vacuna o tras superar el virus.
   low: Un nivel bajo indica falta de vacuna, respuesta débil o anticuerpos que han bajado. La protección puede durar aunque bajen.
   high: Un resultado alto o positivo suele indicar protección y no es señal de enfermedad.
@@ -26,9 +26,9 @@ anti_hbc_igm:
   name: Hepatitis B, anti-HBc IgM
   brief: Busca una hepatitis B reciente.
   about: Estos anticuerpos tempranos aparecen en los primeros meses de la infección.
-  low: Un negativo va en contra de una infección reciente, pero no descarta una muy nueva o antigua.
+  low: Un negativo hace poco probable una infección reciente, pero no descarta una muy nueva o antigua.
   high: Un positivo puede indicar infección reciente o el brote de una antigua. Se confirma con otras pruebas de hepatitis B.
-  factors: Desaparecen en cerca de medio año. Los resultados débiles pueden ser falsos.
+  factors: Desaparecen en unos seis meses. Los resultados débiles pueden ser falsos.
 
 hbeag:
   name: Antígeno e de hepatitis B (HBeAg)
@@ -51,12 +51,12 @@ anti_hcv:
   brief: Busca contacto con la hepatitis C.
   about: La prueba detecta anticuerpos contra este virus del hígado, no el virus en sí.
   low: Un negativo indica que no hay señal de contacto. Un contagio de los últimos meses puede no verse aún.
-  high: Un resultado reactivo puede ser una infección actual, una ya superada o una falsa alarma. Hace falta una PCR del virus para saberlo.
+  high: Un resultado reactivo puede indicar una infección actual, una ya superada o una falsa alarma. Hace falta una PCR del virus para saberlo.
   factors: Permanecen tras la curación. Unas defensas débiles pueden retrasarlos.
 
 hepatitis_a_igg:
   name: Hepatitis A IgG
-  brief: Indica protección frente a la hepatitis A.
+  brief: Comprueba si hay protección frente a la hepatitis A.
   about: Estos anticuerpos duraderos se forman tras la vacuna o la infección por este virus, que se transmite por agua y alimentos.
   low: Un negativo indica que no hay señal de protección. Un contagio muy nuevo puede no verse aún.
   high: Un positivo suele indicar protección duradera por la vacuna o una infección pasada.
@@ -66,7 +66,7 @@ hepatitis_a_igm:
   name: Hepatitis A IgM
   brief: Busca una hepatitis A reciente.
   about: Estos anticuerpos tempranos aparecen al empezar los síntomas y desaparecen en meses.
-  low: Un negativo va en contra de una infección reciente, salvo que la prueba fuera muy temprana.
+  low: Un negativo hace poco probable una infección reciente, salvo que la prueba fuera muy temprana.
   high: Un positivo puede indicar infección reciente. Sin síntomas ni pruebas hepáticas altas suele ser una falsa alarma y requiere confirmación.
   factors: Una vacuna reciente de hepatitis A puede dar positivo.
 
@@ -83,14 +83,14 @@ syphilis_antibodies:
   brief: Busca una sífilis pasada o actual.
   about: Detecta anticuerpos contra la bacteria de la sífilis, una infección que se cura.
   low: Un negativo indica que no hay señal de contacto. Un contagio de las últimas semanas puede no verse aún.
-  high: Un resultado reactivo puede ser una infección actual, una tratada hace tiempo o una falsa alarma. Requiere confirmación.
+  high: Un resultado reactivo puede indicar una infección actual, una tratada hace tiempo o una falsa alarma. Requiere confirmación.
   factors: Suelen durar toda la vida, aun tras la curación. Los trastornos inmunitarios pueden dar un resultado falso.
 
 rpr:
   name: RPR / VDRL (cribado de sífilis)
   brief: Busca sífilis activa y sigue su tratamiento.
   about: Detecta anticuerpos que suben con la sífilis, pero también con otros procesos.
-  low: Un negativo va en contra de una sífilis activa, pero puede no detectar una fase muy temprana o tardía.
+  low: Un negativo hace poco probable una sífilis activa, pero puede no detectar una fase muy temprana o tardía.
   high: Un resultado reactivo debe confirmarse con una prueba específica, pues las falsas alarmas son bastante comunes.
   factors: Pueden hacerlo reactivo los virus, las vacunas recientes y los trastornos inmunitarios. Baja tras el tratamiento.
   remarks:
@@ -100,7 +100,7 @@ rpr:
 
 rubella_igg:
   name: Rubéola IgG
-  brief: Indica protección frente a la rubéola.
+  brief: Comprueba si hay protección frente a la rubéola.
   about: Estos anticuerpos duraderos se forman tras la vacuna o tras pasar la rubéola, una infección viral con sarpullido.
   low: Un resultado bajo o negativo indica que falta protección o no se pudo demostrar.
   high: Un positivo suele indicar protección. Una cifra alta no es señal de enfermedad.
@@ -114,7 +114,7 @@ rubella_igm:
   name: Rubéola IgM
   brief: Busca una rubéola reciente.
   about: Estos anticuerpos tempranos aparecen días después del sarpullido y bajan en semanas.
-  low: Un negativo va en contra de una infección reciente, pero puede no detectarla en los primeros días.
+  low: Un negativo hace poco probable una infección reciente, pero puede no detectarla en los primeros días.
   high: Un positivo puede indicar infección o vacuna reciente. Donde la rubéola es rara abundan las falsas alarmas, así que requiere confirmación.
   factors: Otros virus y el factor reumatoide pueden hacer reaccionar la prueba.
   remarks:
@@ -124,7 +124,7 @@ rubella_igm:
 
 toxoplasma_igg:
   name: Toxoplasma IgG
-  brief: Indica contacto pasado con el toxoplasma.
+  brief: Comprueba si hubo contacto con el toxoplasma.
   about: Este parásito común se transmite por carne poco hecha, tierra y arena de gato. Casi nadie lo nota.
   low: Un negativo indica que no hay señal de contacto. Un contagio muy nuevo puede no verse aún.
   high: Un positivo suele indicar una infección antigua, que rara vez da problemas con defensas sanas.
@@ -135,7 +135,7 @@ toxoplasma_igm:
   brief: Busca una toxoplasmosis reciente.
   about: Estos anticuerpos aparecen una o dos semanas tras el primer contacto con el parásito.
   low: Un negativo hace poco probable una infección reciente, salvo en sus primeros días.
-  high: Un positivo puede ser una infección reciente, anticuerpos residuales o una falsa alarma. Requiere confirmación.
+  high: Un positivo puede indicar una infección reciente, anticuerpos residuales o una falsa alarma. Requiere confirmación.
   factors: Pueden durar más de un año, así que por sí solos no fechan la infección.
   remarks:
   - flag: high
@@ -144,7 +144,7 @@ toxoplasma_igm:
 
 cmv_igg:
   name: Citomegalovirus (CMV) IgG
-  brief: Indica contacto pasado con un virus muy común.
+  brief: Comprueba si hubo contacto con un virus muy común.
   about: La mayoría contrae el CMV alguna vez, a menudo sin síntomas. Luego queda dormido en el cuerpo.
   low: Un negativo indica que no hay señal de contacto. Un contagio muy nuevo puede no verse aún.
   high: Un positivo suele indicar una infección antigua. Una cifra alta no significa que el virus esté activo.
@@ -154,8 +154,8 @@ cmv_igm:
   name: Citomegalovirus (CMV) IgM
   brief: Busca actividad reciente del CMV.
   about: Aparecen con la primera infección por CMV y, a veces, cuando el virus dormido despierta.
-  low: Un negativo va en contra de una infección reciente, pero puede no detectar una muy temprana.
-  high: Un positivo puede ser una infección nueva o reactivada, o una falsa alarma. Hacen falta más pruebas para saberlo.
+  low: Un negativo hace poco probable una infección reciente, pero puede no detectar una muy temprana.
+  high: Un positivo puede indicar una infección nueva o reactivada, o una falsa alarma. Hacen falta más pruebas para saberlo.
   factors: Pueden durar meses, y el virus de Epstein-Barr puede hacer reaccionar la prueba.
   remarks:
   - flag: high
@@ -164,7 +164,7 @@ cmv_igm:
 
 ebv_vca_igg:
   name: Virus de Epstein-Barr VCA IgG
-  brief: Indica contacto con el virus de la mononucleosis.
+  brief: Comprueba si hubo contacto con el virus de la mononucleosis.
   about: Casi todo el mundo lo contrae alguna vez. Estos anticuerpos contra su cubierta duran toda la vida.
   low: Un negativo indica que no hay señal de contacto, o una prueba muy temprana.
   high: Un positivo suele indicar infección pasada. Una cifra alta no demuestra que esté activa.
@@ -174,13 +174,13 @@ ebv_vca_igm:
   name: Virus de Epstein-Barr VCA IgM
   brief: Busca una infección reciente por Epstein-Barr.
   about: Estos anticuerpos tempranos aparecen con la mononucleosis y bajan en pocos meses.
-  low: Un negativo va en contra de una infección reciente, pero puede no detectarla en los primeros días.
+  low: Un negativo hace poco probable una infección reciente, pero puede no detectarla en los primeros días.
   high: Un positivo suele indicar infección reciente, sobre todo si EBNA IgG aún es negativo. Otras pruebas ayudan a confirmarlo.
   factors: El CMV y otros virus pueden dar un resultado falso.
 
 ebv_ebna_igg:
   name: Virus de Epstein-Barr EBNA IgG
-  brief: Indica que la infección por Epstein-Barr es antigua.
+  brief: Comprueba si hubo una infección antigua por Epstein-Barr.
   about: Estos anticuerpos tardíos aparecen unos meses después de la infección y permanecen.
   low: Un negativo indica que aún no hubo contacto o que es reciente. Algunas personas nunca los producen.
   high: Un positivo indica que la primera infección fue hace meses o años. Es muy común.
@@ -188,7 +188,7 @@ ebv_ebna_igg:
 
 hsv_igg:
   name: Herpes simple IgG
-  brief: Indica contacto pasado con el virus del herpes.
+  brief: Comprueba si hubo contacto con el virus del herpes.
   about: Este virus muy común causa el herpes labial y ampollas parecidas. Queda dormido en el cuerpo, a menudo sin síntomas.
   low: Un negativo indica que no hay señal de contacto. Un contagio de los últimos meses puede no verse aún.
   high: Un positivo indica contacto pasado, no un brote activo, y no dice cuándo ni dónde. Si es débil, puede requerir confirmación.
@@ -204,7 +204,7 @@ hsv_igm:
 
 varicella_igg:
   name: Varicela IgG
-  brief: Indica protección frente a la varicela.
+  brief: Comprueba si hay protección frente a la varicela.
   about: Se forman tras la varicela o su vacuna. El mismo virus puede causar después el herpes zóster.
   low: Un negativo indica que no se pudo demostrar protección.
   high: Un positivo suele indicar protección frente a la varicela, aunque no frente al zóster.
@@ -216,7 +216,7 @@ varicella_igg:
 
 measles_igg:
   name: Sarampión IgG
-  brief: Indica protección frente al sarampión.
+  brief: Comprueba si hay protección frente al sarampión.
   about: Estos anticuerpos duraderos se forman tras la vacuna o tras pasar el sarampión.
   low: Un resultado bajo o negativo indica que no se pudo demostrar protección. Con la vacunación completa aún puede haberla.
   high: Un positivo suele indicar protección, no una enfermedad actual.
@@ -224,10 +224,10 @@ measles_igg:
 
 borrelia_igg:
   name: Borrelia (Lyme) IgG
-  brief: Indica contacto con la bacteria de Lyme.
+  brief: Comprueba si hubo contacto con la bacteria de Lyme.
   about: Estos anticuerpos tardan varias semanas en formarse tras la picadura de una garrapata infectada.
   low: Un negativo hace poco probable una infección antigua, pero puede no detectar una temprana.
-  high: Un positivo puede ser una infección pasada o actual, o una falsa alarma. Requiere confirmación y solo cuenta junto con los síntomas.
+  high: Un positivo puede indicar una infección pasada o actual, o una falsa alarma. Requiere confirmación y solo cuenta junto con los síntomas.
   factors: Pueden durar años tras la curación y no protegen de un nuevo contagio.
 
 borrelia_igm:
@@ -240,7 +240,7 @@ borrelia_igm:
 
 h_pylori_igg:
   name: H. pylori IgG
-  brief: Indica contacto con una bacteria común del estómago.
+  brief: Comprueba si hubo contacto con una bacteria común del estómago.
   about: El H. pylori puede vivir en el estómago y causar irritación o úlceras. La prueba detecta anticuerpos contra él.
   low: Un negativo hace poco probable la infección, pero puede no detectar una reciente.
   high: Un positivo indica infección pasada o actual. Una prueba de aliento o de heces muestra si la bacteria sigue ahí.
@@ -248,7 +248,7 @@ h_pylori_igg:
 
 sars_cov2_igg:
   name: COVID-19 (SARS-CoV-2) IgG
-  brief: Indica infección pasada o vacunación de COVID-19.
+  brief: Comprueba si hubo infección o vacunación de COVID-19.
   about: Detecta anticuerpos contra el coronavirus. No dice si tiene la infección ahora.
   low: Un negativo indica que no se hallaron anticuerpos. Pueden haber bajado o no haberse formado aún.
   high: Un positivo indica infección pasada o vacunación. Ningún nivel garantiza protección.

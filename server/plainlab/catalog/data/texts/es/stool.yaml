@@ -62,8 +62,8 @@ stool_color:
   brief: Refleja su alimentación y el flujo de bilis.
   about: Los pigmentos de la bilis dan a las heces su color marrón.
   low: Cualquier tono marrón es habitual, y el verde o el amarillo suelen ser inofensivos.
-  high: Un color raro suele venir de la comida. El negro alquitrán o el rojo pueden indicar sangrado, y el muy pálido, bilis bloqueada, y requieren atención pronta.
-  factors: El hierro, el bismuto, la remolacha y los arándanos cambian el color.
+  high: Un color raro suele venir de la comida.
+  factors: El hierro, el bismuto, la remolacha y los arándanos cambian el color. El negro alquitrán o el rojo pueden indicar sangrado, y el muy pálido, bilis bloqueada, y conviene consultarlo pronto.
 
 stool_consistency:
   name: Consistencia de las heces

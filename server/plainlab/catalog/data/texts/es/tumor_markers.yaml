@@ -3,19 +3,22 @@ psa:
   brief: Una proteína que produce la próstata.
   about: El PSA sube con muchos cambios de la próstata. Por sí solo no demuestra ni descarta un cáncer.
   low: Un nivel bajo es lo habitual, aunque no descarta del todo un problema de próstata.
-  high: Un nivel alto suele deberse a un aumento benigno de la próstata o a inflamación, y menos veces a cáncer. La evolución dice más que un valor.
-  factors: Pueden subirlo la bicicleta, la eyaculación, una infección urinaria o una sonda. Lo bajan algunos fármacos para la próstata o el cabello.
+  high: Una subida leve suele deberse a un aumento benigno de la próstata o a inflamación, y menos veces a cáncer. Una subida grande o continua debe estudiarse pronto.
+  factors: Pueden subirlo la bicicleta, una infección urinaria o una sonda. Lo bajan algunos fármacos para la próstata o el cabello.
   remarks:
   - flag: high
     audience: older_adult
     text: La próstata crece con la edad, y el PSA suele subir con ella.
+  - flag: high
+    audience: man
+    text: Eyacular en los dos días previos puede subirlo un poco.
 
 free_psa:
   name: PSA libre
   brief: La parte del PSA no unida a proteínas.
   about: Sirve para calcular la proporción libre del PSA total. Por sí solo no demuestra ni descarta un cáncer.
   low: Una cantidad baja dice poco si el PSA total no está alto.
-  high: Una cantidad alta suele acompañar a un aumento benigno de la próstata.
+  high: Una cantidad alta suele acompañar a un PSA total alto. Su proporción del total dice más que la cantidad.
   factors: Un tacto rectal puede subirlo, y se degrada si la muestra espera.
 
 complexed_psa:
@@ -23,7 +26,7 @@ complexed_psa:
   brief: La parte del PSA unida a proteínas.
   about: Casi todo el PSA viaja así en la sangre. Como el total, por sí solo no demuestra ni descarta un cáncer.
   low: Un nivel bajo es lo habitual.
-  high: Un nivel alto suele deberse a una próstata grande o inflamada, y menos veces a cáncer.
+  high: Una subida leve suele deberse a una próstata grande o inflamada, y menos veces a cáncer. Una subida grande o continua debe estudiarse pronto.
   factors: Lo suben una infección urinaria o una intervención en la próstata. Algunos fármacos para la próstata lo bajan.
 
 free_psa_ratio:
@@ -63,7 +66,7 @@ ca_125:
   brief: Marcador usado sobre todo para los ovarios.
   about: Esta proteína procede del revestimiento del abdomen y la pelvis. Por sí sola no demuestra ni descarta un cáncer.
   low: Un nivel bajo es lo habitual, aunque un tumor inicial puede no subirlo.
-  high: Una subida suele deberse a quistes benignos, inflamación o líquido en el abdomen, y menos veces a cáncer de ovario.
+  high: Una subida leve suele deberse a quistes benignos, inflamación o líquido en el abdomen, y menos veces a cáncer de ovario. Una subida grande o continua debe estudiarse pronto.
   factors: Lo suben una cirugía abdominal reciente y los problemas de hígado o corazón.
   remarks:
   - flag: high
@@ -83,7 +86,7 @@ ca_19_9:
   brief: Marcador ligado al páncreas y las vías biliares.
   about: Sirve sobre todo para seguir tumores ya conocidos de esos órganos. Por sí solo no demuestra ni descarta un cáncer.
   low: Un nivel bajo es lo habitual. Algunas personas no producen este marcador.
-  high: Una subida suele deberse a cálculos biliares, flujo lento de bilis o inflamación, y menos veces a un tumor.
+  high: Una subida leve suele deberse a cálculos biliares, flujo lento de bilis o inflamación, y menos veces a un tumor. Una subida grande o continua debe estudiarse pronto.
   factors: Pueden subirlo la diabetes y los problemas del hígado, y los métodos difieren mucho.
 
 ca_72_4:
@@ -91,15 +94,15 @@ ca_72_4:
   brief: Marcador para seguir un tratamiento de estómago.
   about: Ayuda a seguir tumores ya conocidos de estómago u ovario. Por sí solo no demuestra ni descarta un cáncer.
   low: Un nivel bajo es lo habitual, pero dice poco sobre la salud del estómago.
-  high: Una subida suele tener causas benignas, como gastritis o quistes, y puede bajar sola.
+  high: Una subida leve suele tener causas benignas, como gastritis o quistes, y puede bajar sola. Una subida grande o continua debe estudiarse pronto.
   factors: Pueden subirlo mucho los fármacos para la gota, algunos analgésicos y ciertos suplementos de hongos.
 
 he4:
   name: HE4
   brief: Marcador que ayuda a valorar un hallazgo ovárico.
   about: Se lee con el CA-125 y la ecografía cuando hay un bulto en un ovario. Por sí solo no demuestra ni descarta un cáncer.
-  low: Un nivel bajo es lo habitual y hace más probable una causa benigna.
-  high: Una subida suele deberse a riñones débiles, y también puede relacionarse con un tumor de ovario o útero.
+  low: Un nivel bajo es lo habitual, aunque un tumor inicial puede no subirlo.
+  high: Una subida suele deberse a función renal baja, y también puede relacionarse con un tumor de ovario o útero.
   factors: Influyen la función renal, la edad y el método del laboratorio.
   remarks:
   - flag: high
@@ -112,7 +115,7 @@ cyfra_21_1:
   about: Es un fragmento de proteína de las células que recubren, por ejemplo, los bronquios. Por sí solo no demuestra ni descarta un cáncer.
   low: Un nivel bajo es lo habitual y no sustituye a las pruebas de imagen.
   high: Una subida leve suele deberse a inflamación pulmonar o a problemas de riñón o hígado. Una grande o continua tiene más peso.
-  factors: Pueden subirlo unos riñones débiles, una lesión reciente o saliva en la muestra.
+  factors: Pueden subirlo una función renal baja, una lesión reciente o saliva en la muestra.
 
 nse:
   name: Enolasa neuronal específica (NSE)
@@ -127,7 +130,7 @@ scc_antigen:
   brief: Proteína de la piel y de mucosas parecidas.
   about: Ayuda a seguir tumores ya conocidos de cuello uterino, pulmón o garganta. Por sí solo no demuestra ni descarta un cáncer.
   low: Un nivel bajo es lo habitual.
-  high: Una subida suele deberse a eccema, psoriasis o riñones débiles. Una subida continua tras un tratamiento tiene más peso.
+  high: Una subida suele deberse a eccema, psoriasis o función renal baja. Una subida continua tras un tratamiento tiene más peso.
   factors: Los restos de saliva, sudor o piel en la muestra dan subidas falsas.
 
 chromogranin_a:
@@ -135,7 +138,7 @@ chromogranin_a:
   brief: Proteína de las células que producen hormonas.
   about: Ayuda a seguir tumores raros de esas células, a menudo digestivos. Por sí sola no los demuestra ni los descarta.
   low: Un nivel bajo es lo habitual.
-  high: Una subida suele deberse a fármacos contra la acidez, gastritis o riñones débiles.
+  high: Una subida suele deberse a fármacos contra la acidez, gastritis o función renal baja. Una subida grande o continua debe estudiarse pronto.
   factors: Los fármacos como el omeprazol pueden mantenerla alta semanas. La comida y el ejercicio la suben un poco.
 
 beta2_microglobulin:
@@ -143,5 +146,5 @@ beta2_microglobulin:
   brief: Refleja la actividad inmunitaria y el filtrado renal.
   about: Las células sueltan esta proteína y los riñones la eliminan. Ayuda a seguir algunos cánceres de la sangre, pero sola no los demuestra ni descarta.
   low: Un nivel bajo no suele tener importancia.
-  high: Una subida suele deberse a riñones débiles, una infección viral o inflamación, y menos veces a una enfermedad de la sangre.
+  high: Una subida suele deberse a función renal baja, una infección viral o inflamación, y menos veces a una enfermedad de la sangre.
   factors: Depende mucho de la función renal, por lo que se lee con la creatinina.

@@ -3,8 +3,8 @@ urine_color:
   brief: Refleja sobre todo cuánto bebe.
   about: La orina suele ir del amarillo claro al intenso. El color viene de pigmentos que el cuerpo elimina.
   low: La orina clara o amarilla es lo habitual. Si es muy pálida, suele ser por beber mucho.
-  high: La orina oscura suele estar solo concentrada. El rojo o el marrón pueden venir de alimentos, sangre o pigmento de la bilis.
-  factors: La remolacha, las vitaminas B y algunos fármacos cambian el color.
+  high: La orina oscura suele estar solo concentrada.
+  factors: La remolacha, las vitaminas B y algunos fármacos cambian el color. El rojo o el marrón pueden venir de alimentos, sangre o pigmento de la bilis.
 
 urine_clarity:
   name: Aspecto de la orina
@@ -104,6 +104,9 @@ urine_blood:
   - flag: high
     audience: menstruating_age
     text: La sangre de la regla pasa a menudo a la muestra.
+  - flag: high
+    audience: older_adult
+    text: A edades mayores, la sangre en la orina debe estudiarse aunque no haya síntomas.
 
 urine_leukocyte_esterase:
   name: Esterasa leucocitaria en orina
@@ -132,6 +135,9 @@ urine_rbc:
   - flag: high
     audience: menstruating_age
     text: Una muestra tomada en los días de la regla suele tener más.
+  - flag: high
+    audience: older_adult
+    text: A edades mayores, la sangre en la orina debe estudiarse aunque no haya síntomas.
 
 urine_epithelial_cells:
   name: Células epiteliales en orina
@@ -288,7 +294,7 @@ urine_cortisol_24h:
   name: Cortisol en orina de 24 horas
   brief: Suma la hormona del estrés de todo un día.
   about: Recoger la orina de un día compensa los altibajos naturales del cortisol.
-  low: Una cantidad baja dice poco y puede deberse a una recogida incompleta o a riñones débiles.
+  low: Una cantidad baja dice poco y puede deberse a una recogida incompleta o a función renal baja.
   high: Una subida leve suele acompañar al estrés o a una enfermedad. Subidas claras y repetidas pueden indicar un exceso de producción.
   factors: Influyen los corticoides y beber cantidades muy grandes.
 
@@ -311,7 +317,7 @@ urine_potassium:
 urine_iodine:
   name: Yodo en orina
   brief: Refleja el yodo que ha tomado hace poco.
-  about: La tiroides necesita yodo para producir sus hormonas. Casi todo el que come sale por la orina.
+  about: La tiroides necesita yodo para producir sus hormonas. Casi todo el yodo de la comida sale por la orina.
   low: Un nivel bajo sugiere poco yodo en las últimas comidas. Una muestra no demuestra una falta duradera.
   high: Un nivel alto suele deberse a algas, suplementos o una prueba con contraste.
   factors: Varía de un día a otro con la sal yodada, el pescado y los lácteos.
@@ -320,6 +326,6 @@ urine_amylase:
   name: Amilasa en orina
   brief: Una enzima digestiva que pasa a la orina.
   about: La amilasa del páncreas y las glándulas salivales digiere el almidón. Sigue alta más tiempo en orina que en sangre.
-  low: Un nivel bajo suele decir poco, y puede deberse a orina diluida o riñones débiles.
+  low: Un nivel bajo suele decir poco, y puede deberse a orina diluida o función renal baja.
   high: Un nivel alto puede relacionarse con irritación del páncreas o las glándulas salivales.
   factors: La suben la orina concentrada o la saliva en la muestra.
