@@ -33,7 +33,9 @@ const MISSING_INTL_METHODS = [
   'formatToParts',
 ];
 
+// Metro does not tree-shake, so these package roots would bloat the bundle.
 const PACKAGE_ROOT_IMPORTS = [
+  { name: 'date-fns', message: "Import each function from 'date-fns/<name>'." },
   {
     name: 'lucide-react-native',
     message: "Import each icon from 'lucide-react-native/icons/<name>'.",
