@@ -45,7 +45,12 @@ jest.mock('react-native-blob-util', () => {
         [...mockFileSystem.keys()]
           .filter(key => key === path || key.startsWith(`${path}/`))
           .forEach(key => mockFileSystem.delete(key)),
-      stat: async path => ({ size: String(mockFileSystem.get(path).length) }),
+      async stat(path) {
+        if (!mockFileSystem.has(path)) {
+          throw new Error(`No such file: ${path}`);
+        }
+        return { size: String(mockFileSystem.get(path).length) };
+      },
       hash: async (path, algorithm) =>
         `${algorithm}:${mockFileSystem.get(path)}`,
     },
@@ -89,6 +94,14 @@ describe('importUpload', () => {
     expect(BlobUtil.ios.excludeFromBackupKey.mock.calls).toEqual(
       Platform.select({ ios: [['/documents/uploads']], android: [] }),
     );
+  });
+
+  it('describes a file that an earlier call has already moved', async () => {
+    await importFile('a.pdf');
+    expect(await files.importUpload('file:///gone', 'a.pdf')).toEqual({
+      size: 7,
+      hash: 'sha256:content',
+    });
   });
 
   it('rejects when the picked file is gone', async () => {

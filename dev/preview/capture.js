@@ -1,16 +1,19 @@
 import { device, getDeviceSetting } from './device';
+import { storePickedFile } from './files';
 
 function chooseFiles(accept) {
   return new Promise(resolve => {
     const input = document.createElement('input');
     Object.assign(input, { type: 'file', accept, multiple: true });
     input.oncancel = () => resolve({ status: 'cancelled', files: [] });
-    input.onchange = () => {
-      const files = [...input.files].map(file => ({
-        uri: URL.createObjectURL(file),
-        name: file.type.startsWith('image/') ? null : file.name,
-        mediaType: file.type,
-      }));
+    input.onchange = async () => {
+      const files = await Promise.all(
+        [...input.files].map(async file => ({
+          uri: await storePickedFile(file),
+          name: file.type.startsWith('image/') ? null : file.name,
+          mediaType: file.type,
+        })),
+      );
       resolve({ status: 'picked', files });
     };
     input.click();

@@ -1,5 +1,6 @@
 import { createObjectStore } from './objectStore';
 
+const pickedFiles = createObjectStore('plainlab-picked');
 const uploads = createObjectStore('plainlab-uploads');
 const downloads = createObjectStore('plainlab-downloads');
 
@@ -26,11 +27,23 @@ async function fetchBlob(url, headers) {
   return response.blob();
 }
 
+/** Like a phone's temporary file, a picked file outlives a restart. Returns its URI. */
+export async function storePickedFile(file) {
+  const uri = URL.createObjectURL(file);
+  await pickedFiles.setMany({ [uri]: file });
+  return uri;
+}
+
+function discard(uri) {
+  URL.revokeObjectURL(uri);
+  return pickedFiles.removeMany([uri]);
+}
+
 export const files = {
   async importUpload(uri, fileName) {
-    const blob = await fetchBlob(uri);
+    const blob = (await pickedFiles.get(uri)) ?? (await uploads.get(fileName));
     await uploads.setMany({ [fileName]: blob });
-    URL.revokeObjectURL(uri);
+    await discard(uri);
     return { size: blob.size, hash: await computeHash(blob) };
   },
 
@@ -43,7 +56,7 @@ export const files = {
 
   removeUpload: fileName => uploads.removeMany([fileName]),
 
-  discard: async uri => URL.revokeObjectURL(uri),
+  discard,
 
   async download(url, { headers, fileName, reload = false }) {
     let blob = reload ? null : await downloads.get(fileName);

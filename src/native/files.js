@@ -52,6 +52,7 @@ async function fetchToPath(url, headers, path) {
 export const files = {
   /**
    * Moves a picked file into durable storage that is excluded from backups.
+   * Repeating the call completes an interrupted one.
    *
    * @param {string} uri A `PickedFile`'s URI.
    * @param {string} fileName A unique name to store it under.
@@ -63,9 +64,13 @@ export const files = {
       await BlobUtil.ios.excludeFromBackupKey(UPLOAD_DIRECTORY);
     }
     const path = `${UPLOAD_DIRECTORY}/${fileName}`;
-    // fs.mv fails across Android volumes, and picked photos are on the external one.
-    await fs.cp(toFilePath(uri), path);
-    await removePath(toFilePath(uri));
+    const pickedPath = toFilePath(uri);
+    if (await fs.exists(pickedPath)) {
+      // fs.mv fails across Android volumes, and picked photos are on the external one.
+      await removePath(path);
+      await fs.cp(pickedPath, path);
+      await fs.unlink(pickedPath);
+    }
     const { size } = await fs.stat(path);
     return { size: Number(size), hash: await fs.hash(path, 'sha256') };
   },

@@ -68,7 +68,7 @@ export default function CameraScreen({ navigation, route }) {
     isCapturing,
     capturePage,
   } = usePageCapture(cameraRef);
-  const { submit, isSubmitting } = useStagedBatch(files);
+  const { submit, isSubmitted } = useStagedBatch(files);
   const isFull = pageIndex >= MAX_PAGE_COUNT;
   const titleKey = retakeIndex === null ? 'camera.page' : 'camera.retakePage';
 
@@ -124,7 +124,7 @@ export default function CameraScreen({ navigation, route }) {
         <View style={tw`flex-1`} />
         <Touchable
           aria-label={t('camera.shutter')}
-          isDisabled={isFull || isCapturing || isSubmitting}
+          isDisabled={isFull || isCapturing || isSubmitted}
           onPress={capturePage}
           style={tw`h-18 w-18 rounded-full border-4 border-onGradient p-1`}
         >
@@ -135,7 +135,7 @@ export default function CameraScreen({ navigation, route }) {
             <Button
               variant="onGradient"
               label={t('common:done')}
-              isLoading={isSubmitting}
+              isLoading={isSubmitted}
               isDisabled={isCapturing}
               onPress={() =>
                 submit({
@@ -148,7 +148,7 @@ export default function CameraScreen({ navigation, route }) {
           )}
         </View>
       </View>
-      <DiscardChangesSheet hasChanges={files.length > 0 && !isSubmitting} />
+      <DiscardChangesSheet hasChanges={files.length > 0 && !isSubmitted} />
     </View>
   );
 }

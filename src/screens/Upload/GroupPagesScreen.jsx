@@ -43,7 +43,7 @@ export default function GroupPagesScreen({ navigation, route }) {
   const { tw } = useTheme();
   const { t } = useTranslation('upload');
   const { files } = route.params;
-  const { submit, isSubmitting } = useStagedBatch(files);
+  const { submit, isSubmitted } = useStagedBatch(files);
   const [pages, setPages] = useState(() =>
     files.map(file => ({ file, startsReport: true })),
   );
@@ -73,7 +73,7 @@ export default function GroupPagesScreen({ navigation, route }) {
       <ErrorNotice error={limitError && { code: limitError }} />
       <Button
         label={t('group.submit', { count: reports.length })}
-        isLoading={isSubmitting}
+        isLoading={isSubmitted}
         isDisabled={Boolean(limitError)}
         onPress={() => submit({ source: 'photo', reports })}
       />

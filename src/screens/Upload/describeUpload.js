@@ -12,6 +12,7 @@ import { getFailureKey } from '../Reports/reportStatus';
 
 // Sending the same files again cannot change these outcomes.
 const FINAL_ERROR_CODES = [
+  'import_failed',
   'file_missing',
   'file_too_large',
   'report_too_large',

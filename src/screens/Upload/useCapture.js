@@ -1,22 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useDispatch } from 'react-redux';
 import { useServices } from '../../context/ServicesContext';
+import { queueUploads } from '../../store/uploads/importUploads';
 import {
   MAX_BATCH_FILE_COUNT,
   MAX_PAGE_COUNT,
 } from '../../store/uploads/limits';
-import { useQueueUploads } from './useQueueUploads';
 
 /** The three ways to add reports. `problem` names what stopped the last one. */
 export function useCapture(replacedReportId) {
   const navigation = useNavigation();
   const { files: fileStore, permissions, pickers, scanner } = useServices();
-  const queueBatch = useQueueUploads();
+  const dispatch = useDispatch();
   const [problem, setProblem] = useState(null);
   const [isBusy, setIsBusy] = useState(false);
 
-  async function queueReports(batch) {
-    await queueBatch(batch);
+  function queueReports(batch) {
+    dispatch(queueUploads(batch));
     navigation.setParams({ replacedReportId: undefined });
   }
 
@@ -45,7 +46,7 @@ export function useCapture(replacedReportId) {
     if (status === 'unavailable') {
       navigation.navigate('Camera', { replacedReportId: reportId });
     } else if (status === 'picked') {
-      await queueReports({
+      queueReports({
         source: 'scan',
         reports: [files],
         replacedReportId: reportId,
@@ -61,7 +62,7 @@ export function useCapture(replacedReportId) {
     if (files.length > 1 && !replacedReportId) {
       navigation.navigate('GroupPages', { files });
     } else if (files.length > 0) {
-      await queueReports({
+      queueReports({
         source: 'photo',
         reports: [files],
         replacedReportId,
@@ -72,7 +73,7 @@ export function useCapture(replacedReportId) {
   async function pickPdfs() {
     const files = await acceptPick(await pickers.pickPdfs());
     if (files.length > 0) {
-      await queueReports({
+      queueReports({
         source: 'pdf',
         reports: files.map(file => [file]),
         replacedReportId,

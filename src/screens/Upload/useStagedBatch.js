@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
+import { useDispatch } from 'react-redux';
 import { useServices } from '../../context/ServicesContext';
-import { useQueueUploads } from './useQueueUploads';
+import { queueUploads } from '../../store/uploads/importUploads';
 
 /**
  * For a screen that holds picked files until the user submits them. On leaving, every file
@@ -10,9 +11,9 @@ import { useQueueUploads } from './useQueueUploads';
 export function useStagedBatch(files) {
   const navigation = useNavigation();
   const { files: fileStore } = useServices();
-  const queueBatch = useQueueUploads();
+  const dispatch = useDispatch();
   const stagedUris = useRef(new Set()).current;
-  const [status, setStatus] = useState('editing');
+  const [isSubmitted, setIsSubmitted] = useState(false);
 
   useEffect(
     () => files.forEach(file => stagedUris.add(file.uri)),
@@ -27,18 +28,16 @@ export function useStagedBatch(files) {
   );
 
   useEffect(() => {
-    if (status === 'submitted') {
+    if (isSubmitted) {
       navigation.popTo('AddReport', { replacedReportId: undefined });
     }
-  }, [navigation, status]);
+  }, [navigation, isSubmitted]);
 
-  async function submit(batch) {
-    // The import outlives this screen if the user leaves during it.
+  function submit(batch) {
     batch.reports.flat().forEach(file => stagedUris.delete(file.uri));
-    setStatus('submitting');
-    await queueBatch(batch);
-    setStatus('submitted');
+    dispatch(queueUploads(batch));
+    setIsSubmitted(true);
   }
 
-  return { submit, isSubmitting: status !== 'editing' };
+  return { submit, isSubmitted };
 }

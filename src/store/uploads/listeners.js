@@ -1,6 +1,7 @@
 import { addQueueWorker } from '../queueWorker';
 import { sessionStarted } from '../session/slice';
 import { changesReceived } from '../sync/slice';
+import { resumeImports } from './importUploads';
 import { selectNextUpload, selectUploads } from './selectors';
 import { abortObsoleteRequests, sendNextUpload } from './sendUpload';
 import { reconcileUploads, removeOrphanedFiles } from './thunks';
@@ -28,6 +29,7 @@ export function addUploadListeners(startListening) {
 
   startListening({
     actionCreator: sessionStarted,
-    effect: (_action, { dispatch }) => dispatch(removeOrphanedFiles()),
+    effect: (_action, { dispatch }) =>
+      Promise.all([dispatch(resumeImports()), dispatch(removeOrphanedFiles())]),
   });
 }

@@ -6,7 +6,7 @@ export const selectUploads = state => state.uploads;
 
 /** Whether this device holds the only copy. */
 export const isUnsentUpload = upload =>
-  ['queued', 'uploading', 'failed'].includes(upload.status);
+  ['importing', 'queued', 'uploading', 'failed'].includes(upload.status);
 
 /** The least-tried upload goes first, so that one which keeps timing out does not block the rest. */
 export const selectNextUpload = createSelector([selectUploads], uploads =>

@@ -12,8 +12,8 @@ import { sessionStarted } from '../session/slice';
  * @property {string} profileId
  * @property {'scan' | 'photo' | 'pdf'} source
  * @property {string | null} name
- * @property {{ fileName: string, mediaType: string, size: number, hash: string }[]} files
- * @property {'queued' | 'uploading' | 'accepted' | 'duplicate' | 'failed' | 'cancelled'} status
+ * @property {{ fileName: string, pickedUri: string, mediaType: string, size?: number, hash?: string }[]} files
+ * @property {'importing' | 'queued' | 'uploading' | 'accepted' | 'duplicate' | 'failed' | 'cancelled'} status
  * @property {number} createdAt
  * @property {number} attemptCount
  * @property {number} [progress] The fraction sent, while uploading.
@@ -44,17 +44,23 @@ export const uploadsSlice = createSlice({
   name: 'uploads',
   initialState: [],
   reducers: {
-    uploadAdded: (uploads, { payload: upload }) => [
-      // Otherwise the cancellation could delete the report that this upload turns out to repeat.
-      ...uploads.filter(
-        other => other.status !== 'cancelled' || !sharesFile(other, upload),
-      ),
-      {
-        ...upload,
-        status: upload.errorCode ? 'failed' : 'queued',
-        attemptCount: 0,
-      },
+    uploadsAdded: (uploads, { payload: newUploads }) => [
+      ...uploads,
+      ...newUploads,
     ],
+    uploadImported(uploads, { payload: { id, files, errorCode } }) {
+      updateUpload(uploads, id, 'importing', {
+        files,
+        errorCode,
+        status: errorCode ? 'failed' : 'queued',
+      });
+      // Otherwise a cancellation could delete the report that this upload turns out to repeat.
+      for (const upload of uploads.filter(
+        other => other.status === 'cancelled' && sharesFile(other, { files }),
+      )) {
+        uploads.splice(uploads.indexOf(upload), 1);
+      }
+    },
     uploadStarted(uploads, { payload: { id, attemptCount } }) {
       updateUpload(uploads, id, 'queued', {
         status: 'uploading',
@@ -102,7 +108,8 @@ export const uploadsSlice = createSlice({
 });
 
 export const {
-  uploadAdded,
+  uploadsAdded,
+  uploadImported,
   uploadStarted,
   uploadProgressed,
   uploadDeferred,

@@ -1,16 +1,9 @@
-import { nanoid } from '@reduxjs/toolkit';
 import { api } from '../../api/generated/endpoints';
 import { selectActiveProfileId } from '../account';
 import { deleteRecord } from '../outbox/thunks';
 import { selectAccountReports, selectReport } from '../reports/selectors';
-import { findLimitError, MAX_FILE_NAME_LENGTH } from './limits';
 import { isUnsentUpload, selectUploads } from './selectors';
-import {
-  uploadAccepted,
-  uploadAdded,
-  uploadCancelled,
-  uploadsRemoved,
-} from './slice';
+import { uploadAccepted, uploadCancelled, uploadsRemoved } from './slice';
 
 // Far longer than a request that was aborted can take to commit on the server.
 const CANCELLED_UPLOAD_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
@@ -22,60 +15,6 @@ export const removeLocalCopies =
     Promise.allSettled(
       upload.files.map(file => services.files.removeUpload(file.fileName)),
     );
-
-async function importFiles(fileStore, uploadId, pickedFiles) {
-  const files = [];
-  for (const [index, { uri, mediaType }] of pickedFiles.entries()) {
-    const fileName = `${uploadId}-${index}`;
-    files.push({
-      fileName,
-      mediaType,
-      ...(await fileStore.importUpload(uri, fileName)),
-    });
-  }
-  return files;
-}
-
-/**
- * Copies picked files to durable storage and queues them for the active profile.
- *
- * @param {object} batch
- * @param {'scan' | 'photo' | 'pdf'} batch.source
- * @param {import('../../native/pickers').PickedFile[][]} batch.reports The pages of each report.
- * @param {string} [batch.replacedReportId] The report that the first of them replaces.
- * @returns A thunk that resolves with the number of reports that could not be copied.
- */
-export const queueUploads =
-  ({ source, reports, replacedReportId }) =>
-  async (dispatch, getState, { services }) => {
-    const profileId = selectActiveProfileId(getState());
-    const batchId = nanoid();
-    let failureCount = 0;
-    for (const [index, pickedFiles] of reports.entries()) {
-      const id = nanoid();
-      try {
-        const files = await importFiles(services.files, id, pickedFiles);
-        dispatch(
-          uploadAdded({
-            id,
-            batchId,
-            profileId,
-            source,
-            files,
-            name:
-              pickedFiles[0].name &&
-              [...pickedFiles[0].name].slice(0, MAX_FILE_NAME_LENGTH).join(''),
-            replacedReportId: index === 0 ? replacedReportId : undefined,
-            errorCode: findLimitError(files),
-            createdAt: Date.now(),
-          }),
-        );
-      } catch {
-        failureCount += 1;
-      }
-    }
-    return failureCount;
-  };
 
 /** An upload that was attempted may have reached the server, so it stays, hidden, for `reconcileUploads`. */
 export const cancelUpload = id => async (dispatch, getState) => {
