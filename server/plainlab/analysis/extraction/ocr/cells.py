@@ -28,7 +28,6 @@ MAX_DASH_GAP = 5
 # Between two touching lines the ink per pixel row falls below this share of its level within the lines.
 MAX_VALLEY_SHARE = 0.25
 FAINT_INK_LEVEL = 100
-MIN_PEAK_INK_LEVEL = 165
 X_HEIGHT = 0.72
 # Pixels of left and right stroke edges per pixel of line length. Text has 2 to 4.
 MIN_EDGE_DENSITY = 0.7
@@ -59,15 +58,10 @@ def find_cells(ink: Raster) -> list[Cell]:
         window = np.s_[top : top + blobs.heights[label], left : left + blobs.widths[label]]
         blob = np.where(blobs.labels[window] == label, mask[window], 0)
         for line_mask, line_left, line_top in split_lines(blob, left, top):
-            cell = cut_cell(ink, tall_mask, line_mask, line_left, line_top)
-            if cell and not is_smudge(cell):
+            if cell := cut_cell(ink, tall_mask, line_mask, line_left, line_top):
                 cells.append(cell)
     cells += find_lone_dashes(ink, glyphs, cells)
     return sorted(cells, key=lambda cell: (cell.box.bottom, cell.box.left))
-
-
-def is_smudge(cell: Cell) -> bool:
-    return cell.box.width < 2 * GLYPH_HEIGHT and int(cell.ink.max()) < MIN_PEAK_INK_LEVEL
 
 
 def find_lone_dashes(ink: Raster, glyphs: Components, cells: list[Cell]) -> list[Cell]:

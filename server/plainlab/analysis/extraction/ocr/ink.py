@@ -36,12 +36,17 @@ def normalize_polarity(gray: Raster) -> Raster:
 
 def extract_ink(gray: Raster, glyph_height: float = GLYPH_HEIGHT) -> Raster:
     """Return an ink map: 0 on paper and about 255 in the strokes of any text, faint or dark."""
+    darkness = measure_darkness(gray, glyph_height)
+    return cv2.divide(darkness, estimate_stroke_levels(darkness, glyph_height), scale=255)
+
+
+def measure_darkness(gray: Raster, glyph_height: float) -> Raster:
+    """Return how much darker each pixel is than the paper around it. A fixed threshold would lose dim photos."""
     window = 1.2 * glyph_height
     paper = apply_closing(cv2.blur(gray, (3, 3)), window, window)
     min_paper_level = max(1, int(MIN_RELATIVE_PAPER_LEVEL * np.percentile(paper[::8, ::8], 90)))
     ink = cv2.divide(cv2.subtract(paper, gray), np.maximum(paper, min_paper_level), scale=255)
-    ink = cv2.subtract(ink, np.full_like(ink, np.median(ink[::8, ::8])))
-    return cv2.divide(ink, estimate_stroke_levels(ink, glyph_height), scale=255)
+    return cv2.subtract(ink, np.full_like(ink, np.median(ink[::8, ::8])))
 
 
 def estimate_stroke_levels(ink: Raster, glyph_height: float) -> Raster:

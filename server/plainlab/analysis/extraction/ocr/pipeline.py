@@ -13,6 +13,7 @@ from plainlab.analysis.extraction.ocr.engine import CYRILLIC_MODELS, LATIN_MODEL
 from plainlab.analysis.extraction.ocr.ink import extract_ink, invert_filled_regions, normalize_polarity
 from plainlab.analysis.extraction.ocr.lexicon import is_known_text, load_name_words
 from plainlab.analysis.extraction.ocr.model_selection import choose_model
+from plainlab.analysis.extraction.ocr.noise import extract_denoised_ink, is_noisy
 from plainlab.analysis.extraction.ocr.raster import Raster
 from plainlab.analysis.extraction.ocr.recognition import recognize_cell
 from plainlab.analysis.extraction.ocr.rectification import deskew_page, dewarp_page
@@ -23,6 +24,7 @@ from plainlab.analysis.extraction.page import Box, Page, Word
 
 MIN_CELL_CONFIDENCE = 30
 MIN_WORD_LENGTH = 4
+MIN_PEAK_INK_LEVEL = 155
 # Below this score of its sample, a page would give only guesses, and slowly.
 MIN_PAGE_SCORE = 22
 # In pixels of the uploaded image. An illegible page with smaller glyphs needs a closer photo, not a steadier one.
@@ -56,20 +58,26 @@ def recognize_page(image: Image.Image, index: int) -> Page:
 
 def segment_page(deskewed: Raster) -> tuple[Raster, list[Cell]]:
     gray = dewarp_page(deskewed)
-    return gray, find_cells(erase_rules(extract_ink(invert_filled_regions(gray))))
+    dark_on_light = invert_filled_regions(gray)
+    ink = erase_rules(extract_ink(dark_on_light))
+    return gray, find_cells(erase_rules(extract_denoised_ink(dark_on_light)) if is_noisy(ink) else ink)
 
 
 def recognize_cells(cells: list[Cell], model: str) -> tuple[tuple[Word, ...], tuple[Box, ...]]:
-    """Return the words, and the boxes of the cells that have the shape of text and gave none."""
+    """Return the words, and the boxes of the cells that gave none."""
     words: list[Word] = []
     illegible_boxes = []
     for cell in cells:
-        cell_words = recognize_cell(cell, model)
+        cell_words = [] if is_smudge(cell) else recognize_cell(cell, model)
         if any(map(is_legible, cell_words)):
             words += cell_words
-        elif cell.box.width >= cell.box.height:
+        else:
             illegible_boxes.append(cell.box)
     return tuple(words), tuple(illegible_boxes)
+
+
+def is_smudge(cell: Cell) -> bool:
+    return cell.box.width < 2 * cell.box.height and int(cell.ink.max()) < MIN_PEAK_INK_LEVEL
 
 
 def is_legible(word: Word) -> bool:

@@ -12,6 +12,9 @@ MIN_GLYPH_PROBABILITY = 0.8
 MIN_OBJECTION_PROBABILITY = 0.99
 MIN_SPECK_PROBABILITY = 0.9
 MIN_DIGIT_PROBABILITY = 0.003
+# From centre to centre, in digit widths: about 1.2 within a number and 1.8 across a separator.
+MAX_DIGIT_PITCH = 1.6
+ADJACENT_DIGITS = re.compile(r"\d(?=\d)")
 PLAIN_NUMBERS = re.compile(r"[<>]?\d+([.,]\d+)*(-\d+([.,]\d+)*)?")
 INNER_SEPARATOR = re.compile(r"(?<=[\d?])[.,](?=[\d?])")
 
@@ -29,16 +32,33 @@ def verify_number(verdict: Verdict, span_glyphs: list[Glyph]) -> Verdict:
     text = "".join(glyph.label if glyph.probability >= MIN_GLYPH_PROBABILITY else OTHER for glyph in glyphs)
     if PLAIN_NUMBERS.fullmatch(text):
         confidence = 100 * min(glyph.probability for glyph in glyphs)
-        return compare_reading(verdict, Candidate((Token(text, left, right, confidence),)))
-    if not PLAIN_NUMBERS.fullmatch(winner.text):
+        verdict = compare_reading(verdict, Candidate((Token(text, left, right, confidence),)))
+    number = verdict.winner.text.replace(" ", "")
+    if not PLAIN_NUMBERS.fullmatch(number):
         return verdict
-    has_lost_separator = count_separators(text) > count_separators(winner.text)
-    # A speck or a pen mark that Tesseract took for a digit, most often for a "1" or a "4".
-    has_false_digit = len(glyphs) == len(winner.text) and any(
-        character.isdigit() and glyph.get_probability(character) < MIN_DIGIT_PROBABILITY
-        for character, glyph in zip(winner.text, glyphs, strict=True)
+    is_aligned = len(glyphs) == len(number)
+    is_doubtful = count_separators(text) > count_separators(number) or (
+        is_aligned and (has_false_digit(number, glyphs) or has_separator_gap(verdict.winner.text, glyphs))
     )
-    return replace(verdict, is_disputed=verdict.is_disputed or has_lost_separator or has_false_digit)
+    return replace(verdict, is_disputed=verdict.is_disputed or is_doubtful)
+
+
+def has_false_digit(number: str, glyphs: list[Glyph]) -> bool:
+    """True when a speck or a pen mark was taken for a digit, most often for a "1" or a "4"."""
+    return any(
+        character.isdigit() and glyph.get_probability(character) < MIN_DIGIT_PROBABILITY
+        for character, glyph in zip(number, glyphs, strict=True)
+    )
+
+
+def has_separator_gap(number: str, glyphs: list[Glyph]) -> bool:
+    """True when two digits stand as far apart as if a separator, too faint to see, were between them."""
+    digit_widths = [glyph.right - glyph.left for glyph in glyphs if glyph.label in "023456789"]
+    centers = [(glyph.left + glyph.right) / 2 for glyph in glyphs]
+    return bool(digit_widths) and any(
+        centers[index + 1] - centers[index] > MAX_DIGIT_PITCH * max(digit_widths)
+        for index in (match.start() - number.count(" ", 0, match.start()) for match in ADJACENT_DIGITS.finditer(number))
+    )
 
 
 def count_separators(text: str) -> int:

@@ -4,6 +4,7 @@ import pytest
 
 from plainlab.analysis.extraction.ocr.cells import find_cells
 from plainlab.analysis.extraction.ocr.ink import extract_ink, invert_filled_regions, normalize_polarity
+from plainlab.analysis.extraction.ocr.noise import extract_denoised_ink, is_noisy
 from plainlab.analysis.extraction.ocr.rules import erase_rules
 from plainlab.analysis.extraction.ocr.tokens import locate_tokens
 from tests.support.pages import COLUMN_LEFTS, ROW_PITCH, ROWS, draw_cell, draw_table, draw_texts
@@ -57,6 +58,18 @@ def test_dotted_rules_are_erased():
 def test_decimal_points_and_dashes_are_not_rules():
     ink = extract_ink(draw_texts([(20, 50 + 34 * index, "1.1 - 1.11") for index in range(6)], (300, 260)))
     assert np.array_equal(erase_rules(ink), ink)
+
+
+def test_clean_page_is_not_noisy():
+    assert not is_noisy(extract_ink(draw_table()))
+
+
+def test_screen_pattern_is_detected_and_removed():
+    table = draw_table()
+    ys, xs = np.indices(table.shape)
+    photo = (table * (0.7 + 0.2 * np.sin(1.3 * xs) * np.sin(1.1 * ys)) + 20).astype(np.uint8)
+    assert is_noisy(extract_ink(photo))
+    assert compute_overlap(extract_denoised_ink(photo), table) > 0.8
 
 
 def test_table_has_one_cell_per_entry():

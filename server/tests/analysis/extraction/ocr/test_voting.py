@@ -67,6 +67,12 @@ def test_abbreviation_in_the_wrong_script_is_transliterated(texts, expected):
     assert vote(*texts, model="rus").winner.text == expected
 
 
+@pytest.mark.parametrize(("printed", "expected"), [("52", False), ("5.2", True)])
+def test_gap_left_by_a_faded_separator_disputes_the_number(printed, expected):
+    digits = [glyph for glyph in classify_glyphs(draw_cell(printed)) if glyph.label.isdigit()]
+    assert verify_number(vote("52", "52"), digits).is_disputed == expected
+
+
 def test_mark_that_is_no_digit_disputes_the_number():
     assert verify(vote("451", "451"), "45?") == ("451", True)
 

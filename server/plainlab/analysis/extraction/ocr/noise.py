@@ -1,0 +1,42 @@
+"""Handles pages that are covered in specks: photos of a screen, faxes and scans with dithered shading."""
+
+import cv2
+import numpy as np
+
+from plainlab.analysis.extraction.ocr.ink import measure_darkness
+from plainlab.analysis.extraction.ocr.raster import (
+    GLYPH_HEIGHT,
+    Raster,
+    apply_dilation,
+    apply_threshold,
+    find_components,
+)
+
+# A clean page has about 0.3: its points, commas and accents.
+MAX_SPECKS_PER_GLYPH = 1.3
+SPECK_INK_LEVEL = 100
+# In glyph heights.
+MAX_SPECK_SIZE = 0.35
+MIN_GLYPH_SIZE = 0.55
+BLUR_RADIUS = 0.05
+# Blur leaves a speck fainter than a stroke. Ink below this share of the page's strokes is faded out.
+NOISE_SHARE = 0.18
+DARKEST_PERCENTILE = 98
+MIN_RELATIVE_STROKE_LEVEL = 0.95
+
+
+def is_noisy(ink: Raster) -> bool:
+    components = find_components(apply_threshold(ink, SPECK_INK_LEVEL))
+    speck_count = np.sum(np.maximum(components.widths, components.heights) <= MAX_SPECK_SIZE * GLYPH_HEIGHT)
+    return bool(speck_count > MAX_SPECKS_PER_GLYPH * np.sum(components.heights >= MIN_GLYPH_SIZE * GLYPH_HEIGHT))
+
+
+def extract_denoised_ink(gray: Raster) -> Raster:
+    """Like extract_ink, but faint marks are removed instead of strengthened, at the cost of light grey text."""
+    darkness = measure_darkness(cv2.GaussianBlur(gray, (0, 0), BLUR_RADIUS * GLYPH_HEIGHT), GLYPH_HEIGHT)
+    peaks = apply_dilation(darkness, GLYPH_HEIGHT, GLYPH_HEIGHT)
+    samples = peaks[::8, ::8]
+    stroke_level = max(1, float(np.median(samples[samples >= np.percentile(samples, DARKEST_PERCENTILE) / 2])))
+    levels = np.maximum(cv2.blur(peaks, (GLYPH_HEIGHT, GLYPH_HEIGHT)), round(MIN_RELATIVE_STROKE_LEVEL * stroke_level))
+    noise = np.full_like(darkness, round(NOISE_SHARE * stroke_level))
+    return cv2.divide(cv2.subtract(darkness, noise), cv2.subtract(levels, noise), scale=255)
