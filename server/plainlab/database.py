@@ -1,15 +1,26 @@
 from collections.abc import Callable
 from datetime import UTC, datetime
+from decimal import Decimal
 from enum import Enum as PythonEnum
 from typing import Any, ClassVar
 
 from pydantic import TypeAdapter
-from sqlalchemy import DateTime, Dialect, Engine, Enum, MetaData, Text, TypeDecorator, create_engine, make_url
+from sqlalchemy import DateTime, Dialect, Engine, Enum, MetaData, Numeric, Text, TypeDecorator, create_engine, make_url
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, Session
 
 POOL_SIZE = 16
 CONNECT_TIMEOUT_SECONDS = 5
+
+
+class ExactNumeric(TypeDecorator[Decimal]):
+    """A NUMERIC column that saves a change from 11 to 11.0, which the ORM would skip because the two are equal."""
+
+    impl = Numeric
+    cache_ok = True
+
+    def compare_values(self, x: object, y: object) -> bool:
+        return str(x) == str(y)
 
 
 class Base(DeclarativeBase):
@@ -23,6 +34,7 @@ class Base(DeclarativeBase):
     )
     type_annotation_map: ClassVar = {
         str: Text,
+        Decimal: ExactNumeric,
         datetime: DateTime(timezone=True),
         # Stored as plain strings, so that a new member needs no migration.
         PythonEnum: Enum(
@@ -47,6 +59,10 @@ class TypedJson(TypeDecorator[Any]):
 
     def process_result_value(self, value: object, dialect: Dialect) -> object:
         return self._adapter.validate_python(value)
+
+    def compare_values(self, x: object, y: object) -> bool:
+        # As in ExactNumeric, equal decimals inside the value can still differ.
+        return x is y or (x == y and self._adapter.dump_json(x) == self._adapter.dump_json(y))
 
 
 def create_database_engine(database_url: str) -> Engine:
