@@ -8,18 +8,30 @@ from plainlab.reports.models import Report, ReportStatus
 
 
 def mark_duplicates(reports: Iterable[Report]) -> None:
-    """Point each report at an earlier ready report of the same date that holds all of its results."""
-    originals_by_date: dict[date | None, list[Report]] = defaultdict(list)
-    for report in sorted(reports, key=lambda report: report.created_at):
-        originals = originals_by_date[report.lab_date]
-        report.duplicate_of_id = next((original.id for original in originals if holds_results(original, report)), None)
+    """Point each report at another ready report of the same date that holds all of its results."""
+    reports_by_date: dict[date | None, list[Report]] = defaultdict(list)
+    for report in reports:
+        reports_by_date[report.lab_date].append(report)
+    for same_date_reports in reports_by_date.values():
+        if len(same_date_reports) == 1:
+            # Its values may not be loaded.
+            same_date_reports[0].duplicate_of_id = None
+        else:
+            _mark_same_date_duplicates(same_date_reports)
+
+
+def _mark_same_date_duplicates(reports: list[Report]) -> None:
+    """The original is the ready report with the most results, and of equal ones the first that was added."""
+    results = {report: _collect_results(report) for report in reports}
+    originals: list[Report] = []
+    for report in sorted(
+        reports, key=lambda report: (report.status != ReportStatus.READY, -len(results[report]), report.created_at)
+    ):
+        supersets = (original.id for original in originals if results[report] <= results[original])
+        report.duplicate_of_id = next(supersets, None) if results[report] else None
         if report.status == ReportStatus.READY and report.duplicate_of_id is None:
             originals.append(report)
 
 
-def holds_results(original: Report, report: Report) -> bool:
-    return bool(report.values) and collect_results(report) <= collect_results(original)
-
-
-def collect_results(report: Report) -> set[object]:
+def _collect_results(report: Report) -> set[object]:
     return {(value.analyte_code, value.value, value.comparator, value.text_value) for value in report.values}

@@ -104,7 +104,7 @@ class ReportResponse(Schema):
     printed_birth_date: date | None
     review_reasons: list[ReportReviewReason]
     unread_lines: list[UnreadLineResponse]
-    # An earlier report with the same date that already holds all of these results.
+    # Another report with the same date that already holds all of these results.
     duplicate_of_id: UUID | None
     selected_cycle_phase: CyclePhase | None
     # The illness episode that contains the lab date.
