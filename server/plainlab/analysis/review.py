@@ -7,6 +7,7 @@ from plainlab.analysis.printed import PrintedReport, ReportReviewReason
 from plainlab.enums import Sex
 
 PATIENT_MISMATCH_REASONS = (ReportReviewReason.SEX_MISMATCH, ReportReviewReason.BIRTH_DATE_MISMATCH)
+UNSETTLED_DATE_REASONS = (ReportReviewReason.MISSING_DATE, ReportReviewReason.AMBIGUOUS_DATE)
 
 
 def list_review_reasons(report: PrintedReport, patient: Patient) -> list[ReportReviewReason]:

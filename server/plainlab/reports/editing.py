@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session
 
 from plainlab.analysis.printed import PrintedRange, PrintedRow
 from plainlab.catalog.analytes import get_analyte
+from plainlab.catalog.conversion import is_unit_expected
 from plainlab.catalog.matching import derive_analyte_code, match_analyte
 from plainlab.enums import Specimen
 from plainlab.errors import InvalidFieldError
@@ -52,9 +53,12 @@ def save_results(session: Session, report: Report, results: ResultsInput) -> Non
     regenerate_profile(session, report.profile)
 
 
-def build_row(value_input: ValueInput, specimen: Specimen | None = None) -> PrintedRow:
-    ranges = build_ranges(value_input)
-    analyte_code = resolve_analyte_code(value_input, specimen)
+def build_row(value_input: ValueInput, stored: ResultValue | None = None) -> PrintedRow:
+    """`stored` is the row that `value_input` corrects."""
+    # A report's section states the specimen. For a row entered by hand it only followed from the old name.
+    specimen = stored.specimen if stored and stored.source else None
+    ranges = build_ranges(value_input, find_selected_range(stored) if stored else None)
+    analyte_code = resolve_analyte_code(value_input, specimen, stored)
     analyte = get_analyte(analyte_code)
     return PrintedRow(
         printed_name=value_input.name,
@@ -71,12 +75,11 @@ def build_row(value_input: ValueInput, specimen: Specimen | None = None) -> Prin
 
 def correct_row(stored: ResultValue, value_input: ValueInput) -> PrintedRow:
     """Keep what the editor does not show, as long as the fields that it depends on are unchanged."""
-    row = replace(build_row(value_input, stored.specimen), panel=stored.panel, source=stored.source)
-    is_same_name = (row.printed_name, row.unit) == (stored.printed_name, stored.unit)
+    row = replace(build_row(value_input, stored), panel=stored.panel, source=stored.source)
     is_same_range = (value_input.ref_low, value_input.ref_high) == (stored.ref_low, stored.ref_high)
     is_same_result = (row.value, row.comparator, row.text_value) == (stored.value, stored.comparator, stored.text_value)
-    if is_same_name and value_input.analyte_code is None:
-        row = replace(row, analyte_code=stored.analyte_code, specimen=stored.specimen)
+    if row.analyte_code == stored.analyte_code:
+        row = replace(row, specimen=stored.specimen)
     if is_same_range:
         row = replace(row, ranges=stored.ranges, ref_text=stored.ref_text)
     if is_same_range and is_same_result:
@@ -84,21 +87,35 @@ def correct_row(stored: ResultValue, value_input: ValueInput) -> PrintedRow:
     return row
 
 
-def build_ranges(value_input: ValueInput) -> tuple[PrintedRange, ...]:
+def find_selected_range(stored: ResultValue) -> PrintedRange | None:
+    return next((item for item in stored.ranges if (item.low, item.high) == (stored.ref_low, stored.ref_high)), None)
+
+
+def build_ranges(value_input: ValueInput, replaced_range: PrintedRange | None) -> tuple[PrintedRange, ...]:
+    """The editor has no field for "<" or ">", so a corrected one-sided range stays as strict as `replaced_range`."""
     low, high = value_input.ref_low, value_input.ref_high
-    if low is None and high is None:
-        return ()
-    if high is None:
-        text = f"≥ {low:f}"
-    elif low is None:
-        text = f"≤ {high:f}"
-    else:
-        text = f"{low:f} – {high:f}"
-    return (PrintedRange(text, low, high),)
+    if low is not None and high is not None:
+        return (PrintedRange(f"{low:f} – {high:f}", low, high),)
+    if low is not None:
+        is_strict = replaced_range is not None and replaced_range.is_low_strict
+        return (PrintedRange(f"{'>' if is_strict else '≥'} {low:f}", low=low, is_low_strict=is_strict),)
+    if high is not None:
+        is_strict = replaced_range is not None and replaced_range.is_high_strict
+        return (PrintedRange(f"{'<' if is_strict else '≤'} {high:f}", high=high, is_high_strict=is_strict),)
+    return ()
 
 
-def resolve_analyte_code(value_input: ValueInput, specimen: Specimen | None) -> str:
+def resolve_analyte_code(value_input: ValueInput, specimen: Specimen | None, stored: ResultValue | None) -> str:
     if value_input.analyte_code and get_analyte(value_input.analyte_code):
         return value_input.analyte_code
+    if stored and is_same_test(stored, value_input):
+        return stored.analyte_code
     match = match_analyte(value_input.name, value_input.unit, specimen)
     return match.analyte.code if match else derive_analyte_code(value_input.name, value_input.unit, specimen)
+
+
+def is_same_test(stored: ResultValue, value_input: ValueInput) -> bool:
+    """Matching the name again would lose a code that OCR correction or the catalog search supplied."""
+    analyte = get_analyte(stored.analyte_code)
+    is_unit_compatible = analyte is not None and is_unit_expected(value_input.unit, analyte)
+    return value_input.name == stored.printed_name and (value_input.unit == stored.unit or is_unit_compatible)

@@ -5,15 +5,26 @@ from typing import Annotated, Self
 from uuid import UUID
 
 from fastapi import UploadFile
-from pydantic import ConfigDict, Field, SecretStr, model_validator
+from pydantic import AfterValidator, ConfigDict, Field, SecretStr, model_validator
 
 from plainlab.analysis.limits import MAX_FILE_BYTES, MAX_PAGE_COUNT
 from plainlab.enums import Comparator, CyclePhase
 from plainlab.schemas import ClientId, PastDate, RequestSchema
 
 MAX_VALUE_COUNT = 1000
+MAX_DIGIT_COUNT = 20
 
-PrintedNumber = Annotated[Decimal, Field(max_digits=20, decimal_places=8)]
+
+def validate_exponent(number: Decimal) -> Decimal:
+    """Pydantic's digit limits ignore trailing zeros, so they accept 0E-999999, which PostgreSQL cannot store."""
+    if abs(int(number.as_tuple().exponent)) > MAX_DIGIT_COUNT:
+        raise ValueError(f"exponent must be between -{MAX_DIGIT_COUNT} and {MAX_DIGIT_COUNT}")
+    return number
+
+
+PrintedNumber = Annotated[
+    Decimal, Field(max_digits=MAX_DIGIT_COUNT, decimal_places=8), AfterValidator(validate_exponent)
+]
 LabName = Annotated[str, Field(max_length=200)]
 
 

@@ -6,6 +6,7 @@ from collections.abc import Iterable, Sequence
 from sqlalchemy import inspect, select
 from sqlalchemy.orm import Session, lazyload, selectinload
 
+from plainlab.analysis.review import PATIENT_MISMATCH_REASONS, list_patient_mismatches
 from plainlab.assistant.history import delete_orphaned_messages
 from plainlab.diary.cycle.history import load_cycle_history
 from plainlab.diary.illness.reports import link_illness_episodes
@@ -13,7 +14,7 @@ from plainlab.profiles.models import Profile
 from plainlab.reminders.service import update_reminders
 from plainlab.reports.duplicates import mark_duplicates
 from plainlab.reports.interpretation import store_interpretation
-from plainlab.reports.models import Report
+from plainlab.reports.models import Report, ReportStatus
 from plainlab.trends.summary import list_recent_entries, update_overall_summary
 from plainlab.trends.timeline import Timeline, build_timeline
 
@@ -27,6 +28,7 @@ def regenerate_profile(session: Session, profile: Profile) -> None:
     report_count_by_date = Counter(report.lab_date for report in reports)
     load_values(session, [report for report in reports if report_count_by_date[report.lab_date] > 1])
     mark_duplicates(reports)
+    update_patient_mismatches(profile, reports)
     link_illness_episodes(session, profile, reports)
 
     timeline = load_timeline(session, profile, reports)
@@ -47,6 +49,14 @@ def regenerate_profile(session: Session, profile: Profile) -> None:
     update_overall_summary(session, profile, timeline, recent_by_code)
     update_reminders(session, profile, timeline)
     delete_orphaned_messages(session, profile, [report.id for report in reports])
+
+
+def update_patient_mismatches(profile: Profile, reports: Iterable[Report]) -> None:
+    for report in reports:
+        if report.status == ReportStatus.NEEDS_REVIEW:
+            other_reasons = [reason for reason in report.review_reasons if reason not in PATIENT_MISMATCH_REASONS]
+            mismatches = list_patient_mismatches(report.printed_sex, report.printed_birth_date, profile.get_patient())
+            report.review_reasons = (*other_reasons, *mismatches)
 
 
 def load_reports(session: Session, profile: Profile) -> Sequence[Report]:

@@ -5,7 +5,7 @@ from http import HTTPStatus
 
 from sqlalchemy.orm import Session
 
-from plainlab.analysis.review import PATIENT_MISMATCH_REASONS, list_patient_mismatches
+from plainlab.analysis.review import UNSETTLED_DATE_REASONS
 from plainlab.enums import CyclePhase
 from plainlab.errors import ApiError, ApiErrorCode
 from plainlab.profiles.models import Profile
@@ -39,6 +39,7 @@ def unlock_report(session: Session, resources: Resources, report: Report, passwo
 def change_lab_date(session: Session, report: Report, lab_date: date) -> None:
     require_status(report, ReportStatus.NEEDS_REVIEW, ReportStatus.READY)
     report.lab_date = lab_date
+    report.review_reasons = tuple(reason for reason in report.review_reasons if reason not in UNSETTLED_DATE_REASONS)
     regenerate_profile(session, report.profile)
 
 
@@ -58,11 +59,6 @@ def move_report(session: Session, report: Report, target_profile: Profile) -> No
 
     mark_changed(session, report.get_sync_key())
     report.profile = target_profile
-    if report.status == ReportStatus.NEEDS_REVIEW:
-        other_reasons = [reason for reason in report.review_reasons if reason not in PATIENT_MISMATCH_REASONS]
-        patient = target_profile.get_patient()
-        mismatches = list_patient_mismatches(report.printed_sex, report.printed_birth_date, patient)
-        report.review_reasons = (*other_reasons, *mismatches)
     regenerate_profile(session, source_profile)
     regenerate_profile(session, target_profile)
 

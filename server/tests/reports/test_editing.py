@@ -8,6 +8,7 @@ from plainlab.analysis.printed import LabFlag, PrintedRange, PrintedRow, RowRevi
 from plainlab.enums import Sex
 from tests.support.accounts import PROFILE
 from tests.support.analyzers import UNDATED_REPORT, FailingAnalyzer
+from tests.support.results import add_results
 
 POTASSIUM_INPUT = {"name": "Potassium", "value": "4.3", "unit": "mmol/L", "refLow": "3.5", "refHigh": "5.1"}
 MISREAD_POTASSIUM = PrintedRow(
@@ -129,3 +130,68 @@ def test_catalog_search_suggests_names_in_the_users_language(account):
     suggestions = account.get("/analytes", params={"query": "ферит", "language": "uk"}).json()
 
     assert (suggestions[0]["code"], suggestions[0]["displayName"]) == ("ferritin", "Феритин")
+
+
+def test_corrected_decimals_are_stored(account):
+    report = account.add_printed_report()
+
+    save_results(account, report, [build_input(report["values"][0], value="11.0")])
+
+    assert account.get_report(report["id"])["values"][0]["value"] == "11.0"
+
+
+def test_corrected_bound_stays_strict(account):
+    misread_range = PrintedRange("<57", high=Decimal(57), is_high_strict=True)
+    row = PrintedRow("HbA1c", "hba1c", Decimal("5.7"), unit="%", ranges=(misread_range,))
+    report = account.add_printed_report(replace(FIXED_REPORT, rows=(row,)))
+
+    value = save_results(account, report, [build_input(report["values"][0], refHigh="5.7")]).json()["values"][0]
+
+    assert (value["refLabel"], value["flag"]) == ("<5.7", "high")
+
+
+def test_corrected_unit_keeps_the_analyte_of_a_misread_name(account):
+    row = replace(MISREAD_POTASSIUM, printed_name="P0tassiurn", unit="mmoI/I")
+    report = account.add_printed_report(replace(FIXED_REPORT, rows=(row,)))
+
+    saved = save_results(account, report, [build_input(report["values"][0], unit="mmol/L")]).json()
+
+    assert saved["values"][0]["analyteCode"] == "potassium"
+
+
+def test_unit_of_another_quantity_changes_the_analyte(account):
+    row = PrintedRow("Lymphocytes", "lymphocytes_percent", Decimal("1.8"), unit="%")
+    report = account.add_printed_report(replace(FIXED_REPORT, rows=(row,)))
+
+    saved = save_results(account, report, [build_input(report["values"][0], unit="10^9/L")]).json()
+
+    assert saved["values"][0]["analyteCode"] == "lymphocytes_count"
+
+
+def test_renamed_manual_row_does_not_keep_the_specimen_of_its_old_name(account):
+    report = add_results(account, "2026-06-09", {"name": "Urine glucose", "value": "5", "unit": "mmol/L"})
+
+    saved = save_results(account, report, [build_input(report["values"][0], name="Glucose")]).json()
+
+    assert saved["values"][0]["analyteCode"] == "glucose"
+
+
+@pytest.mark.parametrize("number", ["0E+999999", "0E-999999", "1." + "0" * 20_000], ids=["large", "small", "zeros"])
+def test_number_with_an_extreme_exponent_is_refused(account, number):
+    report = account.add_printed_report()
+
+    assert save_results(account, report, [POTASSIUM_INPUT | {"value": number}]).json()["fields"] == ["values.0.value"]
+
+
+def test_correcting_the_profile_clears_the_mismatch(account):
+    report = account.add_printed_report(replace(FIXED_REPORT, sex=Sex.MALE))
+
+    account.put(f"/profiles/{account.profile_id}", json=PROFILE | {"sex": "male"})
+
+    assert account.get_report(report["id"])["reviewReasons"] == []
+
+
+def test_setting_the_date_clears_the_missing_date(account):
+    report = account.add_printed_report(UNDATED_REPORT)
+
+    assert account.patch(f"/reports/{report['id']}", json={"labDate": "2025-03-01"}).json()["reviewReasons"] == []
