@@ -31,7 +31,7 @@ test('diary and cycle', async ({ page, account, t, capture }) => {
   await openDemoDiary(page, account, t);
   await capture('diary', { height: 900 });
 
-  await press(page, t('cycle:title'));
+  await getButton(page, t('cycle:title')).first().click();
   await capture('cycle', { height: 1700 });
   await press(page, t('cycle:history.all'));
   await capture('cycle-history');
@@ -57,8 +57,12 @@ test('trackers and habits', async ({ page, account, t, capture }) => {
   await press(page, t('trackers:bp.title'));
   await capture('tracker-pressure-week');
   await press(page, t('diary:addEntry'));
-  await page.getByLabel(t('trackers:bp.systolic')).fill('90');
-  await page.getByLabel(t('trackers:bp.diastolic')).fill('95');
+  await page
+    .getByRole('textbox', { name: t('trackers:bp.systolic') })
+    .fill('90');
+  await page
+    .getByRole('textbox', { name: t('trackers:bp.diastolic') })
+    .fill('95');
   await press(page, t('save'));
   await capture('tracker-form-invalid');
   await press(page, t('back'));

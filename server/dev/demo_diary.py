@@ -26,6 +26,7 @@ PERIOD = [
     (Flow.LIGHT, []),
 ]
 HABIT_PROBABILITIES = {"Walk": 0.75, "Water": 0.85}
+STREAK_DAYS = 3
 # Days since the start, hour, temperature, wellbeing, symptoms and medications.
 COLD_ENTRIES = [
     (0, 9, 37.4, 3, ["sore_throat"], []),
@@ -49,7 +50,7 @@ def seed_demo_diary(session: Session, profile: Profile, day_count: int = 240) ->
         records += [
             HabitDay(id=HabitDay.build_id(habit.id, day), habit_id=habit.id, date=day)
             for habit in habits
-            if random.random() < HABIT_PROBABILITIES[habit.name]
+            if index < STREAK_DAYS or random.random() < HABIT_PROBABILITIES[habit.name]
         ]
     add_records(session, profile, records)
     refresh_cycle(session, profile)

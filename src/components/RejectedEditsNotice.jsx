@@ -53,10 +53,14 @@ export default function RejectedEditsNotice() {
         onClose={() => setIsSheetOpen(false)}
       >
         <CardList>
-          {edits.map(({ id, createdAt, errorCode }) => (
+          {edits.map(({ id, collection, createdAt, errorCode }) => (
             <ListRow
               key={id}
               title={t('rejected.edit', {
+                subject: t([
+                  `rejected.subjects.${collection}`,
+                  'rejected.subjects.other',
+                ]),
                 date: formatDate(createdAt, 'dayMonth'),
                 time: formatDate(createdAt, 'time'),
               })}

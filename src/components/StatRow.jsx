@@ -2,13 +2,13 @@ import { View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import Text from './Text';
 
-/** Figures side by side. `stats` are `{ label, value }`. */
+/** Figures side by side. `stats` are `{ label, value }`, with an optional `color` token for the value. */
 export default function StatRow({ stats }) {
   const { tw } = useTheme();
 
   return (
     <View style={tw`flex-row flex-wrap gap-2`}>
-      {stats.map(({ label, value }) => (
+      {stats.map(({ label, value, color }) => (
         <View
           key={label}
           accessible
@@ -18,7 +18,9 @@ export default function StatRow({ stats }) {
           <Text variant="caption" color="muted">
             {label}
           </Text>
-          <Text variant="value">{value}</Text>
+          <Text variant="value" color={color}>
+            {value}
+          </Text>
         </View>
       ))}
     </View>

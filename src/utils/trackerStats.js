@@ -1,3 +1,5 @@
+import { endOfDay } from 'date-fns/endOfDay';
+import { parseISO } from 'date-fns/parseISO';
 import { countDaysBetween, shiftDate } from './dates';
 import { convertUnit } from './diaryUnits';
 import { groupBy } from './groupBy';
@@ -86,4 +88,15 @@ export function keepPeaks(points) {
         .slice(index * runLength, (index + 1) * runLength)
         .reduce((peak, point) => (point.value > peak.value ? point : peak)),
   );
+}
+
+/** Returns a chart's time axis over the whole days of a date range. */
+export function getTimeDomain({ startDate, endDate }) {
+  return [parseISO(startDate).getTime(), endOfDay(parseISO(endDate)).getTime()];
+}
+
+/** Returns the shortest span whose first page reaches back to `date`. */
+export function findSpan(date, today) {
+  const reachesDate = span => getSpanRange(span, 0, today).startDate <= date;
+  return Object.keys(TRACKER_SPANS).find(reachesDate) ?? 'year';
 }

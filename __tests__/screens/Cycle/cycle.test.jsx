@@ -74,9 +74,11 @@ it('logs the flow and symptoms of a past day', async () => {
   await user.press(screen.getByRole('checkbox', { name: 'Cramps' }));
   await settleApp(SAVE_MS);
 
-  expect(listBodies(save)).toMatchObject([
-    { date: '2027-01-07', flow: 'light', symptoms: ['cramps'] },
-  ]);
+  expect(listBodies(save).pop()).toMatchObject({
+    date: '2027-01-07',
+    flow: 'light',
+    symptoms: ['cramps'],
+  });
 });
 
 it('keeps a note when another day is selected straight after typing', async () => {

@@ -123,14 +123,21 @@ it('asks before discarding a typed entry', async () => {
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
-it('shows that the server rejected an entry', async () => {
+it('opens on a span that holds the latest entry', async () => {
+  await renderTracker({ entries: [DECEMBER_ENTRY] });
+
+  expect(screen.getByRole('radio', { name: 'Month' })).toBeChecked();
+});
+
+it('names the diary of a rejected entry', async () => {
   const { user, save } = await renderTracker();
   save.mockImplementation(() => {
     throw apiError(422, 'invalid_request');
   });
-
   await enterWeight(user, '64');
   await pressButton(user, 'Save');
 
-  expect(screen.getByText('1 change couldn’t be saved')).toBeOnTheScreen();
+  await pressButton(user, 'See why');
+
+  expect(screen.getByText(/^Tracker entry · /)).toBeOnTheScreen();
 });

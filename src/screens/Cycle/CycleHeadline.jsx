@@ -1,11 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import Button from '../../components/Button';
-import Notice from '../../components/Notice';
 import Text from '../../components/Text';
 import { selectCycleAnalysis } from '../../store/diary/cycle';
 import { useCycleStatus } from './useCycleStatus';
@@ -45,30 +40,20 @@ function describeStatus(status, hasCycles, t) {
 
 export default function CycleHeadline() {
   const { t } = useTranslation('cycle');
-  const navigation = useNavigation();
   const { status, isWaitingForNetwork } = useCycleStatus();
   const { cycles } = useSelector(selectCycleAnalysis);
-  const { title, subtitle } = describeStatus(status, cycles.length > 0, t);
+  // An unsent edit may have started a new cycle, so the last known day could be wrong.
+  const { title, subtitle } = isWaitingForNetwork
+    ? { title: t('headline.savedOffline'), subtitle: t('offline') }
+    : describeStatus(status, cycles.length > 0, t);
+  const isDayNumber = !isWaitingForNetwork && status?.dayNumber;
 
   return (
-    <>
-      <View>
-        <Text role="heading" variant={status?.dayNumber ? 'title' : 'heading'}>
-          {title}
-        </Text>
-        <Text color="muted">{subtitle}</Text>
-      </View>
-      {isWaitingForNetwork && (
-        <Notice icon={CloudOff} tone="neutral" message={t('offline')} />
-      )}
-      {(!status || status.daysUntilNext <= 0) && (
-        <Button
-          icon={Plus}
-          variant="secondary"
-          label={t('logPeriod.title')}
-          onPress={() => navigation.navigate('LogPeriod')}
-        />
-      )}
-    </>
+    <View>
+      <Text role="heading" variant={isDayNumber ? 'title' : 'heading'}>
+        {title}
+      </Text>
+      <Text color="muted">{subtitle}</Text>
+    </View>
   );
 }

@@ -4,6 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
 import CardList from '../../components/CardList';
 import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
@@ -11,6 +13,7 @@ import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
 import StatRow from '../../components/StatRow';
 import Text from '../../components/Text';
+import { useTheme } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useToday';
 import { selectActiveProfileId } from '../../store/account';
@@ -24,10 +27,12 @@ import CycleDayCard from './CycleDayCard';
 import CycleHeadline from './CycleHeadline';
 import CycleHistoryRow from './CycleHistoryRow';
 import { STATE_ICONS } from './stateIcons';
+import { useCycleStatus } from './useCycleStatus';
 
 const RECENT_CYCLE_COUNT = 4;
 
 function HistorySection() {
+  const { tw } = useTheme();
   const { t } = useTranslation('cycle');
   const navigation = useNavigation();
   const { cycles, averageCycleDays, averagePeriodDays } =
@@ -46,18 +51,20 @@ function HistorySection() {
         onAction={() => navigation.navigate('CycleHistory')}
       />
       {averageCycleDays ? (
-        <StatRow
-          stats={[
-            {
-              label: t('history.averageCycle'),
-              value: t('diary:dayCount', { count: averageCycleDays }),
-            },
-            {
-              label: t('history.averagePeriod'),
-              value: t('diary:dayCount', { count: averagePeriodDays }),
-            },
-          ]}
-        />
+        <Card style={tw`p-2`}>
+          <StatRow
+            stats={[
+              {
+                label: t('history.averageCycle'),
+                value: t('diary:dayCount', { count: averageCycleDays }),
+              },
+              {
+                label: t('history.averagePeriod'),
+                value: t('diary:dayCount', { count: averagePeriodDays }),
+              },
+            ]}
+          />
+        </Card>
       ) : (
         <Text variant="note" color="muted">
           {t('history.noAverage')}
@@ -114,6 +121,13 @@ export default function CycleScreen({ navigation }) {
   const profileId = useSelector(selectActiveProfileId);
   const [pressedDate, setPressedDate] = useState(null);
   const selectedDate = pressedDate ?? today;
+  const { status, isWaitingForNetwork } = useCycleStatus();
+  const isPeriodDue =
+    !isWaitingForNetwork && (!status || status.daysUntilNext <= 0);
+  const logPeriodProps = {
+    label: t('logPeriod.title'),
+    onPress: () => navigation.navigate('LogPeriod'),
+  };
 
   return (
     <Screen
@@ -121,13 +135,11 @@ export default function CycleScreen({ navigation }) {
       isRefreshable
       title={t('title')}
       headerRight={
-        <IconButton
-          icon={CalendarPlus}
-          color="primary"
-          label={t('logPeriod.title')}
-          onPress={() => navigation.navigate('LogPeriod')}
-        />
+        !isPeriodDue && (
+          <IconButton icon={CalendarPlus} color="primary" {...logPeriodProps} />
+        )
       }
+      footer={isPeriodDue && <Button icon={Plus} {...logPeriodProps} />}
     >
       <CycleHeadline />
       <CycleCalendar

@@ -23,7 +23,9 @@ export function useCycleDay(profileId, date) {
   });
 
   useEffect(() => {
-    const timer = setTimeout(() => saveChanges(), SAVE_DELAY_MS);
+    // The calendar shows the flow, so it should not lag.
+    const delayMs = unsavedChanges?.flow ? 0 : SAVE_DELAY_MS;
+    const timer = setTimeout(() => saveChanges(), delayMs);
     return () => clearTimeout(timer);
   }, [unsavedChanges]);
 

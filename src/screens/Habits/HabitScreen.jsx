@@ -98,8 +98,10 @@ function HabitDetail({ habit }) {
           {t('habits.calendarHint')}
         </Text>
       </Card>
-      <SectionHeader title={t('habits.daysDone')} />
-      <StatRow stats={spanStats} />
+      <Card style={tw`gap-3 pt-3`}>
+        <SectionHeader title={t('habits.daysDone')} />
+        <StatRow stats={spanStats} />
+      </Card>
     </Screen>
   );
 }

@@ -17,7 +17,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useToday';
 import { saveEpisode } from '../../store/diary/illness';
 import { getLocalDate, toWallClock } from '../../utils/timestamps';
-import { keepPeaks } from '../../utils/trackerStats';
+import { getTimeDomain, keepPeaks } from '../../utils/trackerStats';
 import { formatDateRange } from '../Diary/dateRanges';
 import {
   countEpisodeDays,
@@ -43,9 +43,20 @@ function TemperatureChart({ entries, peakText }) {
     return [{ color: 'outside', points: keepPeaks(points) }];
   }, [entries, format, formatDate]);
 
+  const timeDomain = useMemo(() => {
+    const dates = listMeasuredEntries(entries)
+      .map(entry => getLocalDate(entry.at))
+      .sort();
+    return getTimeDomain({
+      startDate: dates[0],
+      endDate: dates[dates.length - 1],
+    });
+  }, [entries]);
+
   return (
     <TimeChart
       series={series}
+      timeDomain={timeDomain}
       height={150}
       label={t('chart', { temperature: peakText })}
     />

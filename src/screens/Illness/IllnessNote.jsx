@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import Notice from '../../components/Notice';
+import CardList from '../../components/CardList';
+import ListRow from '../../components/ListRow';
 import { selectEpisodesById } from '../../store/diary/illness';
 
 /** Says so if `report` is dated inside an illness episode. */
@@ -15,13 +16,16 @@ export default function IllnessNote({ report }) {
     return null;
   }
   return (
-    <Notice
-      icon={Thermometer}
-      tone="neutral"
-      title={t('note.title', { title: episode.title })}
-      message={t('note.message')}
-      actionLabel={t('note.action')}
-      onAction={() => navigation.navigate('Episode', { episodeId: episode.id })}
-    />
+    <CardList>
+      <ListRow
+        icon={Thermometer}
+        tone="outside"
+        title={t('note.title', { title: episode.title })}
+        subtitle={t('note.message')}
+        onPress={() =>
+          navigation.navigate('Episode', { episodeId: episode.id })
+        }
+      />
+    </CardList>
   );
 }

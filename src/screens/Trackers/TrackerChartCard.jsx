@@ -1,5 +1,3 @@
-import { endOfDay } from 'date-fns/endOfDay';
-import { parseISO } from 'date-fns/parseISO';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,6 +10,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/useFormat';
 import { MINUTES_PER_HOUR } from '../../utils/diaryUnits';
 import {
+  getTimeDomain,
   listReadings,
   reduceReadings,
   summarizeReadings,
@@ -45,13 +44,7 @@ function TrackerChart({ kind, span, range, readings, label }) {
     }));
   }, [kind, span, readings, t, formatDate, formatValues]);
 
-  const timeDomain = useMemo(
-    () => [
-      parseISO(range.startDate).getTime(),
-      endOfDay(parseISO(range.endDate)).getTime(),
-    ],
-    [range],
-  );
+  const timeDomain = useMemo(() => getTimeDomain(range), [range]);
 
   return <TimeChart series={series} timeDomain={timeDomain} label={label} />;
 }
@@ -73,6 +66,19 @@ export default function TrackerChartCard({
   const readings = useMemo(() => listReadings(entries, unit), [entries, unit]);
   const summary = readings.length > 0 && summarizeReadings(readings);
   const rangeText = formatDateRange(range, t, formatDate);
+
+  // The lowest systolic and diastolic may come from different readings, so they are not shown as a pair.
+  const listExtremes = () =>
+    kind === 'bp'
+      ? ['systolic', 'diastolic'].map((name, index) => ({
+          label: t(`bp.${name}`),
+          color: TRACKERS.bp.lineColors[index],
+          value: `${summary.lowest[index]}–${summary.highest[index]}`,
+        }))
+      : ['lowest', 'highest'].map(name => ({
+          label: t(name),
+          value: formatValues(summary[name]),
+        }));
 
   return (
     <Card style={tw`gap-3 pt-1.5`}>
@@ -96,6 +102,11 @@ export default function TrackerChartCard({
               <Text color="muted">{` ${unitLabel}`}</Text>
             </Text>
           </View>
+          {kind === 'sleep' && (
+            <Text variant="axis" color="muted" style={tw`-mb-2`}>
+              {t('sleep.hours')}
+            </Text>
+          )}
           <TrackerChart
             kind={kind}
             span={span}
@@ -107,12 +118,7 @@ export default function TrackerChartCard({
               average: formatValues(summary.average),
             })}
           />
-          <StatRow
-            stats={['lowest', 'highest'].map(name => ({
-              label: t(name),
-              value: formatValues(summary[name]),
-            }))}
-          />
+          <StatRow stats={listExtremes()} />
         </>
       ) : (
         <Text color="muted" style={tw`py-12 text-center`}>

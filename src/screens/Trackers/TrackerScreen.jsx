@@ -18,6 +18,7 @@ import { selectTrackerEntries } from '../../store/diary/trackers';
 import { containsDate } from '../../utils/dates';
 import { getLocalDate, toWallClock } from '../../utils/timestamps';
 import {
+  findSpan,
   getSpanRange,
   toReading,
   TRACKER_SPANS,
@@ -64,13 +65,13 @@ function TrackerHistory({ kind, entries }) {
   const { tw } = useTheme();
   const { t } = useTranslation('trackers');
   const today = useToday();
-  const [{ span, pageIndex }, setPage] = useState({
-    span: 'week',
-    pageIndex: 0,
-  });
   // An entry from a time zone further east may be dated tomorrow.
   const newestDate = getLocalDate(entries[0].at);
   const lastDate = newestDate > today ? newestDate : today;
+  const [{ span, pageIndex }, setPage] = useState({
+    span: findSpan(newestDate, lastDate),
+    pageIndex: 0,
+  });
   const range = useMemo(
     () => getSpanRange(span, pageIndex, lastDate),
     [span, pageIndex, lastDate],

@@ -35,7 +35,7 @@ export default function TrackerTile({ kind }) {
         </View>
         <Sparkline
           color="onGradient"
-          width={66}
+          width={60}
           height={20}
           points={readings.map(({ time, values }) => ({
             time,
