@@ -55,7 +55,7 @@ it('shows entries in the unit that is chosen under More', async () => {
   await pressButton(user, /Units/);
   await user.press(screen.getByRole('radio', { name: 'lb' }));
   await pressButton(user, 'Done');
-  await user.press(getButton(/^Diary/));
+  await user.press(screen.getByText('Diary'));
 
   expect(getButton(/Weight/)).toHaveTextContent(/141.8 lb/);
 });

@@ -115,7 +115,7 @@ it('leaves the screens of a deleted episode', async () => {
   await confirmDeletion(user);
 
   expect(episodeHandlers.remove).toHaveBeenCalledTimes(1);
-  expect(getButton(/^Diary/)).toBeOnTheScreen();
+  expect(screen.getByText('Diary')).toBeOnTheScreen();
 });
 
 it('exports the entries as text, oldest first', async () => {
