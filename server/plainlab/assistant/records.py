@@ -18,7 +18,7 @@ from plainlab.diary.cycle.history import CycleHistory, load_cycle_history
 from plainlab.enums import CyclePhase, Language
 from plainlab.profiles.models import Profile
 from plainlab.reports.models import Report, ReportStatus, ResultValue
-from plainlab.trends.scales import compute_chart_scale
+from plainlab.trends.scales import compute_row_scale
 from plainlab.trends.timeline import IS_IN_HISTORY
 
 
@@ -112,15 +112,12 @@ class ProfileRecords:
 
 def compute_heights(history: History) -> list[tuple[Result, float]]:
     """Put the numeric results that are comparable with the last one on a common scale."""
-    last_row = history[-1].row
-    scales = {
-        unit: compute_chart_scale(unit, last_row.analyte_code) for unit in {result.row.unit for result in history}
-    }
+    last_basis = compute_row_scale(history[-1].row).basis
     return [
         (result, float(result.row.value) * scale.factor + scale.offset)
         for result in history
         if result.row.value is not None and not result.row.comparator
-        if (scale := scales[result.row.unit]).basis == scales[last_row.unit].basis
+        if (scale := compute_row_scale(result.row)).basis == last_basis
     ]
 
 

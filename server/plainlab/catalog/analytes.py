@@ -31,6 +31,11 @@ class DoctorSoonLimits(Limits):
     also_in_units: tuple[str, ...] = ()
 
 
+class Interval(CatalogModel):
+    low: Decimal
+    high: Decimal
+
+
 class Equivalent(CatalogModel):
     """A unit of another dimension: canonical value = value * factor + offset."""
 
@@ -55,6 +60,8 @@ class Analyte(CatalogModel):
     valence: int | None = None
     equivalents: tuple[Equivalent, ...] = ()
     other_units: tuple[str, ...] = ()
+    # For a test that labs print in either of two magnitudes without a reliable unit: the values in each unit.
+    units_by_magnitude: dict[str, Interval] = {}
     needs_unit_qualifier: bool = False
     plausible: Limits | None = None
     doctor_soon: DoctorSoonLimits | None = None

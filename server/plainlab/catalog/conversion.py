@@ -47,6 +47,15 @@ def convert_value(value: Decimal, from_unit: str, to_unit: str, analyte_code: st
     return (canonical_value - conversion.offset) / conversion.factor / target.scale
 
 
+def infer_unit(value: Decimal | None, printed_unit: str, analyte_code: str) -> str:
+    """Return the unit to convert `value` from. A specific gravity is 1.020 or 1020, whatever is printed beside it."""
+    analyte = get_analyte(analyte_code)
+    if analyte is None or value is None:
+        return printed_unit
+    units = (unit for unit, interval in analyte.units_by_magnitude.items() if interval.low <= value <= interval.high)
+    return next(units, printed_unit)
+
+
 def convert_to_canonical(value: Decimal, unit: str, analyte_code: str) -> Decimal | None:
     """Return the value in the unit of the analyte's limits, or None when `unit` has no known conversion."""
     source = resolve_unit(unit, get_analyte(analyte_code))

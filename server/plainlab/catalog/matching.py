@@ -4,12 +4,13 @@ import hashlib
 import re
 from collections.abc import Callable
 from dataclasses import dataclass
+from decimal import Decimal
 from functools import lru_cache, partial
 
 from plainlab.catalog.abbreviations import list_expansions
 from plainlab.catalog.alias_index import Alias, load_alias_index
 from plainlab.catalog.analytes import Analyte, list_analytes
-from plainlab.catalog.conversion import is_unit_expected
+from plainlab.catalog.conversion import convert_to_canonical, is_unit_expected
 from plainlab.catalog.misspellings import correct_name
 from plainlab.catalog.names import NormalizedName, load_name_vocabulary, normalize_name
 from plainlab.catalog.units import COUNT_PER_FIELD, DIMENSIONLESS, parse_unit
@@ -23,6 +24,10 @@ BRACKETED_TEXT = re.compile(r"[(\[]([^()\[\]]*)(?:[)\]]+|$)")
 NAME_PREFIX = re.compile(r"^\s*(?:\d{1,2}[.)]\s+)?(?:S[rR]?[.-]\s*(?=\w{3}))?")
 # Punctuation is ignored, which would turn ionized calcium, "Ca++", into total calcium, "Ca".
 CALCIUM_ION = re.compile(r"\b[CС][aа] ?\+\+")
+# Without its accent, the Spanish name of rubella is the English name of measles, unless another word settles it.
+AMBIGUOUS_RUBEOLA = re.compile(r"(?!.*\b(?:anticuerpos?|acs?|measles)\b).*\brubeola\b", re.IGNORECASE)
+# A test is not printed in a unit this many times larger or smaller than the catalog's, if another of its name fits.
+MAX_UNIT_SCALE_RATIO = 1000
 MIN_BRACKETED_ALIAS_LENGTH = 3
 # Labs print "units" or "index" beside any kind of result.
 UNSPECIFIC_DIMENSIONS = (DIMENSIONLESS, "activity", "arbitrary")
@@ -44,7 +49,7 @@ def match_analyte(
     printed_name: str, unit: str = "", specimen: Specimen | None = None, is_ocr: bool = False
 ) -> AnalyteMatch | None:
     """`specimen` is that of the report's section; a specimen in `printed_name` overrides it."""
-    if len(printed_name) > MAX_NAME_LENGTH:
+    if len(printed_name) > MAX_NAME_LENGTH or AMBIGUOUS_RUBEOLA.match(printed_name):
         return None
     text = CALCIUM_ION.sub("Ca2+", NAME_PREFIX.sub("", printed_name))
     if analyte := _match_text(text, unit, specimen, normalize_name):
@@ -78,7 +83,26 @@ def _match_text(
         outer_name = normalize(BRACKETED_TEXT.sub(" ", text))
         aliases = _find_aliases_by_part(outer_name, [normalize(part) for part in BRACKETED_TEXT.findall(text)])
     analytes = _filter_by_specimen(aliases, name, _infer_specimen(name, unit, specimen))
-    return _select_analyte(_filter_by_unit(analytes, name, unit))
+    operand_codes = _find_operand_codes(text, normalize)
+    analytes = [
+        analyte
+        for analyte in _filter_by_unit(analytes, name, unit)
+        if analyte.code not in operand_codes or (analyte.unit and is_unit_expected(unit, analyte))
+    ]
+    return _select_analyte(_filter_by_unit_scale(analytes, unit))
+
+
+def _find_operand_codes(text: str, normalize: Callable[[str], NormalizedName]) -> set[str]:
+    """Return the tests on the two sides of a "/" if they differ, since their quotient is neither of them."""
+    numerator, separator, denominator = text.partition("/")
+    if not separator:
+        return set()
+    numerator_codes, denominator_codes = (
+        {alias.analyte.code for alias in load_alias_index().find_aliases(normalize(part))}
+        for part in (numerator, denominator)
+    )
+    is_quotient = numerator_codes and denominator_codes and numerator_codes.isdisjoint(denominator_codes)
+    return numerator_codes | denominator_codes if is_quotient else set()
 
 
 def _find_aliases_by_part(outer_name: NormalizedName, bracketed_names: list[NormalizedName]) -> list[Alias]:
@@ -125,6 +149,14 @@ def _filter_by_unit(analytes: list[Analyte], name: NormalizedName, unit: str) ->
     if name.implied_unit:
         return [analyte for analyte in analytes if not analyte.unit or is_unit_expected(name.implied_unit, analyte)]
     return analytes
+
+
+def _filter_by_unit_scale(analytes: list[Analyte], unit: str) -> list[Analyte]:
+    """In mg/dL, "TG" is triglycerides; in ng/mL, which has the same dimension, it is thyroglobulin."""
+    if len({analyte.panel for analyte in analytes}) <= 1:
+        return analytes
+    factors = [(analyte, convert_to_canonical(Decimal(1), unit, analyte.code)) for analyte in analytes]
+    return [analyte for analyte, factor in factors if not factor or max(factor, 1 / factor) < MAX_UNIT_SCALE_RATIO]
 
 
 def _select_analyte(analytes: list[Analyte]) -> Analyte | None:

@@ -2,9 +2,11 @@
 
 from dataclasses import dataclass
 from decimal import Decimal
+from functools import lru_cache
 
+from plainlab.analysis.printed import PrintedRow
 from plainlab.catalog.analytes import get_analyte
-from plainlab.catalog.conversion import convert_to_canonical, resolve_unit
+from plainlab.catalog.conversion import convert_to_canonical, infer_unit, resolve_unit
 
 
 @dataclass(frozen=True, slots=True)
@@ -16,6 +18,11 @@ class ChartScale:
     offset: float = 0.0
 
 
+def compute_row_scale(row: PrintedRow) -> ChartScale:
+    return compute_chart_scale(infer_unit(row.value, row.unit, row.analyte_code), row.analyte_code)
+
+
+@lru_cache(maxsize=4096)
 def compute_chart_scale(unit: str, analyte_code: str) -> ChartScale:
     analyte = get_analyte(analyte_code)
     resolved = resolve_unit(unit, analyte)

@@ -152,3 +152,49 @@ def test_derived_code_depends_on_name_specimen_and_kind_of_quantity():
         derive_analyte_code("Prolymphocytes", "%"),
     }
     assert len(codes) == 4
+
+
+@pytest.mark.parametrize(
+    ("printed_name", "unit", "code"),
+    [
+        ("TG", "ng/mL", "thyroglobulin"),
+        ("ТГ", "мкг/л", "thyroglobulin"),
+        ("TG", "mg/dL", "triglycerides"),
+        ("TG", "g/L", "triglycerides"),
+        ("ТГ", "ммоль/л", "triglycerides"),
+    ],
+)
+def test_scale_of_the_unit_chooses_between_tests_of_one_dimension(printed_name, unit, code):
+    assert match_code(printed_name, unit) == code
+
+
+@pytest.mark.parametrize("printed_name", ["Colesterol total/colesterol LDL", "Cholesterol/VLDL", "Глюкоза/Инсулин"])
+def test_quotient_outside_the_catalog_matches_neither_of_its_parts(printed_name):
+    assert match_code(printed_name) is None
+
+
+@pytest.mark.parametrize(
+    ("printed_name", "unit", "code"), [("GOT/AST", "", "ast"), ("Cholesterol/LDL", "mg/dL", "ldl_cholesterol")]
+)
+def test_slash_between_names_of_one_test_is_no_quotient(printed_name, unit, code):
+    assert match_code(printed_name, unit) == code
+
+
+@pytest.mark.parametrize(
+    ("printed_name", "code"),
+    [
+        ("Rubeola IgG", None),
+        ("Rubeola (measles) IgG", "measles_igg"),
+        ("Rubéola IgG", "rubella_igg"),
+        ("ANTICUERPOS RUBEOLA IGG", "rubella_igg"),
+    ],
+)
+def test_rubeola_matches_only_where_its_language_is_evident(printed_name, code):
+    assert match_code(printed_name) == code
+
+
+@pytest.mark.parametrize(
+    "printed_name", ["Cortisol PM", "Cortisol vespertino", "Cortisol abends", "Кортизол (вечер)", "Кортизол вечірній"]
+)
+def test_evening_cortisol_is_an_analyte_of_its_own(printed_name):
+    assert match_code(printed_name, "nmol/L") == "evening_cortisol"

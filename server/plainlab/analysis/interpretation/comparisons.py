@@ -10,7 +10,7 @@ from plainlab.analysis.interpretation.cycle import get_cycle_status
 from plainlab.analysis.interpretation.flags import Position, compute_flag
 from plainlab.analysis.interpretation.ranges import select_range
 from plainlab.analysis.printed import PrintedRow
-from plainlab.catalog.conversion import convert_value
+from plainlab.catalog.conversion import convert_value, infer_unit
 from plainlab.enums import CyclePhase, Flag
 
 MIN_SIGNIFICANT_DIGITS = 2
@@ -67,7 +67,8 @@ def compare_with_previous(row: PrintedRow, position: Position, context: PatientC
 def _convert_previous_value(previous_row: PrintedRow, row: PrintedRow) -> Decimal | None:
     if previous_row.value is None or row.value is None or previous_row.comparator or row.comparator:
         return None
-    converted = convert_value(previous_row.value, previous_row.unit, row.unit, row.analyte_code)
+    from_unit, to_unit = (infer_unit(item.value, item.unit, row.analyte_code) for item in (previous_row, row))
+    converted = convert_value(previous_row.value, from_unit, to_unit, row.analyte_code)
     if converted is None:
         return None
     if converted == previous_row.value:

@@ -80,6 +80,7 @@ distinguishing:
   hour: [h, hr, hrs, hour, hours, hora, horas, Std, Stunden, ч, часа, часов, год, години]
   minute: [min, minutes, minutos, мин, минут, хв, хвилин]
   daily: [24 h, 24 hr, 24 hrs, 24 hour, 24 horas, 24 Std, суточная, добова]
+  evening: [evening, afternoon, PM, vespertino, tarde, abends, nachmittags, вечер, вечером, вечерний, вечір, увечері, вечірній]
   mb: [MB]
   avidity: [avidity, avidez, Avidität, авидность, авідність]
   nucleicacid: [DNA, RNA, ADN, ARN, ДНК, РНК, ПЦР, ПЛР, viral load, carga viral, Viruslast]

@@ -80,3 +80,15 @@ def test_different_phases_matter_only_for_cycle_hormones(code, expected):
     previous = build_previous(build_row(code, "5"), context=replace(WOMAN, cycle_phase=CyclePhase.FOLLICULAR))
     value = interpret_value(build_row(code, "30"), replace(WOMAN, cycle_phase=CyclePhase.OVULATORY), previous)
     assert value.change.is_phase_different is expected
+
+
+@pytest.mark.parametrize(
+    ("code", "previous", "current"),
+    [
+        ("urine_specific_gravity", ("1.020", ""), ("1020", "")),
+        ("urine_specific_gravity", ("1020", "г/л"), ("1.020", "г/л")),
+        ("hematocrit", ("43", ""), ("0.43", "")),
+    ],
+)
+def test_same_amount_in_another_customary_magnitude_is_unchanged(code, previous, current):
+    assert get_change(build_row(code, *previous), build_row(code, *current)).direction is Direction.UNCHANGED

@@ -17,6 +17,7 @@ hemoglobin:
 hematocrit:
   specimen: blood
   unit: '%'
+  units_by_magnitude: {L/L: {low: 0.05, high: 0.85}, '%': {low: 5, high: 85}}
   plausible: {low: 5, high: 85}
   doctor_soon: {high: 56}
   group: anemia

@@ -342,11 +342,24 @@ cortisol:
   doctor_soon: {low: 80}
   group: adrenal
   aliases:
-    en: [Cortisol, Cortisol AM, Cortisol PM, Morning cortisol]
+    en: [Cortisol, Cortisol AM, Morning cortisol]
     es: [Cortisol matutino]
     de: [Kortisol morgens]
     uk: [Кортизол]
     ru: [Кортизол]
+
+evening_cortisol:
+  specimen: blood
+  unit: nmol/L
+  molar_mass: 362.46
+  plausible: {low: 0, high: 8000}
+  group: adrenal
+  aliases:
+    en: [Evening cortisol]
+    es: [Cortisol vespertino]
+    de: [Kortisol abends]
+    uk: [Кортизол вечірній]
+    ru: [Кортизол вечерний]
 
 salivary_cortisol:
   specimen: saliva

@@ -154,11 +154,12 @@ thyroglobulin:
   has_near_bound_margin: false
   group: thyroid
   aliases:
+    any: [TG]
     en: [Thyroglobulin]
     es: [Tiroglobulina]
     de: [Thyreoglobulin]
     uk: [Тиреоглобулін]
-    ru: [Тиреоглобулин]
+    ru: [Тиреоглобулин, ТГ]
 
 calcitonin:
   specimen: blood

@@ -37,6 +37,7 @@ urine_volume:
 urine_specific_gravity:
   specimen: urine
   other_units: [g/mL]
+  units_by_magnitude: {g/mL: {low: 0.9, high: 1.2}, g/L: {low: 900, high: 1200}}
   plausible: {low: 1, high: 1060}
   has_near_bound_margin: false
   group: urine_appearance

@@ -259,6 +259,14 @@ cortisol:
   high: Ein hoher Wert zeigt oft Stress, Schmerz oder Krankheit und selten einen dauerhaften Überschuss.
   factors: Es ist morgens am höchsten und nachts am niedrigsten. Östrogenmittel erhöhen es.
 
+evening_cortisol:
+  name: Cortisol am Abend
+  brief: Das wichtigste Stresshormon, spät am Tag gemessen.
+  about: Cortisol sinkt normalerweise im Lauf des Tages. Eine Probe am Nachmittag oder Abend zeigt, ob das so ist.
+  low: Ein niedriger Wert ist spät am Tag üblich, und Kortison senkt ihn weiter. Über einen Mangel sagt eine Probe am Morgen mehr aus.
+  high: Ein hoher Wert zeigt oft Stress, Schmerz, Krankheit oder Schichtarbeit und selten einen dauerhaften Überschuss.
+  factors: Die Uhrzeit der Abnahme und der Schlafrhythmus beeinflussen den Wert. Östrogenmittel erhöhen ihn.
+
 salivary_cortisol:
   name: Cortisol im Speichel
   brief: Das wirksame Stresshormon, im Speichel gemessen.

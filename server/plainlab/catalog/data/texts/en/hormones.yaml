@@ -259,6 +259,14 @@ cortisol:
   high: A high level often reflects stress, pain or illness, and rarely a lasting excess.
   factors: It peaks in the morning and is lowest at night. Estrogen medicines raise it.
 
+evening_cortisol:
+  name: Evening cortisol
+  brief: Your main stress hormone, measured late in the day.
+  about: Cortisol normally falls through the day. An afternoon or evening sample shows whether it does.
+  low: A low level is usual late in the day, and steroid medicines lower it further. A morning sample tells more about a lack of cortisol.
+  high: A high level often reflects stress, pain, illness or shift work, and rarely a lasting excess.
+  factors: The time of the sample and your sleep pattern affect it. Estrogen medicines raise it.
+
 salivary_cortisol:
   name: Saliva cortisol
   brief: The active stress hormone, measured in saliva.

@@ -259,6 +259,14 @@ cortisol:
   high: Un nivel alto suele reflejar estrés, dolor o enfermedad, y rara vez un exceso duradero.
   factors: Es máximo por la mañana y mínimo de noche. Lo suben los fármacos con estrógenos.
 
+evening_cortisol:
+  name: Cortisol vespertino
+  brief: La principal hormona del estrés, medida por la tarde.
+  about: El cortisol suele bajar a lo largo del día. Una muestra de tarde o de noche indica si es así.
+  low: Un nivel bajo es habitual al final del día, y los corticoides lo bajan más. Una muestra de mañana informa mejor de una falta de cortisol.
+  high: Un nivel alto suele reflejar estrés, dolor, enfermedad o trabajo a turnos, y rara vez un exceso duradero.
+  factors: Influyen la hora de la muestra y el horario de sueño. Lo suben los fármacos con estrógenos.
+
 salivary_cortisol:
   name: Cortisol en saliva
   brief: La hormona del estrés activa, medida en saliva.
