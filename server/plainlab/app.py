@@ -1,12 +1,13 @@
 """The API. Production runs `uvicorn --factory plainlab.app:create_production_app`."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import APIRouter, FastAPI
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
-from starlette.middleware.gzip import GZipMiddleware
+from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
 
 from plainlab.account.router import router as account_router
 from plainlab.assistant.assistant import Assistant, LocalAssistant
@@ -60,6 +61,7 @@ ROUTERS: list[APIRouter] = [
 
 # The fastest level already shrinks a sync page several times over.
 GZIP_LEVEL = 1
+COMPRESSED_MEDIA_TYPES = (*DEFAULT_EXCLUDED_CONTENT_TYPES, "application/pdf", "image/heic")
 
 
 def create_api() -> FastAPI:
@@ -75,7 +77,7 @@ def create_api() -> FastAPI:
     for router in ROUTERS:
         app.include_router(router)
     add_error_handlers(app)
-    app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
+    app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL, exclude_content_types=COMPRESSED_MEDIA_TYPES)
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_REPORT_BYTES)
     app.add_middleware(RequestLogMiddleware)
     return app
@@ -84,6 +86,8 @@ def create_api() -> FastAPI:
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     app.state.connection_semaphore = asyncio.Semaphore(POOL_SIZE)
+    # Otherwise each full garbage collection traverses every imported module and stalls a request.
+    gc.freeze()
     yield
     app.state.resources.close()
 

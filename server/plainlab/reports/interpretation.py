@@ -9,18 +9,15 @@ from plainlab.analysis.interpretation.values import InterpretedValue, interpret_
 from plainlab.catalog.analytes import get_analyte, get_panel_name
 from plainlab.enums import CyclePhase, Language
 from plainlab.reports.models import ReportStatus, ResultValue
-from plainlab.trends.scales import compute_chart_scale
+from plainlab.trends.scales import compute_row_scale
 from plainlab.trends.timeline import TimelineEntry
 
 
 def interpret_entry(entry: TimelineEntry, language: Language) -> list[InterpretedValue]:
     """Return one InterpretedValue for each of the report's values, in their order."""
     context = replace(entry.context, language=language)
-    previous_rows = {code: previous.get_dated_row(code) for code, previous in entry.previous_by_code.items()}
-    return [
-        interpret_value(value.get_printed_row(), context, previous_rows.get(value.analyte_code))
-        for value in entry.report.values
-    ]
+    previous_rows = {code: previous.dated_rows_by_code[code] for code, previous in entry.previous_by_code.items()}
+    return [interpret_value(row, context, previous_rows.get(row.analyte_code)) for row in entry.printed_rows]
 
 
 def store_interpretation(entry: TimelineEntry) -> None:
@@ -52,6 +49,6 @@ def _store_value(stored: ResultValue, interpreted: InterpretedValue, language: L
     stored.full_explanation = interpreted.full_explanation
     stored.notice = interpreted.notice
     stored.change = interpreted.change
-    stored.chart_scale = None if stored.value is None else compute_chart_scale(stored.unit, stored.analyte_code)
+    stored.chart_scale = None if stored.value is None else compute_row_scale(interpreted.row)
     stored.cycle_phase = cycle_status if isinstance(cycle_status, CyclePhase) else CyclePhase.NONE
     stored.is_cycle_data_missing = cycle_status is CyclePhase.NONE

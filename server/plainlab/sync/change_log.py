@@ -16,7 +16,9 @@ def track_changes(session: Session) -> None:
 
 
 def collect_flushed_changes(session: Session, _flush_context: object) -> None:
-    updated_records = [record for record in session.dirty if session.is_modified(record)]
+    updated_records = [
+        record for record in session.dirty if isinstance(record, SyncedRecord) and session.is_modified(record)
+    ]
     for record in (*session.new, *updated_records, *session.deleted):
         if isinstance(record, SyncedRecord):
             mark_changed(session, record.get_sync_key())

@@ -31,7 +31,9 @@ def update_overall_summary(
             session.delete(stored)
         return
 
-    histories = [[entry.get_dated_row(code) for entry in entries] for code, entries in sorted(recent_by_code.items())]
+    histories = [
+        [entry.dated_rows_by_code[code] for entry in entries] for code, entries in sorted(recent_by_code.items())
+    ]
     overall = summarize_history(histories, profile.language)
     history_entries = [entry for entry in timeline.entries if is_in_history(entry.report)]
     stored = stored or OverallSummary(id=profile.id, profile_id=profile.id)

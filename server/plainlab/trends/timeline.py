@@ -5,6 +5,7 @@ from collections import defaultdict
 from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date
+from functools import cached_property
 from uuid import UUID
 
 from sqlalchemy import Text, cast, func, select
@@ -13,13 +14,14 @@ from sqlalchemy.orm import Session
 
 from plainlab.analysis.interpretation.comparisons import DatedRow
 from plainlab.analysis.interpretation.context import PatientContext
+from plainlab.analysis.printed import PrintedRow
 from plainlab.reports.models import PRINTED_ROW_FIELD_NAMES, Report, ReportStatus, ResultValue
 
 # Increase it when a rule or a text changes, so that each profile's next regeneration rewrites its reports.
-INTERPRETATION_VERSION = 2
+INTERPRETATION_VERSION = 3
 
 
-@dataclass(frozen=True, slots=True, eq=False)
+@dataclass(frozen=True, eq=False)
 class TimelineEntry:
     report: Report
     context: PatientContext
@@ -34,10 +36,18 @@ class TimelineEntry:
         previous_digests = [f"{code}={entry.digest}" for code, entry in self.previous_by_code.items()]
         return _hash_text(repr((INTERPRETATION_VERSION, self.digest, previous_digests)))
 
-    def get_dated_row(self, analyte_code: str) -> DatedRow:
-        """Return the analyte's result. The report must be in the history and already interpreted."""
-        value = next(value for value in self.report.values if value.is_primary and value.analyte_code == analyte_code)
-        return DatedRow(value.get_printed_row(), self.lab_date, self.context)
+    @cached_property
+    def printed_rows(self) -> list[PrintedRow]:
+        return [value.get_printed_row() for value in self.report.values]
+
+    @cached_property
+    def dated_rows_by_code(self) -> dict[str, DatedRow]:
+        """Each analyte's primary result. The report must be in the history and already interpreted."""
+        return {
+            row.analyte_code: DatedRow(row, self.lab_date, self.context)
+            for row, value in zip(self.printed_rows, self.report.values, strict=True)
+            if value.is_primary
+        }
 
     @property
     def lab_date(self) -> date:

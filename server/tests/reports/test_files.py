@@ -56,3 +56,9 @@ def test_deleting_a_report_deletes_its_files(account, resources):
     account.delete(f"/reports/{report['id']}")
 
     assert list_stored_files(resources) == []
+
+
+def test_original_pdf_is_not_compressed_again(account):
+    report = account.add_pdf(ROWS)
+
+    assert "content-encoding" not in account.get(f"/reports/{report['id']}/file").headers

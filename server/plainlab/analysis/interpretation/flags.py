@@ -33,7 +33,7 @@ class Position(StrEnum):
 
     @property
     def flag(self) -> Flag:
-        return next(flag for flag, positions in _POSITIONS_BY_FLAG.items() if self in positions)
+        return _FLAG_BY_POSITION[self]
 
     @property
     def is_near_bound(self) -> bool:
@@ -57,6 +57,7 @@ _POSITIONS_BY_FLAG = {
     },
     Flag.UNKNOWN: {Position.NO_RANGE, Position.NO_MATCHING_RANGE, Position.UNDETERMINED},
 }
+_FLAG_BY_POSITION = {position: flag for flag, positions in _POSITIONS_BY_FLAG.items() for position in positions}
 
 
 def compute_flag(row: PrintedRow, selected_range: PrintedRange | None) -> Flag:
