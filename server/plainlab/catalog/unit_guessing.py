@@ -29,7 +29,7 @@ class UnitGuess:
 
 
 def guess_unit(
-    ocr_texts: Sequence[str], analyte: Analyte, fits: Callable[[str], bool], seen_units: Sequence[str]
+    ocr_texts: Sequence[str], analyte: Analyte | None, fits: Callable[[str], bool], seen_units: Sequence[str]
 ) -> UnitGuess | None:
     """Return the spelling nearest to any of `ocr_texts` among the units of `analyte` that `fits` accepts.
 
@@ -39,7 +39,7 @@ def guess_unit(
     seen_shapes = {fold_shape(unit) for unit in seen_units}
     costs = {}
     for spelling in dict.fromkeys([*seen_units, *_list_spellings()]) if shapes else ():
-        if is_unit_expected(spelling, analyte) and fits(spelling):
+        if (analyte is None or is_unit_expected(spelling, analyte)) and fits(spelling):
             shape = fold_shape(spelling)
             prior = OTHER_SCRIPT_COST * is_other_script(spelling, seen_units) - SEEN_UNIT_BONUS * (shape in seen_shapes)
             costs[spelling] = min(_measure_damage(shape, ocr_shape) for ocr_shape in shapes) + prior

@@ -8,6 +8,7 @@ from plainlab.analysis.extraction.parsing.syntax.names import is_condition
 from plainlab.analysis.extraction.parsing.syntax.ranges import split_ranges
 from plainlab.analysis.extraction.parsing.syntax.tokens import Kind, scan_text
 from plainlab.analysis.printed import LabFlag, PrintedRange, PrintedRow
+from plainlab.catalog.analytes import get_analyte
 from plainlab.catalog.conversion import is_plausible
 
 # A value this many times beyond a two-sided range is probably in another unit than the range.
@@ -17,6 +18,14 @@ _SHORT_NUMERIC_TEXT = re.compile(r"(?:.*: )?(?:\S )?[^\s:]*\d[^\s:]*(?: [^\s:]+)
 
 def is_value_ambiguous(parsed: ParsedRow) -> bool:
     return parsed.result.has_rival
+
+
+def is_unsupported(parsed: ParsedRow) -> bool:
+    """An unknown name with a bare number or a phrase may be a signature or a form field under the table."""
+    row = parsed.row
+    if row.unit or row.ref_text or get_analyte(row.analyte_code):
+        return False
+    return row.value is not None or (parsed.result.kind is Kind.TEXT and " " in parsed.result.value.text)
 
 
 def is_value_implausible(parsed: ParsedRow) -> bool:
@@ -30,7 +39,9 @@ def is_value_implausible(parsed: ParsedRow) -> bool:
 def is_range_malformed(parsed: ParsedRow) -> bool:
     row = parsed.row
     ranges = list_numeric_ranges(row)
-    if any(printed.low is not None and printed.high is not None and printed.low > printed.high for printed in ranges):
+    if parsed.reference.is_guessed or any(
+        printed.low is not None and printed.high is not None and printed.low > printed.high for printed in ranges
+    ):
         return True
     if row.value is None:
         return False

@@ -84,9 +84,7 @@ def is_range_doubtful(parsed: ParsedRow) -> bool:
         return False
     if not row.ranges:
         return parsed.result.columns.has_role(Role.RANGE)
-    if reference.is_guessed or _is_disputed(
-        word for cell in reference.cells for word in cell.words if _is_bound_word(word, row)
-    ):
+    if _is_disputed(word for cell in reference.cells for word in cell.words if _is_bound_word(word, row)):
         return True
     has_unread_bound = any(has_unread_number(line) for line in reference.lines)
     return has_unread_bound or any(_has_misread_bound(printed, row) for printed in _list_normal_ranges(row))

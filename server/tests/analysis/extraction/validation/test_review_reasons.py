@@ -93,3 +93,12 @@ def test_range_whose_dash_ocr_misread_is_proposed_for_review():
 def test_two_filled_result_columns_need_review():
     row = parse_row("Test         Result    Result    Units\nPotassium    4.1       4.6       mmol/L")
     assert row.review_reason is RowReviewReason.UNCERTAIN_VALUE
+
+
+def test_range_taken_from_the_labels_of_a_gauge_needs_review():
+    row = parse_row("Glucose\n        93 mg/dL\n    70            99")
+    assert (row.ranges[0].high, row.review_reason) == (99, RowReviewReason.UNCERTAIN_RANGE)
+
+
+def test_unknown_name_with_a_bare_number_needs_review():
+    assert find_reason("Council reg   4471", is_ocr=False) is RowReviewReason.UNCERTAIN_NAME

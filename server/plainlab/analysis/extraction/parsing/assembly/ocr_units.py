@@ -69,6 +69,9 @@ def restore_unit(
         if (repaired := repair_unit(text, analyte)) and magnitudes.is_likely(repaired, analyte):
             return UnitGuess(_restore_case(_restore_script(repaired, analyte, style), analyte), is_certain=True)
     repaired = repair_unit(unit, analytes[0] if analytes else None)
+    if not analytes and repaired is None:
+        guess = guess_unit(texts, None, lambda _: True, style.units)
+        return UnitGuess(guess.text if guess and guess.is_certain else unit, is_certain=False)
     guess = _guess_for_forms(texts, analytes, magnitudes, style)
     if guess and not _is_complete(repaired):
         return guess

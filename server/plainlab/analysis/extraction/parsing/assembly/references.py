@@ -16,6 +16,7 @@ from plainlab.analysis.extraction.parsing.syntax.numbers import NUMBER
 from plainlab.analysis.extraction.parsing.syntax.ranges import LabelledRange, parse_ranges, split_ranges
 from plainlab.analysis.extraction.parsing.vocabulary import find_terms
 
+MAX_GAUGE_DISTANCE = 2
 # In heights of the text.
 MAX_CELL_GAP = 2
 _DASH = r"[-–—]"
@@ -32,7 +33,7 @@ class Reference:
     ranges: tuple[LabelledRange, ...]
     # The cells that the lines were read from.
     cells: tuple[Cell, ...]
-    # True when the range is two numbers between which OCR did not read a dash.
+    # True when the range was made of two numbers with no dash between them.
     is_guessed: bool = False
 
 
@@ -55,9 +56,17 @@ def collect_reference(block: Block, result_index: int, name_parts: Sequence[Cell
             lines += [remark.text for remark in remarks]
             ranges += [labelled for labelled in remark_ranges if not ranges or labelled.condition.is_recognised]
             cells += remarks
-    if result.line.page.is_ocr and not ranges and len(lines) == 1 and (match := _MISREAD_INTERVAL.fullmatch(lines[0])):
-        return Reference(tuple(lines), split_ranges(f"{match[1]} - {match[2]}"), tuple(cells), is_guessed=True)
+    if not ranges and (match := _match_bare_bounds(block, lines)):
+        return Reference((match.group(),), split_ranges(f"{match[1]} - {match[2]}"), tuple(cells), is_guessed=True)
     return Reference(tuple(lines), tuple(ranges), tuple(cells))
+
+
+def _match_bare_bounds(block: Block, lines: list[str]) -> re.Match[str] | None:
+    """Match two numbers between which OCR misread the dash, or which label a drawn gauge under the value."""
+    if lines:
+        return _MISREAD_INTERVAL.fullmatch("\n".join(lines)) if block.line.page.is_ocr else None
+    gauges = (line for line in block.below[:MAX_GAUGE_DISTANCE] if len(line.cells) == 2)
+    return next(filter(None, (_TWO_BOUNDS.fullmatch(line.text) for line in gauges)), None)
 
 
 def _write_lines(cell_lines: list[list[Cell]], result: Result) -> list[str]:

@@ -18,6 +18,7 @@ from plainlab.analysis.extraction.parsing.assembly.sections import Section, adva
 from plainlab.analysis.extraction.parsing.assembly.style import ReportStyle
 from plainlab.analysis.extraction.parsing.assembly.wrapping import (
     collect_name_parts,
+    complete_text_value,
     find_unit,
     join_name,
     measure_row_pitch,
@@ -65,8 +66,8 @@ def build_rows(blocks: Sequence[Block], style: ReportStyle) -> list[ParsedRow]:
         name_parts = collect_name_parts(block, previous_parts, neighbours, row_pitch)
         section = advance_section(section, block.preceding, previous_parts + name_parts)
         for result_index, result in enumerate(block.results):
-            if result_index == 0 and (unit := find_unit(block)) is not result.unit:
-                result = replace(result, unit=unit)
+            if result_index == 0 and (block.above or block.below):
+                result = replace(result, value=complete_text_value(block), unit=find_unit(block))
             reference = collect_reference(block, result_index, name_parts)
             rows.append(_build_row(result, name_parts, reference, section, style))
         if section.specimen and rows[-1].row.specimen is Specimen.BLOOD:

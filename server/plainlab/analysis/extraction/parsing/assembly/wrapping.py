@@ -1,22 +1,22 @@
-"""Rejoins names and units that wrap over several lines."""
+"""Rejoins names, worded values and units that wrap over several lines."""
 
 import math
 import re
-from collections.abc import Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import replace
 from itertools import pairwise
 from statistics import median
 
-from plainlab.analysis.extraction.parsing.detection.blocks import Block
+from plainlab.analysis.extraction.parsing.detection.blocks import MAX_WRAP_PITCH, Block
+from plainlab.analysis.extraction.parsing.detection.results import Result
 from plainlab.analysis.extraction.parsing.layout.cells import Cell, join_cells, measure_overlap, measure_pitch
 from plainlab.analysis.extraction.parsing.layout.lines import Line
 from plainlab.analysis.extraction.parsing.syntax.names import find_analyte_code, is_label
-from plainlab.analysis.extraction.parsing.syntax.text import count_words
+from plainlab.analysis.extraction.parsing.syntax.text import count_words, has_digit
 from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind, scan_text
+from plainlab.analysis.extraction.parsing.vocabulary import match_whole
 from plainlab.catalog.units import parse_unit
 
-# In heights of the text.
-MAX_WRAP_PITCH = 1.8
 # A name's lines are this much closer to each other than to the neighbouring row.
 MAX_TIGHT_PITCH_RATIO = 0.85
 MIN_HEIGHT_RATIO = 0.9
@@ -71,6 +71,33 @@ def join_name(parts: Sequence[Cell]) -> str:
     for part in parts[1:]:
         text += part.text if re.search(r"\w-$", text) else f" {part.text}"
     return text
+
+
+def complete_text_value(block: Block) -> Cell:
+    """Return the first result's value with the words that wrap above or below it, as in "not | detected"."""
+    result = block.results[0]
+    if result.kind not in (Kind.TEXT, Kind.QUALITATIVE) or not result.is_detached or not count_words(result.value.text):
+        return result.value
+    # A value below its name's line has its first part above that line.
+    is_centred = block.name_line in block.preceding[-1:]
+    above = list(_take_value_cells(reversed(block.preceding[-2:] if is_centred else block.above), result))
+    return join_cells([*reversed(above), result.value, *_take_value_cells(block.below, result)])
+
+
+def _take_value_cells(lines: Iterable[Line], result: Result) -> Iterator[Cell]:
+    neighbour = result.value
+    for line in lines:
+        cell = next((cell for cell in line.cells if measure_overlap(cell.box, result.value.box) > 0), None)
+        if cell is None:
+            continue
+        is_beside_name = result.name is not None and cell.box.left > result.name.box.right
+        is_close = line.page is result.line.page and measure_pitch(cell.box, neighbour.box) <= MAX_WRAP_PITCH
+        is_worded = result.kind is Kind.TEXT or cell.text[0].islower() or neighbour.text[0].islower()
+        is_open = is_worded or match_whole("qualitative", f"{cell.text} {neighbour.text}") is not None
+        if not (is_beside_name and is_close and is_open) or has_digit(cell.text) or is_label(cell.text):
+            return
+        neighbour = cell
+        yield cell
 
 
 def find_unit(block: Block) -> Cell | None:

@@ -19,6 +19,8 @@ from plainlab.catalog.matching import match_analyte
 # A table ends at a vertical gap of this many text heights, or after this many lines without a result.
 MAX_ROW_PITCH = 4
 MAX_SKIPPED_LINE_COUNT = 3
+# In heights of the text, between two lines of one cell.
+MAX_WRAP_PITCH = 1.8
 # The gap between two rows exceeds the gap between the lines of one row by at least this factor.
 MIN_ROW_GAP_RATIO = 1.15
 
@@ -70,7 +72,8 @@ def find_blocks(tables: Sequence[Table]) -> list[Block]:
                 or _read_second_unit(line, table, blocks, pending)
                 or _read_outside_columns(line, table, pending)
             )
-            if block:
+            # A name between two lines of its value is taken by the first of them.
+            if block and not (blocks and block.name_line is blocks[-1].name_line):
                 blocks.append(block)
                 pending, skipped, is_open = block.following, [], True
             else:
@@ -105,7 +108,19 @@ def _read_block(table: Table, index: int, preceding: list[Line], is_in_table: bo
         if found:
             name_line = found
             results = [replace(result, name=found.cells[0]) for result in results]
+    if _continues_worded_row(results[0], table.lines[max(0, index - 1)], preceding):
+        return None
     return Block(results, name_line, preceding) if results[0].name and is_result(results[0], is_in_table) else None
+
+
+def _continues_worded_row(result: Result, previous_line: Line, preceding: list[Line]) -> bool:
+    """Tell whether the line holds the wrapped ends of both the name and the worded result of the row above."""
+    if preceding or result.name is None or result.kind not in (Kind.TEXT, Kind.QUALITATIVE):
+        return False
+    name = result.name.text
+    is_name_end = (name.split()[0].islower() or name[0] == "(") and not (result.references or result.unit)
+    is_close = measure_pitch(previous_line.cells[0].box, result.name.box) <= MAX_WRAP_PITCH
+    return is_name_end and is_close and not previous_line.text[0].islower()
 
 
 def _read_second_unit(line: Line, table: Table, blocks: list[Block], preceding: list[Line]) -> Block | None:

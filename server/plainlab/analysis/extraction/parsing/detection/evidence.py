@@ -6,7 +6,13 @@ from plainlab.analysis.extraction.parsing.detection.results import Result
 from plainlab.analysis.extraction.parsing.layout.cells import Cell, measure_overlap
 from plainlab.analysis.extraction.parsing.layout.columns import Role
 from plainlab.analysis.extraction.parsing.syntax.conditions import parse_condition
-from plainlab.analysis.extraction.parsing.syntax.names import is_generic_name, is_known_name, is_label, is_range_label
+from plainlab.analysis.extraction.parsing.syntax.names import (
+    is_generic_name,
+    is_known_name,
+    is_label,
+    is_qualitative_test,
+    is_range_label,
+)
 from plainlab.analysis.extraction.parsing.syntax.text import count_words
 from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind, scan_text
 from plainlab.analysis.extraction.parsing.vocabulary import find_category
@@ -46,7 +52,7 @@ def is_result(result: Result, is_in_table: bool) -> bool:
         return False
     is_in_columns = result.is_aligned and result.is_detached and _is_name_aligned(result)
     if result.kind is Kind.TEXT:
-        return is_in_columns and is_in_table and _is_text_value(result)
+        return is_in_table and _is_text_value(result) and _is_text_expected(result, is_in_columns)
     if not (is_in_table or _is_known(result) or _has_known_unit(result)):
         return False
     if result.kind in RANGE_KINDS:
@@ -73,7 +79,7 @@ def _is_bounded_result(result: Result, is_in_columns: bool, is_in_table: bool) -
     unit = parse_unit(result.unit.text) if result.unit else None
     if is_in_columns or (unit and unit.dimension == COUNT_PER_FIELD):
         return True
-    if result.columns.get_inferred_box(Role.RESULT):
+    if result.columns.has_role(Role.RESULT):
         return _is_known(result) and unit is not None and range_count == 1
     if result.kind is Kind.INTERVAL:
         return _is_known(result) and range_count == 1
@@ -84,6 +90,10 @@ def _is_bounded_result(result: Result, is_in_columns: bool, is_in_table: bool) -
 def _is_excluded(result: Result) -> bool:
     name = result.name.text if result.name else ""
     if _IDENTIFIER.fullmatch(result.value.text) or _is_sentence(result) or _is_end_of_heading(result):
+        return True
+    is_stray = not (result.is_detached or result.is_aligned or result.references)
+    if is_stray and result.columns.has_role(Role.RESULT):
+        # Under a table, "Fasting glucose 126 mg/dL" is an item of a list of criteria.
         return True
     if result.name and any(_is_field_label(cell, result.name) for cell in result.line.cells):
         return True
@@ -158,9 +168,18 @@ def _is_text_value(result: Result) -> bool:
         return False
     if text.endswith(":") or find_category("range_labels", text) == "pointer":
         return False
-    if result.name is None or result.name.words[0] is not result.line.cells[0].words[0]:
+    is_description = result.name is not None and is_qualitative_test(result.name.text)
+    return (is_description or count_words(text) <= MAX_TEXT_VALUE_WORD_COUNT) and not re.search(r"\d:\d\d", text)
+
+
+def _is_text_expected(result: Result, is_in_columns: bool) -> bool:
+    """Free text is a result of a test that has worded results, or where it stands exactly like the table's values."""
+    if result.name is None or is_qualitative_test(result.name.text):
+        return result.name is not None
+    if any(count_words(cell.text) and cell.box.right < result.name.box.left for cell in result.line.cells):
         return False
     column, box = result.columns.get_inferred_box(Role.RESULT), result.value.box
-    offsets = (box.left - column.left, box.center_x - column.center_x, box.right - column.right) if column else (0,)
-    is_flush = min(map(abs, offsets)) <= box.height
-    return is_flush and count_words(text) <= MAX_TEXT_VALUE_WORD_COUNT and not re.search(r"\d:\d\d", text)
+    if column is None:
+        return is_in_columns and (_is_known(result) or bool(result.references))
+    offsets = (box.left - column.left, box.center_x - column.center_x, box.right - column.right)
+    return is_in_columns and min(map(abs, offsets)) <= box.height

@@ -6,7 +6,12 @@ from itertools import pairwise
 
 from plainlab.analysis.extraction.parsing.detection.name_cells import read_name
 from plainlab.analysis.extraction.parsing.detection.unit_cells import follows_range, select_unit
-from plainlab.analysis.extraction.parsing.detection.values import is_candidate, is_detached, select_value
+from plainlab.analysis.extraction.parsing.detection.values import (
+    find_following_unit,
+    is_candidate,
+    is_detached,
+    select_value,
+)
 from plainlab.analysis.extraction.parsing.layout.cells import Cell
 from plainlab.analysis.extraction.parsing.layout.columns import RANGE_ROLES, Columns, Role
 from plainlab.analysis.extraction.parsing.layout.lines import Line, Token, group_by_cell, join_tokens
@@ -57,17 +62,16 @@ def read_results(line: Line, columns: Columns) -> list[Result]:
 def _find_value_indexes(line: Line, value_index: int, columns: Columns) -> list[int]:
     """Return `value_index` with the indexes of other numbers that each carry a different unit."""
     indexes_by_unit: dict[str, int] = {}
-    for index, following in enumerate(line.tokens[1:]):
-        if following.kind is Kind.UNIT and (
-            index == value_index or _is_further_value(line, index, value_index, columns)
-        ):
-            indexes_by_unit.setdefault(following.text, index)
+    for index, token in enumerate(line.tokens):
+        unit = find_following_unit(line, index) if token.kind is Kind.NUMBER or index == value_index else None
+        if unit and (index == value_index or _is_further_value(line, index, value_index, columns)):
+            indexes_by_unit.setdefault(unit.text, index)
     return sorted(indexes_by_unit.values()) if value_index in indexes_by_unit.values() else [value_index]
 
 
 def _is_further_value(line: Line, index: int, value_index: int, columns: Columns) -> bool:
     token = line.tokens[index]
-    if token.kind is not Kind.NUMBER or columns.get_role(token.box) in (Role.OTHER, Role.NAME, *RANGE_ROLES):
+    if columns.get_role(token.box) in (Role.OTHER, Role.NAME, *RANGE_ROLES):
         return False
     if token.cell is line.cells[0]:
         return index > value_index and is_candidate(line, index, columns)

@@ -13,6 +13,7 @@ from plainlab.catalog.unit_repair import repair_unit
 MAX_UNIT_WORD_COUNT = 4
 _FRACTION = re.compile(r"(?!n/a$)\S*(?: \S+)?/ ?\S{1,10}", re.IGNORECASE)
 _FOOTNOTE_LETTER = re.compile(r"(?:^|\s)\([^\W\d]\)?$")
+_LONG_NUMBER = re.compile(r"\d{4}")
 _PLACEHOLDER = re.compile(r"[^\w%‰]+")
 
 
@@ -53,7 +54,9 @@ def _is_whole_unit(tokens: list[Token], role: Role | None, is_ocr: bool) -> bool
         return is_ocr and role is Role.UNIT and is_marked_unit and not has_range
     if role is Role.UNIT:
         return not find_terms("qualitative", text) and not is_condition(text)
-    if role not in (None, Role.RESULT) or not (is_ocr or (count_words(text) and tokens[0].kind is not Kind.NUMBER)):
+    starts_like_unit = count_words(text) > 0 and tokens[0].kind is not Kind.NUMBER
+    # OCR reads "g/dl" as "9/41".
+    if role not in (None, Role.RESULT) or not (starts_like_unit or (is_ocr and not _LONG_NUMBER.search(text))):
         return False
     return _FRACTION.fullmatch(text) is not None or (is_ocr and repair_unit(text, None) is not None)
 
@@ -62,7 +65,7 @@ def _is_damaged_unit(token: Token, tokens: list[Token], is_ocr: bool) -> bool:
     """Tell whether `token` is one unknown word right after the value, which is `tokens[0]`, or after a range."""
     if token.kind is not Kind.TEXT or " " in token.text or not ("/" in token.text or is_ocr) or token.text[-1] == ":":
         return False
-    if _PLACEHOLDER.fullmatch(token.text):
+    if _PLACEHOLDER.fullmatch(token.text) or _LONG_NUMBER.search(token.text):
         return False
     return any(_is_right_after(token, other) for other in tokens if other is tokens[0] or other.kind in RANGE_KINDS)
 

@@ -4,7 +4,7 @@ import re
 
 from plainlab.analysis.extraction.parsing.layout.columns import Columns, Role
 from plainlab.analysis.extraction.parsing.layout.lines import Line, Token
-from plainlab.analysis.extraction.parsing.syntax.names import is_known_name
+from plainlab.analysis.extraction.parsing.syntax.names import is_known_name, is_qualitative_test
 from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind
 from plainlab.analysis.extraction.parsing.vocabulary import find_terms
 
@@ -33,9 +33,12 @@ def is_candidate(line: Line, index: int, columns: Columns) -> bool:
         return False
     role = columns.get_role(token.box)
     if token.kind is Kind.NUMBER:
-        return role in (Role.RESULT, None) or _has_unit(line, index)
+        return role in (Role.RESULT, None) or find_following_unit(line, index) is not None
     if token.kind is Kind.TEXT:
-        return role is Role.RESULT and token.start == 0 and token.cell is not line.cells[0]
+        if role is Role.RESULT and token.start == 0 and token.cell is not line.cells[0]:
+            return True
+        is_after_colon = index > 0 and line.tokens[index - 1].text.endswith(":")
+        return is_after_colon and role in (Role.RESULT, None) and is_qualitative_test(line.cells[0].text)
     if token.kind is Kind.FLAG:
         is_own_word = is_detached(line, index) or token.cell is line.cells[0]
         return role in (Role.RESULT, None) and index > 0 and is_own_word and bool(_PLUS_GRADE.fullmatch(token.text))
@@ -58,6 +61,14 @@ def is_detached(line: Line, index: int) -> bool:
         if not (previous.kind is Kind.FLAG or is_verdict or (is_misread_mark and token.cell is not line.cells[0])):
             return False
     return True
+
+
+def find_following_unit(line: Line, index: int) -> Token | None:
+    """Return the unit after the token at `index`, if only flags and brackets stand between them."""
+    for token in line.tokens[index + 1 :]:
+        if token.kind not in (Kind.FLAG, Kind.PUNCTUATION):
+            return token if token.kind is Kind.UNIT else None
+    return None
 
 
 def _is_inside_phrase(line: Line, index: int) -> bool:
@@ -104,7 +115,7 @@ def _score_candidate(line: Line, index: int, columns: Columns) -> int:
     score = _KIND_SCORES[token.kind]
     if columns.get_role(token.box) is Role.RESULT and token.kind is not Kind.TEXT:
         score += RESULT_COLUMN_BONUS
-    if _has_unit(line, index):
+    if find_following_unit(line, index):
         score += UNIT_BONUS
     if token.kind in RANGE_KINDS and _has_later_range(line, index):
         score += LATER_RANGE_BONUS
@@ -113,11 +124,6 @@ def _score_candidate(line: Line, index: int, columns: Columns) -> int:
     if index == 0:
         score -= NAMELESS_PENALTY
     return score
-
-
-def _has_unit(line: Line, index: int) -> bool:
-    following = (token for token in line.tokens[index + 1 :] if token.kind not in (Kind.FLAG, Kind.PUNCTUATION))
-    return next((token.kind is Kind.UNIT for token in following), False)
 
 
 def _has_later_range(line: Line, index: int) -> bool:

@@ -18,6 +18,7 @@ from plainlab.analysis.extraction.parsing.vocabulary import find_terms, match_wh
 MAX_HEADING_WORD_COUNT = 7
 MAX_CELLS_PER_HEADING = 3
 MIN_CELLS_PER_UNKNOWN_WORD = 2
+MIN_RUN_IN_HEADING_COUNT = 3
 MAX_WRAP_PITCH = 1.6
 MIN_DATED_COLUMN_COUNT = 2
 DATED_ROW_SEARCH_COUNT = 12
@@ -42,9 +43,13 @@ def read_header(lines: Sequence[Line], index: int, is_day_first: bool) -> Column
     if _has_results(line):
         return None
     dated_headings = _find_dated_headings(line, is_day_first)
-    headings = [heading for cell in line.cells for heading in _find_headings(cell)]
+    headings_by_cell = [_find_headings(cell) for cell in line.cells]
+    headings = [heading for cell_headings in headings_by_cell for heading in cell_headings]
     categories = {heading.category for heading in headings}
-    is_mostly_headings = MAX_CELLS_PER_HEADING * (len(headings) + len(dated_headings)) >= len(line.cells)
+    heading_cell_count = sum(map(bool, headings_by_cell)) + len(dated_headings)
+    # One cell such as "Test results" is a title.
+    is_title = heading_cell_count == 1 and len(categories) < MIN_RUN_IN_HEADING_COUNT
+    is_mostly_headings = MAX_CELLS_PER_HEADING * heading_cell_count >= len(line.cells) and not is_title
     if len(categories & _MAIN_CATEGORIES) >= 2 and is_mostly_headings:
         for neighbour in lines[max(0, index - 1) : index + 2]:
             if neighbour is not line and is_header_wrap(neighbour, line):

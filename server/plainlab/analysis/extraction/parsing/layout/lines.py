@@ -8,6 +8,7 @@ from itertools import groupby
 
 from plainlab.analysis.extraction.page import Box, Page, Word
 from plainlab.analysis.extraction.parsing.layout.cells import Cell, build_cell, merge_boxes
+from plainlab.analysis.extraction.parsing.layout.padding import join_split_expressions
 from plainlab.analysis.extraction.parsing.layout.words import clean_words, find_footnote_labels, strip_footnote_labels
 from plainlab.analysis.extraction.parsing.syntax.tokens import Kind, Span, scan_text
 
@@ -19,6 +20,7 @@ MAX_HEIGHT_RATIO = 2.8
 # A gap starts a new cell when it exceeds both limits; the second one keeps monospaced text together.
 MAX_SPACE_HEIGHTS = 0.8
 MAX_SPACE_CHARACTERS = 1.65
+MAX_PADDING_CHARACTERS = 6
 
 
 @dataclass(frozen=True, slots=True, eq=False, repr=False)
@@ -129,4 +131,4 @@ def _split_cells(words: list[Word]) -> tuple[Cell, ...]:
         if gap > max_space and gap > MAX_SPACE_HEIGHTS * min(previous.height, word.box.height):
             groups.append([])
         groups[-1].append(word)
-    return tuple(build_cell(group) for group in groups)
+    return join_split_expressions([build_cell(group) for group in groups], MAX_PADDING_CHARACTERS * character_width)

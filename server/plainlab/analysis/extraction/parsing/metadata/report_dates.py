@@ -49,8 +49,9 @@ def find_labelled_dates(lines: Sequence[Line]) -> list[LabelledDate]:
                 label = "other"
             elif label in (None, "generic"):
                 label = _read_caption(cell, lines[max(0, index - 3) : index + 2], line) or label
-            is_disputed = any(
-                word.is_disputed and word.text in line.text[printed.start : printed.end] for word in cell.words
+            # OCR makes dates of specks and initials, so one without a label needs a person's eye.
+            is_disputed = _is_disputed(cell, line.text[printed.start : printed.end]) or (
+                line.page.is_ocr and label is None
             )
             labelled_dates.append(LabelledDate(printed, label, line.page.index, is_disputed))
             label_start = printed.end
@@ -117,6 +118,10 @@ def _select_candidate(candidates: list[LabelledDate], order: DateOrder) -> tuple
     chosen = candidates[0]
     is_doubtful = chosen.is_disputed or (chosen.printed.is_ambiguous and not order.is_certain)
     return readings[0], ReportReviewReason.AMBIGUOUS_DATE if is_doubtful else None
+
+
+def _is_disputed(cell: Cell, date_text: str) -> bool:
+    return any(word.is_disputed and (word.text in date_text or date_text in word.text) for word in cell.words)
 
 
 def _find_cell(line: Line, offset: int) -> Cell:

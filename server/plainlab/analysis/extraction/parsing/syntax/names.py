@@ -7,11 +7,14 @@ from plainlab.analysis.extraction.parsing.syntax.conditions import parse_conditi
 from plainlab.analysis.extraction.parsing.syntax.text import LETTER, TEXT_CACHE_SIZE
 from plainlab.analysis.extraction.parsing.vocabulary import match_start, match_whole
 from plainlab.catalog.abbreviations import restore_abbreviations
+from plainlab.catalog.analytes import get_analyte
 from plainlab.catalog.matching import match_analyte
 from plainlab.enums import Specimen
 
 _ROW_NUMBER = re.compile(r"^\d{1,3}[.,)]\s+")
 _SERVICE_CODE = re.compile(r"^[A-ZА-Я]\d\d(?:\.\d{2,3}){2,3}\s*")
+# The number of the performing lab, printed after the name: "Ferritin 01".
+_SITE_CODE = re.compile(r"(?<=\S) [0O][\d!]$")
 _EDGE_MARKS = " :=*!•·>-–—‘'\"_~,;."
 _TRAILING_ABBREVIATION = re.compile(rf"{LETTER}\.$")
 
@@ -19,7 +22,7 @@ _TRAILING_ABBREVIATION = re.compile(rf"{LETTER}\.$")
 def clean_name(text: str) -> str:
     """Remove row numbers, service codes and the marks around a printed name."""
     name = _SERVICE_CODE.sub("", _ROW_NUMBER.sub("", text.lstrip(_EDGE_MARKS)))
-    name = name.rstrip(_EDGE_MARKS.replace(".", ""))
+    name = _SITE_CODE.sub("", name).rstrip(_EDGE_MARKS.replace(".", ""))
     return name if _TRAILING_ABBREVIATION.search(name) else name.rstrip(_EDGE_MARKS)
 
 
@@ -33,6 +36,11 @@ def find_analyte_code(text: str, is_ocr: bool = False) -> str | None:
     name = restore_abbreviations(clean_name(text)) if is_ocr else clean_name(text)
     match = match_analyte(name, "", None, is_ocr) or match_analyte(name, "", Specimen.URINE, is_ocr)
     return match.code if match else None
+
+
+def is_qualitative_test(text: str) -> bool:
+    analyte = get_analyte(find_analyte_code(text) or "")
+    return analyte is not None and not analyte.unit
 
 
 def is_generic_name(text: str) -> bool:

@@ -57,7 +57,7 @@ flags:
 qualitative:
   result: [nicht nachweisbar, nachweisbar, nicht nachgewiesen, nachgewiesen, nicht reaktiv, reaktiv, spur, spuren,
     vereinzelt*, wenig*, mässig, mäßig, reichlich, viele, massenhaft, keine, klar, trüb*, leicht, gelb, hellgelb,
-    dunkelgelb, unauffällig, o b, schwach, fraglich, n n]
+    dunkelgelb, unauffällig, o b, schwach, fraglich, n n, nicht]
   missing: [folgt, in arbeit, ausstehend, storniert, entfällt, kein material, siehe, s u, s bem, s text, nicht durchgeführt]
 labels:
   field: [patientin, vorname, alter, geschlecht, geb, geboren, geburtsdatum, datum, uhrzeit, telefon, seite, strasse,

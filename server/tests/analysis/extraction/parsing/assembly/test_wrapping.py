@@ -66,3 +66,15 @@ def test_card_is_read_without_its_gauge_labels():
 def test_unit_continues_on_the_next_line():
     text = "eGFR     88     mL/min/     >60\n                1.73m2"
     assert parse_row(text).unit == "mL/min/1.73m2"
+
+
+@pytest.mark.parametrize(
+    "lines",
+    [
+        ["Нитриты      не             отрицательно", "             обнаружено"],
+        ["             не", "½Нитриты                    отрицательно", "½            обнаружено"],
+        ["Антитела     не             отрицательно", "к ВИЧ        обнаружено"],
+    ],
+)
+def test_wrapped_negation_stays_with_its_result(lines):
+    assert parse_row("\n".join(["Тест         Результат      Норма", *lines])).text_value == "не обнаружено"

@@ -96,6 +96,7 @@ def test_results_listed_in_a_sentence_are_rows():
         "Cholesterol  <200     200-239    >240",
         "Ferritin              ng/mL      30-400",
         "Ferritin     pending",
+        "Fasting blood glucose 126 mg/dL",
         "Previous     131      mmol/L",
     ],
 )
@@ -164,3 +165,18 @@ def test_axis_of_a_histogram_gives_no_row():
 
 def test_duration_at_the_end_of_a_heading_gives_no_row():
     assert describe_rows(parse_text("Sodium 140 mmol/L [135-145]\nCreatinine clearance of 24 hrs")) == [SODIUM]
+
+
+def test_flag_before_the_unit_does_not_hide_a_second_result():
+    report = parse_text("LDL    2.91 H   mmol/L   < 2.59    112   mg/dL   < 100")
+    assert describe_rows(report) == ["LDL | 2.91 | mmol/L | ..2.59", "LDL | 112 | mg/dL | ..100"]
+
+
+def test_free_text_after_a_colon_is_the_result_of_a_worded_test():
+    report = parse_text("Sodium    140    mmol/L    135-145\nBlood group    : AB")
+    assert describe_rows(report) == [SODIUM, "Blood group | AB |  |"]
+
+
+def test_title_is_not_a_header():
+    report = parse_text("Northside      Test results\nClient         Anna Example\n\nSodium   140   mmol/L   135-145")
+    assert describe_rows(report) == [SODIUM]

@@ -44,3 +44,11 @@ def test_watermark_joins_no_row():
 def test_letter_among_ocr_digits_is_corrected_and_disputed():
     (word,) = build_lines(build_page("1O.5", is_ocr=True))[0].cells[0].words
     assert (word.text, word.is_disputed) == ("10.5", True)
+
+
+def test_padded_limit_and_interval_are_one_cell_each():
+    assert read_cells(build_page("CRP     <    0.5     0.0  -    5.0")) == [["CRP", "< 0.5", "0.0 - 5.0"]]
+
+
+def test_dash_between_a_value_and_its_range_stays_apart():
+    assert read_cells(build_page("Neutrophils   42.1   -   50  -  70")) == [["Neutrophils", "42.1", "-", "50 - 70"]]
