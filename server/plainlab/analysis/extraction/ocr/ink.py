@@ -25,13 +25,16 @@ MIN_RELATIVE_PAPER_LEVEL = 0.65
 MAX_FILL_BRIGHTNESS = 0.74
 MIN_FILL_COVERAGE = 0.55
 MIN_FILL_CONVEXITY = 0.9
+FILL_WINDOW = 41
+MIN_LIGHT_TEXT_CONTRAST = 25
+MIN_LIGHT_TEXT_SHARE = 0.003
 
 
 def normalize_polarity(gray: Raster) -> Raster:
     """Invert a dark-mode screenshot, where most details are lighter than their surroundings."""
     small, _ = reduce_raster(gray, POLARITY_PIXELS)
     details = small.astype(np.float32) - cv2.medianBlur(small, POLARITY_WINDOW)
-    return 255 - gray if np.sum(details * details * details) > 0 else gray
+    return 255 - gray if is_mostly_light(details) else gray
 
 
 def extract_ink(gray: Raster, glyph_height: float = GLYPH_HEIGHT) -> Raster:
@@ -98,12 +101,23 @@ def invert_region(gray: Raster, contour: Raster) -> None:
     pixels = gray[window]
     region = np.zeros_like(pixels)
     cv2.drawContours(region, [contour], 0, (255,), cv2.FILLED, offset=(-window[1].start, -window[0].start))
-    fill_level = np.median(pixels[region > 0])
-    dark_share = np.mean(pixels[region > 0] < fill_level * 0.6 - 15)
-    if dark_share > 0.04:
+    interior = cv2.erode(region, np.ones((3, 3), np.uint8), borderValue=(0,)) > 0
+    fill_level, paper_level = int(np.median(pixels[region > 0])), int(pixels.max())
+    if not has_light_text(pixels, region, fill_level):
         return
-    paper_level = float(pixels.max())
-    lightness = cv2.subtract(pixels, apply_opening(pixels, GLYPH_HEIGHT, GLYPH_HEIGHT)).astype(np.float32)
-    lightness *= cv2.erode(region, np.ones((3, 3), np.uint8), borderValue=(0,)) > 0
+    lightness = cv2.subtract(pixels, apply_opening(pixels, GLYPH_HEIGHT, GLYPH_HEIGHT)) * interior
     inverted = paper_level * (1 - np.clip(lightness / max(paper_level - fill_level, MIN_INK_LEVEL), 0, 1))
     np.copyto(pixels, inverted.astype(np.uint8), where=apply_dilation(region, 2 * margin, 2 * margin) > 0)
+
+
+def has_light_text(pixels: Raster, region: Raster, fill_level: int) -> bool:
+    """False for the edge of a shadow and for a grey band, which are dark too and hold dark text."""
+    core = cv2.erode(region, np.ones((7, 7), np.uint8), borderValue=(0,)) > 0
+    fill = cv2.medianBlur(np.where(core, pixels, fill_level).astype(np.uint8), FILL_WINDOW)
+    details = (pixels.astype(np.float32) - fill)[core]
+    return is_mostly_light(details) and bool(np.mean(details > MIN_LIGHT_TEXT_CONTRAST) >= MIN_LIGHT_TEXT_SHARE)
+
+
+def is_mostly_light(details: Raster) -> bool:
+    """`details` are differences from the local median. Cubing lets the strokes outweigh noise and keeps their sign."""
+    return bool(np.sum(details * details * details) > 0)

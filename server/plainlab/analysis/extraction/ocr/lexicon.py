@@ -28,7 +28,7 @@ def load_name_words() -> frozenset[str]:
 
 def is_known_text(text: str) -> bool:
     """True for a unit, or for words that all occur in the catalog's test names."""
-    if text == "%":
+    if text in ("%", "№"):
         return True
     if len(text) < MIN_KNOWN_LENGTH or not any(map(str.isalpha, text)):
         return False

@@ -1,5 +1,6 @@
 """Chooses the Tesseract model for a page, and tells whether the page is upside down."""
 
+import re
 from dataclasses import dataclass, replace
 from functools import cache
 
@@ -18,7 +19,14 @@ ROUND_SIZE = 3
 MAX_SCRIPT_DEFICIT = 18
 # Text that scores this well is upright, so the page is not tried upside down.
 UPRIGHT_SCORE = 75
-DISTINCTIVE_LETTERS = {"eng": "", "spa": "áíóúñ", "deu": "äöüß", "rus": "ыэ", "ukr": "іїє"}
+# Spellings of one language alone. `ukr` reads the Russian "ы" as "ьі", which is not Ukrainian.
+DISTINCTIVE_SPELLINGS = {
+    "eng": re.compile(r"(ty|ed|ing)\b"),
+    "spa": re.compile("[áíóúñ]"),
+    "deu": re.compile("[äöüß]"),
+    "rus": re.compile(r"[ыэ]|(ие|ия|ое|ая)\b"),
+    "ukr": re.compile("(?<!ь)[іїє]"),
+}
 DISTINCTIVE_WORD_BONUS = 1.5
 DISTINCTIVE_WORD_CONFIDENCE = 80
 
@@ -60,12 +68,12 @@ def choose_model(cells: list[Cell]) -> tuple[ModelChoice, float]:
 
 
 def score_tokens(tokens: list[Token], model: str) -> float:
-    """Return the mean confidence per letter, since any model reads digits, plus a bonus for distinctive letters."""
+    """Return the mean confidence per letter, since any model reads digits, plus a bonus for distinctive words."""
     letter_counts = [sum(map(str.isalpha, token.text)) for token in tokens]
     confidence_sum = sum(token.confidence * count for token, count in zip(tokens, letter_counts, strict=True))
-    letters = set(DISTINCTIVE_LETTERS[model])
     distinctive_count = sum(
-        token.confidence >= DISTINCTIVE_WORD_CONFIDENCE and not letters.isdisjoint(token.text.lower())
+        token.confidence >= DISTINCTIVE_WORD_CONFIDENCE
+        and bool(DISTINCTIVE_SPELLINGS[model].search(token.text.lower()))
         for token in tokens
     )
     return confidence_sum / (sum(letter_counts) + 1) + DISTINCTIVE_WORD_BONUS * distinctive_count

@@ -15,6 +15,7 @@ from plainlab.analysis.extraction.ocr.voting import Candidate, Verdict, align_re
 from plainlab.analysis.extraction.page import Box, Word
 
 SURE_WORD_CONFIDENCE = 75
+SURE_SHORT_WORD_CONFIDENCE = 88
 SURE_NUMBER_CONFIDENCE = 85
 MIN_WORD_LENGTH = 3
 # Abbreviations and units are this short, and the model's dictionary does not vouch for them.
@@ -64,7 +65,8 @@ def is_sure_word(token: Token) -> bool:
         or not text.strip("(),.:").isalpha()
         or (len(text) <= MAX_ABBREVIATION_LENGTH and not text[1:].islower())
     )
-    return token.confidence >= SURE_WORD_CONFIDENCE and not is_abbreviation
+    min_confidence = SURE_WORD_CONFIDENCE if len(text) > MAX_ABBREVIATION_LENGTH else SURE_SHORT_WORD_CONFIDENCE
+    return token.confidence >= min_confidence and not is_abbreviation
 
 
 def read_span(span: Cell, tokens: list[Token], model: str) -> list[Verdict]:

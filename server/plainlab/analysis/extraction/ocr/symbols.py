@@ -9,11 +9,13 @@ from plainlab.analysis.extraction.ocr.glyphs import SYMBOLS, Glyph
 from plainlab.analysis.extraction.ocr.tokens import Token
 
 MIN_SYMBOL_PROBABILITY = 0.85
+# A blurred "1" resembles an arrow, and taking it for one would drop a number's first digit.
+MIN_LEADING_ARROW_PROBABILITY = 0.98
 # After a number, a letter such as "t" is far less likely than the classifier assumes.
 MIN_TRAILING_SYMBOL_PROBABILITY = 0.25
 MAX_TRAILING_DIGIT_PROBABILITY = 0.1
 # In units of the text's height.
-MIN_SYMBOL_WIDTH = 0.25
+MIN_SYMBOL_WIDTH = 0.15
 
 
 def find_symbol(glyphs: list[Glyph], index: int, text_height: float) -> str | None:
@@ -22,6 +24,8 @@ def find_symbol(glyphs: list[Glyph], index: int, text_height: float) -> str | No
     is_trailing = 0 < index == len(glyphs) - 1 and glyphs[index - 1].label.isdigit()
     is_no_digit = sum(map(glyph.get_probability, digits)) <= MAX_TRAILING_DIGIT_PROBABILITY
     min_probability = MIN_TRAILING_SYMBOL_PROBABILITY if is_trailing and is_no_digit else MIN_SYMBOL_PROBABILITY
+    if symbol in "↑↓" and index < len(glyphs) - 1:
+        min_probability = MIN_LEADING_ARROW_PROBABILITY
     is_overlapped = any(
         other.left < (glyph.left + glyph.right) / 2 < other.right for other in glyphs if other is not glyph
     )

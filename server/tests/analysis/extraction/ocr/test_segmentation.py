@@ -38,6 +38,12 @@ def test_white_text_in_a_filled_cell_becomes_ink():
     assert compute_overlap(extract_ink(invert_filled_regions(filled))[cell], table[cell]) > 0.8
 
 
+def test_dark_text_on_a_grey_band_is_not_inverted():
+    banded = draw_table()
+    banded[70:118, 30:1170] = banded[70:118, 30:1170] * 0.3 + 90
+    assert np.array_equal(invert_filled_regions(banded), banded)
+
+
 def test_grid_is_erased():
     ruled = draw_table()
     for y in RULE_YS:
