@@ -31,6 +31,10 @@ class FileStore:
         finally:
             temporary_path.unlink(missing_ok=True)
 
+    def list_directories(self, directory_key: str) -> list[str]:
+        """Return the keys of the directories directly inside `directory_key`."""
+        return [f"{directory_key}/{path.name}" for path in (self._root_directory / directory_key).glob("*/")]
+
     def delete_directory(self, directory_key: str) -> None:
         path = self._root_directory / directory_key
         if path.exists():

@@ -9,7 +9,6 @@ from sqlalchemy.orm import Session, lazyload
 from plainlab.account.models import User
 from plainlab.auth.models import SignInCode
 from plainlab.profiles.models import Profile
-from plainlab.profiles.service import list_profiles
 from plainlab.reports.deletion import schedule_directory_deletion
 from plainlab.reports.models import Report
 from plainlab.resources import Resources
@@ -24,8 +23,10 @@ def delete_profile(session: Session, resources: Resources, profile: Profile) -> 
 
 def delete_all_data(session: Session, resources: Resources, user: User) -> None:
     """Delete every profile. Sessions, passkeys, the purchase and the counters of the free limits stay."""
-    for profile in list_profiles(session, user):
-        delete_profile(session, resources, profile)
+    # Not the user's whole directory: a deletion that is repeated after a crash would take later uploads with it.
+    for directory_key in resources.file_store.list_directories(str(user.id)):
+        schedule_directory_deletion(session, resources, directory_key)
+    session.execute(delete(Profile).where(Profile.user_id == user.id))
 
 
 def delete_account(session: Session, resources: Resources, user: User) -> None:

@@ -1,6 +1,7 @@
 """Deletes reports together with their files."""
 
 from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from plainlab.database import run_after_commit
@@ -15,7 +16,7 @@ def remove_report(session: Session, resources: Resources, report: Report) -> Non
 
 
 def schedule_directory_deletion(session: Session, resources: Resources, directory_key: str) -> None:
-    session.add(PendingFileDeletion(directory_key=directory_key))
+    session.execute(insert(PendingFileDeletion).values(directory_key=directory_key).on_conflict_do_nothing())
     run_after_commit(session, lambda: delete_pending_directories(resources))
 
 
