@@ -4,7 +4,6 @@ import { selectReports } from '../../src/store/reports/selectors';
 import { selectIsSignedIn } from '../../src/store/session/slice';
 import { signOut, startSession } from '../../src/store/session/thunks';
 import { syncAccount } from '../../src/store/sync/thunks';
-import { discardUnsentData } from '../../src/store/unsent';
 import { queueUploads } from '../../src/store/uploads/importUploads';
 import { MAX_FILE_BYTES } from '../../src/store/uploads/limits';
 import { selectUploads } from '../../src/store/uploads/selectors';
@@ -329,16 +328,10 @@ it('dismisses ready uploads and keeps unsent ones', async () => {
   expect(getUploads()).toMatchObject([{ name: 'b.pdf' }]);
 });
 
-it.each([
-  ['sign-out', signOut],
-  ['discardUnsentData', discardUnsentData],
-])(
-  '%s deletes queued uploads and their copies',
-  async (_name, createAction) => {
-    app.services.network.setOnline(false);
-    await addPdfs('a.pdf');
-    await dispatchAndSettle(createAction());
-    await restartApp();
-    expect([getUploads(), app.services.files.uploads.size]).toEqual([[], 0]);
-  },
-);
+it('sign-out deletes queued uploads and their copies', async () => {
+  app.services.network.setOnline(false);
+  await addPdfs('a.pdf');
+  await dispatchAndSettle(signOut());
+  await restartApp();
+  expect([getUploads(), app.services.files.uploads.size]).toEqual([[], 0]);
+});

@@ -16,6 +16,21 @@ export function toApiError({ response }) {
   return { ...body, status: response.status };
 }
 
+const ERROR_CODES_BY_STATUS = {
+  401: 'session_expired',
+  404: 'not_found',
+  422: 'file_unreadable',
+};
+
+/** Converts an error of `files.download`, which has a status but no body. */
+export function toDownloadError({ status }) {
+  return {
+    code: status
+      ? (ERROR_CODES_BY_STATUS[status] ?? 'service_unavailable')
+      : NETWORK_ERROR_CODE,
+  };
+}
+
 // 401 is among them because a queued request is sent again after the next sign-in.
 const TRANSIENT_STATUSES = [null, 401, 408, 429, 502, 503, 504];
 

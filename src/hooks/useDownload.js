@@ -1,24 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { NETWORK_ERROR_CODE } from '../api/errors';
+import { toDownloadError } from '../api/errors';
 import { createAuthHeaders } from '../api/httpClient';
 import { useServices } from '../context/ServicesContext';
 import { selectIsOnline } from '../store/device';
 import { selectToken } from '../store/session/slice';
-
-const ERROR_CODES_BY_STATUS = {
-  401: 'session_expired',
-  404: 'not_found',
-  422: 'file_unreadable',
-};
-
-function toDownloadError({ status }) {
-  return {
-    code: status
-      ? (ERROR_CODES_BY_STATUS[status] ?? 'service_unavailable')
-      : NETWORK_ERROR_CODE,
-  };
-}
 
 /**
  * Downloads an API `path` into the cache under `fileName`, and again after a reconnect.

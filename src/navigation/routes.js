@@ -19,13 +19,17 @@ import EpisodeScreen from '../screens/Illness/EpisodeScreen';
 import IllnessEntryScreen from '../screens/Illness/IllnessEntryScreen';
 import IllnessScreen from '../screens/Illness/IllnessScreen';
 import OriginalScreen from '../screens/Original/OriginalScreen';
+import PasskeysScreen from '../screens/Passkeys/PasskeysScreen';
 import AddProfileScreen from '../screens/Profiles/AddProfileScreen';
+import EditProfileScreen from '../screens/Profiles/EditProfileScreen';
 import ProfileSetupScreen from '../screens/Profiles/ProfileSetupScreen';
 import ReportDetailScreen from '../screens/Reports/ReportDetailScreen';
 import ReportListScreen from '../screens/Reports/ReportListScreen';
 import ReviewScreen from '../screens/Review/ReviewScreen';
 import DisclaimerScreen from '../screens/Settings/DisclaimerScreen';
+import ExportScreen from '../screens/Settings/ExportScreen';
 import MoreScreen from '../screens/Settings/MoreScreen';
+import PrivacyScreen from '../screens/Settings/PrivacyScreen';
 import TrackerEntryScreen from '../screens/Trackers/TrackerEntryScreen';
 import TrackerScreen from '../screens/Trackers/TrackerScreen';
 import ValueDetailScreen from '../screens/Trends/ValueDetailScreen';
@@ -73,7 +77,11 @@ export const DETAIL_SCREENS = {
   Camera: CameraScreen,
   GroupPages: GroupPagesScreen,
   Disclaimer: DisclaimerScreen,
+  EditProfile: EditProfileScreen,
+  Export: ExportScreen,
   Original: OriginalScreen,
+  Passkeys: PasskeysScreen,
+  Privacy: PrivacyScreen,
   ReportDetail: ReportDetailScreen,
   Review: ReviewScreen,
   ValueDetail: ValueDetailScreen,

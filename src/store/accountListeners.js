@@ -42,7 +42,10 @@ export function addAccountListeners(startListening) {
   });
 
   startListening({
-    matcher: api.endpoints.deleteAccount.matchFulfilled,
+    matcher: isAnyOf(
+      api.endpoints.deleteAccount.matchFulfilled,
+      api.endpoints.revokeSessions.matchFulfilled,
+    ),
     effect: (_action, { dispatch }) => dispatch(clearSession()),
   });
 }

@@ -4,6 +4,7 @@ import { accountSlice } from './account';
 import { billingSlice } from './billing/slice';
 import { deviceSlice } from './device';
 import { outboxSlice } from './outbox/slice';
+import { passkeyOfferSlice } from './passkeys';
 import { preferencesSlice } from './preferences';
 import { recordsSlice } from './records';
 import {
@@ -20,6 +21,7 @@ const combinedReducer = combineSlices(
   billingSlice,
   deviceSlice,
   outboxSlice,
+  passkeyOfferSlice,
   preferencesSlice,
   recordsSlice,
   sessionSlice,

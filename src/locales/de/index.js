@@ -8,6 +8,8 @@ export { default as errors } from './errors.json';
 export { default as home } from './home.json';
 export { default as illness } from './illness.json';
 export { default as offline } from './offline.json';
+export { default as passkeys } from './passkeys.json';
+export { default as privacy } from './privacy.json';
 export { default as profiles } from './profiles.json';
 export { default as reminders } from './reminders.json';
 export { default as reports } from './reports.json';

@@ -19,6 +19,7 @@ import { useSession } from '../../context/SessionContext';
 import { useTheme } from '../../context/ThemeContext';
 import { LANGUAGE_NAMES } from '../../locales/languages';
 import EmailForm from './EmailForm';
+import PasskeyButton from './PasskeyButton';
 import WelcomeHero from './WelcomeHero';
 
 export default function WelcomeScreen() {
@@ -58,6 +59,7 @@ export default function WelcomeScreen() {
             <View style={tw`w-full max-w-lg gap-3 self-center`}>
               {hasExpired && <Notice message={t('errors:session_expired')} />}
               <EmailForm />
+              <PasskeyButton />
               <Text
                 variant="caption"
                 color="muted"

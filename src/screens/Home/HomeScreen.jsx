@@ -4,6 +4,7 @@ import SyncGate from '../../components/SyncGate';
 import TabScreen from '../../components/TabScreen';
 import UnsentUploadsNotice from '../Upload/UnsentUploadsNotice';
 import { selectHistoryReports } from '../../store/trends/selectors';
+import PasskeyOfferCard from '../Passkeys/PasskeyOfferCard';
 import ReminderList from '../Reminders/ReminderList';
 import FirstReportCard from './FirstReportCard';
 import HistoryOverview from './HistoryOverview';
@@ -16,6 +17,7 @@ export default function HomeScreen() {
   return (
     <TabScreen title={t('tabs.home')}>
       <UnsentUploadsNotice />
+      <PasskeyOfferCard />
       <SyncGate>
         {latestReport ? (
           <HistoryOverview latestReport={latestReport} />

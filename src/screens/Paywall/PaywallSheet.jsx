@@ -11,12 +11,14 @@ import Offer from './Offer';
 export default function PaywallSheet() {
   const { t } = useTranslation('billing');
   const dispatch = useDispatch();
-  const { isPaywallOpen, paywallReason } = useSelector(selectBilling);
+  const { isPaywallOpen, paywallOpenCount, paywallReason } =
+    useSelector(selectBilling);
   const isLifetime = useSelector(selectIsLifetime);
   const close = () => dispatch(paywallClosed());
 
+  // iOS drops a modal that opens while a picker is shown; with a new key the next request presents it again.
   return (
-    <Sheet isVisible={isPaywallOpen} onClose={close}>
+    <Sheet key={paywallOpenCount} isVisible={isPaywallOpen} onClose={close}>
       {isLifetime ? (
         <EmptyState
           icon={CircleCheck}

@@ -7,14 +7,15 @@ import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import { useSession } from '../../context/SessionContext';
 import { useTheme } from '../../context/ThemeContext';
+import DeleteAccountLink from './DeleteAccountLink';
 import ProfileFields from './ProfileFields';
-import { useNewProfileForm } from './useNewProfileForm';
+import { useProfileForm } from './useProfileForm';
 
 export default function ProfileSetupScreen() {
   const { tw } = useTheme();
   const { t } = useTranslation('profiles');
   const { signOut } = useSession();
-  const { control, submit, error, isLoading } = useNewProfileForm();
+  const { control, submit, error, isLoading } = useProfileForm();
 
   return (
     <Screen
@@ -45,6 +46,7 @@ export default function ProfileSetupScreen() {
         {t('setup.message')}
       </Text>
       <ProfileFields control={control} />
+      <DeleteAccountLink />
     </Screen>
   );
 }

@@ -1,34 +1,18 @@
-import { useTranslation } from 'react-i18next';
 import { useDeleteReportMutation } from '../../api/generated/endpoints';
-import ConfirmSheet from '../../components/ConfirmSheet';
-import { useToast } from '../../context/ToastContext';
+import CommandSheet from '../../components/CommandSheet';
 
 /** Confirms and deletes the report `reportId`; hidden while that is null. */
 export default function DeleteReportSheet({ reportId, onClose, onDeleted }) {
-  const { t } = useTranslation('reports');
-  const showToast = useToast();
-  const [deleteReport, { error, isLoading, reset }] = useDeleteReportMutation();
-
-  const confirm = async () => {
-    const result = await deleteReport({ reportId });
-    if (!result.error) {
-      onClose();
-      showToast(t('delete.done'));
-      onDeleted?.();
-    }
-  };
+  const deletion = useDeleteReportMutation();
 
   return (
-    <ConfirmSheet
+    <CommandSheet
       isVisible={reportId !== null}
-      title={t('delete.title')}
-      message={t('delete.message')}
-      confirmLabel={t('delete.action')}
-      isLoading={isLoading}
-      error={error}
-      onConfirm={confirm}
+      textKey="reports:delete"
+      mutation={deletion}
+      args={{ reportId }}
       onClose={onClose}
-      onHidden={reset}
+      onDone={onDeleted}
     />
   );
 }

@@ -1,14 +1,13 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import ConfirmSheet from '../../components/ConfirmSheet';
 import ListRow from '../../components/ListRow';
-import Notice from '../../components/Notice';
 import { useSession } from '../../context/SessionContext';
 import { selectUser } from '../../store/account';
 import { selectUnsentCount } from '../../store/unsent';
+import UnsentDataWarning from './UnsentDataWarning';
 
 export default function SignOutRow() {
   const { t } = useTranslation('settings');
@@ -35,15 +34,7 @@ export default function SignOutRow() {
         onConfirm={signOut}
         onClose={() => setIsConfirming(false)}
       >
-        {unsentCount > 0 && (
-          <Notice
-            accessible
-            role="alert"
-            tone="outside"
-            icon={CircleAlert}
-            message={t('offline:signOutWarning', { count: unsentCount })}
-          />
-        )}
+        <UnsentDataWarning />
       </ConfirmSheet>
     </>
   );

@@ -4,7 +4,7 @@ import { isResumed } from '../device';
 import { selectAccountReports } from '../reports/selectors';
 import { selectIsSignedIn, sessionStarted } from '../session/slice';
 import { selectUploads } from '../uploads/selectors';
-import { paywallOpened } from './slice';
+import { paywallOpened, selectBilling } from './slice';
 import { resumePurchase } from './thunks';
 
 /** The batches from this device in which the free limit has stopped a report. */
@@ -29,7 +29,11 @@ function hasNewlyStoppedBatch(_action, state, previousState) {
 export function addBillingListeners(startListening) {
   startListening({
     predicate: hasNewlyStoppedBatch,
-    effect: (_action, { dispatch }) => dispatch(paywallOpened('reports')),
+    effect: (_action, { dispatch, getState }) => {
+      if (!selectBilling(getState()).isPaywallOpen) {
+        dispatch(paywallOpened('reports'));
+      }
+    },
   });
 
   startListening({

@@ -13,6 +13,7 @@ export const billingSlice = createSlice({
   name: 'billing',
   initialState: {
     isPaywallOpen: false,
+    paywallOpenCount: 0,
     paywallReason: 'upgrade',
     status: 'idle',
     errorCode: null,
@@ -21,6 +22,7 @@ export const billingSlice = createSlice({
     /** The payload is the limit that was reached, 'reports' or 'messages', or else 'upgrade'. */
     paywallOpened(state, { payload: reason }) {
       state.isPaywallOpen = true;
+      state.paywallOpenCount += 1;
       state.paywallReason = reason;
       if (RESOLVED_STATUSES.includes(state.status)) {
         state.status = 'idle';
