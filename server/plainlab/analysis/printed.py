@@ -32,6 +32,7 @@ class ReportReviewReason(StrEnum):
     UNREAD_LINES = auto()
     MISSING_DATE = auto()
     AMBIGUOUS_DATE = auto()
+    IMPOSSIBLE_DATE = auto()
     SEVERAL_DATES = auto()
     SEX_MISMATCH = auto()
     BIRTH_DATE_MISMATCH = auto()

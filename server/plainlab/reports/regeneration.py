@@ -55,7 +55,9 @@ def update_patient_mismatches(profile: Profile, reports: Iterable[Report]) -> No
     for report in reports:
         if report.status == ReportStatus.NEEDS_REVIEW:
             other_reasons = [reason for reason in report.review_reasons if reason not in PATIENT_MISMATCH_REASONS]
-            mismatches = list_patient_mismatches(report.printed_sex, report.printed_birth_date, profile.get_patient())
+            mismatches = list_patient_mismatches(
+                report.lab_date, report.printed_sex, report.printed_birth_date, profile.get_patient()
+            )
             report.review_reasons = (*other_reasons, *mismatches)
 
 

@@ -1,4 +1,5 @@
 from dataclasses import replace
+from datetime import date
 from decimal import Decimal
 
 import pytest
@@ -195,3 +196,10 @@ def test_setting_the_date_clears_the_missing_date(account):
     report = account.add_printed_report(UNDATED_REPORT)
 
     assert account.patch(f"/reports/{report['id']}", json={"labDate": "2025-03-01"}).json()["reviewReasons"] == []
+
+
+def test_moving_to_an_older_profile_clears_the_impossible_date(account):
+    report = account.add_printed_report(replace(FIXED_REPORT, lab_date=date(1985, 1, 20)))
+    parent_id = account.create_profile(birthDate="1960-02-01")
+
+    assert account.patch(f"/reports/{report['id']}", json={"profileId": parent_id}).json()["reviewReasons"] == []

@@ -1,5 +1,6 @@
 import time
 from dataclasses import replace
+from datetime import date
 
 import pytest
 
@@ -84,3 +85,10 @@ def test_report_deleted_during_analysis_leaves_nothing(account, resources):
     run_worker(resources, InterruptedAnalyzer(lambda: account.delete(f"/reports/{report_id}")))
 
     assert (account.sync()["changed"]["reports"], list_stored_files(resources)) == ([], [])
+
+
+@pytest.mark.parametrize("lab_date", [date(2099, 1, 20), date(1985, 1, 20)], ids=["future", "before birth"])
+def test_report_with_an_impossible_date_needs_review(account, lab_date):
+    report = account.add_printed_report(replace(FIXED_REPORT, lab_date=lab_date))
+
+    assert (report["status"], report["reviewReasons"]) == ("needs_review", ["impossible_date"])

@@ -6,7 +6,12 @@ import FormDateField from '../../components/form/FormDateField';
 import FormTextField from '../../components/form/FormTextField';
 import { useTheme } from '../../context/ThemeContext';
 
-const DATE_REASONS = ['missing_date', 'ambiguous_date', 'several_dates'];
+const DATE_REASONS = [
+  'missing_date',
+  'ambiguous_date',
+  'impossible_date',
+  'several_dates',
+];
 
 export const findDateReason = report =>
   report?.reviewReasons.find(reason => DATE_REASONS.includes(reason));
