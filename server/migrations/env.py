@@ -7,7 +7,7 @@ from alembic import context
 from alembic.autogenerate.api import AutogenContext
 from sqlalchemy import Enum
 
-from plainlab.database import TypedJson, create_database_engine
+from plainlab.database import ExactNumeric, TypedJson, create_database_engine
 from plainlab.models import metadata
 
 
@@ -16,6 +16,8 @@ def render_item(kind: str, item: object, autogen_context: AutogenContext) -> str
     if kind == "type" and isinstance(item, TypedJson):
         autogen_context.imports.add("from sqlalchemy.dialects import postgresql")
         return "postgresql.JSONB()"
+    if kind == "type" and isinstance(item, ExactNumeric):
+        return "sa.Numeric()"
     if kind == "type" and isinstance(item, Enum):
         return f"sa.String({item.length})"
     return False

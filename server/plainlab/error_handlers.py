@@ -11,6 +11,7 @@ from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
 
 from plainlab.errors import ApiError, ApiErrorCode, ErrorResponse
+from plainlab.file_store import MissingFileError
 
 logger = logging.getLogger(__name__)
 
@@ -40,6 +41,12 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_http_exception(request: Request, error: HTTPException) -> JSONResponse:
         code = CODES_BY_HTTP_STATUS.get(error.status_code, ApiErrorCode.INVALID_REQUEST)
         return render_error(error.status_code, ErrorResponse(code=code, message=error.detail))
+
+    @app.exception_handler(MissingFileError)
+    async def handle_missing_file(request: Request, error: MissingFileError) -> JSONResponse:
+        logger.error("stored file is missing", exc_info=error)
+        response = ErrorResponse(code=ApiErrorCode.FILE_UNREADABLE, message="the stored file is missing")
+        return render_error(HTTPStatus.UNPROCESSABLE_ENTITY, response)
 
     @app.exception_handler(OperationalError)
     @app.exception_handler(RedisError)

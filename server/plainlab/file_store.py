@@ -7,6 +7,10 @@ from uuid import uuid4
 from cryptography.fernet import Fernet, MultiFernet
 
 
+class MissingFileError(Exception):
+    """The file's report was deleted meanwhile, or a restored backup does not hold the file."""
+
+
 class FileStore:
     """Encrypted files in a directory. A key is a relative path that the server builds from its own ids."""
 
@@ -15,7 +19,10 @@ class FileStore:
         self._cipher = MultiFernet([Fernet(key) for key in encryption_keys])
 
     def read(self, key: str) -> bytes:
-        return self._cipher.decrypt((self._root_directory / key).read_bytes())
+        try:
+            return self._cipher.decrypt((self._root_directory / key).read_bytes())
+        except FileNotFoundError as error:
+            raise MissingFileError(key) from error
 
     def write(self, key: str, data: bytes) -> None:
         """Store `data` durably and atomically: after a failure the key keeps its previous content."""

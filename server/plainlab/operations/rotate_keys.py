@@ -1,8 +1,11 @@
 """Encrypts every stored file with the first of FILE_ENCRYPTION_KEYS: `python -m plainlab.operations.rotate_keys`."""
 
+from contextlib import suppress
+
 from sqlalchemy import select
 
 from plainlab.account.locking import lock_account
+from plainlab.file_store import MissingFileError
 from plainlab.profiles.models import Profile
 from plainlab.reports.models import Report
 from plainlab.resources import Resources
@@ -21,8 +24,9 @@ def rotate_file_keys(resources: Resources) -> int:
             lock_account(session, user_id)
             report = session.get(Report, report_id)
             for key in report.list_file_keys() if report else []:
-                resources.file_store.write(key, resources.file_store.read(key))
-                file_count += 1
+                with suppress(MissingFileError):
+                    resources.file_store.write(key, resources.file_store.read(key))
+                    file_count += 1
     return file_count
 
 

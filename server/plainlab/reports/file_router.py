@@ -63,5 +63,5 @@ def unlock_report(
     body: PasswordInput, session: DatabaseSession, resources: AppResources, report: OwnedReport
 ) -> ReportResponse:
     """Unlock a password-protected PDF and analyse it."""
-    service.unlock_report(session, resources, report, body.password.get_secret_value())
+    service.unlock_report(session, resources, report, body.password)
     return ReportResponse.model_validate(report)

@@ -5,7 +5,7 @@ from typing import Annotated, Self
 from uuid import UUID
 
 from fastapi import UploadFile
-from pydantic import AfterValidator, ConfigDict, Field, SecretStr, model_validator
+from pydantic import AfterValidator, ConfigDict, Field, model_validator
 
 from plainlab.analysis.limits import MAX_FILE_BYTES, MAX_PAGE_COUNT
 from plainlab.enums import Comparator, CyclePhase
@@ -89,4 +89,4 @@ class ReportUpdate(RequestSchema):
 class PasswordInput(RequestSchema):
     model_config = ConfigDict(str_strip_whitespace=False)
 
-    password: SecretStr = Field(min_length=1, max_length=256)
+    password: str = Field(min_length=1, max_length=256, repr=False)

@@ -35,9 +35,9 @@ class DuplicateReportError(ApiError):
 def accept_upload(session: Session, resources: Resources, profile: Profile, upload: ReportUpload) -> Report:
     contents = read_upload(upload)
     file_hash = compute_report_hash(upload.file_hashes)
+    if resent_report := find_resent_report(session, profile.user_id, upload.upload_id, file_hash):
+        return resent_report
     if existing_report := find_report_by_hash(session, profile, file_hash):
-        if existing_report.upload_id == upload.upload_id:
-            return existing_report
         raise DuplicateReportError(existing_report.id)
 
     report = Report(
@@ -70,6 +70,12 @@ def read_upload(upload: ReportUpload) -> list[bytes]:
 def compute_report_hash(file_hashes: Sequence[str]) -> str:
     """The same pages in another order are the same report."""
     return hashlib.sha256("".join(sorted(file_hashes)).encode()).hexdigest()
+
+
+def find_resent_report(session: Session, user_id: UUID, upload_id: str, file_hash: str) -> Report | None:
+    """Search every profile, because the report may have been moved since the response was lost."""
+    is_same_upload = (Report.upload_id == upload_id) & (Report.file_hash == file_hash)
+    return session.scalar(select(Report).join(Profile).where(Profile.user_id == user_id, is_same_upload))
 
 
 def find_report_by_hash(session: Session, profile: Profile, file_hash: str) -> Report | None:

@@ -33,7 +33,7 @@ async def serve_events(websocket: WebSocket, resources: Resources) -> None:
         token = await receive_token(websocket)
         async with anyio.create_task_group() as task_group:
             task_group.start_soon(forward_events, websocket, resources, token)
-            async for _message in websocket.iter_text():
+            while (await websocket.receive())["type"] != "websocket.disconnect":
                 pass
             task_group.cancel_scope.cancel()
     except* WebSocketDisconnect:
@@ -47,7 +47,10 @@ async def serve_events(websocket: WebSocket, resources: Resources) -> None:
 
 async def receive_token(websocket: WebSocket) -> str:
     with anyio.fail_after(AUTHENTICATION_TIMEOUT_SECONDS):
-        return SocketCredentials.model_validate_json(await websocket.receive_text()).token
+        message = await websocket.receive()
+    if message["type"] == "websocket.disconnect":
+        raise WebSocketDisconnect
+    return SocketCredentials.model_validate_json(message.get("text") or "").token
 
 
 async def forward_events(websocket: WebSocket, resources: Resources, token: str) -> None:

@@ -1,3 +1,5 @@
+import shutil
+
 from cryptography.fernet import Fernet
 
 from plainlab.file_store import FileStore
@@ -14,3 +16,11 @@ def test_rotated_file_opens_without_the_old_key(account, resources, settings, mo
 
     monkeypatch.setattr(resources, "file_store", FileStore(settings.file_directory, [new_key]))
     assert account.get(f"/reports/{report_id}/file").content == b"original"
+
+
+def test_rotation_continues_past_a_missing_file(account, settings):
+    account.upload()
+    shutil.rmtree(settings.file_directory)
+    account.upload()
+
+    assert rotate_file_keys(account.resources) == 1

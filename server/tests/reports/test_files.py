@@ -1,3 +1,5 @@
+import shutil
+
 import pytest
 
 from dev.sample_reports import SampleReport, render_photos
@@ -62,3 +64,20 @@ def test_original_pdf_is_not_compressed_again(account):
     report = account.add_pdf(ROWS)
 
     assert "content-encoding" not in account.get(f"/reports/{report['id']}/file").headers
+
+
+def test_file_that_is_missing_from_the_volume_is_unreadable(account, settings):
+    report = account.add_printed_report()
+    shutil.rmtree(settings.file_directory)
+
+    assert account.get(f"/reports/{report['id']}/file").json()["code"] == "file_unreadable"
+
+
+def test_password_with_a_lone_surrogate_is_refused(account, locked_report):
+    response = account.client.post(
+        f"/reports/{locked_report['id']}/unlock",
+        content=r'{"password": "\ud800"}',
+        headers={"Authorization": f"Bearer {account.token}", "Content-Type": "application/json"},
+    )
+
+    assert response.json()["fields"] == ["password"]

@@ -1,5 +1,6 @@
 import errno
 
+from dev.fake_analyzer import FakeLabAnalyzer
 from plainlab.analysis.limits import MAX_FILE_BYTES, MAX_PAGE_COUNT
 from tests.support.files import list_stored_files
 
@@ -70,3 +71,10 @@ def test_full_file_volume_refuses_the_upload_and_stores_nothing(account, resourc
 
     assert account.upload(PDF).json()["code"] == "storage_unavailable"
     assert (account.sync()["changed"]["reports"], list_stored_files(resources)) == ([], [])
+
+
+def test_resent_upload_finds_its_report_in_the_profile_that_it_was_moved_to(account):
+    report = account.add_files(PDF, analyzer=FakeLabAnalyzer(), uploadId="upload-1")
+    account.patch(f"/reports/{report['id']}", json={"profileId": account.create_profile(label="Mama")})
+
+    assert account.upload(PDF, uploadId="upload-1").json()["id"] == report["id"]

@@ -38,3 +38,10 @@ def test_revoking_the_session_closes_the_socket(account):
         account.delete("/auth/session")
 
         assert websocket.receive()["code"] == UNAUTHORIZED_CLOSE_CODE
+
+
+def test_binary_first_frame_closes_the_socket(client):
+    with client.websocket_connect("/events") as websocket:
+        websocket.send_bytes(b"\x00")
+
+        assert websocket.receive()["code"] == UNAUTHORIZED_CLOSE_CODE
