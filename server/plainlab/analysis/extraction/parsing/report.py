@@ -6,7 +6,7 @@ from plainlab.analysis.extraction.page import Page
 from plainlab.analysis.extraction.parsing.assembly.row_set import drop_repeated_rows, resolve_comparator_flags
 from plainlab.analysis.extraction.parsing.assembly.rows import build_rows
 from plainlab.analysis.extraction.parsing.assembly.style import detect_style
-from plainlab.analysis.extraction.parsing.detection.blocks import find_blocks
+from plainlab.analysis.extraction.parsing.detection.search import find_blocks
 from plainlab.analysis.extraction.parsing.detection.tables import split_tables
 from plainlab.analysis.extraction.parsing.layout.enumerations import split_enumerations
 from plainlab.analysis.extraction.parsing.layout.lines import build_lines

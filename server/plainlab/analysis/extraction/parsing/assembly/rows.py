@@ -1,9 +1,7 @@
 """Builds a PrintedRow from a result and the lines around it."""
 
-import re
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
-from decimal import Decimal
 
 from plainlab.analysis.extraction.page import Box, Page
 from plainlab.analysis.extraction.parsing.assembly.identity import (
@@ -12,7 +10,14 @@ from plainlab.analysis.extraction.parsing.assembly.identity import (
     separate_unit,
 )
 from plainlab.analysis.extraction.parsing.assembly.ocr_units import restore_unit
-from plainlab.analysis.extraction.parsing.assembly.quantities import read_ranges, read_value
+from plainlab.analysis.extraction.parsing.assembly.printed_values import (
+    add_value,
+    is_strip_result,
+    read_expectation,
+    read_text_value,
+    resolve_leading_minus,
+)
+from plainlab.analysis.extraction.parsing.assembly.quantities import read_ranges
 from plainlab.analysis.extraction.parsing.assembly.references import Reference, collect_reference
 from plainlab.analysis.extraction.parsing.assembly.sections import Section, advance_section
 from plainlab.analysis.extraction.parsing.assembly.style import ReportStyle
@@ -26,19 +31,11 @@ from plainlab.analysis.extraction.parsing.assembly.wrapping import (
 from plainlab.analysis.extraction.parsing.detection.blocks import Block
 from plainlab.analysis.extraction.parsing.detection.results import Result
 from plainlab.analysis.extraction.parsing.layout.cells import Cell, merge_boxes
-from plainlab.analysis.extraction.parsing.syntax.bounds import find_bounds
 from plainlab.analysis.extraction.parsing.syntax.lab_flags import read_lab_flag
-from plainlab.analysis.extraction.parsing.syntax.text import fold_text, has_digit
-from plainlab.analysis.extraction.parsing.syntax.tokens import Kind
-from plainlab.analysis.extraction.parsing.vocabulary import find_category, match_whole
-from plainlab.analysis.printed import LabFlag, PrintedRange, PrintedRow, SourceRegion
+from plainlab.analysis.printed import PrintedRow, SourceRegion
 from plainlab.catalog.abbreviations import restore_abbreviations
 from plainlab.catalog.unit_guessing import UnitGuess
 from plainlab.enums import Specimen
-
-_RANGE_LABEL = re.compile(r"^\D*:")
-_DIGIT_LOOKALIKES = str.maketrans("oOоОlIi", "0000111")
-_GRADE = re.compile(r"[1-4] ?\+")
 
 
 @dataclass(frozen=True, slots=True, repr=False)
@@ -87,16 +84,16 @@ def _build_row(
     result: Result, name_parts: list[Cell], reference: Reference, section: Section, style: ReportStyle
 ) -> ParsedRow:
     is_ocr = result.line.page.is_ocr
-    text_value = _read_text_value(result, reference)
+    text_value = read_text_value(result, reference)
     unit_text = result.unit.text if result.unit else next((r.unit for r in reference.ranges if r.unit), "")
     name, unit_text = separate_unit(join_name(name_parts), unit_text)
-    name = restore_abbreviations(name) if is_ocr else name
     unit = UnitGuess(unit_text, is_certain=True)
-    if is_ocr and (unit_text or text_value is None):
+    if is_ocr:
+        name = restore_abbreviations(name)
         unit = restore_unit(name, unit_text, section.specimen, result, reference, style)
-    row = identify_test(name, unit.text, section.specimen, _is_strip_result(result, text_value), is_ocr)
+    row = identify_test(name, unit.text, section.specimen, is_strip_result(result, text_value), is_ocr)
     if text_value is None:
-        row = _add_value(row, result, reference, style.decimal_separator)
+        row = add_value(row, result, reference, style.decimal_separator)
         # With OCR, an impossible number is more probably misread, and validation must see it.
         row = row if is_ocr else prefer_plausible_specimen(row, reference)
     # A range's unit that OCR read the same way as the row's has the same repair.
@@ -106,60 +103,10 @@ def _build_row(
     row = replace(
         row,
         text_value=text_value,
-        ranges=tuple(ranges) or _read_expectation(reference, is_text=text_value is not None),
+        ranges=tuple(ranges) or read_expectation(reference, is_text=text_value is not None),
         ref_text="\n".join(reference.lines) or None,
         lab_flag=read_lab_flag([mark for mark in result.flags if mark not in (text_value or "")], is_ocr),
         panel=section.panel,
         source=build_region(result.line.page, box, result.value.box),
     )
-    return ParsedRow(_resolve_leading_minus(row), result, tuple(name_parts), reference, unit.is_certain)
-
-
-def _read_text_value(result: Result, reference: Reference) -> str | None:
-    if result.kind is Kind.LIMIT or _read_misread_digits(result):
-        return None
-    if result.kind is not Kind.NUMBER:
-        return result.value.text
-    # "2+" is a grade, unless a numeric range shows that the plus marks a high number.
-    grade = _GRADE.fullmatch(result.value.text + "".join(result.flags[:1]))
-    is_count = bool(reference.ranges) and result.unit is not None
-    return grade.group() if grade and not is_count else None
-
-
-def _read_misread_digits(result: Result) -> str | None:
-    """Return "0" for an "o" and "1" for an "l" that OCR read in the result column."""
-    digits = result.value.text.translate(_DIGIT_LOOKALIKES)
-    return digits if result.line.page.is_ocr and result.kind is Kind.TEXT and digits.isdecimal() else None
-
-
-def _is_strip_result(result: Result, text_value: str | None) -> bool:
-    """Tell whether the result or its expectation is a word or a grade, as on a urine test strip."""
-    is_expected_in_words = any(match_whole("qualitative", part.text) == "result" for part in result.references)
-    has_only_words = is_expected_in_words and not any(has_digit(part.text) for part in result.references)
-    return has_only_words or (text_value is not None and (result.kind is not Kind.TEXT or result.unit is None))
-
-
-def _add_value(row: PrintedRow, result: Result, reference: Reference, separator: str) -> PrintedRow:
-    text, comparator = _read_misread_digits(result) or fold_text(result.value.text), None
-    if result.kind is Kind.LIMIT:
-        bounds = find_bounds(result.value.text)[0]
-        text, comparator = bounds.low or bounds.high or "", bounds.comparator
-    value = read_value(text, reference.ranges, row.unit, row.analyte_code, separator)
-    return replace(row, value=value, comparator=comparator)
-
-
-def _read_expectation(reference: Reference, is_text: bool) -> tuple[PrintedRange, ...]:
-    text = " ".join(reference.lines)
-    expected_text = _RANGE_LABEL.sub("", text).strip(" ()[]-–—")
-    if not expected_text or find_category("range_labels", text) == "pointer":
-        return ()
-    is_expectation = is_text or expected_text == "0" or find_category("qualitative", text) == "result"
-    return (PrintedRange(text=text, expected_text=expected_text),) if is_expectation else ()
-
-
-def _resolve_leading_minus(row: PrintedRow) -> PrintedRow:
-    """A minus before a value that is below a positive range is the lab's flag, not a sign."""
-    lows = [printed.low for printed in row.ranges if printed.low is not None]
-    if row.value is None or row.value >= 0 or not lows or min(lows) <= Decimal(0):
-        return row
-    return replace(row, value=-row.value, lab_flag=LabFlag.LOW)
+    return ParsedRow(resolve_leading_minus(row), result, tuple(name_parts), reference, unit.is_certain)

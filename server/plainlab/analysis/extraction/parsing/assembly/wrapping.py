@@ -11,7 +11,7 @@ from plainlab.analysis.extraction.parsing.detection.blocks import MAX_WRAP_PITCH
 from plainlab.analysis.extraction.parsing.detection.results import Result
 from plainlab.analysis.extraction.parsing.layout.cells import Cell, join_cells, measure_overlap, measure_pitch
 from plainlab.analysis.extraction.parsing.layout.lines import Line
-from plainlab.analysis.extraction.parsing.syntax.names import find_analyte_code, is_label
+from plainlab.analysis.extraction.parsing.syntax.names import find_analyte_code, is_label, is_range_label
 from plainlab.analysis.extraction.parsing.syntax.text import count_words, has_digit
 from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind, scan_text
 from plainlab.analysis.extraction.parsing.vocabulary import match_whole
@@ -137,7 +137,12 @@ def _find_name_cell(line: Line, name: Cell, block: Block) -> Cell | None:
 def _is_part(cell: Cell, neighbour: Cell) -> bool:
     is_range = any(span.kind in RANGE_KINDS for span in scan_text(cell.text)) and not find_analyte_code(cell.text)
     is_text = 0 < count_words(cell.text) <= MAX_PART_WORD_COUNT and ":" not in cell.text and not is_range
-    return is_text and measure_pitch(cell.box, neighbour.box) <= MAX_WRAP_PITCH and not is_label(cell.text)
+    return (
+        is_text
+        and measure_pitch(cell.box, neighbour.box) <= MAX_WRAP_PITCH
+        and not is_label(cell.text)
+        and not is_range_label(cell.text)
+    )
 
 
 def _has_same_style(cell: Cell, other: Cell) -> bool:

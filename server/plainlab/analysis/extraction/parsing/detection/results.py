@@ -15,9 +15,10 @@ from plainlab.analysis.extraction.parsing.detection.values import (
 from plainlab.analysis.extraction.parsing.layout.cells import Cell
 from plainlab.analysis.extraction.parsing.layout.columns import RANGE_ROLES, Columns, Role
 from plainlab.analysis.extraction.parsing.layout.lines import Line, Token, group_by_cell, join_tokens
-from plainlab.analysis.extraction.parsing.syntax.names import is_condition
+from plainlab.analysis.extraction.parsing.syntax.names import is_condition, is_known_name
 from plainlab.analysis.extraction.parsing.syntax.text import has_digit
-from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind
+from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind, scan_text
+from plainlab.catalog.units import parse_unit
 
 MAX_LETTER_FLAG_LENGTH = 2
 _DASHES = "-–—"
@@ -43,6 +44,22 @@ class Result:
     @property
     def is_aligned(self) -> bool:
         return self.columns.get_role(self.value.box) is Role.RESULT
+
+    @property
+    def has_known_name(self) -> bool:
+        return self.name is not None and is_known_name(self.name.text, self.line.page.is_ocr)
+
+    @property
+    def has_known_unit(self) -> bool:
+        return self.unit is not None and parse_unit(self.unit.text) is not None
+
+    @property
+    def range_count(self) -> int:
+        return sum(span.kind in RANGE_KINDS for part in self.references for span in scan_text(part.text))
+
+    @property
+    def has_range(self) -> bool:
+        return self.range_count > 0 or (bool(self.references) and self.columns.has_role(Role.LOW))
 
 
 def read_results(line: Line, columns: Columns) -> list[Result]:

@@ -45,6 +45,9 @@ def is_candidate(line: Line, index: int, columns: Columns) -> bool:
     if token.kind is Kind.QUALITATIVE and token.cell is not line.cells[0] and not is_detached(line, index):
         # The whole cell is the result, as in "A Rh(D) positive".
         return False
+    if token.kind is Kind.LIMIT and not token.text[-1].isdecimal():
+        # "60 or more" and "(45 - )" are ranges only.
+        return False
     if token.kind is Kind.INTERVAL and not _COUNT_INTERVAL.fullmatch(token.text):
         return False
     return role in (Role.RESULT, None) or (token.cell is line.cells[0] and not is_detached(line, index))

@@ -1,0 +1,79 @@
+"""Recognises what resembles a result: sentences, form fields, titles, lines of a range and OCR noise."""
+
+import re
+
+from plainlab.analysis.extraction.parsing.detection.results import Result
+from plainlab.analysis.extraction.parsing.layout.cells import Cell, measure_overlap
+from plainlab.analysis.extraction.parsing.layout.columns import Role
+from plainlab.analysis.extraction.parsing.syntax.conditions import parse_condition
+from plainlab.analysis.extraction.parsing.syntax.names import (
+    is_generic_name,
+    is_label,
+    is_range_label,
+)
+from plainlab.analysis.extraction.parsing.syntax.text import count_words
+from plainlab.analysis.extraction.parsing.syntax.tokens import Kind
+from plainlab.catalog.matching import match_analyte
+
+MAX_NAME_WORD_COUNT = 14
+MAX_TRAILING_WORD_COUNT = 2
+MAX_VALUE_CELL_WORD_COUNT = 6
+MAX_REFERENCE_WORD_COUNT = 5
+MIN_OCR_NAME_LENGTH = 4
+_IDENTIFIER = re.compile(r"\d{8,}|0\d{3,}")
+
+
+def is_excluded(result: Result) -> bool:
+    """Tell whether the line is something else, however well its cells fit the table."""
+    name = result.name.text if result.name else ""
+    if _IDENTIFIER.fullmatch(result.value.text) or _is_sentence(result) or _is_end_of_heading(result):
+        return True
+    is_stray = not (result.is_detached or result.is_aligned or result.references)
+    if is_stray and result.columns.has_role(Role.RESULT):
+        # Under a table, "Fasting glucose 126 mg/dL" is an item of a list of criteria.
+        return True
+    if result.name and any(_is_field_label(cell, result.name) for cell in result.line.cells):
+        return True
+    if result.has_known_name:
+        return False
+    is_complete = result.unit is not None and result.has_range and result.is_aligned and result.kind is Kind.NUMBER
+    is_other = count_words(name) > MAX_NAME_WORD_COUNT or is_label(name) or is_range_label(name)
+    return is_other and not is_generic_name(name) and not is_complete
+
+
+def is_ocr_noise(result: Result) -> bool:
+    """Logos, stamps and stains are read as short words and digits, with no range and outside the columns."""
+    if not result.line.page.is_ocr or result.name is None or result.has_range or result.is_aligned:
+        return False
+    name = result.name.text
+    is_legible = result.has_known_name and (len(name) >= MIN_OCR_NAME_LENGTH or name.isupper()) and not name.islower()
+    has_legible_value = result.kind is not Kind.FLAG and not any(word.is_disputed for word in result.value.words)
+    has_unit = result.unit is not None and "/" in result.unit.text and result.has_known_unit
+    return not (has_unit or (is_legible and (has_legible_value or result.unit is not None)))
+
+
+def _is_end_of_heading(result: Result) -> bool:
+    """Tell whether the number and unit finish a title, as in "Creatinine clearance in urine of 24 hours"."""
+    if result.is_detached or result.references or result.name is None or result.unit is None:
+        return False
+    is_measurement = re.search(r"[/%]", result.unit.text) or match_analyte(result.name.text, result.unit.text)
+    return not is_measurement and not (result.line.page.is_ocr and result.has_known_name and not result.has_known_unit)
+
+
+def _is_field_label(cell: Cell, name: Cell) -> bool:
+    """Tell whether `name` is the content of a form field, as in "Specimen: | Whole blood"."""
+    return cell.box.right < name.box.left and cell.text.endswith(":") and is_label(cell.text)
+
+
+def _is_sentence(result: Result) -> bool:
+    """Tell whether words go on after a value that runs on from its name."""
+    cell = next(cell for cell in result.line.cells if cell.box.left <= result.value.box.center_x <= cell.box.right)
+    if result.name is None or measure_overlap(cell.box, result.name.box) <= 0:
+        return not result.is_detached and count_words(cell.text) > MAX_VALUE_CELL_WORD_COUNT
+    trailing = [part for part in result.remainder if measure_overlap(part.box, cell.box) > 0]
+    is_text_after = sum(count_words(part.text) for part in trailing) > MAX_TRAILING_WORD_COUNT
+    is_prose_range = any(
+        parse_condition(p.text).unknown_word_count > MAX_REFERENCE_WORD_COUNT for p in result.references
+    )
+    is_long_text = result.kind is Kind.QUALITATIVE and count_words(result.value.text) > MAX_TRAILING_WORD_COUNT + 1
+    return is_text_after or is_prose_range or is_long_text or (cell.text.endswith(".") and not result.has_known_name)
