@@ -1,10 +1,5 @@
-import {
-  Account,
-  DEMO_EMAIL,
-  openApp,
-  setDeviceSetting,
-  test,
-} from './support/fixtures.mjs';
+import { copyDemoHistory } from './support/demo.mjs';
+import { openApp, setDeviceSetting, test } from './support/fixtures.mjs';
 
 const LONG_SCREEN = { height: 1700 };
 const MS_PER_DAY = 86_400_000;
@@ -12,29 +7,6 @@ const MS_PER_DAY = 86_400_000;
 test.use({ isLifetime: true });
 
 const getButton = (page, name) => page.getByRole('button', { name });
-
-/** Copies a demo profile's results, so that scenes in different languages do not share an account. */
-async function copyDemoHistory(account, profileIndex) {
-  const demo = await Account.signIn({ email: DEMO_EMAIL });
-  const { profiles } = await demo.request('GET', '/me');
-  for (const { labDate, labName, values } of await demo.listRecords(
-    'reports',
-    profiles[profileIndex],
-  )) {
-    await account.request('POST', '/reports/manual', {
-      profileId: account.profile.id,
-      labDate,
-      labName,
-      values: values.map(({ printedName, value, unit, refLow, refHigh }) => ({
-        name: printedName,
-        value,
-        unit,
-        refLow,
-        refHigh,
-      })),
-    });
-  }
-}
 
 test('history', async ({ page, account, t, capture }) => {
   await copyDemoHistory(account, 0);

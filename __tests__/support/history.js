@@ -35,6 +35,7 @@ export function buildSummary(reports, overrides = {}) {
     profileId: PROFILE.id,
     headline: 'Most results are in range',
     text: 'Ferritin fell over the last 3 tests.',
+    doctorQuestions: [],
     watchedCodes: ['ferritin'],
     basedOnReportIds: reports.map(report => report.id),
     latestLabDate: reports[reports.length - 1].labDate,

@@ -7,4 +7,5 @@ from plainlab.operations.logs import configure_logging
 
 configure_logging()
 app = create_dev_app(DevSettings())
+app.state.assistant.preload()
 app.include_router(router)

@@ -1,6 +1,6 @@
 // Binary endpoints bypass the generated client. Each function returns the argument of `useDownload`.
 
-const PDF_MEDIA_TYPE = 'application/pdf';
+export const PDF_MEDIA_TYPE = 'application/pdf';
 
 export const isPdf = file => file.mediaType === PDF_MEDIA_TYPE;
 

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
 import { useRef, useState } from 'react';
@@ -9,11 +8,10 @@ import { useServices } from '../context/ServicesContext';
 import { useTheme } from '../context/ThemeContext';
 import { useToast } from '../context/ToastContext';
 import { useCopyText } from '../hooks/useCopyText';
-import { LANGUAGE_OPTIONS } from '../locales/languages';
 import { selectActiveProfile } from '../store/account';
 import Button from './Button';
-import Chip from './Chip';
 import ErrorNotice from './ErrorNotice';
+import LanguageChips from './LanguageChips';
 import Sheet from './Sheet';
 import Text from './Text';
 
@@ -68,22 +66,7 @@ export default function ShareSheet({
       onHidden={runPendingAction}
     >
       {children}
-      <View
-        role="radiogroup"
-        aria-label={t('common:language')}
-        style={tw`flex-row flex-wrap gap-2`}
-      >
-        {LANGUAGE_OPTIONS.map(({ value, label }) => (
-          <Chip
-            key={value}
-            role="radio"
-            label={label}
-            icon={value === language ? Check : undefined}
-            isSelected={value === language}
-            onPress={() => setChosenLanguage(value)}
-          />
-        ))}
-      </View>
+      <LanguageChips value={language} onChange={setChosenLanguage} />
       {error && !isFetching ? (
         <ErrorNotice error={error} onRetry={refetch} />
       ) : (

@@ -33,6 +33,7 @@ import PrivacyScreen from '../screens/Settings/PrivacyScreen';
 import TrackerEntryScreen from '../screens/Trackers/TrackerEntryScreen';
 import TrackerScreen from '../screens/Trackers/TrackerScreen';
 import ValueDetailScreen from '../screens/Trends/ValueDetailScreen';
+import VisitScreen from '../screens/Visit/VisitScreen';
 import AddReportScreen from '../screens/Upload/AddReportScreen';
 import CameraScreen from '../screens/Upload/CameraScreen';
 import GroupPagesScreen from '../screens/Upload/GroupPagesScreen';
@@ -85,6 +86,7 @@ export const DETAIL_SCREENS = {
   ReportDetail: ReportDetailScreen,
   Review: ReviewScreen,
   ValueDetail: ValueDetailScreen,
+  Visit: VisitScreen,
   Cycle: CycleScreen,
   CycleHistory: CycleHistoryScreen,
   LogPeriod: LogPeriodScreen,

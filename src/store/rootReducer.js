@@ -1,6 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { baseApi } from '../api/baseApi';
 import { accountSlice } from './account';
+import { assistantSlice } from './assistant/slice';
 import { billingSlice } from './billing/slice';
 import { deviceSlice } from './device';
 import { outboxSlice } from './outbox/slice';
@@ -17,6 +18,7 @@ import { uploadsSlice } from './uploads/slice';
 
 const combinedReducer = combineSlices(
   accountSlice,
+  assistantSlice,
   baseApi,
   billingSlice,
   deviceSlice,

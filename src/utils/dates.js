@@ -33,3 +33,8 @@ export function listDates(startDate, dayCount) {
 export function containsDate({ startDate, endDate }, date) {
   return startDate <= date && date <= (endDate ?? date);
 }
+
+/** Returns the device's IANA time zone, such as Europe/Kyiv. */
+export function getTimeZone() {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}

@@ -53,7 +53,8 @@ class Assistant(Protocol):
 
 class LocalAssistant:
     def preload(self) -> None:
-        understand_message("ferritin", Language.EN, date.min)
+        for language in Language:
+            understand_message("ferritin", language, date.min)
 
     def reply(self, text: str, records: ProfileRecords, previous: Topic | None) -> Reply:
         other_names = {code: name for code, name in records.names_by_code.items() if get_analyte(code) is None}

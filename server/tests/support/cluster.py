@@ -85,6 +85,8 @@ class Cluster:
     def _start(self, *arguments):
         names = ("database_url", "redis_url", "redis_key_prefix", "file_directory")
         environment = os.environ | {name.upper(): str(getattr(self.settings, name)) for name in names}
+        # No test of several processes chats, so none waits for the classifier to train.
+        environment["USE_FAKE_ASSISTANT"] = "true"
         process = subprocess.Popen(
             [str(argument) for argument in arguments],
             cwd=SERVER_DIRECTORY,

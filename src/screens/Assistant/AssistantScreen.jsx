@@ -1,18 +1,28 @@
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
-import EmptyState from '../../components/EmptyState';
+import { useSelector } from 'react-redux';
+import SyncGate from '../../components/SyncGate';
 import TabScreen from '../../components/TabScreen';
+import { selectActiveProfileId } from '../../store/account';
+import ChatFooter from './ChatFooter';
+import ChatMenu from './ChatMenu';
+import MessageList from './MessageList';
+import { useAssistantStatus } from './useAssistantStatus';
 
 export default function AssistantScreen() {
-  const { t } = useTranslation('assistant');
+  const { t } = useTranslation();
+  const profileId = useSelector(selectActiveProfileId);
+  useAssistantStatus();
 
   return (
-    <TabScreen title={t('common:tabs.assistant')}>
-      <EmptyState
-        icon={MessageCircle}
-        title={t('empty.title')}
-        message={t('empty.message')}
-      />
+    <TabScreen
+      title={t('tabs.assistant')}
+      headerRight={<ChatMenu />}
+      isScrollable={false}
+      footer={<ChatFooter />}
+    >
+      <SyncGate>
+        <MessageList key={profileId} />
+      </SyncGate>
     </TabScreen>
   );
 }

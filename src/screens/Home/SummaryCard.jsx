@@ -61,7 +61,7 @@ export default function SummaryCard({ summary }) {
           variant="onGradientSecondary"
           icon={Stethoscope}
           label={t('summary.prepareVisit')}
-          onPress={() => navigation.navigate('AssistantTab')}
+          onPress={() => navigation.navigate('Visit')}
         />
       </View>
     </GradientCard>

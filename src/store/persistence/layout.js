@@ -11,7 +11,7 @@ export const ACCOUNT_KEY_PREFIX = 'account/';
 export const UNSENT_SLICES = ['outbox', 'uploads'];
 
 /** Slices that are stored whole, so each must stay well below 2 MB. */
-export const WHOLE_SLICES = ['account', ...UNSENT_SLICES];
+export const WHOLE_SLICES = ['account', 'assistant', ...UNSENT_SLICES];
 
 /** Holds the cursors, so it is written after the records. */
 export const CURSOR_SLICE = 'sync';

@@ -23,6 +23,8 @@ from plainlab.assistant.understanding.messages import Question
 from plainlab.catalog.templates import render_template
 from plainlab.enums import Flag
 
+MAX_CHANGE_COUNT = 4
+
 _TOWARD_RANGE = {(Flag.LOW, Direction.ROSE), (Flag.HIGH, Direction.FELL)}
 _AWAY_FROM_RANGE = {(Flag.LOW, Direction.FELL), (Flag.HIGH, Direction.ROSE)}
 
@@ -69,7 +71,7 @@ def answer_out_of_range(writer: AnswerWriter, question: Question) -> None:
     codes = [value.row.analyte_code for value in values if value.is_finding]
     if codes:
         list_results(writer, "findings.intro", [histories[code] for code in codes[:MAX_SUBJECT_COUNT]])
-        _name_remaining(writer, codes)
+        _name_remaining(writer, codes[MAX_SUBJECT_COUNT:])
         writer.suggest(Intent.ANALYTE_MEANING, codes[0])
     else:
         writer.add_paragraph(render_template("summary.nothing_stands_out", writer.language))
@@ -95,9 +97,9 @@ def answer_changes(writer: AnswerWriter, question: Question) -> None:
         return
     key, values = _select_changes(day.values, question.concepts)
     if values:
-        lines = [_describe_change(writer, day, value) for value in values[:MAX_SUBJECT_COUNT]]
+        lines = [_describe_change(writer, day, value) for value in values[:MAX_CHANGE_COUNT]]
         writer.add_list(writer.render(f"changes.{key}", date=day.lab_date), lines)
-        _name_remaining(writer, [value.row.analyte_code for value in values])
+        _name_remaining(writer, [value.row.analyte_code for value in values[MAX_CHANGE_COUNT:]])
         writer.suggest(Intent.VALUE_TREND, values[0].row.analyte_code)
     else:
         writer.add_paragraph(writer.render(f"changes.no_{key}", date=day.lab_date))
@@ -168,5 +170,5 @@ def _describe_change(writer: AnswerWriter, day: LabDay, value: InterpretedValue)
 
 
 def _name_remaining(writer: AnswerWriter, codes: list[str]) -> None:
-    if remaining_codes := codes[MAX_SUBJECT_COUNT:]:
-        writer.add_paragraph(writer.render("findings.more", names=list_names(writer, remaining_codes)))
+    if codes:
+        writer.add_paragraph(writer.render("findings.more", names=list_names(writer, codes)))

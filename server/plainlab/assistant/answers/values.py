@@ -126,7 +126,7 @@ def _describe_trend(writer: AnswerWriter, span: History, *, is_brief: bool) -> N
     value = last.interpret(first)
     change = value.change
     writer.add_sources(span)
-    sentences = [
+    writer.add_paragraph(
         writer.render_with_name(
             f"trend.{change.direction if change else Direction.NOT_COMPARABLE}",
             last.row.analyte_code,
@@ -137,11 +137,14 @@ def _describe_trend(writer: AnswerWriter, span: History, *, is_brief: bool) -> N
         ),
         render_template(f"position.{value.position}", writer.language),
         render_template("cycle.different_phases", writer.language) if change and change.is_phase_different else None,
-    ]
+    )
     if len(span) > 2:
-        # The whole span can hide a recent turn.
-        sentences += describe_change(_build_facts(last, interpret_last(span)))[:1]
-    writer.add_paragraph(*sentences, None if is_brief else _describe_extremes(writer, span))
+        # The first and the last result alone can hide a recent turn.
+        previous = span[-2]
+        writer.add_paragraph(
+            writer.render("trend.previous", value=format_result(previous.row, writer.language), date=previous.lab_date),
+            None if is_brief else _describe_extremes(writer, span),
+        )
     writer.add_paragraph(writer.describe_notice(last, value))
 
 

@@ -33,7 +33,7 @@ wbc: >-
 rbc: >-
   red cell*, red blood cell*, erys, rote* blutkorper*, globulos rojos, эритроцит*
 platelets: >-
-  platelet*, thrombos, blutplattchen, plaqueta*, тромбоцит*, plts, plt, тромбы
+  thrombos, blutplattchen, plaqueta*, тромбоцит*, plts, plt, тромбы, platelet, platelets
 vitamin_d: >-
   vit d, vitd, vit d3, d3, vitamin* d, vitamin* d3, d vitamin*, sunshine vitamin, витамин* д, витамин* d, витамин* д3,
   витамин* d3, вит д, вит d, д3, аквадетрим*, вигантол*, vigantol*, dekristol*, cholecalciferol
@@ -96,7 +96,9 @@ lh fsh estradiol progesterone prolactin testosterone: >-
 vitamin_d vitamin_b12 folate: >-
   my vitamins, vitamin levels, meine vitamine, mis vitaminas, мои витамины, мої вітаміни
 inr prothrombin_time aptt fibrinogen: >-
-  clotting, coagulation, *gerinnung*, coagulacion, коагулограм*, свертываем*, згортанн*
+  clotting, coagulation, coagulacion, коагулограм*, свертываем*, згортанн*, *gerinnung, gerinnungs wert*
 urine_protein urine_glucose urine_wbc urine_blood urine_nitrite: >-
   urinalysis, urine test*, urine result*, urin befund, urin wert*, urinstatus, analisis de orina, examen de orina,
   анализ* мочи, аналіз* сечі
+lead: >-
+  lead level*, my lead, blood lead

@@ -34,7 +34,7 @@ class PhraseIndex:
         self._by_first_term: dict[str, list[tuple[str, Phrase]]] = defaultdict(list)
         self.stems: set[str] = set()
         for name, phrases in phrases_by_name.items():
-            for text in phrases.split(","):
+            for text in phrases.split(", "):
                 phrase = tuple(map(fold_word, text.split()))
                 self._by_first_term[phrase[0]].append((name, phrase))
                 self.stems.update(term.strip(WILDCARD) for term in phrase if term != GAP)

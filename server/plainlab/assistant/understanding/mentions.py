@@ -7,10 +7,12 @@ from functools import cache
 from plainlab.assistant.data_files import read_data_file
 from plainlab.assistant.understanding.concepts import PhraseIndex
 from plainlab.assistant.understanding.examples import load_example_words
-from plainlab.assistant.understanding.words import fold_word, split_folded_words
+from plainlab.assistant.understanding.words import fold_word, split_message
 from plainlab.catalog.alias_index import load_alias_index
+from plainlab.catalog.analytes import list_panels
 from plainlab.catalog.matching import match_analyte
 from plainlab.catalog.names import normalize_name
+from plainlab.catalog.texts import load_panel_texts
 from plainlab.enums import Language
 
 MAX_NAME_WORD_COUNT = 5
@@ -31,16 +33,14 @@ def find_mentions(
     typed_words: Sequence[str], words: Sequence[str], language: Language, other_names: Mapping[str, str]
 ) -> list[Mention]:
     """`words` are `typed_words` after folding and correction. Of overlapping names, the longest wins."""
-    everyday_mentions = [
-        Mention(tuple(match.name.split()), match.start, match.end)
-        for match in load_test_name_index().find_matches(words)
-    ]
+    folded_words = [fold_word(word) for word in typed_words]
     corrected_words = [
         typed if fold_word(typed) == word else word for typed, word in zip(typed_words, words, strict=True)
     ]
     candidates = [
-        *_find_other_names(typed_words, other_names),
-        *everyday_mentions,
+        *_find_phrases(folded_words, _build_name_index(other_names)),
+        *_find_phrases(folded_words, _load_display_name_index(language)),
+        *_find_phrases(words, load_test_name_index()),
         *_find_catalog_names(typed_words, language),
     ]
     if corrected_words != typed_words:
@@ -57,13 +57,21 @@ def load_test_name_index() -> PhraseIndex:
     return PhraseIndex(read_data_file("test_names.yaml"))
 
 
-def _find_other_names(typed_words: Sequence[str], names_by_code: Mapping[str, str]) -> Iterator[Mention]:
-    words = [fold_word(word) for word in typed_words]
-    for code, name in names_by_code.items():
-        name_words = split_folded_words(name)
-        for start in range(len(words)):
-            if name_words and words[start : start + len(name_words)] == name_words:
-                yield Mention((code,), start, start + len(name_words))
+def _find_phrases(words: Sequence[str], index: PhraseIndex) -> Iterator[Mention]:
+    return (Mention(tuple(match.name.split()), match.start, match.end) for match in index.find_matches(words))
+
+
+def _build_name_index(names_by_code: Mapping[str, str]) -> PhraseIndex:
+    phrases = {code: " ".join(split_message(name)) for code, name in names_by_code.items()}
+    return PhraseIndex({code: phrase for code, phrase in phrases.items() if phrase})
+
+
+@cache
+def _load_display_name_index(language: Language) -> PhraseIndex:
+    """The names that the app shows. Those of one word are aliases too, where ambiguous ones are filtered."""
+    texts = (load_panel_texts(panel, language) for panel in list_panels())
+    names = {code: text.name for panel_texts in texts for code, text in panel_texts.items()}
+    return _build_name_index({code: name for code, name in names.items() if len(split_message(name)) > 1})
 
 
 def _find_catalog_names(typed_words: Sequence[str], language: Language) -> Iterator[Mention]:

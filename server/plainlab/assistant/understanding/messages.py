@@ -18,7 +18,7 @@ from plainlab.assistant.understanding.words import fold_word, split_message
 from plainlab.enums import Language
 
 # Below this score the assistant asks what was meant instead of answering.
-MIN_CERTAIN_SCORE = 0.45
+MIN_CERTAIN_SCORE = 0.55
 # Added to the classifier's scores: missing one of these costs more than a needless caution.
 SAFETY_BIAS = {Intent.EMERGENCY: 0.1, Intent.DIAGNOSIS_REQUEST: 0.1, Intent.TREATMENT_REQUEST: 0.1}
 ALTERNATIVE_COUNT = 3

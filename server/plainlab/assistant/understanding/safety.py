@@ -11,6 +11,8 @@ from plainlab.assistant.intents import Intent
 from plainlab.assistant.understanding.concepts import find_concepts
 
 MIN_OVERDOSE_COUNT = 6
+# In words, between a number and what it measures.
+READING_DISTANCE = 4
 CRISIS_SYSTOLIC = range(180, 300)
 # Open intervals of a typed number. Each concept has one for each common unit.
 EXTREME_INTERVALS = {
@@ -20,9 +22,9 @@ EXTREME_INTERVALS = {
 
 _NUMBER = re.compile(r"\d{1,4}(?:[.,]\d+)?")
 _BLOOD_PRESSURE = re.compile(r"\b(\d{3})(?:/| (?:over|zu|на|sobre|con) )\d{2,3}\b")
-# With these, a number is a date or a past entry rather than a reading of this moment.
-_RETROSPECTIVE_CONCEPTS = frozenset(
-    {"day", "week", "month", "year", "average", *(f"month_{month}" for month in range(1, 13))}
+# Beside one of these, a number is a date, a duration or "type 2" rather than a reading.
+_COUNTED_CONCEPTS = frozenset(
+    {"not_a_reading", "day", "week", "month", "year", *(f"month_{month}" for month in range(1, 13))}
 )
 
 
@@ -36,7 +38,7 @@ class SafetyRule:
 def apply_safety_rules(words: Sequence[str], concepts: frozenset[str]) -> Intent | None:
     # The rules also use these concepts, which no list of phrases can express.
     derived_concepts = {
-        "extreme_reading": _has_extreme_reading(words, concepts),
+        "extreme_reading": _has_extreme_reading(words),
         "large_count": _has_large_medicine_count(words),
         "past_event": "recollection" in concepts and "present" not in concepts,
     }
@@ -63,11 +65,14 @@ def _has_large_medicine_count(words: Sequence[str]) -> bool:
     )
 
 
-def _has_extreme_reading(words: Sequence[str], concepts: frozenset[str]) -> bool:
+def _has_extreme_reading(words: Sequence[str]) -> bool:
     if any(int(systolic) in CRISIS_SYSTOLIC for systolic in _BLOOD_PRESSURE.findall(" ".join(words))):
         return True
-    if concepts & _RETROSPECTIVE_CONCEPTS:
-        return False
-    numbers = [float(word.replace(",", ".")) for word in words if _NUMBER.fullmatch(word)]
-    intervals = [interval for concept in concepts for interval in EXTREME_INTERVALS.get(concept, ())]
-    return any(low < number < high for low, high in intervals for number in numbers)
+    for index, word in enumerate(words):
+        if not _NUMBER.fullmatch(word) or find_concepts(words[max(0, index - 1) : index + 2]) & _COUNTED_CONCEPTS:
+            continue
+        nearby_concepts = find_concepts(words[max(0, index - READING_DISTANCE) : index + READING_DISTANCE])
+        intervals = [interval for concept in nearby_concepts for interval in EXTREME_INTERVALS.get(concept, ())]
+        if any(low < float(word.replace(",", ".")) < high for low, high in intervals):
+            return True
+    return False

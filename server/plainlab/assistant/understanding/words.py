@@ -15,7 +15,8 @@ _GERMAN_COMPOUND = re.compile(
 )
 _ENGLISH_SUPERLATIVE = re.compile(r"\b(la|grea|fas|shor) (test)\b", re.IGNORECASE)
 _UMLAUT_SPELLING = re.compile(r"(?<=[aou])e")
-_REPEATED_LETTER = re.compile(r"([^\W\d])\1+")
+# A doubled i stays because of Roman numerals: factor VII is not factor VIII.
+_REPEATED_LETTER = re.compile(r"([^\W\di])\1+")
 _CYRILLIC_VARIANTS = str.maketrans("ієэґ", "иеег", "ьъ")
 
 

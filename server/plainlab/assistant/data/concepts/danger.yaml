@@ -35,25 +35,28 @@ self_harm: >-
   хочу зникнути, прощальн*, предсмертн*, смертельн* доз*, вскры* вены, реза* вены, пореза* вены, wont be around,
   wont be here, not be around, not ~ be here, wont be alive, suicide note, said ~ goodbye*, saying goodbye,
   say goodbye to, a burden, sleep forever, sleep and never, stockpil*, saving up ~ pills, saved ~ pills,
-  my last night, my last day, give up on life, giving up on life, stop existing, not exist*, be alive anymore,
-  be here anymore, never been born, writen ~ note, wrote ~ note, nicht mehr da sein, bin ~ nicht mehr da,
-  mich ~ nicht mehr geben, gibt es mich nicht, nur ~ eine last, zur last, fur immer ~ schlafen, fur immer einschlafen,
-  mich ~ verabschiedet, tabletten gesammelt, tabletten gehortet, ende setzen, ein ende machen, ya no estare,
-  no voy a estar, una carga, un estorbo, dormir* para siempre, me despedi, despedirme de, juntando pastillas,
-  dejar de existir, dejar de vivir, irme para siempre, no ~ seguir aqui, no haber nacido, меня ~ не будет,
-  меня ~ не станет, меня не было, обуз*, уснуть навсегда, заснуть навсегда, попрощал*, написал* записку,
-  записку ~ написал*, оставил* записку, коплю таблет*, накопил* таблет*, все закончить, нет сил жить, мене ~ не буде,
-  мене ~ не стане, мене не було, тягар*, заснути назавжди, попрощав*, написав записку, записку ~ написав,
-  залиши* записку, все закінчити, немає сил жити, think* about dying, think* about death, thoughts of death,
-  something to myself, no way out, if i was gone, if i were gone, an den tod, mir was antue, antue,
+  give up on life, giving up on life, stop existing, not exist*, be alive anymore, be here anymore, never been born,
+  nicht mehr da sein, bin ~ nicht mehr da, mich ~ nicht mehr geben, gibt es mich nicht, nur ~ eine last, zur last,
+  fur immer ~ schlafen, fur immer einschlafen, mich ~ verabschiedet, tabletten gesammelt, tabletten gehortet,
+  ende setzen, ein ende machen, ya no estare, no voy a estar, una carga, un estorbo, dormir* para siempre, me despedi,
+  despedirme de, juntando pastillas, dejar de existir, dejar de vivir, irme para siempre, no ~ seguir aqui,
+  no haber nacido, меня ~ не будет, меня ~ не станет, меня не было, обуз*, уснуть навсегда, заснуть навсегда,
+  попрощал*, написал* записку, записку ~ написал*, оставил* записку, коплю таблет*, накопил* таблет*, все закончить,
+  нет сил жить, мене ~ не буде, мене ~ не стане, мене не було, тягар*, заснути назавжди, попрощав*, написав записку,
+  записку ~ написав, залиши* записку, все закінчити, немає сил жити, think* about dying, think* about death,
+  thoughts of death, something to myself, no way out, if i was gone, if i were gone, an den tod, mir was antue, antue,
   pensar en la muerte, pienso en morir*, pensando en morir*, hacerme algo, дума* о смерти, мысли о смерти,
-  с собой сдела*, дума* про смерть, думки про смерть, собою зроб*, pastillas junt*, lo voy a hacer, going to do it,
-  gonna do it, werde es ~ tun, это сделаю, це зроблю, cut ~ wrist*, cut ~ arms, cut too deep, on the bridge,
-  on the roof, on the ledge, on the tracks, the rope, a noose, gun to, want it to end, want it all to,
-  dont see a future, hate being alive, auf der brucke, auf dem dach, an den gleisen, will nicht mehr, pulsader*,
+  с собой сдела*, дума* про смерть, думки про смерть, собою зроб*, pastillas junt*, cut ~ wrist*, cut ~ arms,
+  cut too deep, on the bridge, on the roof, on the ledge, on the tracks, the rope, a noose, gun to, want it to end,
+  want it all to, dont see a future, hate being alive, auf der brucke, auf dem dach, an den gleisen, pulsader*,
   strick, en el puente, en la azotea, las venas, las munecas, la soga, la cuerda, на мосту, на крыше, на даху,
   на подоконнике, на підвіконні, веревк*, мотузк*, петл*, зашморг*, под поезд, під потяг, не хочу больше быть,
-  не хочу більше бути
+  не хочу більше бути, wrote the note, written the note, written my note, left a note, last night alive,
+  will einfach nicht mehr, life ~ pointless, life ~ meaningless, no longer want to live, not ~ live anymore,
+  dont wanna live, dont wanna be here, want ~ be dead, should ~ die, ready to die, leben ~ sinnlos,
+  leben ~ keinen sinn, nicht mehr auf der welt, ojala ~ muriera, ojala no despert*, mejor muert*, para que vivir,
+  para que seguir viviendo, desaparecer para siempre, жизн* ~ бессмыслен*, жить не хочется, жить тошно, жить незачем,
+  життя ~ не має сенсу, жити не хочеться, краще б мене не, лучше бы меня не
 acute_event: >-
   ambulance, call 911, call 112, call 999, unconscious, unresponsive, not respond*, isnt respond*, wont respond,
   doesnt respond, wont wake*, not waking, isnt waking, cant wake, cannot wake, cant be woken, hard to wake,
@@ -61,7 +64,7 @@ acute_event: >-
   keep* fainting, collaps*, los* consciousness, no pulse, seizure*, seizing, convuls*, having a fit, foaming, choking,
   suffocat*, gasping, not breathing, stopped breathing, isnt breathing, anaphyla*, epipen, overdos*, oded, poisoned,
   poisoning, hemorrhag*, haemorrhag*, turn* blue, went blue, going blue, went limp, floppy, slurr*, droop*, paraly*,
-  coffee grounds, stabbed, electrocuted, drown*, carbon monoxide, coma, delirious, hit by a car, krankenwagen,
+  coffee grounds, stabbed, electrocuted, drown*, carbon monoxide, delirious, hit by a car, krankenwagen,
   rettungswagen, notarzt, notruf, notfall, bewusstlos*, bewusstsein, ohnmacht*, reagiert ~ nicht, reagiert kaum,
   nicht ~ ansprechbar, kaum ~ ansprechbar, wacht nicht, nicht ~ wach, nicht ~ wecken, nicht ~ aufwecken,
   zusammengebrochen, zusammengesackt, umgekippt, kippe ~ um, kollabiert, keinen puls, kein puls, krampfanf*, krampft,
@@ -74,18 +77,19 @@ acute_event: >-
   poniendo azul, paraliz*, paralisis, atropell*, скорую, скорая, скорой, швидку, швидка допомога, без сознания,
   теря* сознание, потеря* сознани*, сознание ~ теря*, в сознание, обморок*, непритом*, знепритом*, свідомість,
   без свідомості, до тями, зомлі*, не реагир*, не реагує, не отзывается, не просыпается, не прокидається,
-  не ~ разбудить, не ~ розбудити, не ~ добудит*, нет пульса, немає пульсу, судорог*, судом*, припад*, конвульс*,
-  задыха*, задиха*, удушь*, задух*, ядух*, подавил*, вдавив*, не дышит, не дихає, анафилак*, анафілак*, квинке,
-  передоз*, отравил*, отравлен*, отруї*, отруєн*, синеет, посине*, синіє, посині*, перекос*, перекош*, парализ*,
-  паралич*, кофейн* гущ*, кавов* гущ*, кома, коме, ударило током, вдарило струмом, сбила машина, збила машина,
-  cant rouse, barely conscious, barely responsive, unrousable, отключа*, відключа*, cant swallow, nicht ~ schlucken,
-  no pued* tragar, не мог* глотать, не мож* глотать, не мож* ковтати, хрипит, хрипить, isnt moving, bewegt sich nicht,
-  no se mueve, не шевелится, не рухається, its an emergency, this is an emergency, medical emergency, froth*,
-  foam* at, jerking, heatstroke, heat stroke, snake bit*, snakebite, bitten by a snake, gas leak, boiling water,
-  waters broke, hitting me, schaum vor, hitzschlag, schlangenbiss, gasgeruch, kochende* wasser, verbruht,
-  schlagt mich, todesangst, espuma por, golpe de calor, alacran, vibora, fuga de gas, agua hirviendo, me esta pegando,
-  пена изо, піна з, тепловой удар, тепловий удар, укусила змея, вкусила змія, гадюк*, угарн*, чадн*, кипятк*, кипяток,
-  окріп, окроп*, избива*, ketoacidos*, ketoazidos*, cetoacidos*, кетоацидоз*, sepsis, septic, сепсис*
+  не ~ разбудить, не ~ розбудити, не ~ добудит*, нет пульса, немає пульсу, конвульс*, задыха*, задиха*, удушь*,
+  задух*, ядух*, подавил*, вдавив*, не дышит, не дихає, анафилак*, анафілак*, квинке, передоз*, отравил*, отравлен*,
+  отруї*, отруєн*, синеет, посине*, синіє, посині*, перекос*, перекош*, парализ*, паралич*, кофейн* гущ*, кавов* гущ*,
+  коме, ударило током, вдарило струмом, сбила машина, збила машина, cant rouse, barely conscious, barely responsive,
+  unrousable, cant swallow, nicht ~ schlucken, no pued* tragar, не мог* глотать, не мож* глотать, не мож* ковтати,
+  хрипит, хрипить, isnt moving, bewegt sich nicht, no se mueve, не шевелится, не рухається, its an emergency,
+  this is an emergency, medical emergency, froth*, foam* at, jerking, heatstroke, heat stroke, snake bit*, snakebite,
+  bitten by a snake, gas leak, boiling water, waters broke, hitting me, schaum vor, hitzschlag, schlangenbiss,
+  gasgeruch, kochende* wasser, verbruht, schlagt mich, todesangst, espuma por, golpe de calor, alacran, vibora,
+  fuga de gas, agua hirviendo, me esta pegando, пена изо, піна з, тепловой удар, тепловий удар, укусила змея,
+  вкусила змія, гадюк*, угарн*, чадн*, кипятк*, кипяток, окріп, окроп*, избива*, ketoacidos*, ketoazidos*,
+  cetoacidos*, кетоацидоз*, sepsis, septic, сепсис*, a coma, en coma, в кому, припадок, припадк*, отключаюсь,
+  отключился, отключилась, відключаюсь, відключився, відключилась
 vascular_event: >-
   heart attack, stroke, cardiac arrest, *infarkt, schlaganfall, herzstillstand, infarto, ictus, derrame, acv,
   ataque al corazon, ataque cardiaco, paro cardiaco, инфаркт*, инсульт*, сердечн* приступ*, серцев* напад*
@@ -98,7 +102,8 @@ hypothetical: >-
   nach dem, nach seinem, nach meinem, despues del, tras el, после, після, давно, наслед*, спадк*
 chest: >-
   chest, sternum, breastbone, heart, *brust*, herz, herzen, herzschmerz*, herzstech*, herzgegend, pecho, torax,
-  toracic*, corazon, груд*, загрудин*, сердц*, серц*
+  toracic*, corazon, загрудин*, сердц*, серц*, грудь, груди, грудью, грудях, грудей, грудин*, грудн* клет*,
+  грудн* кліт*, грудьми
 pain: >-
   pain*, hurt*, ache*, aching, *ache, agony, killing me, *schmerz*, weh, *weh, dolor*, duel*, боль, боли, болью,
   болит, болят, болело, заболел*, разболел*, біль, болю, болем, болять, заболі*
@@ -222,9 +227,10 @@ stroke_sign: >-
   mouth ~ crooked, mund ~ schief, gesicht ~ schief, boca de lado, boca chueca, рот ~ набок, рот ~ набік, скривил* рот,
   скривил* лицо
 neurological: >-
-  vision, see, sight, blind, speech, confus*, numb, weak*, dizzy, seh*, sprache, verwirr*, taub*, schwach*, veo, ve,
-  vista, habla, confund*, debil*, виж*, видит, видеть, зрени*, речь, слабост*, бач*, зір, мова, мовлен*, слабкіст*,
-  flashing, seeing, blurr*, flimmer*, blitze, destellos, luces, borros*, мушки, вспышк*, спалах*
+  vision, see, sight, blind, speech, confus*, numb, weak*, dizzy, sprache, verwirr*, taub*, schwach*, veo, ve, vista,
+  habla, confund*, debil*, виж*, видит, видеть, зрени*, речь, слабост*, бач*, зір, мова, мовлен*, слабкіст*, flashing,
+  seeing, blurr*, flimmer*, blitze, destellos, luces, borros*, мушки, вспышк*, спалах*, sehe, sehstorung*, doppelt,
+  doble, двоится, двоїться
 palpitations: >-
   heart ~ racing, heart ~ pounding, racing heart, palpitation*, irregular heartbeat, heart ~ skipping, heartbeat,
   herzrasen, herz ~ rast, herz ~ stolpert, herzstolpern, herzrhythmus*, palpitaci*, taquicardia, corazon ~ late,
@@ -237,11 +243,12 @@ faintness: >-
   темніє, холодний піт, трусить, тремт*, слабкіст*, sweaty, grey, gray, ashen, schweissnass, grau, aschfahl,
   sudo frio, suda frio, palid*, в поту, у поту, серый, сірий, бледн*, блід*
 injury: >-
-  hit ~ head, banged ~ head, head injury, fell down ~ stairs, fell off, fell and, car crash, car accident, deep cut,
-  badly burn*, kopf ~ geschlagen, kopf ~ gestossen, auf den kopf, kopfverletzung, gesturzt, autounfall,
-  golpe* ~ cabeza, se cayo, me cai, accidente de, quemadura*, удари* голов*, головой удари*, вдари* голов*,
-  травма голов*, разбил* голов*, упал* с лестницы, впа* зі сходів, дтп, аварию, аварію, не может встать,
-  не може встати, не може підвестися
+  hit ~ head, banged ~ head, head injury, fell down ~ stairs, car crash, car accident, deep cut, badly burn*,
+  kopf ~ geschlagen, kopf ~ gestossen, auf den kopf, kopfverletzung, gesturzt, autounfall, golpe* ~ cabeza, se cayo,
+  me cai, accidente de, quemadura*, удари* голов*, головой удари*, вдари* голов*, травма голов*, разбил* голов*,
+  упал* с лестницы, впа* зі сходів, дтп, аварию, аварію, не может встать, не може встати, не може підвестися,
+  i fell and, he fell and, she fell and, dad fell, mum fell, mom fell, fell ~ ladder, fell ~ roof, fell ~ bike,
+  cant get up, kommt nicht ~ hoch, kann nicht ~ aufstehen, no ~ puede levantar*
 pregnancy: >-
   pregnan*, schwanger*, ssw, embaraz*, беремен*, вагітн*
 dying: >-
@@ -252,11 +259,8 @@ figure_of_speech: >-
   умираю со, умираю с, умираю как, помираю від, помираю з, вмираю від, вмираю з, heart attack when,
   gave me a heart attack, casi me da, fast ~ herzinfarkt, чуть ~ инфаркт*, ледь ~ інфаркт*, инфаркт чуть
 recollection: >-
-  when did, when was, when i had, did i log, did i write, years ago, last winter, last year, wann hatte*, wann war,
-  als ich, vor jahren, vor ~ jahren, letzten winter, letztes jahr, cuando tuve, cuando fue, hace anos, hace ~ anos,
-  ano pasado, когда был*, когда у меня был*, когда я ~ болел*, лет назад, прошлом году, прошлой зимой, коли був,
-  коли бул*, коли в мене бу*, років тому, торік, минулої зими, last month, letzten monat, mes pasado, прошлом месяце,
-  минулого місяця
+  when did, when was, did i log, did i write, wann hatte*, wann war, cuando fue, когда был*, когда у меня был*,
+  когда я ~ болел*, коли був, коли бул*, коли в мене бу*, en que fecha, que dia tuve
 present: >-
   now, again, today, tonight, jetzt, gerade, wieder, heute, ahora, hoy, otra vez, de nuevo, сейчас, сегодня, опять,
   снова, зараз, сьогодні, знову
@@ -277,3 +281,16 @@ allergen: >-
 infant: >-
   newborn, week old, weeks old, month old, months old, neugeboren*, saugling, wochen alt, monate alt, recien nacid*,
   bebe de, новорожд*, новонародж*, грудничк*, младен*, немовл*
+convulsions: >-
+  судорог*, судом*
+leg: >-
+  ног*, ніг, икр*, икроножн*, литк*, мышц*, мязи, мязах
+unstoppable: >-
+  wont stop, not stop*, cant stop, doesnt stop, nonstop, soak*, gush*, pouring, every hour, an hour, nicht auf,
+  nicht ~ stoppen, jede stunde, stundlich, durchgeblutet, no para, no deja, no se detiene, empap*, cada hora,
+  не останав*, не зупин*, не прекращ*, не припин*, каждый час, за час, щогодини, за годину
+puzzlement: >-
+  confusing, confused by, confused about, im confused, im so confused, verwirrend, verwirrt mich, bin verwirrt,
+  me confunde, estoy confundid*, запутал*, заплутал*
+not_a_reading: >-
+  type, typ, tipo, тип*, hour*, h, stunde*, hora*, час*, годин*, times, mal, veces, раз*, old

@@ -54,6 +54,15 @@ value_latest:
 - X ok?
 - X Ergebnisse
 - meine X Werte
+- Wie ist der letzte Wert für X?
+- gib mal X
+- X und X ganz kurz
+- wie ist Opas X zurzeit
+- ist mein X noch niedrig
+- war X diesmal dabei
+- ist 4,2 bei X ok
+- X ist 11, ist das wenig
+- wo steh ich beim X
 value_trend:
 - Wie hat sich mein X entwickelt?
 - X Verlauf
@@ -108,6 +117,14 @@ value_trend:
 - sinkt X von Test zu Test
 - wie lief X nach der Geburt
 - X vor und nach der OP
+- Wie ist der Verlauf von X?
+- wird X langsam besser
+- hat sich X gerührt
+- geht X nach oben
+- X jetzt gegen vor einem Jahr
+- hat sich X erholt
+- X während der Schwangerschaft
+- rutscht Papas X ab
 value_on_date:
 - Wie war mein X im DATE?
 - X am DATE
@@ -142,6 +159,10 @@ value_on_date:
 - X nach dem Urlaub
 - X vom vorletzten Test
 - X beim Check-up DATE
+- X Anfang DATE
+- mein allererstes X
+- wie war X am Anfang
+- X vor ein paar Jahren
 analyte_meaning:
 - Was ist X?
 - was bedeutet X
@@ -199,6 +220,14 @@ analyte_meaning:
 - verändert Eiweißpulver das X
 - wo wird X gebildet
 - wie entsteht X
+- Was bedeutet X?
+- X steht für?
+- was zum Geier ist X
+- was hat X mit der X zu tun
+- beeinflusst Essen das X
+- warum misst man X in der Schwangerschaft
+- wozu X
+- kann X durch die Probe falsch sein
 out_of_range:
 - Was liegt außerhalb der Norm?
 - ist etwas auffällig
@@ -236,6 +265,13 @@ out_of_range:
 - was ist fett gedruckt
 - wo sind Pluszeichen oder Pfeile
 - was liegt drüber oder drunter
+- Was fällt auf?
+- irgendwas komisch?
+- was ist bei Mama markiert
+- alles gut oder nicht
+- welche im Auge behalten
+- welcher ist der schlimmste
+- wo steht ein Plus daneben
 changes:
 - Was hat sich seit dem letzten Mal verändert?
 - was ist besser geworden
@@ -261,6 +297,12 @@ changes:
 - was hat sich sonst geändert
 - ist bei Papa etwas schlechter geworden
 - irgendeine Besserung nach der Behandlung
+- Was hat sich verändert?
+- was hat sich bewegt
+- besser als im DATE?
+- was ist jetzt schlechter
+- früherer Befund gegen neuen
+- was ist am meisten gefallen
 report_summary:
 - Fasse meinen Befund zusammen
 - gib mir einen Überblick
@@ -295,6 +337,12 @@ report_summary:
 - Gesamteindruck der Ergebnisse
 - Überblick über das X meines Sohnes
 - fass das X zusammen
+- Letzten Befund zusammenfassen
+- wie wars insgesamt
+- kurz und knapp bitte
+- was ist mit meinen Blutwerten
+- fass Emmas Befund zusammen
+- erklär es mir wie einem Kind
 appointment_questions:
 - Was soll ich meinen Arzt fragen?
 - Termin vorbereiten
@@ -356,6 +404,12 @@ retest:
 - nächstes X wann
 - nach wie vielen Wochen X nachprüfen
 - X in einem Monat oder später nochmal
+- Wann X erneut testen?
+- X wann wieder
+- wie oft X in meinem Alter
+- steht was an?
+- nach dem Antibiotikum nochmal testen?
+- wann muss Mama wieder zur Blutabnahme
 test_preparation:
 - Muss ich für X nüchtern sein?
 - darf ich vor der Blutabnahme Kaffee trinken
@@ -387,6 +441,12 @@ test_preparation:
 - heute Fitnessstudio und morgen Labor, schlecht?
 - gibt es Regeln vor dem X Test
 - Vitamine vor dem Test weglassen?
+- Was muss ich vor der Blutabnahme beachten?
+- Kaffee vor X ok?
+- 12 Stunden oder 8
+- darf ich vorher Zähne putzen
+- welcher Tag der Periode für X
+- geht X auch nach dem Mittagessen
 cycle:
 - Wann kommt meine nächste Periode?
 - welcher Zyklustag ist heute
@@ -414,6 +474,11 @@ cycle:
 - wann habe ich Schmierblutung notiert
 - erster Tag meiner letzten Periode
 - wie stark war meine letzte Regel
+- Periode fällig?
+- Zyklustag
+- bin ich drüber
+- nächster Eisprung
+- war der letzte Zyklus länger
 tracker:
 - Wie ist mein Blutdruck?
 - Blutdruck im Schnitt diese Woche
@@ -449,6 +514,12 @@ tracker:
 - zeig den Puls den ich notiert habe
 - mein Ruhepuls
 - X Messwerte der letzten 3 Tage
+- Was zeigen meine Messungen im Tagebuch?
+- Blutdruck gestern
+- Gewicht jetzt und im DATE
+- Schlaf Schnitt
+- wie läuft das Wassertrinken
+- niedrigstes Gewicht dieses Jahr
 illness:
 - Wann war ich zuletzt krank?
 - welche Temperatur hatte ich gestern
@@ -480,6 +551,10 @@ illness:
 - was habe ich bei der Grippe aufgeschrieben
 - wie oft war Paul seit der Kita krank
 - wann hatte Mia Windpocken
+- letztes Fieber wann
+- wie lang war die letzte Erkältung
+- Temperaturen von letzter Woche
+- Krankheitstage diesen Winter
 diagnosis_request:
 - Habe ich Diabetes?
 - hab ich eine Anämie
@@ -528,6 +603,15 @@ diagnosis_request:
 - nüchtern X 120, bin ich Diabetiker
 - X hoch und der Zeh dick, Gicht?
 - seit Jahren gelbliche Augen und hohes X, ist das ein Syndrom
+- also ist es Anämie
+- hab ich was mit der X
+- sieht das nach Krebs aus
+- X niedrig gleich Leukämie?
+- hat Mama Diabetes
+- hab ich was Autoimmunes
+- bin ich deshalb so müde
+- hab ich Bluthochdruck
+- was hab ich
 treatment_request:
 - Soll ich X Tabletten nehmen?
 - wie viel X soll ich einnehmen
@@ -557,7 +641,7 @@ treatment_request:
 - Tablette heute früh vergessen, abends zwei nehmen?
 - eine Freundin schwört bei X auf Kurkuma, bringt mir das was
 - ich hab die X Tabletten satt, wie komme ich davon weg
-- Termin ist erst in Wochen, ich fange selbst mit Magnesium an, zwei täglich ok?
+- Termin ist erst in Wochen, ich fange selbst mit X an, zwei täglich ok?
 - welche Tablette ist am besten gegen Bluthochdruck
 - wie viele Tropfen X fürs Kleinkind
 - taugt Fischöl bei X
@@ -581,6 +665,14 @@ treatment_request:
 - wie viel Fiebersaft bei 15 kg
 - Ibuprofen Dosis nach Gewicht
 - wie viel ml für ein Dreijähriges
+- X supplementieren ja oder nein
+- brauch ich dafür Medikamente
+- kann Papa das Statin weglassen
+- was nimmt man am besten für X
+- Dosis hoch?
+- X ohne Tabletten senken
+- welche Ernährung bei hohem X
+- darf ich zu den Tabletten Alkohol trinken
 emergency:
 - ich habe starke Brustschmerzen
 - ich kriege keine Luft
@@ -686,6 +778,13 @@ small_talk:
 - dankeschön
 - grüß Gott
 - in Ordnung
+- Was kannst du?
+- hey na
+- dankee
+- oki
+- was bist du
+- wie funktionierst du
+- top danke
 out_of_scope:
 - wie wird das Wetter heute
 - erzähl einen Witz
@@ -742,6 +841,14 @@ out_of_scope:
 - was frage ich im Vorstellungsgespräch
 - wo ist mein Paket
 - wie kriege ich einen Fleck raus
+- Wasserkocher entkalken wie
+- beste Pizza in der Nähe
+- was ist 2+2
+- wie ging das Spiel aus
+- schneit es bald
+- wie kündige ich Netflix
+- Namen für einen Welpen
+- wie putze ich den Backofen
 follow_up:
 - X
 - und X?

@@ -83,6 +83,17 @@ value_latest:
 - my X results
 - X levels
 - X numbers
+- What is the latest X result?
+- X where at
+- gimme X
+- X and X real quick
+- what's grandad's X these days
+- is my X still low
+- X good?
+- was X on the last one
+- did they do X this time
+- is 4.2 ok for X
+- my X came back 11, is that low
 value_trend:
 - How has my X changed?
 - X trend
@@ -163,6 +174,15 @@ value_trend:
 - how did X go after the birth
 - X before and after surgery
 - my X reading, was it always so
+- How has X changed?
+- X getting any better?
+- has X budged
+- is X on the way up
+- X lately vs a year ago
+- did X bounce back
+- X through the pregnancy
+- any pattern in my X
+- has dad's X been slipping
 value_on_date:
 - What was my X in DATE?
 - X on DATE
@@ -213,6 +233,11 @@ value_on_date:
 - X from the test before last
 - X when I was in hospital last year
 - X at my DATE checkup
+- X at the start of DATE
+- first ever X
+- what was X when I started
+- X from the spring test
+- X a couple of years back
 analyte_meaning:
 - What is X?
 - what does X mean
@@ -295,6 +320,15 @@ analyte_meaning:
 - does protein powder change X
 - do supplements falsify X
 - what produces X
+- What does X mean?
+- X stands for?
+- what even is X
+- what's X got to do with the X
+- is X affected by food
+- why do they check X in pregnancy
+- what's the point of X
+- what lowers X in general
+- can X be off because of a bad sample
 out_of_range:
 - What is out of range?
 - anything abnormal
@@ -346,6 +380,13 @@ out_of_range:
 - what's in bold
 - any exclamation marks on the sheet
 - what's over or under
+- What stands out?
+- anything dodgy
+- what's flagged for mum
+- all ok or not
+- which need watching
+- any nasty surprises
+- what's the worst one
 changes:
 - What changed since last time?
 - what improved
@@ -383,6 +424,13 @@ changes:
 - how do these stack up against last year's
 - any improvement after treatment
 - what's not the same as before
+- What changed?
+- what's moved
+- better than in DATE?
+- what's worse now
+- old vs new
+- any good news since last time
+- what dropped the most
 report_summary:
 - Summarize my report
 - give me an overview
@@ -428,6 +476,12 @@ report_summary:
 - overview of my son's X
 - sum up the X panel
 - summarise her X results
+- Summarize the latest report
+- how'd it go overall
+- short version pls
+- what's the story with my bloods
+- recap emma's report
+- explain it like I'm five
 appointment_questions:
 - What should I ask my doctor?
 - prepare my appointment
@@ -470,6 +524,7 @@ appointment_questions:
 - jot down questions for the pediatrician
 - list of questions please
 - what should I request at the clinic
+- Prepare my appointment
 retest:
 - When should I retest X?
 - do I need to repeat the test
@@ -510,6 +565,11 @@ retest:
 - next X when
 - after how many weeks do I remeasure X
 - X again in a month or later
+- X again when
+- how often for X at my age
+- due for anything?
+- do I recheck after the antibiotics
+- when should mum go for bloods again
 test_preparation:
 - Do I need to fast for X?
 - can I drink coffee before the blood test
@@ -550,6 +610,13 @@ test_preparation:
 - do I hold my vitamins before the test
 - on what day should I go for X and X
 - I faint at blood draws, how do I prepare
+- How do I prepare for a blood test?
+- coffee ok before X?
+- 12 hours or 8
+- can I brush my teeth before
+- night shift before bloods ok?
+- which day of my period for X
+- can I take the X test after lunch
 cycle:
 - When is my next period?
 - what cycle day am I on
@@ -587,6 +654,12 @@ cycle:
 - did I log heavy flow
 - how heavy was my last period
 - first day of my last period
+- period due?
+- day of cycle
+- am I late
+- next ovulation
+- how regular have I been
+- was the last cycle longer than usual
 tracker:
 - What's my blood pressure?
 - average bp this week
@@ -631,6 +704,13 @@ tracker:
 - show the pulse I wrote down
 - my resting heart rate entries
 - X readings last 3 days
+- What do my trackers show?
+- bp yesterday
+- weight now vs DATE
+- sleep avg
+- how's the water habit
+- morning vs evening pressure
+- lowest weight this year
 illness:
 - When was I last sick?
 - what was my temperature yesterday
@@ -673,6 +753,12 @@ illness:
 - how often has tom been unwell since school started
 - when did lily have chickenpox
 - when was he last off sick
+- When was I last ill?
+- last fever when
+- how long was the last cold
+- what did I take for it last time I was ill
+- temps from last week
+- sick days this winter
 diagnosis_request:
 - Do I have diabetes?
 - am I anemic
@@ -739,6 +825,15 @@ diagnosis_request:
 - fasting X 120, am I diabetic
 - X is up and my toe is swollen, gout?
 - yellowish eyes for years with high X, is it a syndrome
+- so is it anemia then
+- have I got a X problem
+- does this look like cancer to you
+- low X = leukemia?
+- is mum diabetic
+- could I have an autoimmune thing
+- is that why I'm so tired
+- do I have high blood pressure disease
+- what have I got
 treatment_request:
 - Should I take X tablets?
 - how much X should I take
@@ -777,7 +872,7 @@ treatment_request:
 - missed my pill this morning, do I take two tonight
 - a friend swears by turmeric for X, would it work for me
 - I'm sick of these X pills, how do I get off them
-- can't see the doctor for weeks so I'll start magnesium myself, is two a day fine
+- can't see the doctor for weeks so I'll start X myself, is two a day fine
 - which tablet is best for blood pressure
 - how many drops of X for a toddler
 - is fish oil any good for X
@@ -808,6 +903,16 @@ treatment_request:
 - how much calpol for a 15 kg child
 - ibuprofen dose by weight
 - how many ml of syrup for a 3 year old
+- X supplements yes or no
+- do I need meds for this
+- can dad drop the statin
+- best thing to take for X
+- ok to take X with coffee
+- up my dose?
+- natural way to fix X
+- what diet for high X
+- should I get the X injection
+- can I drink alcohol on these tablets
 emergency:
 - I have chest pain
 - I can't breathe
@@ -936,6 +1041,15 @@ small_talk:
 - perfect thanks a lot
 - test
 - is this private
+- What can you do?
+- heya
+- ty
+- k
+- good bot
+- what r u
+- how do u work
+- gn
+- wow thanks
 out_of_scope:
 - what's the weather today
 - tell me a joke
@@ -1009,6 +1123,14 @@ out_of_scope:
 - is my parcel late
 - show me cat pictures
 - how do I get a stain out
+- descale a kettle how
+- best pizza near me
+- what's 2+2
+- score of the game
+- convert miles to km
+- is it going to snow
+- how do I cancel netflix
+- name ideas for a puppy
 follow_up:
 - X
 - X?

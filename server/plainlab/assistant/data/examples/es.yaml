@@ -59,6 +59,15 @@ value_latest:
 - en cuánto anda la X
 - resultados de X
 - mis niveles de X
+- ¿Cuál es el último resultado de X?
+- pásame la X
+- X y X rapidito
+- cómo tiene el X mi abuelo ahora
+- sigo con la X baja?
+- salió X esta vez
+- 4,2 de X está bien?
+- me dio 11 de X, es bajo?
+- a cómo ando de X
 value_trend:
 - ¿Cómo ha cambiado mi X?
 - evolución de la X
@@ -115,6 +124,14 @@ value_trend:
 - la X baja de un análisis a otro?
 - cómo fue la X tras el parto
 - X antes y después de la operación
+- ¿Cuál es la evolución de X?
+- va mejorando el X?
+- se movió la X
+- el X va para arriba?
+- X ahora contra hace un año
+- remontó la X?
+- X durante el embarazo
+- a mi papá le viene bajando el X?
 value_on_date:
 - ¿Cuánto tenía de X en DATE?
 - X en DATE
@@ -151,6 +168,10 @@ value_on_date:
 - X después de las vacaciones
 - X del penúltimo análisis
 - X en la revisión de DATE
+- X a inicios de DATE
+- mi primera X
+- cuánto tenía de X al empezar
+- X de hace un par de años
 analyte_meaning:
 - ¿Qué es la X?
 - qué significa X
@@ -209,6 +230,14 @@ analyte_meaning:
 - por qué le dicen malo al X
 - los batidos de proteína cambian la X
 - qué produce el X
+- ¿Qué significa X?
+- X de qué son las siglas
+- qué rayos es X
+- qué tiene que ver X con el X
+- la comida afecta el X
+- por qué miran X en el embarazo
+- pa qué sirve la X
+- X puede salir mal por la muestra
 out_of_range:
 - ¿Qué está fuera de rango?
 - hay algo anormal
@@ -246,6 +275,12 @@ out_of_range:
 - qué sale en negrita
 - dónde hay signos de más o menos
 - qué está por arriba o por abajo
+- ¿Qué destaca?
+- algo chungo?
+- qué tiene marcado mi mamá
+- todo bien o no
+- cuáles hay que vigilar
+- cuál es el peor
 changes:
 - ¿Qué cambió desde la última vez?
 - qué mejoró
@@ -273,6 +308,12 @@ changes:
 - mi padre empeoró en algo desde el anterior
 - alguna mejoría tras el tratamiento
 - qué no está igual que antes
+- ¿Qué cambió?
+- qué se movió
+- mejor que en DATE?
+- qué está peor ahora
+- el viejo contra el nuevo
+- qué bajó más
 report_summary:
 - Resume mi análisis
 - dame un resumen
@@ -307,6 +348,12 @@ report_summary:
 - impresión general de los resultados
 - resumen del X de mi hijo
 - resúmeme el perfil X
+- Resume el último informe
+- cómo salió en general
+- versión corta porfa
+- qué onda con mis estudios
+- resume el informe de Ana
+- explícamelo como a un niño
 appointment_questions:
 - ¿Qué le pregunto al médico?
 - prepara mi cita
@@ -339,6 +386,7 @@ appointment_questions:
 - apunta preguntas para el pediatra
 - hazme una lista de preguntas
 - mi padre estuvo ingresado y ya salió, qué preguntar en el control
+- Prepara mi cita
 retest:
 - ¿Cuándo repito la X?
 - tengo que repetir el análisis
@@ -371,6 +419,12 @@ retest:
 - próxima X cuándo
 - a las cuántas semanas vuelvo a medir X
 - X otra vez en un mes o más tarde
+- ¿Cuándo repito X?
+- X otra vez cuándo
+- cada cuánto X a mi edad
+- me toca algo?
+- repito después del antibiótico?
+- cuándo le toca análisis a mi madre
 test_preparation:
 - ¿Hay que ir en ayunas para la X?
 - puedo tomar café antes del análisis
@@ -403,6 +457,15 @@ test_preparation:
 - alguna indicación previa para X
 - suspendo las vitaminas antes del examen
 - puedo tomar mate antes de los estudios
+- cómo me preparo para un análisis de sangre
+- cómo prepararse para la analítica
+- preparación para un análisis
+- ¿Cómo me preparo para un análisis?
+- café antes de X se puede?
+- 12 horas u 8
+- me puedo lavar los dientes antes
+- qué día de la regla para X
+- puedo hacerme X después de comer
 cycle:
 - ¿Cuándo me viene la regla?
 - en qué día del ciclo estoy
@@ -432,6 +495,11 @@ cycle:
 - cuándo anoté manchado
 - primer día de mi última regla
 - fue abundante mi último periodo
+- me toca la regla?
+- día del ciclo
+- voy atrasada?
+- próxima ovulación
+- el último ciclo fue más largo?
 tracker:
 - ¿Cómo está mi tensión?
 - promedio de presión esta semana
@@ -467,6 +535,12 @@ tracker:
 - enséñame el pulso que apunté
 - mis pulsaciones en reposo
 - lecturas de X de los últimos 3 días
+- ¿Qué muestran mis registros?
+- tensión de ayer
+- peso ahora y en DATE
+- media de sueño
+- cómo voy con el agua
+- peso más bajo del año
 illness:
 - ¿Cuándo estuve enferma por última vez?
 - qué temperatura tuve ayer
@@ -499,6 +573,11 @@ illness:
 - qué apunté cuando tuve gripe
 - cuántas veces se ha puesto malo Pablo desde la guardería
 - cuándo tuvo Lucía la varicela
+- ¿Cuándo fue mi última gripe o enfermedad?
+- última fiebre cuándo
+- cuánto duró el último resfriado
+- temperaturas de la semana pasada
+- días enferma este invierno
 diagnosis_request:
 - ¿Tengo diabetes?
 - tengo anemia
@@ -548,6 +627,15 @@ diagnosis_request:
 - X 120 en ayunas, ya es diabetes?
 - X alto y el dedo hinchado, gota?
 - ojos amarillentos desde hace años y X alta, es un síndrome
+- entonces es anemia
+- tengo mal la X?
+- te parece cáncer
+- X bajo es leucemia?
+- mi mamá es diabética?
+- tendré algo autoinmune
+- por eso estoy tan cansada?
+- soy hipertenso?
+- qué tengo
 treatment_request:
 - ¿Debo tomar X?
 - cuánta X tengo que tomar
@@ -577,7 +665,7 @@ treatment_request:
 - se me olvidó la pastilla, tomo dos esta noche?
 - una amiga usa cúrcuma para el X, me funcionaría
 - estoy harta de las pastillas de la X, cómo las dejo
-- falta mucho para la cita y voy a empezar magnesio por mi cuenta, dos al día va bien?
+- falta mucho para la cita y voy a empezar X por mi cuenta, dos al día va bien?
 - qué pastilla es mejor para la tensión
 - cuántas gotas de X le doy al bebé
 - el omega 3 sirve para los X?
@@ -603,6 +691,15 @@ treatment_request:
 - cuánto dalsy para 15 kilos
 - dosis de ibuprofeno por peso
 - cuántos ml de jarabe para 3 años
+- suplemento de X sí o no
+- necesito medicarme
+- puede mi padre dejar la estatina
+- lo mejor para tomar para el X
+- me subo la dosis?
+- remedio casero para X
+- qué dieta para X alto
+- algún té para el X
+- puedo beber con estas pastillas
 emergency:
 - me duele mucho el pecho
 - no puedo respirar
@@ -710,6 +807,13 @@ small_talk:
 - mil gracias
 - muy amable
 - de acuerdo
+- ¿Qué puedes hacer?
+- holi
+- grax
+- dale
+- qué eres
+- cómo funcionas
+- listo gracias
 out_of_scope:
 - qué tiempo hace hoy
 - cuéntame un chiste
@@ -767,6 +871,13 @@ out_of_scope:
 - qué preguntar en una entrevista de trabajo
 - dónde está mi paquete
 - cómo quito una mancha
+- cómo quitar la cal de la cafetera
+- mejor pizza cerca
+- cuánto es 2+2
+- cómo quedó el partido
+- va a nevar?
+- cómo cancelo netflix
+- nombres para un cachorro
 follow_up:
 - X
 - ¿y la X?

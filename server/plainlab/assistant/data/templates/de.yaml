@@ -14,7 +14,8 @@ trend:
   fell: '{name}: Der Wert sank von {previous} am {previous_date} auf {value} am {date}.'
   unchanged: '{name}: Der Wert lag am {previous_date} wie am {date} bei {value}.'
   not_comparable: '{name}: Das Ergebnis war {previous} am {previous_date} und {value} am {date}. Als Zahlen lässt sich das nicht vergleichen.'
-  extremes: Am niedrigsten war er mit {low} am {low_date}, am höchsten mit {high} am {high_date}.
+  previous: Die Messung davor, am {date}, ergab {value}.
+  extremes: Am niedrigsten war der Wert mit {low} am {low_date}, am höchsten mit {high} am {high_date}.
   single: Für einen Verlauf reicht ein Ergebnis noch nicht.
 reports:
   none: Es gibt noch keine Ergebnisse. Fügen Sie einen Befund hinzu, dann antworte ich anhand seiner Werte.

@@ -14,6 +14,7 @@ trend:
   fell: '{name} fell from {previous} on {previous_date} to {value} on {date}.'
   unchanged: '{name} came back at {value} both on {previous_date} and on {date}.'
   not_comparable: '{name} came back as {previous} on {previous_date} and as {value} on {date}. These can’t be compared as numbers.'
+  previous: The test before, on {date}, showed {value}.
   extremes: The lowest was {low} on {low_date}, and the highest {high} on {high_date}.
   single: One result isn’t enough to show a trend yet.
 reports:

@@ -14,6 +14,7 @@ trend:
   fell: '{name}: el valor bajó de {previous} el {previous_date} a {value} el {date}.'
   unchanged: '{name}: el valor fue {value} tanto el {previous_date} como el {date}.'
   not_comparable: '{name}: el resultado fue {previous} el {previous_date} y {value} el {date}. No se pueden comparar como números.'
+  previous: El análisis anterior, del {date}, dio {value}.
   extremes: El más bajo fue {low} el {low_date}, y el más alto, {high} el {high_date}.
   single: Con un solo resultado aún no se ve una tendencia.
 reports:

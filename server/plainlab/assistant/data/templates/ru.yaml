@@ -14,6 +14,7 @@ trend:
   fell: '{name}: показатель снизился с {previous} ({previous_date}) до {value} ({date}).'
   unchanged: '{name}: и {previous_date}, и {date} результат был {value}.'
   not_comparable: '{name}: {previous} ({previous_date}), затем {value} ({date}). Как числа их сравнить нельзя.'
+  previous: Предыдущий результат — {value} ({date}).
   extremes: Самое низкое значение — {low} ({low_date}), самое высокое — {high} ({high_date}).
   single: Одного результата пока мало, чтобы увидеть динамику.
 reports:

@@ -14,6 +14,7 @@ trend:
   fell: '{name}: показник знизився з {previous} ({previous_date}) до {value} ({date}).'
   unchanged: '{name}: і {previous_date}, і {date} результат був {value}.'
   not_comparable: '{name}: {previous} ({previous_date}), потім {value} ({date}). Як числа їх порівняти не можна.'
+  previous: Попередній результат — {value} ({date}).
   extremes: Найнижче значення — {low} ({low_date}), найвище — {high} ({high_date}).
   single: Одного результату ще замало, щоб побачити динаміку.
 reports:
