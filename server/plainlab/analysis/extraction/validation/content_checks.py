@@ -13,6 +13,7 @@ from plainlab.catalog.conversion import is_plausible
 
 # A value this many times beyond a two-sided range is probably in another unit than the range.
 MIN_SCALE_ERROR_FACTOR = 200
+MAX_RANGE_WORD_COUNT = 10
 _SHORT_NUMERIC_TEXT = re.compile(r"(?:.*: )?(?:\S )?[^\s:]*\d[^\s:]*(?: [^\s:]+){0,2}")
 
 
@@ -52,6 +53,23 @@ def is_range_malformed(parsed: ParsedRow) -> bool:
         return len({labelled.unit for labelled in parsed.reference.ranges}) == 1
     has_no_normal_tier = all(r.is_abnormal_tier or (r.special_condition and len(ranges) > 1) for r in ranges)
     return has_no_normal_tier or (row.lab_flag is None and all(_is_on_other_scale(row.value, r) for r in ranges))
+
+
+def is_range_overlooked(parsed: ParsedRow) -> bool:
+    """Tell whether a row without a range has one beside or under it, under a label that is not understood."""
+    if parsed.row.value is None or list_numeric_ranges(parsed.row):
+        return False
+    short_cells = (cell for cell in parsed.nearby_cells if len(cell.words) <= MAX_RANGE_WORD_COUNT)
+    return any(split_ranges(cell.text) for cell in short_cells if not parsed.result.columns.is_previous(cell.box))
+
+
+def lacks_expected_unit(parsed: ParsedRow) -> bool:
+    analyte = get_analyte(parsed.row.analyte_code)
+    return parsed.row.value is not None and not parsed.row.unit and analyte is not None and bool(analyte.unit)
+
+
+def lacks_unit_and_range(parsed: ParsedRow) -> bool:
+    return lacks_expected_unit(parsed) and not parsed.row.ranges
 
 
 def is_lab_flag_contradicted(parsed: ParsedRow) -> bool:

@@ -11,7 +11,11 @@ from plainlab.analysis.extraction.parsing.syntax.numbers import count_decimals
 from plainlab.analysis.extraction.parsing.syntax.text import has_digit
 from plainlab.analysis.extraction.parsing.syntax.tokens import Kind
 from plainlab.analysis.extraction.parsing.vocabulary import match_whole
-from plainlab.analysis.extraction.validation.content_checks import has_unread_number, list_numeric_ranges
+from plainlab.analysis.extraction.validation.content_checks import (
+    has_unread_number,
+    lacks_expected_unit,
+    list_numeric_ranges,
+)
 from plainlab.analysis.printed import PrintedRange, PrintedRow
 from plainlab.catalog.analytes import get_analyte
 from plainlab.catalog.conversion import is_plausible
@@ -71,11 +75,7 @@ def is_name_doubtful(parsed: ParsedRow) -> bool:
 
 
 def is_unit_doubtful(parsed: ParsedRow) -> bool:
-    row = parsed.row
-    if row.unit:
-        return not parsed.is_unit_certain
-    analyte = get_analyte(row.analyte_code)
-    return row.value is not None and analyte is not None and bool(analyte.unit)
+    return not parsed.is_unit_certain if parsed.row.unit else lacks_expected_unit(parsed)
 
 
 def is_range_doubtful(parsed: ParsedRow) -> bool:

@@ -22,15 +22,19 @@ _CONTENT_CHECKS: tuple[Check, ...] = (
     (content_checks.is_unsupported, RowReviewReason.UNCERTAIN_NAME),
     (content_checks.is_value_implausible, RowReviewReason.IMPLAUSIBLE_VALUE),
     (content_checks.is_range_malformed, RowReviewReason.UNCERTAIN_RANGE),
+    (content_checks.is_range_overlooked, RowReviewReason.UNCERTAIN_RANGE),
     (content_checks.is_lab_flag_contradicted, RowReviewReason.FLAG_MISMATCH),
 )
 
 
 def validate_rows(rows: Sequence[ParsedRow]) -> tuple[PrintedRow, ...]:
-    ocr_row_checks = _OCR_CHECKS + _CONTENT_CHECKS
+    checks = _CONTENT_CHECKS
+    if 2 * sum(bool(parsed.row.unit and parsed.row.ranges) for parsed in rows) > len(rows):
+        checks += ((content_checks.lacks_unit_and_range, RowReviewReason.UNCERTAIN_UNIT),)
+    ocr_row_checks = _OCR_CHECKS + checks
     if ocr_checks.are_abnormal_values_marked(rows):
         ocr_row_checks += ((ocr_checks.is_unmarked_and_abnormal, RowReviewReason.FLAG_MISMATCH),)
-    return tuple(_validate_row(parsed, ocr_row_checks if parsed.is_ocr else _CONTENT_CHECKS) for parsed in rows)
+    return tuple(_validate_row(parsed, ocr_row_checks if parsed.is_ocr else checks) for parsed in rows)
 
 
 def _validate_row(parsed: ParsedRow, checks: Sequence[Check]) -> PrintedRow:

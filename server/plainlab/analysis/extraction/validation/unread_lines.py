@@ -6,6 +6,7 @@ from collections.abc import Sequence
 from plainlab.analysis.extraction.page import Page
 from plainlab.analysis.extraction.parsing.assembly.rows import ParsedRow, build_region
 from plainlab.analysis.extraction.parsing.detection.tables import Table
+from plainlab.analysis.extraction.parsing.layout.cells import Cell
 from plainlab.analysis.extraction.parsing.layout.columns import Columns, Role
 from plainlab.analysis.extraction.parsing.layout.lines import Line, Token
 from plainlab.analysis.extraction.parsing.syntax.names import is_known_name, is_label, is_range_label
@@ -15,6 +16,10 @@ from plainlab.analysis.extraction.parsing.vocabulary import find_category
 from plainlab.analysis.printed import UnreadLine
 
 MAX_VALUE_WORD_COUNT = 3
+MAX_NAME_WORD_COUNT = 10
+MAX_WORDED_CELL_COUNT = 3
+_ROW_NUMBER = re.compile(r"\d{1,3}[.)]?")
+_NAME = re.compile(rf"(?![(\[]).*{LETTER}{{2}}")
 
 
 def find_unread_lines(tables: Sequence[Table], rows: Sequence[ParsedRow]) -> tuple[UnreadLine, ...]:
@@ -28,7 +33,7 @@ def find_unread_lines(tables: Sequence[Table], rows: Sequence[ParsedRow]) -> tup
         for line in table.lines
         if line not in read_lines
         and id(line.cells[0].words[0]) not in used_words
-        and (_looks_like_result(line, table.columns) or _has_lost_value(line, table.columns, has_cards))
+        and _looks_like_result(line, table.columns, has_cards)
     )
 
 
@@ -41,38 +46,33 @@ def find_illegible_pages(pages: Sequence[Page]) -> tuple[UnreadLine, ...]:
     )
 
 
-def _looks_like_result(line: Line, columns: Columns) -> bool:
-    name = line.cells[0].text
-    if columns.get_role(line.cells[0].box) is Role.RESULT and line.tokens[0].kind is Kind.NUMBER:
-        return any(
-            token.kind in RANGE_KINDS and token.cell is not line.cells[0] and token.start == 0 for token in line.tokens
-        )
-    if (
-        len(line.cells) == 1
-        or not re.search(rf"{LETTER}{{2}}", name)
-        or name[0] in "(["
-        or is_label(name)
-        or is_range_label(name)
-    ):
+def _looks_like_result(line: Line, columns: Columns, has_cards: bool) -> bool:
+    if find_category("qualitative", line.text) == "missing" or _is_guideline(line):
         return False
-    if line.tokens[0].kind in RANGE_KINDS or _is_guideline(line):
+    if line.tokens[0].kind is Kind.NUMBER and columns.get_role(line.cells[0].box) is Role.RESULT:
+        return any(token.kind in RANGE_KINDS and token.start == 0 for token in line.tokens[1:])
+    name = _find_name(line)
+    if name is None:
         return False
-    tokens = [token for token in line.tokens if token.cell is not line.cells[0]]
-    if find_category("qualitative", line.text) == "missing":
-        return False
+    tokens = [token for token in line.tokens if token.box.left > name.box.right]
+    is_known = is_known_name(name.text, line.page.is_ocr)
     kinds = {token.kind for token in tokens}
-    has_value = any(_can_be_value(token, columns) for token in tokens) and (line.page.is_ocr or has_digit(line.text))
-    has_range = not kinds.isdisjoint(RANGE_KINDS)
-    evidence_count = is_known_name(name, line.page.is_ocr) + has_range + (Kind.UNIT in kinds)
+    evidence_count = is_known + (Kind.UNIT in kinds) + (not kinds.isdisjoint(RANGE_KINDS))
+    if any(_can_be_value(token, columns) for token in tokens):
+        return evidence_count >= 1 if has_digit(line.text) else is_known and len(line.cells) <= MAX_WORDED_CELL_COUNT
     # In a text layer an empty result cell is empty; OCR may have missed what was there.
-    has_value = has_value and (evidence_count > 1 or has_digit(line.text) or is_known_name(name, line.page.is_ocr))
-    return (has_value and evidence_count >= 1) or (line.page.is_ocr and evidence_count >= 2)
+    is_value_illegible = any(columns.get_role(box) is Role.RESULT for box in line.list_illegible_boxes())
+    return line.page.is_ocr and (evidence_count >= 2 or (is_known and (has_cards or is_value_illegible)))
 
 
-def _has_lost_value(line: Line, columns: Columns, has_cards: bool) -> bool:
-    if not line.page.is_ocr or not is_known_name(line.cells[0].text, is_ocr=True):
-        return False
-    return has_cards or any(columns.get_role(box) is Role.RESULT for box in line.list_illegible_boxes())
+def _find_name(line: Line) -> Cell | None:
+    """Return the cell after a row number, or the first one, unless it opens a note, a form field or a range."""
+    is_numbered = len(line.cells) > 1 and _ROW_NUMBER.fullmatch(line.cells[0].text)
+    cell = line.cells[1 if is_numbered else 0]
+    is_name = (
+        _NAME.match(cell.text) and len(cell.words) <= MAX_NAME_WORD_COUNT and line.tokens[0].kind not in RANGE_KINDS
+    )
+    return cell if is_name and not is_label(cell.text) and not is_range_label(cell.text) else None
 
 
 def _is_guideline(line: Line) -> bool:

@@ -102,3 +102,12 @@ def test_range_taken_from_the_labels_of_a_gauge_needs_review():
 
 def test_unknown_name_with_a_bare_number_needs_review():
     assert find_reason("Council reg   4471", is_ocr=False) is RowReviewReason.UNCERTAIN_NAME
+
+
+def test_range_under_an_unknown_label_needs_review():
+    assert parse_row("Ferritin    45    ng/mL\n  Our clients: 30-400").review_reason is RowReviewReason.UNCERTAIN_RANGE
+
+
+def test_bare_number_among_complete_rows_needs_review():
+    rows = parse_text("Sodium 140 mmol/L [135-145]\nChloride 101 mmol/L [95-110]\nPotassium 4.1").rows
+    assert rows[-1].review_reason is RowReviewReason.UNCERTAIN_UNIT

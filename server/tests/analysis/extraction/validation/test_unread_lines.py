@@ -32,3 +32,8 @@ def test_name_beside_illegible_ink_is_reported():
 
 def test_pending_result_is_not_reported():
     assert list_unread("Potassium     pending  mmol/L    3.5-5.1", is_ocr=True) == []
+
+
+def test_numbered_row_with_an_unreadable_value_is_reported():
+    text = "No   Test        Result   Units     Range\n1    Potassium   ~4,,1    mmol/L    3.5-5.1"
+    assert len(parse_text(text).unread_lines) == 1

@@ -8,7 +8,7 @@ from plainlab.analysis.extraction.parsing.assembly.quantities import read_value
 from plainlab.analysis.extraction.parsing.assembly.references import Reference
 from plainlab.analysis.extraction.parsing.detection.results import Result
 from plainlab.analysis.extraction.parsing.syntax.bounds import find_bounds
-from plainlab.analysis.extraction.parsing.syntax.text import fold_text, has_digit
+from plainlab.analysis.extraction.parsing.syntax.text import fold_text
 from plainlab.analysis.extraction.parsing.syntax.tokens import Kind
 from plainlab.analysis.extraction.parsing.vocabulary import find_category, match_whole
 from plainlab.analysis.printed import LabFlag, PrintedRange, PrintedRow
@@ -30,10 +30,11 @@ def read_text_value(result: Result, reference: Reference) -> str | None:
     return grade.group() if grade and not is_count else None
 
 
-def is_strip_result(result: Result, text_value: str | None) -> bool:
+def is_strip_result(result: Result, reference: Reference, text_value: str | None) -> bool:
     """Tell whether the result or its expectation is a word or a grade, as on a urine test strip."""
-    is_expected_in_words = any(match_whole("qualitative", part.text) == "result" for part in result.references)
-    has_only_words = is_expected_in_words and not any(has_digit(part.text) for part in result.references)
+    has_only_words = not reference.ranges and any(
+        match_whole("qualitative", line) == "result" for line in reference.lines
+    )
     return has_only_words or (text_value is not None and (result.kind is not Kind.TEXT or result.unit is None))
 
 

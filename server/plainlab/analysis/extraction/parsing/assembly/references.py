@@ -12,7 +12,7 @@ from plainlab.analysis.extraction.parsing.layout.columns import Role
 from plainlab.analysis.extraction.parsing.layout.lines import Line
 from plainlab.analysis.extraction.parsing.syntax.conditions import parse_condition
 from plainlab.analysis.extraction.parsing.syntax.names import is_condition, is_known_name, is_label
-from plainlab.analysis.extraction.parsing.syntax.numbers import NUMBER
+from plainlab.analysis.extraction.parsing.syntax.numbers import NUMBER, parse_number
 from plainlab.analysis.extraction.parsing.syntax.ranges import LabelledRange, parse_ranges, split_ranges
 from plainlab.analysis.extraction.parsing.vocabulary import find_terms
 
@@ -64,7 +64,8 @@ def collect_reference(block: Block, result_index: int, name_parts: Sequence[Cell
 def _match_bare_bounds(block: Block, lines: list[str]) -> re.Match[str] | None:
     """Match two numbers between which OCR misread the dash, or which label a drawn gauge under the value."""
     if lines:
-        return _MISREAD_INTERVAL.fullmatch("\n".join(lines)) if block.line.page.is_ocr else None
+        match = _MISREAD_INTERVAL.fullmatch("\n".join(lines)) if block.line.page.is_ocr else None
+        return match if match and parse_number(match[1], ".") < parse_number(match[2], ".") else None
     gauges = (line for line in block.below[:MAX_GAUGE_DISTANCE] if len(line.cells) == 2)
     return next(filter(None, (_TWO_BOUNDS.fullmatch(line.text) for line in gauges)), None)
 

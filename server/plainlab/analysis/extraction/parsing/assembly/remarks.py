@@ -67,10 +67,11 @@ def _is_earlier_result(cell: Cell, result: Result) -> bool:
 
 
 def _select_own_cells(cells: list[Cell], result_index: int, result_count: int) -> list[Cell]:
-    """Drop a badge such as "Low" beside "Range: 15-150", and the columns of a tier table that are in another unit."""
+    """Drop a badge or a description beside "Range: 15-150", and a tier table's columns in another unit."""
     range_cells = [cell for cell in cells if split_ranges(cell.text)]
-    if len(range_cells) == 1 and is_labelled_reference(range_cells[0].text):
-        return [cell for cell in cells if not match_whole("flags", cell.text)]
+    labelled_cells = [cell for cell in range_cells if is_labelled_reference(cell.text)]
+    if len(labelled_cells) == 1 and (len(range_cells) == 1 or labelled_cells[0] is cells[-1]):
+        return [cell for cell in cells if cell is labelled_cells[0] or is_condition(cell.text)]
     if result_count == 1 or len(range_cells) != result_count:
         return cells
     return [cell for cell in cells if cell not in range_cells or cell is range_cells[result_index]]

@@ -31,11 +31,14 @@ from plainlab.analysis.extraction.parsing.assembly.wrapping import (
 from plainlab.analysis.extraction.parsing.detection.blocks import Block
 from plainlab.analysis.extraction.parsing.detection.results import Result
 from plainlab.analysis.extraction.parsing.layout.cells import Cell, merge_boxes
+from plainlab.analysis.extraction.parsing.layout.lines import Line
 from plainlab.analysis.extraction.parsing.syntax.lab_flags import read_lab_flag
 from plainlab.analysis.printed import PrintedRow, SourceRegion
 from plainlab.catalog.abbreviations import restore_abbreviations
 from plainlab.catalog.unit_guessing import UnitGuess
 from plainlab.enums import Specimen
+
+NEARBY_LINE_COUNT = 2
 
 
 @dataclass(frozen=True, slots=True, repr=False)
@@ -47,6 +50,8 @@ class ParsedRow:
     name_parts: tuple[Cell, ...]
     reference: Reference
     is_unit_certain: bool
+    # The cells right beside and under the row.
+    nearby_cells: tuple[Cell, ...]
 
     @property
     def is_ocr(self) -> bool:
@@ -66,7 +71,7 @@ def build_rows(blocks: Sequence[Block], style: ReportStyle) -> list[ParsedRow]:
             if result_index == 0 and (block.above or block.below):
                 result = replace(result, value=complete_text_value(block), unit=find_unit(block))
             reference = collect_reference(block, result_index, name_parts)
-            rows.append(_build_row(result, name_parts, reference, section, style))
+            rows.append(_build_row(result, name_parts, reference, section, style, block.below))
         if section.specimen and rows[-1].row.specimen is Specimen.BLOOD:
             section = replace(section, specimen=Specimen.BLOOD)
         previous_parts = name_parts
@@ -75,13 +80,20 @@ def build_rows(blocks: Sequence[Block], style: ReportStyle) -> list[ParsedRow]:
 
 def build_region(page: Page, box: Box, value_box: Box | None = None) -> SourceRegion:
     def scale(box: Box) -> Box:
-        return Box(box.left / page.width, box.top / page.height, box.right / page.width, box.bottom / page.height)
+        # A rejoined line of running text can reach beyond the page.
+        left, right = max(0, box.left), min(page.width, box.right)
+        return Box(left / page.width, box.top / page.height, right / page.width, box.bottom / page.height)
 
     return SourceRegion(page.index, scale(box), scale(value_box) if value_box else None)
 
 
 def _build_row(
-    result: Result, name_parts: list[Cell], reference: Reference, section: Section, style: ReportStyle
+    result: Result,
+    name_parts: list[Cell],
+    reference: Reference,
+    section: Section,
+    style: ReportStyle,
+    below: list[Line],
 ) -> ParsedRow:
     is_ocr = result.line.page.is_ocr
     text_value = read_text_value(result, reference)
@@ -91,7 +103,7 @@ def _build_row(
     if is_ocr:
         name = restore_abbreviations(name)
         unit = restore_unit(name, unit_text, section.specimen, result, reference, style)
-    row = identify_test(name, unit.text, section.specimen, is_strip_result(result, text_value), is_ocr)
+    row = identify_test(name, unit.text, section.specimen, is_strip_result(result, reference, text_value), is_ocr)
     if text_value is None:
         row = add_value(row, result, reference, style.decimal_separator)
         # With OCR, an impossible number is more probably misread, and validation must see it.
@@ -109,4 +121,5 @@ def _build_row(
         panel=section.panel,
         source=build_region(result.line.page, box, result.value.box),
     )
-    return ParsedRow(resolve_leading_minus(row), result, tuple(name_parts), reference, unit.is_certain)
+    nearby_cells = (*result.remainder, *(cell for line in below[:NEARBY_LINE_COUNT] for cell in line.cells))
+    return ParsedRow(resolve_leading_minus(row), result, tuple(name_parts), reference, unit.is_certain, nearby_cells)

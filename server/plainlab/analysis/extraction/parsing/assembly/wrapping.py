@@ -14,7 +14,7 @@ from plainlab.analysis.extraction.parsing.layout.lines import Line
 from plainlab.analysis.extraction.parsing.syntax.names import find_analyte_code, is_label, is_range_label
 from plainlab.analysis.extraction.parsing.syntax.text import count_words, has_digit
 from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind, scan_text
-from plainlab.analysis.extraction.parsing.vocabulary import match_whole
+from plainlab.analysis.extraction.parsing.vocabulary import find_terms, match_whole
 from plainlab.catalog.units import parse_unit
 
 # A name's lines are this much closer to each other than to the neighbouring row.
@@ -80,7 +80,7 @@ def complete_text_value(block: Block) -> Cell:
         return result.value
     # A value below its name's line has its first part above that line.
     is_centred = block.name_line in block.preceding[-1:]
-    above = list(_take_value_cells(reversed(block.preceding[-2:] if is_centred else block.above), result))
+    above = list(_take_value_cells(reversed(block.preceding[-2:] if is_centred else []), result))
     return join_cells([*reversed(above), result.value, *_take_value_cells(block.below, result)])
 
 
@@ -92,8 +92,9 @@ def _take_value_cells(lines: Iterable[Line], result: Result) -> Iterator[Cell]:
             continue
         is_beside_name = result.name is not None and cell.box.left > result.name.box.right
         is_close = line.page is result.line.page and measure_pitch(cell.box, neighbour.box) <= MAX_WRAP_PITCH
-        is_worded = result.kind is Kind.TEXT or cell.text[0].islower() or neighbour.text[0].islower()
-        is_open = is_worded or match_whole("qualitative", f"{cell.text} {neighbour.text}") is not None
+        is_heading = cell.is_bold != result.value.is_bold or bool(find_terms("specimens", cell.text))
+        is_word = cell.text[0].islower() or match_whole("qualitative", cell.text) is not None
+        is_open = is_word or (result.kind is Kind.TEXT and not is_heading)
         if not (is_beside_name and is_close and is_open) or has_digit(cell.text) or is_label(cell.text):
             return
         neighbour = cell
@@ -158,7 +159,13 @@ def _precedes(cell: Cell, parts: list[Cell], block: Block, is_tight: bool) -> bo
     code, joined_code = find_analyte_code(name, is_ocr), find_analyte_code(joined, is_ocr)
     is_continuation = name[0].islower() or name[0] == "(" or cell.text.endswith(("-", ",", "/"))
     if code:
-        return joined_code is not None and (is_tight or is_continuation) and _has_same_style(cell, parts[0])
+        is_heading = find_analyte_code(cell.text, is_ocr) == code
+        return (
+            joined_code is not None
+            and not is_heading
+            and (is_tight or is_continuation)
+            and _has_same_style(cell, parts[0])
+        )
     return is_tight or is_continuation or (joined_code is not None and _has_same_style(cell, parts[0]))
 
 

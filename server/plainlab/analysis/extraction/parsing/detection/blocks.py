@@ -8,12 +8,14 @@ from plainlab.analysis.extraction.parsing.detection.results import Result
 from plainlab.analysis.extraction.parsing.layout.cells import measure_pitch
 from plainlab.analysis.extraction.parsing.layout.columns import Columns, Role
 from plainlab.analysis.extraction.parsing.layout.lines import Line
+from plainlab.analysis.extraction.parsing.syntax.names import is_range_label
 from plainlab.analysis.extraction.parsing.syntax.tokens import Kind
 
 # In heights of the text, between two lines of one cell.
 MAX_WRAP_PITCH = 1.8
 # The gap between two rows exceeds the gap between the lines of one row by at least this factor.
 MIN_ROW_GAP_RATIO = 1.15
+MIN_CLEAR_GAP_RATIO = 1.4
 
 
 @dataclass(slots=True)
@@ -80,7 +82,9 @@ def _find_split_index(block: Block | None, next_block: Block) -> int:
         gaps = [below - above for above, below in pairwise(levels)]
         if max(gaps) > MIN_ROW_GAP_RATIO * gaps[-1]:
             widest_index = first_index + gaps.index(max(gaps))
-            return max(widest_index, centred_index) if first_index else widest_index
+            # A cell with no line below its value, as in a bottom-aligned table, needs a clearer gap.
+            is_clear = first_index == 0 and max(gaps) > MIN_CLEAR_GAP_RATIO * gaps[-1]
+            return widest_index if is_clear else max(widest_index, centred_index)
         if block and first_index == 0:
             # Without padding between rows, a centred value has as many lines below it as above it.
             is_centred = block.name_line is block.line and block.above_count > 0
@@ -97,6 +101,9 @@ def _count_cell_lines(lines: Iterable[Line], block: Block) -> int:
     def is_cell_line(line: Line) -> bool:
         is_beside_name = result.name is not None and line.cells[-1].box.left > result.name.box.right
         is_half_line = measure_pitch(line.cells[0].box, result.value.box) < 1
-        return line.page is result.line.page and (is_beside_name or is_half_line)
+        is_remark = (
+            result.name is not None and line.box.left < result.name.box.right and is_range_label(line.cells[0].text)
+        )
+        return line.page is result.line.page and (is_beside_name or is_half_line) and not is_remark
 
     return len(list(takewhile(is_cell_line, lines)))

@@ -21,6 +21,7 @@ from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind
 from plainlab.catalog.units import parse_unit
 
 MAX_LETTER_FLAG_LENGTH = 2
+_NORMAL_VERDICTS = ("normal", "норма")
 _DASHES = "-–—"
 
 
@@ -105,7 +106,7 @@ def _read_result(line: Line, columns: Columns, name: Cell | None, index: int, to
     ]
     is_unit_in_range = bool(unit_tokens) and follows_range(unit_tokens[0], others)
     groups = group_by_cell([t for t in others if t not in flag_tokens and (is_unit_in_range or t not in unit_tokens)])
-    reference_groups = [group for group in groups if _is_reference(group, columns)]
+    reference_groups = [group for group in groups if _is_reference(group, value_tokens[0], columns)]
     return Result(
         line=line,
         columns=columns,
@@ -175,13 +176,16 @@ def _is_flag(token: Token, tokens: list[Token], value: Token, columns: Columns) 
     return token.start > 0 or not is_label
 
 
-def _is_reference(tokens: list[Token], columns: Columns) -> bool:
+def _is_reference(tokens: list[Token], value: Token, columns: Columns) -> bool:
     part = join_tokens(tokens)
     role = columns.get_role(part.box)
-    if role in RANGE_ROLES or is_condition(part.text):
+    is_in_value_cell = tokens[0].cell is value.cell and not has_digit(part.text)
+    if (role in RANGE_ROLES and not (is_in_value_cell and value.kind is Kind.NUMBER)) or is_condition(part.text):
         return True
     if role in (Role.OTHER, Role.FLAG, Role.PREVIOUS):
         return False
     kinds = {token.kind for token in tokens}
     is_expectation = Kind.QUALITATIVE in kinds and not has_digit(part.text) and not columns.has_role(Role.RANGE)
-    return is_expectation or not kinds.isdisjoint(RANGE_KINDS)
+    # After a number, "normal" or "negative" in the same cell is the lab's verdict.
+    is_verdict = value.kind is Kind.NUMBER and (tokens[0].cell is value.cell or part.text.lower() in _NORMAL_VERDICTS)
+    return (is_expectation and not is_verdict) or not kinds.isdisjoint(RANGE_KINDS)

@@ -1,9 +1,11 @@
 """Splits running text such as "Sodium 140 mmol/L, potassium 4.1 mmol/L" into one line for each result."""
 
 import re
+from dataclasses import replace
 from itertools import pairwise
 
-from plainlab.analysis.extraction.parsing.layout.cells import Cell
+from plainlab.analysis.extraction.page import Box, Word
+from plainlab.analysis.extraction.parsing.layout.cells import Cell, build_cell
 from plainlab.analysis.extraction.parsing.layout.lines import Line
 from plainlab.analysis.extraction.parsing.syntax.names import is_known_name
 from plainlab.analysis.extraction.parsing.syntax.tokens import Kind, scan_text
@@ -14,16 +16,42 @@ _ITEM = re.compile(r"(?=\S)(?:\([^()]*\)|\[[^\[\]]*\]|[,;](?!\s|$)|[^,;])+")
 
 
 def split_enumerations(lines: list[Line]) -> list[Line]:
-    return [item_line for line in lines for item_line in _split_line(line)]
+    item_lines: list[Line] = []
+    is_item_open = False
+    for line in lines:
+        items = _split_items(line, is_item_open)
+        if items and is_item_open and not (_is_result(item_lines[-1].text) and _is_result(items[0].text)):
+            items[0] = _join_wrapped(item_lines.pop().cells[0], items[0])
+        item_lines += [Line(line.page, (item,)) for item in items] or [line]
+        is_item_open = bool(items) and not line.text.endswith((",", ";", "."))
+    return item_lines
 
 
-def _split_line(line: Line) -> list[Line]:
-    if len(line.cells) > 1 or sum(token.kind is Kind.UNIT for token in line.tokens) < MIN_ITEM_COUNT:
-        return [line]
+def _split_items(line: Line, is_item_open: bool) -> list[Cell]:
+    """Return nothing for a line that is no enumeration. `is_item_open` says that the line above broke off."""
+    unit_count = sum(token.kind is Kind.UNIT for token in line.tokens) if len(line.cells) == 1 else 0
+    if unit_count < (1 if is_item_open else MIN_ITEM_COUNT):
+        return []
     cell = line.cells[0]
     items = [_drop_lead_in(cell.slice(match.start(), match.end())) for match in _ITEM.finditer(cell.text.rstrip("."))]
-    is_enumeration = sum(_is_result(item.text) for item in items) >= MIN_ITEM_COUNT
-    return [Line(line.page, (item,)) for item in items] if is_enumeration else [line]
+    is_continuation = is_item_open and bool(items) and not _is_result(items[0].text)
+    return items if is_continuation or sum(_is_result(item.text) for item in items) >= MIN_ITEM_COUNT else []
+
+
+def _join_wrapped(head: Cell, tail: Cell) -> Cell:
+    """Move the part without the value beside the other one, so that the value keeps its true position."""
+    shift_x, shift_y = head.box.right - tail.box.left, head.box.top - tail.box.top
+    if any(span.kind in (Kind.NUMBER, Kind.LIMIT) for span in scan_text(head.text)):
+        return build_cell([*_move_words(head, 0, 0), *_move_words(tail, shift_x, shift_y)])
+    return build_cell([*_move_words(head, -shift_x, -shift_y), *_move_words(tail, 0, 0)])
+
+
+def _move_words(cell: Cell, shift_x: float, shift_y: float) -> list[Word]:
+    words = []
+    for word in cell.words:
+        box = Box(word.box.left + shift_x, word.box.top + shift_y, word.box.right + shift_x, word.box.bottom + shift_y)
+        words.append(replace(word, text=word.text.rstrip(",;") or word.text, box=box))
+    return words
 
 
 def _drop_lead_in(item: Cell) -> Cell:

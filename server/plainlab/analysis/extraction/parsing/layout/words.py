@@ -20,6 +20,7 @@ _FOOTNOTE_LABEL = re.compile(r"\d\)(?=[^\W\d]|$)")
 _DIGIT_LOOKALIKES = str.maketrans("OoОоlIЗзбS:;", "0000113365.,")
 _MISREAD_NUMBER = re.compile(r"(?=.*\d)[<>]?[\dOoОоlIЗзбS]+[.,][\dOoОоlIЗзбS]*[\dOoОо]|\d[\dOoОо]+|(?!1:)\d+[:;]\d")
 _JOINED_CONNECTOR = re.compile(r"^([\d.,]*\d)a(\d[\d.,]*)$")
+_MISREAD_SIGN = re.compile(r"«[\d.,]*")
 _SPECK = re.compile(
     r"(?<=\d)[`'‘’“”\"_](?=\D|$)(?!/)|(?<=[.,]\d):(?=\w$)|^[`'‘’“”\"_]+(?=[\d<>])|(?<=:)\.(?=\d[.,])|(?<=\d)\.(?=[^\W\d]{1,4}/)"
 )
@@ -48,6 +49,8 @@ def strip_footnote_labels(line_words: list[Word], labels: tuple[str, ...]) -> li
 def _repair_number(word: Word) -> Word:
     """Remove specks beside a number. A number that held letters is corrected, and marked as disputed."""
     text = word.text if word.text.startswith(("10", "x10")) else _SPECK.sub(" ", word.text).strip()
+    if _MISREAD_SIGN.fullmatch(text):
+        return replace(word, text=text.replace("«", "<"), is_disputed=True)
     text = _JOINED_CONNECTOR.sub(r"\1 a \2", text)
     if _MISREAD_NUMBER.fullmatch(text) and (digits := text.translate(_DIGIT_LOOKALIKES)) != text:
         return replace(word, text=digits, is_disputed=True)

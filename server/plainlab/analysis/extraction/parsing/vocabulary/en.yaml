@@ -70,7 +70,7 @@ qualitative:
   result: [negative, neg, positive, pos, nil, absent, present, trace, traces, not detected, detected, none detected,
     non reactive, nonreactive, reactive, none seen, not seen, seen, none, normal, few, rare, occasional, moderate, many,
     scanty, plenty, numerous, small, large, clear, cloudy, turbid, hazy, slightly, yellow, pale, straw, amber, dark,
-    light, colourless, colorless, brown, red, equivocal, indeterminate, weakly, no growth, acidic, alkaline, immune, not]
+    light, colourless, colorless, brown, red, equivocal, indeterminate, weakly, no growth, acidic, alkaline, immune, not, abs]
   missing: [pending, to follow, not done, not performed, tnp, dnr, qns, cancelled, canceled, in progress, see below,
     see note*, see comment*, see report, see separate, see attached, n a, not applicable, awaited]
 labels:

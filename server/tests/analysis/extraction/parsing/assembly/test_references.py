@@ -107,3 +107,11 @@ def test_range_broken_after_its_dash_is_rejoined():
                                            45,0
     """)
     assert list_bounds(row) == [("15.0", "45.0")]
+
+
+def test_verdict_and_description_are_not_the_range():
+    row = parse_row("""
+        HbA1c                                     5,0 % normal
+        Mittelwert von 8 bis 12 Wochen.      Referenzbereich: unter 5,7 %
+    """)
+    assert list_bounds(row) == [("None", "5.7")]

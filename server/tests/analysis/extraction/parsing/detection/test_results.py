@@ -180,3 +180,9 @@ def test_free_text_after_a_colon_is_the_result_of_a_worded_test():
 def test_title_is_not_a_header():
     report = parse_text("Northside      Test results\nClient         Anna Example\n\nSodium   140   mmol/L   135-145")
     assert describe_rows(report) == [SODIUM]
+
+
+@pytest.mark.parametrize("text", ["Натрий 141\nммоль/л (135-145);", "Натрий\n141 ммоль/л (135-145)."])
+def test_listed_result_continues_on_the_next_line(text):
+    report = parse_text(f"АЛТ 28 Ед/л (0-41); АСТ 25 Ед/л (0-40); {text}")
+    assert describe_rows(report)[-1] == "Натрий | 141 | ммоль/л | 135..145"
