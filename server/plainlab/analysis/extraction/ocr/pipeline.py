@@ -26,7 +26,7 @@ MIN_CELL_CONFIDENCE = 30
 MIN_WORD_LENGTH = 4
 MIN_PEAK_INK_LEVEL = 155
 # Below this score of its sample, a page would give only guesses, and slowly.
-MIN_PAGE_SCORE = 22
+MIN_PAGE_SCORE = 38
 # In pixels of the uploaded image. An illegible page with smaller glyphs needs a closer photo, not a steadier one.
 MIN_SOURCE_GLYPH_HEIGHT = 8
 

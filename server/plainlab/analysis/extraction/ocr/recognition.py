@@ -28,11 +28,15 @@ SECOND_OPINIONS = {
     "rus": (Variant("eng", stretch=1.25), Variant("rus", stretch=1.4, sharpening=2), Variant("spa", sharpening=0)),
     "ukr": (Variant("eng", stretch=1.25), Variant("rus", sharpening=0), Variant("spa", stretch=1.4, sharpening=2)),
 }
+# A model can drop a letter and leave another known acronym: "МСНС" is read as "МНС" or "МСН".
+ACRONYM = re.compile(r"\b[А-Я]{3,4}\b")
 CORRECTIONS = (
     # What is left of a rule.
     (re.compile(r"^[|_‘`:]+(?=[^\W\d]{3})|^[|_‘`]+$|_+$"), ""),
     # A Cyrillic "Н" before a number is an analyser's flag for "high".
     (re.compile(r"^Н(?=\d)"), "H"),
+    # A letter that looks the same in both cases is sometimes read in both.
+    (re.compile(r"^Uu(?=/)"), "U"),
     # A sans-serif font draws "l" and "I" alike.
     (re.compile(r"l(?=U/)|(?<=U)l(?=/)"), "I"),
 )
@@ -59,7 +63,7 @@ def is_sure_word(token: Token) -> bool:
     if any(map(str.isdigit, text)) or sum(map(str.isalpha, text)) < MIN_WORD_LENGTH:
         return False
     if is_known_text(text):
-        return token.confidence > 0
+        return token.confidence > 0 and not ACRONYM.search(text)
     is_abbreviation = (
         "/" in text
         or not text.strip("(),.:").isalpha()
@@ -120,6 +124,8 @@ def has_consensus(candidates: list[Candidate]) -> bool:
 def has_word_consensus(candidates: list[Candidate]) -> bool:
     """Prose gets one more reading. An abbreviation gets readings until one is known or two agree."""
     texts = [candidate.text for candidate in candidates]
+    if len(texts) == 1 and ACRONYM.search(texts[0]):
+        return False
     if is_known_text(texts[-1]) and candidates[-1].confidence >= SURE_WORD_CONFIDENCE:
         return True
     if len(texts[0]) <= MIN_WORD_LENGTH and texts[0].islower() and candidates[0].confidence >= SURE_NUMBER_CONFIDENCE:

@@ -38,8 +38,8 @@ def find_horizontal_rules(ink: Raster) -> Raster:
     thin_strokes = cv2.subtract(strokes, apply_opening(strokes, 1, MAX_RULE_THICKNESS * GLYPH_HEIGHT))
     rules = apply_threshold(thin_strokes, RULE_INK_LEVEL)
     # So do their serifs, which lie within a word. Only a much longer stroke counts there.
-    words = apply_closing(apply_threshold(ink, WORD_INK_LEVEL), 0.5 * GLYPH_HEIGHT, 1)
-    words = apply_opening(words, 2 * GLYPH_HEIGHT, 0.42 * GLYPH_HEIGHT)
+    words = apply_closing(apply_threshold(ink, WORD_INK_LEVEL), 0.9 * GLYPH_HEIGHT, 1)
+    words = apply_opening(words, 1.4 * GLYPH_HEIGHT, 0.42 * GLYPH_HEIGHT)
     long_rules = apply_opening(rules, 3 * MIN_HORIZONTAL_LENGTH * GLYPH_HEIGHT, 1)
     return apply_dilation(cv2.bitwise_or(cv2.subtract(rules, words), long_rules), 7, 3)
 

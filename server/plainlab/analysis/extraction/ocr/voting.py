@@ -21,6 +21,8 @@ LATIN_ONLY_LETTER = re.compile("[DFGLQRSVWZdfghlqsvwz]")
 # In points of confidence.
 FIRST_READING_BONUS = 12
 KNOWN_TEXT_BONUS = 70
+# Of two known acronyms the longer is likelier, since letters are dropped more often than invented.
+SHORTER_ACRONYM_PENALTY = 80
 MIN_TRANSLITERATION_CONFIDENCE = 40
 FOREIGN_SCRIPT_PENALTY = 45
 
@@ -115,11 +117,19 @@ def transliterate_candidates(candidates: list[Candidate]) -> list[Candidate]:
 
 
 def choose_spelling(candidates: list[Candidate], model: str) -> Candidate:
+    acronym_lengths = {
+        candidate: sum(map(str.isalpha, candidate.text))
+        for candidate in candidates
+        if candidate.text.isupper() and is_known_text(candidate.text)
+    }
+
     def score_candidate(candidate: Candidate) -> float:
         known_share = sum(is_known_text(token.text) for token in candidate.tokens) / len(candidate.tokens)
         score = (
             candidate.confidence + KNOWN_TEXT_BONUS * known_share + FIRST_READING_BONUS * (candidate is candidates[0])
         )
+        if candidate in acronym_lengths and acronym_lengths[candidate] < max(acronym_lengths.values()):
+            score -= SHORTER_ACRONYM_PENALTY
         if model not in CYRILLIC_MODELS:
             return score - FOREIGN_SCRIPT_PENALTY * bool(CYRILLIC_LETTER.search(candidate.text))
         # A Latin model reads Cyrillic with confidence, as letters of a similar shape: "нг/мл" as "Hr/mn".

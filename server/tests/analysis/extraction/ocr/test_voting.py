@@ -57,6 +57,10 @@ def test_known_test_name_beats_its_cyrillic_look_alike():
     assert vote("ВВС", "RBC", model="rus").winner.text == "RBC"
 
 
+def test_longer_of_two_known_acronyms_wins():
+    assert vote("МНС", "MCHC", model="rus").winner.text == "MCHC"
+
+
 def test_cyrillic_word_is_not_replaced_by_its_latin_look_alike():
     candidates = [Candidate(tuple(build_reading("Врач", 60))), Candidate(tuple(build_reading("Bpay", 95)))]
     assert choose_candidate(candidates, "rus").winner.text == "Врач"
