@@ -8,9 +8,6 @@ import {
   WHOLE_SLICES,
 } from './layout';
 
-// Below SQLite's limit of 999 parameters in one statement.
-const READ_BATCH_SIZE = 500;
-
 /** Returns null for a missing or damaged value. */
 function parseStoredValue(text) {
   try {
@@ -22,18 +19,6 @@ function parseStoredValue(text) {
 
 async function listAccountKeys(storage, prefix = ACCOUNT_KEY_PREFIX) {
   return (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
-}
-
-async function readEntries(storage, keys) {
-  const entries = [];
-  for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
-    entries.push(
-      ...Object.entries(
-        await storage.getMany(keys.slice(start, start + READ_BATCH_SIZE)),
-      ),
-    );
-  }
-  return entries;
 }
 
 export async function readPreferences(storage) {
@@ -53,7 +38,7 @@ export async function readAccountState(storage, accountId) {
   const state = { records: {} };
   let isDamaged = false;
 
-  for (const [key, text] of await readEntries(storage, keys)) {
+  for (const [key, text] of Object.entries(await storage.getMany(keys))) {
     const { slice, profileId, collection } = parseKey(key);
     const value = parseStoredValue(text);
     if (value === null) {
@@ -75,14 +60,22 @@ export async function readAccountState(storage, accountId) {
   return state;
 }
 
+/** The cursors go first, so that an interruption cannot leave them without their records. */
+async function removeKeys(storage, keys) {
+  const isCursorKey = key => parseKey(key).slice === CURSOR_SLICE;
+  await storage.removeMany(keys.filter(isCursorKey));
+  await storage.removeMany(keys.filter(key => !isCursorKey(key)));
+}
+
 export async function removeAccountState(storage) {
-  await storage.removeMany(await listAccountKeys(storage));
+  await removeKeys(storage, await listAccountKeys(storage));
 }
 
 /** Removes everything that a sync can download again. */
 export async function removeSyncedState(storage) {
   const keys = await listAccountKeys(storage);
-  await storage.removeMany(
+  await removeKeys(
+    storage,
     keys.filter(key => !UNSENT_SLICES.includes(parseKey(key).slice)),
   );
 }
