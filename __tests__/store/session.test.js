@@ -146,3 +146,15 @@ it('clears the device when the account was deleted elsewhere', async () => {
 
   expect(await listAccountKeys(context.services)).toEqual([]);
 });
+
+it('removes the records at launch if the app was killed during sign-out', async () => {
+  const { services, server, stop } = await startStore({
+    records: { reports: [buildReport()] },
+  });
+  stop();
+  await services.tokenStore.clearToken();
+
+  await startStore({ services, server, isSignedIn: false });
+
+  expect(await listAccountKeys(services)).toEqual([]);
+});

@@ -27,6 +27,10 @@ async function clearDevice({ storage, files, notifications }) {
   ]);
 }
 
+async function clearSyncedData({ storage, files }) {
+  await Promise.all([removeSyncedState(storage), files.clearDownloads()]);
+}
+
 const loadAccountState =
   accountId =>
   async (dispatch, _getState, { services, persistor }) => {
@@ -55,6 +59,8 @@ const resumeSession =
   async (dispatch, getState, { services }) => {
     const token = await services.tokenStore.getToken();
     if (!token) {
+      // The app may have been killed while it was ending the last session.
+      await clearSyncedData(services);
       return;
     }
     const accountId = await findStoredAccountId(services.storage);
@@ -109,10 +115,7 @@ export const expireSession =
   () =>
   async (dispatch, _getState, { services }) => {
     await dispatch(closeSession({ hasExpired: true }));
-    await Promise.all([
-      removeSyncedState(services.storage),
-      services.files.clearDownloads(),
-    ]);
+    await clearSyncedData(services);
   };
 
 /** Works offline too: the device is cleared without waiting for the revocation. */
