@@ -1,5 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { selectActiveProfileId } from '../account';
+import { selectSession } from '../session/slice';
 import { findLimitError, MAX_FILE_NAME_LENGTH } from './limits';
 import { selectUploads } from './selectors';
 import { uploadImported, uploadsAdded } from './slice';
@@ -53,7 +54,8 @@ const importUpload =
     const wasRemoved = !selectUploads(getState()).some(
       ({ id }) => id === upload.id,
     );
-    if (wasRemoved) {
+    // An expired session leaves the store, but its uploads stay in storage for the next sign-in.
+    if (wasRemoved && !selectSession(getState()).hasExpired) {
       await dispatch(removeLocalCopies(upload));
     }
   };
