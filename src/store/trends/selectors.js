@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { groupBy } from '../../utils/groupBy';
 import { createCollectionSelectors } from '../records';
 import { selectReadyReports } from '../reports/selectors';
@@ -15,6 +16,8 @@ export const selectOverallSummary = state => selectSummaries(state)[0];
 export const selectHistoryReports = createSelector(
   [selectReadyReports],
   reports => reports.filter(report => !report.duplicateOfId),
+  // Each poll of a pending report would otherwise rebuild the histories of thousands of values.
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
 /** A Map from each analyte code to its HistoryEntry list, newest first. */
