@@ -39,6 +39,16 @@ describe('DatePicker', () => {
     expect(onClose).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
   });
 
+  it('keeps its callbacks across renders, since new ones reset the Android dialog', () => {
+    const createPicker = () => (
+      <DatePicker value={value} onChange={() => {}} onClose={() => {}} />
+    );
+    render(createPicker()).rerender(createPicker());
+    const [[first], [second]] = DateTimePicker.mock.calls;
+    expect(second.onValueChange).toBe(first.onValueChange);
+    expect(second.onDismiss).toBe(first.onDismiss);
+  });
+
   it('closes when dismissed', () => {
     renderPicker().onDismiss();
     expect(onClose).toHaveBeenCalled();

@@ -1,4 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 
 /**
@@ -25,12 +26,20 @@ export function DatePicker({
   onClose,
   ...pickerProps
 }) {
-  function handleValueChange(_event, value) {
-    if (Platform.OS === 'android') {
-      onClose();
-    }
-    onChange(value);
-  }
+  const latestProps = useRef(null);
+  useLayoutEffect(() => {
+    latestProps.current = { onChange, onClose };
+  });
+  // On Android a new callback opens the dialog again, which resets the user's selection.
+  const [callbacks] = useState(() => ({
+    onValueChange(_event, value) {
+      if (Platform.OS === 'android') {
+        latestProps.current.onClose();
+      }
+      latestProps.current.onChange(value);
+    },
+    onDismiss: () => latestProps.current.onClose(),
+  }));
 
   return (
     <DateTimePicker
@@ -39,8 +48,7 @@ export function DatePicker({
       display={Platform.OS === 'ios' ? 'spinner' : 'default'}
       locale={language}
       themeVariant={isDark ? 'dark' : 'light'}
-      onValueChange={handleValueChange}
-      onDismiss={onClose}
+      {...callbacks}
     />
   );
 }

@@ -14,11 +14,14 @@ import Button from '../Button';
 import Field from './Field';
 import SelectButton from './SelectButton';
 
+// The picker and JavaScript can disagree about a past UTC offset, which moves midnight to another day.
+const parseAtNoon = date => parseISO(`${date}T12:00`);
+
 const MODES = {
   date: {
     icon: Calendar,
     dateStyle: 'long',
-    parse: parseISO,
+    parse: parseAtNoon,
     serialize: toCalendarDate,
   },
   time: {
@@ -32,8 +35,8 @@ const MODES = {
 
 /**
  * A calendar date (`YYYY-MM-DD`), or a time (`HH:mm`) if `mode` is 'time', chosen with the
- * system's picker, which opens at `initialDate`
- * while the field is empty. `maximumDate` defaults to today; null allows future dates.
+ * system's picker, which opens at `initialDate` while the field is empty.
+ * `maximumDate` defaults to today; null allows future dates.
  */
 export default function FormDateField({
   mode = 'date',
@@ -88,8 +91,8 @@ export default function FormDateField({
         <DatePicker
           mode={mode}
           value={parse(pickerDate)}
-          minimumDate={minimumDate ? parseISO(minimumDate) : undefined}
-          maximumDate={maximumDate ? parseISO(maximumDate) : undefined}
+          minimumDate={minimumDate ? parseAtNoon(minimumDate) : undefined}
+          maximumDate={maximumDate ? parseAtNoon(maximumDate) : undefined}
           language={i18n.language}
           isDark={isDark}
           accessibilityLabel={label}
