@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
+import { selectActiveProfileId } from '../../../src/store/account';
 import { createTestServices } from '../../support/createTestServices';
-import { PROFILE } from '../../support/fixtures';
+import { buildAccount, PROFILE, SECOND_PROFILE } from '../../support/fixtures';
 import { buildFerritinReports, buildReminder } from '../../support/history';
 import { renderApp, settleApp } from '../../support/renderApp';
 
@@ -130,4 +131,32 @@ it('opens the value when its notification is pressed', async () => {
     handlePress({ profileId: PROFILE.id, analyteCode: 'ferritin' }),
   );
   expect(screen.getByRole('heading', { name: 'Ferritin' })).toBeOnTheScreen();
+});
+
+describe("a notification of another profile's reminder", () => {
+  const account = buildAccount({ profiles: [PROFILE, SECOND_PROFILE] });
+
+  async function pressNotification({ notifications }) {
+    const [handlePress] = notifications.subscribeToPresses.mock.lastCall;
+    await act(async () =>
+      handlePress({ profileId: SECOND_PROFILE.id, analyteCode: 'ferritin' }),
+    );
+    await settleApp();
+  }
+
+  it('activates that profile', async () => {
+    const { services, store } = await openApp({ account });
+    await pressNotification(services);
+    expect(selectActiveProfileId(store.getState())).toBe(SECOND_PROFILE.id);
+  });
+
+  it('does not hand a half-typed result to that profile', async () => {
+    const { services, store, user } = await openApp({
+      account,
+      route: 'Review',
+    });
+    await user.type(screen.getByLabelText('Value'), '5');
+    await pressNotification(services);
+    expect(selectActiveProfileId(store.getState())).toBe(PROFILE.id);
+  });
 });

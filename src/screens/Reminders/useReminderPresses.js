@@ -1,8 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useStore } from 'react-redux';
 import { useServices } from '../../context/ServicesContext';
-import { profileSelected, selectProfiles } from '../../store/account';
+import { selectProfiles } from '../../store/account';
+
+/**
+ * Replaces the screens above the tabs, since a form among them would otherwise save
+ * into the reminder's profile. A form with changes asks first.
+ */
+const createOpenAction = params => state =>
+  CommonActions.reset({
+    ...state,
+    index: 1,
+    routes: [state.routes[0], { name: 'ValueDetail', params }],
+  });
 
 /** Opens Value detail when the user presses a reminder's notification. */
 export function useReminderPresses() {
@@ -17,8 +28,7 @@ export function useReminderPresses() {
         if (
           selectProfiles(store.getState()).some(({ id }) => id === profileId)
         ) {
-          store.dispatch(profileSelected(profileId));
-          navigation.navigate('ValueDetail', { analyteCode });
+          navigation.dispatch(createOpenAction({ profileId, analyteCode }));
         }
       }),
     [navigation, notifications, store],

@@ -16,6 +16,8 @@ import Screen from '../../components/Screen';
 import ShareSheet from '../../components/ShareSheet';
 import SyncGate from '../../components/SyncGate';
 import { useTheme } from '../../context/ThemeContext';
+import { useActivateProfile } from '../../hooks/useActivateProfile';
+import { selectActiveProfileId } from '../../store/account';
 import { selectHistory } from '../../store/trends/selectors';
 import CyclePhaseNote from '../Cycle/CyclePhaseNote';
 import IllnessNote from '../Illness/IllnessNote';
@@ -26,15 +28,23 @@ import ExplanationCard from './ExplanationCard';
 import HistoryRow from './HistoryRow';
 import TrendCard from './TrendCard';
 
-/** Shows the result `valueId` of the report `reportId` if given, else the latest result of `analyteCode`. */
+/**
+ * Shows the result `valueId` of the report `reportId` if given, else the latest result of
+ * `analyteCode`. `profileId` switches to that profile first.
+ */
 export default function ValueDetailScreen({ route }) {
-  const { analyteCode, reportId, valueId } = route.params;
+  const { analyteCode, profileId, reportId, valueId } = route.params;
+  const activeProfileId = useSelector(selectActiveProfileId);
+  useActivateProfile(profileId);
   const history = useSelector(state => selectHistory(state, analyteCode));
   const report = useReport(reportId);
   const result = report?.values.find(({ id }) => id === valueId);
   const entry =
     result?.analyteCode === analyteCode ? { result, report } : history[0];
 
+  if (profileId && profileId !== activeProfileId) {
+    return null;
+  }
   return entry ? (
     <ValueDetail entry={entry} history={history} />
   ) : (
