@@ -92,14 +92,14 @@ export default function ZoomableImage({ uri, label, onError }) {
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={tw`flex-1 justify-center`}>
           <Animated.View style={[{ height: layout.imageHeight }, zoomStyle]}>
-            {/* Android would otherwise decode the photo at the frame's size, which blurs on zoom. */}
+            {/* Android would otherwise downsample the photo, to 2048 px at most, which blurs on zoom. */}
             <Image
               accessible
               role="img"
               aria-label={label}
               source={{ uri }}
               resizeMode="contain"
-              resizeMethod="scale"
+              resizeMethod="none"
               onError={onError}
               style={tw`flex-1`}
             />

@@ -15,7 +15,8 @@ from plainlab.analysis.printed import SourceRegion
 
 PDF_DPI = 200
 MAX_CROP_SIZE = (1400, 1400)
-MAX_PREVIEW_SIZE = (2400, 12_000)
+# Decoded, it stays below the 100 MB that Android can draw.
+MAX_PREVIEW_SIZE = (2400, 10_000)
 OUTLINE_COLOR = (99, 102, 241)
 # In units of the height of the row's value.
 CROP_MARGIN = 0.9
