@@ -1,8 +1,7 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { parseISO } from 'date-fns/parseISO';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../hooks/useToday';
+import { countDaysBetween } from '../utils/dates';
 import { groupBy } from '../utils/groupBy';
 import Notice from './Notice';
 
@@ -11,8 +10,7 @@ const RECENT_REPORT_DAYS = 14;
 function getWording({ result, report }, today) {
   const isOld =
     report.labDate !== null &&
-    differenceInCalendarDays(parseISO(today), parseISO(report.labDate)) >
-      RECENT_REPORT_DAYS;
+    countDaysBetween(report.labDate, today) > RECENT_REPORT_DAYS;
   const kind = isOld ? 'old' : result.notice;
   return `${kind}.${result.reviewReason ? 'uncertain' : 'certain'}`;
 }

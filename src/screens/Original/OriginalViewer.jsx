@@ -1,12 +1,9 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { describeOriginal, isPdf } from '../../api/reportFiles';
 import ErrorNotice from '../../components/ErrorNotice';
-import IconButton from '../../components/IconButton';
-import Text from '../../components/Text';
+import Pager from '../../components/Pager';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useDownload } from '../../hooks/useDownload';
@@ -72,23 +69,18 @@ export default function OriginalViewer({ report, style }) {
     <View style={[tw`bg-neutralTint`, style]}>
       <OriginalFile key={index} report={report} index={index} />
       {fileCount > 1 && (
-        <View
-          style={tw`flex-row items-center justify-center gap-3 bg-background`}
-        >
-          <IconButton
-            icon={ChevronLeft}
-            label={t('original.previous')}
-            isDisabled={index === 0}
-            onPress={() => setIndex(index - 1)}
-          />
-          <Text variant="link" aria-live="polite">
-            {t('original.page', { page: index + 1, pageCount: fileCount })}
-          </Text>
-          <IconButton
-            icon={ChevronRight}
-            label={t('original.next')}
-            isDisabled={index === fileCount - 1}
-            onPress={() => setIndex(index + 1)}
+        <View style={tw`bg-background px-1.5`}>
+          <Pager
+            title={t('original.page', {
+              page: index + 1,
+              pageCount: fileCount,
+            })}
+            previousLabel={t('original.previous')}
+            nextLabel={t('original.next')}
+            onPrevious={index > 0 ? () => setIndex(index - 1) : undefined}
+            onNext={
+              index < fileCount - 1 ? () => setIndex(index + 1) : undefined
+            }
           />
         </View>
       )}

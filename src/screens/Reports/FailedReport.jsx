@@ -10,11 +10,7 @@ import EmptyState from '../../components/EmptyState';
 import ErrorNotice from '../../components/ErrorNotice';
 import { paywallOpened } from '../../store/billing/slice';
 import PasswordSheet from './PasswordSheet';
-import { getFailureKey } from './reportStatus';
-
-// A second analysis of the same file can end differently only after these.
-const isTransient = ({ errorCode, errorDetail }) =>
-  errorCode === 'timeout' || errorDetail === 'internal_error';
+import { getFailureKey, isTransientFailure } from './reportStatus';
 
 export default function FailedReport({ report }) {
   const { t } = useTranslation('reports');
@@ -58,7 +54,7 @@ export default function FailedReport({ report }) {
   return (
     <EmptyState icon={FileX} tone="outside" {...texts}>
       <ErrorNotice error={error} />
-      {!isTransient(report) && (
+      {!isTransientFailure(report) && (
         <Button
           label={t('addAnother')}
           onPress={() =>
@@ -72,7 +68,7 @@ export default function FailedReport({ report }) {
         onPress={() => navigation.navigate('Review', { reportId })}
       />
       <Button
-        variant={isTransient(report) ? 'primary' : 'link'}
+        variant={isTransientFailure(report) ? 'primary' : 'link'}
         label={t('common:retry')}
         isLoading={isLoading}
         onPress={() => retryReport({ reportId })}

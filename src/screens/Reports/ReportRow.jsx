@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import Badge from '../../components/Badge';
 import ListRow from '../../components/ListRow';
 import SwipeToDelete, {
@@ -10,16 +9,14 @@ import SwipeToDelete, {
 } from '../../components/SwipeToDelete';
 import { useTheme } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { getFailureKey, STATUS_TONES } from './reportStatus';
-
-// On a narrow screen or with large text, the date and the badge need the icon's space.
-const MIN_WIDTH_FOR_ICON = 350;
 
 function ReportRow({ report, onDelete }) {
   const { tw } = useTheme();
   const { t } = useTranslation('reports');
   const { formatDate } = useFormat();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const navigation = useNavigation();
   const requestDeletion = () => onDelete(report.id);
   const deleteActionProps = useDeleteActionProps(requestDeletion);
@@ -28,7 +25,7 @@ function ReportRow({ report, onDelete }) {
   return (
     <SwipeToDelete onDelete={requestDeletion}>
       <ListRow
-        icon={width / fontScale >= MIN_WIDTH_FOR_ICON ? FileText : undefined}
+        icon={isNarrow ? undefined : FileText}
         title={
           labDate
             ? formatDate(labDate, 'dayMonth')

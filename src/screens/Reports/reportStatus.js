@@ -10,6 +10,10 @@ export const STATUS_TONES = {
 export const getFailureKey = ({ errorCode, errorDetail }) =>
   `reports:failure.${errorDetail ?? errorCode}`;
 
+/** Whether a second analysis of the same file can end differently. */
+export const isTransientFailure = ({ errorCode, errorDetail }) =>
+  errorCode === 'timeout' || errorDetail === 'internal_error';
+
 const UNVIEWABLE_DETAILS = [
   'empty_file',
   'corrupt_file',

@@ -8,7 +8,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import { getErrorText } from '../../api/errors';
-import { getFailureKey } from '../Reports/reportStatus';
+import { getFailureKey, isTransientFailure } from '../Reports/reportStatus';
 
 // Sending the same files again cannot change these outcomes.
 const FINAL_ERROR_CODES = [
@@ -67,12 +67,12 @@ function describeLocalUpload(t, upload, isOnline) {
   }
 }
 
-function describeFailedReport(t, upload, { errorCode, errorDetail }) {
-  const text = t(`${getFailureKey({ errorCode, errorDetail })}.title`);
-  if (errorCode === 'quota') {
+function describeFailedReport(t, upload, report) {
+  const text = t(`${getFailureKey(report)}.title`);
+  if (report.errorCode === 'quota') {
     return { icon: Lock, tone: 'neutral', text, action: 'unlock' };
   }
-  if (errorCode === 'timeout' || errorDetail === 'internal_error') {
+  if (isTransientFailure(report)) {
     return { icon: CircleAlert, tone: 'outside', text, action: 'retry' };
   }
   return upload.source === 'pdf'
