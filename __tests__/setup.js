@@ -5,4 +5,8 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('react-native/Libraries/Modal/Modal', () =>
+  require('./support/MockModal'),
+);
+
 setUpTests();

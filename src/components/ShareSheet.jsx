@@ -3,12 +3,13 @@ import Share from 'lucide-react-native/icons/share';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { useServices } from '../context/ServicesContext';
 import { useTheme } from '../context/ThemeContext';
 import { useToast } from '../context/ToastContext';
 import { useCopyText } from '../hooks/useCopyText';
 import { selectActiveProfile } from '../store/account';
+import { presentSystemModal } from '../store/device';
 import Button from './Button';
 import ErrorNotice from './ErrorNotice';
 import LanguageChips from './LanguageChips';
@@ -32,6 +33,7 @@ export default function ShareSheet({
   const { tw } = useTheme();
   const { t } = useTranslation('trends');
   const { share } = useServices();
+  const dispatch = useDispatch();
   const showToast = useToast();
   const copyText = useCopyText();
   const profile = useSelector(selectActiveProfile);
@@ -56,7 +58,9 @@ export default function ShareSheet({
   };
 
   const shareText = () =>
-    share.shareText(text).catch(() => showToast(t('share.failed')));
+    dispatch(presentSystemModal(() => share.shareText(text))).catch(() =>
+      showToast(t('share.failed')),
+    );
 
   return (
     <Sheet

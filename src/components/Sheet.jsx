@@ -1,8 +1,9 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
   PanResponder,
+  Platform,
   Pressable,
   ScrollView,
   View,
@@ -10,11 +11,34 @@ import {
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch } from 'react-redux';
 import { useTheme } from '../context/ThemeContext';
+import { modalDismissed, modalPresented } from '../store/device';
 import Text from './Text';
 
 const ANIMATION_MS = 220;
 const DISMISS_DRAG_DISTANCE = 32;
+// `onModalHide` precedes the native dismissal, which only iOS reports.
+const HIDDEN_EVENT = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
+
+/** Counts the sheet as a modal from `isVisible` until the returned function is called. */
+function useModalCount(isVisible) {
+  const dispatch = useDispatch();
+  const [isPresented, setIsPresented] = useState(false);
+  if (isVisible && !isPresented) {
+    setIsPresented(true);
+  }
+
+  useEffect(() => {
+    if (!isPresented) {
+      return undefined;
+    }
+    dispatch(modalPresented());
+    return () => dispatch(modalDismissed());
+  }, [dispatch, isPresented]);
+
+  return () => setIsPresented(false);
+}
 
 /**
  * A bottom sheet, and the only user of react-native-modal. iOS presents one modal at a
@@ -33,6 +57,11 @@ export default function Sheet({
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
 
+  const markDismissed = useModalCount(isVisible);
+  const handleHidden = () => {
+    markDismissed();
+    onHidden?.();
+  };
   const dragResponder = useMemo(
     () =>
       PanResponder.create({
@@ -64,7 +93,7 @@ export default function Sheet({
         />
       }
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      {...{ [HIDDEN_EVENT]: handleHidden }}
       style={tw`m-0`}
     >
       <KeyboardAvoidingView

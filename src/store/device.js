@@ -6,6 +6,8 @@ export const deviceSlice = createSlice({
     isOnline: true,
     isForeground: true,
     hasStorageError: false,
+    // Sheets, system pickers and share sheets that are on screen.
+    modalCount: 0,
     notificationPermission: null,
   },
   reducers: {
@@ -14,6 +16,12 @@ export const deviceSlice = createSlice({
     },
     foregroundChanged(state, { payload: isForeground }) {
       state.isForeground = isForeground;
+    },
+    modalPresented(state) {
+      state.modalCount += 1;
+    },
+    modalDismissed(state) {
+      state.modalCount -= 1;
     },
     notificationPermissionRead(state, { payload: permission }) {
       state.notificationPermission = permission;
@@ -25,6 +33,7 @@ export const deviceSlice = createSlice({
   selectors: {
     selectIsOnline: state => state.isOnline,
     selectIsForeground: state => state.isForeground,
+    selectHasModal: state => state.modalCount > 0,
     selectNotificationPermission: state => state.notificationPermission,
     selectHasStorageError: state => state.hasStorageError,
   },
@@ -33,12 +42,15 @@ export const deviceSlice = createSlice({
 export const {
   connectivityChanged,
   foregroundChanged,
+  modalPresented,
+  modalDismissed,
   notificationPermissionRead,
   storageWriteSettled,
 } = deviceSlice.actions;
 export const {
   selectIsOnline,
   selectIsForeground,
+  selectHasModal,
   selectNotificationPermission,
   selectHasStorageError,
 } = deviceSlice.selectors;
@@ -46,3 +58,13 @@ export const {
 /** Matches a reconnect and a return to the foreground. */
 export const isResumed = action =>
   isAnyOf(connectivityChanged, foregroundChanged)(action) && action.payload;
+
+/** Runs `present`, which shows a system picker or sheet, and counts it as a modal until it settles. */
+export const presentSystemModal = present => async dispatch => {
+  dispatch(modalPresented());
+  try {
+    return await present();
+  } finally {
+    dispatch(modalDismissed());
+  }
+};

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildReport, buildValue } from '../../support/fixtures';
 import { buildChange, buildFerritinReports } from '../../support/history';
+import { presentedModals } from '../../support/MockModal';
 import { renderApp, settleApp } from '../../support/renderApp';
 
 const [, REPORT] = buildFerritinReports();
@@ -101,6 +102,18 @@ describe('sharing', () => {
     await settleApp();
     await pressButton(user, 'Share as text');
     expect(services.share.shareText).toHaveBeenCalledWith('questions in de');
+  });
+
+  it('opens the system sheet only after its own is dismissed', async () => {
+    const { user, server, services } = await openReport(REPORT);
+    server.on('GET /reports/:id/share-text', () => ({ text: 'Summary' }));
+    const modalCounts = [];
+    services.share.shareText.mockImplementation(async () =>
+      modalCounts.push(presentedModals.count),
+    );
+    await pressButton(user, 'Share this report');
+    await pressButton(user, 'Share as text');
+    expect(modalCounts).toEqual([0]);
   });
 
   it('offers a retry when the text cannot be fetched', async () => {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useServices } from '../../context/ServicesContext';
+import { presentSystemModal } from '../../store/device';
 import { queueUploads } from '../../store/uploads/importUploads';
 import {
   MAX_BATCH_FILE_COUNT,
@@ -85,7 +86,7 @@ export function useCapture(replacedReportId) {
     setProblem(null);
     setIsBusy(true);
     try {
-      await capture();
+      await dispatch(presentSystemModal(capture));
     } catch {
       setProblem('captureFailed');
     }

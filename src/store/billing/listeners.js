@@ -1,6 +1,6 @@
 import { createSelector, isAnyOf } from '@reduxjs/toolkit';
 import { selectIsLifetime } from '../account';
-import { isResumed } from '../device';
+import { isResumed, selectHasModal } from '../device';
 import { selectAccountReports } from '../reports/selectors';
 import { selectIsSignedIn, sessionStarted } from '../session/slice';
 import { selectUploads } from '../uploads/selectors';
@@ -29,8 +29,18 @@ function hasNewlyStoppedBatch(_action, state, previousState) {
 export function addBillingListeners(startListening) {
   startListening({
     predicate: hasNewlyStoppedBatch,
-    effect: (_action, { dispatch, getState }) => {
-      if (!selectBilling(getState()).isPaywallOpen) {
+    effect: async (_action, listenerApi) => {
+      const { cancelActiveListeners, condition, dispatch, getState } =
+        listenerApi;
+      cancelActiveListeners();
+      if (selectBilling(getState()).isPaywallOpen) {
+        return;
+      }
+      // iOS refuses to present a second modal, and the paywall would stay open unseen.
+      while (selectHasModal(getState())) {
+        await condition((_nextAction, state) => !selectHasModal(state));
+      }
+      if (selectIsSignedIn(getState()) && !selectIsLifetime(getState())) {
         dispatch(paywallOpened('reports'));
       }
     },
