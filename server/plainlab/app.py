@@ -6,7 +6,6 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import APIRouter, FastAPI
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
 
 from plainlab.account.router import router as account_router
@@ -17,6 +16,7 @@ from plainlab.auth.router import router as auth_router
 from plainlab.billing.receipts import ReceiptVerifier
 from plainlab.billing.router import router as billing_router
 from plainlab.billing.verifier import StoreReceiptVerifier, StoreSettings
+from plainlab.body_limit import BodyLimitMiddleware
 from plainlab.database import POOL_SIZE
 from plainlab.diary.cycle.router import router as cycle_router
 from plainlab.diary.illness.router import router as illness_router
@@ -33,7 +33,6 @@ from plainlab.profiles.router import router as profiles_router
 from plainlab.reminders.router import router as reminders_router
 from plainlab.reports.file_router import router as report_files_router
 from plainlab.reports.router import router as reports_router
-from plainlab.reports.upload import MAX_REPORT_BYTES
 from plainlab.resources import Resources
 from plainlab.settings import Settings
 from plainlab.sync.router import router as sync_router
@@ -78,7 +77,7 @@ def create_api() -> FastAPI:
         app.include_router(router)
     add_error_handlers(app)
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL, exclude_content_types=COMPRESSED_MEDIA_TYPES)
-    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_REPORT_BYTES)
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLogMiddleware)
     return app
 

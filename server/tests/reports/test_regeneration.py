@@ -125,3 +125,17 @@ def test_query_count_of_an_edit_does_not_grow_with_the_history(account):
     for year in range(2006, 2020):
         add_results(account, f"{year}-06-01", build_ferritin("50"))
     assert count_edit_queries(account, reports[1], "70") == short_history_count
+
+
+def test_same_number_is_flagged_against_each_labs_own_range(account):
+    older = add_results(account, "2025-06-01", build_ferritin("25", refHigh="100"))
+    newer = add_results(account, "2026-06-01", build_ferritin("25", refLow="30", refHigh="400"))
+    values = [get_first_value(account, report) for report in (older, newer)]
+    assert [(value["flag"], value["refLow"]) for value in values] == [("in_range", "15"), ("low", "30")]
+
+
+def test_deleting_one_of_two_reports_of_a_date_keeps_the_others_values(account):
+    hormones = add_results(account, "2026-06-01", build_value("LH", "5", "IU/L"))
+    iron = add_results(account, "2026-06-01", build_ferritin("11"))
+    account.delete(f"/reports/{hormones['id']}").raise_for_status()
+    assert account.get_report(iron["id"]) == iron
