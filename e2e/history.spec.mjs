@@ -120,3 +120,20 @@ test('a reminder is scheduled again on a new phone', async ({
     .toHaveLength(1);
   await newPhone.close();
 });
+
+for (const timezoneId of ['America/Los_Angeles', 'Pacific/Fiji']) {
+  test.describe(timezoneId, () => {
+    test.use({ timezoneId });
+
+    test('a lab date is shown as printed', async ({ page, account }) => {
+      await account.addReport({
+        labDate: '2025-03-01',
+        rows: buildFerritinRows('24'),
+      });
+
+      await openApp(page, account);
+
+      await expect(getButton(page, /\b1 March 2025/)).toBeVisible();
+    });
+  });
+}

@@ -16,6 +16,7 @@ from plainlab.reports.models import Report, ResultValue
 from plainlab.reports.regeneration import regenerate_profile
 from plainlab.trends.models import OverallSummary
 from tests.support.accounts import PROFILE
+from tests.support.diary import put_record
 from tests.support.results import build_value
 
 STEP_COUNT = 25
@@ -64,12 +65,18 @@ class RandomEditor:
         self._random = random.Random(seed)
 
     def apply_edit(self, reports):
-        edits = [self._enter_report, self._upload_report, self._edit_profile, self._change_interface_language]
+        edits = [
+            self._enter_report,
+            self._upload_report,
+            self._edit_profile,
+            self._change_interface_language,
+            self._log_period,
+        ]
         report_edits = [self._save_results, self._save_results, self._update_report, self._delete_report]
         if reports and self._random.random() < 0.55:
             self._random.choice(report_edits)(self._random.choice(reports)).raise_for_status()
         else:
-            self._random.choices(edits, weights=[4, 3, 1, 1])[0](self._random.choice(self._profile_ids))
+            self._random.choices(edits, weights=[4, 3, 1, 1, 1])[0](self._random.choice(self._profile_ids))
 
     def _build_results(self):
         tests = self._random.sample(RESULT_CHOICES, self._random.randint(1, len(RESULT_CHOICES)))
@@ -88,6 +95,12 @@ class RandomEditor:
 
     def _change_interface_language(self, _profile_id):
         self._account.patch("/me", json={"language": self._random.choice(["en", "de"])}).raise_for_status()
+
+    def _log_period(self, _profile_id):
+        # Only a female profile has a cycle log.
+        self._account.put(f"/profiles/{self._account.profile_id}", json=PROFILE).raise_for_status()
+        day = self._random.choice(LAB_DATES)
+        put_record(self._account, f"cycle-days/{day}", flow="medium").raise_for_status()
 
     def _save_results(self, report):
         body = self._build_results()
