@@ -3,13 +3,16 @@ from collections.abc import Buffer, Iterable, Iterator
 from typing import NamedTuple
 from zipfile import ZIP_DEFLATED, ZipFile
 
-# Most of the bytes are PDFs and photos, which a higher level does not shrink.
-COMPRESSION_LEVEL = 1
+# Level 0 stands in for ZIP_STORED, whose streamed entries Java's ZipInputStream refuses.
+NO_COMPRESSION = 0
+FAST_COMPRESSION = 1
 
 
 class ArchiveEntry(NamedTuple):
     path: str
     content: bytes
+    # False for PDFs and photos, which are compressed already.
+    is_compressible: bool = True
 
 
 class ChunkBuffer(io.RawIOBase):
@@ -30,8 +33,9 @@ class ChunkBuffer(io.RawIOBase):
 def stream_zip(entries: Iterable[ArchiveEntry]) -> Iterator[bytes]:
     """Yield a ZIP file with one entry in memory at a time. Nothing unencrypted reaches the disk."""
     buffer = ChunkBuffer()
-    with ZipFile(buffer, "w", ZIP_DEFLATED, compresslevel=COMPRESSION_LEVEL) as archive:
+    with ZipFile(buffer, "w", ZIP_DEFLATED) as archive:
         for entry in entries:
-            archive.writestr(entry.path, entry.content)
+            level = FAST_COMPRESSION if entry.is_compressible else NO_COMPRESSION
+            archive.writestr(entry.path, entry.content, compresslevel=level)
             yield buffer.drain()
     yield buffer.drain()

@@ -39,8 +39,8 @@ def generate_entries(resources: Resources, account: AccountResponse) -> Iterator
     yield ArchiveEntry("account.json", account.model_dump_json(indent=2).encode())
     for number, profile in enumerate(account.profiles, 1):
         directory = "-".join([str(number), *re.findall(r"\w+", profile.label)])
-        for path, content in generate_profile_entries(resources, profile.id):
-            yield ArchiveEntry(f"{directory}/{path}", content)
+        for entry in generate_profile_entries(resources, profile.id):
+            yield entry._replace(path=f"{directory}/{entry.path}")
 
 
 def generate_profile_entries(resources: Resources, profile_id: UUID) -> Iterator[ArchiveEntry]:
@@ -87,4 +87,5 @@ def generate_original_entries(resources: Resources, profile_id: UUID) -> Iterato
                 logger.exception("stored file of report id=%s is unreadable", report.id)
                 yield ArchiveEntry(f"{stem}-unavailable.txt", b"This file could not be read from storage.\n")
             else:
-                yield ArchiveEntry(f"{stem}.{EXTENSIONS_BY_MEDIA_TYPE.get(file.media_type, 'bin')}", content)
+                extension = EXTENSIONS_BY_MEDIA_TYPE.get(file.media_type, "bin")
+                yield ArchiveEntry(f"{stem}.{extension}", content, is_compressible=False)
