@@ -1,5 +1,6 @@
 import { toDownloadError } from '../api/errors';
 import { createAuthHeaders } from '../api/httpClient';
+import { presentSystemModal } from './device';
 import { selectToken } from './session/slice';
 
 // One name, so that a new export replaces the last one in the cache.
@@ -8,7 +9,7 @@ const FILE_NAME = 'plainlab-export.zip';
 /** Downloads the account's ZIP and opens the share sheet. Rejects with an API error. */
 export const shareAccountExport =
   () =>
-  async (_dispatch, getState, { services: { apiUrl, files, share } }) => {
+  async (dispatch, getState, { services: { apiUrl, files, share } }) => {
     const uri = await files
       .download(`${apiUrl}/me/export`, {
         headers: createAuthHeaders(selectToken(getState())),
@@ -16,5 +17,7 @@ export const shareAccountExport =
         reload: true,
       })
       .catch(error => Promise.reject(toDownloadError(error)));
-    await share.shareFile(uri, 'application/zip');
+    await dispatch(
+      presentSystemModal(() => share.shareFile(uri, 'application/zip')),
+    );
   };

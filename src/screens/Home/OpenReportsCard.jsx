@@ -40,7 +40,12 @@ export default function OpenReportsCard() {
           icon={ScanText}
           title={t('open.pending', { count: pendingCount })}
           subtitle={t('open.pendingHint')}
-          onPress={() => navigation.navigate('ReportsTab')}
+          onPress={() =>
+            navigation.navigate('ReportsTab', {
+              screen: 'Reports',
+              params: { view: 'dates' },
+            })
+          }
         />
       )}
     </CardList>

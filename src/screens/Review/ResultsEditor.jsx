@@ -17,6 +17,7 @@ import { hasViewableOriginal } from '../Reports/reportStatus';
 import DetailsCard, { findDateReason } from './DetailsCard';
 import { createFormValues, toResultsInput } from './resultsForm';
 import { createResultsResolver } from './resultsRules';
+import RetakeButton from './RetakeButton';
 import ReviewHeader from './ReviewHeader';
 import RowList from './RowList';
 import { useRowEditing } from './useRowEditing';
@@ -137,6 +138,7 @@ export default function ResultsEditor({ report: currentReport }) {
                 style={tw`-mt-1 self-center`}
               />
               {!isDateFirst && <DetailsCard />}
+              {isReview && <RetakeButton reportId={report.id} />}
             </>
           }
         />
