@@ -20,6 +20,25 @@ export const selectHistoryReports = createSelector(
   { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
+/** Two photos of one report can overlap in part, and a result that both show counts once. */
+function dropRepeatedResults(entries) {
+  const seenKeys = new Set();
+  return entries.filter(({ report, result }) => {
+    const { analyteCode, comparator, value, textValue, unit } = result;
+    const key = [
+      report.labDate,
+      analyteCode,
+      comparator,
+      value,
+      textValue,
+      unit,
+    ].join('|');
+    const isRepeated = seenKeys.has(key);
+    seenKeys.add(key);
+    return !isRepeated;
+  });
+}
+
 /** A Map from each analyte code to its HistoryEntry list, newest first. */
 export const selectHistories = createSelector(
   [selectHistoryReports],
@@ -29,7 +48,9 @@ export const selectHistories = createSelector(
         .filter(result => result.isPrimary)
         .map(result => ({ result, report })),
     );
-    return new Map(groupBy(entries, entry => entry.result.analyteCode));
+    return new Map(
+      groupBy(dropRepeatedResults(entries), entry => entry.result.analyteCode),
+    );
   },
 );
 
