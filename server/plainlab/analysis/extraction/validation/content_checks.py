@@ -10,15 +10,20 @@ from plainlab.analysis.extraction.parsing.syntax.tokens import Kind, scan_text
 from plainlab.analysis.printed import LabFlag, PrintedRange, PrintedRow
 from plainlab.catalog.analytes import get_analyte
 from plainlab.catalog.conversion import is_plausible
+from plainlab.enums import Specimen
 
 # A value this many times beyond a two-sided range is probably in another unit than the range.
 MIN_SCALE_ERROR_FACTOR = 200
 MAX_RANGE_WORD_COUNT = 10
+MAX_PERCENTAGE = 200
 _SHORT_NUMERIC_TEXT = re.compile(r"(?:.*: )?(?:\S )?[^\s:]*\d[^\s:]*(?: [^\s:]+){0,2}")
 
 
 def is_value_ambiguous(parsed: ParsedRow) -> bool:
-    return parsed.result.has_rival
+    """Tell whether another number could be the result, or a measured blood test has an interval or free text."""
+    analyte = get_analyte(parsed.row.analyte_code)
+    is_measured = analyte is not None and bool(analyte.unit) and analyte.specimen is Specimen.BLOOD
+    return parsed.result.has_rival or (is_measured and parsed.result.kind in (Kind.INTERVAL, Kind.TEXT))
 
 
 def is_unsupported(parsed: ParsedRow) -> bool:
@@ -70,6 +75,14 @@ def lacks_expected_unit(parsed: ParsedRow) -> bool:
 
 def lacks_unit_and_range(parsed: ParsedRow) -> bool:
     return lacks_expected_unit(parsed) and not parsed.row.ranges
+
+
+def is_count_or_percentage(parsed: ParsedRow) -> bool:
+    """Without a unit, "Neutrophils 4200" would be filed as a percentage."""
+    analyte = get_analyte(parsed.row.analyte_code)
+    if not lacks_expected_unit(parsed) or analyte is None or analyte.unit != "%":
+        return False
+    return any(printed.high is not None and printed.high > MAX_PERCENTAGE for printed in parsed.row.ranges)
 
 
 def is_lab_flag_contradicted(parsed: ParsedRow) -> bool:

@@ -19,7 +19,6 @@ from plainlab.analysis.extraction.validation.content_checks import (
 from plainlab.analysis.printed import PrintedRange, PrintedRow
 from plainlab.catalog.analytes import get_analyte
 from plainlab.catalog.conversion import is_plausible
-from plainlab.enums import Specimen
 
 # A lost point or an extra digit moves a value by a factor of 10, which puts most values this far outside the range.
 FAR_OUTSIDE_FACTOR = 3
@@ -45,10 +44,7 @@ def is_value_doubtful(parsed: ParsedRow) -> bool:
     if result.kind is Kind.TEXT or _is_disputed(result.value.words) or _has_other_digits(result):
         return True
     if row.value is None:
-        is_known_word = match_whole("qualitative", result.value.text) is not None
-        analyte = get_analyte(row.analyte_code)
-        is_quantity = result.kind is Kind.INTERVAL and analyte is not None and analyte.specimen is Specimen.BLOOD
-        return is_quantity or not (is_known_word or result.kind in (Kind.INTERVAL, Kind.FLAG, Kind.NUMBER))
+        return result.kind is Kind.QUALITATIVE and match_whole("qualitative", result.value.text) is None
     if not _is_abnormal(row):
         return False
     ranges = _list_normal_ranges(row)

@@ -111,3 +111,7 @@ def test_range_under_an_unknown_label_needs_review():
 def test_bare_number_among_complete_rows_needs_review():
     rows = parse_text("Sodium 140 mmol/L [135-145]\nChloride 101 mmol/L [95-110]\nPotassium 4.1").rows
     assert rows[-1].review_reason is RowReviewReason.UNCERTAIN_UNIT
+
+
+def test_interval_for_a_measured_blood_test_needs_review():
+    assert find_reason("Sodium        135-145  mmol/L    135-145", is_ocr=False) is RowReviewReason.UNCERTAIN_VALUE

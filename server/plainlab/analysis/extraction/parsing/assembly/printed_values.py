@@ -35,7 +35,9 @@ def is_strip_result(result: Result, reference: Reference, text_value: str | None
     has_only_words = not reference.ranges and any(
         match_whole("qualitative", line) == "result" for line in reference.lines
     )
-    return has_only_words or (text_value is not None and (result.kind is not Kind.TEXT or result.unit is None))
+    return has_only_words or (
+        text_value is not None and (result.kind not in (Kind.TEXT, Kind.INTERVAL) or result.unit is None)
+    )
 
 
 def add_value(row: PrintedRow, result: Result, reference: Reference, separator: str) -> PrintedRow:
@@ -51,7 +53,7 @@ def read_expectation(reference: Reference, is_text: bool) -> tuple[PrintedRange,
     """Return the range of a row whose reference is a word, such as "negative", or a bare zero."""
     text = " ".join(reference.lines)
     expected_text = _RANGE_LABEL.sub("", text).strip(" ()[]-–—")
-    if not expected_text or find_category("range_labels", text) == "pointer":
+    if not expected_text or reference.ranges or find_category("range_labels", text) == "pointer":
         return ()
     is_expectation = is_text or expected_text == "0" or find_category("qualitative", text) == "result"
     return (PrintedRange(text=text, expected_text=expected_text),) if is_expectation else ()

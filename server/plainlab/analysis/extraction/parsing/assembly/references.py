@@ -21,7 +21,7 @@ MAX_GAUGE_DISTANCE = 2
 MAX_CELL_GAP = 2
 _DASH = r"[-–—]"
 _FRAGMENT = re.compile(rf"{_DASH}?\s?{NUMBER}\s?{_DASH}?")
-_TWO_BOUNDS = re.compile(rf"([-+]?{NUMBER}) (?:{_DASH} )?([-+]?{NUMBER})")
+_TWO_BOUNDS = re.compile(rf"([-+]?{NUMBER}) +(?:{_DASH} )?([-+]?{NUMBER})")
 _MISREAD_INTERVAL = re.compile(r"\W*(\d+[.,]\d+|[1-9]\d*)\W+(\d+[.,]\d+|[1-9]\d*)\W*")
 _BROKEN_RANGE = re.compile(rf"(?<=\d)( ?{_DASH})\n(?=\d)|(?<=\d)\n(?={_DASH} ?\d)")
 
@@ -83,14 +83,14 @@ def _write_lines(cell_lines: list[list[Cell]], result: Result) -> list[str]:
 
 
 def _write_line(cells: list[Cell], result: Result) -> str:
-    text = " ".join(cell.text for cell in cells)
+    text = join_cells(cells).text
     if len(cells) > 1 and (match := _TWO_BOUNDS.fullmatch(text)):
         return f"{match[1]} - {match[2]}"
     role = result.columns.get_role(cells[0].box)
     if role in (Role.LOW, Role.HIGH) and re.fullmatch(NUMBER, text):
         return f"{'≥' if role is Role.LOW else '≤'} {text}"
     labels = [result.columns.get_label(cell.box) for cell in cells]
-    if any(labels):
+    if any(labels) and (len(cells) > 1 or not parse_condition(labels[0]).is_normal_tier):
         return "; ".join(
             f"{label}: {cell.text}" if label else cell.text for label, cell in zip(labels, cells, strict=True)
         )

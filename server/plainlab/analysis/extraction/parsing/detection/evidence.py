@@ -14,7 +14,7 @@ from plainlab.analysis.extraction.parsing.syntax.names import (
 )
 from plainlab.analysis.extraction.parsing.syntax.text import count_words
 from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind
-from plainlab.analysis.extraction.parsing.vocabulary import find_category
+from plainlab.analysis.extraction.parsing.vocabulary import find_category, match_whole
 from plainlab.catalog.units import COUNT_PER_FIELD, parse_unit
 
 MAX_TEXT_VALUE_WORD_COUNT = 6
@@ -93,7 +93,7 @@ def _is_text_value(result: Result) -> bool:
     text = result.value.text
     if find_category("qualitative", text) == "missing" or is_label(text) or not count_words(text):
         return False
-    if text.endswith(":") or find_category("range_labels", text) == "pointer":
+    if text.endswith(":") or match_whole("columns", text) or find_category("range_labels", text) == "pointer":
         return False
     is_description = result.name is not None and is_qualitative_test(result.name.text)
     return (is_description or count_words(text) <= MAX_TEXT_VALUE_WORD_COUNT) and not re.search(r"\d:\d\d", text)
@@ -103,10 +103,13 @@ def _is_text_expected(result: Result, is_in_columns: bool) -> bool:
     """Free text is a result of a test that has worded results, or where it stands exactly like the table's values."""
     if result.name is None or is_qualitative_test(result.name.text):
         return result.name is not None
+    if result.has_known_name and not (result.unit or result.references):
+        # A test that has a unit, with only words beside it, heads a table of interpretations.
+        return False
     if any(count_words(cell.text) and cell.box.right < result.name.box.left for cell in result.line.cells):
         return False
     column, box = result.columns.get_inferred_box(Role.RESULT), result.value.box
     if column is None:
-        return is_in_columns and (result.has_known_name or bool(result.references))
+        return is_in_columns and bool(result.references)
     offsets = (box.left - column.left, box.center_x - column.center_x, box.right - column.right)
     return is_in_columns and min(map(abs, offsets)) <= box.height

@@ -84,7 +84,20 @@ def _find_value_indexes(line: Line, value_index: int, columns: Columns) -> list[
         unit = find_following_unit(line, index) if token.kind is Kind.NUMBER or index == value_index else None
         if unit and (index == value_index or _is_further_value(line, index, value_index, columns)):
             indexes_by_unit.setdefault(unit.text, index)
-    return sorted(indexes_by_unit.values()) if value_index in indexes_by_unit.values() else [value_index]
+    if len(indexes_by_unit) > 1 and value_index in indexes_by_unit.values():
+        return sorted(indexes_by_unit.values())
+    second_index = _find_second_pair(line, value_index, columns)
+    return [value_index] if second_index is None else [value_index, second_index]
+
+
+def _find_second_pair(line: Line, value_index: int, columns: Columns) -> int | None:
+    """Return the index of the second number in "60 | 40-70 | 4.2 | 2.0-7.0", which has a range of its own."""
+    for index in range(value_index + 2, len(line.tokens) - 1):
+        before, token, after = line.tokens[index - 1 : index + 2]
+        is_between_ranges = before.kind in RANGE_KINDS and after.kind in RANGE_KINDS
+        if is_between_ranges and token.kind is Kind.NUMBER and token.text == token.cell.text:
+            return None if columns.has_role(Role.PREVIOUS) else index
+    return None
 
 
 def _is_further_value(line: Line, index: int, value_index: int, columns: Columns) -> bool:
@@ -114,7 +127,7 @@ def _read_result(line: Line, columns: Columns, name: Cell | None, index: int, to
         kind=value_tokens[0].kind,
         value=join_tokens(value_tokens),
         is_detached=is_detached(line, index),
-        unit=join_tokens(unit_tokens) if unit_tokens else None,
+        unit=join_tokens(unit_tokens) if unit_tokens else columns.get_unit(value_tokens[0].box),
         references=tuple(map(join_tokens, reference_groups)),
         flags=tuple(token.text for token in flag_tokens),
         remainder=tuple(join_tokens(group) for group in groups if group not in reference_groups),

@@ -5,7 +5,7 @@ from dataclasses import replace
 from itertools import pairwise
 
 from plainlab.analysis.extraction.parsing.detection.blocks import MAX_WRAP_PITCH, Block, has_value, share_lines
-from plainlab.analysis.extraction.parsing.detection.evidence import is_result
+from plainlab.analysis.extraction.parsing.detection.evidence import is_certain, is_result
 from plainlab.analysis.extraction.parsing.detection.name_lines import find_name_line
 from plainlab.analysis.extraction.parsing.detection.results import Result, read_results
 from plainlab.analysis.extraction.parsing.detection.tables import Table
@@ -21,6 +21,7 @@ from plainlab.catalog.matching import match_analyte
 MAX_ROW_PITCH = 4
 MAX_SKIPPED_LINE_COUNT = 3
 MAX_PREPOSITION_LENGTH = 2
+MIN_COMPLETE_CELL_COUNT = 3
 
 
 def find_blocks(tables: Sequence[Table]) -> list[Block]:
@@ -61,7 +62,7 @@ def _is_note_heading(line: Line) -> bool:
 
 
 def _read_block(table: Table, index: int, preceding: list[Line], is_in_table: bool) -> Block | None:
-    results = read_results(table.lines[index], table.columns)
+    results = _read_line(table.lines[index], table.columns)
     if not results:
         return None
     name_line = table.lines[index]
@@ -74,6 +75,18 @@ def _read_block(table: Table, index: int, preceding: list[Line], is_in_table: bo
     if _continues_worded_row(results[0], table.lines[max(0, index - 1)], preceding):
         return None
     return Block(results, name_line, preceding) if results[0].name and is_result(results[0], is_in_table) else None
+
+
+def _read_line(line: Line, columns: Columns) -> list[Result]:
+    """Set the columns aside for a complete row that does not fit them, as in a sub-table with a layout of its own."""
+    results = read_results(line, columns)
+    if not results or columns == Columns() or columns.has_role(Role.PREVIOUS):
+        return results
+    if results[0].is_aligned and results[0].kind not in (Kind.INTERVAL, Kind.TEXT):
+        return results
+    free_results = read_results(line, Columns())
+    is_complete = all(result.has_known_unit and result.has_range and not result.has_rival for result in free_results)
+    return free_results if free_results and is_complete and is_certain(free_results[0]) else results
 
 
 def _continues_worded_row(result: Result, previous_line: Line, preceding: list[Line]) -> bool:
@@ -102,9 +115,15 @@ def _read_second_unit(line: Line, table: Table, blocks: list[Block], preceding: 
 
 def _read_outside_columns(line: Line, table: Table, preceding: list[Line]) -> Block | None:
     """Read a complete row of a following table that has other columns and no header of its own."""
-    if len(line.cells) == 1 or table.columns == Columns() or table.columns.has_role(Role.PREVIOUS):
+    if len(line.cells) < MIN_COMPLETE_CELL_COUNT or table.columns == Columns() or table.columns.has_role(Role.PREVIOUS):
         return None
-    results = read_results(line, Columns()) if is_known_name(line.cells[0].text, line.page.is_ocr) else []
-    if not results or not results[0].references or not (results[0].unit or results[0].kind is Kind.QUALITATIVE):
+    results = read_results(line, Columns())
+    if not results or not results[0].references:
         return None
-    return Block(results, line, preceding) if results[0].name and is_result(results[0], is_in_table=False) else None
+    if not (results[0].unit or results[0].kind in (Kind.QUALITATIVE, Kind.NUMBER)):
+        return None
+    is_supported = results[0].has_known_name or (
+        results[0].kind is Kind.NUMBER and results[0].has_range and not preceding
+    )
+    is_accepted = is_supported and results[0].name is not None and is_result(results[0], is_in_table=not preceding)
+    return Block(results, line, preceding) if is_accepted else None

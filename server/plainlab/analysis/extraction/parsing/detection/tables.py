@@ -7,7 +7,7 @@ from itertools import islice
 from plainlab.analysis.extraction.parsing.detection.evidence import is_certain
 from plainlab.analysis.extraction.parsing.detection.results import Result, read_results
 from plainlab.analysis.extraction.parsing.layout.cells import join_cells, merge_overlapping
-from plainlab.analysis.extraction.parsing.layout.columns import RANGE_ROLES, Column, Columns, Role, infer_column
+from plainlab.analysis.extraction.parsing.layout.columns import RANGE_ROLES, Columns, Role, infer_column
 from plainlab.analysis.extraction.parsing.layout.headers import is_header_wrap, read_header
 from plainlab.analysis.extraction.parsing.layout.lines import Line
 from plainlab.analysis.extraction.parsing.syntax.names import is_known_name
@@ -79,7 +79,7 @@ def _align_result_columns(table: Table) -> Columns:
     extents = merge_overlapping(boxes)
     if len(extents) != len(headings):
         return columns
-    aligned = [Column(heading.role, extent) for heading, extent in zip(headings, extents, strict=True)]
+    aligned = [replace(heading, box=extent) for heading, extent in zip(headings, extents, strict=True)]
     return replace(columns, printed=(*aligned, *(column for column in columns.printed if column not in headings)))
 
 
@@ -89,7 +89,7 @@ def _infer_columns(table: Table) -> Columns:
     boxes_by_role = {
         Role.NAME: [result.name.box for result in detached if result.name],
         Role.RESULT: [result.value.box for result in detached],
-        Role.UNIT: [result.unit.box for result in detached if result.unit and not _is_unit_in_range(result)],
+        Role.UNIT: [result.unit.box for result in detached if result.unit and _has_unit_cell(result)],
         Role.RANGE: [join_cells(result.references).box for result in detached if result.references],
     }
     if sum(column.role in RANGE_ROLES for column in table.columns.printed) > 1:
@@ -110,6 +110,9 @@ def _read_certain_results(table: Table) -> Iterator[Result]:
                 yield results[0]
 
 
-def _is_unit_in_range(result: Result) -> bool:
+def _has_unit_cell(result: Result) -> bool:
+    """Tell whether the unit is neither part of the range nor taken from the header."""
     unit = result.unit
-    return unit is not None and any(part.box.left <= unit.box.center_x <= part.box.right for part in result.references)
+    if unit is None or unit is result.columns.get_unit(result.value.box):
+        return False
+    return not any(part.box.left <= unit.box.center_x <= part.box.right for part in result.references)

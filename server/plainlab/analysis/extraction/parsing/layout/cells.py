@@ -1,9 +1,12 @@
 """Cells: runs of words that no column gap separates."""
 
+import re
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 
 from plainlab.analysis.extraction.page import Box, Word
+
+_DIGIT_BOUNDARY = re.compile(r"(?<=\d)\t(?=\d)")
 
 
 @dataclass(frozen=True, slots=True, eq=False, repr=False)
@@ -40,7 +43,9 @@ def join_cells(cells: Sequence[Cell]) -> Cell:
     if len(cells) == 1:
         return cells[0]
     words = tuple(word for cell in cells for word in cell.words)
-    return Cell(" ".join(cell.text for cell in cells), merge_boxes(cell.box for cell in cells), words)
+    # Two spaces keep "<200" and "200-239" from being read as one number with a thousands separator.
+    text = _DIGIT_BOUNDARY.sub("  ", "\t".join(cell.text for cell in cells)).replace("\t", " ")
+    return Cell(text, merge_boxes(cell.box for cell in cells), words)
 
 
 def merge_boxes(boxes: Iterable[Box]) -> Box:

@@ -8,7 +8,7 @@ from functools import cached_property
 from statistics import median
 
 from plainlab.analysis.extraction.page import Box
-from plainlab.analysis.extraction.parsing.layout.cells import measure_overlap, merge_boxes
+from plainlab.analysis.extraction.parsing.layout.cells import Cell, measure_overlap, merge_boxes
 
 MIN_ALIGNED_SHARE = 0.6
 MIN_ALIGNED_COUNT = 2
@@ -34,8 +34,10 @@ RANGE_ROLES = (Role.RANGE, Role.LOW, Role.HIGH)
 class Column:
     role: Role
     box: Box
-    # The patients whom a range column is for, such as "Women".
+    # The patients or the tier that a range column is for, such as "Women" or "Borderline".
     label: str = ""
+    # The unit that the heading of a result column gives.
+    unit: Cell | None = None
 
 
 @dataclass(frozen=True)
@@ -57,9 +59,12 @@ class Columns:
         return None
 
     def get_label(self, box: Box) -> str:
-        labelled_columns = [column for column in self.printed if column.label]
-        column = _find_nearest(labelled_columns, box)
+        column = _find_nearest([column for column in self.printed if column.role in RANGE_ROLES], box)
         return column.label if column else ""
+
+    def get_unit(self, box: Box) -> Cell | None:
+        column = _find_nearest([column for column in self.printed if column.role is Role.RESULT], box)
+        return column.unit if column else None
 
     def has_role(self, role: Role) -> bool:
         return role in self._roles

@@ -1,8 +1,10 @@
 """Recognises a table's header and gives each heading a role."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from datetime import date
+from itertools import pairwise
 
 from plainlab.analysis.extraction.page import Box
 from plainlab.analysis.extraction.parsing.layout.cells import Cell, measure_overlap, measure_pitch
@@ -14,6 +16,7 @@ from plainlab.analysis.extraction.parsing.syntax.names import is_condition
 from plainlab.analysis.extraction.parsing.syntax.text import count_words, has_digit
 from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind
 from plainlab.analysis.extraction.parsing.vocabulary import find_terms, match_whole, remove_terms
+from plainlab.catalog.units import parse_unit
 
 MAX_HEADING_WORD_COUNT = 7
 MAX_CELLS_PER_HEADING = 3
@@ -22,7 +25,8 @@ MIN_RUN_IN_HEADING_COUNT = 3
 MAX_WRAP_PITCH = 1.6
 MIN_DATED_COLUMN_COUNT = 2
 DATED_ROW_SEARCH_COUNT = 12
-_MAIN_CATEGORIES = {"name", "result", "unit", "range", "target", "previous", "normal", "abnormal"}
+_HEADING_UNIT = re.compile(r"(?:^|(?<=\w) ?[(\[]|, )([^\s(\[]*[/%][^\s)\]]*)[)\]]?$")
+_MAIN_CATEGORIES = {"name", "result", "unit", "unit_result", "range", "target", "previous", "normal", "abnormal"}
 _ROLES_BESIDE_RESULT = {"normal": Role.RANGE, "abnormal": Role.FLAG}
 _SPLIT_RESULT_CATEGORIES = ("low", "high", "normal", "abnormal")
 
@@ -33,6 +37,7 @@ class Heading:
     box: Box
     printed_date: date | None = None
     label: str = ""
+    unit: Cell | None = None
 
 
 def read_header(lines: Sequence[Line], index: int, is_day_first: bool) -> Columns | None:
@@ -62,6 +67,25 @@ def read_header(lines: Sequence[Line], index: int, is_day_first: bool) -> Column
 
 
 def _find_headings(cell: Cell) -> list[Heading]:
+    """A heading can be or end in a unit, as in "Result (mg/dL)", and can name a tier, as in "Borderline"."""
+    unit = _find_heading_unit(cell)
+    if unit and unit.text == cell.text:
+        return [Heading("unit_result", cell.box, unit=unit)]
+    headings = _find_worded_headings(cell.slice(0, cell.text.rindex(unit.text)) if unit else cell)
+    is_tier = match_whole("tiers", cell.text) is not None
+    if is_tier and not headings:
+        return [Heading("tier", cell.box, label=cell.text)]
+    if len(headings) == 1 and (unit or is_tier):
+        return [replace(headings[0], box=cell.box, unit=unit, label=cell.text if is_tier else headings[0].label)]
+    return headings
+
+
+def _find_heading_unit(cell: Cell) -> Cell | None:
+    match = _HEADING_UNIT.search(cell.text)
+    return cell.slice(*match.span(1)) if match and parse_unit(match[1]) else None
+
+
+def _find_worded_headings(cell: Cell) -> list[Heading]:
     terms = find_terms("columns", cell.text)
     word_count = count_words(cell.text)
     if word_count <= MAX_HEADING_WORD_COUNT and _names_sex(remove_terms("columns", cell.text)):
@@ -93,7 +117,9 @@ def _find_dated_headings(line: Line, is_day_first: bool) -> list[Heading]:
 def _has_results(line: Line) -> bool:
     """Tell a header from a line such as "Result: 5.4 | Reference range: 3-7"."""
     has_field = any(": " in cell.text and not find_dates(cell.text) for cell in line.cells)
-    return has_field or any(token.kind in RANGE_KINDS for token in line.tokens)
+    kinds = [token.kind for token in line.tokens]
+    has_quantity = (Kind.NUMBER, Kind.UNIT) in pairwise(kinds)
+    return has_field or has_quantity or any(kind in RANGE_KINDS for kind in kinds)
 
 
 def is_header_wrap(line: Line, header: Line) -> bool:
@@ -104,7 +130,8 @@ def is_header_wrap(line: Line, header: Line) -> bool:
 
 
 def _is_heading_text(text: str) -> bool:
-    return not count_words(text) or match_whole("columns", text) is not None or _names_sex(text)
+    is_unit = "/" in text and parse_unit(text) is not None
+    return is_unit or not count_words(text) or match_whole("columns", text) is not None or _names_sex(text)
 
 
 def _merge_wrapped(headings: list[Heading], line: Line) -> list[Heading]:
@@ -114,7 +141,9 @@ def _merge_wrapped(headings: list[Heading], line: Line) -> list[Heading]:
         if addition.category in ("previous", "low", "high") or (addition.category == "range" and len(stacked) == 1):
             headings = [heading for heading in headings if heading not in stacked or heading.category == "previous"]
             stacked = []
-        if not stacked:
+        if addition.category == "unit_result":
+            headings = [replace(h, unit=addition.unit) if h in stacked else h for h in headings]
+        elif not stacked:
             headings = [*headings, addition]
     return headings
 
@@ -133,7 +162,8 @@ def _has_dated_rows(dated_headings: list[Heading], lines: Sequence[Line]) -> boo
 def _assign_roles(headings: list[Heading], dated_headings: list[Heading]) -> Columns:
     # An "optimal" column is the range only where the lab prints no other.
     target_category = "other" if any(heading.category == "range" for heading in headings) else "range"
-    headings = [replace(h, category=target_category) if h.category == "target" else h for h in headings]
+    categories_by_alias = {"target": target_category, "tier": "range", "unit_result": "result"}
+    headings = [replace(h, category=categories_by_alias.get(h.category, h.category)) for h in headings]
     categories = {heading.category for heading in headings}
     # A date under a heading of its own, as in "Previous 03.12.25", belongs to that heading.
     is_cumulative = len(dated_headings) >= MIN_DATED_COLUMN_COUNT and "previous" not in categories
@@ -143,7 +173,10 @@ def _assign_roles(headings: list[Heading], dated_headings: list[Heading]) -> Col
         columns += [Column(_get_role(h.category, True), h.box, h.label) for h in headings if h.category != "result"]
         return Columns(tuple(columns), result_date=newest.printed_date)
     has_result = "result" in categories or not categories & {"normal", "abnormal"}
-    columns = [Column(_get_role(heading.category, has_result), heading.box, heading.label) for heading in headings]
+    columns = [
+        Column(_get_role(heading.category, has_result), heading.box, heading.label, heading.unit)
+        for heading in headings
+    ]
     free_dates = [d for d in dated_headings if all(measure_overlap(d.box, h.box) < -d.box.height for h in headings)]
     return Columns((*columns, *(Column(Role.PREVIOUS, heading.box) for heading in free_dates)))
 

@@ -115,3 +115,15 @@ def test_verdict_and_description_are_not_the_range():
         Mittelwert von 8 bis 12 Wochen.      Referenzbereich: unter 5,7 %
     """)
     assert list_bounds(row) == [("None", "5.7")]
+
+
+def test_heading_gives_each_range_column_its_tier():
+    row = parse_row("""
+        Test           Result    Unit     Desirable    Borderline    High
+        Cholesterol    190       mg/dL    <200         200-239       >240
+    """)
+    assert [(printed.high, printed.is_abnormal_tier) for printed in row.ranges] == [
+        (200, False),
+        (239, True),
+        (None, True),
+    ]

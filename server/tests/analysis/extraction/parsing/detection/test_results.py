@@ -186,3 +186,28 @@ def test_title_is_not_a_header():
 def test_listed_result_continues_on_the_next_line(text):
     report = parse_text(f"АЛТ 28 Ед/л (0-41); АСТ 25 Ед/л (0-40); {text}")
     assert describe_rows(report)[-1] == "Натрий | 141 | ммоль/л | 135..145"
+
+
+def test_sub_table_with_a_layout_of_its_own_is_read():
+    report = parse_text("""
+        Test                     Result     Range      Units
+        Sodium                   140        135-145    mmol/L
+        Neutrophils    54 %      40 - 75    3.9 G/l    2.0 - 7.5
+    """)
+    assert describe_rows(report)[1:] == ["Neutrophils | 54 | % | 40..75", "Neutrophils | 3.9 | G/l | 2.0..7.5"]
+
+
+def test_heading_gives_its_unit_to_the_results():
+    report = parse_text("""
+        Test       Result (mmol/L)     Range
+        Sodium     140                 135-145
+    """)
+    assert describe_rows(report) == [SODIUM]
+
+
+def test_units_as_headings_tell_percentage_from_count():
+    report = parse_text("""
+                        %      Referencia    10^3/µL    Referencia
+        Linfocitos      30     20-40         2.1        1.0-3.0
+    """)
+    assert describe_rows(report) == ["Linfocitos | 30 | % | 20..40", "Linfocitos | 2.1 | 10^3/µL | 1.0..3.0"]
