@@ -13,6 +13,7 @@ from sqlalchemy.orm import lazyload
 from plainlab.account.schemas import AccountResponse
 from plainlab.export.archive import ArchiveEntry
 from plainlab.export.tables import Record, render_csv
+from plainlab.file_store import MissingFileError
 from plainlab.reports.models import Report
 from plainlab.resources import Resources
 from plainlab.sync.collections import COLLECTIONS, Collection
@@ -82,8 +83,8 @@ def generate_original_entries(resources: Resources, profile_id: UUID) -> Iterato
             stem = f"originals/{report.lab_date or 'undated'}-{report.id}-{number}"
             try:
                 content = resources.file_store.read(file.key)
-            except (OSError, InvalidToken):
-                # One damaged file must not withhold the rest of the export.
+            except (MissingFileError, InvalidToken, OSError):
+                # One damaged or missing file must not withhold the rest of the export.
                 logger.exception("stored file of report id=%s is unreadable", report.id)
                 yield ArchiveEntry(f"{stem}-unavailable.txt", b"This file could not be read from storage.\n")
             else:

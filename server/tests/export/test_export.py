@@ -75,6 +75,13 @@ def test_damaged_original_is_replaced_by_a_note(account, settings):
     assert f"{get_original_stem(report)}-unavailable.txt" in download_export(account).namelist()
 
 
+def test_missing_original_is_replaced_by_a_note(account, resources):
+    report = account.add_printed_report()
+    resources.file_store.delete_directory(str(account.user_id))
+
+    assert f"{get_original_stem(report)}-unavailable.txt" in download_export(account).namelist()
+
+
 def test_profile_label_cannot_choose_a_path(account):
     account.profile_id = account.create_profile(label="../Юлія:\\")
     add_results(account, "2026-03-01", build_ferritin("42"))
