@@ -1,4 +1,4 @@
-name: 
+name: plainlab
 channels:
   - conda-forge
 dependencies:
@@ -38,7 +38,6 @@ dependencies:
   - colorama=0.4.6=pyhd8ed1ab_1
   - cpython=3.13.16=py313hd8ed1ab_102
   - cryptography=48.0.0=py313heb322e3_0
-  - dateparser=1.4.3=pyh5ded981_0
   - dav1d=1.2.1=hd590300_0
   - dbus=1.16.2=he8c428d_2
   - deprecated=3.0.0=pyhc364b38_0
@@ -241,13 +240,11 @@ dependencies:
   - python-multipart=0.0.32=pyhcf101f3_0
   - python-tzdata=2026.5=pyh5ded981_0
   - python_abi=3.13=9_cp313
-  - pytz=2026.5=pyh5ded981_0
   - pyyaml=6.0.3=py313h3dea7bd_1
   - rapidfuzz=3.14.3=py313h7033f15_1
   - rav1e=0.7.1=h8fae777_3
   - readline=8.3=hd6e31c0_1
   - redis-py=6.4.0=pyhd8ed1ab_0
-  - regex=2026.5.9=py313h07c4f96_0
   - reportlab=5.0.1=pyhc364b38_0
   - rlpycairo=0.4.0=pyh6c17108_0
   - ruff=0.16.9=hbcb56a7_0
@@ -260,7 +257,6 @@ dependencies:
   - six=1.17.0=pyhe01879c_1
   - snappy=1.2.2=h34e00bb_2
   - sniffio=1.3.1=pyhd8ed1ab_2
-  - snowballstemmer=3.1.1=pyhd8ed1ab_0
   - sortedcontainers=2.4.0=pyhd8ed1ab_1
   - spirv-tools=2025.5=hb700be7_0
   - sqlalchemy=2.1.4=py313hd42f317_0

@@ -32,8 +32,6 @@ dependencies:
   - babel
   - pyyaml
   - python-dateutil
-  - dateparser
-  - snowballstemmer
   - scikit-learn
   - reportlab
   # Development
