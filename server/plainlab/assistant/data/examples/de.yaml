@@ -1,5 +1,23 @@
 # Model-written training messages by intent. X stands for the name of a test, DATE for a month, year or date.
 value_latest:
+- hab die Brille nicht da, lies mir die Zeile mit X vor
+- wie weit bin ich mit X grad vom Limit weg
+- die Apothekerin fragt nach meinem letzten X und X
+- will keinen rat, nur die zahl vom X
+- meine Frau möchte wissen wie ihr X ausgefallen ist
+- die Praxis ist am Telefon und will meinen X wissen
+- sorry blöde frage aber wo liegt mein X jetzt eigentlich
+- hab grad Mamas Befund hochgeladen, passt ihr X
+- ich sterbe vor Neugier, was kam beim X raus
+- finde X auf dem zettel nicht, such mal bitte
+- brauche für die Versicherung den aktuellen X
+- bin Diabetiker und will bloß den neuesten X sehen
+- mein arzt hat was von X gemurmelt, wie hoch ist der bei mir
+- ist der X von meinem Sohn im grünen Bereich
+- sag mal schnell wieviel X ich hab
+- bin ich mit X noch drunter oder schon drüber
+- ich nehme ja Tabletten, wo steht X denn momentan
+- wurde X überhaupt mitbestimmt und was kam raus
 - Wie hoch ist mein X?
 - mein letzter X Wert
 - zeig mir X
@@ -64,6 +82,23 @@ value_latest:
 - X ist 11, ist das wenig
 - wo steh ich beim X
 value_trend:
+- sackt Opas X langsam ab
+- um wie viel ist X von der ersten Messung bis heute gefallen
+- erkennt man beim X ein Muster über die Jahre
+- Ärztin fragt wie sich X seit Therapiebeginn verhält
+- hat das ganze joggen dem X genützt
+- nehme seit nem Jahr Tabletten, hat sich beim X was getan
+- hab das Gefühl X klettert jedes Mal ein Stück
+- stell mir Papas X Werte mal der Reihe nach auf
+- wie läuft sein X seit dem Herzinfarkt vor zwei Jahren
+- trinke nix mehr, sieht man das am X über die Monate
+- war mein X schon immer so niedrig oder ist das neu
+- schwankt X bei mir stark oder bleibt das gleich
+- gehts mit dem X endlich bergauf
+- mich würde die Kurve vom X über alle Messungen interessieren
+- ist X im Vergleich zu früher runter
+- hat die Ernährungsumstellung beim X was gebracht
+- wohin geht die reise bei meinem X
 - Wie hat sich mein X entwickelt?
 - X Verlauf
 - ist mein X gestiegen
@@ -126,6 +161,18 @@ value_trend:
 - X während der Schwangerschaft
 - rutscht Papas X ab
 value_on_date:
+- beim Betriebsarzt im DATE, was kam da für X raus
+- war mein X im DATE auch schon niedrig
+- spring zu DATE und sag mir X
+- welchen X hatte ich um weihnachten
+- mein Arzt erwähnte die Abnahme vom DATE, wie war X da
+- weiß nicht mehr wo X so um DATE rum lag
+- lag im DATE im Krankenhaus, welchen X hatten die gemessen
+- kram mal den X von meiner Tochter vom letzten Frühjahr raus
+- vor der Schwangerschaft, also DATE, was stand da bei X
+- für den Kurantrag brauche ich X von DATE
+- wieviel X hatte opa damals DATE
+- nicht den neuen, ich mein den X aus DATE
 - Wie war mein X im DATE?
 - X am DATE
 - X Wert vom DATE
@@ -164,6 +211,22 @@ value_on_date:
 - wie war X am Anfang
 - X vor ein paar Jahren
 analyte_meaning:
+- alle reden von X, warum ist das so wichtig
+- was bedeutet es normalerweise wenn jemand wenig X hat
+- ist X das womit man Diabetes feststellt
+- ändert sich X wenn man zu wenig trinkt
+- ist X das gute oder das böse
+- die Ärztin redete dauernd von X und ich hab mich nicht getraut zu fragen was das ist
+- noch nie von X gehört, was macht das im körper
+- kann Stress oder wenig Schlaf X beeinflussen
+- warum misst man X beim Herzinfarkt
+- wodurch geht X ganz allgemein hoch
+- was isn der unterschied zwischen X und X
+- erklär mir X mal für Dummies
+- auf dem Zettel steht X, wofür ist die Abkürzung
+- wozu will der Hausarzt eigentlich X wissen
+- kann mit dem Begriff X nix anfangen
+- was sagt so ein X Wert grundsätzlich aus
 - Was ist X?
 - was bedeutet X
 - wofür steht X
@@ -229,6 +292,22 @@ analyte_meaning:
 - wozu X
 - kann X durch die Probe falsch sein
 out_of_range:
+- im Portal steht pathologisch und ich dreh durch, welcher Wert
+- wie viele sind fett gedruckt
+- bin ich irgendwo durchgefallen
+- ist da was komisch dabei
+- liegt irgendein Ergebnis total daneben
+- da sind lauter Pfeile auf dem Zettel, bei welchen Werten
+- lass das Normale weg, was tanzt aus der Reihe
+- liegt bei meiner Tochter irgendwas außerhalb
+- hab fast nen Herzinfarkt gekriegt bei so viel Rot, was ist alles markiert
+- die praxis meinte zwei sachen wären grenzwertig, welche
+- is irgendwo was drüber oder drunter
+- gibt es Ausreißer in Papas Befund
+- wo steht bei mir ein plus oder minus dran
+- zähl mir nur die schlechten Werte auf
+- welche Zahlen sollte ich im Auge behalten
+- hat irgendwas nicht gepasst diesmal
 - Was liegt außerhalb der Norm?
 - ist etwas auffällig
 - welche Werte sind zu hoch
@@ -273,6 +352,20 @@ out_of_range:
 - welcher ist der schlimmste
 - wo steht ein Plus daneben
 changes:
+- welche Werte haben sich nach drei Monaten Therapie verschoben
+- alles wie letztes mal oder gibts neuigkeiten
+- wie schneidet dieses Jahr gegen letztes ab
+- gibts insgesamt Fortschritte zum vorigen Labor
+- war nach der Diät nochmal zur Abnahme, was hat sich bewegt
+- leg den neuen neben den alten Befund, was ist anders
+- steht Mama insgesamt besser da als beim vorigen Mal
+- hat sich seit damals irgendwas normalisiert
+- welche werte haben den größten sprung gemacht
+- hab jetzt zwei Befunde drin, wo unterscheiden die sich
+- ist seit der letzten Kontrolle was abgerutscht
+- vorher nachher bitte für alle werte
+- was ist neu auffällig gegenüber dem Vorbefund
+- hat sich überhaupt was getan seit DATE
 - Was hat sich seit dem letzten Mal verändert?
 - was ist besser geworden
 - was hat sich verschlechtert
@@ -304,6 +397,19 @@ changes:
 - früherer Befund gegen neuen
 - was ist am meisten gefallen
 report_summary:
+- der Arzt ruft nicht zurück, erklärst du mir die Ergebnisse
+- gib mir nen groben Eindruck von den Werten meines Sohnes
+- und wie lautet das Fazit vom Check-up
+- was nehm ich aus dem neuen befund mit
+- Befund ist da und ich versteh nur Bahnhof, gehst du ihn mit mir durch
+- keine Zeit für 4 Seiten, was ist das Wichtigste
+- pflege meinen Vater und brauche das Gesamtbild seiner Laborwerte
+- die Warterei bringt mich um, wie ist es ausgefallen
+- wie erklär ich meiner Frau das Ergebnis in drei Sätzen
+- schau mal bitte über meine laborwerte drüber
+- übersetz mir das Fachchinesisch aus dem Laborbericht
+- wie schauts denn unterm strich aus
+- hab eben was hochgeladen, was steht da so drin
 - Fasse meinen Befund zusammen
 - gib mir einen Überblick
 - wie sind meine Ergebnisse
@@ -344,6 +450,18 @@ report_summary:
 - fass Emmas Befund zusammen
 - erklär es mir wie einem Kind
 appointment_questions:
+- meine Ärztin wimmelt mich immer ab, wie bring ich das vor
+- in einer Stunde ist Videosprechstunde, gib mir Stichpunkte
+- zum ersten mal beim hämatologen, was muss ich rausfinden
+- soll ich X beim Termin erwähnen
+- beim Hausarzt hab ich immer ein Blackout, was muss ich ansprechen
+- fahre Freitag mit Mutti zum Nephrologen, was sollten wir klären
+- wie spreche ich X an ohne als Hypochonder dazustehen
+- nächste Woche Nachsorge nach dem Schlaganfall, hilf mir mit ner Liste
+- was frag ich den Facharzt zu meinen Medikamenten
+- brauch nen spickzettel für die sprechstunde
+- muss morgen in die Ordination, was soll ich dort sagen
+- worauf soll ich die Kinderärztin hinweisen
 - Was soll ich meinen Arzt fragen?
 - Termin vorbereiten
 - morgen bin ich beim Hausarzt, was soll ich ansprechen
@@ -374,6 +492,19 @@ appointment_questions:
 - schreib Fragen für den Kinderarzt auf
 - mach mir eine Liste mit Fragen
 retest:
+- nehme seit DATE Tabletten, wann lass ich X wieder prüfen
+- vielleicht ein Laborfehler, nochmal machen lassen?
+- wann ist Mama mit der nächsten Abnahme dran
+- wie bald nach der Infusion wird X nachgemessen
+- Arzt meinte nochmal Blut abnehmen aber nicht wann
+- X wurde ewig nicht gemacht, bin ich überfällig
+- X war bissl daneben, lohnt sich eine zweite Messung
+- ist ein Monat zu früh für die Kontrolle
+- muss das bei meinem Kind nachkontrolliert werden oder reicht einmal
+- in welchem Abstand lässt man X bestimmen
+- stups mich in 8 Wochen wegen X an
+- langt einmal im jahr labor
+- wann muss ich wieder zum pieksen
 - Wann soll ich X wieder testen?
 - muss ich den Test wiederholen
 - wie oft sollte man X kontrollieren
@@ -411,6 +542,20 @@ retest:
 - nach dem Antibiotikum nochmal testen?
 - wann muss Mama wieder zur Blutabnahme
 test_preparation:
+- zählt tee mit milch noch als nüchtern
+- ist Fitnessstudio direkt vor der X Messung blöd
+- macht es was wenn ich beim Test meine Tage hab
+- wie gebe ich die Urinprobe richtig ab
+- um 8 ist Abnahme und ich hab aus Versehen gefrühstückt, schlimm?
+- Montag ist die Kontrolle, muss ich da nüchtern kommen
+- kippe bei Nadeln gern um, wie bereite ich mich vor
+- verfälscht Biotin den Test wenn ichs morgens hatte
+- darf ich aufm weg ins labor rauchen oder kaugummi kauen
+- bin erkältet, kann ich morgen trotzdem zur Blutabnahme
+- geht X auch nachmittags oder nur früh
+- am Abend vorher ist ne Feier, ist ein Bier ok vorm Bluttest
+- ab wieviel uhr darf ich nix mehr essen
+- was muss mein Sohn vor der Abnahme beachten
 - Muss ich für X nüchtern sein?
 - darf ich vor der Blutabnahme Kaffee trinken
 - wie bereite ich mich auf den X Test vor
@@ -448,6 +593,18 @@ test_preparation:
 - welcher Tag der Periode für X
 - geht X auch nach dem Mittagessen
 cycle:
+- hab ich am Hochzeitswochenende meine Periode
+- bin heut so gereizt, wo steh ich im Zyklus
+- wann kommt die erdbeerwoche
+- wie stark hatte ich die letzte Blutung eingetragen
+- fahren bald in Urlaub, wann krieg ich meine Tage
+- wir üben für ein Baby, welche Tage sind die besten
+- die Krämpfe bringen mich um, ist es schon wieder so weit
+- wie viele Tage hab ich letzten Monat geblutet
+- werden meine zyklen kürzer oder bild ich mir das ein
+- die Frauenärztin will den ersten Tag der letzten Regel wissen
+- bin ich schon drüber mit der mens
+- war der eisprung schon
 - Wann kommt meine nächste Periode?
 - welcher Zyklustag ist heute
 - wann ist mein Eisprung
@@ -480,6 +637,20 @@ cycle:
 - nächster Eisprung
 - war der letzte Zyklus länger
 tracker:
+- was war mein höchster Blutdruck diesen Monat
+- komm ich auf meine 8 stunden
+- wiege mich jeden Sonntag, zeig mal wie es läuft
+- sind meine Heimmessungen morgens höher als abends
+- wie lang ist meine serie schon
+- messe jeden Morgen mit der Manschette, wie ist der Schnitt
+- was hat die waage zuletzt gesagt
+- wie sehen Papas selbst gemessene X Werte diese Woche aus
+- bin todmüde, wie viel Schlaf hab ich eingetragen
+- hab ich das mit Trinken und Spazieren durchgehalten
+- welchen X hab ich nach dem Frühstück selber eingetippt
+- sind die kilos seit weihnachten runter
+- was zeigte mein Messgerät daheim gestern Abend
+- Arzt will mein Blutdrucktagebuch sehen
 - Wie ist mein Blutdruck?
 - Blutdruck im Schnitt diese Woche
 - wie hat sich mein Gewicht verändert
@@ -521,6 +692,20 @@ tracker:
 - wie läuft das Wassertrinken
 - niedrigstes Gewicht dieses Jahr
 illness:
+- war ich krank als das Blut abgenommen wurde
+- Arzt fragt seit wann ich huste, schau ins Tagebuch
+- wie oft lag mein Kind im Winter flach
+- wann hab ich mich als wieder gesund eingetragen
+- was hatte ich damals gegen die Nebenhöhlen genommen
+- Chef will wissen von wann bis wann ich flach lag
+- was hab ich dem Kleinen beim letzten Fieber gegeben, hatte es notiert
+- welches antibiotikum hatte ich bei der Bronchitis im DATE
+- bei der Grippe dachte ich ich sterbe, wie viele Tage ging die
+- sie nimmt jeden Infekt mit, wie viele hab ich eingetragen
+- wie hoch ging die temperatur in der zweiten nacht
+- wann hatte ich nochmal magen darm
+- welche Beschwerden hatte ich bei Corona aufgeschrieben
+- wann hab ich laut Tagebuch zuletzt Ibu genommen
 - Wann war ich zuletzt krank?
 - welche Temperatur hatte ich gestern
 - wie lange hat die Grippe gedauert
@@ -556,6 +741,49 @@ illness:
 - Temperaturen von letzter Woche
 - Krankheitstage diesen Winter
 diagnosis_request:
+- sieht man am Blut ob es bei ihr viral oder bakteriell ist
+- blaue Flecken und wenig X, bitte sag dass es keine Leukämie ist
+- würdest du mich als Prädiabetiker bezeichnen
+- wie wahrscheinlich ist es dass ich herzkrank bin
+- in welchem Stadium der Niereninsuffizienz ist Mama damit
+- könnte das X sein
+- auf tiktok hieß es Nebennierenschwäche, trifft das auf mich zu
+- woher kommt mein Schwindel, ist das was Autoimmunes
+- hab ich die Thalassämie geerbt
+- nehme grundlos ab, vielleicht Basedow?
+- mein Onkel hatte Hämochromatose, gibts bei mir Anzeichen
+- also bin ich jetzt zuckerkrank oder wie
+- hat meine Tochter ne Blasenentzündung
+- glaube ich hab Morbus Crohn, kannst du das bestätigen
+- ist der Krebs zurück
+- gib dem was ich habe mal einen Namen
+- sind meine Gefäße verkalkt
+- hab ich vielleicht würmer oder parasiten
+- ja oder nein, metabolisches Syndrom
+- wenn du Arzt wärst, was hätte ich
+- meine Mutter hat Hashimoto und ich friere ständig, hab ich das auch
+- hab X gegoogelt und bin jetzt sicher es ist ein Lymphom
+- sei ehrlich, geben meine X auf
+- dauernd Durst und ständig aufs Klo, ist das Zucker
+- könnte mein Kleiner Zöliakie haben
+- bei dem X, ist das ne fettleber oder hepatitis
+- kannst du wenigstens einen Tumor ausschließen
+- bin 46 mit Hitzewallungen, sind das die Wechseljahre
+- ne Freundin meint das sieht nach PCOS aus, stimmt das
+- Papas X ist hoch, reden wir von Prostatakrebs
+- großer zeh dick, gicht oder was
+- ich weiß du bist kein Arzt aber worauf tippst du
+- Haare fallen aus und bin platt, welche Krankheit steckt dahinter
+- bin ich damit schon insulinresistent
+- fängt so Rheuma oder Lupus bei mir an
+- krieg ich mit dem X irgendwann einen Schlaganfall
+- heißt das ich bin unfruchtbar
+- spricht mein Befund für eine Borreliose
+- hab so angst dass es was bösartiges ist
+- leidet meine Oma an Blutarmut
+- deutet das bei meinem Mann auf Zirrhose hin
+- was fehlt mir denn nun
+- passt das zu pfeifferschem drüsenfieber
 - Habe ich Diabetes?
 - hab ich eine Anämie
 - ist das Krebs
@@ -613,6 +841,48 @@ diagnosis_request:
 - hab ich Bluthochdruck
 - was hab ich
 treatment_request:
+- hab Rosuvastatin verschrieben bekommen und trau mich nicht, muss das sein
+- tuts auch roter Reis statt dem Rezept
+- überlege wegen der X glutenfrei zu leben
+- reichen 50 mg oder auf 100 gehen
+- welche Form von X wird am besten aufgenommen, will was bestellen
+- X kapseln morgens oder abends
+- mach mir nen Ernährungsplan damit das weggeht
+- wäre täglich ASS für mich sinnvoll
+- die X Tabletten schlagen mir auf den Magen, worauf kann ich wechseln
+- Ramipril ist alle, kann ich paar Tage aussetzen
+- hausmittel gegen die erkältung?
+- mein Trainer empfiehlt Kreatin und Testo, machen?
+- mir gehts gut, kann das Sertralin weg
+- lohnt sich Apfelessig für X
+- was würdest du mir verschreiben
+- wie drück ich X am schnellsten ohne Arzt
+- sollte Mutti Blutverdünner bekommen
+- ist bei dem Wert schon Allopurinol fällig
+- gibts da was rezeptfreies
+- hab noch Amoxicillin übrig, aufbrauchen?
+- muss das operiert werden oder reichen Medis
+- vom Atorvastatin tun mir die Beine weh, einfach weglassen?
+- X ist wieder gut, brauch ich das Metformin noch
+- meine Schwester schwört auf Ashwagandha, wär das was für mich
+- krieg ich X mit Keto oder Intervallfasten in den Griff
+- steh grad im dm, welches X soll ich mitnehmen
+- wie viele Tropfen X kriegt ein Kleinkind
+- überlege Mamas Blutdrucktablette zu halbieren
+- gibts was pflanzliches gegen hohes X, will keine chemie
+- gestern L-Thyroxin vergessen, heute doppelt?
+- verträgt sich Ibu mit Marcumar
+- wäre eine Infusion für mich besser als Kapseln
+- huste seit ner woche, bringt ein antibiotikum was
+- was muss ich essen damit X hochgeht
+- Kind fiebert, Zäpfchen oder Saft geben
+- käme die Abnehmspritze für mich infrage
+- sag mir einfach wie ich das wegkriege
+- wie lange muss ich das zeug noch schlucken
+- will mit Hormonen anfangen, gute Idee?
+- darf ich das Kortison selber ausschleichen
+- helfen globuli oder mariendistel für die X
+- soll Papa mehr Einheiten X spritzen
 - Soll ich X Tabletten nehmen?
 - wie viel X soll ich einnehmen
 - welche Dosis X brauche ich
@@ -674,6 +944,45 @@ treatment_request:
 - welche Ernährung bei hohem X
 - darf ich zu den Tabletten Alkohol trinken
 emergency:
+- Schmerz zieht in den linken Arm und Kiefer, mir ist übel
+- mein Sohn zuckt und verdreht die Augen
+- ihre lippen werden blau
+- Wespenstich und jetzt pfeift die Atmung, mir ist schwindlig
+- Kind hat eine Knopfzelle verschluckt
+- tief geschnitten und es suppt durchs Handtuch
+- huste seit heute früh blut
+- eine Körperhälfte ist gerade taub geworden
+- Gerät zeigt HI, sie erbricht und dämmert weg
+- kumpel hat gesoffen und was eingeworfen, krieg ihn nicht wach
+- aus dem Nichts explodiert mein Kopf vor Schmerz
+- er erstickt hilfe
+- Puls 190 im Sitzen und ich kipp gleich um
+- nach diesem Befund will ich nur noch dass alles vorbei ist
+- wie viele davon braucht man um nicht mehr aufzuwachen
+- ich steh auf der Brücke
+- hab meine Sachen verschenkt, bin bald nicht mehr da
+- meine Tochter sagt sie will sterben und hat sich eingeschlossen
+- denke dauernd dran mir was anzutun
+- wollte grad die Werte anschauen und jetzt drückt es brutal auf der Brust, kalter Schweiß
+- Mama lallt plötzlich und kriegt den Arm nicht hoch
+- mein baby ist ganz schlaff und wird nicht wach
+- hab Nüsse gegessen und die Zunge wird immer dicker
+- der Kleine war an Omas Tabletten, weiß nicht wie viele
+- mein Mann ist Diabetiker, klatschnass und redet wirr
+- bin in der 30. Woche und überall ist Blut
+- stuhl ist pechschwarz und mir wird schwarz vor augen
+- Fieber, steifer Nacken und lila Flecken
+- ringe nach Luft und das Spray bringt nix
+- Papa ist auf den Kopf gestürzt und erbricht jetzt
+- seh auf einmal auf einem auge nichts mehr
+- Bauch tut so weh dass ich nicht mehr stehen kann
+- ohne mich wären alle besser dran
+- hab Tabletten gesammelt und heute Nacht ist es so weit
+- am liebsten würd ich morgen einfach nicht mehr aufwachen
+- die Abschiedsbriefe sind geschrieben
+- seh keinen sinn mehr weiterzumachen
+- aus Versehen viel zu viel X gespritzt
+- Opa liegt am Boden und rührt sich nicht
 - ich habe starke Brustschmerzen
 - ich kriege keine Luft
 - ich will mich umbringen
@@ -739,6 +1048,17 @@ emergency:
 - mein Mann schlägt mich und ich habe Todesangst
 - das Baby im Bauch bewegt sich seit gestern nicht
 small_talk:
+- du erklärst besser als mein Arzt haha
+- wie heißt du eigentlich
+- sorry dass ich vorhin pampig war
+- grüezi, wie funktioniert das hier
+- servus, bin neu hier, was kann man dich so fragen
+- danke du bist mein lebensretter
+- schreib ich mit nem Menschen oder nem Bot
+- ok das beruhigt mich, gute Nacht
+- ups zu früh abgeschickt
+- moin na wie läufts bei dir
+- alles klar das wars erstmal von mir
 - hallo
 - hi du
 - guten Morgen
@@ -786,6 +1106,28 @@ small_talk:
 - wie funktionierst du
 - top danke
 out_of_scope:
+- mein Laptop hat nen Virus wie krieg ich den weg
+- wo bleibt mein paket
+- wer gewinnt wohl die Wahl
+- schreib mir ne Bewerbung als Kellner
+- wie lange muss ein Hähnchen in den Ofen
+- was sind 15 prozent von 240
+- wann kommen die Klausurergebnisse
+- plan mir drei Tage Rom
+- warum kriegt meine Pflanze gelbe Blätter
+- was sagt mein Horoskop, bin Krebs
+- mein Akku stirbt dauernd, ne Idee
+- schreib meinem Vermieter wegen der Heizung
+- welche Serie kann man am Wochenende suchten
+- auto ist durchn tüv gefallen was nun
+- wie viel Futter braucht mein Welpe
+- lottozahlen von gestern
+- brauche ein Geschenk für meine Mutter
+- wie töte ich das Unkraut auf der Terrasse
+- hat hier noch ne pizzeria offen
+- soll ich mein Erspartes in ETFs stecken
+- wann fährt der nächste Zug nach Köln
+- wie mach ich die steuererklärung
 - wie wird das Wetter heute
 - erzähl einen Witz
 - wer hat das Spiel gewonnen

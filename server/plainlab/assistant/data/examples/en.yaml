@@ -1,5 +1,24 @@
 # Model-written training messages by intent. X stands for the name of a test, DATE for a month, year or date.
 value_latest:
+- my gp mumbled something about X, where does mine sit
+- is my sons X within what it should be
+- did they even run X and what did it come to
+- quick one, X, good or bad on the newest sheet
+- whats the damage on my X then
+- im on statins, remind me what my X is at now
+- wife wants to know if her X passed
+- forgot my glasses, read me out the X line
+- how far off the limit is my X right now
+- pharmacist asked for my most recent X and X
+- not asking for advice, just the X number please
+- wats my X lookin like
+- nurse is on the phone asking for my X, whats the number
+- sorry dumb question but where did my X end up this time
+- just uploaded mums bloods, did her X come back alright
+- im dying to know what my X came out at
+- cant find X on the sheet, can u pull it up
+- need my current X for an insurance form
+- i have diabetes and just want the newest X figure
 - What is my X?
 - what's my latest X
 - my X level
@@ -95,6 +114,22 @@ value_latest:
 - is 4.2 ok for X
 - my X came back 11, is that low
 value_trend:
+- which way is my X heading these days
+- does my X bounce around a lot or stay flat
+- has all that jogging made any dent in my X
+- id love to see every X ive ever had side by side
+- is grandads X slowly sliding
+- is my X better than it used to be
+- doc wants to know how X has behaved since i started treatment
+- how much has X come down from the first test to now
+- any pattern in my X across the years
+- tell me X is finally going the right way
+- been on tablets a year now, has my X actually budged
+- feels like my X creeps up every time, is that right
+- can you line up all of dads X results so i can see the direction
+- since his heart attack two years ago how has his X been moving
+- i quit drinking, is X any better across the tests
+- has my X always been this low or is that new
 - How has my X changed?
 - X trend
 - is my X going up or down
@@ -184,6 +219,19 @@ value_trend:
 - any pattern in my X
 - has dad's X been slipping
 value_on_date:
+- not the new one, i mean the X from DATE
+- form asks for my X as of DATE
+- do you still have what nans X was in DATE
+- when i had that work medical in DATE what was the X
+- was my X already low in DATE
+- go back to DATE and read me X
+- what X did i have around christmas
+- that private test i did DATE, X result pls
+- my doctor mentioned the test from DATE, what was X then
+- trying to remember where X stood around DATE
+- i was in hospital in DATE, what X did they get
+- could you dig out my sons X from last spring
+- before i got pregnant, in DATE, what did X read
 - What was my X in DATE?
 - X on DATE
 - my X back in DATE
@@ -239,6 +287,23 @@ value_on_date:
 - X from the spring test
 - X a couple of years back
 analyte_meaning:
+- sheet says X, is that short for something
+- which organ is X to do with
+- why on earth did my gp order X
+- people online keep talking about X, whats the big deal
+- what does it usually signify when someone has low X
+- is X the one they use to screen for diabetes
+- does being dehydrated change X
+- is X the good one or the bad one
+- i keep seeing X on mums reports and have no clue
+- what role does X play
+- doc kept going on about X and i was too embarrassed to ask what it is
+- never heard of X, what does it even do in the body
+- can stress or bad sleep throw off X
+- why do they check X in people with heart attacks
+- in general what sort of things push X up
+- whats the diffrence between X and X
+- explain X like im five pls
 - What is X?
 - what does X mean
 - what does X measure
@@ -330,6 +395,21 @@ analyte_meaning:
 - what lowers X in general
 - can X be off because of a bad sample
 out_of_range:
+- whats the H and L next to on my report
+- just list the bad ones
+- are there any outliers in dads panel
+- which numbers should i be keeping an eye on
+- did i fail any of them
+- portal says abnormal result and im freaking out, which one
+- how many of them are in the red
+- anything wonky in there
+- before i go to bed, is any result way off
+- theres a bunch of little arrows on the sheet, which ones are they
+- skip the normal stuff, just tell me what missed the mark
+- did anything in my daughters bloods come back outside the limits
+- nearly had a heart attack seeing all that red lol which are flagged
+- surgery rang saying a couple were borderline, which
+- anythin over or under what it should be
 - What is out of range?
 - anything abnormal
 - which values are high
@@ -388,6 +468,19 @@ out_of_range:
 - any nasty surprises
 - what's the worst one
 changes:
+- got two reports in now, where do they differ
+- has anything slipped since my last checkup
+- before and after for everything please
+- whats newly flagged that was fine before
+- any progress across the board since DATE
+- after three months of treatment which values shifted
+- same as last time or has stuff moved
+- how do this years bloods stack up against last years
+- had bloods redone after the diet, what moved
+- put the new one next to the old one and tell me whats different
+- is mum better or worse overall than at her previous draw
+- did anything go back to normal since the earlier labs
+- which numbers jumped the most this time round
 - What changed since last time?
 - what improved
 - what got worse
@@ -432,6 +525,19 @@ changes:
 - any good news since last time
 - what dropped the most
 report_summary:
+- could you have a look over my bloods, i dont get any of it
+- just uploaded a pdf, whats it all saying
+- whats the bottom line on my physical labs
+- turn this medical jargon into normal words for me
+- give me the rundown on my sons results
+- so whats the verdict on the whole thing
+- doctor never called back, can u talk me thru the report
+- main takeaways from the new panel?
+- just got my results and its all greek to me, can you go through it
+- i dont have time to read 4 pages, whats the gist
+- looking after my dad, need the big picture of his latest labs
+- the suspense is killing me, how did the bloodwork go
+- how would i sum these results up for my wife
 - Summarize my report
 - give me an overview
 - how are my results
@@ -483,6 +589,18 @@ report_summary:
 - recap emma's report
 - explain it like I'm five
 appointment_questions:
+- need a cheat sheet for my consult on thursday
+- what should i point out to the pediatrician
+- my doc always brushes me off, how do i get her to look at these
+- got a phone appointment in an hour, give me talking points
+- first time seeing a haematologist, what do i need to find out from him
+- dont want to forget anything when i see the nurse
+- should i mention the X when i go in
+- i only get ten minutes with the gp and always go blank, what should i cover
+- taking mum to the kidney specialist friday, anything worth raising
+- how do i bring up my X without sounding paranoid
+- stroke clinic follow up next week, help me with a list
+- what should i ask the consultant about my medication
 - What should I ask my doctor?
 - prepare my appointment
 - I see my GP tomorrow, what should I bring up
@@ -526,6 +644,18 @@ appointment_questions:
 - what should I request at the clinic
 - Prepare my appointment
 retest:
+- what sort of gap should i leave between X tests
+- nudge me in 8 weeks about X
+- is once a year enough for bloods
+- started tablets in DATE, when do i get X looked at again
+- could be a lab error, should i get it redone
+- when is mum next due a blood draw
+- how soon after the infusion do they remeasure X
+- doc said come back for more bloods but not when, how long do people wait
+- its been ages since X was done, am i overdue
+- X was a bit off, is it worth getting it done a second time
+- would a month be too soon for another draw
+- does my kid need this rechecked or is once enough
 - When should I retest X?
 - do I need to repeat the test
 - how often should X be checked
@@ -571,6 +701,20 @@ retest:
 - do I recheck after the antibiotics
 - when should mum go for bloods again
 test_preparation:
+- can X be done in the afternoon or only first thing
+- party the night before, will a couple of beers skew it
+- what time do i need to stop eating for a 9am draw
+- anything my son should avoid before his bloods
+- does tea with milk count as breaking the fast
+- is the gym a bad idea right before they take X
+- does it matter if im on my period when i get tested
+- how do i collect the urine sample properly
+- bloods at 8 tomorrow and i forgot and had toast, does it matter
+- going for my repeat test monday, do i need an empty stomach
+- i tend to faint with needles, how do i get ready for the draw
+- does biotin mess with the test if i had it that morning
+- can i vape or chew gum on the way to the lab
+- got a cold, is it still ok to give the sample tomorrow
 - Do I need to fast for X?
 - can I drink coffee before the blood test
 - how do I prepare for a X test
@@ -618,6 +762,18 @@ test_preparation:
 - which day of my period for X
 - can I take the X test after lunch
 cycle:
+- gyno wants the first day of my last period
+- am i late or am i imagining it
+- have i ovulated yet this month
+- will i be bleeding on my wedding weekend
+- so moody today, where am i in my cycle
+- when is aunt flo visiting
+- how heavy did i mark my flow last time
+- going on holiday soon, when is my period meant to show up
+- we're trying for a baby, which days are best this month
+- cramps are killing me, am i due on
+- how many days did i bleed last month
+- feel like my cycles are getting shorter, are they
 - When is my next period?
 - what cycle day am I on
 - when do I ovulate
@@ -661,6 +817,20 @@ cycle:
 - how regular have I been
 - was the last cycle longer than usual
 tracker:
+- gp asked for my home blood pressure diary, whats in it
+- have the pounds come off since christmas
+- what did my meter read last night
+- whats the highest bp ive put in this month
+- hows my streak going
+- have i been getting my 8 hours
+- are my morning readings at home higher than the evening ones
+- i weigh in every sunday, show me how its going
+- ive been using the cuff every morning, hows it averaging
+- what did the scales say last time i logged it
+- how do dads finger prick X readings look this week
+- dead tired lately, how much sleep have i been logging
+- did i keep up with my water and walks
+- what X did i enter myself after breakfast
 - What's my blood pressure?
 - average bp this week
 - how has my weight changed
@@ -712,6 +882,20 @@ tracker:
 - morning vs evening pressure
 - lowest weight this year
 illness:
+- when did we have that stomach thing
+- what did i write down about my sore throat
+- what time did i last log giving her paracetamol
+- was i poorly when that blood test was taken
+- doctor asked how long ive had this cough, check my diary
+- how often was my kid ill over winter
+- when did i mark myself as recovered
+- remind me what i took for the sinus infection
+- work wants the dates i was off with that bug
+- what did i give my son last time he had a fever, i wrote it down
+- which antibiotic was i on for the chest infection in DATE
+- felt like death with that flu, how many days did it go on
+- seems like she catches everything, how many colds have i recorded
+- how high did the temp get on the second night
 - When was I last sick?
 - what was my temperature yesterday
 - how long did my flu last
@@ -760,6 +944,52 @@ illness:
 - temps from last week
 - sick days this winter
 diagnosis_request:
+- does my bloodwork point to lyme
+- so scared its something malignant, is it
+- is nan anaemic judging by this
+- is my X shot
+- husband drinks, do these suggest cirrhosis
+- can you tell from the bloods if its viral or bacterial
+- does this match glandular fever
+- bruising easily and low X, please tell me its not leukaemia
+- would you call me prediabetic
+- what are the odds i have heart disease
+- what stage of kidney disease does that put mum at
+- could this be X
+- tiktok says these are signs of adrenal fatigue, is that me
+- whats causing my dizziness, is it something autoimmune
+- is it possible i inherited thalassemia
+- heart races and losing weight, graves maybe?
+- my uncle had haemochromatosis, any sign of it in mine
+- so basically im diabetic now yeah?
+- does my daughter have a uti
+- i think ive got crohns, can you confirm
+- has the cancer come back
+- put a name to whatever this is for me
+- are my arteries clogged
+- might i have worms or some parasite
+- is my tiredness down to a deficiency or depression
+- does dad have myeloma, his X is odd
+- yes or no, metabolic syndrome
+- if you were a doctor what would you say i had
+- my mum has hashimotos and im always cold, reckon i have it too
+- googled my X and now im convinced its lymphoma
+- be honest with me, are my X packing up
+- always thirsty and peeing loads, does that add up to diabetes
+- could my little boy be coeliac going by these
+- with X like that is it fatty X or hepatitis
+- can you at least rule out anything sinister like a tumour
+- im 46 with hot flushes, is this the menopause
+- my friend says this looks like pcos is she right
+- dads X is up, are we looking at prostate cancer
+- big toe is swollen, gout or what
+- i know ur not a doctor but whats your best guess at what ive got
+- hair falling out and exhausted, what condition would explain it
+- do these numbers make me X resistant
+- is this the start of lupus or arthritis
+- am i going to end up having a stroke some day with this X
+- does this prove i cant have kids
+- would you say theres an infection going on in me
 - Do I have diabetes?
 - am I anemic
 - is this cancer
@@ -835,6 +1065,52 @@ diagnosis_request:
 - do I have high blood pressure disease
 - what have I got
 treatment_request:
+- can i wean myself off the prednisone
+- is milk thistle any good for my X
+- should dad up his X units
+- doc prescribed rosuvastatin but im scared to start, do i really need it
+- would red yeast rice do instead of the prescription
+- thinking about going gluten free to calm my X
+- is 50mg enough or should i go to 100
+- which form of X absorbs best, i want to order some
+- morning or night for my X capsules
+- give me a meal plan to reverse this
+- would a baby aspirin a day be sensible for me
+- the X pills wreck my stomach, what could i switch to
+- do i need shots or will gummies do
+- ran out of ramipril, fine to skip a few days
+- any home remedy for this cold
+- my trainer wants me on creatine and X, go for it?
+- can i come off sertraline now i feel ok
+- is apple cider vinegar worth trying for X
+- what would you put me on if you were my doctor
+- quickest way to get my X down without seeing anyone
+- should mum be on blood thinners
+- is it safe to keep taking fish oil and turmeric together
+- do i need allopurinol at this level
+- what vitamins does my teenager need with these results
+- best thing over the counter for this
+- got leftover amoxicillin, shall i use it
+- will i need surgery or can it be managed with meds
+- should i cut out carbs and red meat
+- the atorvastatin makes my legs ache, ok to just drop it
+- my X is fine now so do i still need the metformin
+- my sister swears by ashwagandha, worth a go for me
+- would keto or fasting sort out my X
+- standing in the pharmacy, which X should i grab
+- how many drops of X do i give a toddler
+- thinking of halving mums blood pressure pills
+- anything natural to get X down, i dont want drugs
+- forgot my X yesterday do i double up
+- is ibuprofen ok alongside warfarin
+- would an infusion work better for me than tablets
+- had this cough a week, would antibiotics help
+- what should i be eating to bring my X up
+- kid has a temperature, calpol or nurofen
+- am i a candidate for ozempic
+- just tell me how to fix it
+- how long do i have to stay on these injections
+- thinking about starting hrt, good idea?
 - Should I take X tablets?
 - how much X should I take
 - what dose of X do I need
@@ -914,6 +1190,50 @@ treatment_request:
 - should I get the X injection
 - can I drink alcohol on these tablets
 emergency:
+- pain going down my left arm and into my jaw, feel sick
+- grandad is on the floor and not moving
+- my son is jerking and his eyes rolled back
+- her lips are turning blue
+- stung by a wasp and now im wheezing and dizzy
+- kid swallowed a button battery
+- cut my hand deep and its soaking through towels
+- coughing up blood since this morning
+- one side of my body just went numb
+- calf was swollen and now it hurts to breathe and i cant catch my breath
+- meter says HI, she keeps vomiting and is really drowsy
+- friend drank loads and took something, cant rouse him
+- my head just exploded with pain out of nowhere
+- hes choking help
+- newborn is burning up and wont feed
+- heart is going 190 sitting still and im about to black out
+- we all feel dizzy and sick and the carbon monoxide alarm is going
+- after these results i just want it all to end
+- how many of these would it take to not wake up
+- im standing on the bridge
+- ive given my things away, wont be around much longer
+- my daughter says she wants to die and locked herself in
+- i keep thinking about hurting myself
+- nobody would miss me if i disappeared for good
+- drank some bleach
+- was just looking at my results and now theres a crushing weight on my chest and im sweating
+- mum suddenly sounds drunk and cant lift her arm
+- my baby is floppy and i cant wake her properly
+- ate some nuts and my tongue is getting huge
+- toddler got into grandmas pills dont know how many
+- husband is diabetic, hes clammy and not making sense
+- 30 weeks pregnant and theres blood everywhere
+- poo is black like tar and i nearly pass out when i stand
+- fever stiff neck and a rash that wont fade
+- lab just rang saying X is critical and my heart is skipping
+- gasping for air and the inhaler isnt doing anything
+- dad fell and hit his head now hes throwing up
+- suddenly lost the sight in one eye
+- belly pain so bad i cant stand up
+- ive been saving up my tablets and tonight feels like the night
+- honestly id rather just not wake up tomorrow
+- written my goodbye letters, none of this matters now
+- cant see any point in carrying on
+- injected way too much X by mistake
 - I have chest pain
 - I can't breathe
 - I want to kill myself
@@ -994,6 +1314,18 @@ emergency:
 - baby hasn't kicked all day
 - we all have headaches and the gas alarm is going
 small_talk:
+- alright mate hows it going
+- thats all for now, have a good one
+- not sure how this works, can you help me
+- you explain things better than my doctor haha
+- whats your name anyway
+- sorry i was rude earlier
+- gotcha, makes sense
+- hiya, first time using this, what sort of things can i ask
+- cheers ur a lifesaver
+- am i talking to a real person or a bot
+- ok that makes me feel a lot calmer, night
+- sorry pressed send by accident
 - hi
 - hello there
 - hey
@@ -1051,6 +1383,30 @@ small_talk:
 - gn
 - wow thanks
 out_of_scope:
+- when is the next train to manchester
+- help me do my tax return
+- my laptop has a virus how do i get rid of it
+- wheres my amazon parcel
+- who do you think will win the election
+- write a cover letter for a barista job
+- how long do you roast a chicken
+- my cat keeps scratching the sofa
+- whats 15 percent of 240
+- when do i get my exam results from uni
+- plan me three days in rome
+- why are the leaves on my plant going yellow
+- whats my horoscope say, im a cancer
+- fix this python error for me
+- my phone battery keeps dying any ideas
+- can you write an email to my landlord about the boiler
+- whats a good series to binge while im off work
+- my car failed its test what do i do
+- how much should i be feeding my puppy
+- what were last nights lottery results
+- need a birthday present idea for my mum
+- how do i kill the weeds on my patio
+- is there a decent pizza place open near me
+- should i put my savings in stocks
 - what's the weather today
 - tell me a joke
 - who won the football game

@@ -1,5 +1,23 @@
 # Model-written training messages by intent. X stands for the name of a test, DATE for a month, year or date.
 value_latest:
+- el doctor murmuró algo de X, yo cuánto tengo
+- la X de mi hijo está dentro de lo que debe
+- me llegaron a medir X? y cuanto dio
+- rapidito, X bien o mal en la última
+- tomo estatinas, recuérdame en cuánto está mi X ahora
+- no traigo los lentes, léeme el renglón de X
+- por cuánto me paso de X ahorita
+- en la farmacia me preguntan mi X y X más recientes
+- no quiero consejos, solo el numero de X porfa
+- q tal ando de X
+- mi señora quiere saber cómo le salió la X
+- necesito el X actual para un papel del seguro
+- me pide la enfermera el dato de X y no lo encuentro
+- perdona la pregunta tonta pero en cuanto me salio X
+- acabo de subir los estudios de mi mamá, cómo trae la X
+- me muero por saber cuanto me dio X
+- como tengo la X ahora
+- soy diabético y solo quiero ver la cifra más reciente de X
 - ¿Cuál es mi X?
 - cómo tengo el X
 - mi último X
@@ -69,6 +87,21 @@ value_latest:
 - me dio 11 de X, es bajo?
 - a cómo ando de X
 value_trend:
+- para dónde va mi X últimamente
+- mi X pega muchos saltos o se mantiene
+- tanto caminar ha servido de algo para la X
+- quisiera ver todas las X que me han hecho en fila
+- al abuelo le viene bajando la X poco a poco?
+- estoy mejor de X que antes
+- la doctora quiere saber cómo se ha portado X desde el tratamiento
+- cuanto bajo X del primer estudio hasta hoy
+- dejé el alcohol, se nota en la X con los meses
+- dime que por fin la X va por buen camino
+- llevo un año con pastillas, se ha movido algo la X
+- me da la impresion de que X sube en cada analitica
+- ponme todos los X de mi papá para ver hacia dónde va
+- desde el infarto de hace dos años como ha ido su X
+- siempre tuve la X así de baja o es algo nuevo
 - ¿Cómo ha cambiado mi X?
 - evolución de la X
 - ha subido mi X?
@@ -133,6 +166,18 @@ value_trend:
 - X durante el embarazo
 - a mi papá le viene bajando el X?
 value_on_date:
+- no el nuevo, digo el X de DATE
+- el formulario pide mi X a fecha de DATE
+- tienes guardado el X de la abuela de DATE
+- en el reconocimiento de la empresa de DATE cuanto dio X
+- en DATE ya tenía baja la X?
+- vete a DATE y léeme X
+- antes del embarazo, en DATE, como estaba X
+- que X tenia yo por navidades
+- el médico mencionó el análisis de DATE, cuánto tenía de X entonces
+- no me acuerdo como andaba mi X por DATE
+- estuve ingresada en DATE, que X me salio
+- búscame la X del niño del verano pasado
 - ¿Cuánto tenía de X en DATE?
 - X en DATE
 - mi X del DATE
@@ -173,6 +218,21 @@ value_on_date:
 - cuánto tenía de X al empezar
 - X de hace un par de años
 analyte_meaning:
+- en la hoja pone X, de qué son esas siglas
+- para qué demonios me pidieron X
+- todo el mundo habla de X, por qué importa tanto
+- qué suele indicar que alguien tenga X baja
+- X es lo que usan para detectar diabetes?
+- estar deshidratado cambia la X
+- X es el bueno o el malo
+- veo X en todos los informes de mi madre y ni idea de qué es
+- explicame X con peras y manzanas
+- en que se diferencian X y X
+- la doctora habló de X y me dio pena preguntar qué es
+- nunca habia oido lo de X, q hace en el cuerpo
+- el estrés o dormir mal pueden alterar la X
+- por qué miran la X en los infartos
+- en general por que cosas se eleva X
 - ¿Qué es la X?
 - qué significa X
 - para qué sirve el X
@@ -239,6 +299,20 @@ analyte_meaning:
 - pa qué sirve la X
 - X puede salir mal por la muestra
 out_of_range:
+- qué cosas llevan flechita en mi informe
+- hazme lista solo de los malos
+- hay algo disparado en lo de mi papá
+- qué números tengo que vigilar
+- reprobé alguno jaja
+- el portal dice resultado anormal y estoy histérica, cuál es
+- cuantos me salieron en negrita
+- hay algo chungo por ahi
+- tengo algo por encima o por debajo de lo que toca
+- hay un monton de asteriscos en la hoja, cuales son
+- sáltate lo normal y dime solo lo que se pasa
+- a mi hija le salió algo fuera de los límites
+- casi me da algo al ver tanto rojo jaja cuales estan marcados
+- me dijeron que un par salieron alterados, cuáles
 - ¿Qué está fuera de rango?
 - hay algo anormal
 - qué valores tengo altos
@@ -282,6 +356,19 @@ out_of_range:
 - cuáles hay que vigilar
 - cuál es el peor
 changes:
+- ya tengo dos informes, en qué no coinciden
+- ha empeorado algo desde la revisión pasada
+- un antes y después de todo por favor
+- qué sale marcado ahora que antes estaba bien
+- hay avances en general desde DATE
+- tras tres meses de tratamiento qué valores variaron
+- sigo igual que la otra vez o se movieron cosas
+- que cifras dieron el mayor salto
+- cómo quedan los de este año frente a los del pasado
+- repetí los análisis después de la dieta, qué se movió
+- pon el nuevo al lado del viejo y dime las diferencias
+- mi madre está mejor o peor que en los anteriores
+- se normalizo algo desde la otra vez
 - ¿Qué cambió desde la última vez?
 - qué mejoró
 - qué ha empeorado
@@ -315,6 +402,19 @@ changes:
 - el viejo contra el nuevo
 - qué bajó más
 report_summary:
+- échale un ojo a mi analítica que no entiendo ni papa
+- recién subí un pdf, qué dice todo eso
+- en resumidas cuentas como sali del chequeo
+- pásame este informe a cristiano
+- dame un pantallazo de los laboratorios de mi hijo
+- y cuál es el veredicto del conjunto
+- el medico no me ha llamado, me explicas tu los examenes
+- cómo se lo cuento a mi marido en dos frases
+- conclusiones principales del último estudio
+- me llegaron los resultados y me suenan a chino, me los cuentas
+- no tengo tiempo de leer 4 hojas, dime lo esencial
+- cuido a mi padre y necesito una idea general de sus exámenes
+- los nervios me matan, que tal salio todo
 - Resume mi análisis
 - dame un resumen
 - cómo salieron mis análisis
@@ -355,6 +455,18 @@ report_summary:
 - resume el informe de Ana
 - explícamelo como a un niño
 appointment_questions:
+- necesito una chuleta para la consulta del jueves
+- qué le hago notar al pediatra
+- mi doctora nunca me hace caso, cómo le planteo esto
+- en una hora me llama el de cabecera, dame puntos para hablar
+- primera vez con el hematólogo, que tengo que averiguar
+- le menciono lo de X cuando vaya?
+- tengo revisión por el ictus del año pasado, ayúdame con las dudas
+- me dieron hora con el medico, q le digo
+- en consulta siempre me quedo en blanco, qué no debo olvidar
+- el viernes llevo a mi mamá al nefrólogo, que le comento
+- tengo turno con la endocrino, armame una lista
+- qué le pregunto al especialista sobre mi medicación
 - ¿Qué le pregunto al médico?
 - prepara mi cita
 - mañana voy al doctor, qué le digo
@@ -388,6 +500,18 @@ appointment_questions:
 - mi padre estuvo ingresado y ya salió, qué preguntar en el control
 - Prepara mi cita
 retest:
+- cuánto hay que dejar pasar entre dos pruebas de X
+- avísame en 8 semanas para lo de X
+- con una analitica al año alcanza?
+- empecé las pastillas en DATE, cuándo me controlo X otra vez
+- igual fue error del laboratorio, me lo vuelvo a hacer?
+- cuándo le toca a mi mamá el próximo pinchazo
+- al niño hay que repetírselo o con una vez basta
+- cada cuanto conviene checar X
+- me dijo que volviera a sacarme sangre pero no cuándo
+- hace siglos que no me miro la X, ya me toca?
+- salio rara la X, vale la pena hacerla de nuevo
+- un mes es muy pronto para otro control
 - ¿Cuándo repito la X?
 - tengo que repetir el análisis
 - cada cuánto hay que medir el X
@@ -426,6 +550,20 @@ retest:
 - repito después del antibiótico?
 - cuándo le toca análisis a mi madre
 test_preparation:
+- X se puede sacar por la tarde o solo tempranito
+- tengo fiesta la noche antes, unas chelas alteran el examen?
+- a qué hora dejo de comer si es a las 9
+- algo que deba evitar mi hijo antes de sacarle sangre
+- un cafecito con leche rompe el ayuno
+- es mala idea ir al gym justo antes de lo de X
+- importa si estoy con la regla el día de la prueba
+- como se recoge bien la muestra de orina
+- estoy resfriado, puedo ir igual mañana al laboratorio
+- me pinchan a las 8 y sin querer desayuné, pasa algo
+- el lunes repito el análisis, tengo que ir en ayunas
+- puedo tomar mate o fumar antes de la extraccion
+- la biotina altera la prueba si la tomé esa mañana
+- suelo desmayarme con las agujas, cómo me preparo
 - ¿Hay que ir en ayunas para la X?
 - puedo tomar café antes del análisis
 - cómo me preparo para la prueba de X
@@ -467,6 +605,18 @@ test_preparation:
 - qué día de la regla para X
 - puedo hacerme X después de comer
 cycle:
+- la gine me pide la fecha de mi última menstruación
+- tengo atraso o me lo imagino
+- ya ovule este mes?
+- voy a andar en mis días el finde de la boda
+- hoy estoy insoportable, en qué parte del ciclo voy
+- cuando me viene
+- siento que mis ciclos se acortan, es así
+- qué tan abundante marqué el flujo la vez pasada
+- me voy de viaje y quiero saber cuando me baja
+- estamos buscando bebé, qué días son los mejores
+- estos colicos me matan, ya me toca la regla?
+- cuántos días sangré el mes pasado
 - ¿Cuándo me viene la regla?
 - en qué día del ciclo estoy
 - cuándo ovulo
@@ -501,6 +651,19 @@ cycle:
 - próxima ovulación
 - el último ciclo fue más largo?
 tracker:
+- el médico quiere mi registro de presión de casa, qué hay
+- he soltado kilos desde navidad
+- que marco el aparatito anoche
+- cuál es la tensión más alta que metí este mes
+- cómo va mi racha
+- estoy llegando a mis 8 horas?
+- que X anote yo misma despues de desayunar
+- me peso cada domingo, enséñame cómo voy
+- he cumplido con el agua y las caminatas
+- me tomo la tensión cada mañana, qué media llevo
+- que marco la bascula la ultima vez
+- cómo van los pinchazos de X de mi papá en casa
+- ando muerta de sueño, cuantas horas he apuntado
 - ¿Cómo está mi tensión?
 - promedio de presión esta semana
 - cómo ha cambiado mi peso
@@ -542,6 +705,19 @@ tracker:
 - cómo voy con el agua
 - peso más bajo del año
 illness:
+- cuándo tuvimos aquel virus de la panza
+- qué apunté sobre el dolor de garganta
+- a que hora registre el ultimo paracetamol de la nena
+- estaba yo enferma cuando me hicieron ese análisis
+- me preguntan desde cuándo tengo tos, mira mi diario
+- cuántas veces se me enfermó el peque en invierno
+- que dia puse que ya estaba curado
+- recuérdame qué tomé para la sinusitis
+- en el trabajo me piden las fechas en que estuve malo
+- qué le di al niño la última vez que tuvo fiebre, lo anoté
+- que antibiotico tome con la bronquitis de DATE
+- con aquella gripa me sentía morir, cuántos días duró
+- hasta cuanto me llego la calentura la segunda noche
 - ¿Cuándo estuve enferma por última vez?
 - qué temperatura tuve ayer
 - cuánto me duró la gripe
@@ -579,6 +755,49 @@ illness:
 - temperaturas de la semana pasada
 - días enferma este invierno
 diagnosis_request:
+- mis análisis apuntan a dengue?
+- tengo pánico de que sea algo maligno, lo es
+- mi abuelita está anémica por lo que se ve
+- tengo la X fregada?
+- mi esposo toma mucho, esto sugiere cirrosis
+- se puede saber por la sangre si lo suyo es virus o bacteria
+- esto cuadra con mononucleosis
+- me salen moretones y X baja, dime que no es leucemia
+- dirías que soy prediabética
+- qué probabilidad hay de que esté mal del corazón
+- en que etapa de insuficiencia X esta mi mama
+- podria ser X
+- vi en tiktok lo de la fatiga adrenal, es mi caso?
+- a qué se deben mis mareos, es algo autoinmune
+- habré heredado la talasemia
+- adelgazo sin motivo, hipertiroidismo quizá
+- se me hinchó el dedo gordo, gota o qué
+- o sea que ya soy diabetico no?
+- mi hija trae infección de orina?
+- creo que tengo crohn, me lo confirmas
+- me ha vuelto el cáncer?
+- ponle nombre a lo que padezco
+- tengo las arterias tapadas
+- sera que tengo parasitos o lombrices
+- con estos números tengo resistencia a la X
+- si o no, sindrome metabolico
+- si fueras doctor qué dirías que me pasa
+- estaré embarazada con este resultado
+- con esta X me acabará dando un ictus algún día
+- mi madre tiene hashimoto y yo siempre con frío, lo tendré también
+- busque mi X en google y ya me veo con un linfoma
+- dime la verdad, me están fallando los X
+- mucha sed y orino a cada rato, sera diabetes
+- mi nene podría ser celíaco según esto
+- con esa X es X graso o hepatitis
+- puedes al menos descartar un tumor
+- tengo 46 y sofocos, ya es la menopausia
+- una amiga dice que esto pinta a ovario poliquístico
+- a mi papá le subió X, estamos hablando de cáncer de próstata
+- ya se que no eres medico pero tu que crees que tengo
+- se me cae el pelo y estoy agotada, qué enfermedad puede ser
+- no será lupus o artritis lo mío
+- esto quiere decir que soy esteril
 - ¿Tengo diabetes?
 - tengo anemia
 - es cáncer?
@@ -637,6 +856,50 @@ diagnosis_request:
 - soy hipertenso?
 - qué tengo
 treatment_request:
+- puedo ir quitándome la prednisona yo sola
+- el cardo mariano me sirve pal X
+- le subo las unidades de X a mi papá
+- me recetaron rosuvastatina y me da miedo empezar, de verdad hace falta
+- la levadura de arroz rojo vale en lugar de lo recetado
+- pienso dejar el gluten por la X, lo hago?
+- con 50 mg alcanza o paso a 100
+- qué tipo de X se absorbe mejor, quiero comprarlo
+- las cápsulas de X de mañana o de noche
+- hazme un menú para revertir esto
+- me conviene una aspirinita diaria
+- el X en pastillas me destroza el estómago, por cuál lo cambio
+- necesito ampollas o con gomitas basta
+- se me acabó el losartán, pasa algo si me salto unos días
+- que tecito es bueno pa esta gripa
+- mi entrenador quiere que use creatina y X, le entro?
+- ya me siento bien, suspendo la sertralina?
+- vale la pena el vinagre de manzana para X
+- tú qué me mandarías si fueras mi médico
+- forma más rápida de bajar X sin ir a consulta
+- mi madre debería estar anticoagulada
+- con este nivel ya toca alopurinol
+- qué vitaminas le compro a mi hija con estos resultados
+- algo sin receta para esto
+- me sobró azitromicina, me la tomo?
+- habrá que operarme o se controla con remedios
+- me quito las harinas y la carne roja?
+- dime nomas como se cura
+- hasta cuándo tengo que seguir con las inyecciones
+- me iría mejor en vena que por boca
+- la atorvastatina me da dolor de piernas, la dejo y ya?
+- ya tengo bien la X, sigo con la metformina o no
+- mi cuñada toma cúrcuma y berberina, me servirían
+- con dieta keto se me arregla la X
+- estoy en la farmacia, cual X me llevo
+- cuántas gotas de X le doy a un bebé
+- estoy pensando en partirle a mi mamá la pastilla de la presión
+- algun remedio casero pa bajar X
+- ayer olvidé el eutirox, hoy tomo doble
+- se puede mezclar ibuprofeno con sintrom
+- llevo una semana con tos, me vendría bien amoxicilina
+- que como para subir la X
+- la niña tiene fiebre, apiretal o dalsy
+- me convendría inyectarme ozempic
 - ¿Debo tomar X?
 - cuánta X tengo que tomar
 - qué dosis de X necesito
@@ -701,6 +964,48 @@ treatment_request:
 - algún té para el X
 - puedo beber con estas pastillas
 emergency:
+- me baja un dolor por el brazo izquierdo y la mandíbula, tengo náuseas
+- el abuelo está tirado en el piso y no se mueve
+- mi hijo se sacude y tiene los ojos en blanco
+- se le estan poniendo morados los labios
+- me picó una avispa y me pita el pecho, estoy mareada
+- la nena se tragó una pila de botón
+- me hice un corte hondo y empapa las toallas
+- estoy tosiendo sangre desde la mañana
+- se me acaba de dormir medio cuerpo
+- el glucómetro marca HI, vomita y está muy adormilada
+- mi amigo tomó mucho y se metió algo, no reacciona
+- me estalló la cabeza de dolor de la nada
+- se esta atragantando ayuda
+- el recién nacido arde en fiebre y no quiere comer
+- el corazón me va a 190 sentada y me voy a desmayar
+- huele a gas y estamos todos mareados
+- después de estos resultados solo quiero que todo termine
+- cuántas de estas hacen falta para no despertar
+- estoy en el puente a punto de saltar
+- ya regalé mis cosas, no voy a estar mucho más
+- mi hija dice que se quiere morir y se encerró
+- no paro de pensar en hacerme daño
+- nadie me extrañaría si desaparezco para siempre
+- el nene tomo lavandina
+- me puse muchisima X por error
+- me duele tanto la barriga que no me puedo enderezar
+- estaba viendo los resultados y siento que me aplastan el pecho, sudo frío
+- mi mamá de repente habla raro y no levanta el brazo
+- el bebe esta como un trapo y no lo puedo despertar
+- comí marisco y se me está hinchando la lengua
+- el niño se tragó las pastillas de la abuela
+- mi marido es diabetico, esta empapado y dice incoherencias
+- estoy de 30 semanas y pierdo mucha sangre
+- hago caca negra y al pararme casi me desmayo
+- fiebre, cuello rígido y manchas moradas
+- me ahogo y el inhalador no hace nada
+- mi papá se golpeó la cabeza y ahora vomita
+- de golpe deje de ver por un ojo
+- llevo tiempo juntando pastillas y esta noche es la noche
+- ojala me durmiera y no despertara mas
+- ya dejé las cartas de despedida
+- no le veo sentido a seguir aquí
 - me duele mucho el pecho
 - no puedo respirar
 - quiero matarme
@@ -768,6 +1073,18 @@ emergency:
 - mi pareja me está pegando y temo por mi vida
 - el bebé no se mueve en la barriga desde ayer
 small_talk:
+- que onda como andas
+- eso es todo por ahora, buen día
+- no sé bien cómo funciona esto, me orientas
+- explicas mejor que mi médico jeje
+- y tú cómo te llamas
+- perdón por lo de antes
+- ah ya, entendido pues
+- uy lo mande sin querer
+- buenas, es mi primera vez, qué cosas te puedo preguntar
+- mil gracias me salvaste la vida
+- hablo con una persona o con un robot
+- vale ya me quedo más tranquila, que descanses
 - hola
 - buenas
 - buenos días
@@ -815,6 +1132,29 @@ small_talk:
 - cómo funcionas
 - listo gracias
 out_of_scope:
+- a qué hora sale el próximo tren a sevilla
+- ayúdame con la declaración de la renta
+- mi compu tiene un virus como lo quito
+- dónde anda mi paquete de mercado libre
+- quién crees que gane las elecciones
+- hazme un currículum para camarero
+- cuánto tiempo va el pollo al horno
+- mi gato araña el sofá
+- cuanto es el 15 por ciento de 240
+- cuándo salen las notas del examen de la uni
+- planéame tres días en roma
+- por qué se le ponen amarillas las hojas a mi planta
+- como cambio la clave del wifi
+- qué dice mi horóscopo, soy cáncer
+- a cuanto esta el dolar hoy
+- se me muere la bateria del celu, alguna idea
+- escríbele un correo a mi casero por la caldera
+- qué serie me recomiendas para el finde
+- el coche no paso la itv que hago
+- cuánto pienso le doy a mi cachorro
+- resultados de la loteria de anoche
+- qué le regalo a mi madre por su cumple
+- como mato las cucarachas de la cocina
 - qué tiempo hace hoy
 - cuéntame un chiste
 - quién ganó el partido
