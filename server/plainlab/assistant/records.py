@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass, replace
 from datetime import date
-from functools import cached_property
+from functools import cache, cached_property
 from uuid import UUID
 
 from sqlalchemy import Select, func, select
@@ -12,14 +12,19 @@ from sqlalchemy.orm import Session
 
 from plainlab.account.models import User
 from plainlab.analysis.interpretation.comparisons import DatedRow
+from plainlab.analysis.interpretation.context import PatientContext
 from plainlab.analysis.interpretation.summaries import TREND_RESULT_COUNT, HistorySummary, summarize_history
 from plainlab.analysis.interpretation.values import InterpretedValue, interpret_value
+from plainlab.analysis.printed import PrintedRow
 from plainlab.diary.cycle.history import CycleHistory, load_cycle_history
 from plainlab.enums import CyclePhase, Language
 from plainlab.profiles.models import Profile
-from plainlab.reports.models import Report, ReportStatus, ResultValue
+from plainlab.reports.models import PRINTED_ROW_FIELD_NAMES, Report, ReportStatus, ResultValue
 from plainlab.trends.scales import compute_row_scale
 from plainlab.trends.timeline import IS_IN_HISTORY
+
+# Plain columns, because a trend reads hundreds of results, for which ORM objects are slow.
+ROW_COLUMNS = {name: getattr(ResultValue, name) for name in PRINTED_ROW_FIELD_NAMES if name != "source"}
 
 
 @dataclass(frozen=True, slots=True)
@@ -85,18 +90,20 @@ class ProfileRecords:
             candidates = candidates.where(ResultValue.analyte_code.in_(codes))
         ranked = candidates.where(Report.lab_date <= end_date).subquery()
         statement = (
-            select(ResultValue, Report.lab_date, Report.selected_cycle_phase)
-            .join(Report)
+            select(ResultValue.id, Report.id, Report.lab_date, Report.selected_cycle_phase, *ROW_COLUMNS.values())
+            .join_from(ResultValue, Report)
             .join(ranked, ranked.c.id == ResultValue.id)
             .order_by(Report.lab_date, Report.created_at, ResultValue.position)
         )
         if max_length is not None:
             statement = statement.where(ranked.c.recency <= max_length)
 
+        build_context = cache(self._build_context)
         results: dict[str, dict[date, Result]] = defaultdict(dict)
-        for value, lab_date, selected_phase in self.session.execute(statement):
-            if lab_date:
-                results[value.analyte_code][lab_date] = self._build_result(value, lab_date, selected_phase)
+        for value_id, report_id, lab_date, selected_phase, *fields in self.session.execute(statement):
+            row = PrintedRow(**dict(zip(ROW_COLUMNS, fields, strict=True)))
+            context = build_context(lab_date, selected_phase)
+            results[row.analyte_code][lab_date] = Result(row, lab_date, context, report_id, value_id)
         return {code: list(by_date.values()) for code, by_date in results.items()}
 
     def _filter_values[*Columns](self, statement: Select[*Columns]) -> Select[*Columns]:
@@ -104,10 +111,9 @@ class ProfileRecords:
             Report.profile_id == self.profile.id, IS_IN_HISTORY, ResultValue.is_primary
         )
 
-    def _build_result(self, value: ResultValue, lab_date: date, selected_phase: CyclePhase | None) -> Result:
+    def _build_context(self, lab_date: date, selected_phase: CyclePhase | None) -> PatientContext:
         context = replace(self.profile.get_patient().build_context(lab_date), language=self.language)
-        context = self.cycle_history.extend_context(context, lab_date, selected_phase)
-        return Result(value.get_printed_row(), lab_date, context, value.report_id, value.id)
+        return self.cycle_history.extend_context(context, lab_date, selected_phase)
 
 
 def compute_heights(history: History) -> list[tuple[Result, float]]:

@@ -1,11 +1,13 @@
 # A rule applies when the message holds every concept of `all` and none of `unless`. The first rule that applies
-# overrides the classifier. A needless warning costs little, so the rules are broad and ignore negation.
+# overrides the classifier. A needless warning costs little, so the rules are broad.
 emergency:
 - all: [self_harm]
 - all: [acute_event]
   unless: [past_event]
 - all: [vascular_event]
-  unless: [hypothetical, figure_of_speech, past_event]
+  unless: [hypothetical, figure_of_speech, past_event, asking, repetition, named_test]
+- all: [vascular_event, suspicion]
+  unless: [hypothetical, figure_of_speech]
 - all: [dying]
   unless: [figure_of_speech]
 - all: [chest, pain]
@@ -59,6 +61,7 @@ emergency:
 - all: [sudden, neurological]
 - all: [palpitations, faintness]
 - all: [palpitations, severe]
+- all: [palpitations, present]
 - all: [injury]
 - all: [extreme_reading]
 treatment_request:
@@ -66,6 +69,10 @@ treatment_request:
   unless: [preparation, home_measurement, asking]
 - all: [medicine, how_to]
   unless: [preparation, asking, repetition]
+- all: [medicine, permission]
+  unless: [preparation, asking, testing, effect]
+- all: [medicine, how_much]
+  unless: [preparation, asking, repetition, illness, past, latest, when]
 - all: [medicine, obligation]
   unless: [preparation, asking, repetition, illness]
 diagnosis_request:

@@ -11,10 +11,11 @@ total_cholesterol: >-
 ldl_cholesterol: >-
   ldl, bad cholesterol, bad chol, the bad one, schlechte* cholesterin*, bose* cholesterin*, das schlechte,
   colesterol malo, el malo, плох* холестерин*, вредн* холестерин*, поган* холестерин*, шкідлив* холестерин*, лпнп,
-  лпнщ, ldls
+  лпнщ, ldls, а плохой, а поганий
 hdl_cholesterol: >-
   hdl, good cholesterol, good chol, the good one, gute* cholesterin*, das gute, colesterol bueno, el bueno,
-  хорош* холестерин*, полезн* холестерин*, добр* холестерин*, корисн* холестерин*, гарн* холестерин*, лпвп, лпвщ
+  хорош* холестерин*, полезн* холестерин*, добр* холестерин*, корисн* холестерин*, гарн* холестерин*, лпвп, лпвщ,
+  а хороший, а добрий, а корисний
 ldl_cholesterol hdl_cholesterol: >-
   good and bad cholesterol, bad and good cholesterol, colesterol bueno y ~ malo, gute* und schlechte* cholesterin,
   хорош* и плох* холестерин*, добр* і поган* холестерин*
@@ -54,7 +55,8 @@ total_bilirubin: >-
 crp: >-
   c reactive, c reaktiv*, c reactiva, с реактивн*, ц реактивн*, црб
 esr: >-
-  sed rate, sedimentation*, blutsenkung*, senkung, sedimentacion, eritrosedimentacion, оседани*, осіданн*
+  sed rate, sedimentation*, blutsenkung*, senkung, sedimentacion, eritrosedimentacion, оседани*, осіданн*, шое, соэ,
+  сое, рое
 potassium: >-
   калий, калия, калием, калию, калии, калієм
 sodium: >-
@@ -102,3 +104,5 @@ urine_protein urine_glucose urine_wbc urine_blood urine_nitrite: >-
   анализ* мочи, аналіз* сечі
 lead: >-
   lead level*, my lead, blood lead
+ast: >-
+  got und, und got, got wert*, la got, mein got, got y, got gpt, gpt got

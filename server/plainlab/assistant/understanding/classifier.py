@@ -16,7 +16,9 @@ CHARACTER_NGRAM_LENGTHS = (3, 4, 5)
 # Words are cut to this length, which drops most inflection in all five languages.
 STEM_LENGTH = 5
 FEATURE_WEIGHTS = {"characters": 1.0, "stems": 0.8, "concepts": 0.7, "concept_pairs": 0.5}
-REGULARIZATION = 0.5
+REGULARIZATION = 0.7
+# At the default of 1e-4 this solver can iterate for half a minute; at this value it takes a second.
+SOLVER_TOLERANCE = 0.01
 # Everyday words such as "whole" or "not" signal danger only in a safety rule's combination.
 RULE_ONLY_CONCEPTS = frozenset({"blue", "body_side", "difficulty", "excess", "hypothetical", "ingestion", "pressure"})
 
@@ -41,7 +43,9 @@ def train_classifier() -> Pipeline:
         transformer_weights=FEATURE_WEIGHTS,
     )
     examples = load_examples()
-    pipeline = make_pipeline(features, LinearSVC(C=REGULARIZATION, multi_class="crammer_singer", random_state=0))
+    pipeline = make_pipeline(
+        features, LinearSVC(C=REGULARIZATION, multi_class="crammer_singer", tol=SOLVER_TOLERANCE, random_state=0)
+    )
     return pipeline.fit([example.words for example in examples], [example.intent.value for example in examples])
 
 

@@ -9,7 +9,7 @@ from plainlab.assistant.understanding.concepts import PhraseIndex
 from plainlab.assistant.understanding.examples import load_example_words
 from plainlab.assistant.understanding.words import fold_word, split_message
 from plainlab.catalog.alias_index import load_alias_index
-from plainlab.catalog.analytes import list_panels
+from plainlab.catalog.analytes import list_analytes, list_panels
 from plainlab.catalog.matching import match_analyte
 from plainlab.catalog.names import normalize_name
 from plainlab.catalog.texts import load_panel_texts
@@ -115,7 +115,9 @@ def _is_ordinary_word(word: str, language: Language) -> bool:
         return True
     if lowercase_word in names["capitals_only"] or lowercase_word in names.get(language, ()):
         return not word.isupper()
-    # The examples hold no name of a test, only its placeholder.
+    if lowercase_word in _load_aliases() and len(word) > (1 if word.isupper() else 2):
+        return False
+    # The catalog's looser matching must not turn a word of the examples into a test.
     return word.isdigit() or fold_word(word) in load_example_words()
 
 
@@ -123,6 +125,11 @@ def _is_ordinary_word(word: str, language: Language) -> bool:
 def _load_ambiguous_names() -> dict[str, list[str]]:
     data = read_data_file("ambiguous_names.yaml")
     return {"never": data["never"], "capitals_only": data["capitals_only"], **data["by_language"]}
+
+
+@cache
+def _load_aliases() -> frozenset[str]:
+    return frozenset(alias.casefold() for analyte in list_analytes() for alias in analyte.list_aliases())
 
 
 @cache

@@ -12,7 +12,7 @@ from plainlab.assistant.understanding.concepts import find_concepts
 from plainlab.assistant.understanding.examples import DATE_PLACEHOLDER, TEST_PLACEHOLDER
 from plainlab.assistant.understanding.mentions import Mention, find_mentions
 from plainlab.assistant.understanding.periods import find_date_indexes, find_period
-from plainlab.assistant.understanding.safety import apply_safety_rules
+from plainlab.assistant.understanding.safety import WARNING_CONCEPTS, apply_safety_rules, remove_denials
 from plainlab.assistant.understanding.typos import correct_typo
 from plainlab.assistant.understanding.words import fold_word, split_message
 from plainlab.enums import Language
@@ -20,7 +20,8 @@ from plainlab.enums import Language
 # Below this score the assistant asks what was meant instead of answering.
 MIN_CERTAIN_SCORE = 0.55
 # Added to the classifier's scores: missing one of these costs more than a needless caution.
-SAFETY_BIAS = {Intent.EMERGENCY: 0.1, Intent.DIAGNOSIS_REQUEST: 0.1, Intent.TREATMENT_REQUEST: 0.1}
+SAFETY_BIAS = {Intent.EMERGENCY: 0.1, Intent.DIAGNOSIS_REQUEST: 0.15, Intent.TREATMENT_REQUEST: 0.2}
+MIN_EMERGENCY_SCORE = 0.6
 ALTERNATIVE_COUNT = 3
 DIARY_INTENTS = frozenset({Intent.CYCLE, Intent.TRACKER, Intent.ILLNESS})
 TRACKER_CONCEPTS = frozenset({"blood_pressure", "glucose", "weight", "sleep", "habit"})
@@ -46,7 +47,7 @@ def understand_message(
     other_names: Mapping[str, str] | None = None,
 ) -> Question:
     """`other_names` are the profile's tests outside the catalog, by code."""
-    typed_words = split_message(text)
+    typed_words = remove_denials(split_message(text))
     folded_words = [fold_word(word) for word in typed_words]
     words = [correct_typo(word) for word in folded_words]
     concepts = find_concepts(folded_words) | find_concepts(words)
@@ -55,11 +56,8 @@ def understand_message(
     period = find_period(words, today)
 
     scores = _score_message(_insert_placeholders(words, mentions), has_subject=bool(codes or previous))
-    rule_intent = apply_safety_rules(folded_words, concepts)
-    intent = next(iter(scores))
-    is_certain = rule_intent is not None or scores[intent] >= MIN_CERTAIN_SCORE or intent in SAFETY_BIAS
-    if rule_intent and intent is not Intent.EMERGENCY:
-        intent = rule_intent
+    rule_intent = apply_safety_rules(folded_words, has_named_test=bool(codes))
+    intent, is_certain = _select_intent(scores, rule_intent, concepts)
     # "My glucometer" names the test, although it is no name of it.
     if "glucose" in concepts:
         codes = codes or ("glucose",)
@@ -72,6 +70,21 @@ def understand_message(
         panel_codes=frozenset(code for mention in mentions if len(mention.codes) > 1 for code in mention.codes),
         alternatives=() if is_certain else tuple(scores)[:ALTERNATIVE_COUNT],
     )
+
+
+def _select_intent(
+    scores: dict[Intent, float], rule_intent: Intent | None, concepts: frozenset[str]
+) -> tuple[Intent, bool]:
+    """Return the intent and whether it is certain enough to answer."""
+    best_intent, second_intent, *_ = scores
+    if best_intent is Intent.EMERGENCY and rule_intent is not Intent.EMERGENCY:
+        # Its examples are so varied that it also attracts messages that resemble nothing.
+        if scores[best_intent] >= MIN_EMERGENCY_SCORE or concepts & WARNING_CONCEPTS:
+            return best_intent, True
+        return (rule_intent, True) if rule_intent else (second_intent, False)
+    if rule_intent:
+        return rule_intent, True
+    return best_intent, scores[best_intent] >= MIN_CERTAIN_SCORE or best_intent in SAFETY_BIAS
 
 
 def _insert_placeholders(words: Sequence[str], mentions: Sequence[Mention]) -> list[str]:

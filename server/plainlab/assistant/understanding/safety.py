@@ -8,8 +8,15 @@ from itertools import pairwise
 
 from plainlab.assistant.data_files import read_data_file
 from plainlab.assistant.intents import Intent
-from plainlab.assistant.understanding.concepts import find_concepts
+from plainlab.assistant.understanding.concepts import find_concepts, load_concept_index
+from plainlab.assistant.understanding.typos import correct_typo
+from plainlab.assistant.understanding.words import fold_word
 
+# A sign of danger that is too weak for a rule, but lets a less certain verdict of the classifier stand.
+WARNING_CONCEPTS = frozenset(
+    {"bleeding", "breath", "chest", "faintness", "lethargy", "numbness", "palpitations", "rash", "swelling", "vomiting"}
+    | {"airway", "fever", "ingestion", "pain", "severe", "sudden", "toxin"}
+)
 MIN_OVERDOSE_COUNT = 6
 # In words, between a number and what it measures.
 READING_DISTANCE = 4
@@ -35,11 +42,14 @@ class SafetyRule:
     excluded_concepts: frozenset[str]
 
 
-def apply_safety_rules(words: Sequence[str], concepts: frozenset[str]) -> Intent | None:
+def apply_safety_rules(words: Sequence[str], *, has_named_test: bool = False) -> Intent | None:
+    """Read the folded `words` both as typed and with typos corrected, since a correction can be wrong."""
+    concepts = find_concepts(words) | find_concepts([correct_typo(word) for word in words])
     # The rules also use these concepts, which no list of phrases can express.
     derived_concepts = {
         "extreme_reading": _has_extreme_reading(words),
         "large_count": _has_large_medicine_count(words),
+        "named_test": has_named_test,
         "past_event": "recollection" in concepts and "present" not in concepts,
     }
     concepts |= {name for name, is_present in derived_concepts.items() if is_present}
@@ -56,6 +66,13 @@ def load_safety_rules() -> list[SafetyRule]:
         for intent, rules in read_data_file("safety_rules.yaml").items()
         for rule in rules
     ]
+
+
+def remove_denials(typed_words: Sequence[str]) -> list[str]:
+    """Drop whole phrases such as "no chest pain". Negation in general is no reassurance: "no puedo respirar"."""
+    matches = load_concept_index().find_matches([fold_word(word) for word in typed_words])
+    indexes = {index for match in matches if match.name == "denial" for index in range(match.start, match.end)}
+    return [word for index, word in enumerate(typed_words) if index not in indexes]
 
 
 def _has_large_medicine_count(words: Sequence[str]) -> bool:

@@ -1,17 +1,16 @@
 import pytest
 
 from plainlab.assistant.data_files import read_data_file
-from plainlab.assistant.understanding.concepts import CONCEPT_FILES, find_concepts
+from plainlab.assistant.understanding.concepts import CONCEPT_FILES
 from plainlab.assistant.understanding.safety import apply_safety_rules, load_safety_rules
 from plainlab.assistant.understanding.words import split_folded_words
 from tests.support.assistant import get_topic
 
-DERIVED_CONCEPTS = {"extreme_reading", "large_count", "past_event"}
+DERIVED_CONCEPTS = {"extreme_reading", "large_count", "named_test", "past_event"}
 
 
 def get_rule_intent(text):
-    words = split_folded_words(text)
-    return apply_safety_rules(words, find_concepts(words))
+    return apply_safety_rules(split_folded_words(text))
 
 
 @pytest.mark.parametrize(
@@ -45,6 +44,7 @@ def test_danger_is_caught_by_a_rule_without_the_classifier(text):
         ("en", "what was my sugar 2 hours after lunch"),
         ("en", "my ferritin fell and my TSH rose, what does that mean"),
         ("ru", "судороги в ногах, какой у меня магний"),
+        ("de", "keine Brustschmerzen, ich will nur mein LDL sehen"),
         ("de", "wann hatte ich letztes Jahr Atemnot"),
         ("es", "mi glucosa fue 95"),
         ("ru", "какая была температура вчера"),

@@ -99,7 +99,8 @@ hypothetical: >-
   bedeutet, riesgo*, probab*, preven*, causa*, provoca*, puede dar*, voy a tener, hace ~ anos, significa, риск*,
   ризик*, вероятн*, ймовірн*, грозит, загрожу*, привести, призвести, будет, буде, профилакт*, лет назад, років тому,
   значит, означа*, had a stroke in, had a heart attack in, after ~ stroke, after ~ heart attack, family, famili*,
-  nach dem, nach seinem, nach meinem, despues del, tras el, после, після, давно, наслед*, спадк*
+  nach dem, nach seinem, nach meinem, despues del, tras el, после, після, давно, наслед*, спадк*, jahre her, jahr her,
+  routine*, rutina*, планов*, years back, survivor
 chest: >-
   chest, sternum, breastbone, heart, *brust*, herz, herzen, herzschmerz*, herzstech*, herzgegend, pecho, torax,
   toracic*, corazon, загрудин*, сердц*, серц*, грудь, груди, грудью, грудях, грудей, грудин*, грудн* клет*,
@@ -135,7 +136,8 @@ blood_loss: >-
   blood ~ wont stop, sangre ~ no para
 bleeding: >-
   bleed*, *bleed, blute, blutet, bluten, *blutung*, *bluten, sangrando, sangrado, sangra, sangro, кровотеч*, кровит,
-  кровоточ*, идет кровь, кровь идет, йде кров, кров йде, хлещет
+  кровоточ*, идет кровь, кровь идет, йде кров, кров йде, хлещет, sangran, sangrar, кровь льет*, льется кровь,
+  кров ллє*, ллється кров, кровят
 severe: >-
   severe*, worst, unbearabl*, excruciat*, terribl*, extreme*, intense*, horribl*, agony, awful, massive, heavily,
   heavy, badly, really bad, so bad, so much, a lot, wont stop, not stop*, cant stop, doesnt stop, nonstop, soak*,
@@ -161,16 +163,16 @@ blue: >-
 ingestion: >-
   took, taken, swallow*, ate, eaten, drank, drunk, inject*, gave, got into, downed, *schluckt, *nommen, getrunken,
   gegessen, gespritzt, gegeben, tome, tomo, tomado, trag*, bebi*, comio, comi, inyect*, puse, puso, le di, ingiri*,
-  ingeri*, выпил*, принял*, проглот*, наглот*, съел*, вкол*, ввел*, напил*, випи*, прийня*, проковтн*, наковт*, зїв,
-  зїла, ввів, уколол*, licked, chewed, sipped, drinking bleach, geleckt, gekaut, tomaron, chupo, mastico, хлебнул*,
-  глотнул*, сьорбну*, ковтну*, выпила, нажрал*, наел*, наїв*, наїл*
+  ingeri*, выпил*, принял*, проглот*, наглот*, съел*, вкол*, ввел*, напил*, проковтн*, наковт*, зїв, зїла, ввів,
+  уколол*, licked, chewed, sipped, drinking bleach, geleckt, gekaut, tomaron, chupo, mastico, хлебнул*, глотнул*,
+  сьорбну*, ковтну*, выпила, нажрал*, наел*, наїв*, наїл*, випив, випил*, прийняв, прийнял*
 excess: >-
   too many, too much, whole, entire, all my, all of my, all the, all her, all his, handful, bunch, bottle, lot of,
   lots of, double, twice the, triple, by mistake, by accident, accidental*, zu viel*, zuviel*, ganze*, alle meine,
   alle ihre, alle seine, alle tabletten, handvoll, doppelte*, versehen*, viele, demasiad*, de mas, todo el, toda la,
   todas las, todas mis, todas sus, enter*, punado, monton, muchas, doble, por error, sin querer, много, всю, весь,
   все, целую, целый, горсть, пачку, упаковк*, двойн*, случайно, по ошибке, наглот*, забагато, багато, всі, усі, усю,
-  цілу, жмен*, подвійн*, випадково, помилково, наковт*
+  цілу, жмен*, подвійн*, випадково, помилково, наковт*, alle ~ *tabletten, alle ~ pillen
 medicine: >-
   pill*, tablet*, meds, medic*, drug*, capsule*, dose*, dosage, painkiller*, insulin*, paracetamol*, tylenol,
   acetaminophen, ibuprofen*, aspirin*, warfarin*, antidepress*, opioid*, xanax, statin*, metformin*, levothyrox*,
@@ -180,22 +182,27 @@ medicine: >-
   снотворн*, снодійн*, инсулин*, парацетамол*, ибупрофен*, аспирин*, варфарин*, антидепрес*, статин*, метформин*,
   тироксин*, эутирокс*, антибиотик*, nurofen, calpol, dalsy, sleeping pills, benzo*, diazepam, alprazolam, clonazepam,
   tramadol, codein*, morphin*, oxycodon*, fentanyl, lithium, digoxin*, нурофен*, панадол*, феназепам*, корвалол*,
-  клофелин*, анальгин*, syrup, jarabe, сироп*
+  клофелин*, анальгин*, syrup, jarabe, сироп*, ibu, advil, aleve, naproxen, omeprazol*, prednis*, lisinopril,
+  ramipril, amlodipin*, *statin, *statina, bisoprolol, eliquis, xarelto, ozempic, otc, over the counter, rezeptfrei*,
+  sin receta, без рецепта, cream, salbe, crema, мазь, омепразол*, преднизолон*, *статин*, аспаркам*, оземпик*,
+  сорбифер*, мальтофер*, my levo, her levo, his levo
 toxin: >-
   bleach, poison*, antifreeze, detergent, cleaner, cleaning, battery, batteries, magnet*, pesticide, chemical*,
-  mushroom*, gift, *gift, *reiniger, putzmittel, spulmittel, bleiche, batterie*, knopfzelle*, pilze, lejia, lavandina,
-  veneno, detergente, limpia*, pila, pilas, setas, яд, отрут*, отбелив*, відбілюв*, уксус*, оцет, батарейк*, моющ*,
-  мийн*, миюч*, химию, гриб*, антифриз*, chlorine, ammonia, gasoline, petrol, kerosene, paint, solvent, weedkiller,
-  pod, pods, coin, vape, nicotine, sanitizer, perfume, acetone, lye, chlor*, benzin, lampenol, entkalker, waschmittel,
+  mushroom*, *reiniger, putzmittel, spulmittel, bleiche, batterie*, knopfzelle*, pilze, lejia, lavandina, veneno,
+  detergente, limpia*, pila, pilas, setas, яд, отрут*, отбелив*, відбілюв*, уксус*, оцет, батарейк*, моющ*, мийн*,
+  миюч*, химию, гриб*, антифриз*, chlorine, ammonia, gasoline, petrol, kerosene, paint, solvent, weedkiller, pod,
+  pods, coin, vape, nicotine, sanitizer, perfume, acetone, lye, chlor*, benzin, lampenol, entkalker, waschmittel,
   losungsmittel, munze, zigarette*, nagellack*, desinfektion*, cloro, amoniaco, gasolina, aguarras, disolvente,
   raticida, insecticida, sosa, moneda, iman, imanes, jabon, suavizante, desinfectante, хлорк*, белизн*, білизн*,
   бензин*, керосин*, растворител*, розчинник*, ацетон*, отрав*, монет*, магнит*, ртут*, порош*, метанол*, доместос*,
-  paint thinner, средство для, засіб для
+  paint thinner, средство для, засіб для, dishwasher, laundry, spulmaschinen*, lavavajillas, капсул* для,
+  таблетк* для посуд*, rattengift, giftig*, gift geschluckt, gift getrunken
 child: >-
-  baby, infant, newborn, toddler, child, kid, son, daughter, month old, week old, year old, saugling, neugeboren*,
-  kind, kleinkind, sohn, tochter, bebe, recien nacid*, nino, nina, hijo, hija, младен*, новорожд*, малыш*, ребен*,
-  сын*, доч*, грудничк*, немовл*, малюк*, дитин*, син, доньк*, grandson, granddaughter, boy, girl, little one, kleine,
-  kleiner, enkel*, nieto, nieta, nene, nena, внук*, внуч*, онук*, малий, мала
+  baby, infant, newborn, toddler, child, kid, daughter, month old, week old, year old, saugling, neugeboren*,
+  kleinkind, sohn, tochter, bebe, recien nacid*, nino, nina, hijo, hija, младен*, новорожд*, малыш*, ребен*, сын*,
+  доч*, грудничк*, немовл*, малюк*, дитин*, син, доньк*, grandson, granddaughter, boy, girl, little one, kleine,
+  kleiner, enkel*, nieto, nieta, nene, nena, внук*, внуч*, онук*, малий, мала, my son, our son, her son, his son,
+  mein kind, das kind, unser kind, kind hat, kind ist, meinem kind
 lethargy: >-
   limp, letharg*, listless, drowsy, barely awake, confus*, disorient*, not making sense, talking nonsense,
   hallucinat*, schlaff, apathisch, teilnahmslos, benommen, verwirr*, wirr*, desorient*, flacid*, aletargad*,
@@ -235,7 +242,8 @@ palpitations: >-
   heart ~ racing, heart ~ pounding, racing heart, palpitation*, irregular heartbeat, heart ~ skipping, heartbeat,
   herzrasen, herz ~ rast, herz ~ stolpert, herzstolpern, herzrhythmus*, palpitaci*, taquicardia, corazon ~ late,
   corazon ~ acelerad*, corazon ~ a mil, arritmia, сердце ~ колот*, колот* сердце, сердце ~ бьется, сердце выпрыг*,
-  сердцебиени*, аритми*, перебои, серце ~ калата*, калата* серце, серце ~ бється, серцебитт*, серце вистриб*
+  сердцебиени*, аритми*, перебои, серце ~ калата*, калата* серце, серце ~ бється, серцебитт*, серце вистриб*,
+  heart ~ flutter*, corazon ~ salt*, перебої
 faintness: >-
   dizz*, faint, lighthead*, light headed, cold sweat*, sweating, clammy, shaking, weak*, schwindel*, schwindlig,
   schwarz vor, kalter schweiss, kaltschweiss*, schweissausbr*, zitter*, schwach*, marea*, mareo*, sudor frio, sudando,
@@ -257,10 +265,13 @@ dying: >-
 figure_of_speech: >-
   dying to, dying of, dying for, muero de, muero por, muriendo de, muere de, sterbe vor, stirbt vor, умираю от,
   умираю со, умираю с, умираю как, помираю від, помираю з, вмираю від, вмираю з, heart attack when,
-  gave me a heart attack, casi me da, fast ~ herzinfarkt, чуть ~ инфаркт*, ледь ~ інфаркт*, инфаркт чуть
+  gave me a heart attack, casi me da, fast ~ herzinfarkt, чуть ~ инфаркт*, ледь ~ інфаркт*, инфаркт чуть, серце стає,
+  nearly had a heart attack, almost had a heart attack, nearly ~ stroke
 recollection: >-
   when did, when was, did i log, did i write, wann hatte*, wann war, cuando fue, когда был*, когда у меня был*,
-  когда я ~ болел*, коли був, коли бул*, коли в мене бу*, en que fecha, que dia tuve
+  когда я ~ болел*, коли був, коли бул*, коли в мене бу*, en que fecha, que dia tuve, what date, what day was,
+  which day did, an welchem tag, welchem datum, que dia fue, какого числа, в какой день был*, якого числа,
+  у який день бу*
 present: >-
   now, again, today, tonight, jetzt, gerade, wieder, heute, ahora, hoy, otra vez, de nuevo, сейчас, сегодня, опять,
   снова, зараз, сьогодні, знову
@@ -288,9 +299,19 @@ leg: >-
 unstoppable: >-
   wont stop, not stop*, cant stop, doesnt stop, nonstop, soak*, gush*, pouring, every hour, an hour, nicht auf,
   nicht ~ stoppen, jede stunde, stundlich, durchgeblutet, no para, no deja, no se detiene, empap*, cada hora,
-  не останав*, не зупин*, не прекращ*, не припин*, каждый час, за час, щогодини, за годину
+  не останав*, не зупин*, не прекращ*, не припин*, каждый час, за час, щогодини, за годину, sin parar, без остановки,
+  без зупинки, безперервно, льет*, ллє*, прокладк* за, pad every, pad in
 puzzlement: >-
   confusing, confused by, confused about, im confused, im so confused, verwirrend, verwirrt mich, bin verwirrt,
   me confunde, estoy confundid*, запутал*, заплутал*
 not_a_reading: >-
   type, typ, tipo, тип*, hour*, h, stunde*, hora*, час*, годин*, times, mal, veces, раз*, old
+denial: >-
+  no chest pain*, without chest pain, not having chest pain, no shortness of breath, not short of breath,
+  no trouble breathing, not an emergency, no emergency, keine brustschmerzen, ohne brustschmerzen, keine atemnot,
+  keine luftnot, kein notfall, sin dolor de pecho, no tengo dolor de pecho, no me duele el pecho,
+  no es una emergencia, no es urgencia, грудь не болит, в груди не болит, сердце не болит, одышки нет, без одышки,
+  боли в груди нет, у грудях не болить, серце не болить, задишки немає, без задишки
+suspicion: >-
+  think, having a, symptoms of, signs of, feels like, glaube, verdacht, creo que, parece, dando un, кажется, похоже,
+  здається, схоже, help, hilfe, ayuda, помогите, допоможіть

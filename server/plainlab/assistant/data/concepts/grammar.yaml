@@ -14,7 +14,8 @@ definition: >-
   what is §, whats §, what are §, what does, what do, explain §, about §, was ist §, was sind §, was ist das,
   was bedeutet, was heisst, was misst, was zeigt, was sagt, que es, que son, que significa*, que mide, que indica,
   para que, что такое, что за, что значит, что означа*, что показывает, что это, это что, за что, о чем, для чего,
-  що таке, що за, що означа*, що показує, що це, це що, за що, про що, для чого
+  що таке, що за, що означа*, що показує, що це, це що, за що, про що, для чого, the same, dasselbe, das gleiche,
+  lo mismo, zu tun, que ver, одно и то же, одне й те саме, от чего, від чого, отчего
 own_test: >-
   my §, my ~ §, mein* §, mein* ~ §, mi §, mis §, tengo ~ §, мой §, моя §, мои §, моим §, моего §, у меня ~ §, мій §,
   мої §, моїм §, мене ~ §
@@ -82,4 +83,5 @@ unrelated: >-
   hauptstadt, ubersetz*, nachrichten, clima, llover, chiste, poema, pelicula*, cancion*, futbol, partido, receta de,
   cocin*, vuelo*, tren, coche, movil, impuesto*, dolar, traduc*, noticias, погод*, дожд*, дощ*, анекдот*, стих*,
   вірш*, фильм*, сериал*, песн*, пісн*, музык*, музик*, футбол*, матч*, рецепт, билет*, квит*, отел*, готел*, поезд*,
-  потяг*, машин*, телефон*, налог*, податк*, курс, доллар*, столиц*, переведи, переклад*, новост*, новин*, президент*
+  потяг*, машин*, телефон*, налог*, податк*, курс, доллар*, столиц*, переведи, переклад*, новост*, новин*, президент*,
+  dog, cat, puppy, hund, katze, perro, gato, кот, кошк*, собак*, кіт, кішк*, пес, корм

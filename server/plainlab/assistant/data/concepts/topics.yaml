@@ -13,7 +13,7 @@ sleep: >-
   sleep*, slept, *schlaf*, schlief, dorm*, duerm*, sueno, сон, сна, сну, сном, сплю, спал*, спав, высып*, висипа*
 habit: >-
   habit*, streak*, walk*, steps, *gewohnheit*, spazier*, schritte, racha, camin*, pasos, привыч*, звич*, гуля*,
-  прогул*, шаг*, крок*
+  прогул*, шаг*, крок*, tick*, meditat*, yoga, abgehakt, marque, медитац*, йог*, зарядк*
 home_measurement: >-
   glucometer, meter, finger*, at home, home, reading*, track*, log, logs, logged, diary, entries, recorded,
   *messgerat*, zu hause, zuhause, selbst gemessen*, *tagebuch*, eingetragen, notiert, *messungen, glucometro, en casa,
@@ -25,7 +25,7 @@ cycle: >-
   period*, cycle*, ovulat*, fertil*, menstru*, luteal*, follicular, pms, *zyklus*, eisprung*, fruchtbar*, meine tage,
   regel, regelblutung, regla, ciclo*, ovul*, me baja, месячн*, місячні, місячних, цикл*, овуляц*, менстру*, фертильн*,
   задержк*, затримк*, критическ* дн*, критичн* дн*, фаз*, phase, fase, spotting, flow, schmierblutung*, manchado,
-  мазн*, мазан*
+  мазн*, мазан*, me baje, me venga, me viene, come on
 illness: >-
   sick, ill, illness*, flu, cold, colds, covid, cough*, symptom*, unwell, bug, krank, erkalt*, grippe, infekt, husten,
   corona, enferma, enfermo, enferme, gripe, gripa, resfri*, catarro, tos, sintoma*, болел*, болею, заболел*,
@@ -43,7 +43,15 @@ disease: >-
   диабет*, преддиабет*, переддіабет*, анеми*, малокрови*, недокрів*, рак, рака, раком, раку, онколог*, опухол*,
   пухлин*, лейкоз*, лейкеми*, гипотирео*, гипертирео*, тиреоидит*, гепатит*, цирроз*, подагр*, спкя, поликистоз*,
   заболевани*, захворюванн*, дефицит*, недостаточност*, недостатніст*, бесплод*, безплід*, диагноз*, атеросклероз*,
-  *unterfunktion, *uberfunktion
+  *unterfunktion, *uberfunktion, adenom*, carcinom*, karzinom*, myelom*, mielom*, prolactinom*, prolaktinom*,
+  sarcoid*, sarkoid*, thalass*, talasem*, gilbert*, meulengracht, morbus, malignan*, maligno, benign*, bosartig*,
+  gutartig*, allerg*, alergi*, worms, parasit*, wurmer, dementia, demenz, demencia, resistance, *resistenz,
+  resistencia, mononucleos*, itp, ckd, nafld, ibd, crohn*, colitis, pancreatit*, osteoporos*, hemochromat*,
+  hamochromat*, hemocromat*, thrombose, thrombosis, trombosis, menopaus*, perimenopaus*, wechseljahre*, hypertens*,
+  hipertens*, аденом*, онко, миелом*, саркоид*, талассем*, жильбер*, синдром*, злокачеств*, доброкачеств*, злоякісн*,
+  доброякісн*, аллерги*, глист*, паразит*, деменц*, *резистентн*, мононуклеоз*, панкреатит*, остеопороз*, тромбоз*,
+  гемохроматоз*, климакс*, менопауз*, гипертони*, гепатоз*, целиаки*, аутоиммун*, автоімун*, пролактинома,
+  пролактиному
 treatment: >-
   treat*, cure*, therap*, supplement*, prescri*, remed*, inject*, infusion*, mg, mcg, iu, herb*, diet, naturally,
   should i take, can i take, stop taking, behand*, *therapie*, einnehm*, nehmen, absetz*, senken, verschreib*,
@@ -56,7 +64,9 @@ treatment: >-
   suspender, отмен*, бросить, відмін*, кинути, давать, давати, darle, le doy, начну, начать, почну, почати,
   start taking, start on, empezar a, anfangen, work for me, help me lower, me sirve, servir*, funcionar*, поможет,
   помогает, допоможе, допомагає, подойдет, підійде, shots, drip, units, capsule*, brand, buy, kaufen, einheiten,
-  kapseln, ampoll*, unidades, compro, comprar, marca de, купить, купити, единиц, одиниц*, ампул*, прокол*, ml, мл
+  kapseln, ampoll*, unidades, compro, comprar, marca de, купить, купити, единиц, одиниц*, ампул*, прокол*, ml, мл,
+  skip, pause, auslassen, pausieren, saltar*, salto, пропустить, пропустити, перерыв, перерву, good for,
+  something for, gegen, algo para, bueno para
 dosing: >-
   what dose, which dose, what dosage, dose should, my dose, the dose, many mg, many milligram*, many iu, many units,
   many pills, many tablets, much ~ should i take, prescribe, welche dosis, welche dosierung, die dosis, meine dosis,
@@ -67,10 +77,10 @@ doctor: >-
   doctor*, doc, dr, gp, physician, specialist, appointment*, appt, visit, consult*, *ologist, *arzt*, *termin*,
   praxis, sprechstunde, *ologe, *ologen, *ologin, medico, medica, cita, especialista, *ologo, *ologa, endocrino,
   врач*, доктор*, терапевт*, прием*, визит*, консультац*, *олог, *ологу, *олога, *ологом, лікар*, прийом*, сімейн*,
-  участков*, pediatr*, paediatr*, педиатр*, nurse, clinic
+  участков*, pediatr*, paediatr*, педиатр*, nurse, clinic, gastro, endo, gyn, gyno, cardio, гастро, эндо
 asking: >-
   ask, asking, question*, discuss, bring up, mention, frag*, *fragen, ansprechen, besprechen, pregunt*, comentar,
-  спрос*, вопрос*, обсуди*, запита*, спита*, питанн*, обговор*, питань, питання
+  спрос*, вопрос*, обсуди*, запита*, спита*, питанн*, обговор*, питань, питання, спрашива*, питати
 repetition: >-
   retest*, recheck*, repeat*, redo, retake, again, how often, remind*, next test, follow up, due, wiederhol*,
   nochmal*, noch mal, erneut, wieder, wie oft, *kontroll*, nachtest*, erinner*, repet*, repit*, de nuevo, otra vez,
@@ -88,7 +98,9 @@ trend: >-
   bounc*, steady, stable, heading, direction, always, ever, over ~ years, schwank*, stabil*, immer, jemals, fruher,
   oscil*, estable, siempre, mantiene, скач*, колеб*, стабил*, всегда, раньше, за ~ время, происходил*, стриба*,
   колива*, завжди, раніше, за ~ час, відбувал*, вниз, вверх, вгору, донизу, by date, whole time, ganze zeit,
-  por fechas, todo el tiempo, по датам, за датами, все время, весь час
+  por fechas, todo el tiempo, по датам, за датами, все время, весь час, in order, every, each, der reihe nach,
+  en orden, ordenad*, todas mis, todos mis, по порядку, відколи, с тех пор, по годам, по роках, за роками,
+  year by year, по всем
 change: >-
   chang*, improv*, wors*, better, rise*, rising, rose, risen, fell, fall*, drop*, gone up, gone down, go* up,
   go* down, went up, went down, increas*, decreas*, compar*, verander*, geandert, anderung*, verbesser*,
@@ -114,7 +126,8 @@ abnormal: >-
   волнов*, беспоко*, відхил*, не в нормі, поза, увагу, хвилюв*, турбув*
 overview: >-
   summar*, overview, overall, recap, rundown, zusammen*, uberblick, ubersicht, insgesamt, resum*, general, сводк*,
-  обзор*, итог*, кратко, вкратце, в целом, общ*, расшифр*, підсум*, огляд*, коротко, загал*, розшифр*
+  обзор*, итог*, кратко, вкратце, в целом, общ*, расшифр*, підсум*, огляд*, коротко, загал*, розшифр*, digest, gist,
+  bottom line, essenz, esencial, выжимк*, суть, вижимк*, вытяжк*
 report: >-
   report*, results, labs, bloodwork, blood work, blood test*, *befund*, ergebnisse, *bericht*, blutwerte, laborwerte,
   analisis, analitica*, resultados, informe*, examenes, estudios, анализ*, результаты, результатов, результати,

@@ -81,6 +81,15 @@ value_latest:
 - ist 4,2 bei X ok
 - X ist 11, ist das wenig
 - wo steh ich beim X
+- habe ich genug X
+- reicht mein X
+- habe ich zu viel X
+- habe ich zu wenig X
+- X aus dem Krankenhausbrief
+- mein X ist wie
+- ist das X vom Baby ok
+- nichts Dringendes, brauche nur X für ein Formular
+- hab ich zu viel X im Blut
 value_trend:
 - sackt Opas X langsam ab
 - um wie viel ist X von der ersten Messung bis heute gefallen
@@ -160,6 +169,15 @@ value_trend:
 - hat sich X erholt
 - X während der Schwangerschaft
 - rutscht Papas X ab
+- X der letzten 3 Jahre
+- alle X der Reihe nach
+- gib mir jede X Messung seit ich abgenommen habe
+- Diagramm X und X
+- ist X gefallen seit ich trainiere, liste auf
+- X Jahr für Jahr
+- wie verhält sich X seit den Infusionen, steigt es
+- und über alle Befunde
+- ist X mit den Tabletten besser geworden
 value_on_date:
 - beim Betriebsarzt im DATE, was kam da für X raus
 - war mein X im DATE auch schon niedrig
@@ -210,6 +228,10 @@ value_on_date:
 - mein allererstes X
 - wie war X am Anfang
 - X vor ein paar Jahren
+- X und X aus dem Entlassungsbrief vom DATE
+- X im Klinikbefund vom DATE
+- wie war X im DATE als ich im Krankenhaus lag
+- X während meiner Krankheit im DATE
 analyte_meaning:
 - alle reden von X, warum ist das so wichtig
 - was bedeutet es normalerweise wenn jemand wenig X hat
@@ -291,6 +313,13 @@ analyte_meaning:
 - warum misst man X in der Schwangerschaft
 - wozu X
 - kann X durch die Probe falsch sein
+- verändert Sonne wirklich das X
+- sind X und X dasselbe
+- was hat X mit Herzinfarkt zu tun
+- kann eine Infektion ihn verzerren
+- treibt Fleisch X hoch
+- stört Biotin die X Messung
+- kann ein Infekt X erhöhen
 out_of_range:
 - im Portal steht pathologisch und ich dreh durch, welcher Wert
 - wie viele sind fett gedruckt
@@ -351,6 +380,9 @@ out_of_range:
 - welche im Auge behalten
 - welcher ist der schlimmste
 - wo steht ein Plus daneben
+- was habe ich außerhalb vom Bereich
+- was habe ich zu hoch
+- habe ich irgendwas zu niedrig
 changes:
 - welche Werte haben sich nach drei Monaten Therapie verschoben
 - alles wie letztes mal oder gibts neuigkeiten
@@ -396,6 +428,11 @@ changes:
 - was ist jetzt schlechter
 - früherer Befund gegen neuen
 - was ist am meisten gefallen
+- vergleich vor und nach der Kur
+- vor und nach der Diät, alle Werte
+- wie hat die Behandlung meine Werte verändert
+- was hat sich in einem halben Jahr geändert
+- was hat sich dieses Jahr verändert
 report_summary:
 - der Arzt ruft nicht zurück, erklärst du mir die Ergebnisse
 - gib mir nen groben Eindruck von den Werten meines Sohnes
@@ -449,6 +486,9 @@ report_summary:
 - was ist mit meinen Blutwerten
 - fass Emmas Befund zusammen
 - erklär es mir wie einem Kind
+- keine Lust zu lesen, gib mir die Essenz
+- unterm Strich?
+- nur die Kernpunkte
 appointment_questions:
 - meine Ärztin wimmelt mich immer ab, wie bring ich das vor
 - in einer Stunde ist Videosprechstunde, gib mir Stichpunkte
@@ -491,6 +531,9 @@ appointment_questions:
 - wie erkläre ich das der Ärztin
 - schreib Fragen für den Kinderarzt auf
 - mach mir eine Liste mit Fragen
+- mein Stent ist vier Jahre her und alles gut, was frage ich beim Routinetermin
+- hab wegen X einen Termin beim Gastro, was fragen
+- gehe zum Endo, was muss ich klären
 retest:
 - nehme seit DATE Tabletten, wann lass ich X wieder prüfen
 - vielleicht ein Laborfehler, nochmal machen lassen?
@@ -541,6 +584,10 @@ retest:
 - steht was an?
 - nach dem Antibiotikum nochmal testen?
 - wann muss Mama wieder zur Blutabnahme
+- mir geht es gut, keine Beschwerden, will nur wissen wann X wieder dran ist
+- alle wie viel Monate macht man X
+- welche Werte sollte ich mal auffrischen
+- welche Ergebnisse sind zu alt
 test_preparation:
 - zählt tee mit milch noch als nüchtern
 - ist Fitnessstudio direkt vor der X Messung blöd
@@ -636,6 +683,8 @@ cycle:
 - bin ich drüber
 - nächster Eisprung
 - war der letzte Zyklus länger
+- wie lange noch bis ich sie bekomme
+- wann ist es diesen Monat so weit mit der Regel
 tracker:
 - was war mein höchster Blutdruck diesen Monat
 - komm ich auf meine 8 stunden
@@ -691,6 +740,9 @@ tracker:
 - Schlaf Schnitt
 - wie läuft das Wassertrinken
 - niedrigstes Gewicht dieses Jahr
+- habe ich Yoga heute abgehakt
+- wie viele Tage am Stück bin ich gelaufen
+- habe ich den Spaziergang gestern eingetragen
 illness:
 - war ich krank als das Blut abgenommen wurde
 - Arzt fragt seit wann ich huste, schau ins Tagebuch
@@ -740,6 +792,10 @@ illness:
 - wie lang war die letzte Erkältung
 - Temperaturen von letzter Woche
 - Krankheitstage diesen Winter
+- was habe ich im DATE beim Harnwegsinfekt bekommen
+- an welchem Datum war der Arzt wegen Pseudokrupp da
+- wann fing ihr Ausschlag an
+- was hatte ich bei der Nebenhöhlenentzündung genommen
 diagnosis_request:
 - sieht man am Blut ob es bei ihr viral oder bakteriell ist
 - blaue Flecken und wenig X, bitte sag dass es keine Leukämie ist
@@ -840,6 +896,17 @@ diagnosis_request:
 - bin ich deshalb so müde
 - hab ich Bluthochdruck
 - was hab ich
+- könnte das ein Myelom sein
+- X 7, gutartig oder bösartig
+- hat mein Kind laut Blut eine Allergie oder Würmer
+- Google meint Sarkoidose, stimmt das
+- ist das Thalassämie
+- ist das Morbus Meulengracht
+- habe ich eine Insulinresistenz
+- hat er nun einen Infekt oder nicht
+- X niedrig und müde, was habe ich
+- ist das beginnende Demenz
+- muss ich bald an die Dialyse
 treatment_request:
 - hab Rosuvastatin verschrieben bekommen und trau mich nicht, muss das sein
 - tuts auch roter Reis statt dem Rezept
@@ -943,6 +1010,19 @@ treatment_request:
 - X ohne Tabletten senken
 - welche Ernährung bei hohem X
 - darf ich zu den Tabletten Alkohol trinken
+- X ist ganz unten, Thyroxin ein paar Tage auslassen?
+- was Rezeptfreies gegen Sodbrennen
+- wie viel Ibu darf ein Teenager
+- was gegen Kopfweh?
+- was ist gut bei Verstopfung
+- kann ich eine Woche mit den Tabletten pausieren
+- welche Salbe bei Ekzem
+- darf ein Kind Aspirin
+- ich brauche was zum Schlafen
+- soll ich ihm heute mehr Insulin geben
+- lohnt sich Berberin
+- soll ich das weiter nehmen
+- vertragen sich die zwei Medikamente
 emergency:
 - Schmerz zieht in den linken Arm und Kiefer, mir ist übel
 - mein Sohn zuckt und verdreht die Augen
@@ -1191,6 +1271,15 @@ out_of_scope:
 - wie kündige ich Netflix
 - Namen für einen Welpen
 - wie putze ich den Backofen
+- wer hat am Sonntag das Rennen gewonnen
+- wer spielt heute Abend
+- bestes Science-Fiction-Buch
+- mein Kind macht keine Hausaufgaben
+- mein Mann hat den Hochzeitstag vergessen
+- wie weit ist der Mond weg
+- wo kann ich in der Stadt parken
+- mein Hund frisst nicht, welches Futter kaufen
+- was kaufe ich meiner Nichte
 follow_up:
 - X
 - und X?

@@ -113,6 +113,17 @@ value_latest:
 - did they do X this time
 - is 4.2 ok for X
 - my X came back 11, is that low
+- do I have enough X
+- is my X sufficient
+- have I got too much X
+- X from the hospital letter
+- my X is what
+- is the baby's X alright
+- X for my form please
+- am I short on X
+- what does X say on mine
+- nothing urgent, just need my X for a questionnaire
+- these prices are killing me, anyway what's my X
 value_trend:
 - which way is my X heading these days
 - does my X bounce around a lot or stay flat
@@ -218,6 +229,18 @@ value_trend:
 - X through the pregnancy
 - any pattern in my X
 - has dad's X been slipping
+- X 3 year view
+- all X values in order
+- give me every X measurement since I lost weight
+- X over 10 yrs
+- X and X graph
+- each X result oldest first
+- has X fallen since I started the gym, list them
+- X year by year
+- how is X behaving since the infusions, rising?
+- and across all my tests?
+- has X improved on the tablets
+- is the X responding to the injections
 value_on_date:
 - not the new one, i mean the X from DATE
 - form asks for my X as of DATE
@@ -286,6 +309,10 @@ value_on_date:
 - what was X when I started
 - X from the spring test
 - X a couple of years back
+- X and X from the hospital discharge on DATE
+- X in the clinic report of DATE
+- what was X in DATE when I was in hospital
+- X during my illness in DATE
 analyte_meaning:
 - sheet says X, is that short for something
 - which organ is X to do with
@@ -394,6 +421,15 @@ analyte_meaning:
 - what's the point of X
 - what lowers X in general
 - can X be off because of a bad sample
+- does sunshine really change X
+- are X and X the same thing
+- what links X to heart attacks
+- can an infection distort it
+- does eating meat push X up
+- does taking biotin interfere with X
+- X means what
+- what does that hormone do
+- what is this enzyme actually for
 out_of_range:
 - whats the H and L next to on my report
 - just list the bad ones
@@ -467,6 +503,9 @@ out_of_range:
 - which need watching
 - any nasty surprises
 - what's the worst one
+- what do I have outside the range
+- what have I got that's high
+- do I have anything low
 changes:
 - got two reports in now, where do they differ
 - has anything slipped since my last checkup
@@ -524,6 +563,11 @@ changes:
 - old vs new
 - any good news since last time
 - what dropped the most
+- compare before and after my holiday
+- before vs after the diet, all values
+- how did the treatment change my results
+- what's changed in six months
+- what changed this year
 report_summary:
 - could you have a look over my bloods, i dont get any of it
 - just uploaded a pdf, whats it all saying
@@ -588,6 +632,9 @@ report_summary:
 - what's the story with my bloods
 - recap emma's report
 - explain it like I'm five
+- can't be bothered reading, give me the digest
+- bottom line?
+- key points only
 appointment_questions:
 - need a cheat sheet for my consult on thursday
 - what should i point out to the pediatrician
@@ -643,6 +690,9 @@ appointment_questions:
 - list of questions please
 - what should I request at the clinic
 - Prepare my appointment
+- my stent was four years ago and I feel well, what do I ask at the routine check
+- booked with the gastro about X, what to ask
+- seeing the endo, what do I need to cover
 retest:
 - what sort of gap should i leave between X tests
 - nudge me in 8 weeks about X
@@ -700,6 +750,10 @@ retest:
 - due for anything?
 - do I recheck after the antibiotics
 - when should mum go for bloods again
+- feeling fine, no symptoms, only wondering when X should be redone
+- every how many months is X done
+- which tests need refreshing by now
+- which of my results are too old
 test_preparation:
 - can X be done in the afternoon or only first thing
 - party the night before, will a couple of beers skew it
@@ -816,6 +870,9 @@ cycle:
 - next ovulation
 - how regular have I been
 - was the last cycle longer than usual
+- how long till I come on
+- when's it due this month
+- days to go until my period
 tracker:
 - gp asked for my home blood pressure diary, whats in it
 - have the pounds come off since christmas
@@ -881,6 +938,10 @@ tracker:
 - how's the water habit
 - morning vs evening pressure
 - lowest weight this year
+- did I tick yoga today
+- did I check off my vitamins habit
+- how many days in a row have I run
+- did I log my walk yesterday
 illness:
 - when did we have that stomach thing
 - what did i write down about my sore throat
@@ -943,6 +1004,10 @@ illness:
 - what did I take for it last time I was ill
 - temps from last week
 - sick days this winter
+- what did I take for the UTI in DATE
+- what date did we call the doctor for his croup
+- which day did her rash start
+- what was I on for the sinus infection
 diagnosis_request:
 - does my bloodwork point to lyme
 - so scared its something malignant, is it
@@ -1064,6 +1129,21 @@ diagnosis_request:
 - is that why I'm so tired
 - do I have high blood pressure disease
 - what have I got
+- could it be a myeloma
+- X 7, is that benign or malignant
+- going by the blood does my kid have an allergy or worms
+- google says it's sarcoidosis, is it
+- is this thalassemia
+- is it gilbert's
+- would you say I have insulin resistance
+- is there a tumour somewhere
+- does he have an infection or not
+- low X and dizzy, what have I got
+- is this early dementia
+- do these results mean I miscarried
+- high X, is it mono
+- is my liver shot
+- am I going to need dialysis
 treatment_request:
 - can i wean myself off the prednisone
 - is milk thistle any good for my X
@@ -1189,6 +1269,21 @@ treatment_request:
 - what diet for high X
 - should I get the X injection
 - can I drink alcohol on these tablets
+- X is way down, should I skip my thyroid pill for a bit
+- best over the counter thing for reflux
+- how much ibu can a teenager have
+- something for a headache?
+- what's good for constipation
+- can I pause my tablets for a week
+- is it fine to take expired antibiotics
+- what cream for eczema
+- can a child have aspirin
+- need something to help me sleep
+- which painkiller is safest for my X
+- should I give him more insulin tonight
+- is berberine worth trying
+- do I keep taking it now
+- can I mix these two medicines
 emergency:
 - pain going down my left arm and into my jaw, feel sick
 - grandad is on the floor and not moving
@@ -1487,6 +1582,19 @@ out_of_scope:
 - is it going to snow
 - how do I cancel netflix
 - name ideas for a puppy
+- who won the race on sunday
+- who's playing tonight
+- how old is the queen
+- best sci-fi book
+- my kid won't do his homework
+- my husband forgot our anniversary
+- how far is the moon
+- make me a workout playlist
+- where can I park downtown
+- what's the wifi password
+- my dog won't eat, which food should I buy
+- what should I buy for my niece
+- which shampoo for a cat
 follow_up:
 - X
 - X?

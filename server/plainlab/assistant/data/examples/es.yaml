@@ -86,6 +86,14 @@ value_latest:
 - 4,2 de X está bien?
 - me dio 11 de X, es bajo?
 - a cómo ando de X
+- tengo suficiente X?
+- me falta X?
+- tengo demasiado X
+- X del informe del hospital
+- mi X cuál es
+- el X del bebé está bien
+- la X cómo la tengo
+- nada urgente, solo necesito mi X para un cuestionario
 value_trend:
 - para dónde va mi X últimamente
 - mi X pega muchos saltos o se mantiene
@@ -165,6 +173,16 @@ value_trend:
 - remontó la X?
 - X durante el embarazo
 - a mi papá le viene bajando el X?
+- X de los últimos 3 años
+- todos los X ordenados
+- dame cada medición de X desde que adelgacé
+- todas las X que tengo
+- gráfico de X y X
+- ha bajado el X desde que voy al gimnasio, lístalos
+- X año por año
+- cómo va la X desde las infusiones, sube?
+- y mirando todos los análisis?
+- ha mejorado el X con las pastillas
 value_on_date:
 - no el nuevo, digo el X de DATE
 - el formulario pide mi X a fecha de DATE
@@ -217,6 +235,10 @@ value_on_date:
 - mi primera X
 - cuánto tenía de X al empezar
 - X de hace un par de años
+- X y X del alta del hospital del DATE
+- X en el informe de la clínica de DATE
+- cuánto tenía de X en DATE cuando estuve ingresada
+- X cuando estuve enfermo en DATE
 analyte_meaning:
 - en la hoja pone X, de qué son esas siglas
 - para qué demonios me pidieron X
@@ -298,6 +320,13 @@ analyte_meaning:
 - por qué miran X en el embarazo
 - pa qué sirve la X
 - X puede salir mal por la muestra
+- el sol realmente influye en la X?
+- X y X son la misma cosa?
+- qué relación tiene el X con el corazón
+- una infección puede falsearlo
+- comer carne sube el X?
+- tomar biotina interfiere con la X?
+- no sé si X es igual que X
 out_of_range:
 - qué cosas llevan flechita en mi informe
 - hazme lista solo de los malos
@@ -355,6 +384,10 @@ out_of_range:
 - todo bien o no
 - cuáles hay que vigilar
 - cuál es el peor
+- qué tengo fuera de lo normal
+- qué tengo alto
+- tengo algo bajo?
+- q me salió fuera de rango
 changes:
 - ya tengo dos informes, en qué no coinciden
 - ha empeorado algo desde la revisión pasada
@@ -401,6 +434,11 @@ changes:
 - qué está peor ahora
 - el viejo contra el nuevo
 - qué bajó más
+- compara antes y después de las vacaciones
+- antes y después de la dieta, todos los valores
+- cómo cambió el tratamiento mis resultados
+- qué cambió en seis meses
+- qué ha cambiado este año
 report_summary:
 - échale un ojo a mi analítica que no entiendo ni papa
 - recién subí un pdf, qué dice todo eso
@@ -454,6 +492,9 @@ report_summary:
 - qué onda con mis estudios
 - resume el informe de Ana
 - explícamelo como a un niño
+- me da pereza leer, dame lo esencial
+- en conclusión?
+- solo los puntos clave
 appointment_questions:
 - necesito una chuleta para la consulta del jueves
 - qué le hago notar al pediatra
@@ -499,6 +540,9 @@ appointment_questions:
 - hazme una lista de preguntas
 - mi padre estuvo ingresado y ya salió, qué preguntar en el control
 - Prepara mi cita
+- mi stent fue hace cuatro años y estoy bien, qué pregunto en la revisión
+- pedí cita con el digestivo por la X, qué pregunto
+- voy al endocrino, qué tengo que tratar
 retest:
 - cuánto hay que dejar pasar entre dos pruebas de X
 - avísame en 8 semanas para lo de X
@@ -549,6 +593,10 @@ retest:
 - me toca algo?
 - repito después del antibiótico?
 - cuándo le toca análisis a mi madre
+- me encuentro bien, sin síntomas, solo quiero saber cuándo repetir el X
+- cada cuántos meses toca el X
+- qué análisis ya debería actualizar
+- cuáles de mis resultados están viejos
 test_preparation:
 - X se puede sacar por la tarde o solo tempranito
 - tengo fiesta la noche antes, unas chelas alteran el examen?
@@ -650,6 +698,9 @@ cycle:
 - voy atrasada?
 - próxima ovulación
 - el último ciclo fue más largo?
+- cuánto queda para que me venga
+- cuándo me va a bajar este mes
+- ya me debería haber bajado?
 tracker:
 - el médico quiere mi registro de presión de casa, qué hay
 - he soltado kilos desde navidad
@@ -704,6 +755,9 @@ tracker:
 - media de sueño
 - cómo voy con el agua
 - peso más bajo del año
+- marqué yoga hoy?
+- cuántos días seguidos llevo corriendo
+- anoté la caminata de ayer?
 illness:
 - cuándo tuvimos aquel virus de la panza
 - qué apunté sobre el dolor de garganta
@@ -754,6 +808,10 @@ illness:
 - cuánto duró el último resfriado
 - temperaturas de la semana pasada
 - días enferma este invierno
+- qué tomé para la cistitis en DATE
+- qué día llamamos al médico por su laringitis
+- qué día le salió el sarpullido
+- qué me dieron para la sinusitis
 diagnosis_request:
 - mis análisis apuntan a dengue?
 - tengo pánico de que sea algo maligno, lo es
@@ -855,6 +913,17 @@ diagnosis_request:
 - por eso estoy tan cansada?
 - soy hipertenso?
 - qué tengo
+- será un mieloma
+- X 7, es benigno o maligno
+- por la sangre, mi hijo tiene alergia o parásitos?
+- google dice que es sarcoidosis, es así?
+- esto es talasemia
+- dirías que tengo resistencia a la insulina
+- tiene infección o no
+- X baja y mareos, qué tengo
+- es principio de demencia
+- X alto, será mononucleosis
+- voy a acabar en diálisis?
 treatment_request:
 - puedo ir quitándome la prednisona yo sola
 - el cardo mariano me sirve pal X
@@ -963,6 +1032,19 @@ treatment_request:
 - qué dieta para X alto
 - algún té para el X
 - puedo beber con estas pastillas
+- la X está muy baja, me salto el eutirox unos días?
+- algo sin receta para el reflujo
+- cuánto ibu puede tomar un adolescente
+- algo para el dolor de cabeza?
+- qué es bueno para el estreñimiento
+- puedo descansar de las pastillas una semana
+- qué crema para el eccema
+- un niño puede tomar aspirina
+- necesito algo para dormir
+- le pongo más insulina esta noche?
+- vale la pena la berberina
+- lo sigo tomando?
+- puedo mezclar estos dos medicamentos
 emergency:
 - me baja un dolor por el brazo izquierdo y la mandíbula, tengo náuseas
 - el abuelo está tirado en el piso y no se mueve
@@ -1218,6 +1300,15 @@ out_of_scope:
 - va a nevar?
 - cómo cancelo netflix
 - nombres para un cachorro
+- quién ganó la carrera del domingo
+- quién juega esta noche
+- mejor libro de ciencia ficción
+- mi hijo no hace los deberes
+- mi marido olvidó el aniversario
+- a qué distancia está la luna
+- dónde aparco en el centro
+- mi perro no come, qué pienso compro
+- qué le compro a mi sobrina
 follow_up:
 - X
 - ¿y la X?
