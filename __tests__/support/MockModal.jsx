@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffectEvent, useLayoutEffect } from 'react';
 import { Platform, View } from 'react-native';
 
 /** `count` is the number of modals that the system has presented and not yet dismissed. */
@@ -8,7 +8,7 @@ export const presentedModals = { count: 0 };
 export default function MockModal({ visible, onDismiss, ...viewProps }) {
   const notifyDismissal = useEffectEvent(() => onDismiss?.());
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (!visible) {
       return undefined;
     }
