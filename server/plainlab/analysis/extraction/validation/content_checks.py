@@ -4,6 +4,7 @@ import re
 from decimal import Decimal
 
 from plainlab.analysis.extraction.parsing.assembly.rows import ParsedRow
+from plainlab.analysis.extraction.parsing.layout.columns import Role
 from plainlab.analysis.extraction.parsing.syntax.names import is_condition
 from plainlab.analysis.extraction.parsing.syntax.ranges import split_ranges
 from plainlab.analysis.extraction.parsing.syntax.tokens import Kind, scan_text
@@ -29,9 +30,11 @@ def is_value_ambiguous(parsed: ParsedRow) -> bool:
 def is_unsupported(parsed: ParsedRow) -> bool:
     """An unknown name with a bare number or a phrase may be a signature or a form field under the table."""
     row = parsed.row
-    if row.unit or row.ref_text or get_analyte(row.analyte_code):
+    if get_analyte(row.analyte_code):
         return False
-    return row.value is not None or (parsed.result.kind is Kind.TEXT and " " in parsed.result.value.text)
+    if parsed.result.kind is Kind.TEXT:
+        return " " in parsed.result.value.text and (not row.ref_text or bool(parsed.reference.ranges or row.unit))
+    return row.value is not None and not (row.unit or row.ref_text)
 
 
 def is_value_implausible(parsed: ParsedRow) -> bool:
@@ -74,7 +77,9 @@ def lacks_expected_unit(parsed: ParsedRow) -> bool:
 
 
 def lacks_unit_and_range(parsed: ParsedRow) -> bool:
-    return lacks_expected_unit(parsed) and not parsed.row.ranges
+    """Where the row sits in a table with a unit column, the lab left that cell empty."""
+    is_in_table = parsed.result.is_aligned and parsed.result.columns.has_role(Role.UNIT)
+    return lacks_expected_unit(parsed) and not parsed.row.ranges and not is_in_table
 
 
 def is_count_or_percentage(parsed: ParsedRow) -> bool:

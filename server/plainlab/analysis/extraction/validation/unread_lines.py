@@ -60,6 +60,8 @@ def _looks_like_result(line: Line, columns: Columns, has_cards: bool) -> bool:
     evidence_count = is_known + (Kind.UNIT in kinds) + (not kinds.isdisjoint(RANGE_KINDS))
     if any(_can_be_value(token, columns) for token in tokens):
         return evidence_count >= 1 if has_digit(line.text) else is_known and len(line.cells) <= MAX_WORDED_CELL_COUNT
+    if is_known and any(_is_stray_number(token, columns) for token in tokens):
+        return True
     # In a text layer an empty result cell is empty; OCR may have missed what was there.
     is_value_illegible = any(columns.get_role(box) is Role.RESULT for box in line.list_illegible_boxes())
     return line.page.is_ocr and (evidence_count >= 2 or (is_known and (has_cards or is_value_illegible)))
@@ -78,6 +80,13 @@ def _find_name(line: Line) -> Cell | None:
 def _is_guideline(line: Line) -> bool:
     """Tell whether the line is a row of a table of thresholds, such as "LDL | <100 | 100-129 | 130-159"."""
     return sum(token.kind in RANGE_KINDS and token.text == token.cell.text for token in line.tokens) > 1
+
+
+def _is_stray_number(token: Token, columns: Columns) -> bool:
+    """Tell whether a number opens a cell where the table has neither earlier results nor bounds nor codes."""
+    is_in_table = columns.has_role(Role.RESULT) and not columns.has_role(Role.PREVIOUS)
+    is_number = token.kind is Kind.NUMBER and token.start == 0 and len(token.cell.words) <= MAX_VALUE_WORD_COUNT
+    return is_in_table and is_number and columns.get_role(token.box) in (None, Role.UNIT, Role.FLAG)
 
 
 def _can_be_value(token: Token, columns: Columns) -> bool:

@@ -93,7 +93,13 @@ def _is_text_value(result: Result) -> bool:
     text = result.value.text
     if find_category("qualitative", text) == "missing" or is_label(text) or not count_words(text):
         return False
-    if text.endswith(":") or match_whole("columns", text) or find_category("range_labels", text) == "pointer":
+    is_heading = find_category("columns", text) not in (None, "low", "high", "normal", "abnormal", "other")
+    if (
+        text.endswith(":")
+        or (is_heading and not result.has_known_name)
+        or match_whole("columns", text)
+        or find_category("range_labels", text) == "pointer"
+    ):
         return False
     is_description = result.name is not None and is_qualitative_test(result.name.text)
     return (is_description or count_words(text) <= MAX_TEXT_VALUE_WORD_COUNT) and not re.search(r"\d:\d\d", text)

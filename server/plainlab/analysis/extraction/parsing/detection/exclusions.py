@@ -37,8 +37,14 @@ def is_excluded(result: Result) -> bool:
     if result.has_known_name:
         return False
     is_complete = result.unit is not None and result.has_range and result.is_aligned and result.kind is Kind.NUMBER
-    is_other = count_words(name) > MAX_NAME_WORD_COUNT or is_label(name) or is_range_label(name)
+    is_other = count_words(name) > MAX_NAME_WORD_COUNT or is_label(name) or _is_range_line(result, name)
     return is_other and not is_generic_name(name) and not is_complete
+
+
+def _is_range_line(result: Result, name: str) -> bool:
+    """The name "High density" also has a tier's word, but a plain number and a unit follow it."""
+    is_quantity = result.kind is Kind.NUMBER and result.has_known_unit
+    return is_range_label(name) and not (is_quantity and parse_condition(name).unknown_word_count)
 
 
 def is_ocr_noise(result: Result) -> bool:

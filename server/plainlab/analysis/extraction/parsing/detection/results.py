@@ -104,6 +104,9 @@ def _is_further_value(line: Line, index: int, value_index: int, columns: Columns
     token = line.tokens[index]
     if columns.get_role(token.box) in (Role.OTHER, Role.NAME, *RANGE_ROLES):
         return False
+    # The last number along the axis of a chart beside the table also has a unit.
+    if index - 1 != value_index and line.tokens[index - 1].kind is Kind.NUMBER and index > value_index:
+        return False
     if token.cell is line.cells[0]:
         return index > value_index and is_candidate(line, index, columns)
     is_in_comment = line.tokens[index - 1].kind is Kind.TEXT and not is_detached(line, index)

@@ -33,7 +33,7 @@ def is_candidate(line: Line, index: int, columns: Columns) -> bool:
         return False
     role = columns.get_role(token.box)
     if token.kind is Kind.NUMBER:
-        return role in (Role.RESULT, None) or find_following_unit(line, index) is not None
+        return _is_number_candidate(line, index, role)
     if token.kind is Kind.TEXT:
         if role is Role.RESULT and token.start == 0 and token.cell is not line.cells[0]:
             return True
@@ -51,6 +51,17 @@ def is_candidate(line: Line, index: int, columns: Columns) -> bool:
     if token.kind is Kind.INTERVAL and not _COUNT_INTERVAL.fullmatch(token.text):
         return False
     return role in (Role.RESULT, None) or (token.cell is line.cells[0] and not is_detached(line, index))
+
+
+def _is_number_candidate(line: Line, index: int, role: Role | None) -> bool:
+    token = line.tokens[index]
+    next_kind = next((other.kind for other in line.tokens[index + 1 : index + 2] if other.cell is token.cell), None)
+    if line.page.is_ocr and len(token.text) == 1 and next_kind is Kind.NUMBER:
+        # An arrow before the value, read as a digit.
+        return False
+    # Where value and unit are right-aligned together, a short pair lies in the column of the longer units.
+    is_before_word = role is Role.UNIT and token.start == 0 and next_kind is Kind.TEXT
+    return role in (Role.RESULT, None) or is_before_word or find_following_unit(line, index) is not None
 
 
 def is_detached(line: Line, index: int) -> bool:

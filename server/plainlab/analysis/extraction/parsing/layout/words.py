@@ -1,4 +1,4 @@
-"""Removes typographic decoration from words: leaders, rules, text gauges and footnote marks."""
+"""Removes leaders, rules, text gauges and footnote marks from words, and the commonest OCR damage."""
 
 import re
 from collections.abc import Iterable
@@ -6,6 +6,8 @@ from dataclasses import replace
 
 from plainlab.analysis.extraction.page import Page, Word
 from plainlab.analysis.extraction.parsing.layout.cells import build_cell
+from plainlab.catalog.unit_repair import repair_unit
+from plainlab.catalog.units import parse_unit
 
 _SUPERSCRIPTS = "⁰¹²³⁴⁵⁶⁷⁸⁹⁽⁾⁺⁻"
 _EXPONENT = r"(?<![\d.,])10(?:[³⁴⁵⁶⁹]|¹²)|[mмt][²³]"
@@ -19,7 +21,8 @@ _BULLET = re.compile(r"[·•_]{1,2}|\.\.")
 _FOOTNOTE_LABEL = re.compile(r"\d\)(?=[^\W\d]|$)")
 _DIGIT_LOOKALIKES = str.maketrans("OoОоlIЗзбS:;", "0000113365.,")
 _MISREAD_NUMBER = re.compile(r"(?=.*\d)[<>]?[\dOoОоlIЗзбS]+[.,][\dOoОоlIЗзбS]*[\dOoОо]|\d[\dOoОо]+|(?!1:)\d+[:;]\d")
-_JOINED_CONNECTOR = re.compile(r"^([\d.,]*\d)a(\d[\d.,]*)$")
+_JOINED_CONNECTOR = re.compile(r"([\d.,]*\d|l)a(\d[\d.,]*)")
+_UNIT_LIKE = re.compile(r"(?:[xX]?10\D|[^\W\d])\S*/\S+")
 _MISREAD_SIGN = re.compile(r"«[\d.,]*")
 _SPECK = re.compile(
     r"(?<=\d)[`'‘’“”\"_](?=\D|$)(?!/)|(?<=[.,]\d):(?=\w$)|^[`'‘’“”\"_]+(?=[\d<>])|(?<=:)\.(?=\d[.,])|(?<=\d)\.(?=[^\W\d]{1,4}/)"
@@ -28,7 +31,7 @@ _SPECK = re.compile(
 
 def clean_words(page: Page) -> list[Word]:
     words = [part for word in page.words if word.box.height > 0 for part in _clean_word(word)]
-    return [_repair_number(word) for word in words] if page.is_ocr else words
+    return [_repair_word(word) for word in words] if page.is_ocr else words
 
 
 def find_footnote_labels(words: Iterable[Word]) -> tuple[str, ...]:
@@ -46,12 +49,15 @@ def strip_footnote_labels(line_words: list[Word], labels: tuple[str, ...]) -> li
     ]
 
 
-def _repair_number(word: Word) -> Word:
-    """Remove specks beside a number. A number that held letters is corrected, and marked as disputed."""
+def _repair_word(word: Word) -> Word:
+    """Undo the misreadings that would hide a number or a unit. A number that held letters becomes disputed."""
     text = word.text if word.text.startswith(("10", "x10")) else _SPECK.sub(" ", word.text).strip()
     if _MISREAD_SIGN.fullmatch(text):
         return replace(word, text=text.replace("«", "<"), is_disputed=True)
-    text = _JOINED_CONNECTOR.sub(r"\1 a \2", text)
+    if match := _JOINED_CONNECTOR.fullmatch(text):
+        return replace(word, text=f"{match[1].translate(_DIGIT_LOOKALIKES)} a {match[2]}")
+    if _UNIT_LIKE.fullmatch(text) and parse_unit(text) is None:
+        return replace(word, text=repair_unit(text) or text)
     if _MISREAD_NUMBER.fullmatch(text) and (digits := text.translate(_DIGIT_LOOKALIKES)) != text:
         return replace(word, text=digits, is_disputed=True)
     return word if text == word.text else replace(word, text=text)

@@ -23,7 +23,7 @@ limits:
     por debajo de]
   at_most: [hasta, maximo, menor o igual a, menor o igual que, menor o igual de, igual o menor a, fins a]
   greater: [mayor de, mayor a, mayor que, mayores de, mayores a, mayor, mas de, superior a, superior, sup a, sup,
-    por encima de]
+    por encima de, despues de]
   at_least: [desde, minimo, a partir de, mayor o igual a, mayor o igual que, mayor o igual de, igual o mayor a]
   or_less: [o menos, o menor, o inferior]
   or_more: [o mas, o mayor, o superior, y mas, en adelante]

@@ -211,3 +211,12 @@ def test_units_as_headings_tell_percentage_from_count():
         Linfocitos      30     20-40         2.1        1.0-3.0
     """)
     assert describe_rows(report) == ["Linfocitos | 30 | % | 20..40", "Linfocitos | 2.1 | 10^3/µL | 1.0..3.0"]
+
+
+def test_axis_beside_a_row_gives_no_second_result():
+    assert describe_rows(parse_text("Sodium    140    mmol/L    135-145      0    100    200   fL")) == [SODIUM]
+
+
+def test_name_with_the_word_of_a_tier_is_a_row():
+    report = parse_text("Sodium         140    mmol/L    135-145\nHigh zorvane   1.1    mmol/L")
+    assert describe_rows(report) == [SODIUM, "High zorvane | 1.1 | mmol/L |"]
