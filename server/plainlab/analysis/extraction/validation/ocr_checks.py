@@ -58,9 +58,7 @@ def is_value_doubtful(parsed: ParsedRow) -> bool:
 
 
 def are_abnormal_values_marked(rows: Sequence[ParsedRow]) -> bool:
-    """Tell whether at least half of the abnormal values have a mark, so that OCR reads this lab's marks."""
-    marks = [parsed.row.lab_flag is not None for parsed in rows if _is_abnormal(parsed.row)]
-    return any(marks) and 2 * sum(marks) >= len(marks)
+    return any(parsed.row.lab_flag and _is_abnormal(parsed.row) for parsed in rows)
 
 
 def is_unmarked_and_abnormal(parsed: ParsedRow) -> bool:

@@ -16,6 +16,8 @@ MAX_COLLECTION_SPREAD = timedelta(days=7)
 MAX_TURNAROUND = timedelta(days=14)
 # In heights of the text.
 MAX_CAPTION_PITCH = 2.5
+# As a share of the page's height.
+MARGIN_SHARE = 0.03
 MAX_CAPTION_WORD_COUNT = 6
 # From the best evidence of when the sample was taken to the worst.
 _PRIORITIES = (("collection",), ("receipt", "order"), ("generic",), ("report",), ("print",), (None,))
@@ -47,6 +49,8 @@ def find_labelled_dates(lines: Sequence[Line]) -> list[LabelledDate]:
             label = _read_inline_label(line.text[label_start : printed.start], line.text[printed.end :])
             if label is None and count_words(cell.text) > MAX_CAPTION_WORD_COUNT:
                 label = "other"
+            elif label is None and _is_in_margin(line):
+                label = "print"
             elif label in (None, "generic"):
                 label = _read_caption(cell, lines[max(0, index - 3) : index + 2], line) or label
             # OCR makes dates of specks and initials, so one without a label needs a person's eye.
@@ -116,8 +120,16 @@ def _select_candidate(candidates: list[LabelledDate], order: DateOrder) -> tuple
             return _select_candidate(receipts, order)
         return max(readings), ReportReviewReason.SEVERAL_DATES
     chosen = candidates[0]
-    is_doubtful = chosen.is_disputed or (chosen.printed.is_ambiguous and not order.is_certain)
+    # A report can be printed years after the test.
+    is_doubtful = (
+        chosen.label == "print" or chosen.is_disputed or (chosen.printed.is_ambiguous and not order.is_certain)
+    )
     return readings[0], ReportReviewReason.AMBIGUOUS_DATE if is_doubtful else None
+
+
+def _is_in_margin(line: Line) -> bool:
+    """A browser prints the day of printing at the edge of the page."""
+    return not MARGIN_SHARE < line.box.center_y / line.page.height < 1 - MARGIN_SHARE
 
 
 def _is_disputed(cell: Cell, date_text: str) -> bool:

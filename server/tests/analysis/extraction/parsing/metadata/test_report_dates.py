@@ -71,3 +71,7 @@ def test_day_and_month_order_without_evidence_needs_review():
 def test_illegible_collection_date_makes_its_substitute_need_review():
     report = parse_header("Дата взятия: ?? ???? 2026\nДата выдачи: 23.04.2026", is_ocr=True)
     assert report.date_review_reason is ReportReviewReason.AMBIGUOUS_DATE
+
+
+def test_print_date_alone_needs_review():
+    assert parse_header("Printed: 16 Feb 2024").date_review_reason is ReportReviewReason.AMBIGUOUS_DATE
