@@ -1,4 +1,4 @@
-"""Writes to one account take turns: each writing transaction first locks the user's row.
+"""Writes to one account are serialized: each writing transaction first locks the user's row.
 
 This one lock makes quota checks atomic, keeps sync revisions in commit order, and stops a worker from storing
 results into an account that is being deleted.

@@ -50,7 +50,7 @@ class AppStoreVerifier:
         self._bundle_id = bundle_id
         self._root_certificate = root_certificate
 
-    def verify(self, receipt: Receipt) -> str:
+    def verify_receipt(self, receipt: Receipt) -> str:
         try:
             transaction = self._decode_transaction(receipt.payload)
         except VERIFICATION_ERRORS as error:

@@ -31,7 +31,7 @@ class PlayStoreVerifier:
         self._package_name = package_name
         self._public_key = public_key
 
-    def verify(self, receipt: Receipt) -> str:
+    def verify_receipt(self, receipt: Receipt) -> str:
         try:
             # SHA1withRSA is the only algorithm that Play signs with.
             self._public_key.verify(b64decode(receipt.signature), receipt.payload.encode(), PKCS1v15(), SHA1())

@@ -16,7 +16,7 @@ class InvalidReceiptError(ApiError):
 
 
 class ReceiptVerifier(Protocol):
-    def verify(self, receipt: Receipt) -> str:
+    def verify_receipt(self, receipt: Receipt) -> str:
         """Return the store's transaction id of a paid lifetime purchase, or raise InvalidReceiptError."""
 
 

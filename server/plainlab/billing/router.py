@@ -26,5 +26,5 @@ def verify_receipt(
     verifier: Annotated[ReceiptVerifier, Depends(get_receipt_verifier)],
 ) -> AccountResponse:
     """Unlock lifetime access and resume the reports that the free limit stopped. Repeating it is harmless."""
-    grant_lifetime_access(session, resources, user, receipt.store, verifier.verify(receipt))
+    grant_lifetime_access(session, resources, user, receipt.store, verifier.verify_receipt(receipt))
     return describe_account(session, user)

@@ -28,5 +28,5 @@ class StoreReceiptVerifier:
             Store.PLAY_STORE: PlayStoreVerifier(app_id, settings.play_store_public_key),
         }
 
-    def verify(self, receipt: Receipt) -> str:
-        return self._verifiers[receipt.store].verify(receipt)
+    def verify_receipt(self, receipt: Receipt) -> str:
+        return self._verifiers[receipt.store].verify_receipt(receipt)

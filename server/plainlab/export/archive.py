@@ -25,7 +25,7 @@ class ChunkBuffer(io.RawIOBase):
         self._chunks.append(bytes(data))
         return len(self._chunks[-1])
 
-    def drain(self) -> bytes:
+    def pop_bytes(self) -> bytes:
         chunks, self._chunks = self._chunks, []
         return b"".join(chunks)
 
@@ -37,5 +37,5 @@ def stream_zip(entries: Iterable[ArchiveEntry]) -> Iterator[bytes]:
         for entry in entries:
             level = FAST_COMPRESSION if entry.is_compressible else NO_COMPRESSION
             archive.writestr(entry.path, entry.content, compresslevel=level)
-            yield buffer.drain()
-    yield buffer.drain()
+            yield buffer.pop_bytes()
+    yield buffer.pop_bytes()

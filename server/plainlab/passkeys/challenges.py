@@ -1,4 +1,4 @@
-"""A challenge waits in Redis until its first use or its expiry. It is valid only in the scope that issued it."""
+"""A challenge stays in Redis until its first use or its expiry. It is valid only in the scope that issued it."""
 
 import json
 

@@ -13,11 +13,11 @@ def mark_duplicates(reports: Iterable[Report]) -> None:
     for report in reports:
         reports_by_date[report.lab_date].append(report)
     for same_date_reports in reports_by_date.values():
-        if len(same_date_reports) == 1:
-            # Its values may not be loaded.
-            same_date_reports[0].duplicate_of_id = None
-        else:
+        if len(same_date_reports) > 1:
             _mark_same_date_duplicates(same_date_reports)
+        elif same_date_reports[0].duplicate_of_id is not None:
+            # The values of a report that is alone on its date may not be loaded.
+            same_date_reports[0].duplicate_of_id = None
 
 
 def _mark_same_date_duplicates(reports: list[Report]) -> None:

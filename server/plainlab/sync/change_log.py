@@ -2,13 +2,19 @@
 
 from uuid import UUID
 
-from sqlalchemy import event, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import event, select, text
 from sqlalchemy.orm import Session
 
 from plainlab.account.locking import get_locked_user_id
 from plainlab.profiles.models import Profile
-from plainlab.sync.models import SyncChange, SyncedRecord, SyncKey
+from plainlab.sync.models import SyncedRecord, SyncKey
+
+# One statement for any number of keys: deleting a habit changes a record for each day on which it was kept.
+UPSERT_CHANGES = text("""
+    INSERT INTO sync_changes (profile_id, collection, record_id)
+    SELECT * FROM unnest(CAST(:profile_ids AS uuid[]), CAST(:collections AS text[]), CAST(:record_ids AS text[]))
+    ON CONFLICT ON CONSTRAINT pk_sync_changes DO UPDATE SET revision = excluded.revision
+""")
 
 
 def track_changes(session: Session) -> None:
@@ -41,11 +47,10 @@ def write_change_log(session: Session) -> list[UUID]:
 
     # The transaction may have deleted a profile along with its records.
     existing_profile_ids = set(session.scalars(select(Profile.id).where(Profile.user_id == user_id)))
-    rows = [key._asdict() for key in keys if key.profile_id in existing_profile_ids]
-    if rows:
-        statement = insert(SyncChange)
-        upsert = statement.on_conflict_do_update(
-            constraint="pk_sync_changes", set_={"revision": statement.excluded.revision}
+    live_keys = [key for key in keys if key.profile_id in existing_profile_ids]
+    if live_keys:
+        profile_ids, collections, record_ids = (list(column) for column in zip(*live_keys, strict=True))
+        session.execute(
+            UPSERT_CHANGES, {"profile_ids": profile_ids, "collections": collections, "record_ids": record_ids}
         )
-        session.execute(upsert, rows)
-    return list({row["profile_id"] for row in rows})
+    return list({key.profile_id for key in live_keys})

@@ -25,7 +25,7 @@ def use_real_verifier(client, app_store, play_store, tmp_path, monkeypatch):
 
 
 @pytest.fixture
-def verify(free_account):
+def post_receipt(free_account):
     """Posts a receipt as a free user. Returns the resulting entitlement, or the error code."""
 
     def verify_receipt(receipt, account=free_account):

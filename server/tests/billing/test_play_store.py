@@ -3,8 +3,8 @@ import pytest
 from tests.support.stores import PlayStore
 
 
-def test_signed_purchase_unlocks_lifetime_access(verify, play_store):
-    assert verify(play_store.sign_receipt()) == "lifetime"
+def test_signed_purchase_unlocks_lifetime_access(post_receipt, play_store):
+    assert post_receipt(play_store.sign_receipt()) == "lifetime"
 
 
 @pytest.mark.parametrize(
@@ -12,20 +12,20 @@ def test_signed_purchase_unlocks_lifetime_access(verify, play_store):
     [{"packageName": "com.example.other"}, {"productId": "other"}, {"purchaseState": 4}, {"purchaseToken": None}],
     ids=lambda fields: next(iter(fields)),
 )
-def test_purchase_with_an_unacceptable_field_is_refused(verify, play_store, fields):
-    assert verify(play_store.sign_receipt(**fields)) == "invalid_receipt"
+def test_purchase_with_an_unacceptable_field_is_refused(post_receipt, play_store, fields):
+    assert post_receipt(play_store.sign_receipt(**fields)) == "invalid_receipt"
 
 
-def test_purchase_signed_with_another_key_is_refused(verify):
-    assert verify(PlayStore().sign_receipt()) == "invalid_receipt"
+def test_purchase_signed_with_another_key_is_refused(post_receipt):
+    assert post_receipt(PlayStore().sign_receipt()) == "invalid_receipt"
 
 
-def test_edited_purchase_is_refused(verify, play_store):
+def test_edited_purchase_is_refused(post_receipt, play_store):
     signature = play_store.sign_receipt(productId="other")["signature"]
 
-    assert verify(play_store.sign_receipt() | {"signature": signature}) == "invalid_receipt"
+    assert post_receipt(play_store.sign_receipt() | {"signature": signature}) == "invalid_receipt"
 
 
 @pytest.mark.parametrize("signature", ["", "A", "é"])
-def test_malformed_signature_is_refused(verify, play_store, signature):
-    assert verify(play_store.sign_receipt() | {"signature": signature}) == "invalid_receipt"
+def test_malformed_signature_is_refused(post_receipt, play_store, signature):
+    assert post_receipt(play_store.sign_receipt() | {"signature": signature}) == "invalid_receipt"

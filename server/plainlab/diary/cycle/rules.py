@@ -1,5 +1,6 @@
 """Cycles, phases and predictions. Nothing here depends on today's date, so a stored result never goes stale."""
 
+from bisect import bisect_right
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date, timedelta
@@ -92,8 +93,9 @@ def analyse_cycles(periods: Sequence[DateRange], state_ranges: Sequence[DateRang
     return CycleAnalysis(cycles, predictions, average_cycle_days, average_period_days)
 
 
-def find_phase(cycles: Iterable[Cycle], day: date) -> CyclePhase:
-    phase_ranges = (phase_range for cycle in cycles for phase_range in cycle.phases)
+def find_phase(cycles: Sequence[Cycle], day: date) -> CyclePhase:
+    started_count = bisect_right(cycles, day, key=lambda cycle: cycle.period.start_date)
+    phase_ranges = cycles[started_count - 1].phases if started_count else ()
     return next((candidate.phase for candidate in phase_ranges if candidate.contains_date(day)), CyclePhase.NONE)
 
 

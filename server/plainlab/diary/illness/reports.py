@@ -17,7 +17,10 @@ def link_illness_episodes(session: Session, profile: Profile, reports: Iterable[
         .order_by(IllnessEpisode.start_date.desc(), IllnessEpisode.id)
     ).all()
     for report in reports:
-        report.illness_episode_id = _find_episode_id(episodes, report.lab_date) if report.lab_date else None
+        episode_id = _find_episode_id(episodes, report.lab_date) if report.lab_date else None
+        # Assigning an equal value would make the next flush compare every column of the report.
+        if report.illness_episode_id != episode_id:
+            report.illness_episode_id = episode_id
 
 
 def _find_episode_id(episodes: Iterable[IllnessEpisode], day: date) -> str | None:
