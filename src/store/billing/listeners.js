@@ -18,7 +18,7 @@ const selectStoppedBatchIds = createSelector(
 );
 
 function hasNewlyStoppedBatch(_action, state, previousState) {
-  // Restoring the stored state at launch is not news.
+  // Restoring the stored state at launch stops no batch.
   if (!selectIsSignedIn(previousState) || selectIsLifetime(state)) {
     return false;
   }

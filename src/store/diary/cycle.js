@@ -2,7 +2,7 @@ import { api } from '../../api/generated/endpoints';
 import { countDaysBetween, listDates } from '../../utils/dates';
 import { selectActiveProfileId } from '../account';
 import { selectHasPendingEdits } from '../outbox/slice';
-import { putRecord } from '../outbox/thunks';
+import { patchRecord } from '../outbox/thunks';
 import { createCollectionSelectors } from '../records';
 import { compareLatestStartFirst, createRecordEdits } from './edits';
 
@@ -43,14 +43,16 @@ const dayEdits = createRecordEdits({
   bodyName: 'cycleDayInput',
 });
 
-export const { save: saveReproductiveState, remove: deleteReproductiveState } =
-  createRecordEdits({
-    collection: 'reproductiveStates',
-    saveEndpoint: api.endpoints.saveReproductiveState,
-    deleteEndpoint: api.endpoints.deleteReproductiveState,
-    getPathArgs: ({ id }) => ({ stateId: id }),
-    bodyName: 'reproductiveStateInput',
-  });
+export const {
+  saveRecord: saveReproductiveState,
+  removeRecord: deleteReproductiveState,
+} = createRecordEdits({
+  collection: 'reproductiveStates',
+  saveEndpoint: api.endpoints.saveReproductiveState,
+  deleteEndpoint: api.endpoints.deleteReproductiveState,
+  getPathArgs: ({ id }) => ({ stateId: id }),
+  bodyName: 'reproductiveStateInput',
+});
 
 /** Merges `changes` into the day. A day with nothing left in it is deleted. */
 export const updateCycleDay =
@@ -64,7 +66,7 @@ export const updateCycleDay =
     };
     const isEmpty =
       day.flow === 'none' && day.symptoms.length === 0 && !day.note;
-    dispatch(isEmpty ? dayEdits.remove(day) : dayEdits.save(day));
+    dispatch(isEmpty ? dayEdits.removeRecord(day) : dayEdits.saveRecord(day));
   };
 
 /** Logs a medium flow on each day of the range that has no flow yet. */
@@ -81,10 +83,10 @@ export const logPeriod =
 
 /** A null `selectedCyclePhase` returns the report to the phase from the cycle log. */
 export const setReportPhase = (report, selectedCyclePhase) =>
-  putRecord({
+  patchRecord({
     collection: 'reports',
     profileId: report.profileId,
-    record: { ...report, selectedCyclePhase },
+    record: { id: report.id, selectedCyclePhase },
     endpoint: api.endpoints.updateReport,
     args: { reportId: report.id, reportUpdate: { selectedCyclePhase } },
   });

@@ -3,7 +3,7 @@ import { selectActiveProfileId } from '../account';
 import { deleteRecord, putRecord } from '../outbox/thunks';
 
 /**
- * Returns the `save` and `remove` thunks of a diary collection, which work offline.
+ * Returns the `saveRecord` and `removeRecord` thunks of a diary collection, which work offline.
  *
  * @param {object} options
  * @param {(record: object) => object} options.getPathArgs The arguments that identify a record.
@@ -16,7 +16,7 @@ export function createRecordEdits({
   getPathArgs,
   bodyName,
 }) {
-  const save = fields => (dispatch, getState) => {
+  const saveRecord = fields => (dispatch, getState) => {
     const {
       id = nanoid(),
       profileId = selectActiveProfileId(getState()),
@@ -39,7 +39,7 @@ export function createRecordEdits({
     return record;
   };
 
-  const remove = record =>
+  const removeRecord = record =>
     deleteRecord({
       collection,
       profileId: record.profileId,
@@ -48,7 +48,7 @@ export function createRecordEdits({
       args: { profileId: record.profileId, ...getPathArgs(record) },
     });
 
-  return { save, remove };
+  return { saveRecord, removeRecord };
 }
 
 export const compareLatestStartFirst = (left, right) =>

@@ -17,13 +17,14 @@ export const selectDoneDates = createSelector(
     new Set(days.filter(day => day.habitId === habitId).map(day => day.date)),
 );
 
-export const { save: saveHabit, remove: deleteHabit } = createRecordEdits({
-  collection: 'habits',
-  saveEndpoint: api.endpoints.saveHabit,
-  deleteEndpoint: api.endpoints.deleteHabit,
-  getPathArgs: ({ id }) => ({ habitId: id }),
-  bodyName: 'habitInput',
-});
+export const { saveRecord: saveHabit, removeRecord: deleteHabit } =
+  createRecordEdits({
+    collection: 'habits',
+    saveEndpoint: api.endpoints.saveHabit,
+    deleteEndpoint: api.endpoints.deleteHabit,
+    getPathArgs: ({ id }) => ({ habitId: id }),
+    bodyName: 'habitInput',
+  });
 
 const dayEdits = createRecordEdits({
   collection: 'habitDays',
@@ -38,5 +39,5 @@ export const toggleHabitDay =
     // The server derives the same id.
     const day = { id: `${habitId}_${date}`, profileId, habitId, date };
     const isDone = selectDoneDates(getState(), habitId).has(date);
-    dispatch(isDone ? dayEdits.remove(day) : dayEdits.save(day));
+    dispatch(isDone ? dayEdits.removeRecord(day) : dayEdits.saveRecord(day));
   };

@@ -19,19 +19,22 @@ export const selectEpisodeEntries = createSelector(
     entries.filter(entry => entry.episodeId === episodeId),
 );
 
-export const { save: saveEpisode, remove: deleteEpisode } = createRecordEdits({
-  collection: 'illnessEpisodes',
-  saveEndpoint: api.endpoints.saveIllnessEpisode,
-  deleteEndpoint: api.endpoints.deleteIllnessEpisode,
-  getPathArgs: ({ id }) => ({ episodeId: id }),
-  bodyName: 'illnessEpisodeInput',
-});
-
-export const { save: saveIllnessEntry, remove: deleteIllnessEntry } =
+export const { saveRecord: saveEpisode, removeRecord: deleteEpisode } =
   createRecordEdits({
-    collection: 'illnessEntries',
-    saveEndpoint: api.endpoints.saveIllnessEntry,
-    deleteEndpoint: api.endpoints.deleteIllnessEntry,
-    getPathArgs: ({ id }) => ({ entryId: id }),
-    bodyName: 'illnessEntryInput',
+    collection: 'illnessEpisodes',
+    saveEndpoint: api.endpoints.saveIllnessEpisode,
+    deleteEndpoint: api.endpoints.deleteIllnessEpisode,
+    getPathArgs: ({ id }) => ({ episodeId: id }),
+    bodyName: 'illnessEpisodeInput',
   });
+
+export const {
+  saveRecord: saveIllnessEntry,
+  removeRecord: deleteIllnessEntry,
+} = createRecordEdits({
+  collection: 'illnessEntries',
+  saveEndpoint: api.endpoints.saveIllnessEntry,
+  deleteEndpoint: api.endpoints.deleteIllnessEntry,
+  getPathArgs: ({ id }) => ({ entryId: id }),
+  bodyName: 'illnessEntryInput',
+});

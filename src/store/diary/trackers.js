@@ -16,11 +16,13 @@ export const selectTrackerEntries = createSelector(
       .sort(compareNewestFirst),
 );
 
-export const { save: saveTrackerEntry, remove: deleteTrackerEntry } =
-  createRecordEdits({
-    collection: 'trackerEntries',
-    saveEndpoint: api.endpoints.saveTrackerEntry,
-    deleteEndpoint: api.endpoints.deleteTrackerEntry,
-    getPathArgs: ({ id }) => ({ entryId: id }),
-    bodyName: 'trackerEntryInput',
-  });
+export const {
+  saveRecord: saveTrackerEntry,
+  removeRecord: deleteTrackerEntry,
+} = createRecordEdits({
+  collection: 'trackerEntries',
+  saveEndpoint: api.endpoints.saveTrackerEntry,
+  deleteEndpoint: api.endpoints.deleteTrackerEntry,
+  getPathArgs: ({ id }) => ({ entryId: id }),
+  bodyName: 'trackerEntryInput',
+});

@@ -1,8 +1,8 @@
 import { api } from '../../api/generated/endpoints';
 import { enums } from '../../api/generated/limits';
 import { selectUser } from '../account';
+import { selectEdits } from '../outbox/slice';
 import { putRecord } from '../outbox/thunks';
-import { createCollectionSelectors } from '../records';
 
 /** The choices of each unit preference, by its field of the user. */
 export const UNIT_OPTIONS = {
@@ -14,11 +14,15 @@ export const UNIT_OPTIONS = {
 // Exists only in the outbox: once an edit is sent, the user's own field holds the unit.
 const COLLECTION = 'unitPreferences';
 
-const { selectById: selectUnsentUnit } = createCollectionSelectors(COLLECTION);
+// Not a collection selector, since the edits of all profiles count, in their order.
+const selectUnsentUnit = (state, name) =>
+  selectEdits(state).findLast(
+    edit => edit.collection === COLLECTION && edit.recordId === name,
+  )?.record.unit;
 
 /** `name` is a key of UNIT_OPTIONS. */
 export const selectUnit = (state, name) =>
-  selectUnsentUnit(state, name)?.unit ??
+  selectUnsentUnit(state, name) ??
   selectUser(state)?.[name] ??
   UNIT_OPTIONS[name][0];
 

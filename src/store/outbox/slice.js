@@ -9,6 +9,7 @@ import { accountReceived } from '../account';
  * @property {string} collection
  * @property {string} recordId
  * @property {object | null} record Null for a deletion.
+ * @property {boolean} [isPatch] Whether `record` holds only the changed fields.
  * @property {string} endpointName
  * @property {object} args
  * @property {string} createdAt
@@ -95,13 +96,21 @@ export const selectEditedRecords = createSelector(
   [state => state.records, selectEdits],
   (records, edits) =>
     createNextState(records, draft => {
-      for (const { profileId, collection, recordId, record } of edits) {
+      for (const {
+        profileId,
+        collection,
+        recordId,
+        record,
+        isPatch,
+      } of edits) {
         draft[profileId] ??= {};
         const entities = (draft[profileId][collection] ??= {});
-        if (record) {
-          entities[recordId] = record;
-        } else {
+        if (!record) {
           delete entities[recordId];
+        } else if (!isPatch) {
+          entities[recordId] = record;
+        } else if (entities[recordId]) {
+          entities[recordId] = { ...entities[recordId], ...record };
         }
       }
     }),

@@ -38,6 +38,9 @@ const queueEdit =
 export const putRecord = edit =>
   queueEdit({ ...edit, recordId: edit.record.id });
 
+/** Like `putRecord`, but `record` holds only `id` and the changed fields, and a deleted record stays deleted. */
+export const patchRecord = edit => putRecord({ ...edit, isPatch: true });
+
 /** Like `putRecord`, with `recordId` in place of `record` and a DELETE endpoint. */
 export const deleteRecord = edit => queueEdit({ ...edit, record: null });
 
@@ -45,7 +48,8 @@ const sendEdit = edit => async dispatch => {
   const { error } = await dispatch(
     api.endpoints[edit.endpointName].initiate(edit.args, { track: false }),
   );
-  const isAlreadyDeleted = edit.record === null && error?.code === 'not_found';
+  const isAlreadyDeleted =
+    (edit.record === null || edit.isPatch) && error?.code === 'not_found';
   if (!error || isAlreadyDeleted) {
     dispatch(editSent(edit.id));
     return true;
