@@ -30,13 +30,13 @@ describe('a purchase', () => {
     verify = serveVerification(app.server);
   });
 
-  async function buy() {
+  async function completePurchase() {
     app.store.dispatch(buyLifetimeAccess());
     await settle();
   }
 
   it('is finished once the server has verified it', async () => {
-    await buy();
+    await completePurchase();
 
     expect(billing.finishPurchase).toHaveBeenCalledTimes(1);
   });
@@ -44,7 +44,7 @@ describe('a purchase', () => {
   it('stays unfinished when verification fails', async () => {
     verify.mockRejectedValue(NETWORK_FAILURE);
 
-    await buy();
+    await completePurchase();
 
     expect(billing.finishPurchase).not.toHaveBeenCalled();
   });

@@ -15,11 +15,15 @@ it('returns each Fahrenheit reading unchanged from Celsius storage', () => {
   const readings = Array.from({ length: 163 }, (_, index) =>
     (93.2 + index / 10).toFixed(1),
   );
-  const store = reading => convertUnit(Number(reading), '°F', '°C');
+  const toCelsius = reading => convertUnit(Number(reading), '°F', '°C');
 
   expect(
     readings
-      .map(store)
+      .map(toCelsius)
       .map(celsius => roundForUnit(convertUnit(celsius, '°C', '°F'), '°F')),
   ).toEqual(readings);
+});
+
+it('rounds a half up although its binary value is below it', () => {
+  expect(roundForUnit(72.35, 'kg')).toBe('72.4');
 });

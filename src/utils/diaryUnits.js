@@ -15,6 +15,8 @@ export const MINUTES_PER_HOUR = 60;
 
 // Enough for a Fahrenheit reading to survive being stored in Celsius.
 const CONVERSION_DECIMAL_COUNT = 3;
+const TYPED_DECIMAL_COUNT = 2;
+const ROUNDING_EPSILON = 1e-9;
 
 export function convertUnit(value, fromUnit, toUnit) {
   if (fromUnit === toUnit) {
@@ -27,5 +29,25 @@ export function convertUnit(value, fromUnit, toUnit) {
 }
 
 /** Returns a decimal string with the precision that home devices show for `unit`. */
-export const roundForUnit = (value, unit) =>
-  value.toFixed(UNITS[unit].decimalCount);
+export function roundForUnit(value, unit) {
+  const { decimalCount } = UNITS[unit];
+  // toFixed alone gives 72.3 for 72.35, whose binary value is slightly lower.
+  return (value + ROUNDING_EPSILON).toFixed(decimalCount);
+}
+
+/** Like `roundForUnit`, but keeps a second decimal, which thermometers and baby scales show. */
+export function roundTypedValue(value, unit) {
+  const rounded = roundForUnit(value, unit);
+  const precise = Number(value.toFixed(TYPED_DECIMAL_COUNT));
+  return Number(rounded) === precise ? rounded : String(precise);
+}
+
+/** A reading typed in °C is stored with at most two decimals; any other is shown with one. */
+export function roundTemperature(temperatureC, unit) {
+  const isTypedInUnit =
+    unit === CELSIUS &&
+    Number(temperatureC.toFixed(TYPED_DECIMAL_COUNT)) === temperatureC;
+  return isTypedInUnit
+    ? roundTypedValue(temperatureC, unit)
+    : roundForUnit(convertUnit(temperatureC, CELSIUS, unit), unit);
+}

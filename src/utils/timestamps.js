@@ -1,7 +1,7 @@
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
-// A diary timestamp is ISO 8601 with the UTC offset of the place where it was entered. Screens
+// A diary timestamp is ISO 8601 with the UTC offset of the time zone in which it was entered. Screens
 // show its own date and time, so that travel and daylight saving never move an entry.
 
 export const getCurrentTimestamp = () => formatISO(new Date());

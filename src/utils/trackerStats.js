@@ -14,8 +14,8 @@ export const TRACKER_SPANS = {
   year: { dayCount: 365, bucketDays: 7 },
 };
 
-const sum = numbers => numbers.reduce((total, number) => total + number, 0);
-const getMean = numbers => sum(numbers) / numbers.length;
+const getSum = numbers => numbers.reduce((total, number) => total + number, 0);
+const getMean = numbers => getSum(numbers) / numbers.length;
 
 /** Returns the dates of a span. Page 0 ends today, page 1 is the span before it. */
 export function getSpanRange(span, pageIndex, today) {
@@ -43,7 +43,7 @@ export function listReadings(entries, unit) {
   }
   return groupBy(readings, reading => reading.date).map(([, group]) => ({
     ...group[0],
-    values: combineValues(group, sum),
+    values: combineValues(group, getSum),
   }));
 }
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { selectHasModal } from '../../../src/store/device';
 import {
   buildIllnessEntry,
   confirmDeletion,
@@ -161,4 +162,37 @@ it('says that a report is dated inside an episode', async () => {
   });
 
   expect(screen.getByText('Taken during an illness: Cold')).toBeOnTheScreen();
+});
+
+it('keeps the temperature when only the note is edited', async () => {
+  const { user, entryHandlers } = await renderEpisode({
+    entries: [buildIllnessEntry({ temperatureC: 38.056 })],
+  });
+
+  await pressButton(user, /So-so/);
+  await user.type(screen.getByLabelText('Note'), 'After a bath');
+  await pressButton(user, 'Save');
+
+  expect(listBodies(entryHandlers.save)).toMatchObject([
+    { temperatureC: 38.056 },
+  ]);
+});
+
+it('lists a temperature with the two decimals that were typed', async () => {
+  await renderEpisode({
+    entries: [buildIllnessEntry({ temperatureC: 36.65 })],
+  });
+
+  expect(screen.getByRole('button', { name: /36.65/ })).toBeOnTheScreen();
+});
+
+it('counts the share sheet as a modal', async () => {
+  const { user, services, store } = await renderEpisode({
+    entries: [buildIllnessEntry()],
+  });
+  services.share.shareText.mockReturnValue(new Promise(() => {}));
+
+  await pressButton(user, 'Export as text');
+
+  expect(selectHasModal(store.getState())).toBe(true);
 });

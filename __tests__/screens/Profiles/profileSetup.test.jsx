@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { findBirthDateProblem } from '../../../src/screens/Profiles/profileRules';
+import { findBirthDateError } from '../../../src/screens/Profiles/profileRules';
 import {
   buildAccount,
   buildReport,
@@ -16,7 +16,7 @@ it.each([
 ])(
   'on 15 June 2026, the birth date %s has the problem %p',
   (birthDate, expected) => {
-    expect(findBirthDateProblem(birthDate, '2026-06-15')).toBe(expected);
+    expect(findBirthDateError(birthDate, '2026-06-15')).toBe(expected);
   },
 );
 

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { apiError } from '../../support/createTestServer';
 import {
   buildTrackerEntry,
@@ -11,7 +11,7 @@ import {
   setClockToToday,
 } from '../../support/diary';
 import { buildAccount } from '../../support/fixtures';
-import { renderApp } from '../../support/renderApp';
+import { renderApp, settleApp } from '../../support/renderApp';
 
 const DECEMBER_ENTRY = buildTrackerEntry({
   v1: 66.3,
@@ -140,4 +140,21 @@ it('names the diary of a rejected entry', async () => {
   await pressButton(user, 'See why');
 
   expect(screen.getByText(/^Tracker entry · /)).toBeOnTheScreen();
+});
+
+it('lists an entry with the two decimals that were typed', async () => {
+  await renderTracker({ entries: [buildTrackerEntry({ v1: 3.45 })] });
+
+  expect(getButton(/3.45 kg/)).toBeOnTheScreen();
+});
+
+it('saves one entry when Save is pressed twice before the next render', async () => {
+  const { user, save } = await renderTracker();
+  await enterWeight(user, '64');
+
+  fireEvent.press(getButton('Save'));
+  fireEvent.press(getButton('Save'));
+  await settleApp();
+
+  expect(save).toHaveBeenCalledTimes(1);
 });

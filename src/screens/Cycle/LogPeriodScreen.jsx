@@ -30,7 +30,7 @@ export default function LogPeriodScreen({ route }) {
     },
   });
 
-  const save = ({ startDate, dayCount }) => {
+  const saveValues = ({ startDate, dayCount }) => {
     const lastDate = shiftDate(startDate, parseDecimal(dayCount) - 1);
     dispatch(
       logPeriod({
@@ -41,7 +41,11 @@ export default function LogPeriodScreen({ route }) {
   };
 
   return (
-    <RecordFormScreen title={t('logPeriod.title')} form={form} onSave={save}>
+    <RecordFormScreen
+      title={t('logPeriod.title')}
+      form={form}
+      onSave={saveValues}
+    >
       <Text color="muted">
         {labDate
           ? t('logPeriod.beforeTest', { date: formatDate(labDate) })

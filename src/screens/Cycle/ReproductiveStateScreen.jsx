@@ -33,7 +33,7 @@ export default function ReproductiveStateScreen({ route }) {
     rules: { required: t('diary:choiceRequired') },
   });
 
-  const save = values => {
+  const saveValues = values => {
     dispatch(saveReproductiveState(values));
   };
 
@@ -41,7 +41,7 @@ export default function ReproductiveStateScreen({ route }) {
     <RecordFormScreen
       title={t('stateForm.section')}
       form={form}
-      onSave={save}
+      onSave={saveValues}
       onDelete={entry && (() => dispatch(deleteReproductiveState(entry)))}
       deleteTitle={t('diary:deleteEntry')}
     >

@@ -10,7 +10,7 @@ import { useTheme } from '../../context/ThemeContext';
 const { maxItems, items } = limits.IllnessEntryInput.symptoms;
 
 /**
- * Selects any number of `suggestions`, and takes the user's own text. `getLabel` words a value.
+ * Selects any number of `suggestions`, and takes the user's own text. `getLabel` formats a value.
  * Typed text is added as it is typed, so that saving or leaving the screen cannot lose it.
  */
 export default function LabelChips({

@@ -1,6 +1,6 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
@@ -26,6 +26,7 @@ export default function RecordFormScreen({
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control: form.control });
   const [exitAction, setExitAction] = useState(null);
+  const isSavedRef = useRef(false);
   // Null, 'asking' or 'confirmed'.
   const [deletion, setDeletion] = useState(null);
 
@@ -35,9 +36,13 @@ export default function RecordFormScreen({
     }
   }, [exitAction, navigation]);
 
-  const save = form.handleSubmit(values =>
-    setExitAction(onSave(values) ?? CommonActions.goBack()),
-  );
+  const submitForm = form.handleSubmit(values => {
+    // A second press can arrive before the render that disables the button.
+    if (!isSavedRef.current) {
+      isSavedRef.current = true;
+      setExitAction(onSave(values) ?? CommonActions.goBack());
+    }
+  });
 
   const deleteIfConfirmed = () => {
     if (deletion === 'confirmed') {
@@ -64,7 +69,7 @@ export default function RecordFormScreen({
         <Button
           label={t('save')}
           isDisabled={exitAction !== null}
-          onPress={save}
+          onPress={submitForm}
         />
       }
     >

@@ -1,6 +1,6 @@
 import { getToday } from '../../utils/dates';
 
-/** Words `{ startDate, endDate }`, whose null `endDate` is open. */
+/** Formats `{ startDate, endDate }`, whose null `endDate` is open. */
 export function formatDateRange({ startDate, endDate }, t, formatDate) {
   if (endDate === null) {
     return t('diary:since', { date: formatDate(startDate, 'short') });

@@ -25,7 +25,7 @@ export default function HabitFormScreen({ route }) {
   );
   const form = useForm({ defaultValues: { name: habit?.name ?? '' } });
 
-  const save = ({ name }) => {
+  const saveValues = ({ name }) => {
     dispatch(saveHabit({ ...habit, name: name.trim() }));
   };
 
@@ -33,7 +33,7 @@ export default function HabitFormScreen({ route }) {
     <RecordFormScreen
       title={t(habit ? 'habits.edit' : 'habits.add')}
       form={form}
-      onSave={save}
+      onSave={saveValues}
       onDelete={habit && (() => dispatch(deleteHabit(habit)))}
       deleteTitle={t('habits.deleteTitle')}
       deleteMessage={t('habits.deleteMessage')}

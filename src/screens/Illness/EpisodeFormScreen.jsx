@@ -42,7 +42,7 @@ export default function EpisodeFormScreen({ route }) {
     );
   };
 
-  const save = values => {
+  const saveValues = values => {
     const { id } = dispatch(
       saveEpisode({ ...values, title: values.title.trim() }),
     );
@@ -55,7 +55,7 @@ export default function EpisodeFormScreen({ route }) {
     <RecordFormScreen
       title={t(episode ? 'form.editTitle' : 'addEpisode')}
       form={form}
-      onSave={save}
+      onSave={saveValues}
       onDelete={episode && (() => dispatch(deleteEpisode(episode)))}
       deleteTitle={t('form.deleteTitle')}
       deleteMessage={t('form.deleteMessage')}

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import Button from '../../components/Button';
 import CardSectionList from '../../components/CardSectionList';
 import EmptyState from '../../components/EmptyState';
@@ -14,6 +14,7 @@ import { useToast } from '../../context/ToastContext';
 import { useFormat } from '../../hooks/useFormat';
 import { useGoBackWhenMissing } from '../../hooks/useGoBackWhenMissing';
 import { selectActiveProfile } from '../../store/account';
+import { presentSystemModal } from '../../store/device';
 import {
   selectEpisodeEntries,
   selectEpisodesById,
@@ -28,6 +29,7 @@ function EpisodeDetail({ episode }) {
   const { t } = useTranslation('illness');
   const format = { ...useFormat(), ...useIllnessFormat() };
   const navigation = useNavigation();
+  const dispatch = useDispatch();
   const { share } = useServices();
   const showToast = useToast();
   const profile = useSelector(selectActiveProfile);
@@ -38,10 +40,12 @@ function EpisodeDetail({ episode }) {
     data,
   }));
 
-  const exportText = () =>
-    share
-      .shareText(writeEpisodeText({ episode, entries, profile }, t, format))
-      .catch(() => showToast(t('trends:share.failed')));
+  const exportText = () => {
+    const text = writeEpisodeText({ episode, entries, profile }, t, format);
+    dispatch(presentSystemModal(() => share.shareText(text))).catch(() =>
+      showToast(t('trends:share.failed')),
+    );
+  };
 
   return (
     <Screen

@@ -104,16 +104,23 @@ export default function IllnessEntryScreen({ route }) {
   });
   const { control } = form;
 
-  const save = ({ date, time, temperature, ...fields }) => {
-    const degrees = parseDecimal(temperature);
+  const toStoredTemperature = text => {
+    // The field shows a rounded conversion, which must not replace the stored reading.
+    if (entry && text === form.formState.defaultValues.temperature) {
+      return entry.temperatureC;
+    }
+    const degrees = parseDecimal(text);
+    return degrees === null ? null : convertUnit(degrees, unit, CELSIUS);
+  };
+
+  const saveValues = ({ date, time, temperature, ...fields }) => {
     dispatch(
       saveIllnessEntry({
         ...entry,
         ...fields,
         episodeId,
         at: joinTimestamp({ date, time }, initialTimestamp),
-        temperatureC:
-          degrees === null ? null : convertUnit(degrees, unit, CELSIUS),
+        temperatureC: toStoredTemperature(temperature),
       }),
     );
   };
@@ -122,7 +129,7 @@ export default function IllnessEntryScreen({ route }) {
     <RecordFormScreen
       title={episode.title}
       form={form}
-      onSave={save}
+      onSave={saveValues}
       onDelete={entry && (() => dispatch(deleteIllnessEntry(entry)))}
       deleteTitle={t('diary:deleteEntry')}
     >

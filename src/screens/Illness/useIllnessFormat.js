@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useFormat } from '../../hooks/useFormat';
 import { selectUnit } from '../../store/diary/units';
-import { CELSIUS, convertUnit, roundForUnit } from '../../utils/diaryUnits';
+import { CELSIUS, convertUnit, roundTemperature } from '../../utils/diaryUnits';
 import { toWallClock } from '../../utils/timestamps';
 import { formatSymptom } from '../Diary/symptoms';
 import { getDayNumber } from './episodes';
@@ -17,7 +17,7 @@ export function useIllnessFormat() {
   return useMemo(() => {
     const toUserUnit = temperatureC => convertUnit(temperatureC, CELSIUS, unit);
     const formatDegrees = temperatureC =>
-      formatDecimal(roundForUnit(toUserUnit(temperatureC), unit));
+      formatDecimal(roundTemperature(temperatureC, unit));
 
     return {
       unit,

@@ -14,11 +14,15 @@ export default function PaywallSheet() {
   const { isPaywallOpen, paywallOpenCount, paywallReason } =
     useSelector(selectBilling);
   const isLifetime = useSelector(selectIsLifetime);
-  const close = () => dispatch(paywallClosed());
+  const closePaywall = () => dispatch(paywallClosed());
 
   // iOS drops a modal that opens while a picker is shown; with a new key the next request presents it again.
   return (
-    <Sheet key={paywallOpenCount} isVisible={isPaywallOpen} onClose={close}>
+    <Sheet
+      key={paywallOpenCount}
+      isVisible={isPaywallOpen}
+      onClose={closePaywall}
+    >
       {isLifetime ? (
         <EmptyState
           icon={CircleCheck}
@@ -30,7 +34,7 @@ export default function PaywallSheet() {
               : 'unlocked.message',
           )}
           actionLabel={t('common:done')}
-          onAction={close}
+          onAction={closePaywall}
         />
       ) : (
         <Offer />

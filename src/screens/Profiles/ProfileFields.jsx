@@ -5,7 +5,7 @@ import FormSegmentedField from '../../components/form/FormSegmentedField';
 import FormSelectField from '../../components/form/FormSelectField';
 import FormTextField from '../../components/form/FormTextField';
 import { LANGUAGE_OPTIONS } from '../../locales/languages';
-import { findBirthDateProblem } from './profileRules';
+import { findBirthDateError } from './profileRules';
 
 // Where the picker opens, so that most adults scroll only a little.
 const INITIAL_BIRTH_DATE = '1985-01-01';
@@ -15,8 +15,8 @@ export default function ProfileFields({ control }) {
   const { t } = useTranslation('profiles');
 
   const validateBirthDate = birthDate => {
-    const problemKey = findBirthDateProblem(birthDate);
-    return problemKey ? t(problemKey) : true;
+    const errorKey = findBirthDateError(birthDate);
+    return errorKey ? t(errorKey) : true;
   };
 
   return (

@@ -4,8 +4,8 @@ import { getToday } from '../../utils/dates';
 
 const MAX_AGE_YEARS = 120;
 
-/** Returns the translation key of the problem with `birthDate`, or null. */
-export function findBirthDateProblem(birthDate, today = getToday()) {
+/** Returns the translation key of the validation error of `birthDate`, or null. */
+export function findBirthDateError(birthDate, today = getToday()) {
   if (!birthDate) {
     return 'common:validation.dateRequired';
   }

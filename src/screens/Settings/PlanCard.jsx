@@ -25,7 +25,7 @@ export default function PlanCard() {
 
   const openPaywall = () => dispatch(paywallOpened('upgrade'));
   // The paywall shows the progress and the result.
-  const restore = () => {
+  const startRestore = () => {
     openPaywall();
     dispatch(restorePurchase());
   };
@@ -59,7 +59,7 @@ export default function PlanCard() {
         <Button
           variant="onGradientSecondary"
           label={t('restore')}
-          onPress={restore}
+          onPress={startRestore}
           style={tw`max-w-full`}
         />
       </View>

@@ -41,7 +41,7 @@ export default function TrackerEntryScreen({ route }) {
   // An entry is edited in its own unit, so that saving it again rounds nothing.
   const unit = entry?.unit ?? preferredUnit;
 
-  const save = values => {
+  const saveValues = values => {
     const at = joinTimestamp(values, initialTimestamp);
     dispatch(
       saveTrackerEntry({ ...entry, ...toEntryFields(kind, values), unit, at }),
@@ -52,7 +52,7 @@ export default function TrackerEntryScreen({ route }) {
     <RecordFormScreen
       title={t(`${kind}.title`)}
       form={form}
-      onSave={save}
+      onSave={saveValues}
       onDelete={entry && (() => dispatch(deleteTrackerEntry(entry)))}
       deleteTitle={t('diary:deleteEntry')}
     >

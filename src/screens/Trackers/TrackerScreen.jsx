@@ -20,7 +20,6 @@ import { getLocalDate, toWallClock } from '../../utils/timestamps';
 import {
   findSpan,
   getSpanRange,
-  toReading,
   TRACKER_SPANS,
 } from '../../utils/trackerStats';
 import TrackerChartCard from './TrackerChartCard';
@@ -31,7 +30,7 @@ function TrackerEntryRow({ entry }) {
   const { tw } = useTheme();
   const { t } = useTranslation('trackers');
   const { formatDate } = useFormat();
-  const { unit, formatValues } = useTrackerFormat(entry.kind);
+  const { unitLabel, formatEntryFigure } = useTrackerFormat(entry.kind);
   const navigation = useNavigation();
   const wallClock = toWallClock(entry.at);
   const details = [
@@ -42,7 +41,7 @@ function TrackerEntryRow({ entry }) {
 
   return (
     <ListRow
-      title={formatValues(toReading(entry, unit).values)}
+      title={`${formatEntryFigure(entry)} ${unitLabel}`}
       subtitle={details.filter(Boolean).join(' · ')}
       onPress={() =>
         navigation.navigate('TrackerEntry', {

@@ -17,7 +17,8 @@ const SPARKLINE_ENTRY_COUNT = 7;
 export default function TrackerTile({ kind }) {
   const { tw } = useTheme();
   const { t } = useTranslation('trackers');
-  const { unit, unitLabel, formatFigure } = useTrackerFormat(kind);
+  const { unit, unitLabel, formatFigure, formatEntryFigure } =
+    useTrackerFormat(kind);
   const navigation = useNavigation();
   const entries = useSelector(state => selectTrackerEntries(state, kind));
   const readings = listReadings(entries.slice(0, SPARKLINE_ENTRY_COUNT), unit);
@@ -49,7 +50,9 @@ export default function TrackerTile({ kind }) {
         </Text>
         {latestReading ? (
           <Text variant="heading" color="onGradient">
-            {formatFigure(latestReading.values)}
+            {kind === 'sleep'
+              ? formatFigure(latestReading.values)
+              : formatEntryFigure(entries[0])}
             <Text variant="caption" color="onGradient">{` ${unitLabel}`}</Text>
           </Text>
         ) : (
