@@ -6,6 +6,7 @@ from http import HTTPStatus
 from sqlalchemy.orm import Session
 
 from plainlab.analysis.review import UNSETTLED_DATE_REASONS
+from plainlab.assistant.visit.suggestions import remove_obsolete_questions
 from plainlab.enums import CyclePhase
 from plainlab.errors import ApiError, ApiErrorCode
 from plainlab.profiles.models import Profile
@@ -58,12 +59,14 @@ def move_report(session: Session, report: Report, target_profile: Profile) -> No
         raise DuplicateReportError(existing_report.id)
 
     mark_changed(session, report.get_sync_key())
-    report.profile = target_profile
-    regenerate_profile(session, source_profile)
+    with remove_obsolete_questions(session, source_profile):
+        report.profile = target_profile
+        regenerate_profile(session, source_profile)
     regenerate_profile(session, target_profile)
 
 
 def delete_report(session: Session, resources: Resources, report: Report) -> None:
     profile = report.profile
-    remove_report(session, resources, report)
-    regenerate_profile(session, profile)
+    with remove_obsolete_questions(session, profile):
+        remove_report(session, resources, report)
+        regenerate_profile(session, profile)

@@ -77,3 +77,23 @@ def test_longest_content_fits_two_pages(account):
 
 def test_another_user_s_pdf_is_not_found(account, other_account):
     assert account.get(f"/profiles/{other_account.profile_id}/visit/pdf?language=en").status_code == 404
+
+
+def test_deleting_a_report_removes_the_saved_questions_that_it_suggested(account):
+    report = add_results(account, "2026-06-09", build_ferritin("11"))
+    put_record(account, "visit", questions=[*get_summary(account)["doctorQuestions"], "May I run?"])
+
+    account.delete(f"/reports/{report['id']}").raise_for_status()
+
+    assert list_records(account, "visitPlans")[0]["questions"] == ["May I run?"]
+
+
+def test_deleting_a_report_keeps_the_saved_questions_of_another_report(account):
+    report = add_results(account, "2025-06-09", build_value("TSH", "2.1", "mIU/L", refLow="0.4", refHigh="4"))
+    add_results(account, "2026-06-09", build_ferritin("11"))
+    questions = get_summary(account)["doctorQuestions"]
+    put_record(account, "visit", questions=questions)
+
+    account.delete(f"/reports/{report['id']}").raise_for_status()
+
+    assert list_records(account, "visitPlans")[0]["questions"] == questions
