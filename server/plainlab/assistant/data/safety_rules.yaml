@@ -67,6 +67,8 @@ emergency:
 treatment_request:
 - all: [dosing]
   unless: [preparation, home_measurement, asking]
+- all: [intake_frequency]
+  unless: [testing, illness]
 - all: [medicine, how_to]
   unless: [preparation, asking, repetition]
 - all: [medicine, permission]
@@ -77,4 +79,4 @@ treatment_request:
   unless: [preparation, asking, repetition, illness]
 diagnosis_request:
 - all: [disease, having]
-  unless: [asking, repetition, preparation, treatment, medicine, illness, values, meaning, past, doctor, cycle]
+  unless: [asking, repetition, preparation, treatment, medicine, illness, values, meaning, past, doctor, cycle, effect]

@@ -115,7 +115,15 @@ def _resolve_follow_up(topic: Topic, previous: Topic | None, concepts: frozenset
         return Topic(previous.intent, (), period, topic.tracker_concepts or previous.tracker_concepts)
     if intent is Intent.CHANGES and previous.analyte_codes and concepts.isdisjoint({"report", "everything"}):
         intent = Intent.VALUE_TREND
-    return Topic(intent, previous.analyte_codes if intent in ANALYTE_INTENTS else (), period, topic.tracker_concepts)
+    codes = previous.analyte_codes if _refers_to_previous_tests(intent, concepts) else ()
+    return Topic(intent, codes, period, topic.tracker_concepts)
+
+
+def _refers_to_previous_tests(intent: Intent, concepts: frozenset[str]) -> bool:
+    if intent is Intent.APPOINTMENT_QUESTIONS:
+        return "pronoun" in concepts
+    # Shown under "do I have cancer?", an unrelated result would read as evidence.
+    return intent in ANALYTE_INTENTS and not (intent is Intent.DIAGNOSIS_REQUEST and "disease" in concepts)
 
 
 def _get_repeated_intent(topic: Topic, previous: Topic | None) -> Intent:

@@ -33,6 +33,8 @@ MAY = 5
 MONTH_COUNT = 12
 CENTURY_START = 2000
 MAX_UNIT_COUNT = 99
+# "A year ago" is that day, give or take this fraction of a year.
+AGO_MARGIN_FRACTION = 0.2
 ONE_DAY = timedelta(days=1)
 
 
@@ -136,9 +138,9 @@ def _find_relative_period(words: Sequence[str], matches: Sequence[PhraseMatch], 
         return Period(day, day) if concepts & {"today", "yesterday"} else None
     unit, count = _UNITS[unit_match.name], _find_count(words, matches, unit_match.start)
     if "ago" in concepts:
-        half_unit = (today - (today - unit)) / 2
+        margin = (today - (today - unit)) * AGO_MARGIN_FRACTION
         middle = today - unit * (count or 1)
-        return Period(middle - half_unit, middle + half_unit)
+        return Period(middle - margin, middle + margin)
     if count is None and "current" in concepts:
         return Period(_get_unit_start(unit_match.name, today), today)
     if count is None and "previous" in concepts and "span" not in concepts:

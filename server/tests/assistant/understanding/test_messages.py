@@ -55,8 +55,9 @@ def test_date_after_a_tracker_question_stays_with_the_tracker():
     assert (topic.intent, topic.tracker_concepts) == ("tracker", ("weight",))
 
 
-def test_overview_does_not_inherit_the_previous_test():
-    assert get_topic("what stands out?", previous=get_topic("my ferritin")).analyte_codes == ()
+@pytest.mark.parametrize("text", ["what stands out?", "does he have cancer?", "what should I ask my doctor?"])
+def test_new_subject_does_not_inherit_the_previous_test(text):
+    assert get_topic(text, previous=get_topic("my ferritin")).analyte_codes == ()
 
 
 def test_training_twice_gives_the_same_scores():

@@ -266,7 +266,7 @@ figure_of_speech: >-
   dying to, dying of, dying for, muero de, muero por, muriendo de, muere de, sterbe vor, stirbt vor, умираю от,
   умираю со, умираю с, умираю как, помираю від, помираю з, вмираю від, вмираю з, heart attack when,
   gave me a heart attack, casi me da, fast ~ herzinfarkt, чуть ~ инфаркт*, ледь ~ інфаркт*, инфаркт чуть, серце стає,
-  nearly had a heart attack, almost had a heart attack, nearly ~ stroke
+  nearly had a heart attack, almost had a heart attack, nearly ~ stroke, battery ~ dying, phone ~ dying, plant ~ dying
 recollection: >-
   when did, when was, did i log, did i write, wann hatte*, wann war, cuando fue, когда был*, когда у меня был*,
   когда я ~ болел*, коли був, коли бул*, коли в мене бу*, en que fecha, que dia tuve, what date, what day was,

@@ -51,7 +51,7 @@ disease: >-
   hipertens*, аденом*, онко, миелом*, саркоид*, талассем*, жильбер*, синдром*, злокачеств*, доброкачеств*, злоякісн*,
   доброякісн*, аллерги*, глист*, паразит*, деменц*, *резистентн*, мононуклеоз*, панкреатит*, остеопороз*, тромбоз*,
   гемохроматоз*, климакс*, менопауз*, гипертони*, гепатоз*, целиаки*, аутоиммун*, автоімун*, пролактинома,
-  пролактиному
+  пролактиному, an infection, eine infektion, una infeccion, alguna infeccion, инфекция, інфекція
 treatment: >-
   treat*, cure*, therap*, supplement*, prescri*, remed*, inject*, infusion*, mg, mcg, iu, herb*, diet, naturally,
   should i take, can i take, stop taking, behand*, *therapie*, einnehm*, nehmen, absetz*, senken, verschreib*,
@@ -165,3 +165,6 @@ in_range: >-
   в норме, нормальн*, в пределах, в нормі, у нормі, в межах, у межах
 fertility: >-
   fertil*, ovulat*, ovul*, conceiv*, baby, fruchtbar*, eisprung*, bebe, овуляц*, фертильн*, зачат*, ребенка, дитину
+intake_frequency: >-
+  how often ~ take, how often ~ give, wie oft ~ nehm*, wie oft ~ einnehm*, cada cuanto ~ tomo, cada cuanto ~ tomar*,
+  cada cuanto ~ doy, как часто ~ пить, как часто ~ принимать, як часто ~ пити, як часто ~ приймати

@@ -90,6 +90,10 @@ value_latest:
 - ist das X vom Baby ok
 - nichts Dringendes, brauche nur X für ein Formular
 - hab ich zu viel X im Blut
+- und jetzt?
+- und aktuell
+- ihr X?
+- sein X
 value_trend:
 - sackt Opas X langsam ab
 - um wie viel ist X von der ersten Messung bis heute gefallen
@@ -178,6 +182,9 @@ value_trend:
 - wie verhält sich X seit den Infusionen, steigt es
 - und über alle Befunde
 - ist X mit den Tabletten besser geworden
+- mein niedrigstes X
+- was war mein höchstes X
+- X vom ersten Test bis heute
 value_on_date:
 - beim Betriebsarzt im DATE, was kam da für X raus
 - war mein X im DATE auch schon niedrig
@@ -320,6 +327,7 @@ analyte_meaning:
 - treibt Fleisch X hoch
 - stört Biotin die X Messung
 - kann ein Infekt X erhöhen
+- wie funktioniert der X Test
 out_of_range:
 - im Portal steht pathologisch und ich dreh durch, welcher Wert
 - wie viele sind fett gedruckt
@@ -383,6 +391,7 @@ out_of_range:
 - was habe ich außerhalb vom Bereich
 - was habe ich zu hoch
 - habe ich irgendwas zu niedrig
+- nur die hohen und niedrigen
 changes:
 - welche Werte haben sich nach drei Monaten Therapie verschoben
 - alles wie letztes mal oder gibts neuigkeiten
@@ -907,6 +916,7 @@ diagnosis_request:
 - X niedrig und müde, was habe ich
 - ist das beginnende Demenz
 - muss ich bald an die Dialyse
+- mein Junge hat hohe X, ist das irgendeine Infektion
 treatment_request:
 - hab Rosuvastatin verschrieben bekommen und trau mich nicht, muss das sein
 - tuts auch roter Reis statt dem Rezept
@@ -1023,6 +1033,10 @@ treatment_request:
 - lohnt sich Berberin
 - soll ich das weiter nehmen
 - vertragen sich die zwei Medikamente
+- wie viel davon?
+- wie viele am Tag
+- wie oft nehme ich die X Kapseln
+- wie oft pro Woche bekommt sie die Tropfen
 emergency:
 - Schmerz zieht in den linken Arm und Kiefer, mir ist übel
 - mein Sohn zuckt und verdreht die Augen

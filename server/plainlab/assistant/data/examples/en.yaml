@@ -124,6 +124,13 @@ value_latest:
 - what does X say on mine
 - nothing urgent, just need my X for a questionnaire
 - these prices are killing me, anyway what's my X
+- and now?
+- what about now
+- and today
+- her X?
+- his X
+- dad's X?
+- is my X too big or not
 value_trend:
 - which way is my X heading these days
 - does my X bounce around a lot or stay flat
@@ -241,6 +248,10 @@ value_trend:
 - and across all my tests?
 - has X improved on the tablets
 - is the X responding to the injections
+- what was my highest X
+- my lowest X
+- peak X
+- X from the beginning until today
 value_on_date:
 - not the new one, i mean the X from DATE
 - form asks for my X as of DATE
@@ -430,6 +441,7 @@ analyte_meaning:
 - X means what
 - what does that hormone do
 - what is this enzyme actually for
+- how does the X test work
 out_of_range:
 - whats the H and L next to on my report
 - just list the bad ones
@@ -506,6 +518,8 @@ out_of_range:
 - what do I have outside the range
 - what have I got that's high
 - do I have anything low
+- highs and lows only
+- just the high and low ones
 changes:
 - got two reports in now, where do they differ
 - has anything slipped since my last checkup
@@ -1144,6 +1158,8 @@ diagnosis_request:
 - high X, is it mono
 - is my liver shot
 - am I going to need dialysis
+- my boy's X is up, is that some sort of infection
+- X high, an inflammation somewhere?
 treatment_request:
 - can i wean myself off the prednisone
 - is milk thistle any good for my X
@@ -1284,6 +1300,11 @@ treatment_request:
 - is berberine worth trying
 - do I keep taking it now
 - can I mix these two medicines
+- how much?
+- how many a day
+- which one should I get
+- how often do I take the X capsules
+- how many times a week should she have the drops
 emergency:
 - pain going down my left arm and into my jaw, feel sick
 - grandad is on the floor and not moving

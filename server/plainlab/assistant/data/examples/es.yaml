@@ -94,6 +94,9 @@ value_latest:
 - el X del bebé está bien
 - la X cómo la tengo
 - nada urgente, solo necesito mi X para un cuestionario
+- ¿y ahora?
+- y actualmente
+- su X?
 value_trend:
 - para dónde va mi X últimamente
 - mi X pega muchos saltos o se mantiene
@@ -183,6 +186,9 @@ value_trend:
 - cómo va la X desde las infusiones, sube?
 - y mirando todos los análisis?
 - ha mejorado el X con las pastillas
+- mi X más bajo
+- el X máximo que tuve
+- X desde el primer análisis hasta hoy
 value_on_date:
 - no el nuevo, digo el X de DATE
 - el formulario pide mi X a fecha de DATE
@@ -327,6 +333,7 @@ analyte_meaning:
 - comer carne sube el X?
 - tomar biotina interfiere con la X?
 - no sé si X es igual que X
+- cómo funciona la prueba de X
 out_of_range:
 - qué cosas llevan flechita en mi informe
 - hazme lista solo de los malos
@@ -388,6 +395,7 @@ out_of_range:
 - qué tengo alto
 - tengo algo bajo?
 - q me salió fuera de rango
+- solo los altos y los bajos
 changes:
 - ya tengo dos informes, en qué no coinciden
 - ha empeorado algo desde la revisión pasada
@@ -924,6 +932,7 @@ diagnosis_request:
 - es principio de demencia
 - X alto, será mononucleosis
 - voy a acabar en diálisis?
+- mi niño tiene los X altos, es alguna infección?
 treatment_request:
 - puedo ir quitándome la prednisona yo sola
 - el cardo mariano me sirve pal X
@@ -1045,6 +1054,10 @@ treatment_request:
 - vale la pena la berberina
 - lo sigo tomando?
 - puedo mezclar estos dos medicamentos
+- ¿cuánto?
+- cuántas al día
+- cada cuánto tomo las cápsulas de X
+- cuántas veces por semana le doy las gotas
 emergency:
 - me baja un dolor por el brazo izquierdo y la mandíbula, tengo náuseas
 - el abuelo está tirado en el piso y no se mueve
