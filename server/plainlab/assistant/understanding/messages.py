@@ -120,10 +120,10 @@ def _resolve_follow_up(topic: Topic, previous: Topic | None, concepts: frozenset
 
 
 def _refers_to_previous_tests(intent: Intent, concepts: frozenset[str]) -> bool:
-    if intent is Intent.APPOINTMENT_QUESTIONS:
+    # "Could that be gout?" refers back. Under "do I have cancer?", the previous result would read as evidence.
+    if intent is Intent.APPOINTMENT_QUESTIONS or (intent is Intent.DIAGNOSIS_REQUEST and "disease" in concepts):
         return "pronoun" in concepts
-    # Shown under "do I have cancer?", an unrelated result would read as evidence.
-    return intent in ANALYTE_INTENTS and not (intent is Intent.DIAGNOSIS_REQUEST and "disease" in concepts)
+    return intent in ANALYTE_INTENTS
 
 
 def _get_repeated_intent(topic: Topic, previous: Topic | None) -> Intent:
