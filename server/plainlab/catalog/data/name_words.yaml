@@ -108,7 +108,7 @@ ignored:
    direct ISE, CLIA, ECLIA, CMIA, ELISA, EIA, ИФА, ІФА, ИХЛА, LC-MS, NaF, EDTA, fluoride, фторид, Friedewald, Фридвальду, Westergren,
    Вестергрену, Панченкову, Clauss, Клауссу, c. subst, c. masa, c. massa, c. cat, c. nom, c. arb, c. sust, fr. vol, fr. nom, fr. subst,
    modified, qual, IA, MS, IFA, ion, estimación, Formel, formula, формула, формуле, формулою, enzymatisch, nü, nach Westergren,
-   observation, Rto, Semi-Qn, semiquantitative, n. CKD-EPI, i. Serum, i. Plasma, 3rd generation, 4th generation]
+   Lvl, observation, Rto, Semi-Qn, semiquantitative, n. CKD-EPI, i. Serum, i. Plasma, 3rd generation, 4th generation]
 
 # Words of tests outside the catalog that are spelled almost like a word inside it. They are never corrected.
 other_tests:

@@ -11,12 +11,14 @@ from plainlab.analysis.extraction.parsing.syntax.tokens import Kind, scan_text
 from plainlab.analysis.printed import LabFlag, PrintedRange, PrintedRow
 from plainlab.catalog.analytes import get_analyte
 from plainlab.catalog.conversion import is_plausible
+from plainlab.catalog.units import parse_unit
 from plainlab.enums import Specimen
 
 # A value this many times beyond a two-sided range is probably in another unit than the range.
 MIN_SCALE_ERROR_FACTOR = 200
 MAX_RANGE_WORD_COUNT = 10
 MAX_PERCENTAGE = 200
+_MALFORMED_UNIT = re.compile(r".*/|[^/%]*\d[^/%]*")
 _SHORT_NUMERIC_TEXT = re.compile(r"(?:.*: )?(?:\S )?[^\s:]*\d[^\s:]*(?: [^\s:]+){0,2}")
 
 
@@ -69,6 +71,12 @@ def is_range_overlooked(parsed: ParsedRow) -> bool:
         return False
     short_cells = (cell for cell in parsed.nearby_cells if len(cell.words) <= MAX_RANGE_WORD_COUNT)
     return any(split_ranges(cell.text) for cell in short_cells if not parsed.result.columns.is_previous(cell.box))
+
+
+def is_unit_malformed(parsed: ParsedRow) -> bool:
+    """A text such as "Class 2" or "mmol/" is another column's cell or a part of a unit."""
+    unit = parsed.row.unit
+    return parsed.row.value is not None and _MALFORMED_UNIT.fullmatch(unit) is not None and parse_unit(unit) is None
 
 
 def lacks_expected_unit(parsed: ParsedRow) -> bool:

@@ -21,6 +21,7 @@ _CONTENT_CHECKS: tuple[Check, ...] = (
     (content_checks.is_value_ambiguous, RowReviewReason.UNCERTAIN_VALUE),
     (content_checks.is_unsupported, RowReviewReason.UNCERTAIN_NAME),
     (content_checks.is_count_or_percentage, RowReviewReason.UNCERTAIN_UNIT),
+    (content_checks.is_unit_malformed, RowReviewReason.UNCERTAIN_UNIT),
     (content_checks.is_value_implausible, RowReviewReason.IMPLAUSIBLE_VALUE),
     (content_checks.is_range_malformed, RowReviewReason.UNCERTAIN_RANGE),
     (content_checks.is_range_overlooked, RowReviewReason.UNCERTAIN_RANGE),

@@ -4,7 +4,7 @@ import re
 from dataclasses import replace
 
 from plainlab.analysis.extraction.parsing.assembly.references import Reference
-from plainlab.analysis.extraction.parsing.syntax.names import clean_name
+from plainlab.analysis.extraction.parsing.syntax.names import clean_name, is_known_name
 from plainlab.analysis.extraction.parsing.syntax.numbers import parse_number
 from plainlab.analysis.printed import PrintedRow
 from plainlab.catalog.conversion import is_plausible
@@ -16,7 +16,7 @@ _BLOOD_ONLY_PANELS = ("blood_count", "coagulation", "lipids", "thyroid")
 _UNIT_SUFFIX = re.compile(r"(?P<name>.+?)\s*(?:,\s*(?P<listed>[^,]+)|[(\[](?P<bracketed>[^()\[\]]+)[)\]])")
 
 
-def separate_unit(name: str, unit: str) -> tuple[str, str]:
+def separate_unit(name: str, unit: str, is_ocr: bool) -> tuple[str, str]:
     """Return the clean name and unit. A row without a unit takes it from a name such as "Glucose (mg/dL)"."""
     name, unit = clean_name(name), _strip_brackets(unit)
     match = _UNIT_SUFFIX.fullmatch(name)
@@ -25,7 +25,8 @@ def separate_unit(name: str, unit: str) -> tuple[str, str]:
     text = match["listed"] or match["bracketed"]
     parsed = parse_unit(text)
     is_unit = parsed is not None and parsed.dimension != DIMENSIONLESS and (re.search(r"[/%]", text) or text.islower())
-    return (match["name"], text) if is_unit else (name, "")
+    is_misread_unit = is_ocr and name.endswith("]") and " " not in text and not is_known_name(text)
+    return (match["name"], text) if is_unit or is_misread_unit else (name, "")
 
 
 def identify_test(name: str, unit: str, specimen: Specimen | None, is_worded: bool, is_ocr: bool) -> PrintedRow:

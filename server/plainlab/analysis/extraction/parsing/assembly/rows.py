@@ -98,7 +98,7 @@ def _build_row(
     is_ocr = result.line.page.is_ocr
     text_value = read_text_value(result, reference)
     unit_text = result.unit.text if result.unit else next((r.unit for r in reference.ranges if r.unit), "")
-    name, unit_text = separate_unit(join_name(name_parts), unit_text)
+    name, unit_text = separate_unit(join_name(name_parts), unit_text, is_ocr)
     unit = UnitGuess(unit_text, is_certain=True)
     if is_ocr:
         name = restore_abbreviations(name)

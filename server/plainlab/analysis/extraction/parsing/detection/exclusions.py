@@ -20,6 +20,7 @@ MAX_TRAILING_WORD_COUNT = 2
 MAX_VALUE_CELL_WORD_COUNT = 6
 MAX_REFERENCE_WORD_COUNT = 5
 MIN_OCR_NAME_LENGTH = 4
+MIN_WRAPPED_NAME_LENGTH = 12
 _IDENTIFIER = re.compile(r"\d{8,}|0\d{3,}")
 
 
@@ -54,7 +55,8 @@ def is_ocr_noise(result: Result) -> bool:
     name = result.name.text
     is_legible = result.has_known_name and (len(name) >= MIN_OCR_NAME_LENGTH or name.isupper()) and not name.islower()
     has_legible_value = result.kind is not Kind.FLAG and not any(word.is_disputed for word in result.value.words)
-    has_unit = result.unit is not None and "/" in result.unit.text and result.has_known_unit
+    is_long_name = len(name) >= MIN_WRAPPED_NAME_LENGTH and result.is_detached
+    has_unit = result.unit is not None and ("/" in result.unit.text or is_long_name) and result.has_known_unit
     return not (has_unit or (is_legible and (has_legible_value or result.unit is not None)))
 
 

@@ -140,12 +140,15 @@ def _read_result(line: Line, columns: Columns, name: Cell | None, index: int, to
 
 def _is_rival(token: Token, value: Token, columns: Columns) -> bool:
     """Tell whether `token` is a bare number that the header, if any, does not tell apart from `value`."""
-    if token.kind is not Kind.NUMBER or token.text != token.cell.text:
+    if token.kind is not Kind.NUMBER or token.cell is value.cell:
+        return False
+    if any(span.kind not in (Kind.NUMBER, Kind.FLAG) for span in scan_text(token.cell.text)):
         return False
     header = Columns(columns.printed)
     if header.get_role(value.box) is Role.RESULT:
         return header.get_role(token.box) is Role.RESULT
-    return columns.get_role(token.box) is None
+    # Beside earlier results, a value that is not right under its heading may be one of them.
+    return columns.get_role(token.box) in ((None, Role.OTHER) if header.has_role(Role.PREVIOUS) else (None,))
 
 
 def _is_earlier_result(token: Token, value: Token, columns: Columns) -> bool:

@@ -9,7 +9,7 @@ from itertools import pairwise
 from plainlab.analysis.extraction.page import Box
 from plainlab.analysis.extraction.parsing.layout.cells import Cell, measure_overlap, measure_pitch
 from plainlab.analysis.extraction.parsing.layout.columns import Column, Columns, Role
-from plainlab.analysis.extraction.parsing.layout.lines import Line
+from plainlab.analysis.extraction.parsing.layout.lines import Line, Token
 from plainlab.analysis.extraction.parsing.syntax.conditions import parse_condition
 from plainlab.analysis.extraction.parsing.syntax.dates import find_dates
 from plainlab.analysis.extraction.parsing.syntax.names import is_condition
@@ -55,7 +55,9 @@ def read_header(lines: Sequence[Line], index: int, is_day_first: bool) -> Column
     # One cell such as "Test results" is a title.
     is_title = heading_cell_count == 1 and len(categories) < MIN_RUN_IN_HEADING_COUNT
     is_mostly_headings = MAX_CELLS_PER_HEADING * heading_cell_count >= len(line.cells) and not is_title
-    if len(categories & _MAIN_CATEGORIES) >= 2 and is_mostly_headings:
+    # A sub-table may name its first columns freely, but its header still ends the columns above it.
+    is_sub_header = "range" in categories and heading_cell_count >= 2 and len(line.cells) > heading_cell_count
+    if (len(categories & _MAIN_CATEGORIES) >= 2 or (is_sub_header and not has_digit(line.text))) and is_mostly_headings:
         for neighbour in lines[max(0, index - 1) : index + 2]:
             if neighbour is not line and is_header_wrap(neighbour, line):
                 headings = _merge_wrapped(headings, neighbour)
@@ -108,10 +110,15 @@ def _names_sex(text: str) -> bool:
 def _find_dated_headings(line: Line, is_day_first: bool) -> list[Heading]:
     """A date after a label such as "Reported:" is a form field."""
     return [
-        Heading("date", token.box, find_dates(token.text)[0].resolve(is_day_first))
+        Heading("date", _get_date_extent(token), find_dates(token.text)[0].resolve(is_day_first))
         for token in line.tokens
         if token.kind is Kind.DATE and find_dates(token.text) and ":" not in token.cell.text[: token.start]
     ]
+
+
+def _get_date_extent(token: Token) -> Box:
+    """Values align with the whole of "Collected 03/09/2025", unless the cell holds several dates."""
+    return token.cell.box if len(find_dates(token.cell.text)) == 1 else token.box
 
 
 def _has_results(line: Line) -> bool:
@@ -170,7 +177,8 @@ def _assign_roles(headings: list[Heading], dated_headings: list[Heading]) -> Col
     if is_cumulative or (dated_headings and not categories & {"result", *_SPLIT_RESULT_CATEGORIES}):
         newest = max(dated_headings, key=lambda heading: (heading.printed_date, heading.box.left))
         columns = [Column(Role.RESULT if h is newest else Role.PREVIOUS, h.box) for h in dated_headings]
-        columns += [Column(_get_role(h.category, True), h.box, h.label) for h in headings if h.category != "result"]
+        others = [h for h in headings if h.category != "result" and not _labels_date(h, dated_headings)]
+        columns += [Column(_get_role(heading.category, True), heading.box, heading.label) for heading in others]
         return Columns(tuple(columns), result_date=newest.printed_date)
     has_result = "result" in categories or not categories & {"normal", "abnormal"}
     columns = [
@@ -179,6 +187,10 @@ def _assign_roles(headings: list[Heading], dated_headings: list[Heading]) -> Col
     ]
     free_dates = [d for d in dated_headings if all(measure_overlap(d.box, h.box) < -d.box.height for h in headings)]
     return Columns((*columns, *(Column(Role.PREVIOUS, heading.box) for heading in free_dates)))
+
+
+def _labels_date(heading: Heading, dated_headings: list[Heading]) -> bool:
+    return heading.category == "other" and any(measure_overlap(heading.box, dated.box) > 0 for dated in dated_headings)
 
 
 def _get_role(category: str, has_result: bool) -> Role:

@@ -22,6 +22,7 @@ _FOOTNOTE_LABEL = re.compile(r"\d\)(?=[^\W\d]|$)")
 _DIGIT_LOOKALIKES = str.maketrans("OoОоlIЗзбS:;", "0000113365.,")
 _MISREAD_NUMBER = re.compile(r"(?=.*\d)[<>]?[\dOoОоlIЗзбS]+[.,][\dOoОоlIЗзбS]*[\dOoОо]|\d[\dOoОо]+|(?!1:)\d+[:;]\d")
 _JOINED_CONNECTOR = re.compile(r"([\d.,]*\d|l)a(\d[\d.,]*)")
+_JOINED_LABEL = re.compile(r"(?<=\d)(?=[^\W\d]:\d)")
 _UNIT_LIKE = re.compile(r"(?:[xX]?10\D|[^\W\d])\S*/\S+")
 _MISREAD_SIGN = re.compile(r"«[\d.,]*")
 _SPECK = re.compile(
@@ -54,6 +55,7 @@ def _repair_word(word: Word) -> Word:
     text = word.text if word.text.startswith(("10", "x10")) else _SPECK.sub(" ", word.text).strip()
     if _MISREAD_SIGN.fullmatch(text):
         return replace(word, text=text.replace("«", "<"), is_disputed=True)
+    text = _JOINED_LABEL.sub(" ", text)
     if match := _JOINED_CONNECTOR.fullmatch(text):
         return replace(word, text=f"{match[1].translate(_DIGIT_LOOKALIKES)} a {match[2]}")
     if _UNIT_LIKE.fullmatch(text) and parse_unit(text) is None:

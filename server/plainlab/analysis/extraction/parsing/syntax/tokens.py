@@ -52,7 +52,7 @@ _TIME = re.compile(
 _FLAG = re.compile(r"\[\s?[*!]+\s?\]|\(\s?[-+*!]+\s?\)|[*!↑↓▲▼⬆⬇△▽⇧⇩]+|(?:\++|-{1,3}|#|[<>]{1,2})(?!\s?[\w.=]|\()|\++")
 _JOINED_FLAG = re.compile(r"[HLН](?=[<>]?\d)")
 _PUNCTUATION = re.compile(r"[()\[\]{};:,=]")
-_WORD = re.compile(r"[^\s:;(\[<>≤≥]*[^\s;(\[<>≤≥]?|.")
+_WORD = re.compile(r"(?:/\(|[^\s:;(\[<>≤≥])*[^\s;(\[<>≤≥]?|.")
 _WORD_BOUNDARY = re.compile(r"(?<=\S)(?=[\s<>≤≥;]|,\s|[*↑↓▲▼]+(?:\s|$)|$)")
 # "L/L" and "H2" are no flags, nor is the blood group in "A positive".
 _WORD_CONTINUATION = re.compile(r"\d|[-/]\w|(?<=\b[AА])\s?[(+]?[^\W\d]")

@@ -2,7 +2,7 @@
 columns:
   name: [untersuchung*, analyse, analysen, analyt, bezeichnung, laborwert*, messgrösse, messgröße, bestimmung, verfahren,
     testname, testbezeichnung, anforderung]
-  result: [ergebnis*, resultat*, messwert*, wert, werte, befund, ihr wert, aktuell*, istwert, neuester, relativ, absolut]
+  result: [ergebnis*, resultat*, messwert*, wert, werte, befund, ihr wert, aktuell*, istwert, neuester, relativ, absolut, konzentration]
   unit: [einheit*, einh, dimension, dim, masseinheit, maßeinheit]
   range: [referenz*, normbereich*, normwert*, normalwert*, normalbereich*, richtwert*, richtgrenze*, sollwert*, bereich,
     ref wert*, grenzwert*]

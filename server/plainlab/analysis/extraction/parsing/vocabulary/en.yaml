@@ -3,7 +3,7 @@ columns:
   name: [test, tests, test name, test description, test parameter, investigation*, analyte*, parameter*, observation,
     component*, examination, description, assay, name, item, biomarker*, marker, procedure, particulars, determination]
   result: [result, results, value, values, observed value*, observed, your value, your result*, current result and flag,
-    current, test result*, test value, patient value*, patient result*, finding*, measured value, latest, reading, relative, absolute, percent, percentage]
+    current, test result*, test value, patient value*, patient result*, finding*, measured value, latest, reading, relative, absolute, percent, percentage, concentration]
   unit: [unit, units, uom, unit of measure*, units of measure*, si units]
   range: [reference, ref, range, ranges, interval*, reference value*, ref value*, normal value*, normal range*,
     normal limit*, biological, bio, standard range, expected, expected value*, expected result*, limits, norm,

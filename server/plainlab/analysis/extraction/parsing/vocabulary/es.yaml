@@ -2,7 +2,7 @@
 columns:
   name: [prueba*, examen*, analisis, determinacion*, parametro*, estudio*, analito*, magnitud*, descripcion, prova,
     proves, prestacion*, nombre, componente, practica, ensayo, determinacio]
-  result: [resultado*, resultat*, valor, valor hallado, valor obtenido, valor observado, valores hallados, actual, relativo*, absoluto*, porcentaje, valor relativo, valor absoluto, valores relativos, valores absolutos]
+  result: [resultado*, resultat*, valor, valor hallado, valor obtenido, valor observado, valores hallados, actual, relativo*, absoluto*, porcentaje, valor relativo, valor absoluto, valores relativos, valores absolutos, concentracion]
   unit: [unidad*, unitat*, unid, uds, ud, u m, u medida, medida]
   range: [referencia*, valor de referencia, valor referencia*, valor ref, valor de ref, valor normal, valores, valors,
     val de referencia, rango*, intervalo*, limites, normalidad, v r, v n, vr]

@@ -220,3 +220,26 @@ def test_axis_beside_a_row_gives_no_second_result():
 def test_name_with_the_word_of_a_tier_is_a_row():
     report = parse_text("Sodium         140    mmol/L    135-145\nHigh zorvane   1.1    mmol/L")
     assert describe_rows(report) == [SODIUM, "High zorvane | 1.1 | mmol/L |"]
+
+
+def test_values_align_with_the_label_before_a_column_date():
+    report = parse_text("""
+        Test       Collected Date 2025-03-09     Collected Date 2025-03-01     Units     Range
+        Sodium     140                           131                           mmol/L    135-145
+        Potassium  5.9 H                                                       mmol/L    3.5-5.1
+    """)
+    assert describe_rows(report) == [SODIUM, "Potassium | 5.9 | mmol/L | 3.5..5.1"]
+
+
+def test_header_of_a_sub_table_ends_the_columns_above_it():
+    report = parse_text("""
+        Test            Units          Result     Range
+        Sodium          mmol/L         140        135-145
+        Specific IgE    Level          Reference  Comment
+        Birch           0.52 kU/L      < 0.35     Class 1
+    """)
+    assert describe_rows(report) == [SODIUM, "Birch | 0.52 | kU/L | ..0.35"]
+
+
+def test_unit_with_brackets_stays_whole():
+    assert parse_text("АлАТ    1,24    0,1-0,68 ммоль/(год·л)").rows[0].unit == "ммоль/(год·л)"
