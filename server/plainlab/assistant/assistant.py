@@ -68,5 +68,6 @@ class LocalAssistant:
             conversation.ask_for_clarification(writer, question)
         else:
             ANSWER_FUNCTIONS[question.topic.intent](writer, question)
+            conversation.add_source_notes(writer, question)
         is_aside = question.topic.intent in (Intent.SMALL_TALK, Intent.OUT_OF_SCOPE)
         return Reply(writer.build_answer(), previous if is_aside else question.topic)

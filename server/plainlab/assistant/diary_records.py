@@ -44,17 +44,27 @@ class ReadingSeries:
     def compute_average(self) -> tuple[float, ...]:
         return tuple(map(mean, zip(*(reading.numbers for reading in self.readings), strict=True)))
 
-    def find_extremes(self) -> tuple[tuple[float, ...], tuple[float, ...]]:
-        numbers = [reading.numbers for reading in self.readings]
-        return min(numbers), max(numbers)
-
     def format_numbers(self, numbers: Sequence[float], language: Language) -> str:
         if self.unit == SLEEP_UNIT:
             hours, minutes = divmod(round(numbers[0]), MINUTES_PER_HOUR)
             return render_text("tracker.duration", language, hours=hours, minutes=minutes)
+        return self._join_with_unit([self._format_number(number, language) for number in numbers], language)
+
+    def format_span(self, language: Language) -> str:
+        """Return the minimum and maximum. Systolic and diastolic pressure each have their own."""
+        columns = zip(*(reading.numbers for reading in self.readings), strict=True)
+        extremes = [sorted({min(column), max(column)}) for column in columns]
+        if self.unit == SLEEP_UNIT:
+            return " – ".join(self.format_numbers([minutes], language) for minutes in extremes[0])
+        spans = ["–".join(self._format_number(number, language) for number in numbers) for numbers in extremes]
+        return self._join_with_unit(spans, language)
+
+    def _format_number(self, number: float, language: Language) -> str:
         decimal_count = 0 if self.unit in WHOLE_NUMBER_UNITS else 1
-        text = "/".join(format_number(Decimal(f"{number:.{decimal_count}f}"), language) for number in numbers)
-        return f"{text} {render_text(f'tracker.unit.{self.unit}', language)}"
+        return format_number(Decimal(f"{number:.{decimal_count}f}"), language)
+
+    def _join_with_unit(self, texts: Sequence[str], language: Language) -> str:
+        return f"{'/'.join(texts)} {render_text(f'tracker.unit.{self.unit}', language)}"
 
 
 def load_series(records: ProfileRecords, kind: TrackerKind, period: Period) -> ReadingSeries | None:

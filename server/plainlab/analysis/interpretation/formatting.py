@@ -18,7 +18,7 @@ PAIR_LENGTH = 2
 _FIRST_WORD = re.compile(r"[^\W\d_]{3,}")
 _PROPER_NOUNS = {"Epstein", "Lyme", "Mentzer"}
 _COMMA_OUTSIDE_PARENTHESES = re.compile(r", (?![^(]*\))")
-_DOUBLE_FULL_STOP = re.compile(r"(?<=[рг])\.\.")
+_DOUBLE_FULL_STOP = re.compile(r"(?<=\w)\.\.(?!\.)")
 
 
 def format_number(value: Decimal, language: Language) -> str:
@@ -99,7 +99,7 @@ def lower_name(name: str, language: Language) -> str:
 
 
 def join_sentences(sentences: Iterable[str | None]) -> str:
-    # Ukrainian and Russian dates end in an abbreviation's full stop, which also ends the sentence.
+    # Some dates and units end in an abbreviation's full stop, which also ends the sentence.
     return _DOUBLE_FULL_STOP.sub(".", " ".join(filter(None, sentences)))
 
 

@@ -1,5 +1,6 @@
 """Answers that point to a doctor: safety replies, questions for a visit, retesting and preparation."""
 
+from collections.abc import Sequence
 from dataclasses import replace
 from functools import cache
 
@@ -8,7 +9,7 @@ from sqlalchemy import select
 from plainlab.analysis.interpretation.formatting import format_date
 from plainlab.analysis.interpretation.questions import write_questions
 from plainlab.assistant.answers.answer import Card, CardKind, Caution
-from plainlab.assistant.answers.subjects import MAX_SUBJECT_COUNT, list_names, load_analyte_hints, load_subjects
+from plainlab.assistant.answers.subjects import MAX_SUBJECT_COUNT, load_analyte_hints, load_subjects, render_with_names
 from plainlab.assistant.answers.values import MAX_EXPLAINED_COUNT, list_results
 from plainlab.assistant.answers.writer import AnswerWriter
 from plainlab.assistant.intents import Intent
@@ -62,6 +63,7 @@ def answer_appointment_questions(writer: AnswerWriter, question: Question) -> No
     if values:
         lines = [f"• {text}" for text in write_questions(values, writer.language)]
         writer.add_list(writer.render("appointment.intro"), lines)
+        writer.add_paragraph(*_list_notices(writer, histories))
         writer.add_paragraph(writer.render("appointment.closing"))
         writer.add_sources(result for history in histories for result in history[-2:])
     else:
@@ -72,6 +74,7 @@ def answer_appointment_questions(writer: AnswerWriter, question: Question) -> No
 def answer_retest(writer: AnswerWriter, question: Question) -> None:
     histories = load_subjects(writer, question, max_length=1)
     writer.add_paragraph(writer.render("retest.general"), *(_describe_last_test(writer, h) for h in histories))
+    writer.add_paragraph(*_list_notices(writer, histories))
     codes = {history[-1].row.analyte_code for history in histories} | set(question.topic.analyte_codes)
     reminders = writer.records.session.scalars(
         select(Reminder).where(Reminder.profile_id == writer.records.profile.id).order_by(Reminder.due_date)
@@ -91,14 +94,18 @@ def answer_retest(writer: AnswerWriter, question: Question) -> None:
 
 def answer_test_preparation(writer: AnswerWriter, question: Question) -> None:
     codes = question.topic.analyte_codes
+    is_child = writer.records.profile.get_patient().build_context(writer.records.today).is_child
     rules = [
-        writer.render(f"preparation.{rule}", names=list_names(writer, matching_codes))
+        render_with_names(writer, f"preparation.{rule}", matching_codes)
         for rule, rule_codes in load_analyte_hints()["preparation"].items()
-        if (matching_codes := [code for code in codes if code in rule_codes])
+        if (matching_codes := [code for code in codes if code in rule_codes]) and not (is_child and rule == "fasting")
     ]
     texts = [get_analyte_text(code, writer.language) for code in codes[:MAX_EXPLAINED_COUNT]]
     writer.add_paragraph(*rules, *(text.factors for text in texts if text and len(codes) == 1))
-    if not rules or "lifestyle" in question.concepts:
+    if is_child:
+        # An adult's overnight fast can make a small child hypoglycaemic.
+        writer.add_paragraph(writer.render("preparation.child"))
+    elif not rules or "lifestyle" in question.concepts:
         writer.add_paragraph(writer.render("preparation.general"))
     writer.add_paragraph(writer.render("preparation.closing"))
 
@@ -112,6 +119,10 @@ def _add_condition_tests(question: Question) -> Question:
 @cache
 def _load_condition_index() -> PhraseIndex:
     return PhraseIndex(load_analyte_hints()["conditions"])
+
+
+def _list_notices(writer: AnswerWriter, histories: Sequence[History]) -> list[str | None]:
+    return [writer.describe_notice(history[-1], history[-1].interpret()) for history in histories]
 
 
 def _describe_last_test(writer: AnswerWriter, history: History) -> str:

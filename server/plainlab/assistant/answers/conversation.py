@@ -1,4 +1,6 @@
-"""Small talk, replies to what was not understood, and the prompts that open a conversation."""
+"""Small talk, replies to what was not understood, notes on an answer's source, and the opening prompts."""
+
+import re
 
 from plainlab.assistant.answers.writer import MAX_SUGGESTION_COUNT, AnswerWriter
 from plainlab.assistant.intents import Intent
@@ -10,6 +12,10 @@ from plainlab.trends.models import OverallSummary
 # In order of precedence: "hi, who are you?" asks who.
 SMALL_TALK_CONCEPTS = ("identity", "thanks", "farewell", "acknowledgement", "greeting")
 INTENTS_WITH_NAME = (Intent.VALUE_LATEST, Intent.VALUE_TREND, Intent.ANALYTE_MEANING, Intent.RETEST)
+OTHER_PERSON_CONCEPTS = frozenset({"child", "relative"})
+# With these, a number in the message is likely a result, not a dose or a count.
+INTENTS_WITH_TYPED_RESULT = (Intent.VALUE_LATEST, Intent.OUT_OF_RANGE, Intent.ANALYTE_MEANING, Intent.DIAGNOSIS_REQUEST)
+NUMBER = re.compile(r"\d+(?:[.,]\d+)?")
 
 
 def answer_small_talk(writer: AnswerWriter, question: Question) -> None:
@@ -29,6 +35,21 @@ def ask_for_clarification(writer: AnswerWriter, question: Question) -> None:
     for intent in (*question.alternatives, *fallbacks):
         if intent in load_texts(writer.language)["prompt"] and (intent in INTENTS_WITH_NAME) == bool(code):
             writer.suggest(intent, code)
+
+
+def add_source_notes(writer: AnswerWriter, question: Question) -> None:
+    """Keep this profile's records from being read as a verdict on a typed number or on another person."""
+    answer, topic = writer.build_answer(), question.topic
+    if not answer.cards:
+        return
+    if topic.intent in INTENTS_WITH_TYPED_RESULT and topic.analyte_codes and topic.period is None:
+        typed_numbers = {word.replace(",", ".") for word in question.words if NUMBER.fullmatch(word)}
+        quoted_numbers = set(NUMBER.findall(" ".join(answer.highlights).replace(",", ".")))
+        name_numbers = set(NUMBER.findall(" ".join(map(writer.get_name, topic.analyte_codes))))
+        if typed_numbers - quoted_numbers - name_numbers:
+            writer.prepend_paragraph(writer.render("source.typed_number"))
+    if not question.concepts.isdisjoint(OTHER_PERSON_CONCEPTS):
+        writer.prepend_paragraph(writer.render("source.profile", label=writer.records.profile.label))
 
 
 def list_watched_codes(records: ProfileRecords) -> list[str]:

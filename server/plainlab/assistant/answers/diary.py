@@ -156,13 +156,11 @@ def _describe_tracker(
 
 def _describe_series(writer: AnswerWriter, series: ReadingSeries) -> list[str]:
     first = series.readings[0]
-    first_text, average, low, high = (
-        series.format_numbers(numbers, writer.language)
-        for numbers in (first.numbers, series.compute_average(), *series.find_extremes())
-    )
+    first_text = series.format_numbers(first.numbers, writer.language)
+    average = series.format_numbers(series.compute_average(), writer.language)
     return [
         writer.render("tracker.average", date=first.day, first=first_text, average=writer.highlight(average)),
-        writer.render("tracker.extremes", low=low, high=high),
+        writer.render("tracker.extremes", span=series.format_span(writer.language)),
     ]
 
 

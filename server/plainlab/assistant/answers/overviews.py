@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import date
 
 from plainlab.analysis.interpretation.comparisons import Direction
-from plainlab.analysis.interpretation.formatting import format_result, format_short_date
+from plainlab.analysis.interpretation.formatting import format_short_date
 from plainlab.analysis.interpretation.summaries import summarize_report
 from plainlab.analysis.interpretation.values import InterpretedValue, rank_values
 from plainlab.assistant.answers.answer import Card, CardKind
@@ -116,7 +116,7 @@ def _load_lab_day(writer: AnswerWriter, question: Question) -> LabDay | None:
         return None
     lab_date = find_nearest_date(dates, period) if period else dates[-1]
     if period and lab_date not in period and writer.records.today not in period:
-        writer.add_paragraph(writer.render("reports.nearest"))
+        writer.add_paragraph(writer.render("reports.nearest", date=lab_date))
     return _build_lab_day(lab_date, writer.records.load_histories(max_length=2, end_date=lab_date))
 
 
@@ -162,7 +162,7 @@ def _describe_change(writer: AnswerWriter, day: LabDay, value: InterpretedValue)
     return writer.render(
         "changes.line",
         name=value.display_name,
-        previous=format_result(history[-2].row, writer.language),
+        previous=writer.format_earlier_result(history[-2], history[-1], value.change),
         previous_date=format_short_date(history[-2].lab_date, writer.language),
         value=writer.cite_result(history),
         flag=render_template(f"flag.{value.flag}", writer.language),

@@ -72,6 +72,13 @@ def list_names(writer: AnswerWriter, codes: Sequence[str]) -> str:
     return format_names([lower_name(writer.get_name(code), writer.language) for code in codes], writer.language)
 
 
+def render_with_names(writer: AnswerWriter, key: str, codes: Sequence[str]) -> str:
+    """Fill a template whose {names} is capitalised only where it opens the sentence."""
+    names = list_names(writer, codes)
+    text = writer.render(key, names=names)
+    return writer.get_name(codes[0])[0] + text[1:] if text.startswith(names) else text
+
+
 def find_nearest_date(dates: Sequence[date], period: Period) -> date:
     """Return the last date inside `period`, or else the one closest to it. `dates` are in ascending order."""
     inside_dates = [day for day in dates if day in period]

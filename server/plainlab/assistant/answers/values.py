@@ -12,7 +12,7 @@ from plainlab.analysis.interpretation.explanations import (
     describe_meaning,
     describe_result,
 )
-from plainlab.analysis.interpretation.formatting import format_result
+from plainlab.analysis.interpretation.formatting import format_result, join_sentences
 from plainlab.analysis.interpretation.values import InterpretedValue
 from plainlab.assistant.answers.conversation import list_watched_codes
 from plainlab.assistant.answers.subjects import (
@@ -32,6 +32,8 @@ from plainlab.catalog.texts import get_analyte_text
 # More results than this are listed one a line instead of being described.
 MAX_DESCRIBED_COUNT = 2
 MAX_EXPLAINED_COUNT = 3
+# "Is that bad?" asks for more than the number.
+WORRY_CONCEPTS = frozenset({"serious", "abnormal", "in_range", "low", "high"})
 # A test shortly before "the past year" is still its natural starting point.
 BASELINE_MARGIN = timedelta(days=60)
 
@@ -41,8 +43,10 @@ def answer_latest_value(writer: AnswerWriter, question: Question) -> None:
     if len(histories) > MAX_DESCRIBED_COUNT:
         list_results(writer, "value.list_latest", histories)
     else:
+        is_worried = not question.concepts.isdisjoint(WORRY_CONCEPTS)
         for history in histories:
-            _describe_last_result(writer, "value.latest", history)
+            meaning = describe_meaning(_build_facts(history[-1], interpret_last(history))) if is_worried else []
+            _describe_last_result(writer, "value.latest", history, join_sentences(meaning))
     _suggest_next(writer, histories, Intent.VALUE_TREND, Intent.ANALYTE_MEANING)
 
 
@@ -62,12 +66,14 @@ def answer_value_on_date(writer: AnswerWriter, question: Question) -> None:
 
 
 def answer_value_trend(writer: AnswerWriter, question: Question) -> None:
-    histories = _load_asked_histories(writer, question)
+    histories, period = _load_asked_histories(writer, question), question.topic.period
+    if period and histories and not any(result.lab_date in period for history in histories for result in history):
+        writer.add_paragraph(writer.render("trend.none_in_period"))
     for history in histories:
         if len(history) == 1:
             _describe_last_result(writer, "value.latest", history, writer.render("trend.single"))
         else:
-            _describe_trend(writer, _select_span(history, question.topic.period), is_brief=len(histories) > 1)
+            _describe_trend(writer, _select_span(history, period), is_brief=len(histories) > 1)
     _suggest_next(writer, histories, Intent.ANALYTE_MEANING, Intent.RETEST)
 
 
@@ -130,7 +136,7 @@ def _describe_trend(writer: AnswerWriter, span: History, *, is_brief: bool) -> N
         writer.render_with_name(
             f"trend.{change.direction if change else Direction.NOT_COMPARABLE}",
             last.row.analyte_code,
-            previous=writer.highlight(format_result(first.row, writer.language)),
+            previous=writer.highlight(writer.format_earlier_result(first, last, change)),
             previous_date=first.lab_date,
             value=writer.cite_result(span),
             date=last.lab_date,
@@ -141,8 +147,9 @@ def _describe_trend(writer: AnswerWriter, span: History, *, is_brief: bool) -> N
     if len(span) > 2:
         # The first and the last result alone can hide a recent turn.
         previous = span[-2]
+        previous_text = writer.format_earlier_result(previous, last, interpret_last(span).change)
         writer.add_paragraph(
-            writer.render("trend.previous", value=format_result(previous.row, writer.language), date=previous.lab_date),
+            writer.render("trend.previous", value=previous_text, date=previous.lab_date),
             None if is_brief else _describe_extremes(writer, span),
         )
     writer.add_paragraph(writer.describe_notice(last, value))
@@ -151,7 +158,8 @@ def _describe_trend(writer: AnswerWriter, span: History, *, is_brief: bool) -> N
 def _describe_extremes(writer: AnswerWriter, span: History) -> str | None:
     """Only when the path was not straight, since the first and last results otherwise say it all."""
     ordered_results = [result for result, _ in sorted(compute_heights(span), key=lambda pair: pair[1])]
-    if not ordered_results:
+    # A result such as "<5" has no height, and may be the lowest or the highest.
+    if len(ordered_results) < len(span):
         return None
     low, high = ordered_results[0], ordered_results[-1]
     if {low.lab_date, high.lab_date} <= {span[0].lab_date, span[-1].lab_date}:
@@ -174,8 +182,8 @@ def _explain_analyte(
         writer.add_paragraph(render_template("explanation.outside_catalog", writer.language))
     else:
         sides = [side for concept, side in (("low", text.low), ("high", text.high)) if concept in concepts]
-        wants_factors = not is_brief or not concepts.isdisjoint({"effect", "lifestyle"})
-        writer.add_paragraph(text.about, *sides, text.factors if wants_factors else None)
+        includes_factors = not is_brief or not concepts.isdisjoint({"effect", "lifestyle"})
+        writer.add_paragraph(text.about, *sides, text.factors if includes_factors else None)
     if history:
         result, value = history[-1], interpret_last(history)
         meaning = [] if sides or is_brief else describe_meaning(_build_facts(result, value))

@@ -4,7 +4,14 @@ from collections.abc import Iterable
 from datetime import date
 from uuid import UUID
 
-from plainlab.analysis.interpretation.formatting import format_date, format_result, join_sentences, lower_name
+from plainlab.analysis.interpretation.comparisons import Change
+from plainlab.analysis.interpretation.formatting import (
+    format_date,
+    format_quantity,
+    format_result,
+    join_sentences,
+    lower_name,
+)
 from plainlab.analysis.interpretation.notices import describe_notice
 from plainlab.analysis.interpretation.values import InterpretedValue
 from plainlab.assistant.answers.answer import Answer, Card, CardKind, Caution
@@ -51,6 +58,9 @@ class AnswerWriter:
         if text := join_sentences(sentences):
             self._paragraphs.append(text)
 
+    def prepend_paragraph(self, text: str) -> None:
+        self._paragraphs.insert(0, text)
+
     def add_list(self, introduction: str, lines: Iterable[str]) -> None:
         self._paragraphs.append("\n".join(join_sentences([line]) for line in (introduction, *lines)))
 
@@ -70,6 +80,13 @@ class AnswerWriter:
         self.add_sources(history[-2:])
         self.add_card(Card(CardKind.VALUE, result.row.analyte_code, result.report_id, result.value_id))
         return self.highlight(format_result(result.row, self.language))
+
+    def format_earlier_result(self, earlier: Result, later: Result, change: Change | None) -> str:
+        """Return `earlier` as printed, followed by its equivalent in the unit of `later` if the number differs."""
+        text = format_result(earlier.row, self.language)
+        if change is None or change.previous_value is None or change.previous_value == earlier.row.value:
+            return text
+        return f"{text} ≈ {format_quantity(change.previous_value, later.row.unit, self.language)}"
 
     def describe_result_line(self, history: History, value: InterpretedValue) -> str:
         return self.render(

@@ -143,7 +143,7 @@ def _build_tracker_row(writer: AnswerWriter, series: ReadingSeries) -> list[str]
     return [
         writer.render(f"tracker.name.{series.kind}"),
         series.format_numbers(series.compute_average(), language),
-        " – ".join(dict.fromkeys(series.format_numbers(numbers, language) for numbers in series.find_extremes())),
+        series.format_span(language),
         str(len(readings)),
         " – ".join(dict.fromkeys(format_short_date(reading.day, language) for reading in (readings[0], readings[-1]))),
     ]

@@ -1,4 +1,7 @@
+import pytest
+
 from plainlab.assistant.understanding import messages
+from plainlab.database import get_current_time
 from tests.support.assistant import get_answer
 from tests.support.diary import put_record
 from tests.support.results import add_results, build_ferritin
@@ -57,3 +60,16 @@ def test_preparation_depends_on_the_test(account):
     text = get_answer(account, "do I need to fast for glucose and HbA1c?")["text"]
     assert "For glucose, labs often ask for an overnight fast" in text
     assert "For HbA1c, fasting is usually not needed." in text
+
+
+@pytest.mark.parametrize("text", ["do I need to fast for glucose?", "how do I prepare for a blood test?"])
+def test_child_is_not_told_to_fast_overnight(account, text):
+    account.profile_id = account.create_profile(birthDate=f"{get_current_time().year - 2}-01-01")
+    answer_text = get_answer(account, text)["text"]
+    assert "overnight fast" not in answer_text
+    assert "before keeping a child from food" in answer_text
+
+
+def test_test_name_that_opens_a_sentence_is_capitalised(account):
+    account.profile_id = account.create_profile(language="ru")
+    assert get_answer(account, "надо ли натощак сдавать глюкозу")["text"].startswith("Глюкоза:")

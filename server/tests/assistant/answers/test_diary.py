@@ -1,5 +1,7 @@
 from datetime import timedelta
 
+import pytest
+
 from plainlab.database import get_current_time
 from tests.support.assistant import get_answer
 from tests.support.diary import log_flow, put_record
@@ -46,6 +48,22 @@ def test_tracker_answer_gives_the_last_entry_and_the_average(account):
     log_reading(account, "2026-06-01", kind="bp", v1=130, v2=84, unit="mmHg")
     log_reading(account, "2026-06-02", kind="bp", v1=120, v2=80, unit="mmHg")
     assert get_answer(account, "how is my blood pressure")["highlights"] == ["120/80 mmHg", "125/82 mmHg"]
+
+
+def test_blood_pressure_span_covers_the_highest_diastolic_reading(account):
+    for day, systolic, diastolic in (("2026-06-01", 118, 76), ("2026-06-02", 124, 98), ("2026-06-03", 130, 80)):
+        log_reading(account, day, kind="bp", v1=systolic, v2=diastolic, unit="mmHg")
+    assert "118–130/76–98 mmHg" in get_answer(account, "how is my blood pressure")["text"]
+
+
+@pytest.mark.parametrize(("language", "text"), [("de", "Wie habe ich geschlafen?"), ("uk", "який у мене тиск?")])
+def test_abbreviated_unit_ends_a_sentence_with_one_full_stop(account, language, text):
+    account.profile_id = account.create_profile(language=language)
+    log_reading(account, "2026-06-01", kind="bp", v1=130, v2=84, unit="mmHg")
+    log_reading(account, "2026-06-02", kind="bp", v1=120, v2=80, unit="mmHg")
+    log_reading(account, "2026-06-03", kind="sleep", v1=430, unit="min")
+    log_reading(account, "2026-06-04", kind="sleep", v1=470, unit="min")
+    assert ".." not in get_answer(account, text)["text"]
 
 
 def test_tracker_answer_uses_the_preferred_unit(account):

@@ -2,6 +2,8 @@ from datetime import date
 
 import pytest
 
+from plainlab.catalog.texts import get_analyte_text
+from plainlab.enums import Language
 from tests.support.accounts import PROFILE
 from tests.support.assistant import add_unconfirmed_ferritin, get_answer, get_status
 from tests.support.results import add_results, build_ferritin, build_value
@@ -48,6 +50,33 @@ def test_trend_across_units_takes_its_direction_from_converted_values(account):
     add_results(account, "2025-03-04", build_value("Glucose", "90", "mg/dL"))
     add_results(account, "2026-06-09", build_value("Glucose", "6.1", "mmol/L"))
     assert get_answer(account, "glucose trend")["text"].startswith("Glucose rose from 90 mg/dL")
+
+
+@pytest.mark.parametrize("text", ["glucose trend", "what changed?"])
+def test_earlier_result_in_another_unit_is_also_given_in_the_newer_unit(account, text):
+    add_results(account, "2025-03-04", build_value("Glucose", "90", "mg/dL"))
+    add_results(account, "2026-06-09", build_value("Glucose", "6.1", "mmol/L"))
+    assert "90 mg/dL ≈ 5.0 mmol/L" in get_answer(account, text)["text"]
+
+
+def test_trend_with_a_result_below_the_detection_limit_names_no_lowest(account):
+    add_results(account, "2025-03-04", build_value("CRP", "5", "mg/L", comparator="<"))
+    add_results(account, "2025-09-10", build_value("CRP", "12", "mg/L"))
+    add_results(account, "2026-06-09", build_value("CRP", "8", "mg/L"))
+    assert "lowest" not in get_answer(account, "CRP trend")["text"]
+
+
+def test_trend_of_a_period_without_results_says_so(account, reports):
+    assert get_answer(account, "ferritin trend in 2020")["text"].startswith("There are no results from that time")
+
+
+def test_findings_of_a_period_without_a_report_name_the_date_used(account, reports):
+    assert "The closest is from 4 March 2025." in get_answer(account, "what was out of range in 2019?")["text"]
+
+
+def test_worried_follow_up_gets_what_the_result_can_mean(account, reports):
+    get_answer(account, "what is my ferritin?")
+    assert get_analyte_text("ferritin", Language.EN).low in get_answer(account, "is that bad?")["text"]
 
 
 def test_value_on_a_date_is_that_month_s_result(account, reports):
@@ -100,7 +129,16 @@ def test_jump_from_low_to_high_is_no_improvement(account):
 
 
 @pytest.mark.parametrize(
-    "text", ["my potassium", "potassium trend", "what stands out?", "summarize my report", "should I take potassium?"]
+    "text",
+    [
+        "my potassium",
+        "potassium trend",
+        "what stands out?",
+        "summarize my report",
+        "should I take potassium?",
+        "when should I retest potassium?",
+        "what should I ask my doctor?",
+    ],
 )
 def test_critical_result_always_carries_its_notice(account, text):
     add_results(account, "2026-06-09", build_value("Potassium", "6.9", "mmol/L", refLow="3.5", refHigh="5.1"))

@@ -1,7 +1,7 @@
 # The assistant's sentences and the visit PDF's labels. A test's name is never inflected, so no verb agrees with it.
 value:
   latest: Die letzte Messung von {name} ist vom {date}.
-  on_date: Es gibt eine Messung von {name} vom {date}.
+  on_date: Hier ist die Messung von {name} vom {date}.
   nearest: Aus dieser Zeit habe ich kein Ergebnis für {name}. Am nächsten liegt das vom {date}.
   line: '• {name}: {value}, {flag} ({date})'
   list_latest: 'Das sind die neuesten Ergebnisse:'
@@ -17,11 +17,15 @@ trend:
   previous: Die Messung davor, am {date}, ergab {value}.
   extremes: Am niedrigsten war der Wert mit {low} am {low_date}, am höchsten mit {high} am {high_date}.
   single: Für einen Verlauf reicht ein Ergebnis noch nicht.
+  none_in_period: Aus dieser Zeit gibt es keine Ergebnisse, daher zeige ich den Verlauf der vorhandenen.
+source:
+  profile: Ich sehe nur das Profil „{label}“. Für eine andere Person wechseln Sie bitte zu deren Profil.
+  typed_number: Ich richte mich nach gespeicherten Ergebnissen, nicht nach hier getippten Zahlen. Tragen Sie ein neues Ergebnis ein, damit es geprüft wird, und rufen Sie in der Praxis an, wenn es Sie beunruhigt.
 reports:
   none: Es gibt noch keine Ergebnisse. Fügen Sie einen Befund hinzu, dann antworte ich anhand seiner Werte.
   unconfirmed: Ein Befund wartet noch auf Ihre Prüfung; ich nutze ihn, sobald Sie ihn bestätigen.
   summary: Hier ist der Befund vom {date}. {headline}.
-  nearest: Aus dieser Zeit habe ich keinen Befund, daher nehme ich den nächstgelegenen.
+  nearest: Aus dieser Zeit habe ich keinen Befund. Am nächsten liegt der vom {date}.
 findings:
   intro: 'Diese Ergebnisse fallen auf:'
   more: 'Außerdem: {names}.'
@@ -50,6 +54,7 @@ preparation:
   no_fasting: Für {names} muss man meist nicht nüchtern sein.
   general: Viele Bluttests werden morgens nüchtern abgenommen. Wasser ist in Ordnung; Kaffee, Rauchen, Alkohol und harter Sport vorher können Werte verschieben.
   closing: Die Hinweise des Labors gehen vor. Lassen Sie Medikamente nur auf ärztlichen Rat weg.
+  child: Kinder werden anders vorbereitet als Erwachsene. Fragen Sie im Labor oder in der Kinderarztpraxis nach, bevor Sie ein Kind nüchtern lassen.
 diagnosis:
   intro: Ob eine Erkrankung vorliegt, kann ich nicht sagen. Das geht nur ärztlich, mit Blick auf Beschwerden und Vorgeschichte.
   results: 'Was ich zeigen kann, sind die Ergebnisse:'
@@ -104,7 +109,7 @@ tracker:
   latest: '{name}: Der letzte Eintrag ist {value}, vom {date}.'
   in_period: '{name}: Der letzte Eintrag aus dieser Zeit ist {value}, vom {date}.'
   average: Seit dem {date} (damals {first}) liegt der Schnitt bei {average}.
-  extremes: Die Spanne reicht von {low} bis {high}.
+  extremes: 'Spanne: {span}.'
   none_in_period: Aus dieser Zeit gibt es keine Einträge.
   none: Dazu ist noch nichts eingetragen. Einträge können Sie im Tagebuch anlegen.
   habit:

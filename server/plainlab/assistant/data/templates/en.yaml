@@ -1,7 +1,7 @@
 # The assistant's sentences and the visit PDF's labels. A test's name is never inflected, so no verb agrees with it.
 value:
-  latest: The latest test of {name} is from {date}.
-  on_date: There is a test of {name} from {date}.
+  latest: The latest {name} test is from {date}.
+  on_date: Here is the {name} test from {date}.
   nearest: I have no result for {name} from that time. The closest is from {date}.
   line: '• {name}: {value}, {flag} ({date})'
   list_latest: 'Here are the latest results:'
@@ -17,11 +17,15 @@ trend:
   previous: The test before, on {date}, showed {value}.
   extremes: The lowest was {low} on {low_date}, and the highest {high} on {high_date}.
   single: One result isn’t enough to show a trend yet.
+  none_in_period: There are no results from that time, so here is the trend around it.
+source:
+  profile: I can see only the profile “{label}”. To ask about someone else, switch to their profile.
+  typed_number: I go by saved results, not by numbers typed here. Add a new result to have it checked, and call a doctor if it worries you.
 reports:
   none: There are no results to look at yet. Add a lab report, and I’ll answer from its values.
   unconfirmed: A report is still waiting for your check; I’ll use it once you confirm it.
   summary: Here is the report from {date}. {headline}.
-  nearest: I have no report from that time, so I took the closest one.
+  nearest: I have no report from that time. The closest is from {date}.
 findings:
   intro: 'These results stand out:'
   more: 'Also: {names}.'
@@ -50,6 +54,7 @@ preparation:
   no_fasting: For {names}, fasting is usually not needed.
   general: Many blood tests are taken in the morning after an overnight fast. Water is fine; coffee, smoking, alcohol and hard exercise beforehand can shift results.
   closing: The lab’s own instructions come first. Don’t skip a medicine unless a doctor says so.
+  child: Children aren’t prepared like adults. Ask the lab or the child’s doctor before keeping a child from food.
 diagnosis:
   intro: I can’t tell whether someone has a condition. That takes a doctor who knows the symptoms and the history.
   results: 'What I can do is show the results:'
@@ -104,7 +109,7 @@ tracker:
   latest: '{name}: the last entry is {value}, on {date}.'
   in_period: '{name}: the last entry from that time is {value}, on {date}.'
   average: Since {date}, when it was {first}, the average is {average}.
-  extremes: It ranged from {low} to {high}.
+  extremes: 'Lowest to highest: {span}.'
   none_in_period: There are no entries from that time.
   none: Nothing like that is logged yet. You can add entries in the diary.
   habit:
@@ -157,7 +162,7 @@ pdf:
   footer: Made with Plainlab from the patient’s own lab reports and diary. Check against the originals. Plainlab does not diagnose or prescribe.
 symptom:
   cramps: cramps
-  tired: tired
+  tired: tiredness
   headache: headache
   bloating: bloating
   tender_breasts: tender breasts

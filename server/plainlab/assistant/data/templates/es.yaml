@@ -1,7 +1,7 @@
 # The assistant's sentences and the visit PDF's labels. A test's name is never inflected, so no verb agrees with it.
 value:
   latest: El último análisis de {name} es del {date}.
-  on_date: Hay un análisis de {name} del {date}.
+  on_date: Este es el análisis de {name} del {date}.
   nearest: No tengo ningún resultado de {name} de esa fecha. El más cercano es del {date}.
   line: '• {name}: {value}, {flag} ({date})'
   list_latest: 'Estos son los últimos resultados:'
@@ -17,11 +17,15 @@ trend:
   previous: El análisis anterior, del {date}, dio {value}.
   extremes: El más bajo fue {low} el {low_date}, y el más alto, {high} el {high_date}.
   single: Con un solo resultado aún no se ve una tendencia.
+  none_in_period: No hay resultados de ese periodo, así que le muestro la evolución con los que hay.
+source:
+  profile: Solo veo el perfil «{label}». Para preguntar por otra persona, cambie a su perfil.
+  typed_number: Me baso en los resultados guardados, no en las cifras escritas aquí. Añada el nuevo resultado para revisarlo y, si le preocupa, llame a un médico.
 reports:
   none: Todavía no hay resultados. Añada un informe de laboratorio y responderé con sus valores.
   unconfirmed: Hay un informe pendiente de su revisión; lo usaré cuando lo confirme.
   summary: Este es el informe del {date}. {headline}.
-  nearest: No tengo ningún informe de esa fecha, así que tomé el más cercano.
+  nearest: No tengo ningún informe de esa fecha. El más cercano es del {date}.
 findings:
   intro: 'Estos resultados destacan:'
   more: 'Además: {names}.'
@@ -50,6 +54,7 @@ preparation:
   no_fasting: Para {names} no suele hacer falta ayunar.
   general: Muchos análisis de sangre se hacen por la mañana y en ayunas. Puede beber agua; el café, el tabaco, el alcohol y el ejercicio intenso previos pueden alterar los resultados.
   closing: Las indicaciones del laboratorio van primero. No se salte ningún medicamento salvo que lo diga un médico.
+  child: Los niños no se preparan igual que los adultos. Consulte al laboratorio o al pediatra antes de dejar a un niño en ayunas.
 diagnosis:
   intro: No puedo decir si alguien tiene una enfermedad. Para eso hace falta un médico que conozca los síntomas y los antecedentes.
   results: 'Lo que sí puedo es mostrar los resultados:'
@@ -104,7 +109,7 @@ tracker:
   latest: '{name}: el último registro es {value}, del {date}.'
   in_period: '{name}: el último registro de ese periodo es {value}, del {date}.'
   average: Desde el {date}, cuando era {first}, la media es {average}.
-  extremes: Osciló entre {low} y {high}.
+  extremes: 'De mínimo a máximo: {span}.'
   none_in_period: No hay registros de ese periodo.
   none: Aún no hay nada de eso anotado. Puede añadir registros en el diario.
   habit:
