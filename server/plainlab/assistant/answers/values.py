@@ -33,7 +33,7 @@ from plainlab.catalog.texts import get_analyte_text
 MAX_DESCRIBED_COUNT = 2
 MAX_EXPLAINED_COUNT = 3
 # "Is that bad?" asks for more than the number.
-WORRY_CONCEPTS = frozenset({"serious", "abnormal", "in_range", "low", "high"})
+WORRY_CONCEPTS = frozenset({"pronoun", "serious", "abnormal", "in_range", "low", "high"})
 # A test shortly before "the past year" is still its natural starting point.
 BASELINE_MARGIN = timedelta(days=60)
 

@@ -58,6 +58,7 @@ testing: >-
   messen, bestimmen, labor, probe, prueba, extraccion, sacar*, muestra, laboratorio, hacerme, сда*, забор*, провер*,
   лаборатор*, здава*, здат*, здач*, здаю, забір, перевір*
 relative: >-
+  daughters, sons, childs, babys, brother*, sister*,
   mom*, mum*, mother*, dad*, father*, husband*, wife*, grandm*, grandp*, mama*, mutter, papa*, vater*, mann*, frau,
   oma*, opa*, madre, padre, marido, espos*, mujer, abuel*, мам*, пап*, отц*, отец, муж*, жена, жены, бабушк*, дедушк*,
   тат*, батьк*, чоловік*, дружин*, бабус*, дідус*
