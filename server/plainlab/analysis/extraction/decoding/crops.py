@@ -8,7 +8,7 @@ from PIL import Image, ImageDraw
 from plainlab.analysis.extraction.decoding.column_gaps import narrow_column_gaps
 from plainlab.analysis.extraction.decoding.images import decode_image, encode_jpeg
 from plainlab.analysis.extraction.decoding.inspection import PDF_MEDIA_TYPE, inspect_file
-from plainlab.analysis.extraction.decoding.pdf import open_pdf, render_pdf_page
+from plainlab.analysis.extraction.decoding.pdf import load_page, open_pdf, render_pdf_page
 from plainlab.analysis.extraction.decoding.text_runs import rotate_upright
 from plainlab.analysis.extraction.page import Box
 from plainlab.analysis.printed import SourceRegion
@@ -64,7 +64,7 @@ def load_page_image(files: Sequence[bytes], page_index: int) -> Image.Image:
 
 
 def load_pdf_page_image(data: bytes, pdf_page_index: int) -> Image.Image:
-    with open_pdf(data) as document, closing(document[pdf_page_index]) as pdf_page:
+    with open_pdf(data) as document, closing(load_page(document, pdf_page_index)) as pdf_page:
         with closing(pdf_page.get_textpage()) as text_page:
             rotate_upright(pdf_page, text_page)
         return render_pdf_page(pdf_page, PDF_DPI).convert("RGB")

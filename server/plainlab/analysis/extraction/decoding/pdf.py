@@ -36,6 +36,28 @@ def unlock_pdf(data: bytes, password: str) -> bytes:
     return output.getvalue()
 
 
+def load_page(document: pdfium.PdfDocument, index: int) -> pdfium.PdfPage:
+    """Return the page with its form fields flattened in memory, since the text layer leaves out their values."""
+    pdf_page = document[index]
+    if not has_filled_field(pdf_page):
+        return pdf_page
+    with closing(pdf_page):
+        pdfium_c.FPDFPage_Flatten(pdf_page, pdfium_c.FLAT_NORMALDISPLAY)
+    # The flattened content shows only in a page that is parsed again.
+    return document[index]
+
+
+def has_filled_field(pdf_page: pdfium.PdfPage) -> bool:
+    """A signature is also a field, but its value is no string."""
+    for index in range(pdfium_c.FPDFPage_GetAnnotCount(pdf_page)):
+        annotation = pdfium_c.FPDFPage_GetAnnot(pdf_page, index)
+        value_type = pdfium_c.FPDFAnnot_GetValueType(annotation, b"V")
+        pdfium_c.FPDFPage_CloseAnnot(annotation)
+        if value_type == pdfium_c.FPDF_OBJECT_STRING:
+            return True
+    return False
+
+
 def render_pdf_page(pdf_page: pdfium.PdfPage, dpi: float, *, is_grayscale: bool = False) -> Image.Image:
     width, height = pdf_page.get_size()
     scale = min(dpi / POINTS_PER_INCH, math.sqrt(MAX_RENDER_PIXELS / (width * height)))

@@ -10,7 +10,7 @@ from plainlab.analysis.extraction.decoding.images import decode_image
 from plainlab.analysis.extraction.decoding.inspection import PDF_MEDIA_TYPE, check_page_count, inspect_file
 from plainlab.analysis.extraction.decoding.ocr_need import find_pasted_tables, needs_ocr
 from plainlab.analysis.extraction.decoding.pasted_tables import convert_to_pixels, has_numbers, insert_table
-from plainlab.analysis.extraction.decoding.pdf import open_pdf, render_pdf_page
+from plainlab.analysis.extraction.decoding.pdf import load_page, open_pdf, render_pdf_page
 from plainlab.analysis.extraction.decoding.pictures import find_pictures
 from plainlab.analysis.extraction.decoding.text_layer import drop_hidden_words, read_text_layer
 from plainlab.analysis.extraction.page import Box, Page
@@ -33,9 +33,9 @@ def read_pages(files: Sequence[bytes]) -> Iterator[Page]:
 
 def read_pdf_pages(data: bytes, first_index: int) -> Iterator[Page]:
     with open_pdf(data) as document:
-        for index, pdf_page in enumerate(document, first_index):
-            with closing(pdf_page):
-                page = read_pdf_page(pdf_page, index)
+        for index in range(len(document)):
+            with closing(load_page(document, index)) as pdf_page:
+                page = read_pdf_page(pdf_page, first_index + index)
             yield page
 
 

@@ -153,3 +153,11 @@ def test_reading_a_text_pdf_loads_no_ocr_library():
     )
     output = subprocess.check_output([sys.executable, "-c", script], input=build_pdf(draw_row), cwd=SERVER_DIRECTORY)
     assert output.strip() == b"set()"
+
+
+def test_value_typed_into_a_form_field_is_read():
+    def draw_page(canvas):
+        canvas.drawString(50, 700, "Total protein")
+        canvas.acroForm.textfield(name="result", value="72.5", x=250, y=696, width=50, height=14, fontSize=10)
+
+    assert list_rows(read_page(draw_page)) == ["Total protein 72.5"]
