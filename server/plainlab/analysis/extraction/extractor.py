@@ -7,11 +7,11 @@ from plainlab.analysis.extraction.decoding.reader import read_pages
 from plainlab.analysis.extraction.page import Page
 from plainlab.analysis.extraction.parsing.report import parse_pages
 from plainlab.analysis.extraction.parsing.vocabulary import match_whole
-from plainlab.analysis.printed import PrintedReport, PrintedRow
+from plainlab.analysis.printed import PrintedReport, PrintedRow, RowReviewReason
 from plainlab.catalog.analytes import get_analyte
 from plainlab.catalog.conversion import is_unit_expected
 
-MIN_BARE_ROW_COUNT = 3
+MIN_RANGED_ROW_COUNT = 3
 MIN_WORD_COUNT = 5
 MIN_LEGIBLE_CONFIDENCE = 70
 MIN_LEGIBLE_SHARE = 0.6
@@ -32,16 +32,16 @@ def extract_report(files: Sequence[bytes], on_page_read: Callable[[int], None] |
 
 def _has_lab_results(report: PrintedReport) -> bool:
     """An invoice or a prescription also names tests beside numbers, but without their units and ranges."""
-    known_rows = [row for row in report.rows if get_analyte(row.analyte_code) and not row.review_reason]
     ranged_rows = [row for row in report.rows if row.ranges and row.value is not None]
-    return max(len(known_rows), len(ranged_rows)) >= MIN_BARE_ROW_COUNT or any(map(_is_complete, report.rows))
+    return len(ranged_rows) >= MIN_RANGED_ROW_COUNT or any(map(_is_complete, report.rows))
 
 
 def _is_complete(row: PrintedRow) -> bool:
     analyte = get_analyte(row.analyte_code)
     if analyte is None:
         return bool(row.ranges and (match_whole("qualitative", row.text_value) if row.text_value else row.unit))
-    return bool(row.ranges or row.text_value) or is_unit_expected(row.unit, analyte)
+    is_measured = is_unit_expected(row.unit, analyte) and row.review_reason is not RowReviewReason.IMPLAUSIBLE_VALUE
+    return bool(row.ranges or row.text_value) or is_measured
 
 
 def _explain_failure(pages: Sequence[Page], report: PrintedReport) -> AnalysisError:

@@ -39,6 +39,8 @@ def test_progress_counts_the_pages():
     [
         ("MRI of the cervical spine", "Mild bulging of the C3-4 disc, 3 mm."),
         ("Prescription", "Vitamin D 1000 IU once daily", "Iron 65 mg"),
+        ("Prescription", "Testosterone      250 mg/mL      every 3 weeks"),
+        ("Rechnung", "Ferritin      14,57", "TSH      14,57", "Glukose      2,33", "Kreatinin      2,33"),
         ("Tests requested", "Glucose", "Ferritin", "Full blood count"),
     ],
 )

@@ -19,6 +19,7 @@ from plainlab.analysis.extraction.parsing.metadata.report_dates import (
     select_birth_date,
     select_lab_date,
 )
+from plainlab.analysis.extraction.validation.conflicts import mark_conflicting_rows
 from plainlab.analysis.extraction.validation.rows import validate_rows
 from plainlab.analysis.extraction.validation.unread_lines import find_illegible_pages, find_unread_lines
 from plainlab.analysis.printed import PrintedReport, ReportReviewReason
@@ -44,7 +45,7 @@ def parse_pages(pages: Sequence[Page]) -> PrintedReport:
         date_review_reason = ReportReviewReason.AMBIGUOUS_DATE
     letterhead = blocks[0].preceding if blocks else lines
     return PrintedReport(
-        rows=drop_repeated_rows(validate_rows(rows)),
+        rows=mark_conflicting_rows(drop_repeated_rows(validate_rows(rows))),
         language=language,
         page_count=len(pages),
         lab_date=lab_date,

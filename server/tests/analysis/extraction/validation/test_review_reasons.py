@@ -115,3 +115,13 @@ def test_bare_number_among_complete_rows_needs_review():
 
 def test_interval_for_a_measured_blood_test_needs_review():
     assert find_reason("Sodium        135-145  mmol/L    135-145", is_ocr=False) is RowReviewReason.UNCERTAIN_VALUE
+
+
+def test_different_results_of_one_test_on_two_pages_need_review():
+    report = parse_text("Hemoglobin    11.1    g/dL    12.0 - 15.5", "Hemoglobin    13.6    g/dL    12.0 - 15.5")
+    assert [row.review_reason for row in report.rows] == [RowReviewReason.UNCERTAIN_VALUE] * 2
+
+
+def test_result_repeated_on_another_page_needs_no_review():
+    report = parse_text("Hemoglobin    13.6    g/dL    12.0 - 15.5", "Hemoglobin    13.6    g/dL    12.0 - 15.5")
+    assert [row.review_reason for row in report.rows] == [None]
