@@ -1,4 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
+import { foregroundChanged } from '../../../src/store/device';
+import { selectCycleDay } from '../../../src/store/diary/cycle';
 import {
   buildRange,
   CYCLE_ANALYSIS,
@@ -90,6 +92,17 @@ it('keeps a note when another day is selected straight after typing', async () =
   expect(listBodies(save)).toMatchObject([
     { date: TODAY, note: 'Slept badly' },
   ]);
+});
+
+it('saves a typed note at once when the app leaves the foreground', async () => {
+  const { user, store } = await renderCycle();
+  await user.type(screen.getByLabelText('Note'), 'Slept badly');
+
+  act(() => {
+    store.dispatch(foregroundChanged(false));
+  });
+
+  expect(selectCycleDay(store.getState(), TODAY).note).toBe('Slept badly');
 });
 
 it('deletes a day that has nothing left in it', async () => {

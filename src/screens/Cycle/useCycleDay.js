@@ -1,16 +1,19 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { selectIsForeground } from '../../store/device';
 import { selectCycleDay, updateCycleDay } from '../../store/diary/cycle';
 
 const SAVE_DELAY_MS = 700;
 
 /**
- * Returns a day's log and a function that changes it. Changes are saved after a pause and on
- * unmount, so that typing makes one edit and not one per letter. Key the caller by its arguments.
+ * Returns a day's log and a function that changes it. Changes are saved after a pause, on
+ * unmount and on leaving the foreground, so that typing makes one edit and not one per letter.
+ * Key the caller by its arguments.
  */
 export function useCycleDay(profileId, date) {
   const dispatch = useDispatch();
   const savedDay = useSelector(state => selectCycleDay(state, date, profileId));
+  const isForeground = useSelector(selectIsForeground);
   const [unsavedChanges, setUnsavedChanges] = useState(null);
   // Kept apart from the saved note, which the server trims while the user may still be typing.
   const [typedNote, setTypedNote] = useState(null);
@@ -29,7 +32,8 @@ export function useCycleDay(profileId, date) {
     return () => clearTimeout(timer);
   }, [unsavedChanges]);
 
-  useEffect(() => () => saveChanges(), []);
+  // Timers stop in the background, where the system may kill the app.
+  useEffect(() => () => saveChanges(), [isForeground]);
 
   const changeDay = changes => {
     setUnsavedChanges(previous => ({ ...previous, ...changes }));
