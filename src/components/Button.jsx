@@ -1,5 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
+import CompactTouchable from './CompactTouchable';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -24,10 +25,9 @@ const SIZES = {
     icon: 20,
   },
   pill: {
-    box: 'min-h-9 gap-1.5 rounded-full px-3.5 py-1.5',
+    box: 'gap-1.5 rounded-full px-3.5 py-1.5',
     text: 'link',
     icon: 16,
-    hitSlop: 4,
   },
   inline: { box: 'min-h-11 min-w-11 gap-1.5', text: 'link', icon: 16 },
 };
@@ -45,26 +45,37 @@ export default function Button({
   const { tw, colors } = useTheme();
   const { fill, color } = VARIANTS[variant];
   const metrics = SIZES[size];
+  const surfaceStyle = tw`flex-row items-center justify-center bg-${fill} ${metrics.box}`;
+  const touchableProps = {
+    'aria-label': label,
+    'aria-busy': isLoading,
+    isDisabled: isDisabled || isLoading,
+    ...pressableProps,
+  };
 
-  return (
-    <Touchable
-      aria-label={label}
-      aria-busy={isLoading}
-      hitSlop={metrics.hitSlop}
-      isDisabled={isDisabled || isLoading}
-      style={[
-        tw`flex-row items-center justify-center bg-${fill} ${metrics.box}`,
-        style,
-      ]}
-      {...pressableProps}
-    >
-      {isLoading && <ActivityIndicator color={colors[color]} />}
+  const content = (
+    <>
+      {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isLoading && (
         <Icon icon={icon} color={color} size={metrics.icon} />
       )}
       <Text variant={metrics.text} color={color} style={tw`shrink text-center`}>
         {label}
       </Text>
+    </>
+  );
+
+  return size === 'pill' ? (
+    <CompactTouchable
+      style={style}
+      surfaceStyle={surfaceStyle}
+      {...touchableProps}
+    >
+      {content}
+    </CompactTouchable>
+  ) : (
+    <Touchable style={[surfaceStyle, style]} {...touchableProps}>
+      {content}
     </Touchable>
   );
 }

@@ -1,7 +1,7 @@
 import { useTheme } from '../context/ThemeContext';
+import CompactTouchable from './CompactTouchable';
 import Icon from './Icon';
 import Text from './Text';
-import Touchable from './Touchable';
 
 /** A toggle when `isSelected` is a boolean, otherwise a small button. */
 export default function Chip({
@@ -9,28 +9,26 @@ export default function Chip({
   icon,
   tone = 'primary',
   isSelected,
-  style,
   ...pressableProps
 }) {
   const { tw } = useTheme();
   const isToggle = isSelected !== undefined;
   const color = isToggle && !isSelected ? 'neutral' : tone;
+  // The outline shows the selection without relying on hue, and a neutral chip on the background.
+  const toggleBorder = isSelected ? tone : 'line';
+  const border = isToggle ? toggleBorder : 'transparent';
 
   return (
-    <Touchable
+    <CompactTouchable
       role={isToggle ? 'checkbox' : 'button'}
       aria-checked={isSelected}
-      hitSlop={4}
-      style={[
-        tw`min-h-9 max-w-full flex-row items-center gap-1.5 rounded-full bg-${color}Tint px-4 py-1.5`,
-        style,
-      ]}
+      surfaceStyle={tw`flex-row items-center gap-1.5 rounded-full border border-${border} bg-${color}Tint px-[15px] py-[5px]`}
       {...pressableProps}
     >
       {icon && <Icon icon={icon} color={color} size={16} />}
       <Text variant="link" color={color} style={tw`shrink`}>
         {label}
       </Text>
-    </Touchable>
+    </CompactTouchable>
   );
 }

@@ -30,16 +30,22 @@ function CalendarDay({ date, today, appearance, isSelected, onPress }) {
   const { tw } = useTheme();
   const { t } = useTranslation('diary');
   const { formatDate } = useFormat();
-  const { circle, color = 'foreground', hasDot, description } = appearance;
   const isToday = date === today;
   const isFuture = date > today;
+  const {
+    circle,
+    color = isFuture ? 'muted' : 'foreground',
+    hasDot,
+    description,
+  } = appearance;
 
   return (
     <Touchable
       aria-label={[formatDate(date), isToday && t('today'), description]
         .filter(Boolean)
         .join(', ')}
-      aria-selected={isSelected}
+      accessibilityState={{ selected: isSelected }}
+      testID="calendar-day"
       disabled={isFuture}
       onPress={onPress}
       style={tw`h-11 flex-1 items-center justify-center`}

@@ -1,4 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Icon from './Icon';
 import ListRow from './ListRow';
 
@@ -9,7 +10,13 @@ export default function OptionRow({ isSelected, ...rowProps }) {
       role="radio"
       aria-checked={isSelected}
       aria-label={rowProps.title}
-      trailing={isSelected && <Icon icon={Check} color="primary" />}
+      trailing={
+        isSelected ? (
+          <Icon icon={CircleCheck} color="primary" />
+        ) : (
+          <Icon icon={Circle} color="muted" />
+        )
+      }
       {...rowProps}
     />
   );

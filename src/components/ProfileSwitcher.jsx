@@ -13,11 +13,11 @@ import {
 import Avatar from './Avatar';
 import Button from './Button';
 import CardList from './CardList';
+import CompactTouchable from './CompactTouchable';
 import Icon from './Icon';
 import OptionRow from './OptionRow';
 import Sheet from './Sheet';
 import Text from './Text';
-import Touchable from './Touchable';
 
 export default function ProfileSwitcher() {
   const { tw } = useTheme();
@@ -43,11 +43,11 @@ export default function ProfileSwitcher() {
   }
   return (
     <>
-      <Touchable
+      <CompactTouchable
         aria-label={t('switcher.label', { name: activeProfile.label })}
-        hitSlop={3}
         onPress={() => setIsOpen(true)}
-        style={tw`min-h-9.5 max-w-40 shrink flex-row items-center gap-1.5 rounded-full border border-line bg-card pl-1 pr-2.5`}
+        style={tw`max-w-40 shrink`}
+        surfaceStyle={tw`min-h-9.5 flex-row items-center gap-1.5 rounded-full border border-line bg-card pl-1 pr-2.5`}
       >
         <Avatar name={activeProfile.label} size={28} />
         <Text
@@ -59,7 +59,7 @@ export default function ProfileSwitcher() {
           {activeProfile.label}
         </Text>
         <Icon icon={ChevronDown} size={16} />
-      </Touchable>
+      </CompactTouchable>
       <Sheet
         isVisible={isOpen}
         title={t('switcher.title')}

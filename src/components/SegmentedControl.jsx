@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { SHADOWS } from '../theme/tokens';
+import CompactTouchable from './CompactTouchable';
 import Text from './Text';
-import Touchable from './Touchable';
 
 /** Selects one of `options` (`{ value, label }`). `label` names the group. */
 export default function SegmentedControl({
@@ -13,24 +13,26 @@ export default function SegmentedControl({
   style,
 }) {
   const { tw } = useTheme();
+  const hasSelection = options.some(option => option.value === value);
 
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[tw`flex-row rounded-xl bg-neutralTint p-[3px]`, style]}
+      style={[tw`flex-row gap-1 rounded-xl bg-neutralTint p-1`, style]}
     >
       {options.map(option => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <CompactTouchable
             key={option.value}
             role="radio"
             aria-checked={isSelected}
-            hitSlop={3}
             onPress={() => onChange(option.value)}
-            style={[
-              tw`min-h-9.5 flex-1 justify-center rounded-[10px] px-2 py-1`,
+            style={tw`flex-1`}
+            surfaceStyle={[
+              tw`grow justify-center rounded-[9px] px-2 py-1`,
+              !hasSelection && tw`border border-line`,
               isSelected && tw.style('bg-card', { boxShadow: SHADOWS.raised }),
             ]}
           >
@@ -41,7 +43,7 @@ export default function SegmentedControl({
             >
               {option.label}
             </Text>
-          </Touchable>
+          </CompactTouchable>
         );
       })}
     </View>

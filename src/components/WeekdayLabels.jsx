@@ -4,12 +4,12 @@ import { useFormat } from '../hooks/useFormat';
 import Text from './Text';
 
 /** The initials of the weekdays of `dates`, in equal columns. Each day's control has its own spoken label. */
-export default function WeekdayLabels({ dates, style }) {
+export default function WeekdayLabels({ dates }) {
   const { tw } = useTheme();
   const { formatDate } = useFormat();
 
   return (
-    <View aria-hidden style={[tw`flex-row pb-0.5`, style]}>
+    <View aria-hidden style={tw`flex-row pb-0.5`}>
       {dates.map(date => (
         <Text
           key={date}

@@ -39,7 +39,7 @@ export default function TextField({
     <Field label={label} hint={hint} error={error} style={style}>
       <View
         style={tw.style(
-          'min-h-11.5 flex-row items-center gap-2 rounded-xl bg-card',
+          'flex-row items-center gap-2 rounded-xl bg-card',
           outlineTone
             ? `border-2 border-${outlineTone} px-[11px]`
             : 'border border-line px-3 py-px',
@@ -56,7 +56,7 @@ export default function TextField({
           onFocus={handleFocus}
           onBlur={handleBlur}
           style={tw.style(
-            'min-w-0 flex-1 px-0 py-2.5 text-[16px] text-foreground',
+            'min-h-11 min-w-0 flex-1 px-0 py-2.5 text-[16px] text-foreground',
             inputProps.multiline && 'min-h-20',
             {
               fontFamily: FONTS.regular,

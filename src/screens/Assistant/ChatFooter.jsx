@@ -41,8 +41,8 @@ export default function ChatFooter() {
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
-          style={tw`-mx-4 grow-0`}
-          contentContainerStyle={tw`px-4`}
+          style={tw`-mx-4 -my-1 grow-0`}
+          contentContainerStyle={tw`px-4 py-1`}
         >
           <SuggestionChips />
         </ScrollView>

@@ -58,7 +58,7 @@ export default function Composer() {
           placeholderTextColor={colors.muted}
           cursorColor={colors.primary}
           style={tw.style(
-            'max-h-32 min-w-0 flex-1 self-center px-0 py-2.5 text-[16px] text-foreground',
+            'max-h-32 min-h-11 min-w-0 flex-1 self-center px-0 py-3 text-[16px] text-foreground',
             {
               fontFamily: FONTS.regular,
               outlineStyle: 'solid',

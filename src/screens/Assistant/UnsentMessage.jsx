@@ -28,7 +28,7 @@ export default function UnsentMessage({ message, isNewest }) {
       <View style={tw`gap-3`}>
         <QuestionBubble text={message.text} />
         <AnswerFrame aria-busy style={tw`flex-row items-center`}>
-          <ActivityIndicator color={colors.primary} />
+          <ActivityIndicator aria-hidden color={colors.primary} />
           <Text color="muted" style={tw`shrink`}>
             {t('waiting')}
           </Text>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Flame from 'lucide-react-native/icons/flame';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,7 +10,6 @@ import Icon from '../../components/Icon';
 import SectionHeader from '../../components/SectionHeader';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
-import WeekdayLabels from '../../components/WeekdayLabels';
 import { useTheme } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useToday';
@@ -21,8 +21,6 @@ import {
 import { WEEK_LENGTH } from '../../utils/calendar';
 import { listDates, shiftDate } from '../../utils/dates';
 import { countCurrentStreak } from '../../utils/streaks';
-
-const GRID_STYLE = 'ml-auto w-56 max-w-full';
 
 function HabitRow({ habit, dates, today }) {
   const { tw } = useTheme();
@@ -41,40 +39,50 @@ function HabitRow({ habit, dates, today }) {
         role="checkbox"
         aria-checked={isDone}
         aria-label={`${habit.name}, ${formatDate(date, 'weekdayDate')}`}
+        testID="calendar-day"
         onPress={() => dispatch(toggleHabitDay(habit, date))}
         style={tw`h-11 flex-1 items-center justify-center`}
       >
         <View
           style={tw.style(
-            'h-7 w-7 items-center justify-center rounded-full',
+            'h-8 w-8 items-center justify-center rounded-full',
             isDone ? 'bg-inRangeTint' : 'bg-neutralTint',
             date === today && !isDone && 'border border-muted',
           )}
         >
-          {isDone && <Icon icon={Check} color="inRange" size={14} />}
+          {isDone ? (
+            <Icon icon={Check} color="inRange" size={16} />
+          ) : (
+            <Text variant="label" color="neutral" maxFontSizeMultiplier={1.3}>
+              {formatDate(date, 'weekdayNarrow')}
+            </Text>
+          )}
         </View>
       </Touchable>
     );
   };
 
   return (
-    <View style={tw`flex-row flex-wrap items-center`}>
+    <View>
       <Touchable
         aria-label={`${habit.name}, ${t('habits.streak')}: ${t('diary:dayCount', { count: streak })}`}
         onPress={() => navigation.navigate('Habit', { habitId: habit.id })}
-        style={tw`min-h-11 min-w-22 max-w-full grow justify-center pr-2`}
+        style={tw`min-h-11 flex-row items-center gap-2`}
       >
-        <Text>{habit.name}</Text>
+        <Text variant="bodyStrong" style={tw`flex-1`}>
+          {habit.name}
+        </Text>
         {streak > 1 && (
           <View style={tw`flex-row items-center gap-1`}>
-            <Icon icon={Flame} color="outside" size={12} />
-            <Text variant="axis" color="muted">
+            <Icon icon={Flame} color="outside" size={14} />
+            <Text variant="caption" color="muted">
               {t('diary:dayCount', { count: streak })}
             </Text>
           </View>
         )}
+        <Icon icon={ChevronRight} color="muted" size={18} />
       </Touchable>
-      <View style={tw`flex-row ${GRID_STYLE}`}>{dates.map(renderDay)}</View>
+      <View style={tw`-mx-1.5 flex-row`}>{dates.map(renderDay)}</View>
     </View>
   );
 }
@@ -101,7 +109,6 @@ export default function HabitsCard() {
         </Text>
       ) : (
         <View>
-          <WeekdayLabels dates={dates} style={tw`${GRID_STYLE}`} />
           {habits.map(habit => (
             <HabitRow
               key={habit.id}
