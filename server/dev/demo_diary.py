@@ -34,10 +34,11 @@ COLD_ENTRIES = [
     (1, 8, 38.6, 1, ["cough", "chills"], ["Paracetamol"]),
     (1, 20, 37.6, 3, ["cough", "runny_nose"], ["Nasal spray"]),
 ]
+DEMO_DAY_COUNT = 240
 COLD_START_DAYS_AGO = 2
 
 
-def seed_demo_diary(session: Session, profile: Profile, day_count: int = 240) -> None:
+def seed_demo_diary(session: Session, profile: Profile, day_count: int = DEMO_DAY_COUNT) -> None:
     random = Random(day_count)
     days = [get_past_date(days_ago) for days_ago in range(1, day_count + 1)]
     habits = [Habit(id=name.lower(), name=name) for name in HABIT_PROBABILITIES]

@@ -4,7 +4,7 @@ from typing import Literal, cast
 
 from fastapi import APIRouter, Response
 
-from dev.demo_diary import seed_demo_diary
+from dev.demo_diary import DEMO_DAY_COUNT, seed_demo_diary
 from dev.mailer import ConsoleMailer
 from dev.sample_reports import SampleReport, render_pdf, render_photos
 from plainlab.account.models import Entitlement
@@ -56,5 +56,5 @@ async def render_sample_report(body: SampleReportRequest) -> Response:
 
 
 @router.post("/profiles/{profileId}/demo-diary")
-def add_demo_diary(session: DatabaseSession, profile: OwnedProfile) -> None:
-    seed_demo_diary(session, profile)
+def add_demo_diary(session: DatabaseSession, profile: OwnedProfile, days: int = DEMO_DAY_COUNT) -> None:
+    seed_demo_diary(session, profile, days)

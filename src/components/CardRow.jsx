@@ -7,6 +7,7 @@ export default function CardRow({ isFirst, isLast, children }) {
 
   return (
     <View
+      testID="list-row"
       style={tw.style(
         'overflow-hidden border-b border-l border-r border-line bg-card',
         isFirst && 'rounded-t-2xl border-t',

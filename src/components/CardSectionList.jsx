@@ -2,6 +2,7 @@ import { SectionList } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import CardRow from './CardRow';
+import { LIST_WINDOW_PROPS } from './listWindow';
 import SectionHeader from './SectionHeader';
 
 /**
@@ -35,7 +36,7 @@ export default function CardSectionList({ sections, renderRow, ...listProps }) {
       renderItem={renderItem}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
-      initialNumToRender={16}
+      {...LIST_WINDOW_PROPS}
       refreshControl={refreshControl}
       contentContainerStyle={tw`grow px-4 pb-4 pt-1`}
       {...listProps}

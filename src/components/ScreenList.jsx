@@ -1,6 +1,7 @@
 import { FlatList } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { useRefreshControl } from '../hooks/useRefreshControl';
+import { LIST_WINDOW_PROPS } from './listWindow';
 
 /** A FlatList with the screen padding and pull to refresh. */
 export default function ScreenList({ contentContainerStyle, ...listProps }) {
@@ -10,7 +11,7 @@ export default function ScreenList({ contentContainerStyle, ...listProps }) {
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"
-      initialNumToRender={16}
+      {...LIST_WINDOW_PROPS}
       refreshControl={refreshControl}
       contentContainerStyle={[tw`grow px-4 pb-4 pt-1`, contentContainerStyle]}
       {...listProps}

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { LIST_WINDOW_PROPS } from '../../components/listWindow';
 import { useTheme } from '../../context/ThemeContext';
 import {
   selectChatMessages,
@@ -53,6 +54,7 @@ export default function MessageList() {
 
   const renderItem = ({ item, index }) => (
     <View
+      testID="list-row"
       onLayout={({ nativeEvent: { layout } }) =>
         index === 0 && setNewestHeight(layout.height)
       }
@@ -68,6 +70,7 @@ export default function MessageList() {
     <FlatList
       ref={listRef}
       inverted
+      windowSize={LIST_WINDOW_PROPS.windowSize}
       data={items}
       renderItem={renderItem}
       onLayout={({ nativeEvent: { layout } }) => setListHeight(layout.height)}

@@ -14,6 +14,8 @@ import RowEditor from './RowEditor';
 
 // Lets the opened row be measured before the list scrolls to it.
 const SCROLL_DELAY_MS = 100;
+// In screens. `scrollToIndex` is exact only for a rendered row, and a save scrolls to any invalid row.
+const EDITOR_WINDOW_SIZE = 21;
 
 /** The virtualised rows of the editor. `editor` comes from `useRowEditing`. */
 export default function RowList({ report, editor, isGrouped, header, footer }) {
@@ -82,6 +84,7 @@ export default function RowList({ report, editor, isGrouped, header, footer }) {
       data={items}
       renderItem={renderItem}
       refreshControl={undefined}
+      windowSize={EDITOR_WINDOW_SIZE}
       // Clipping detaches a focused input on Android.
       removeClippedSubviews={false}
       onScrollToIndexFailed={({ index, averageItemLength }) =>
