@@ -65,6 +65,12 @@ describe('listTimeTicks', () => {
     );
   });
 
+  it('returns one label fewer for months', () => {
+    expect(
+      listTimeTicks([toTime(2026, 0, 2), toTime(2026, 11, 30)], 4).times,
+    ).toHaveLength(3);
+  });
+
   it('returns no more labels than fit', () => {
     expect(
       listTimeTicks([toTime(2000, 0, 1), toTime(2026, 0, 1)], 4).times,

@@ -23,6 +23,12 @@ it.each([
   },
 );
 
+it('leaves the year suffix out of an abbreviated Ukrainian date', () => {
+  expect(createFormat('uk').formatDate('2026-01-01', 'short')).toBe(
+    '1 січ. 2026',
+  );
+});
+
 it.each([
   ['37,5', 37.5],
   [' 37.5 ', 37.5],

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
+import { OUTSIDE_FLAGS } from '../theme/flags';
 import Text from './Text';
 
 const SEGMENT_FLAGS = {
   inRange: ['in_range'],
   discuss: ['discuss'],
-  outside: ['low', 'high'],
+  outside: OUTSIDE_FLAGS,
   unknown: ['unknown'],
 };
 

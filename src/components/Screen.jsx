@@ -44,7 +44,7 @@ export default function Screen({
           />
         )}
       </View>
-      <View style={tw`max-w-3/5 shrink items-center`}>
+      <View style={tw`shrink items-center`}>
         {title ? (
           <Text
             role="heading"

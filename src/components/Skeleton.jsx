@@ -13,7 +13,7 @@ import CardList from './CardList';
 const PULSE_MS = 800;
 
 /** A pulsing placeholder for a card of `rowCount` rows. */
-export default function Skeleton({ rowCount = 4 }) {
+export default function Skeleton({ rowCount = 4, style }) {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const opacity = useSharedValue(1);
@@ -29,7 +29,7 @@ export default function Skeleton({ rowCount = 4 }) {
       accessible
       role="progressbar"
       aria-label={t('loading')}
-      style={pulseStyle}
+      style={[pulseStyle, style]}
     >
       <CardList>
         {Array.from({ length: rowCount }, (_, index) => (

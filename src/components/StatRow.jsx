@@ -13,7 +13,7 @@ export default function StatRow({ stats }) {
           key={label}
           accessible
           aria-label={`${label}: ${value}`}
-          style={tw`max-w-full grow rounded-xl bg-neutralTint px-3 py-2`}
+          style={tw`min-w-1/4 max-w-full grow rounded-xl bg-neutralTint px-3 py-2`}
         >
           <Text variant="caption" color="muted">
             {label}

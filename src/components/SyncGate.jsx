@@ -5,7 +5,7 @@ import ErrorState from './ErrorState';
 import Skeleton from './Skeleton';
 
 /** Shows a skeleton or an error until the active profile's first sync has completed. */
-export default function SyncGate({ children }) {
+export default function SyncGate({ skeletonStyle, children }) {
   const dispatch = useDispatch();
   const hasSynced = useSelector(selectHasSynced);
   const error = useSelector(selectSyncError);
@@ -16,6 +16,6 @@ export default function SyncGate({ children }) {
   return error ? (
     <ErrorState error={error} onRetry={() => dispatch(syncAccount())} />
   ) : (
-    <Skeleton />
+    <Skeleton style={skeletonStyle} />
   );
 }

@@ -13,6 +13,7 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 const MAX_SPARKLINE_POINTS = 12;
+const NARROW_SPARKLINE_HEIGHT = 20;
 
 /** An analyte's latest result with its recent trend. It opens Value detail. */
 export default function TrendRow({ history, showsDate = false }) {
@@ -28,6 +29,25 @@ export default function TrendRow({ history, showsDate = false }) {
     showsDate && formatDate(report.labDate, 'short'),
   ].filter(Boolean);
 
+  const name = (
+    <Text variant="bodyStrong" style={tw`shrink`}>
+      {result.displayName}
+    </Text>
+  );
+  const caption = (
+    <Text variant="caption" color="muted" style={tw`shrink`}>
+      {details.join(' · ')}
+    </Text>
+  );
+  const chip = <FlagChip flag={result.flag} />;
+  const sparkline = (
+    <Sparkline
+      points={points}
+      color={FLAG_APPEARANCE[result.flag].tone}
+      height={isNarrow ? NARROW_SPARKLINE_HEIGHT : undefined}
+    />
+  );
+
   return (
     <Touchable
       aria-label={[
@@ -38,26 +58,29 @@ export default function TrendRow({ history, showsDate = false }) {
       onPress={() =>
         navigation.navigate('ValueDetail', { analyteCode: result.analyteCode })
       }
-      style={tw`flex-row items-center gap-3 px-4 py-3`}
+      style={tw`gap-1 px-4 py-3`}
     >
-      <View style={tw`flex-1 gap-0.5`}>
-        <Text variant="bodyStrong">{result.displayName}</Text>
-        <Text variant="caption" color="muted">
-          {details.join(isNarrow ? '\n' : ' · ')}
-        </Text>
-      </View>
-      <View
-        style={tw.style(
-          isNarrow
-            ? 'max-w-1/2 items-end gap-1'
-            : 'flex-row items-center gap-2',
-        )}
-      >
-        <Sparkline points={points} color={FLAG_APPEARANCE[result.flag].tone} />
-        <View style={tw`min-w-21 shrink flex-row justify-end`}>
-          <FlagChip flag={result.flag} />
+      {isNarrow ? (
+        <>
+          <View style={tw`flex-row items-center justify-between gap-2`}>
+            {name}
+            {sparkline}
+          </View>
+          <View style={tw`flex-row items-center justify-between gap-2`}>
+            {caption}
+            {chip}
+          </View>
+        </>
+      ) : (
+        <View style={tw`flex-row items-center gap-2`}>
+          <View style={tw`flex-1 gap-0.5`}>
+            {name}
+            {caption}
+          </View>
+          {sparkline}
+          <View style={tw`min-w-21 flex-row justify-end`}>{chip}</View>
         </View>
-      </View>
+      )}
     </Touchable>
   );
 }

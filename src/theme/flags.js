@@ -11,3 +11,5 @@ export const FLAG_APPEARANCE = {
   discuss: { tone: 'discuss', icon: MessageCircle },
   unknown: { tone: 'neutral', icon: Minus },
 };
+
+export const OUTSIDE_FLAGS = ['low', 'high'];

@@ -70,7 +70,10 @@ export function listTimeTicks([start, end], maxCount) {
       .map(date => date.getTime())
       .filter(time => time >= start);
     if (times.length >= 2) {
-      const stride = Math.ceil(times.length / maxCount);
+      // A month with its year is the widest label, so one fewer fits.
+      const labelCount =
+        dateStyle === 'monthYearShort' ? Math.max(2, maxCount - 1) : maxCount;
+      const stride = Math.ceil(times.length / labelCount);
       return {
         times: times.filter((_, index) => index % stride === 0),
         dateStyle,

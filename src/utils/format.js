@@ -24,6 +24,9 @@ const DATE_STYLES = {
   time: { hour: '2-digit', minute: '2-digit' },
 };
 
+// Ukrainian and Russian end a date with "р." or "г.", which overlaps the next label on an axis.
+const YEAR_SUFFIX_PATTERN = /\s[рг]\.$/;
+
 const DEFAULT_MAX_DECIMALS = 2;
 
 // Constructing an Intl formatter is slow on Hermes, and a list formats hundreds of values.
@@ -70,10 +73,13 @@ export function createFormat(language) {
       localDate.getHours(),
       localDate.getMinutes(),
     );
-    return getFormatter(Intl.DateTimeFormat, locale, {
+    const text = getFormatter(Intl.DateTimeFormat, locale, {
       ...DATE_STYLES[style],
       timeZone: 'UTC',
     }).format(utcTimestamp);
+    return DATE_STYLES[style].month === 'short'
+      ? text.replace(YEAR_SUFFIX_PATTERN, '')
+      : text;
   };
 
   return { locale, decimalSeparator, formatNumber, formatDecimal, formatDate };

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildReport } from '../../support/fixtures';
 import { buildFerritinReports, buildSummary } from '../../support/history';
 import { renderApp } from '../../support/renderApp';
 
@@ -40,4 +41,13 @@ it('opens the list of all values', async () => {
   const { user } = await openHome();
   await user.press(screen.getByRole('button', { name: 'All values' }));
   expect(screen.getByLabelText('Search values')).toBeOnTheScreen();
+});
+
+it('does not ask for a first report while one waits for a check', async () => {
+  await renderApp({
+    records: { reports: [buildReport({ status: 'needs_review' })] },
+  });
+  expect(
+    screen.getByRole('heading', { name: 'Have more reports?' }),
+  ).toBeOnTheScreen();
 });

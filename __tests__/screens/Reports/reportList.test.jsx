@@ -3,7 +3,7 @@ import {
   createTestServer,
   NETWORK_FAILURE,
 } from '../../support/createTestServer';
-import { buildReport } from '../../support/fixtures';
+import { buildReport, buildValue } from '../../support/fixtures';
 import { renderApp, settleApp } from '../../support/renderApp';
 
 const renderList = reports =>
@@ -41,6 +41,22 @@ it('groups reports by year, newest first, after those without a date', async () 
     '2025',
     '4 December',
   ]);
+});
+
+it('counts the values outside their range in a ready report', async () => {
+  const values = ['low', 'high', 'discuss', 'in_range'].map(flag =>
+    buildValue({ flag }),
+  );
+  await renderList([buildReport({ values })]);
+
+  expect(screen.getByText('2 outside range')).toBeOnTheScreen();
+});
+
+it('counts no flags in a report that needs a check', async () => {
+  const values = [buildValue({ flag: 'low' })];
+  await renderList([buildReport({ status: 'needs_review', values })]);
+
+  expect(screen.queryByText(/outside range/)).not.toBeOnTheScreen();
 });
 
 it('deletes a report through the screen reader action', async () => {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import SyncGate from '../../components/SyncGate';
 import TabScreen from '../../components/TabScreen';
+import { useTheme } from '../../context/ThemeContext';
 import { selectActiveProfileId } from '../../store/account';
 import ChatFooter from './ChatFooter';
 import ChatMenu from './ChatMenu';
@@ -9,6 +10,7 @@ import MessageList from './MessageList';
 import { useAssistantStatus } from './useAssistantStatus';
 
 export default function AssistantScreen() {
+  const { tw } = useTheme();
   const { t } = useTranslation();
   const profileId = useSelector(selectActiveProfileId);
   useAssistantStatus();
@@ -20,7 +22,7 @@ export default function AssistantScreen() {
       isScrollable={false}
       footer={<ChatFooter />}
     >
-      <SyncGate>
+      <SyncGate skeletonStyle={tw`px-4 pt-1`}>
         <MessageList key={profileId} />
       </SyncGate>
     </TabScreen>

@@ -4,6 +4,7 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import Button from '../../components/Button';
 import CardList from '../../components/CardList';
 import GradientCard from '../../components/GradientCard';
@@ -11,6 +12,9 @@ import ListRow from '../../components/ListRow';
 import SectionHeader from '../../components/SectionHeader';
 import Text from '../../components/Text';
 import { useTheme } from '../../context/ThemeContext';
+import { selectReports } from '../../store/reports/selectors';
+import PasskeyOfferCard from '../Passkeys/PasskeyOfferCard';
+import OpenReportsCard from './OpenReportsCard';
 
 const STEP_ICONS = {
   add: ScanLine,
@@ -18,17 +22,21 @@ const STEP_ICONS = {
   follow: ChartLine,
 };
 
-/** Home's content while the profile has no ready report; `children` go below the card. */
-export default function FirstReportCard({ children }) {
+/** Home's content while the profile has no ready report. */
+export default function FirstReportCard() {
   const { tw } = useTheme();
   const { t } = useTranslation('home');
   const navigation = useNavigation();
+  const hasOpenReports = useSelector(state =>
+    selectReports(state).some(report => report.status !== 'failed'),
+  );
 
   return (
     <>
+      <OpenReportsCard />
       <GradientCard style={tw`gap-1.5`}>
         <Text role="heading" variant="heading" color="onGradient">
-          {t('empty.title')}
+          {t(hasOpenReports ? 'empty.nextTitle' : 'empty.title')}
         </Text>
         <Text color="onGradient">{t('empty.message')}</Text>
         <Button
@@ -39,7 +47,7 @@ export default function FirstReportCard({ children }) {
           style={tw`mt-2 self-start`}
         />
       </GradientCard>
-      {children}
+      <PasskeyOfferCard />
       <SectionHeader title={t('steps.title')} />
       <CardList>
         {Object.entries(STEP_ICONS).map(([step, icon]) => (

@@ -9,6 +9,7 @@ import {
   selectOverallSummary,
   selectWatchedHistories,
 } from '../../store/trends/selectors';
+import PasskeyOfferCard from '../Passkeys/PasskeyOfferCard';
 import LatestReportCard from './LatestReportCard';
 import OpenReportsCard from './OpenReportsCard';
 import SummaryCard from './SummaryCard';
@@ -27,6 +28,7 @@ export default function HistoryOverview({ latestReport }) {
       />
       {summary && <SummaryCard summary={summary} />}
       <OpenReportsCard />
+      <PasskeyOfferCard />
       {watchedHistories.length > 0 && (
         <>
           <SectionHeader

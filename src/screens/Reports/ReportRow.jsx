@@ -7,9 +7,11 @@ import ListRow from '../../components/ListRow';
 import SwipeToDelete, {
   useDeleteActionProps,
 } from '../../components/SwipeToDelete';
+import Text from '../../components/Text';
 import { useTheme } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { OUTSIDE_FLAGS } from '../../theme/flags';
 import { getFailureKey, STATUS_TONES } from './reportStatus';
 
 function ReportRow({ report, onDelete }) {
@@ -21,6 +23,11 @@ function ReportRow({ report, onDelete }) {
   const requestDeletion = () => onDelete(report.id);
   const deleteActionProps = useDeleteActionProps(requestDeletion);
   const { id, status, labDate, labName, fileName } = report;
+  // The flags of an unconfirmed report may rest on a misread number.
+  const outsideCount =
+    status === 'ready'
+      ? report.values.filter(({ flag }) => OUTSIDE_FLAGS.includes(flag)).length
+      : 0;
 
   return (
     <SwipeToDelete onDelete={requestDeletion}>
@@ -38,12 +45,18 @@ function ReportRow({ report, onDelete }) {
           <Badge
             label={t(`status.${status}`)}
             tone={STATUS_TONES[status]}
-            style={tw`max-w-2/5`}
+            style={tw`max-w-1/2`}
           />
         }
         onPress={() => navigation.navigate('ReportDetail', { reportId: id })}
         {...deleteActionProps}
-      />
+      >
+        {outsideCount > 0 && (
+          <Text variant="captionStrong" color="outside">
+            {t('common:flagCounts.outside', { count: outsideCount })}
+          </Text>
+        )}
+      </ListRow>
     </SwipeToDelete>
   );
 }

@@ -55,7 +55,9 @@ export default function HistoryRow({ entry: { result, report } }) {
             <Text variant="caption" color="muted">{` ${result.unit}`}</Text>
           ) : null}
         </Text>
-        <FlagChip flag={result.flag} />
+        <View style={tw`min-w-21 shrink flex-row justify-end`}>
+          <FlagChip flag={result.flag} />
+        </View>
       </View>
     </Touchable>
   );
