@@ -51,6 +51,21 @@ test('more', async ({ page, account, t, capture }) => {
   await capture('privacy');
   await goBack();
 
+  await getButton(page, t('settings:disclaimer.subtitle')).click();
+  await capture('disclaimer');
+  await goBack();
+
+  await getButton(page, t('profiles:add')).click();
+  await capture('profile-add');
+  await goBack();
+
+  await getButton(page, t('settings:theme.title')).click();
+  await capture('appearance');
+  await page.keyboard.press('Escape');
+  await getButton(page, t('language')).first().click();
+  await capture('language');
+  await page.keyboard.press('Escape');
+
   await getButton(page, t('privacy:export.title')).click();
   await capture('export');
   await goBack();

@@ -2,6 +2,7 @@ import {
   createEmail,
   createReportFile,
   expect,
+  getButton,
   getSignInCode,
   openApp,
   SAMPLE_ROWS,
@@ -60,7 +61,7 @@ test('reports', async ({ page, account, t, capture }) => {
   });
   await openApp(page, account);
   await page.getByRole('heading', { name: t('home:latestReport') }).waitFor();
-  await capture('home');
+  await capture('home-two-reports');
 
   await page.getByRole('tab', { name: t('tabs.reports') }).click();
   await capture('reports');
@@ -75,4 +76,10 @@ test('reports', async ({ page, account, t, capture }) => {
     .click();
   await expect(page.getByText(t('reports:viewOriginal'))).toBeVisible();
   await capture('report-detail');
+
+  await getButton(page, t('reports:actions')).click();
+  await capture('report-actions');
+  await getButton(page, t('reports:delete.action')).last().click();
+  await page.getByText(t('reports:delete.title')).waitFor();
+  await capture('report-delete');
 });

@@ -29,7 +29,7 @@ const press = (page, name) => getButton(page, name).last().click();
 
 test('diary and cycle', async ({ page, account, t, capture }) => {
   await openDemoDiary(page, account, t);
-  await capture('diary', { height: 900 });
+  await capture('diary', { height: 950 });
 
   await getButton(page, t('cycle:title')).first().click();
   await capture('cycle', { height: 1700 });
@@ -66,6 +66,7 @@ test('trackers and habits', async ({ page, account, t, capture }) => {
   await press(page, t('save'));
   await capture('tracker-form-invalid');
   await press(page, t('back'));
+  await capture('discard-changes');
   await press(page, t('discard.confirm'));
   await press(page, t('back'));
 
@@ -80,6 +81,9 @@ test('trackers and habits', async ({ page, account, t, capture }) => {
 test('empty diary', async ({ page, account, t, capture }) => {
   await openDiary(page, account, t);
   await capture('diary-empty');
+  await page.getByRole('button', { name: t('diary:add'), exact: true }).click();
+  await capture('habit-form');
+  await press(page, t('back'));
   await press(page, t('trackers:glucose.title'));
   await capture('tracker-empty');
   await press(page, t('diary:addEntry'));
@@ -88,6 +92,9 @@ test('empty diary', async ({ page, account, t, capture }) => {
   await press(page, t('back'));
   await press(page, t('illness:title'));
   await capture('illness-empty');
+  await press(page, t('illness:addEpisode'));
+  await capture('illness-form');
+  await press(page, t('back'));
   await press(page, t('back'));
 
   await press(page, t('cycle:row.empty'));
@@ -123,4 +130,12 @@ test('notes on a report', async ({ page, account, t, capture }) => {
   await page.getByRole('radio', { name: t('cycle:note.useLog') }).click();
   await press(page, t('cycle:logPeriod.title'));
   await capture('cycle-log-period');
+  await press(page, t('back'));
+
+  await press(page, t('cycle:note.setPhase'));
+  const syncResponse = page.waitForResponse('**/sync*');
+  await page.getByRole('radio', { name: t('trends:phases.luteal') }).click();
+  await syncResponse;
+  await press(page, /6[.,]1/);
+  await capture('value-detail-diary-notes', { height: 1200 });
 });

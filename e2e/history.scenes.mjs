@@ -97,3 +97,27 @@ test('a value read from a file', async ({ page, account, t, capture }) => {
   await getButton(page, t('review:crop.enlarge')).waitFor();
   await capture('value-detail-source', { height: 1150 });
 });
+
+test('a relative with a long name and another language', async ({
+  page,
+  account,
+  t,
+  capture,
+}) => {
+  await account.request('PUT', `/profiles/${account.profile.id}`, {
+    ...account.profile,
+    label: 'Grandmother Valentyna',
+    language: 'ru',
+  });
+  await account.createProfile();
+  await copyDemoHistory(account, 0);
+  await openApp(page, account);
+  await page.getByText(t('trends:summary.watch')).waitFor();
+  await capture('carer-home');
+  await page.getByRole('tab', { name: t('tabs.assistant') }).click();
+  await capture('carer-assistant');
+  await page.getByRole('tab', { name: t('tabs.reports') }).click();
+  await capture('carer-reports');
+  await getButton(page, t('reports:status.ready')).first().click();
+  await capture('carer-report-detail');
+});

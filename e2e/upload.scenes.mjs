@@ -61,7 +61,7 @@ test('upload queue', async ({ page, account, t, capture }) => {
   await capture('reports-offline-unsent');
 
   await page.getByRole('tab', { name: t('tabs.more') }).click();
-  await getButton(page, t('settings:signOut.action')).click();
+  await getButton(page, account.email).click();
   await capture('sign-out-unsent');
 });
 

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { test as baseTest, expect } from '@playwright/test';
 import { ROOT_DIRECTORY } from '../../dev/scripts/paths.mjs';
+import { findScreenDefects } from './audit.mjs';
 import { Account } from './server.mjs';
 import { createTranslator } from './translate.mjs';
 
@@ -21,6 +22,9 @@ export const test = baseTest.extend({
   /** Set with `test.use({ isLifetime: true })`. */
   isLifetime: [false, { option: true }],
 
+  /** For a test that provokes a render error. */
+  allowsConsoleErrors: [false, { option: true }],
+
   baseURL: ({}, use) => use(process.env.PLAINLAB_PREVIEW_URL),
 
   language: ({ locale }, use) => use(locale.split('-')[0]),
@@ -35,7 +39,7 @@ export const test = baseTest.extend({
   },
 
   /** Fails the test on an uncaught exception or a console error. */
-  async page({ page }, use) {
+  async page({ page, allowsConsoleErrors }, use) {
     const errors = [];
     page.on('pageerror', error => errors.push(error.stack));
     page.on('console', message => {
@@ -48,10 +52,12 @@ export const test = baseTest.extend({
       }
     });
     await use(page);
-    expect(errors, 'console errors').toEqual([]);
+    if (!allowsConsoleErrors) {
+      expect(errors, 'console errors').toEqual([]);
+    }
   },
 
-  /** Saves screenshots/<name>.<project>.png. A `height` shows more of a long screen. */
+  /** Saves screenshots/<name>.<project>.png and audits the screen. A `height` shows more of a long screen. */
   async capture({ page, viewport }, use, { project }) {
     await use(async (name, { height = viewport.height } = {}) => {
       await page.setViewportSize({ ...viewport, height });
@@ -59,6 +65,7 @@ export const test = baseTest.extend({
       await page.screenshot({
         path: path.join(SCREENSHOT_DIRECTORY, `${name}.${project.name}.png`),
       });
+      expect.soft(await findScreenDefects(page), name).toEqual([]);
       await page.setViewportSize(viewport);
     });
   },
