@@ -5,12 +5,14 @@ from decimal import Decimal
 
 import pytest
 
+from plainlab.analysis.extraction.decoding.reader import read_pages
 from plainlab.analysis.interpretation.context import PatientContext
 from plainlab.analysis.interpretation.values import interpret_value
 from plainlab.analysis.printed import ReportReviewReason
 from plainlab.catalog.analytes import get_analyte, list_analytes
 from plainlab.catalog.conversion import convert_value
 from plainlab.enums import Comparator, Flag, Specimen
+from tests.support.pages import build_pdf, list_rows
 from tests.support.text_pages import describe_rows, parse_row, parse_text
 
 
@@ -111,3 +113,15 @@ def test_separators_are_understood(line, expected):
 def test_bundle_of_two_reports_needs_review():
     report = parse_text("Collected: 2022-05-14\nSodium 140 mmol/L", "Collected: 2024-06-20\nSodium 138 mmol/L")
     assert report.date_review_reason is ReportReviewReason.SEVERAL_DATES
+
+
+def test_page_whose_text_layer_is_glyph_codes_is_read_by_ocr():
+    names = ("Гемоглобин", "Креатинин", "Глюкоза", "Ферритин", "Холестерин")
+
+    def draw_page(canvas):
+        for index, name in enumerate(names):
+            canvas.drawString(50, 700 - 20 * index, name)
+            canvas.drawString(250, 700 - 20 * index, f"{index + 1}4,5")
+
+    [page] = read_pages([build_pdf(draw_page).replace(b"/ToUnicode", b"/NoUnicode")])
+    assert list_rows(page)[0] == "Гемоглобин 14,5"

@@ -9,7 +9,7 @@ from plainlab.analysis.extraction.ocr.columns import straighten_columns
 from plainlab.analysis.extraction.ocr.ink import extract_ink
 from plainlab.analysis.extraction.ocr.leveling import fit_row_offsets, level_rows
 from plainlab.analysis.extraction.ocr.paper import find_paper_corners, warp_to_paper
-from plainlab.analysis.extraction.ocr.raster import GLYPH_HEIGHT, Raster, apply_closing, resize_raster
+from plainlab.analysis.extraction.ocr.raster import GLYPH_HEIGHT, Raster, Vector, apply_closing, resize_raster
 from plainlab.analysis.extraction.ocr.text_metrics import TextMetrics, measure_text
 
 MAX_PAGE_PIXELS = 20_000_000
@@ -17,6 +17,7 @@ MAX_PAGE_PIXELS = 20_000_000
 MAX_PAGE_SIDE = 30_000
 # In glyph heights.
 TEXT_MARGIN = 25
+GLYPH_MARGIN = 3
 BORDER = 1
 MIN_ROW_OFFSET = 0.2
 
@@ -31,10 +32,10 @@ def deskew_page(gray: Raster, metrics: TextMetrics) -> Raster:
     rotation = cv2.getRotationMatrix2D((0, 0), metrics.angle_degrees, 1)[:, :2]
     height, width = gray.shape
     image_corners = np.array([(0, 0), (width, 0), (width, height), (0, height)]) @ rotation.T
-    word_centers = metrics.word_centers @ rotation.T
-    margin, border = TEXT_MARGIN * metrics.glyph_height, BORDER * metrics.glyph_height
-    origin = np.maximum(word_centers.min(axis=0) - margin, image_corners.min(axis=0) - border)
-    size = np.minimum(word_centers.max(axis=0) + margin, image_corners.max(axis=0) + border) - origin
+    text_start, text_end = find_text_bounds(metrics, rotation)
+    border = BORDER * metrics.glyph_height
+    origin = np.maximum(text_start, image_corners.min(axis=0) - border)
+    size = np.minimum(text_end, image_corners.max(axis=0) + border) - origin
     scale = min(
         GLYPH_HEIGHT / metrics.glyph_height, math.sqrt(MAX_PAGE_PIXELS / size.prod()), MAX_PAGE_SIDE / size.max()
     )
@@ -47,6 +48,18 @@ def deskew_page(gray: Raster, metrics: TextMetrics) -> Raster:
         np.ceil(size * scale).astype(int).tolist(),
         flags=cv2.INTER_CUBIC,
         borderMode=cv2.BORDER_REPLICATE,
+    )
+
+
+def find_text_bounds(metrics: TextMetrics, rotation: Vector) -> tuple[Vector, Vector]:
+    """Return the top left and bottom right corner, after `rotation`, of the words and of any glyphs beside them."""
+    words, glyphs = metrics.word_centers @ rotation.T, metrics.glyph_centers @ rotation.T
+    word_margin, glyph_margin = TEXT_MARGIN * metrics.glyph_height, GLYPH_MARGIN * metrics.glyph_height
+    is_beside_words = np.abs(glyphs[:, 1] - glyphs[:, 1].clip(words[:, 1].min(), words[:, 1].max())) <= glyph_margin
+    glyphs = glyphs[is_beside_words]
+    return (
+        np.vstack([words - word_margin, glyphs - glyph_margin]).min(axis=0),
+        np.vstack([words + word_margin, glyphs + glyph_margin]).max(axis=0),
     )
 
 

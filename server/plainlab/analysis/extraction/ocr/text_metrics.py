@@ -23,6 +23,7 @@ MIN_GLYPH_PIXELS = 4
 MIN_WORD_COUNT = 3
 MIN_WORD_ELONGATION = 1.8
 ANGLE_TOLERANCE_DEGREES = 10
+GLYPH_SIZE_TOLERANCE = 0.3
 
 
 @dataclass(frozen=True, slots=True)
@@ -32,6 +33,8 @@ class TextMetrics:
     glyph_height: float
     # The x and y of each word's centre.
     word_centers: Vector
+    # The x and y of each mark as large as a digit. A short number is not elongated enough to count as a word.
+    glyph_centers: Vector
 
 
 def measure_text(gray: Raster) -> TextMetrics | None:
@@ -56,7 +59,11 @@ def measure_text(gray: Raster) -> TextMetrics | None:
     is_text = is_parallel[best_angle]
     angle = best_angle + compute_weighted_quantile(deviations[best_angle, is_text], lengths[is_text])
     glyph_height = compute_weighted_quantile(thicknesses[is_text], lengths[is_text], 0.35)
-    return TextMetrics((angle + 45) % 180 - 45, glyph_height / scale, words[is_text, :2] / scale)
+    is_digit_sized = is_glyph & (np.abs(long_sides / glyph_height - 1) <= GLYPH_SIZE_TOLERANCE)
+    centers = np.column_stack([components.lefts + components.widths / 2, components.tops + components.heights / 2])
+    return TextMetrics(
+        (angle + 45) % 180 - 45, glyph_height / scale, words[is_text, :2] / scale, centers[is_digit_sized] / scale
+    )
 
 
 def find_word_shapes(word_mask: Raster, glyph_size: float) -> Vector:

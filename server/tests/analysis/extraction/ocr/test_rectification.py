@@ -7,10 +7,10 @@ from plainlab.analysis.extraction.ocr.cells import find_cells
 from plainlab.analysis.extraction.ocr.ink import extract_ink
 from plainlab.analysis.extraction.ocr.paper import find_paper_corners
 from plainlab.analysis.extraction.ocr.raster import GLYPH_HEIGHT, resize_raster
-from plainlab.analysis.extraction.ocr.rectification import dewarp_page
+from plainlab.analysis.extraction.ocr.rectification import deskew_page, dewarp_page
 from plainlab.analysis.extraction.ocr.surroundings import smooth_surroundings
 from plainlab.analysis.extraction.ocr.text_metrics import measure_text
-from tests.support.pages import ROWS, curl_page, draw_table, place_on_desk
+from tests.support.pages import ROW_PITCH, ROWS, curl_page, draw_table, draw_texts, place_on_desk
 
 PAPER_CORNERS = [(180, 90), (1150, 140), (1260, 900), (70, 850)]
 
@@ -34,6 +34,16 @@ def test_glyph_height_is_measured(scale):
 
 def test_blank_image_has_no_text():
     assert measure_text(np.full((400, 300), 230, np.uint8)) is None
+
+
+def test_column_of_short_numbers_far_from_the_names_is_not_cropped_away():
+    texts = [
+        (left, ROW_PITCH * (index + 2), text)
+        for index, name in enumerate(("Hemoglobin", "Creatinine", "Ferritin", "Glucose"))
+        for left, text in ((60, name), (1200, "78"))
+    ]
+    gray = draw_texts(texts, (1400, 400))
+    assert len(find_cells(extract_ink(deskew_page(gray, measure_text(gray))))) == len(texts)
 
 
 def test_paper_corners_are_found_on_a_desk():
