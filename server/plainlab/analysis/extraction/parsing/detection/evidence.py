@@ -36,11 +36,9 @@ def is_certain(result: Result) -> bool:
 
 def is_result(result: Result, is_in_table: bool) -> bool:
     """`result` has a name. `is_in_table` says that it stands right below a header or another result."""
-    if is_excluded(result):
-        return False
     if is_certain(result):
         return True
-    if is_ocr_noise(result):
+    if is_excluded(result) or is_ocr_noise(result):
         return False
     is_in_columns = result.is_aligned and result.is_detached and _is_name_aligned(result)
     if result.kind is Kind.TEXT:

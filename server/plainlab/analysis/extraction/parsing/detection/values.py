@@ -24,6 +24,8 @@ NAMELESS_PENALTY = 5
 def select_value(line: Line, columns: Columns) -> int | None:
     """Return the index in `line.tokens` of the likeliest result; of equals, the leftmost."""
     indexes = [index for index in range(len(line.tokens)) if is_candidate(line, index, columns)]
+    if len(indexes) == 1:
+        return indexes[0]
     return max(indexes, key=lambda index: _score_candidate(line, index, columns), default=None)
 
 

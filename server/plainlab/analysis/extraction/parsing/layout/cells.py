@@ -35,6 +35,8 @@ class Cell:
 
 
 def build_cell(words: Sequence[Word]) -> Cell:
+    if len(words) == 1:
+        return Cell(words[0].text, words[0].box, (words[0],))
     return Cell(" ".join([word.text for word in words]), merge_boxes([word.box for word in words]), tuple(words))
 
 

@@ -102,6 +102,10 @@ def _chain_words(words: list[Word]) -> list[list[Word]]:
 
 def _find_chain_index(chains: list[list[Word]], levels: list[float], box: Box) -> int | None:
     level, height = box.center_y, box.height
+    # In a text layer, nearly every word is exactly level with the one before it.
+    index = bisect_left(levels, level)
+    if index < len(levels) and levels[index] == level and _can_follow(chains[index][-1].box, box):
+        return index
     indexes = range(bisect_left(levels, level - height), bisect_right(levels, level + height))
     for index in sorted(indexes, key=lambda index: abs(levels[index] - level)):
         if _can_follow(chains[index][-1].box, box):
