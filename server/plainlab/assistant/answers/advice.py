@@ -10,7 +10,7 @@ from plainlab.analysis.interpretation.formatting import format_date
 from plainlab.analysis.interpretation.questions import write_questions
 from plainlab.assistant.answers.answer import Card, CardKind, Caution
 from plainlab.assistant.answers.subjects import MAX_SUBJECT_COUNT, load_analyte_hints, load_subjects, render_with_names
-from plainlab.assistant.answers.values import MAX_EXPLAINED_COUNT, list_results
+from plainlab.assistant.answers.values import list_results
 from plainlab.assistant.answers.writer import AnswerWriter
 from plainlab.assistant.intents import Intent
 from plainlab.assistant.records import History, interpret_last
@@ -100,8 +100,11 @@ def answer_test_preparation(writer: AnswerWriter, question: Question) -> None:
         for rule, rule_codes in load_analyte_hints()["preparation"].items()
         if (matching_codes := [code for code in codes if code in rule_codes]) and not (is_child and rule == "fasting")
     ]
-    texts = [get_analyte_text(code, writer.language) for code in codes[:MAX_EXPLAINED_COUNT]]
-    writer.add_paragraph(*rules, *(text.factors for text in texts if text and len(codes) == 1))
+    if len(codes) == 1 and (text := get_analyte_text(codes[0], writer.language)):
+        # `factors` refers to the test as "it", so a sentence that names the test comes first.
+        writer.add_paragraph(*(rules or [text.about]), text.factors)
+    else:
+        writer.add_paragraph(*rules)
     if is_child:
         # An adult's overnight fast can make a small child hypoglycaemic.
         writer.add_paragraph(writer.render("preparation.child"))

@@ -1,7 +1,9 @@
 import pytest
 
 from plainlab.assistant.understanding import messages
+from plainlab.catalog.texts import get_analyte_text
 from plainlab.database import get_current_time
+from plainlab.enums import Language
 from tests.support.assistant import get_answer
 from tests.support.diary import put_record
 from tests.support.results import add_results, build_ferritin
@@ -73,3 +75,8 @@ def test_child_is_not_told_to_fast_overnight(account, text):
 def test_test_name_that_opens_a_sentence_is_capitalised(account):
     account.profile_id = account.create_profile(language="ru")
     assert get_answer(account, "надо ли натощак сдавать глюкозу")["text"].startswith("Глюкоза:")
+
+
+def test_preparation_without_a_rule_names_the_test_first(account):
+    about = get_analyte_text("albumin", Language.EN).about
+    assert get_answer(account, "do I need to fast for albumin?")["text"].startswith(about)
