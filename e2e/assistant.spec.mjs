@@ -19,7 +19,7 @@ test('an answer cites a result, and its card opens it', async ({
 
   await sendChatMessage(page, t, 'whats my feritin');
   await expect(
-    page.getByText(/11 ng\/mL, is below the lab’s range/),
+    page.getByText('11 ng/mL, is below the lab’s range'),
   ).toBeVisible();
   await getButton(page, /^Ferritin, .*, Low$/)
     .last()
