@@ -24,7 +24,7 @@ from plainlab.trends.scales import compute_row_scale
 from plainlab.trends.timeline import IS_IN_HISTORY
 
 # Plain columns, because a trend reads hundreds of results, for which ORM objects are slow.
-ROW_COLUMNS = {name: getattr(ResultValue, name) for name in PRINTED_ROW_FIELD_NAMES if name != "source"}
+ROW_COLUMNS = [getattr(ResultValue, name) for name in PRINTED_ROW_FIELD_NAMES if name != "source"]
 
 
 @dataclass(frozen=True, slots=True)
@@ -90,7 +90,7 @@ class ProfileRecords:
             candidates = candidates.where(ResultValue.analyte_code.in_(codes))
         ranked = candidates.where(Report.lab_date <= end_date).subquery()
         statement = (
-            select(ResultValue.id, Report.id, Report.lab_date, Report.selected_cycle_phase, *ROW_COLUMNS.values())
+            select(ResultValue.id, ResultValue.report_id, Report.lab_date, Report.selected_cycle_phase, *ROW_COLUMNS)
             .join_from(ResultValue, Report)
             .join(ranked, ranked.c.id == ResultValue.id)
             .order_by(Report.lab_date, Report.created_at, ResultValue.position)
@@ -100,10 +100,12 @@ class ProfileRecords:
 
         build_context = cache(self._build_context)
         results: dict[str, dict[date, Result]] = defaultdict(dict)
-        for value_id, report_id, lab_date, selected_phase, *fields in self.session.execute(statement):
-            row = PrintedRow(**dict(zip(ROW_COLUMNS, fields, strict=True)))
-            context = build_context(lab_date, selected_phase)
-            results[row.analyte_code][lab_date] = Result(row, lab_date, context, report_id, value_id)
+        for record in self.session.execute(statement):
+            row = PrintedRow(**{column.key: getattr(record, column.key) for column in ROW_COLUMNS})
+            context = build_context(record.lab_date, record.selected_cycle_phase)
+            results[row.analyte_code][record.lab_date] = Result(
+                row, record.lab_date, context, record.report_id, record.id
+            )
         return {code: list(by_date.values()) for code, by_date in results.items()}
 
     def _filter_values[*Columns](self, statement: Select[*Columns]) -> Select[*Columns]:
