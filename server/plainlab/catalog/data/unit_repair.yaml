@@ -47,7 +47,7 @@ misreadings:
 
 # The spellings that damaged text is compared with.
 spellings:
-  ['%', sec, g/L, g/dL, gm/dL, mg/dL, mg/L, µg/L, µg/dL, µg/mL, ng/mL, ng/dL, ng/L, T/L, pg/mL, pg, fL, mmol/L, µmol/L, nmol/L, pmol/L,
+  ['%', sec, g/L, g/dL, mg/dL, mg/L, µg/L, µg/dL, µg/mL, ng/mL, ng/dL, ng/L, T/L, pg/mL, pg, fL, mmol/L, µmol/L, nmol/L, pmol/L,
    mmol/mol, mEq/L, U/L, U/mL, IU/L, IU/mL, UI/L, UI/mL, IE/mL, kU/L, mU/L, mIU/L, mIU/mL, mUI/mL, µIU/mL, µUI/mL,
    µU/mL, µkat/L, mm/h, mm/hr, mL/min, mL/min/1.73m², L/L, mg/g, mg/mmol, µg/g, mOsm/kg, /µL, /nL, /pL, /mm³, /cumm,
    /HPF, /LPF, 10^9/L, 10^12/L, 10^3/µL, 10^6/µL, 10^3/mm³, 10^6/mm³, x10^9/L, x10^12/L, x10^3/µL, x10^6/µL,

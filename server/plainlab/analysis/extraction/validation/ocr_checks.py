@@ -1,6 +1,6 @@
 """Checks for the typical errors of OCR. Its confidence is no guard by itself: a lost point is read confidently."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable
 from decimal import Decimal
 
 from plainlab.analysis.extraction.page import Word
@@ -14,14 +14,12 @@ from plainlab.analysis.extraction.parsing.vocabulary import match_whole
 from plainlab.analysis.extraction.validation.content_checks import (
     has_unread_number,
     lacks_expected_unit,
-    list_numeric_ranges,
 )
+from plainlab.analysis.extraction.validation.mark_checks import is_abnormal, is_far_outside, list_normal_ranges
 from plainlab.analysis.printed import PrintedRange, PrintedRow
 from plainlab.catalog.analytes import get_analyte
 from plainlab.catalog.conversion import is_plausible
 
-# A lost point or an extra digit moves a value by a factor of 10, which puts most values this far outside the range.
-FAR_OUTSIDE_FACTOR = 3
 # The high bound of few ranges is more than this many times the low one, unless the low one is near zero.
 MAX_BOUND_RATIO = 10
 _ARROW_LOOKALIKES = ("1", "4", "7")
@@ -32,7 +30,7 @@ def is_decimal_point_lost(parsed: ParsedRow) -> bool:
     row = parsed.row
     if row.value is None or count_decimals(row.value):
         return False
-    ranges = _list_normal_ranges(row)
+    ranges = list_normal_ranges(row)
     has_decimals = any(count_decimals(bound) for printed in ranges for bound in _list_bounds(printed))
     has_leading_zero = parsed.result.value.text.startswith("0") and row.value > 0
     is_above = bool(ranges) and all(printed.high is not None and row.value > printed.high for printed in ranges)
@@ -45,25 +43,15 @@ def is_value_doubtful(parsed: ParsedRow) -> bool:
         return True
     if row.value is None:
         return result.kind is Kind.QUALITATIVE and match_whole("qualitative", result.value.text) is None
-    if not _is_abnormal(row):
+    if not is_abnormal(row):
         return False
-    ranges = _list_normal_ranges(row)
-    is_far_outside = all(_is_far_outside(printed, row.value) for printed in ranges)
+    ranges = list_normal_ranges(row)
     # An arrow after an abnormal value can be read as one more digit.
     bound_decimals = max(count_decimals(bound) for printed in ranges for bound in _list_bounds(printed))
     has_extra_digit = count_decimals(row.value) > bound_decimals > 0 and str(row.value).endswith(_ARROW_LOOKALIKES)
-    return (is_far_outside and not (row.lab_flag and count_decimals(row.value))) or (
+    return (is_far_outside(row) and not (row.lab_flag and count_decimals(row.value))) or (
         has_extra_digit and not row.lab_flag
     )
-
-
-def are_abnormal_values_marked(rows: Sequence[ParsedRow]) -> bool:
-    return any(parsed.row.lab_flag and _is_abnormal(parsed.row) for parsed in rows)
-
-
-def is_unmarked_and_abnormal(parsed: ParsedRow) -> bool:
-    """Where the lab marks abnormal values, one without a mark has a misread digit, or its mark was read as one."""
-    return parsed.row.lab_flag is None and _is_abnormal(parsed.row)
 
 
 def is_name_doubtful(parsed: ParsedRow) -> bool:
@@ -83,7 +71,7 @@ def is_range_doubtful(parsed: ParsedRow) -> bool:
     if _is_disputed(word for cell in reference.cells for word in cell.words if _is_bound_word(word, row)):
         return True
     has_unread_bound = any(has_unread_number(line) for line in reference.lines)
-    return has_unread_bound or any(_has_misread_bound(printed, row) for printed in _list_normal_ranges(row))
+    return has_unread_bound or any(_has_misread_bound(printed, row) for printed in list_normal_ranges(row))
 
 
 def _has_other_digits(result: Result) -> bool:
@@ -94,20 +82,13 @@ def _has_other_digits(result: Result) -> bool:
     return digit_count > sum(character.isdecimal() for part in sharing_parts for character in part.text)
 
 
-def _is_abnormal(row: PrintedRow) -> bool:
-    ranges = _list_normal_ranges(row)
-    if row.value is None or row.comparator or not ranges:
-        return False
-    return not any(_contains(printed, row.value) for printed in ranges)
-
-
 def _is_disputed(words: Iterable[Word]) -> bool:
     return any(word.is_disputed for word in words)
 
 
 def _is_bound_word(word: Word, row: PrintedRow) -> bool:
     is_unit = "/" in word.text and not word.text[0].isdecimal()
-    return has_digit(word.text) and not is_unit and any(word.text in r.text for r in _list_normal_ranges(row))
+    return has_digit(word.text) and not is_unit and any(word.text in r.text for r in list_normal_ranges(row))
 
 
 def _has_misread_bound(printed: PrintedRange, row: PrintedRow) -> bool:
@@ -119,18 +100,5 @@ def _has_misread_bound(printed: PrintedRange, row: PrintedRow) -> bool:
     return has_lost_point and printed.high > MAX_BOUND_RATIO * printed.low
 
 
-def _list_normal_ranges(row: PrintedRow) -> list[PrintedRange]:
-    return [printed for printed in list_numeric_ranges(row) if not printed.is_abnormal_tier]
-
-
 def _list_bounds(printed: PrintedRange) -> list[Decimal]:
     return [bound for bound in (printed.low, printed.high) if bound is not None]
-
-
-def _contains(printed: PrintedRange, value: Decimal) -> bool:
-    return (printed.low is None or value >= printed.low) and (printed.high is None or value <= printed.high)
-
-
-def _is_far_outside(printed: PrintedRange, value: Decimal) -> bool:
-    is_far_above = printed.high is not None and value > FAR_OUTSIDE_FACTOR * printed.high
-    return is_far_above or (printed.low is not None and value < printed.low / FAR_OUTSIDE_FACTOR)

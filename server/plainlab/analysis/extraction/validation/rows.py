@@ -4,7 +4,7 @@ from collections.abc import Callable, Sequence
 from dataclasses import replace
 
 from plainlab.analysis.extraction.parsing.assembly.rows import ParsedRow
-from plainlab.analysis.extraction.validation import content_checks, ocr_checks
+from plainlab.analysis.extraction.validation import content_checks, leftover_checks, mark_checks, ocr_checks
 from plainlab.analysis.printed import PrintedRow, RowReviewReason
 
 type Check = tuple[Callable[[ParsedRow], bool], RowReviewReason]
@@ -26,16 +26,25 @@ _CONTENT_CHECKS: tuple[Check, ...] = (
     (content_checks.is_range_malformed, RowReviewReason.UNCERTAIN_RANGE),
     (content_checks.is_range_overlooked, RowReviewReason.UNCERTAIN_RANGE),
     (content_checks.is_lab_flag_contradicted, RowReviewReason.FLAG_MISMATCH),
+    (leftover_checks.has_unexplained_result, RowReviewReason.UNCERTAIN_VALUE),
+    (leftover_checks.has_unexplained_unit, RowReviewReason.UNCERTAIN_UNIT),
+    (leftover_checks.has_unsuitable_unit, RowReviewReason.UNCERTAIN_UNIT),
+    (leftover_checks.has_unexplained_bound, RowReviewReason.UNCERTAIN_RANGE),
+    (leftover_checks.is_unknown_outside_columns, RowReviewReason.UNCERTAIN_NAME),
 )
+_MARK_CHECK: Check = (mark_checks.is_unmarked_and_abnormal, RowReviewReason.FLAG_MISMATCH)
+# OCR misses some marks, so for its rows a single mark in the report is enough.
+MIN_MARKED_SHARE = 0.6
 
 
 def validate_rows(rows: Sequence[ParsedRow]) -> tuple[PrintedRow, ...]:
     checks = _CONTENT_CHECKS
     if 2 * sum(bool(parsed.row.unit and parsed.row.ranges) for parsed in rows) > len(rows):
         checks += ((content_checks.lacks_unit_and_range, RowReviewReason.UNCERTAIN_UNIT),)
-    ocr_row_checks = _OCR_CHECKS + checks
-    if ocr_checks.are_abnormal_values_marked(rows):
-        ocr_row_checks += ((ocr_checks.is_unmarked_and_abnormal, RowReviewReason.FLAG_MISMATCH),)
+    marked_share = mark_checks.measure_marked_share(rows)
+    ocr_row_checks = (*_OCR_CHECKS, *checks, _MARK_CHECK) if marked_share else _OCR_CHECKS + checks
+    if marked_share >= MIN_MARKED_SHARE:
+        checks += (_MARK_CHECK,)
     return tuple(_validate_row(parsed, ocr_row_checks if parsed.is_ocr else checks) for parsed in rows)
 
 

@@ -181,7 +181,7 @@ def _is_flag(token: Token, tokens: list[Token], value: Token, columns: Columns) 
     """Tell a flag from a tier's label ("High: >240"), a sex ("H 13-17"), a comment's first word and a range's dash."""
     if token.kind is not Kind.FLAG or columns.get_role(token.box) is Role.OTHER:
         return False
-    if token.text in _DASHES and columns.get_role(token.cell.box) is Role.RANGE:
+    if token.text in _DASHES and columns.get_role(token.cell.box) in (Role.RANGE, Role.UNIT):
         return False
     kinds = [other.kind for other in tokens if other.cell is token.cell and other.kind is not Kind.FLAG]
     if token.start == 0 and kinds and kinds[0] in (Kind.TEXT, Kind.NUMBER):

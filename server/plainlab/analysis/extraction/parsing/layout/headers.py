@@ -98,7 +98,7 @@ def _find_worded_headings(cell: Cell) -> list[Heading]:
     for category in ("previous", "target"):
         if category in categories:
             return [Heading(category, cell.box)]
-    if len(categories) == 1 or (word_count <= MAX_HEADING_WORD_COUNT and not categories <= _MAIN_CATEGORIES):
+    if len(categories) == 1 or (word_count <= MAX_HEADING_WORD_COUNT and not categories <= {"flag", *_MAIN_CATEGORIES}):
         return [Heading("range" if "range" in categories else terms[0].category, cell.box)]
     return [Heading(term.category, cell.slice(term.start, term.end).box) for term in terms]
 

@@ -28,6 +28,10 @@ def test_minus_before_a_value_under_a_positive_range_is_a_flag():
     assert (row.value, row.lab_flag) == (Decimal("3.1"), LabFlag.LOW)
 
 
+def test_dash_for_a_missing_unit_is_no_flag():
+    assert parse_row("Test    Result    Units    Range\npH      6.0       -        5.0-7.0").lab_flag is None
+
+
 def test_minus_is_a_sign_where_the_range_has_one():
     assert parse_row("Base excess    -1.5    mmol/L    -2 - 2").value == Decimal("-1.5")
 

@@ -1,0 +1,53 @@
+"""Checks for what the parser left unexplained on a row. They catch layouts that it misunderstood."""
+
+from plainlab.analysis.extraction.parsing.assembly.rows import ParsedRow
+from plainlab.analysis.extraction.parsing.layout.columns import Role
+from plainlab.analysis.extraction.parsing.syntax.tokens import Kind, scan_text
+from plainlab.analysis.extraction.validation.content_checks import has_unread_number, list_numeric_ranges
+from plainlab.catalog.analytes import get_analyte
+from plainlab.catalog.matching import match_analyte
+from plainlab.enums import Specimen
+
+_RESULT_PATTERNS = (
+    [Kind.NUMBER, Kind.UNIT],
+    [Kind.NUMBER, Kind.FLAG],
+    [Kind.FLAG, Kind.NUMBER],
+    [Kind.NUMBER, Kind.FLAG, Kind.UNIT],
+)
+
+
+def has_unexplained_result(parsed: ParsedRow) -> bool:
+    """Tell whether another cell of the line looks like a result and is not under a heading for earlier ones."""
+    result = parsed.result
+    cells = (cell for cell in result.remainder + result.references if not result.columns.is_previous(cell.box))
+    return parsed.row.value is not None and any(
+        [span.kind for span in scan_text(cell.text)] in _RESULT_PATTERNS for cell in cells
+    )
+
+
+def has_unexplained_unit(parsed: ParsedRow) -> bool:
+    """Tell whether a row without a unit has one beside or under it."""
+    if parsed.row.value is None or parsed.row.unit:
+        return False
+    return any("/" in cell.text and scan_text(cell.text)[0].kind is Kind.UNIT for cell in parsed.nearby_cells)
+
+
+def has_unexplained_bound(parsed: ParsedRow) -> bool:
+    """Tell whether the row's own range cell has a number that is part of no range."""
+    own_texts = (cell.text for cell in parsed.result.references if len(cell.words) > 1)
+    return bool(list_numeric_ranges(parsed.row)) and any(has_unread_number(text) for text in own_texts)
+
+
+def has_unsuitable_unit(parsed: ParsedRow) -> bool:
+    """Tell whether the name is that of a blood test which is never measured in the row's unit."""
+    row = parsed.row
+    if row.value is None or not row.unit or get_analyte(row.analyte_code) or row.specimen not in (None, Specimen.BLOOD):
+        return False
+    return match_analyte(row.printed_name, "", row.specimen) is not None
+
+
+def is_unknown_outside_columns(parsed: ParsedRow) -> bool:
+    """Tell whether an unknown name lacks a range and does not stand where the table's results do."""
+    result = parsed.result
+    is_outside = result.columns.has_role(Role.RESULT) and not result.is_aligned
+    return is_outside and not parsed.row.ranges and get_analyte(parsed.row.analyte_code) is None
