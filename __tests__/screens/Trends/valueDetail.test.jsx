@@ -60,8 +60,11 @@ it.each([
 
 it('says when results come from different cycle phases', async () => {
   await openFerritin(
-    ['follicular', 'luteal'].map(cyclePhase =>
-      buildReport({ values: [buildValue({ cyclePhase })] }),
+    [
+      ['follicular', '2026-06-09'],
+      ['luteal', '2026-12-12'],
+    ].map(([cyclePhase, labDate]) =>
+      buildReport({ labDate, values: [buildValue({ cyclePhase })] }),
     ),
   );
   expect(screen.getByText(/different phases of the cycle/)).toBeOnTheScreen();
