@@ -2,6 +2,7 @@ import {
   computeSparklineDomain,
   computeValueDomain,
   createScale,
+  decimatePoints,
   listBandSteps,
   listTimeTicks,
   listValueTicks,
@@ -97,5 +98,17 @@ describe('listBandSteps', () => {
     expect(
       listBandSteps([{ x: 10, range: FIRST_RANGE }, { x: 90 }], 100),
     ).toEqual([{ left: 0, right: 50, ...FIRST_RANGE }]);
+  });
+});
+
+describe('decimatePoints', () => {
+  it('keeps the ends and the extremes of a column, in order', () => {
+    const points = [5, 6, 90, 4, 1, 7, 5].map((y, x) => ({ x, y }));
+    expect(decimatePoints(points, 10).map(({ y }) => y)).toEqual([5, 90, 1, 5]);
+  });
+
+  it('keeps points that are in separate columns', () => {
+    const points = [0, 10, 20].map(x => ({ x, y: 5 }));
+    expect(decimatePoints(points, 10)).toEqual(points);
   });
 });

@@ -1,6 +1,7 @@
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 import { eachYearOfInterval } from 'date-fns/eachYearOfInterval';
+import { groupBy } from './groupBy';
 
 const VALUE_PADDING_SHARE = 0.14;
 const TARGET_VALUE_TICK_COUNT = 4;
@@ -125,4 +126,19 @@ export function computeSparklineDomain(values) {
   const padding =
     Math.max(0, Math.abs(highest) * MIN_SPAN_SHARE - (highest - lowest)) / 2;
   return [lowest - padding, highest + padding];
+}
+
+/** Keeps the first and last of `points` (`{ x, y }`), and the highest and lowest in each column of `columnWidth`. */
+export function decimatePoints(points, columnWidth) {
+  const columns = groupBy(points, ({ x }) => Math.floor(x / columnWidth));
+  const extremes = columns.flatMap(([, columnPoints]) => {
+    const yExtent = getExtent(columnPoints.map(({ y }) => y));
+    return yExtent.map(y => columnPoints.find(point => point.y === y));
+  });
+  const keptPoints = new Set([
+    points[0],
+    ...extremes,
+    points[points.length - 1],
+  ]);
+  return points.filter(point => keptPoints.has(point));
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 // The package root also loads its bar charts, which need a native gradient package that the app lacks.
 import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 import { useTheme } from '../../context/ThemeContext';
+import { decimatePoints } from '../../utils/chartLayout';
 
 // With this headroom and no axes, gifted-charts puts value 0 exactly `height` below its top.
 const ALIGNING_HEADROOM = 1;
@@ -11,9 +12,13 @@ const DOT_RADIUS = 4;
 const LAST_DOT_RADIUS = 6;
 
 /** One series. `points` have `x` and `y` in the plot's coordinates, which the band shares. */
-function ChartLine({ points, color, width, height }) {
+function ChartLine({ points: allPoints, color, width, height }) {
   const { tw, colors } = useTheme();
-  const isDense = width / points.length < MIN_DOT_SPACING;
+  const isDense = width / allPoints.length < MIN_DOT_SPACING;
+  // gifted-charts mounts three views for every point, also for a hidden one.
+  const points = isDense
+    ? decimatePoints(allPoints, MIN_DOT_SPACING)
+    : allPoints;
 
   const data = points.map((point, index) => {
     const isLast = index === points.length - 1;

@@ -28,6 +28,9 @@ import ExplanationCard from './ExplanationCard';
 import HistoryRow from './HistoryRow';
 import TrendCard from './TrendCard';
 
+// The history starts below the chart and the explanation.
+const INITIAL_ROW_COUNT = 6;
+
 /**
  * Shows the result `valueId` of the report `reportId` if given, else the latest result of
  * `analyteCode`. `profileId` switches to that profile first.
@@ -74,6 +77,7 @@ function ValueDetail({ entry, history }) {
       footer={history.length > 0 && <ReminderButton result={result} />}
     >
       <CardSectionList
+        initialNumToRender={INITIAL_ROW_COUNT}
         sections={[{ key: 'history', title: t('history'), data: history }]}
         renderRow={item => <HistoryRow entry={item} />}
         ListHeaderComponent={
