@@ -34,6 +34,9 @@ function measureElements(controlSelector) {
     element !== null &&
     (getComputedStyle(element).overflowX === 'auto' ||
       isInHorizontalScroller(element.parentElement));
+  // A profile's name may be truncated in a button whose label has all of it.
+  const isSpokenByButton = element =>
+    element.closest('[role=button]')?.ariaLabel?.includes(element.textContent);
   const measure = element => {
     const { width, height, left, right } = element.getBoundingClientRect();
     return {
@@ -43,7 +46,9 @@ function measureElements(controlSelector) {
       isOffScreen:
         (left < -1 || right > window.innerWidth + 1) &&
         !isInHorizontalScroller(element),
-      isClipped: element.scrollWidth > element.clientWidth + 1,
+      isClipped:
+        element.scrollWidth > element.clientWidth + 1 &&
+        !isSpokenByButton(element),
       isCalendarDay: element.dataset.testid === 'calendar-day',
     };
   };

@@ -11,6 +11,9 @@ const SEGMENT_FLAGS = {
   unknown: ['unknown'],
 };
 
+// The flag of a value that awaits a check may rest on a misread number.
+const getCountedFlag = value => (value.reviewReason ? 'unknown' : value.flag);
+
 /** The share of each flag among `values`, as a bar and in words. */
 export default function FlagCountBar({ values }) {
   const { tw } = useTheme();
@@ -18,7 +21,8 @@ export default function FlagCountBar({ values }) {
   const segments = Object.entries(SEGMENT_FLAGS)
     .map(([name, flags]) => ({
       name,
-      count: values.filter(value => flags.includes(value.flag)).length,
+      count: values.filter(value => flags.includes(getCountedFlag(value)))
+        .length,
     }))
     .filter(segment => segment.count > 0);
 

@@ -5,6 +5,7 @@ import { useTheme } from '../context/ThemeContext';
 import { useFormat } from '../hooks/useFormat';
 import { useIsNarrow } from '../hooks/useIsNarrow';
 import { FLAG_APPEARANCE } from '../theme/flags';
+import { joinCaptionParts } from '../utils/format';
 import { formatQuantity } from '../utils/results';
 import { buildTrend } from '../utils/trend';
 import Sparkline from './charts/Sparkline';
@@ -36,7 +37,7 @@ export default function TrendRow({ history, showsDate = false }) {
   );
   const caption = (
     <Text variant="caption" color="muted" style={tw`shrink`}>
-      {details.join(' · ')}
+      {joinCaptionParts(details)}
     </Text>
   );
   const chip = <FlagChip flag={result.flag} />;

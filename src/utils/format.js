@@ -84,3 +84,11 @@ export function createFormat(language) {
 
   return { locale, decimalSeparator, formatNumber, formatDecimal, formatDate };
 }
+
+/** Joins the non-empty `parts` of a caption so that a line breaks between parts, not inside a date or a quantity. */
+export function joinCaptionParts(parts) {
+  return parts
+    .filter(Boolean)
+    .map(part => part.replace(/ /g, '\u00a0'))
+    .join(' · ');
+}

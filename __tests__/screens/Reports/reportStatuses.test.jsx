@@ -53,6 +53,15 @@ it('does not show the number of an uncertain row', async () => {
   expect(screen.queryByText(/431/)).toBeNull();
 });
 
+it('counts an uncertain row as not rated', async () => {
+  await renderReport({
+    status: 'needs_review',
+    values: [buildValue({ flag: 'high', reviewReason: 'decimal_point' })],
+  });
+
+  expect(screen.getByText('1 not rated')).toBeOnTheScreen();
+});
+
 it('retries a failed report', async () => {
   const { user, server, queuedReport } = await renderReport({
     ...FAILED,

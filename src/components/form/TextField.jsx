@@ -56,7 +56,7 @@ export default function TextField({
           onFocus={handleFocus}
           onBlur={handleBlur}
           style={tw.style(
-            'min-h-11 min-w-0 flex-1 px-0 py-2.5 text-[16px] text-foreground',
+            '-my-px min-h-11 min-w-0 flex-1 px-0 py-2.5 text-[16px] text-foreground',
             inputProps.multiline && 'min-h-20',
             {
               fontFamily: FONTS.regular,
