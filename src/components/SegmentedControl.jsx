@@ -19,7 +19,7 @@ export default function SegmentedControl({
     <View
       role="radiogroup"
       aria-label={label}
-      style={[tw`flex-row gap-1 rounded-xl bg-neutralTint p-1`, style]}
+      style={[tw`flex-row gap-1 rounded-xl bg-segmentTrack p-1`, style]}
     >
       {options.map(option => {
         const isSelected = option.value === value;
@@ -33,7 +33,8 @@ export default function SegmentedControl({
             surfaceStyle={[
               tw`grow justify-center rounded-[9px] px-2 py-1`,
               !hasSelection && tw`border border-line`,
-              isSelected && tw.style('bg-card', { boxShadow: SHADOWS.raised }),
+              isSelected &&
+                tw.style('bg-segmentThumb', { boxShadow: SHADOWS.raised }),
             ]}
           >
             <Text

@@ -26,7 +26,7 @@ export default function PageStrip({ files, selectedIndex, onSelect }) {
       renderItem={({ item, index }) => (
         <Touchable
           aria-label={t('camera.retakePage', { pageNumber: index + 1 })}
-          aria-selected={index === selectedIndex}
+          accessibilityState={{ selected: index === selectedIndex }}
           onPress={() => onSelect(index === selectedIndex ? null : index)}
         >
           <Thumbnail
