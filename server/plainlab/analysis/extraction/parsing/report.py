@@ -9,6 +9,7 @@ from plainlab.analysis.extraction.parsing.assembly.style import detect_style
 from plainlab.analysis.extraction.parsing.detection.search import find_blocks
 from plainlab.analysis.extraction.parsing.detection.tables import split_tables
 from plainlab.analysis.extraction.parsing.layout.enumerations import split_enumerations
+from plainlab.analysis.extraction.parsing.layout.fields import merge_field_blocks
 from plainlab.analysis.extraction.parsing.layout.lines import build_lines
 from plainlab.analysis.extraction.parsing.layout.panes import order_panes
 from plainlab.analysis.extraction.parsing.metadata.date_order import detect_date_order
@@ -34,7 +35,7 @@ def parse_pages(pages: Sequence[Page]) -> PrintedReport:
     dates = find_labelled_dates(lines)
     date_order = detect_date_order(dates, language, texts)
 
-    ordered_pages = [split_enumerations(order_panes(page_lines)) for page_lines in lines_by_page]
+    ordered_pages = [merge_field_blocks(split_enumerations(order_panes(page_lines))) for page_lines in lines_by_page]
     tables = split_tables(ordered_pages, date_order.is_day_first)
     blocks = find_blocks(tables)
     rows = resolve_comparator_flags(build_rows(blocks, detect_style(blocks, language)))

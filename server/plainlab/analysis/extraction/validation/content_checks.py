@@ -7,7 +7,8 @@ from plainlab.analysis.extraction.parsing.assembly.rows import ParsedRow
 from plainlab.analysis.extraction.parsing.layout.columns import Role
 from plainlab.analysis.extraction.parsing.syntax.names import is_condition
 from plainlab.analysis.extraction.parsing.syntax.ranges import split_ranges
-from plainlab.analysis.extraction.parsing.syntax.tokens import Kind, scan_text
+from plainlab.analysis.extraction.parsing.syntax.tokens import Kind, is_quantity, scan_text
+from plainlab.analysis.extraction.parsing.vocabulary import match_whole
 from plainlab.analysis.printed import LabFlag, PrintedRange, PrintedRow
 from plainlab.catalog.analytes import get_analyte
 from plainlab.catalog.conversion import is_plausible
@@ -24,9 +25,31 @@ _SHORT_NUMERIC_TEXT = re.compile(r"(?:.*: )?(?:\S )?[^\s:]*\d[^\s:]*(?: [^\s:]+)
 
 def is_value_ambiguous(parsed: ParsedRow) -> bool:
     """Tell whether another number could be the result, or a measured blood test has an interval or free text."""
-    analyte = get_analyte(parsed.row.analyte_code)
-    is_measured = analyte is not None and bool(analyte.unit) and analyte.specimen is Specimen.BLOOD
-    return parsed.result.has_rival or (is_measured and parsed.result.kind in (Kind.INTERVAL, Kind.TEXT))
+    is_free_form = parsed.result.kind in (Kind.INTERVAL, Kind.TEXT)
+    return parsed.result.has_rival or (is_free_form and _is_measured_in_blood(parsed.row))
+
+
+def is_number_overlooked(parsed: ParsedRow) -> bool:
+    """Tell whether a measured blood test has a word for its value, but a numeric range or a quantity nearby."""
+    row = parsed.row
+    if row.value is not None or not _is_measured_in_blood(row):
+        return False
+    if not row.ref_text:
+        return any(is_quantity(cell.text) for cell in parsed.nearby_cells)
+    is_status = match_whole("tiers", row.text_value or "") == "normal"
+    return any(is_status or None not in (printed.low, printed.high) for printed in list_numeric_ranges(row))
+
+
+def is_name_a_heading(parsed: ParsedRow) -> bool:
+    """A row named "Result" or "Test name" took a field's label for the name of its test."""
+    row = parsed.row
+    return get_analyte(row.analyte_code) is None and match_whole("columns", row.printed_name) in ("name", "result")
+
+
+def has_only_conditional_remark(parsed: ParsedRow) -> bool:
+    """A remark such as "On anticoagulants: 2.0-3.0" may not apply to the patient."""
+    ranges = list_numeric_ranges(parsed.row)
+    return bool(ranges) and not parsed.result.references and all(printed.special_condition for printed in ranges)
 
 
 def is_unsupported(parsed: ParsedRow) -> bool:
@@ -117,6 +140,11 @@ def has_unread_number(line: str) -> bool:
     """Tell whether a line of reference text holds a number outside its ranges."""
     is_unlabelled_rest = any(re.search(r"\d[.,]\d", labelled.label) for labelled in split_ranges(line))
     return is_unlabelled_rest or _has_stray_number(line)
+
+
+def _is_measured_in_blood(row: PrintedRow) -> bool:
+    analyte = get_analyte(row.analyte_code)
+    return analyte is not None and bool(analyte.unit) and analyte.specimen is Specimen.BLOOD
 
 
 def _has_stray_number(line: str) -> bool:

@@ -19,12 +19,15 @@ _OCR_CHECKS: tuple[Check, ...] = (
 )
 _CONTENT_CHECKS: tuple[Check, ...] = (
     (content_checks.is_value_ambiguous, RowReviewReason.UNCERTAIN_VALUE),
+    (content_checks.is_number_overlooked, RowReviewReason.UNCERTAIN_VALUE),
+    (content_checks.is_name_a_heading, RowReviewReason.UNCERTAIN_NAME),
     (content_checks.is_unsupported, RowReviewReason.UNCERTAIN_NAME),
     (content_checks.is_count_or_percentage, RowReviewReason.UNCERTAIN_UNIT),
     (content_checks.is_unit_malformed, RowReviewReason.UNCERTAIN_UNIT),
     (content_checks.is_value_implausible, RowReviewReason.IMPLAUSIBLE_VALUE),
     (content_checks.is_range_malformed, RowReviewReason.UNCERTAIN_RANGE),
     (content_checks.is_range_overlooked, RowReviewReason.UNCERTAIN_RANGE),
+    (content_checks.has_only_conditional_remark, RowReviewReason.UNCERTAIN_RANGE),
     (content_checks.is_lab_flag_contradicted, RowReviewReason.FLAG_MISMATCH),
     (leftover_checks.has_unexplained_result, RowReviewReason.UNCERTAIN_VALUE),
     (leftover_checks.has_unexplained_unit, RowReviewReason.UNCERTAIN_UNIT),

@@ -2,22 +2,26 @@
 
 import re
 from collections.abc import Sequence
+from itertools import zip_longest
 
 from plainlab.analysis.extraction.page import Page
 from plainlab.analysis.extraction.parsing.assembly.rows import ParsedRow, build_region
 from plainlab.analysis.extraction.parsing.detection.tables import Table
-from plainlab.analysis.extraction.parsing.layout.cells import Cell
+from plainlab.analysis.extraction.parsing.layout.cells import Cell, measure_pitch
 from plainlab.analysis.extraction.parsing.layout.columns import Columns, Role
 from plainlab.analysis.extraction.parsing.layout.lines import Line, Token
 from plainlab.analysis.extraction.parsing.syntax.names import is_known_name, is_label, is_range_label
 from plainlab.analysis.extraction.parsing.syntax.text import LETTER, has_digit
-from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind
+from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind, is_quantity, scan_text
 from plainlab.analysis.extraction.parsing.vocabulary import find_category
 from plainlab.analysis.printed import UnreadLine
 
 MAX_VALUE_WORD_COUNT = 3
 MAX_NAME_WORD_COUNT = 10
 MAX_WORDED_CELL_COUNT = 3
+# In heights of the text. The axis labels of a chart are further from its title.
+MAX_VALUE_PITCH = 3
+_VALUE_PATTERNS = ([Kind.NUMBER], [Kind.NUMBER, Kind.INTERVAL], [Kind.NUMBER, Kind.LIMIT], [Kind.LIMIT, Kind.INTERVAL])
 _ROW_NUMBER = re.compile(r"\d{1,3}[.)]?")
 _NAME = re.compile(rf"(?![(\[]).*{LETTER}{{2}}")
 
@@ -27,13 +31,21 @@ def find_unread_lines(tables: Sequence[Table], rows: Sequence[ParsedRow]) -> tup
     used_words = {id(w) for parsed in rows for cell in parsed.name_parts + parsed.reference.cells for w in cell.words}
     # Where most names stand above their values, a name on its own is a card whose value was not read.
     has_cards = 2 * sum(parsed.name_parts[0].box.bottom < parsed.result.value.box.top for parsed in rows) > len(rows)
+    unused_lines = {
+        line
+        for table in tables
+        for line in table.lines
+        if line not in read_lines and id(line.cells[0].words[0]) not in used_words
+    }
     return tuple(
         UnreadLine(line.text, build_region(line.page, line.box))
         for table in tables
-        for line in table.lines
-        if line not in read_lines
-        and id(line.cells[0].words[0]) not in used_words
-        and _looks_like_result(line, table.columns, has_cards)
+        for line, next_line in zip_longest(table.lines, table.lines[1:])
+        if line in unused_lines
+        and (
+            _looks_like_result(line, table.columns, has_cards)
+            or (next_line in unused_lines and _is_name_above_value(line, next_line))
+        )
     )
 
 
@@ -49,6 +61,8 @@ def find_illegible_pages(pages: Sequence[Page]) -> tuple[UnreadLine, ...]:
 def _looks_like_result(line: Line, columns: Columns, has_cards: bool) -> bool:
     if find_category("qualitative", line.text) == "missing" or _is_guideline(line):
         return False
+    if _has_named_value(line):
+        return True
     if line.tokens[0].kind is Kind.NUMBER and columns.get_role(line.cells[0].box) is Role.RESULT:
         return any(token.kind in RANGE_KINDS and token.start == 0 for token in line.tokens[1:])
     name = _find_name(line)
@@ -57,6 +71,9 @@ def _looks_like_result(line: Line, columns: Columns, has_cards: bool) -> bool:
     tokens = [token for token in line.tokens if token.box.left > name.box.right]
     is_known = is_known_name(name.text, line.page.is_ocr)
     kinds = {token.kind for token in tokens}
+    if kinds == {Kind.TEXT, Kind.DATE} and any(_is_date_in_range_column(token, columns) for token in tokens):
+        # A row of a table of specimens, such as "Blood | Venipuncture | 01/13/2023".
+        return False
     evidence_count = is_known + (Kind.UNIT in kinds) + (not kinds.isdisjoint(RANGE_KINDS))
     if any(_can_be_value(token, columns) for token in tokens):
         return evidence_count >= 1 if has_digit(line.text) else is_known and len(line.cells) <= MAX_WORDED_CELL_COUNT
@@ -65,6 +82,21 @@ def _looks_like_result(line: Line, columns: Columns, has_cards: bool) -> bool:
     # In a text layer an empty result cell is empty; OCR may have missed what was there.
     is_value_illegible = any(columns.get_role(box) is Role.RESULT for box in line.list_illegible_boxes())
     return line.page.is_ocr and (evidence_count >= 2 or (is_known and (has_cards or is_value_illegible)))
+
+
+def _is_name_above_value(line: Line, next_line: Line) -> bool:
+    """Tell whether `line` ends with a known name and `next_line` has a cell that is a number with its unit."""
+    name = line.cells[-1]
+    cells = (cell for cell in next_line.cells if measure_pitch(cell.box, name.box) <= MAX_VALUE_PITCH)
+    has_value = any(is_quantity(cell.text) and cell.text[0].isdecimal() for cell in cells)
+    return has_value and is_known_name(name.text, line.page.is_ocr)
+
+
+def _has_named_value(line: Line) -> bool:
+    """Tell whether the line reads "known name: value", alone or before a range, whatever the table's columns are."""
+    name, _, content = line.text.partition(": ")
+    kinds = [span.kind for span in scan_text(content) if span.kind in (Kind.TEXT, Kind.NUMBER, *RANGE_KINDS)]
+    return kinds[:2] in _VALUE_PATTERNS and is_known_name(name, line.page.is_ocr)
 
 
 def _find_name(line: Line) -> Cell | None:
@@ -80,6 +112,10 @@ def _find_name(line: Line) -> Cell | None:
 def _is_guideline(line: Line) -> bool:
     """Tell whether the line is a row of a table of thresholds, such as "LDL | <100 | 100-129 | 130-159"."""
     return sum(token.kind in RANGE_KINDS and token.text == token.cell.text for token in line.tokens) > 1
+
+
+def _is_date_in_range_column(token: Token, columns: Columns) -> bool:
+    return token.kind is Kind.DATE and columns.get_role(token.box) is Role.RANGE
 
 
 def _is_stray_number(token: Token, columns: Columns) -> bool:

@@ -39,3 +39,15 @@ def test_abnormal_value_without_the_mark_that_most_have_needs_review():
         "Potassium     5.9      mmol/L    3.5-5.1",
     ]
     assert find_reason("\n".join(lines)) is RowReviewReason.FLAG_MISMATCH
+
+
+def test_status_word_with_a_numeric_range_needs_review():
+    assert find_reason("TSH           Normal             0.27-4.2") is RowReviewReason.UNCERTAIN_VALUE
+
+
+def test_heading_as_a_name_needs_review():
+    assert find_reason("Analyte       77       U/L       34-104") is RowReviewReason.UNCERTAIN_NAME
+
+
+def test_therapeutic_remark_as_the_only_range_needs_review():
+    assert find_reason("INR           2.2\nTherapeutic range: 2.0 - 3.0") is RowReviewReason.UNCERTAIN_RANGE

@@ -37,3 +37,13 @@ def test_pending_result_is_not_reported():
 def test_numbered_row_with_an_unreadable_value_is_reported():
     text = "No   Test        Result   Units     Range\n1    Potassium   ~4,,1    mmol/L    3.5-5.1"
     assert len(parse_text(text).unread_lines) == 1
+
+
+def test_known_name_with_a_number_after_its_colon_is_reported():
+    line = "Ferritin: 9 (20 - 170) checked twice by the duty biochemist on site"
+    assert list_unread(line, is_ocr=False) == [line]
+
+
+def test_known_name_above_an_unread_quantity_is_reported():
+    lines = "\n\n\n\nRequested:    Ferritin\nComment:      26 ug/L"
+    assert list_unread(lines, is_ocr=False) == ["Requested: Ferritin"]

@@ -110,7 +110,11 @@ def find_unit(block: Block) -> Cell | None:
                 block
             ):
                 continue
-            if unit is None and [span.kind for span in scan_text(cell.text)] == [Kind.UNIT]:
+            if (
+                unit is None
+                and cell is not block.results[0].name
+                and [span.kind for span in scan_text(cell.text)] == [Kind.UNIT]
+            ):
                 unit = cell
             elif unit and measure_overlap(cell.box, unit.box) > 0 and _continues_unit(unit, cell):
                 unit = replace(join_cells([unit, cell]), text=_UNIT_BREAK.sub("/", f"{unit.text} {cell.text}"))

@@ -6,6 +6,7 @@ from plainlab.analysis.extraction.parsing.detection.results import Result
 from plainlab.analysis.extraction.parsing.layout.cells import Cell, measure_overlap
 from plainlab.analysis.extraction.parsing.layout.columns import Role
 from plainlab.analysis.extraction.parsing.syntax.conditions import parse_condition
+from plainlab.analysis.extraction.parsing.syntax.dates import find_dates
 from plainlab.analysis.extraction.parsing.syntax.names import (
     is_generic_name,
     is_label,
@@ -21,6 +22,7 @@ MAX_VALUE_CELL_WORD_COUNT = 6
 MAX_REFERENCE_WORD_COUNT = 5
 MIN_OCR_NAME_LENGTH = 4
 MIN_WRAPPED_NAME_LENGTH = 12
+_PHONE_NUMBER = re.compile(r"\d{3}-\d{2,4}-\d{2,4}")
 _IDENTIFIER = re.compile(r"\d{8,}|0\d{3,}")
 
 
@@ -35,11 +37,24 @@ def is_excluded(result: Result) -> bool:
         return True
     if result.name and any(_is_field_label(cell, result.name) for cell in result.line.cells):
         return True
+    if result.kind is Kind.TEXT and any(find_dates(part.text) for part in result.references):
+        # A row of a table of specimens has a date in the range column.
+        return True
     if result.has_known_name:
         return False
+    if _is_address(result):
+        return True
     is_complete = result.unit is not None and result.has_range and result.is_aligned and result.kind is Kind.NUMBER
     is_other = count_words(name) > MAX_NAME_WORD_COUNT or is_label(name) or _is_range_line(result, name)
     return is_other and not is_generic_name(name) and not is_complete
+
+
+def _is_address(result: Result) -> bool:
+    """Tell whether the number has a field such as "Page 1 of 2" for its unit, or no unit and a phone number."""
+    if result.unit:
+        return not result.has_known_unit and is_label(result.unit.text)
+    texts = (part.text for part in result.references if not parse_condition(part.text).is_recognised)
+    return any(_PHONE_NUMBER.search(text) or is_label(text) for text in texts)
 
 
 def _is_range_line(result: Result, name: str) -> bool:

@@ -121,7 +121,8 @@ def _read_result(line: Line, columns: Columns, name: Cell | None, index: int, to
         token for token in others if token not in unit_tokens and _is_flag(token, others, value_tokens[0], columns)
     ]
     is_unit_in_range = bool(unit_tokens) and follows_range(unit_tokens[0], others)
-    groups = group_by_cell([t for t in others if t not in flag_tokens and (is_unit_in_range or t not in unit_tokens)])
+    others = _drop_flags(others, flag_tokens)
+    groups = group_by_cell([t for t in others if is_unit_in_range or t not in unit_tokens])
     reference_groups = [group for group in groups if _is_reference(group, value_tokens[0], columns)]
     return Result(
         line=line,
@@ -136,6 +137,13 @@ def _read_result(line: Line, columns: Columns, name: Cell | None, index: int, to
         remainder=tuple(join_tokens(group) for group in groups if group not in reference_groups),
         has_rival=any(_is_rival(token, value_tokens[0], columns) for token in others if token not in unit_tokens),
     )
+
+
+def _drop_flags(tokens: list[Token], flag_tokens: list[Token]) -> list[Token]:
+    """Also drop the brackets of a final "(high)", which would otherwise label the range before it as a tier."""
+    if flag_tokens and tokens[-2:-1] == flag_tokens[-1:] and [token.text for token in tokens[-3::2]] == ["(", ")"]:
+        tokens = tokens[:-3]
+    return [token for token in tokens if token not in flag_tokens]
 
 
 def _is_rival(token: Token, value: Token, columns: Columns) -> bool:

@@ -6,14 +6,14 @@ from itertools import pairwise
 
 from plainlab.analysis.extraction.parsing.detection.blocks import MAX_WRAP_PITCH, Block, has_value, share_lines
 from plainlab.analysis.extraction.parsing.detection.evidence import is_certain, is_result
-from plainlab.analysis.extraction.parsing.detection.name_lines import find_name_line
+from plainlab.analysis.extraction.parsing.detection.name_lines import MAX_CENTRED_PITCH, find_name_line
 from plainlab.analysis.extraction.parsing.detection.results import Result, read_results
 from plainlab.analysis.extraction.parsing.detection.tables import Table
 from plainlab.analysis.extraction.parsing.layout.cells import measure_pitch
 from plainlab.analysis.extraction.parsing.layout.columns import Columns, Role
 from plainlab.analysis.extraction.parsing.layout.lines import Line
-from plainlab.analysis.extraction.parsing.syntax.names import is_generic_name, is_known_name
-from plainlab.analysis.extraction.parsing.syntax.tokens import Kind
+from plainlab.analysis.extraction.parsing.syntax.names import is_generic_name, is_known_name, is_qualitative_test
+from plainlab.analysis.extraction.parsing.syntax.tokens import Kind, is_quantity
 from plainlab.analysis.extraction.parsing.vocabulary import match_whole
 from plainlab.catalog.matching import match_analyte
 
@@ -63,11 +63,15 @@ def _is_note_heading(line: Line) -> bool:
 
 def _read_block(table: Table, index: int, preceding: list[Line], is_in_table: bool) -> Block | None:
     results = _read_line(table.lines[index], table.columns)
-    if not results:
+    if not results or _is_status_line(table, index):
         return None
     name_line = table.lines[index]
     if results[0].name is None or is_generic_name(results[0].name.text):
-        following = [line for line in table.lines[index + 1 : index + 2] if not read_results(line, table.columns)]
+        following = [
+            line
+            for line in table.lines[index + 1 : index + 2]
+            if not read_results(line, table.columns) or _is_status_line(table, index + 1)
+        ]
         found = find_name_line(results[0], preceding, following)
         if found:
             name_line = found
@@ -75,6 +79,20 @@ def _read_block(table: Table, index: int, preceding: list[Line], is_in_table: bo
     if _continues_worded_row(results[0], table.lines[max(0, index - 1)], preceding):
         return None
     return Block(results, name_line, preceding) if results[0].name and is_result(results[0], is_in_table) else None
+
+
+def _is_status_line(table: Table, index: int) -> bool:
+    """Tell whether the line is a name and a badge such as "Normal", with the value on an adjacent line."""
+    line = table.lines[index]
+    if len(line.cells) != 2 or not match_whole("tiers", line.cells[1].text) or is_qualitative_test(line.cells[0].text):
+        return False
+    for offset, max_pitch in ((-1, MAX_CENTRED_PITCH), (1, MAX_ROW_PITCH)):
+        for other in table.lines[max(0, index + offset) : index + offset + 1]:
+            cell = other.cells[0]
+            is_close = measure_pitch(cell.box, line.cells[0].box) <= max_pitch
+            if is_close and is_quantity(cell.text) and table.columns.get_role(cell.box) is not Role.RANGE:
+                return True
+    return False
 
 
 def _read_line(line: Line, columns: Columns) -> list[Result]:

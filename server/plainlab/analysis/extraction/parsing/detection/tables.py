@@ -85,7 +85,8 @@ def _align_result_columns(table: Table) -> Columns:
 
 def _infer_columns(table: Table) -> Columns:
     results = list(islice(_read_certain_results(table), MAX_SAMPLE_COUNT))
-    detached = [result for result in results if result.is_detached]
+    # Single-cell lines such as "Iron: 7 umol/L (10 - 30)" align only by coincidence.
+    detached = [result for result in results if result.is_detached and len(result.line.cells) > 1]
     boxes_by_role = {
         Role.NAME: [result.name.box for result in detached if result.name],
         Role.RESULT: [result.value.box for result in detached],

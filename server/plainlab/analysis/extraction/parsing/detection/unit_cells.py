@@ -30,6 +30,8 @@ def select_unit(tokens: list[Token], value: Token, columns: Columns, is_ocr: boo
         role = columns.get_role(token.box)
         if role is Role.OTHER or (token.start == 0 and is_condition(token.text)):
             continue
+        if _is_test_abbreviation(token, value, columns):
+            continue
         rest = [other for other in tokens if other.cell is token.cell and other.start >= token.start]
         if (token.start == 0 or _is_right_after(token, value)) and _is_whole_unit(rest, role, is_ocr):
             return rest
@@ -40,6 +42,12 @@ def select_unit(tokens: list[Token], value: Token, columns: Columns, is_ocr: boo
 
 def follows_range(token: Token, tokens: list[Token]) -> bool:
     return any(other.cell is token.cell and other.kind in RANGE_KINDS and other.start < token.start for other in tokens)
+
+
+def _is_test_abbreviation(token: Token, value: Token, columns: Columns) -> bool:
+    """Tell whether `token` is a word left of `value` and outside the table's unit column, as "PG" or "КП" can be."""
+    is_outside = columns.has_role(Role.UNIT) and columns.get_role(token.box) is None
+    return is_outside and token.text.isalpha() and token.text.isupper() and token.box.right < value.box.left
 
 
 def _is_whole_unit(tokens: list[Token], role: Role | None, is_ocr: bool) -> bool:

@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Iterable, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from plainlab.analysis.extraction.page import Box, Word
 
@@ -48,6 +48,15 @@ def join_cells(cells: Sequence[Cell]) -> Cell:
     # Two spaces keep "<200" and "200-239" from being read as one number with a thousands separator.
     text = _DIGIT_BOUNDARY.sub("  ", "\t".join(cell.text for cell in cells)).replace("\t", " ")
     return Cell(text, merge_boxes(cell.box for cell in cells), words)
+
+
+def move_words(cell: Cell, shift_x: float, shift_y: float) -> list[Word]:
+    """Return the words of `cell` at an offset, without trailing list separators."""
+    words = []
+    for word in cell.words:
+        box = Box(word.box.left + shift_x, word.box.top + shift_y, word.box.right + shift_x, word.box.bottom + shift_y)
+        words.append(replace(word, text=word.text.rstrip(",;") or word.text, box=box))
+    return words
 
 
 def merge_boxes(boxes: Iterable[Box]) -> Box:

@@ -1,11 +1,9 @@
 """Splits running text such as "Sodium 140 mmol/L, potassium 4.1 mmol/L" into one line for each result."""
 
 import re
-from dataclasses import replace
 from itertools import pairwise
 
-from plainlab.analysis.extraction.page import Box, Word
-from plainlab.analysis.extraction.parsing.layout.cells import Cell, build_cell
+from plainlab.analysis.extraction.parsing.layout.cells import Cell, build_cell, move_words
 from plainlab.analysis.extraction.parsing.layout.lines import Line
 from plainlab.analysis.extraction.parsing.syntax.names import is_known_name
 from plainlab.analysis.extraction.parsing.syntax.tokens import Kind, scan_text
@@ -42,16 +40,8 @@ def _join_wrapped(head: Cell, tail: Cell) -> Cell:
     """Move the part without the value beside the other one, so that the value keeps its true position."""
     shift_x, shift_y = head.box.right - tail.box.left, head.box.top - tail.box.top
     if any(span.kind in (Kind.NUMBER, Kind.LIMIT) for span in scan_text(head.text)):
-        return build_cell([*_move_words(head, 0, 0), *_move_words(tail, shift_x, shift_y)])
-    return build_cell([*_move_words(head, -shift_x, -shift_y), *_move_words(tail, 0, 0)])
-
-
-def _move_words(cell: Cell, shift_x: float, shift_y: float) -> list[Word]:
-    words = []
-    for word in cell.words:
-        box = Box(word.box.left + shift_x, word.box.top + shift_y, word.box.right + shift_x, word.box.bottom + shift_y)
-        words.append(replace(word, text=word.text.rstrip(",;") or word.text, box=box))
-    return words
+        return build_cell([*move_words(head, 0, 0), *move_words(tail, shift_x, shift_y)])
+    return build_cell([*move_words(head, -shift_x, -shift_y), *move_words(tail, 0, 0)])
 
 
 def _drop_lead_in(item: Cell) -> Cell:

@@ -124,8 +124,9 @@ def _get_date_extent(token: Token) -> Box:
 def _has_results(line: Line) -> bool:
     """Tell a header from a line such as "Result: 5.4 | Reference range: 3-7"."""
     has_field = any(": " in cell.text and not find_dates(cell.text) for cell in line.cells)
-    kinds = [token.kind for token in line.tokens]
-    has_quantity = (Kind.NUMBER, Kind.UNIT) in pairwise(kinds)
+    kinds = [token.kind for token in line.tokens if token.kind is not Kind.FLAG]
+    has_labelled_number = kinds[1:2] == [Kind.NUMBER] and line.tokens[0].text.endswith(":")
+    has_quantity = has_labelled_number or (Kind.NUMBER, Kind.UNIT) in pairwise(kinds)
     return has_field or has_quantity or any(kind in RANGE_KINDS for kind in kinds)
 
 

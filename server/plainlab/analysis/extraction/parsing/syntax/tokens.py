@@ -78,6 +78,11 @@ def scan_text(text: str) -> tuple[Span, ...]:
     return tuple(spans)
 
 
+def is_quantity(text: str) -> bool:
+    """Tell whether `text` is only a value and its unit, such as "2.6 mIU/L" or "<9 kIU/L"."""
+    return [span.kind for span in scan_text(text)] in ([Kind.NUMBER, Kind.UNIT], [Kind.LIMIT, Kind.UNIT])
+
+
 def _find_fixed_spans(text: str) -> dict[int, Span]:
     """Find dates, times and ages first, because they resemble numbers and ranges."""
     if not has_digit(text):
