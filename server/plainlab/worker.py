@@ -1,5 +1,6 @@
 """The Celery worker. Production runs `celery -A plainlab.production_worker worker`, and one `beat` beside it."""
 
+import os
 import resource
 import sys
 
@@ -21,9 +22,12 @@ CLEAN_UP_INTERVAL_SECONDS = 600
 MAX_PROCESS_MEMORY_KILOBYTES = 700_000
 # Allocations past this fail, so that a decompression bomb costs one report and not the machine.
 MAX_DATA_SEGMENT_BYTES = 2 * 1024**3
+# OCR yields the CPU to an API process on the same machine, whose callers are waiting.
+PROCESS_NICENESS = 19
 
 
-def limit_process_memory() -> None:
+def limit_process_resources() -> None:
+    os.nice(PROCESS_NICENESS)
     # macOS does not enforce this limit.
     if sys.platform == "linux":
         resource.setrlimit(resource.RLIMIT_DATA, (MAX_DATA_SEGMENT_BYTES, MAX_DATA_SEGMENT_BYTES))
@@ -62,7 +66,7 @@ def create_worker(settings: Settings, *, analyzer: LabAnalyzer) -> Celery:
         },
     )
     signals.setup_logging.connect(lambda **_: configure_logging(), weak=False)
-    signals.worker_process_init.connect(lambda **_: limit_process_memory(), weak=False)
+    signals.worker_process_init.connect(lambda **_: limit_process_resources(), weak=False)
     # Loaded before the fork, so that the processes share it and the first report is as fast as the next.
     signals.worker_init.connect(lambda **_: analyzer.preload(), weak=False)
     return celery

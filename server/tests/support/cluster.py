@@ -93,7 +93,7 @@ class Cluster:
             env=environment,
             stdout=subprocess.DEVNULL,
             stderr=subprocess.DEVNULL,
-            start_new_session=True,
+            process_group=0,
         )
         self._processes.append(process)
         return process
