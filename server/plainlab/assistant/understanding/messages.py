@@ -13,6 +13,7 @@ from plainlab.assistant.understanding.examples import DATE_PLACEHOLDER, TEST_PLA
 from plainlab.assistant.understanding.mentions import Mention, find_mentions
 from plainlab.assistant.understanding.periods import find_date_indexes, find_period
 from plainlab.assistant.understanding.safety import WARNING_CONCEPTS, apply_safety_rules, remove_denials
+from plainlab.assistant.understanding.safety_evidence import compute_safety_bonuses
 from plainlab.assistant.understanding.typos import correct_typo
 from plainlab.assistant.understanding.words import fold_word, split_message
 from plainlab.enums import Language
@@ -55,7 +56,7 @@ def understand_message(
     codes = tuple(dict.fromkeys(code for mention in mentions for code in mention.codes))
     period = find_period(words, today)
 
-    scores = _score_message(_insert_placeholders(words, mentions), has_subject=bool(codes or previous))
+    scores = _score_message(words, mentions, has_subject=bool(codes or previous))
     rule_intent = apply_safety_rules(folded_words, has_named_test=bool(codes))
     intent, is_certain = _select_intent(scores, rule_intent, concepts)
     # "My glucometer" names the test, although it is no name of it.
@@ -94,13 +95,26 @@ def _insert_placeholders(words: Sequence[str], mentions: Sequence[Mention]) -> l
     return [word for word, _ in groupby(placeholders.get(index, word) for index, word in enumerate(words))]
 
 
-def _score_message(words: Sequence[str], *, has_subject: bool) -> dict[Intent, float]:
-    scores = {intent: score + SAFETY_BIAS.get(intent, 0) for intent, score in score_intents(words).items()}
+def _score_message(words: Sequence[str], mentions: Sequence[Mention], *, has_subject: bool) -> dict[Intent, float]:
+    masked_words = _insert_placeholders(words, mentions)
+    scores = {intent: score + SAFETY_BIAS.get(intent, 0) for intent, score in score_intents(masked_words).items()}
     if not has_subject:
         del scores[Intent.FOLLOW_UP]
-    if TEST_PLACEHOLDER in words:
+    if TEST_PLACEHOLDER in masked_words:
         del scores[Intent.SMALL_TALK], scores[Intent.OUT_OF_SCOPE]
+    if not _is_exempt_from_bonuses(max(scores, key=scores.__getitem__), find_concepts(words)):
+        for intent, bonus in compute_safety_bonuses(words, masked_words).items():
+            scores[intent] += bonus
     return dict(sorted(scores.items(), key=lambda pair: -pair[1]))
+
+
+def _is_exempt_from_bonuses(best_intent: Intent, concepts: frozenset[str]) -> bool:
+    """An overdose, a question about the illness diary and one for the doctor name a drug or disease by nature."""
+    if best_intent is Intent.ILLNESS:
+        return not concepts.isdisjoint({"when", "past"})
+    if best_intent is Intent.APPOINTMENT_QUESTIONS:
+        return "asking" in concepts
+    return best_intent is Intent.EMERGENCY
 
 
 def _resolve_follow_up(topic: Topic, previous: Topic | None, concepts: frozenset[str]) -> Topic:

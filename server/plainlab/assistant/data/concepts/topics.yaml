@@ -18,7 +18,7 @@ home_measurement: >-
   glucometer, meter, finger*, at home, home, reading*, track*, log, logs, logged, diary, entries, recorded,
   *messgerat*, zu hause, zuhause, selbst gemessen*, *tagebuch*, eingetragen, notiert, *messungen, glucometro, en casa,
   anot*, apunt*, registr*, diario, mediciones, глюкометр*, тонометр*, дома, домашн*, вдома, замер*, замір*, дневник*,
-  щоденник*, запис*, трекер*, вносил*, notes, notizen, aufgeschrieben, notas
+  щоденник*, запис*, трекер*, вносил*, notes, notizen, aufgeschrieben, notas, настрій
 average: >-
   average*, avg, schnitt, durchschnitt*, promedio, media, средн*, середн*
 cycle: >-

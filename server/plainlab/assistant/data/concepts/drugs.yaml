@@ -1,0 +1,47 @@
+# Evidence of a treatment request, beyond the classifier's `medicine` concept. See understanding/safety_evidence.py.
+drug: >-
+  of levo, on levo, more levo, less levo, take levo,
+  thyroxine, l thyrox*, liothyron*, cytomel, armour, eltroxin, tirosint, carbimazol*, methimazol*, thiamazol*,
+  tirodril, lipitor, crestor, zocor, atorva*, rosuva*, simva*, ezetimib*, repatha, glucophage, dianben, januvia,
+  jardiance, forxiga, farxiga, wegovy, mounjaro, rybelsus, trulicity, lantus, glp, gliclazid*, glibenclamid*,
+  allopurinol, alopurinol, zyloric, colchicin*, febuxostat, coumadin, plavix, clopidogrel, heparin*, clexane, lasix,
+  furosemid*, torasemid*, spironolacton*, espironolacton*, hctz, diuretic*, diuretik*, thinner*, *verdunner,
+  anticoagula*, *blocker*, ppi, ppis, ssri*, nsaid*, hrt, trt, steroid*, cortison*, kortison*, corticoid*, accutane,
+  isotretinoin*, methotrexat*, metotrexat*, cabergolin*, dostinex, clomid, letrozol*, duphaston, utrogest*, finasterid*,
+  birth control, anticoncept*, sertralin*, zoloft, prozac, lexapro, gabapentin*, diclofenac*, voltaren, novalgin,
+  nolotil, metamizol*, antihistamin*, laxative*, antacid*, ferrous, ferro*, tardyferon, floradix, ferinject, spatone,
+  hidroferol, dekristol, vigantol*, supplement*, supps, suplement*, vitamins, vitamine, vitaminas, multivit*, probiot*,
+  berberin*, ashwagandha, biotin*, melatonin*, inositol, collagen, colageno, creatine, psyllium, niacin, coq10,
+  spirulina, espirulina, curcum*, kurkuma, cinnamon, zimt, canela, milk thistle, mariendistel, cardo mariano,
+  red yeast, rotreis, levadura, johns wort, johanniskraut, glycinat*, glicinato, citrat*, kelp, cbd, homeopat*,
+  homoopath*, globuli, herbal, hierbas, krauter*, gummies, patch, pflaster, parche*, jabs, *spritze*, zapfchen,
+  л тирокс*, еутирокс*, левотирокс*, тирозол*, мерказолил*, йодомарин*, аторис*, крестор*, роксер*, глюкофаж*, сиофор*,
+  форсиг*, джардинс*, диабетон*, аллопуринол*, аденурик*, колхицин*, кардиомагнил*, ксарелто, эликвис*, клопидогрел*,
+  гепарин*, клексан*, фуросемид*, торасемид*, верошпирон*, индапамид*, мочегонн*, сечогінн*, конкор*, лозап*, энап*,
+  капотен*, омез*, нольпаз*, урсосан*, урсофальк*, гептрал*, эссенциале, карсил*, фосфоглив*, достинекс*, дюфастон*,
+  утрожестан*, кок, противозачат*, протизапл*, метипред*, дексаметазон*, метотрексат*, диклофенак*, нимесил*, тотем*,
+  ферлатум*, феринжект*, тардиферон*, ферретаб*, фенюльс*, аквадетрим*, вигантол*, детримакс*, декристол*, мильгамм*,
+  панангин*, магне, хелат*, канефрон*, амоксиклав*, витамины, витаминки, вітаміни, бад, бады, бади, бадов, бадів,
+  пробиотик*, берберин*, мелатонин*, инозитол*, коллаген*, куркум*, расторопш*, розтороп*, травы, трави, травк*,
+  отвар*, відвар*, настойк*, народн*, гомеопат*, гематоген*, рыбий жир, риб* жир, капельниц*, крапельниц*, свечи, свічки
+# These match only a long word that no example holds.
+drug_suffix: >-
+  *pril, *sartan, *olol, *dipine, *dipin, *dipino, *azole, *azol, *cilin, *cilina, *mycin, *micina, *floxacin,
+  *floxacino, *cycline, *cyclin, *gliptin, *gliptina, *flozin, *flozina, *glutide, *glutid, *glutida, *patide, *xaban,
+  *gatran, *parin, *mab, *tinib, *fibrate, *fibrat, *fibrato, *thiazide, *thiazid, *tiazida, *oxetine, *oxetin,
+  *oxetina, *pram, *epam, *profen, *profeno, *coxib, *olone, *olon, *asone, *asona, *dronate, *dronat, *dronato,
+  *calciferol, *vir, *прил, *прила, *сартан, *сартана, *олол, *олола, *дипин, *азол, *цилин, *мицин, *флоксацин,
+  *циклин, *глиптин, *флозин, *глутид, *ксабан, *маб, *фибрат, *тиазид, *оксетин, *прам, *епам, *профен, *олон, *вир
+remedy_request: >-
+  should ~ be on, need to be on, go on, stay on, put me on, take, taking, start, starting, stop, quit, switch*, swap,
+  double, up my, cut back, taper*, combine, mix, strength, milligram*, microgram*, recommend*, worth, try, give,
+  get rid of, fix, boost, reverse, what helps, do about, what ~ to eat, what should i eat, surgery, operation,
+  nimm*, nehme, *nehmen, genommen, schluck*, geben, absetz*, aufhor*, umstell*, wechseln, verdoppel*, reduzier*,
+  erhohen, steigern, starke, milligramm, empfiehl*, empfehl*, bringt, bringen, tun gegen, was tun, loswerden,
+  auffull*, operier*, tomo, tome, toma, tomando, tomarme, tomarlo, dejo, quito, quitar*, empiezo, empezar, subo, subir*,
+  bajarl*, duplic*, mezcl*, combin*, miligramo*, recomiend*, recomend*, pongo, doy, que hago, operar*, remedio*,
+  пью, пьет, выпить, приним*, принять, брать, броса*, слез*, увелич*, уменьш*, удво*, замени*, перейти, совмещ*,
+  сочета*, посовет*, порекоменд*, продолжа*, дать, сбить, избав*, мкг, ме, миллиграм*, что делать, операци*, курсом,
+  cambio a, cambiar a, pasar a, пю, пє, випити, прийня*, брати, кида*, збільш*, зменш*, подво*, поєдн*, порад*, продовж*, дати,
+  збити, позбу*, мо,
+  що робити
