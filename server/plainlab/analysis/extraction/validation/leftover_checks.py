@@ -2,8 +2,14 @@
 
 from plainlab.analysis.extraction.parsing.assembly.rows import ParsedRow
 from plainlab.analysis.extraction.parsing.layout.columns import Role
+from plainlab.analysis.extraction.parsing.syntax.ranges import split_ranges
 from plainlab.analysis.extraction.parsing.syntax.tokens import Kind, scan_text
-from plainlab.analysis.extraction.validation.content_checks import has_unread_number, list_numeric_ranges
+from plainlab.analysis.extraction.parsing.vocabulary import find_terms
+from plainlab.analysis.extraction.validation.content_checks import (
+    has_unread_number,
+    lacks_expected_unit,
+    list_numeric_ranges,
+)
 from plainlab.catalog.analytes import get_analyte
 from plainlab.catalog.matching import match_analyte
 from plainlab.enums import Specimen
@@ -29,6 +35,8 @@ def has_unexplained_unit(parsed: ParsedRow) -> bool:
     """Tell whether a row without a unit has one beside or under it."""
     if parsed.row.value is None or parsed.row.unit:
         return False
+    if lacks_expected_unit(parsed) and any("/" in cell.text or "%" in cell.text for cell in parsed.result.remainder):
+        return True
     return any("/" in cell.text and scan_text(cell.text)[0].kind is Kind.UNIT for cell in parsed.nearby_cells)
 
 
@@ -36,6 +44,36 @@ def has_unexplained_bound(parsed: ParsedRow) -> bool:
     """Tell whether the row's own range cell has a number that is part of no range."""
     own_texts = (cell.text for cell in parsed.result.references if len(cell.words) > 1)
     return bool(list_numeric_ranges(parsed.row)) and any(has_unread_number(text) for text in own_texts)
+
+
+def has_unexplained_limit(parsed: ParsedRow) -> bool:
+    """Tell whether a line has an interval and a one-sided range that neither a condition nor a unit distinguishes."""
+    for line in parsed.reference.lines:
+        ranges = [labelled for labelled in split_ranges(line) if not labelled.condition.is_recognised]
+        has_both_kinds = {labelled.bounds.comparator is None for labelled in ranges} == {True, False}
+        if has_both_kinds and len({labelled.unit for labelled in ranges} - {""}) <= 1:
+            return True
+    return False
+
+
+def has_merged_text_value(parsed: ParsedRow) -> bool:
+    """Tell whether a worded result also holds a phrase such as "not done", which belongs to another row."""
+    categories = {term.category for term in find_terms("qualitative", parsed.row.text_value or "")}
+    return "missing" in categories and len(categories) > 1
+
+
+def is_annotated_outside_columns(parsed: ParsedRow) -> bool:
+    """Tell whether a number outside the result column has text but no range on its line, as in a legend."""
+    result = parsed.result
+    is_outside = result.columns.get_role(result.value.box) is Role.NAME and result.columns.has_role(Role.RESULT)
+    return is_outside and parsed.row.value is not None and bool(result.remainder) and not result.references
+
+
+def is_unknown_with_inline_status(parsed: ParsedRow) -> bool:
+    """An unknown name that a word such as "Normal" follows with no gap, colon or range may be a heading."""
+    result, row = parsed.result, parsed.row
+    is_inline = result.kind is Kind.QUALITATIVE and not (result.is_detached or result.is_aligned)
+    return is_inline and not row.ref_text and get_analyte(row.analyte_code) is None
 
 
 def has_unsuitable_unit(parsed: ParsedRow) -> bool:

@@ -22,6 +22,8 @@ from plainlab.catalog.conversion import is_plausible
 
 # The high bound of few ranges is more than this many times the low one, unless the low one is near zero.
 MAX_BOUND_RATIO = 10
+# For analytes that labs also print in ‰: no normal range in % ends above this bound, not even a newborn's.
+MAX_PERCENT_BOUNDS = {"reticulocytes_percent": 8}
 _ARROW_LOOKALIKES = ("1", "4", "7")
 
 
@@ -60,6 +62,16 @@ def is_name_doubtful(parsed: ParsedRow) -> bool:
 
 def is_unit_doubtful(parsed: ParsedRow) -> bool:
     return not parsed.is_unit_certain if parsed.row.unit else lacks_expected_unit(parsed)
+
+
+def is_per_mille_misread(parsed: ParsedRow) -> bool:
+    """OCR reads "‰" as "%". The range shows the difference; without a range, only the value does."""
+    row = parsed.row
+    max_bound = MAX_PERCENT_BOUNDS.get(row.analyte_code)
+    if max_bound is None or row.unit != "%":
+        return False
+    numbers = [printed.high for printed in list_normal_ranges(row)] or [row.value]
+    return any(number is not None and number > max_bound for number in numbers)
 
 
 def is_range_doubtful(parsed: ParsedRow) -> bool:

@@ -15,6 +15,7 @@ _OCR_CHECKS: tuple[Check, ...] = (
     (ocr_checks.is_value_doubtful, RowReviewReason.UNCERTAIN_VALUE),
     (ocr_checks.is_name_doubtful, RowReviewReason.UNCERTAIN_NAME),
     (ocr_checks.is_unit_doubtful, RowReviewReason.UNCERTAIN_UNIT),
+    (ocr_checks.is_per_mille_misread, RowReviewReason.UNCERTAIN_UNIT),
     (ocr_checks.is_range_doubtful, RowReviewReason.UNCERTAIN_RANGE),
 )
 _CONTENT_CHECKS: tuple[Check, ...] = (
@@ -33,6 +34,10 @@ _CONTENT_CHECKS: tuple[Check, ...] = (
     (leftover_checks.has_unexplained_unit, RowReviewReason.UNCERTAIN_UNIT),
     (leftover_checks.has_unsuitable_unit, RowReviewReason.UNCERTAIN_UNIT),
     (leftover_checks.has_unexplained_bound, RowReviewReason.UNCERTAIN_RANGE),
+    (leftover_checks.has_unexplained_limit, RowReviewReason.UNCERTAIN_RANGE),
+    (leftover_checks.has_merged_text_value, RowReviewReason.UNCERTAIN_VALUE),
+    (leftover_checks.is_annotated_outside_columns, RowReviewReason.UNCERTAIN_VALUE),
+    (leftover_checks.is_unknown_with_inline_status, RowReviewReason.UNCERTAIN_NAME),
     (leftover_checks.is_unknown_outside_columns, RowReviewReason.UNCERTAIN_NAME),
 )
 _MARK_CHECK: Check = (mark_checks.is_unmarked_and_abnormal, RowReviewReason.FLAG_MISMATCH)

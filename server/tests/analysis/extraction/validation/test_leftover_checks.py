@@ -51,3 +51,24 @@ def test_heading_as_a_name_needs_review():
 
 def test_therapeutic_remark_as_the_only_range_needs_review():
     assert find_reason("INR           2.2\nTherapeutic range: 2.0 - 3.0") is RowReviewReason.UNCERTAIN_RANGE
+
+
+def test_unlabelled_limit_beside_an_interval_needs_review():
+    assert find_reason("Potassium     4.1      mmol/L    3.5-5.1 Zorvane >2") is RowReviewReason.UNCERTAIN_RANGE
+
+
+def test_unit_after_unknown_text_needs_review():
+    assert find_reason("Potassium     4.1                3.5-5.1    zz mmol/L") is RowReviewReason.UNCERTAIN_UNIT
+
+
+def test_worded_result_merged_with_a_missing_one_needs_review():
+    assert find_reason("Nitrite       Negative not done") is RowReviewReason.UNCERTAIN_VALUE
+
+
+def test_number_with_text_in_the_name_column_needs_review():
+    assert find_reason("\nHbA1c\n6.5 % upwards") is RowReviewReason.UNCERTAIN_VALUE
+
+
+def test_unknown_name_with_inline_status_needs_review():
+    report = parse_text("Sodium 140 mmol/L [135-145]\nZorvane tests - Normal")
+    assert report.rows[-1].review_reason is RowReviewReason.UNCERTAIN_NAME

@@ -95,6 +95,9 @@ def _take_value_cells(lines: Iterable[Line], result: Result) -> Iterator[Cell]:
         is_heading = cell.is_bold != result.value.is_bold or bool(find_terms("specimens", cell.text))
         is_word = cell.text[0].islower() or match_whole("qualitative", cell.text) is not None
         is_open = is_word or (result.kind is Kind.TEXT and not is_heading)
+        is_other_row = cell is not line.cells[0] and line.text[0].isupper() and cell.text.capitalize() == cell.text
+        if is_other_row and cell.box.top > result.value.box.top:
+            return
         if not (is_beside_name and is_close and is_open) or has_digit(cell.text) or is_label(cell.text):
             return
         neighbour = cell

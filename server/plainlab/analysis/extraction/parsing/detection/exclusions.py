@@ -14,6 +14,7 @@ from plainlab.analysis.extraction.parsing.syntax.names import (
 )
 from plainlab.analysis.extraction.parsing.syntax.text import count_words
 from plainlab.analysis.extraction.parsing.syntax.tokens import Kind
+from plainlab.analysis.extraction.parsing.vocabulary import find_terms, match_start, match_whole
 from plainlab.catalog.matching import match_analyte
 
 MAX_NAME_WORD_COUNT = 14
@@ -23,6 +24,7 @@ MAX_REFERENCE_WORD_COUNT = 5
 MIN_OCR_NAME_LENGTH = 4
 MIN_WRAPPED_NAME_LENGTH = 12
 _PHONE_NUMBER = re.compile(r"\d{3}-\d{2,4}-\d{2,4}")
+_CITATION = re.compile(r"\bet al\b|\b(?:19|20)\d\d; ?\d+(?:\(\d+\))?: ?\d")
 _IDENTIFIER = re.compile(r"\d{8,}|0\d{3,}")
 
 
@@ -40,13 +42,29 @@ def is_excluded(result: Result) -> bool:
     if result.kind is Kind.TEXT and any(find_dates(part.text) for part in result.references):
         # A row of a table of specimens has a date in the range column.
         return True
+    if _is_threshold(result):
+        return True
     if result.has_known_name:
         return False
-    if _is_address(result):
+    if _is_address(result) or _is_panel_status(result) or (not result.unit and _CITATION.search(result.line.text)):
         return True
     is_complete = result.unit is not None and result.has_range and result.is_aligned and result.kind is Kind.NUMBER
     is_other = count_words(name) > MAX_NAME_WORD_COUNT or is_label(name) or _is_range_line(result, name)
     return is_other and not is_generic_name(name) and not is_complete
+
+
+def _is_threshold(result: Result) -> bool:
+    """Tell whether the number is a bound of a guideline, as in "6.5 % and above"."""
+    if result.references or not result.remainder:
+        return False
+    return match_start("limits", result.remainder[0].text) in ("or_less", "or_more")
+
+
+def _is_panel_status(result: Result) -> bool:
+    """Tell whether the line is a section heading with a status, as in "Liver function tests - Normal"."""
+    if result.name is None or result.is_detached or result.references:
+        return False
+    return bool(match_whole("tiers", result.value.text) and find_terms("specimens", result.name.text))
 
 
 def _is_address(result: Result) -> bool:

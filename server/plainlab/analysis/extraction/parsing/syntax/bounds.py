@@ -27,7 +27,11 @@ _INTERVAL = (
     rf"(?:{WORD_START}{build_pattern('connectors', 'from')}\s+|(?P<low_sign>{GREATER_SIGN})\s*)?"
     rf"{_NUMBER_START}(?P<low>{_SIGNED})\s*%?\s*{_DASH}\s*(?P<high_sign>{LESS_SIGN})?\s*(?P<high>[-+]?{NUMBER})"
 )
-_LIMIT = rf"(?P<sign>{LESS_SIGN}|{GREATER_SIGN}|{WORD_START}{LIMIT_WORD}[.:]?)\s*(?P<limit>{_SIGNED})"
+# The Russian "с" (from) folds to the same letter as the "c" of an instrument's model, "c8000" or "c 501".
+_NOT_SINGLE_LETTER = r"(?![^\W\d][\s\d])"
+_LIMIT = (
+    rf"(?P<sign>{LESS_SIGN}|{GREATER_SIGN}|{WORD_START}{_NOT_SINGLE_LETTER}{LIMIT_WORD}[.:]?)\s*(?P<limit>{_SIGNED})"
+)
 _SUFFIXED_LIMIT = (
     rf"{_NUMBER_START}(?P<suffixed>{NUMBER})\s*"
     rf"(?P<suffix>{build_pattern('limits', 'or_less', 'or_more')}{WORD_END}|-\s*(?=[)\]]))"

@@ -1,0 +1,11 @@
+from plainlab.analysis.printed import RowReviewReason
+from tests.support.text_pages import parse_row
+
+
+def test_percentage_with_a_per_mille_range_needs_review():
+    row = parse_row("Reticulocytes    11.4    %    5.4 - 20.2", is_ocr=True)
+    assert row.review_reason is RowReviewReason.UNCERTAIN_UNIT
+
+
+def test_percentage_with_a_percent_range_needs_no_review():
+    assert parse_row("Reticulocytes    1.1    %    0.5 - 2.0", is_ocr=True).review_reason is None
