@@ -9,3 +9,12 @@ def test_percentage_with_a_per_mille_range_needs_review():
 
 def test_percentage_with_a_percent_range_needs_no_review():
     assert parse_row("Reticulocytes    1.1    %    0.5 - 2.0", is_ocr=True).review_reason is None
+
+
+def test_nanograms_per_litre_that_could_be_micrograms_need_review():
+    row = parse_row("Prolaktin    14.2    ng/l    4.8 - 23.3", is_ocr=True)
+    assert row.review_reason is RowReviewReason.UNCERTAIN_UNIT
+
+
+def test_nanograms_per_litre_that_could_not_be_micrograms_are_accepted():
+    assert parse_row("Vitamin B12    420    ng/l    197 - 771", is_ocr=True).review_reason is None

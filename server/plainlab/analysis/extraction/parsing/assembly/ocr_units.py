@@ -67,7 +67,8 @@ def restore_unit(
     texts = [unit, *(labelled.unit for labelled in reference.ranges if labelled.unit), *_list_alternatives(result)]
     for text, analyte in product(texts, analytes):
         if (repaired := repair_unit(text, analyte)) and magnitudes.is_likely(repaired, analyte):
-            return UnitGuess(_restore_case(_restore_script(repaired, analyte, style), analyte), is_certain=True)
+            restored = _restore_case(_restore_script(repaired, analyte, style), analyte)
+            return UnitGuess(restored, is_certain=not _may_be_micro(restored, analyte, magnitudes))
     repaired = repair_unit(unit, analytes[0] if analytes else None)
     if not analytes and repaired is None:
         guess = guess_unit(texts, None, lambda _: True, style.units)
@@ -79,6 +80,11 @@ def restore_unit(
         # A legible unit is overruled only by a close look-alike, and a person confirms it.
         return replace(guess, is_certain=False)
     return UnitGuess(repaired or unit, is_certain=repaired is not None and not analytes)
+
+
+def _may_be_micro(unit: str, analyte: Analyte, magnitudes: Magnitudes) -> bool:
+    """No OCR model has "µ", and "µg/l" read as "ng/l" is a valid unit that is 1,000 times too small."""
+    return unit.casefold() == "ng/l" and magnitudes.is_likely("µg/L", analyte)
 
 
 def _read_magnitudes(result: Result, reference: Reference, separator: str) -> Magnitudes:
