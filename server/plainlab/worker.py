@@ -23,7 +23,7 @@ MAX_PROCESS_MEMORY_KILOBYTES = 700_000
 # Allocations past this fail, so that a decompression bomb costs one report and not the machine.
 MAX_DATA_SEGMENT_BYTES = 2 * 1024**3
 # OCR yields the CPU to an API process on the same machine, whose callers are waiting.
-PROCESS_NICENESS = 19
+PROCESS_NICENESS = 10
 
 
 def limit_process_resources() -> None:
