@@ -98,7 +98,7 @@ it('saves a typed note at once when the app leaves the foreground', async () => 
   const { user, store } = await renderCycle();
   await user.type(screen.getByLabelText('Note'), 'Slept badly');
 
-  act(() => {
+  await act(async () => {
     store.dispatch(foregroundChanged(false));
   });
 
