@@ -1,5 +1,6 @@
 """Records which synced records a transaction changed."""
 
+from collections import defaultdict
 from uuid import UUID
 
 from sqlalchemy import event, select, text
@@ -10,10 +11,14 @@ from plainlab.profiles.models import Profile
 from plainlab.sync.models import SyncedRecord, SyncKey
 
 # One statement for any number of keys: deleting a habit changes a record for each day on which it was kept.
+# MERGE is faster than ON CONFLICT, and the account lock rules out a concurrent insert.
 UPSERT_CHANGES = text("""
-    INSERT INTO sync_changes (profile_id, collection, record_id)
-    SELECT * FROM unnest(CAST(:profile_ids AS uuid[]), CAST(:collections AS text[]), CAST(:record_ids AS text[]))
-    ON CONFLICT ON CONSTRAINT pk_sync_changes DO UPDATE SET revision = excluded.revision
+    MERGE INTO sync_changes AS change
+    USING unnest(CAST(:record_ids AS text[])) AS changed (record_id)
+    ON (change.profile_id, change.collection, change.record_id) = (:profile_id, :collection, changed.record_id)
+    WHEN MATCHED THEN UPDATE SET revision = DEFAULT
+    WHEN NOT MATCHED THEN
+        INSERT (profile_id, collection, record_id) VALUES (:profile_id, :collection, changed.record_id)
 """)
 
 
@@ -47,10 +52,13 @@ def write_change_log(session: Session) -> list[UUID]:
 
     # The transaction may have deleted a profile along with its records.
     existing_profile_ids = set(session.scalars(select(Profile.id).where(Profile.user_id == user_id)))
-    live_keys = [key for key in keys if key.profile_id in existing_profile_ids]
-    if live_keys:
-        profile_ids, collections, record_ids = (list(column) for column in zip(*live_keys, strict=True))
-        session.execute(
-            UPSERT_CHANGES, {"profile_ids": profile_ids, "collections": collections, "record_ids": record_ids}
-        )
-    return list({key.profile_id for key in live_keys})
+    record_ids_by_group = defaultdict(list)
+    for profile_id, collection, record_id in keys:
+        record_ids_by_group[profile_id, collection].append(record_id)
+    changed_profile_ids = set()
+    for (profile_id, collection), record_ids in record_ids_by_group.items():
+        if profile_id in existing_profile_ids:
+            parameters = {"profile_id": profile_id, "collection": collection, "record_ids": record_ids}
+            session.execute(UPSERT_CHANGES, parameters)
+            changed_profile_ids.add(profile_id)
+    return list(changed_profile_ids)
