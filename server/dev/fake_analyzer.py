@@ -2,7 +2,8 @@ from collections.abc import Sequence
 from datetime import date
 from decimal import Decimal
 
-from plainlab.analysis.analyzer import Analysis, ProgressCallback
+from plainlab.analysis.analyzer import Analysis
+from plainlab.analysis.extraction.decoding.reader import ProgressCallback
 from plainlab.analysis.patient import Patient
 from plainlab.analysis.printed import PrintedRange, PrintedReport, PrintedRow
 from plainlab.enums import Language

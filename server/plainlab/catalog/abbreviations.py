@@ -1,6 +1,8 @@
 """Shortened words ("Alk. Phosph."), and abbreviations that OCR read in the wrong script ("МСУ" for MCV)."""
 
 import re
+import sys
+from bisect import bisect_left
 from functools import cache
 from itertools import product
 from math import prod
@@ -28,7 +30,10 @@ def list_expansions(name: str) -> list[str]:
 
 def _list_completions(prefix: str) -> list[str]:
     _, alias_words = _load_aliases()
-    return [prefix] if prefix in alias_words else sorted(word for word in alias_words if word.startswith(prefix))
+    if prefix in alias_words:
+        return [prefix]
+    words = _sort_alias_words()
+    return words[bisect_left(words, prefix) : bisect_left(words, prefix + chr(sys.maxunicode))]
 
 
 def restore_abbreviations(name: str) -> str:
@@ -56,6 +61,12 @@ def _restore_latin(word: str) -> str:
 @cache
 def _load_letters() -> dict[str, str]:
     return dict(read_data_file("name_repair.yaml")["latin_letters"])
+
+
+@cache
+def _sort_alias_words() -> list[str]:
+    _, alias_words = _load_aliases()
+    return sorted(alias_words)
 
 
 @cache

@@ -38,14 +38,15 @@ class AliasIndex:
             for alias in self._by_longest_term.get(term, ())
             if alias.term_set <= term_set
         ]
+        joined = self._by_joined_terms.get("".join(name.terms), [])
+        if not contained and not joined:
+            return []
         quotients = [alias for alias in contained if _is_same_quotient(alias.name, name)]
         if quotients:
             return quotients
         contained = [alias for alias in contained if not alias.name.has_division_sign]
         equal = [alias for alias in contained if alias.term_set == term_set]
-        joined = [
-            alias for alias in self._by_joined_terms.get("".join(name.terms), ()) if not alias.name.has_division_sign
-        ]
+        joined = [alias for alias in joined if not alias.name.has_division_sign]
         return equal or joined or _select_covering_aliases(contained, term_set)
 
 

@@ -31,6 +31,9 @@ MAX_UNIT_SCALE_RATIO = 1000
 MIN_BRACKETED_ALIAS_LENGTH = 3
 # Labs print "units" or "index" beside any kind of result.
 UNSPECIFIC_DIMENSIONS = (DIMENSIONLESS, "activity", "arbitrary")
+# Created once, because they are cache keys of _find_text_aliases.
+CORRECT_OCR_NAME = partial(correct_name, is_ocr=True)
+CORRECT_TEXT_NAME = partial(correct_name, is_ocr=False)
 
 
 @dataclass(frozen=True, slots=True)
@@ -54,8 +57,10 @@ def match_analyte(
     text = CALCIUM_ION.sub("Ca2+", NAME_PREFIX.sub("", printed_name))
     if analyte := _match_text(text, unit, specimen, normalize_name):
         return AnalyteMatch(analyte, is_exact=True)
-    if analyte := _match_text(text, unit, specimen, partial(correct_name, is_ocr=is_ocr)):
+    if analyte := _match_text(text, unit, specimen, CORRECT_OCR_NAME if is_ocr else CORRECT_TEXT_NAME):
         return AnalyteMatch(analyte, is_exact=False)
+    if "." not in text:
+        return None
     expanded = (_match_text(expansion, unit, specimen, normalize_name) for expansion in list_expansions(text))
     analytes = {analyte.code: analyte for analyte in expanded if analyte}
     return AnalyteMatch(analytes.popitem()[1], is_exact=False) if len(analytes) == 1 else None
@@ -77,11 +82,10 @@ def derive_analyte_code(printed_name: str, unit: str = "", specimen: Specimen | 
 def _match_text(
     text: str, unit: str, specimen: Specimen | None, normalize: Callable[[str], NormalizedName]
 ) -> Analyte | None:
+    aliases = _find_text_aliases(text, normalize)
+    if not aliases:
+        return None
     name = normalize(text)
-    aliases = load_alias_index().find_aliases(name)
-    if not aliases and BRACKETED_TEXT.search(text):
-        outer_name = normalize(BRACKETED_TEXT.sub(" ", text))
-        aliases = _find_aliases_by_part(outer_name, [normalize(part) for part in BRACKETED_TEXT.findall(text)])
     analytes = _filter_by_specimen(aliases, name, _infer_specimen(name, unit, specimen))
     operand_codes = _find_operand_codes(text, normalize)
     analytes = [
@@ -90,6 +94,16 @@ def _match_text(
         if analyte.code not in operand_codes or (analyte.unit and is_unit_expected(unit, analyte))
     ]
     return _select_analyte(_filter_by_unit_scale(analytes, unit))
+
+
+@lru_cache(maxsize=8192)
+def _find_text_aliases(text: str, normalize: Callable[[str], NormalizedName]) -> list[Alias]:
+    """The parser tries one text with several units and specimens, and most texts are no name at all."""
+    aliases = load_alias_index().find_aliases(normalize(text))
+    if aliases or not BRACKETED_TEXT.search(text):
+        return aliases
+    outer_name = normalize(BRACKETED_TEXT.sub(" ", text))
+    return _find_aliases_by_part(outer_name, [normalize(part) for part in BRACKETED_TEXT.findall(text)])
 
 
 def _find_operand_codes(text: str, normalize: Callable[[str], NormalizedName]) -> set[str]:

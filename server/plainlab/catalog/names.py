@@ -1,8 +1,9 @@
 """Normalisation of a test's name into the terms that identify it. The vocabulary is in data/name_words.yaml."""
 
 import re
+from collections.abc import Sequence
 from dataclasses import dataclass
-from functools import cache
+from functools import cache, lru_cache
 
 from plainlab.catalog.data_files import read_data_file
 from plainlab.catalog.spelling import split_words
@@ -15,6 +16,7 @@ IGNORED = "ignored"
 ANTIBODY = "antibody"
 ANTIBODY_CLASSES = frozenset({"iga", "igg", "igm", "ige"})
 SPECIMEN_TERMS = {specimen.value: specimen for specimen in Specimen}
+NON_IDENTIFYING_TERMS = frozenset({*SPECIMEN_TERMS, PERCENT, ABSOLUTE, IGNORED})
 MAX_PHRASE_LENGTH = 4
 DIVISION_SIGN = re.compile(r"\w\W*[/:]\W*\w")
 
@@ -38,14 +40,15 @@ class NameVocabulary:
     other_test_words: frozenset[str]
 
 
+@lru_cache(maxsize=8192)
 def normalize_name(text: str) -> NormalizedName:
     return normalize_words(split_words(text), has_division_sign=bool(DIVISION_SIGN.search(text)))
 
 
-def normalize_words(words: list[str], has_division_sign: bool) -> NormalizedName:
+def normalize_words(words: Sequence[str], has_division_sign: bool) -> NormalizedName:
     all_terms = _translate_words(words)
     specimens = [SPECIMEN_TERMS[term] for term in all_terms if term in SPECIMEN_TERMS]
-    terms = [term for term in all_terms if term not in SPECIMEN_TERMS and term not in (PERCENT, ABSOLUTE, IGNORED)]
+    terms = [term for term in all_terms if term not in NON_IDENTIFYING_TERMS]
     if not terms and Specimen.BLOOD in specimens:
         # "Blood" alone is a test of urine or stool, not a specimen.
         terms = [Specimen.BLOOD.value]
@@ -61,7 +64,7 @@ def normalize_words(words: list[str], has_division_sign: bool) -> NormalizedName
     )
 
 
-def _translate_words(words: list[str]) -> list[str]:
+def _translate_words(words: Sequence[str]) -> list[str]:
     """Replace each word, or the longest phrase that starts at it, by its term."""
     vocabulary = load_name_vocabulary()
     terms = []

@@ -8,7 +8,8 @@ CYRILLIC_LOOK_ALIKES = "авсенкмортхуі"
 LATIN_LOOK_ALIKES = "abcehkmoptxyi"
 TO_LATIN = str.maketrans(CYRILLIC_LOOK_ALIKES, LATIN_LOOK_ALIKES)
 TO_CYRILLIC = str.maketrans(LATIN_LOOK_ALIKES, CYRILLIC_LOOK_ALIKES)
-SYMBOL_WORDS = str.maketrans({"α": " alpha ", "β": " beta ", "γ": " gamma ", "κ": " kappa ", "λ": " lambda "})
+SYMBOL_WORDS = {"α": " alpha ", "β": " beta ", "γ": " gamma ", "κ": " kappa ", "λ": " lambda "}
+SYMBOL = re.compile("|".join(SYMBOL_WORDS))
 # Russian and Ukrainian spell most medical terms alike but for these letters.
 CYRILLIC_VARIANTS = str.maketrans("іыєэґ", "ииеег", "ьъ")
 LATIN_VARIANTS = (("ae", "a"), ("oe", "o"), ("ue", "u"), ("ph", "f"), ("th", "t"), ("y", "i"), ("k", "c"), ("z", "c"))
@@ -24,11 +25,14 @@ LATIN_ENDING = re.compile(r"(?<=.{4})(?:[aeo]s|e[nr]|[aeos])$")
 CYRILLIC_ENDING = re.compile(r"(?<=.{4})(?:ого|ому|ов|ив|ами|ах|их|ом|[аеиоуюя]{1,2})$")
 
 
-def split_words(text: str) -> list[str]:
+@lru_cache(maxsize=8192)
+def split_words(text: str) -> tuple[str, ...]:
     """Return the folded words, numbers and the signs % and #, in printed order."""
-    text = ACCENT_OR_APOSTROPHE.sub("", unicodedata.normalize("NFKD", text).casefold()).translate(SYMBOL_WORDS)
-    text = DOTTED_ABBREVIATION.sub(lambda match: match[0].replace(".", ""), text)
-    return [_fold_word(word) for word in WORD.findall(text)]
+    text = ACCENT_OR_APOSTROPHE.sub("", unicodedata.normalize("NFKD", text).casefold())
+    text = SYMBOL.sub(lambda match: SYMBOL_WORDS[match[0]], text)
+    if "." in text:
+        text = DOTTED_ABBREVIATION.sub(lambda match: match[0].replace(".", ""), text)
+    return tuple(map(_fold_word, WORD.findall(text)))
 
 
 @lru_cache(maxsize=32768)

@@ -50,13 +50,20 @@ def parse_unit(text: str) -> Unit | None:
         return None
     vocabulary = _load_vocabulary()
     for pattern, replacement in vocabulary.case_sensitive_rewrites:
-        text = pattern.sub(replacement, text)
+        if pattern.search(text):
+            text = pattern.sub(replacement, text)
     folded = _fold_spelling(text)
-    folded = vocabulary.rewrites.get(folded) or _fold_spelling(vocabulary.division_pattern.sub("/", text))
-    qualifier = next((name for word, name in vocabulary.qualifiers.items() if word in folded), None)
-    numerator, *denominators = vocabulary.annotation_pattern.sub("", folded).split("/")
-    if not numerator and not denominators:
+    if folded in vocabulary.rewrites:
+        folded = vocabulary.rewrites[folded]
+    elif vocabulary.division_pattern.search(text):
+        folded = _fold_spelling(vocabulary.division_pattern.sub("/", text))
+    qualifier = None
+    if vocabulary.annotation_pattern.search(folded):
+        qualifier = next((name for word, name in vocabulary.qualifiers.items() if word in folded), None)
+        folded = vocabulary.annotation_pattern.sub("", folded)
+    if not folded:
         return None
+    numerator, *denominators = folded.split("/")
     unit = _parse_numerator(numerator, vocabulary)
     for denominator in denominators:
         unit = _divide_units(unit, vocabulary.terms.get(denominator))
@@ -64,8 +71,9 @@ def parse_unit(text: str) -> Unit | None:
 
 
 def _fold_spelling(text: str) -> str:
-    text = unicodedata.normalize("NFKC", SUPERSCRIPTS.sub(r"^\1", text)).casefold()
-    return IGNORED_CHARACTERS.sub("", text).replace("μ", "u").replace("\\", "/")
+    if not unicodedata.is_normalized("NFKC", text):
+        text = unicodedata.normalize("NFKC", SUPERSCRIPTS.sub(r"^\1", text))
+    return IGNORED_CHARACTERS.sub("", text.casefold()).replace("μ", "u").replace("\\", "/")
 
 
 def _parse_numerator(text: str, vocabulary: UnitVocabulary) -> Unit | None:

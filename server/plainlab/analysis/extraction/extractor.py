@@ -1,9 +1,9 @@
 """Files to a PrintedReport: decoding, parsing and validation."""
 
-from collections.abc import Callable, Sequence
+from collections.abc import Sequence
 
 from plainlab.analysis.errors import AnalysisError, ErrorCode, ErrorDetail
-from plainlab.analysis.extraction.decoding.reader import read_pages
+from plainlab.analysis.extraction.decoding.reader import ProgressCallback, read_pages
 from plainlab.analysis.extraction.page import Page
 from plainlab.analysis.extraction.parsing.report import parse_pages
 from plainlab.analysis.extraction.parsing.vocabulary import match_whole
@@ -17,13 +17,9 @@ MIN_LEGIBLE_CONFIDENCE = 70
 MIN_LEGIBLE_SHARE = 0.6
 
 
-def extract_report(files: Sequence[bytes], on_page_read: Callable[[int], None] | None = None) -> PrintedReport:
-    """Read the files of one report. `on_page_read` gets the number of pages read so far. Raises AnalysisError."""
-    pages = []
-    for page in read_pages(files):
-        pages.append(page)
-        if on_page_read:
-            on_page_read(len(pages))
+def extract_report(files: Sequence[bytes], on_progress: ProgressCallback = lambda *_: None) -> PrintedReport:
+    """Read the files of one report. Raises AnalysisError."""
+    pages = list(read_pages(files, on_progress))
     report = parse_pages(pages)
     if not _has_lab_results(report):
         raise _explain_failure(pages, report)

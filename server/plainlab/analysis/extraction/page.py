@@ -5,7 +5,8 @@ from dataclasses import dataclass
 from plainlab.analysis.errors import ErrorDetail
 
 
-@dataclass(frozen=True, slots=True)
+# A page has thousands of boxes and words, and a frozen dataclass takes four times as long to create. Never change one.
+@dataclass(slots=True, unsafe_hash=True)
 class Box:
     """A rectangle with the origin at the top left of the upright page."""
 
@@ -34,7 +35,7 @@ class Box:
         return self.left <= other.center_x <= self.right and self.top <= other.center_y <= self.bottom
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True, unsafe_hash=True)
 class Word:
     """A run of characters without whitespace. `box` is in the units of Page.width and spans the line's height."""
 

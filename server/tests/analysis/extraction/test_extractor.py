@@ -29,9 +29,9 @@ def test_photo_gives_the_same_rows_as_the_pdf():
 
 
 def test_progress_counts_the_pages():
-    page_counts = []
-    extract_report([render_pdf(SampleReport(rows=ROWS, rows_per_page=1))], page_counts.append)
-    assert page_counts == [1, 2]
+    progress = []
+    extract_report([render_pdf(SampleReport(rows=ROWS, rows_per_page=1))], lambda *counts: progress.append(counts))
+    assert progress == [(0, 2), (1, 2), (2, 2)]
 
 
 @pytest.mark.parametrize(

@@ -8,8 +8,8 @@ from PIL import Image, ImageDraw
 from plainlab.analysis.extraction.decoding.column_gaps import narrow_column_gaps
 from plainlab.analysis.extraction.decoding.images import decode_image, encode_jpeg
 from plainlab.analysis.extraction.decoding.inspection import PDF_MEDIA_TYPE, inspect_file
+from plainlab.analysis.extraction.decoding.orientation import rotate_upright
 from plainlab.analysis.extraction.decoding.pdf import load_page, open_pdf, render_pdf_page
-from plainlab.analysis.extraction.decoding.text_runs import rotate_upright
 from plainlab.analysis.extraction.page import Box
 from plainlab.analysis.printed import SourceRegion
 

@@ -1,6 +1,7 @@
 """Identifies a file and enforces the input limits without decoding its pages."""
 
 import re
+from collections.abc import Sequence
 from dataclasses import dataclass
 
 from plainlab.analysis.errors import AnalysisError, ErrorCode, ErrorDetail
@@ -24,6 +25,13 @@ SIGNATURES = {
 class FileInfo:
     media_type: str
     page_count: int
+
+
+def inspect_files(files: Sequence[bytes]) -> list[FileInfo]:
+    """Inspect the files of one report, whose pages count towards one limit."""
+    file_infos = [inspect_file(data) for data in files]
+    check_page_count(sum(file_info.page_count for file_info in file_infos))
+    return file_infos
 
 
 def inspect_file(data: bytes) -> FileInfo:

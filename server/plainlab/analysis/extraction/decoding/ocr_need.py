@@ -1,6 +1,7 @@
 """Decides which PDF pages, and which pictures on them, hold text that the text layer does not give."""
 
 import re
+from collections import Counter
 from itertools import groupby, islice
 
 import pypdfium2 as pdfium
@@ -68,9 +69,13 @@ def is_garbage(text: str) -> bool:
     text = REPEATED_MARK.sub("", text).replace(" ", "").lower()
     if len(text) < MIN_GARBAGE_LENGTH:
         return False
-    letter_count = len(LETTER.findall(text))
-    lacks_vowels = letter_count >= 3 * MIN_GARBAGE_LENGTH and len(VOWEL.findall(text)) < MIN_VOWEL_SHARE * letter_count
-    return lacks_vowels or len(COMMON_CHARACTER.sub("", text)) > MAX_RARE_CHARACTER_SHARE * len(text)
+    counts = Counter(text)
+    letter_count, vowel_count, common_count = (
+        sum(counts[character] for character in pattern.findall("".join(counts)))
+        for pattern in (LETTER, VOWEL, COMMON_CHARACTER)
+    )
+    lacks_vowels = letter_count >= 3 * MIN_GARBAGE_LENGTH and vowel_count < MIN_VOWEL_SHARE * letter_count
+    return lacks_vowels or len(text) - common_count > MAX_RARE_CHARACTER_SHARE * len(text)
 
 
 def find_pasted_tables(page: Page, pictures: list[Picture]) -> list[Box]:

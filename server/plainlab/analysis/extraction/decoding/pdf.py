@@ -59,7 +59,11 @@ def has_filled_field(pdf_page: pdfium.PdfPage) -> bool:
 
 
 def render_pdf_page(pdf_page: pdfium.PdfPage, dpi: float, *, is_grayscale: bool = False) -> Image.Image:
+    image: Image.Image = render_bitmap(pdf_page, dpi, is_grayscale=is_grayscale).to_pil()
+    return image
+
+
+def render_bitmap(pdf_page: pdfium.PdfPage, dpi: float, *, is_grayscale: bool) -> pdfium.PdfBitmap:
     width, height = pdf_page.get_size()
     scale = min(dpi / POINTS_PER_INCH, math.sqrt(MAX_RENDER_PIXELS / (width * height)))
-    image: Image.Image = pdf_page.render(scale=scale, grayscale=is_grayscale).to_pil()
-    return image
+    return pdf_page.render(scale=scale, grayscale=is_grayscale)

@@ -2,17 +2,20 @@
 
 from collections.abc import Iterator
 from contextlib import contextmanager
+from ctypes import c_ulong, c_void_p, cast
 from dataclasses import dataclass
 
 import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_c
 from PIL import Image
 
-from plainlab.analysis.extraction.decoding.text_runs import PageTransform
+from plainlab.analysis.extraction.decoding.orientation import PageTransform
+from plainlab.analysis.extraction.decoding.pdfium_calls import get_form_object, get_object_type, get_page_object
 from plainlab.analysis.extraction.page import Box
 
 SCAN_FILTERS = frozenset(("DCTDecode", "JPXDecode", "JBIG2Decode", "CCITTFaxDecode"))
 MIN_OPAQUE_SHARE = 0.95
+MAX_FORM_DEPTH = 14
 
 
 @dataclass(frozen=True, slots=True)
@@ -36,20 +39,39 @@ class Picture:
 
 
 def find_pictures(pdf_page: pdfium.PdfPage) -> list[Picture]:
-    # Most pages have no picture, and listing the types alone is several times faster than get_objects.
-    handles = (
-        pdfium_c.FPDFPage_GetObject(pdf_page.raw, index) for index in range(pdfium_c.FPDFPage_CountObjects(pdf_page))
-    )
-    if {pdfium_c.FPDF_PAGEOBJ_IMAGE, pdfium_c.FPDF_PAGEOBJ_FORM}.isdisjoint(map(pdfium_c.FPDFPageObj_GetType, handles)):
-        return []
     text_count = 0
     images = []
-    for pdf_object in pdf_page.get_objects(filter=(pdfium_c.FPDF_PAGEOBJ_TEXT, pdfium_c.FPDF_PAGEOBJ_IMAGE)):
-        if pdf_object.type == pdfium_c.FPDF_PAGEOBJ_TEXT:
+    for image in iterate_contents(pdf_page):
+        if image is None:
             text_count += 1
         else:
-            images.append((pdf_object, text_count))
+            images.append((image, text_count))
     return [Picture(image, locate_object(image, pdf_page), count / max(1, text_count)) for image, count in images]
+
+
+def iterate_contents(
+    pdf_page: pdfium.PdfPage, form: pdfium.PdfObject | None = None, depth: int = 0
+) -> Iterator[pdfium.PdfImage | None]:
+    """Yield each image, and None for each text object, in painting order.
+
+    PdfPage.get_objects wraps every object, which takes ten times as long, and a page may have one for each glyph.
+    """
+    if form is None:
+        indexes = range(pdfium_c.FPDFPage_CountObjects(pdf_page))
+        addresses = [get_page_object(pdf_page.raw, index) for index in indexes]
+    else:
+        indexes = range(pdfium_c.FPDFFormObj_CountObjects(form))
+        addresses = [get_form_object(form.raw, c_ulong(index)) for index in indexes]
+    for handle in map(c_void_p, addresses):
+        object_type = get_object_type(handle)
+        if object_type == pdfium_c.FPDF_PAGEOBJ_TEXT:
+            yield None
+        elif object_type in (pdfium_c.FPDF_PAGEOBJ_IMAGE, pdfium_c.FPDF_PAGEOBJ_FORM):
+            pdf_object = pdfium.PdfObject(cast(handle, pdfium_c.FPDF_PAGEOBJECT), page=pdf_page, container=form)
+            if object_type == pdfium_c.FPDF_PAGEOBJ_IMAGE:
+                yield pdf_object
+            elif depth < MAX_FORM_DEPTH:
+                yield from iterate_contents(pdf_page, pdf_object, depth + 1)
 
 
 def locate_object(pdf_object: pdfium.PdfObject, pdf_page: pdfium.PdfPage) -> Box:

@@ -1,13 +1,13 @@
 """Turns the files of one report into pages of words."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Callable, Iterator, Sequence
 from contextlib import closing
 
 import pypdfium2 as pdfium
 from PIL import Image
 
 from plainlab.analysis.extraction.decoding.images import decode_image
-from plainlab.analysis.extraction.decoding.inspection import PDF_MEDIA_TYPE, check_page_count, inspect_file
+from plainlab.analysis.extraction.decoding.inspection import PDF_MEDIA_TYPE, inspect_files
 from plainlab.analysis.extraction.decoding.ocr_need import find_pasted_tables, needs_ocr
 from plainlab.analysis.extraction.decoding.pasted_tables import convert_to_pixels, has_numbers, insert_table
 from plainlab.analysis.extraction.decoding.pdf import load_page, open_pdf, render_pdf_page
@@ -17,18 +17,26 @@ from plainlab.analysis.extraction.page import Box, Page
 
 OCR_DPI = 300
 
+# Called with (read_page_count, page_count): first with 0 pages read, then after each page.
+type ProgressCallback = Callable[[int, int], None]
 
-def read_pages(files: Sequence[bytes]) -> Iterator[Page]:
+
+def read_pages(files: Sequence[bytes], on_progress: ProgressCallback = lambda *_: None) -> Iterator[Page]:
     """Yield one page at a time, after checking the limits of all files. Raises AnalysisError."""
-    file_infos = [inspect_file(data) for data in files]
-    check_page_count(sum(file_info.page_count for file_info in file_infos))
-    first_index = 0
+    file_infos = inspect_files(files)
+    page_count = sum(file_info.page_count for file_info in file_infos)
+    read_page_count = 0
+    on_progress(read_page_count, page_count)
     for data, file_info in zip(files, file_infos, strict=True):
-        if file_info.media_type == PDF_MEDIA_TYPE:
-            yield from read_pdf_pages(data, first_index)
-        else:
-            yield recognize_image(decode_image(data).convert("L"), first_index)
-        first_index += file_info.page_count
+        read_file_pages = read_pdf_pages if file_info.media_type == PDF_MEDIA_TYPE else read_image_pages
+        for page in read_file_pages(data, read_page_count):
+            read_page_count += 1
+            on_progress(read_page_count, page_count)
+            yield page
+
+
+def read_image_pages(data: bytes, first_index: int) -> Iterator[Page]:
+    yield recognize_image(decode_image(data).convert("L"), first_index)
 
 
 def read_pdf_pages(data: bytes, first_index: int) -> Iterator[Page]:

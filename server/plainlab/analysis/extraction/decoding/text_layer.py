@@ -8,9 +8,10 @@ from dataclasses import replace
 import pypdfium2 as pdfium
 
 from plainlab.analysis.extraction.decoding.characters import SUPERSCRIPTS, normalize_word
-from plainlab.analysis.extraction.decoding.pdf import POINTS_PER_INCH, render_pdf_page
+from plainlab.analysis.extraction.decoding.orientation import rotate_upright
+from plainlab.analysis.extraction.decoding.pdf import POINTS_PER_INCH, render_bitmap
 from plainlab.analysis.extraction.decoding.pictures import Picture, hide_pictures
-from plainlab.analysis.extraction.decoding.text_runs import DESCENT, TextRun, read_runs, rotate_upright
+from plainlab.analysis.extraction.decoding.text_runs import DESCENT, TextRun, read_runs
 from plainlab.analysis.extraction.page import Box, Word
 
 SUPERSCRIPT_TEXT = re.compile(r"[(\[]?[-−+]?\d{1,2}(,\d{1,2})*[)\],]?")
@@ -38,8 +39,10 @@ def read_text_layer(pdf_page: pdfium.PdfPage) -> list[Word]:
 def mark_superscripts(runs: list[TextRun]) -> None:
     """Rewrite raised digits as Unicode superscripts, so that an exponent or a footnote mark joins no number."""
     for index, run in enumerate(runs):
+        if not SUPERSCRIPT_TEXT.fullmatch(run.text):
+            continue
         neighbors = runs[max(0, index - 1) : index] + runs[index + 1 : index + 2]
-        if SUPERSCRIPT_TEXT.fullmatch(run.text) and any(is_raised(run, neighbor) for neighbor in neighbors):
+        if any(is_raised(run, neighbor) for neighbor in neighbors):
             run.text = run.text.translate(SUPERSCRIPTS)
 
 
@@ -64,10 +67,12 @@ def join_runs(runs: list[TextRun]) -> list[Word]:
 
 
 def build_word(runs: list[TextRun]) -> Word:
-    style = max((run.style for run in runs), key=lambda style: style.font_size)
+    text, right, style = runs[0].text, runs[0].right, runs[0].style
+    for run in runs[1:]:
+        text, right = text + run.text, max(right, run.right)
+        style = run.style if run.style.font_size > style.font_size else style
     bottom = style.baseline + DESCENT * style.font_size
-    box = Box(runs[0].left, bottom - style.font_size, max(run.right for run in runs), bottom)
-    return Word(normalize_word("".join(run.text for run in runs)), box, style.is_bold)
+    return Word(normalize_word(text), Box(runs[0].left, bottom - style.font_size, right, bottom), style.is_bold)
 
 
 def merge_overprinted_words(words: list[Word]) -> list[Word]:
@@ -77,7 +82,7 @@ def merge_overprinted_words(words: list[Word]) -> list[Word]:
     for word in words:
         for index in indexes_by_text[word.text]:
             box = merged_words[index].box
-            max_offset = MAX_OVERPRINT_OFFSET * box.height
+            max_offset = MAX_OVERPRINT_OFFSET * (box.bottom - box.top)
             if abs(box.top - word.box.top) <= max_offset and abs(box.left - word.box.left) <= max_offset:
                 merged_words[index] = replace(word, is_bold=True)
                 break
@@ -102,10 +107,14 @@ def drop_hidden_words(words: list[Word], pdf_page: pdfium.PdfPage, pictures: lis
 
 
 def select_visible_words(words: list[Word], pdf_page: pdfium.PdfPage) -> list[Word]:
-    image = render_pdf_page(pdf_page, POINTS_PER_INCH, is_grayscale=True)
+    bitmap = render_bitmap(pdf_page, POINTS_PER_INCH, is_grayscale=True)
     width, height = pdf_page.get_size()
-    scale, stride = image.width / width, image.width
-    pixels = image.tobytes()
+    scale, stride = bitmap.width / width, bitmap.stride
+    pixels = bytes(bitmap.buffer)
+
+    def has_contrast(row: int, left: int, right: int) -> bool:
+        levels = pixels[row * stride + left : row * stride + right]
+        return bool(levels) and max(levels) - min(levels) >= MIN_VISIBLE_CONTRAST
 
     def is_visible(box: Box) -> bool:
         x, y = box.center_x, box.center_y
@@ -113,10 +122,8 @@ def select_visible_words(words: list[Word], pdf_page: pdfium.PdfPage) -> list[Wo
             return False
         left, right = max(0, int(box.left * scale)), int(box.right * scale) + 1
         # The middle row settles almost every word.
-        for row in (int(y * scale), *range(max(0, int(box.top * scale)), int(box.bottom * scale))):
-            levels = pixels[row * stride + left : row * stride + right]
-            if levels and max(levels) - min(levels) >= MIN_VISIBLE_CONTRAST:
-                return True
-        return False
+        return has_contrast(int(y * scale), left, right) or any(
+            has_contrast(row, left, right) for row in range(max(0, int(box.top * scale)), int(box.bottom * scale))
+        )
 
     return [word for word in words if is_visible(word.box)]

@@ -9,7 +9,8 @@ from plainlab.analysis.extraction.page import Box, Word
 _DIGIT_BOUNDARY = re.compile(r"(?<=\d)\t(?=\d)")
 
 
-@dataclass(frozen=True, slots=True, eq=False, repr=False)
+# Not frozen, for the same reason as Box.
+@dataclass(slots=True, eq=False, repr=False)
 class Cell:
     text: str
     box: Box
@@ -21,17 +22,20 @@ class Cell:
 
     def slice(self, start: int, end: int) -> "Cell":
         """Return the part between two offsets of `text`. A cut inside a word is placed proportionally."""
-        if (start, end) == (0, len(self.text)):
+        if start == 0 and end == len(self.text):
             return self
-        words, edges = [], []
+        words: list[Word] = []
         offset = 0
+        left = right = 0.0
         for word in self.words:
-            first, last = max(start - offset, 0), min(end - offset, len(word.text))
-            if first < last:
+            length = len(word.text)
+            if offset < end and start < offset + length:
+                if not words:
+                    left = word.box.left + word.box.width * max(start - offset, 0) / length
+                right = word.box.left + word.box.width * min(end - offset, length) / length
                 words.append(word)
-                edges += [word.box.left + word.box.width * index / len(word.text) for index in (first, last)]
-            offset += len(word.text) + 1
-        return Cell(self.text[start:end], Box(edges[0], self.box.top, edges[-1], self.box.bottom), tuple(words))
+            offset += length + 1
+        return Cell(self.text[start:end], Box(left, self.box.top, right, self.box.bottom), tuple(words))
 
 
 def build_cell(words: Sequence[Word]) -> Cell:
@@ -65,8 +69,10 @@ def merge_boxes(boxes: Iterable[Box]) -> Box:
         return first
     left, top, right, bottom = first.left, first.top, first.right, first.bottom
     for box in others:
-        left, top = min(left, box.left), min(top, box.top)
-        right, bottom = max(right, box.right), max(bottom, box.bottom)
+        left = box.left if box.left < left else left
+        top = box.top if box.top < top else top
+        right = box.right if box.right > right else right
+        bottom = box.bottom if box.bottom > bottom else bottom
     return Box(left, top, right, bottom)
 
 

@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cached_property
 from itertools import groupby
+from operator import attrgetter
 
 from plainlab.analysis.extraction.page import Box, Page, Word
 from plainlab.analysis.extraction.parsing.layout.cells import Cell, build_cell, merge_boxes
@@ -23,7 +24,8 @@ MAX_SPACE_CHARACTERS = 1.65
 MAX_PADDING_CHARACTERS = 6
 
 
-@dataclass(frozen=True, slots=True, eq=False, repr=False)
+# Not frozen, for the same reason as Box.
+@dataclass(slots=True, eq=False, repr=False)
 class Token:
     """A typed span of `cell`."""
 
@@ -33,6 +35,8 @@ class Token:
     end: int
     text: str
     box: Box
+    # The span as a cell of its own.
+    part: Cell
 
 
 # No repr: an exception message must not carry the report's text into a log.
@@ -51,7 +55,7 @@ class Line:
 
     @cached_property
     def tokens(self) -> tuple[Token, ...]:
-        return tuple(_build_token(cell, span) for cell in self.cells for span in scan_text(cell.text))
+        return tuple([_build_token(cell, span) for cell in self.cells for span in scan_text(cell.text)])
 
     def list_illegible_boxes(self) -> list[Box]:
         return [box for box in self.page.illegible_boxes if box.top < self.box.center_y < box.bottom]
@@ -66,17 +70,19 @@ def build_lines(page: Page) -> list[Line]:
 
 
 def group_by_cell(tokens: Sequence[Token]) -> list[list[Token]]:
-    return [list(group) for _, group in groupby(tokens, key=lambda token: id(token.cell))]
+    return [list(group) for _, group in groupby(tokens, key=attrgetter("cell"))]
 
 
 def join_tokens(tokens: Sequence[Token]) -> Cell:
     """Return the text from the first to the last of `tokens`, which belong to one cell."""
+    if len(tokens) == 1:
+        return tokens[0].part
     return tokens[0].cell.slice(tokens[0].start, tokens[-1].end)
 
 
 def _build_token(cell: Cell, span: Span) -> Token:
     part = cell.slice(span.start, span.end)
-    return Token(span.kind, cell, span.start, span.end, part.text, part.box)
+    return Token(span.kind, cell, span.start, span.end, part.text, part.box, part)
 
 
 def _chain_words(words: list[Word]) -> list[list[Word]]:
@@ -84,9 +90,9 @@ def _chain_words(words: list[Word]) -> list[list[Word]]:
     chains: list[list[Word]] = []
     # The centre of each chain's last word, in ascending order.
     levels: list[float] = []
-    for word in sorted(words, key=lambda word: word.box.left):
+    for word in sorted(words, key=attrgetter("box.left")):
         level = word.box.center_y
-        index = _find_chain_index(chains, levels, word.box)
+        index = _find_chain_index(chains, levels, word.box, level)
         if index is not None and levels[index] == level:
             chains[index].append(word)
             continue
@@ -100,13 +106,12 @@ def _chain_words(words: list[Word]) -> list[list[Word]]:
     return chains
 
 
-def _find_chain_index(chains: list[list[Word]], levels: list[float], box: Box) -> int | None:
-    level, height = box.center_y, box.height
+def _find_chain_index(chains: list[list[Word]], levels: list[float], box: Box, level: float) -> int | None:
     # In a text layer, nearly every word is exactly level with the one before it.
     index = bisect_left(levels, level)
     if index < len(levels) and levels[index] == level and _can_follow(chains[index][-1].box, box):
         return index
-    indexes = range(bisect_left(levels, level - height), bisect_right(levels, level + height))
+    indexes = range(bisect_left(levels, level - box.height), bisect_right(levels, level + box.height))
     for index in sorted(indexes, key=lambda index: abs(levels[index] - level)):
         if _can_follow(chains[index][-1].box, box):
             return index
@@ -126,7 +131,7 @@ def _can_follow(previous: Box, box: Box) -> bool:
 
 
 def _split_cells(words: list[Word]) -> tuple[Cell, ...]:
-    character_width = sum(word.box.width for word in words) / sum(len(word.text) for word in words)
+    character_width = sum([word.box.width for word in words]) / sum([len(word.text) for word in words])
     max_space = MAX_SPACE_CHARACTERS * character_width
     groups = [[words[0]]]
     for word in words[1:]:

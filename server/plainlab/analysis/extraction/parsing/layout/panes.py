@@ -35,15 +35,15 @@ def order_panes(lines: list[Line]) -> list[Line]:
 
 def _find_second_name(line: Line) -> Cell | None:
     min_left = line.box.left + MIN_PANE_WIDTH * line.page.width
-    if line.cells[-1].box.left < min_left:
+    candidates = [cell for cell in line.cells if len(cell.words) <= MAX_NAME_WORD_COUNT and cell.text[0].isupper()]
+    # Looking a name up in the catalog is the costly step.
+    if len(candidates) < 2 or candidates[-1].box.left < min_left:
         return None
-    names = [cell for cell in line.cells if _is_name(cell)]
+    names = [cell for cell in candidates if _is_name(cell)]
     return next((second for first, second in pairwise(names) if second.box.left >= min_left), None)
 
 
 def _is_name(cell: Cell) -> bool:
-    if len(cell.words) > MAX_NAME_WORD_COUNT or not cell.text[0].isupper():
-        return False
     return match_whole("columns", cell.text) == "name" or is_known_name(cell.text)
 
 

@@ -37,7 +37,7 @@ def clean_words(page: Page) -> list[Word]:
 
 def find_footnote_labels(words: Iterable[Word]) -> tuple[str, ...]:
     """Return the labels, such as "1)", that open the page's footnotes."""
-    return tuple({match.group() for word in words if (match := _FOOTNOTE_LABEL.match(word.text))})
+    return tuple({match.group() for word in words if ")" in word.text and (match := _FOOTNOTE_LABEL.match(word.text))})
 
 
 def strip_footnote_labels(line_words: list[Word], labels: tuple[str, ...]) -> list[Word]:
@@ -66,14 +66,15 @@ def _repair_word(word: Word) -> Word:
 
 
 def _clean_word(word: Word) -> list[Word]:
-    if _PLAIN_WORD.fullmatch(word.text):
+    if word.text.isalpha() or _PLAIN_WORD.fullmatch(word.text):
         return [word]
     if _GAUGE.fullmatch(word.text) or _BULLET.fullmatch(word.text):
         return []
     text = _FOOTNOTE.sub(lambda match: match[1] or "", word.text)
+    word = word if text == word.text else replace(word, text=text)
     if not _SEPARATOR.search(text):
-        return [replace(word, text=text)] if text else []
-    cell = build_cell([replace(word, text=text)])
+        return [word] if text else []
+    cell = build_cell([word])
     masked_text = _SEPARATOR.sub(lambda match: " " * len(match.group()), text)
     parts = (cell.slice(*match.span()) for match in re.finditer(r"\S+", masked_text))
     return [replace(word, text=part.text, box=part.box) for part in parts]

@@ -33,7 +33,8 @@ class Kind(Enum):
 RANGE_KINDS = (Kind.INTERVAL, Kind.LIMIT)
 
 
-@dataclass(frozen=True, slots=True)
+# Not frozen, for the same reason as Box.
+@dataclass(slots=True)
 class Span:
     kind: Kind
     start: int
@@ -58,6 +59,8 @@ _WORD = re.compile(r"(?:/\(|[^\s:;(\[<>≤≥])*[^\s;(\[<>≤≥]?|.")
 _WORD_BOUNDARY = re.compile(r"(?<=\S)(?=[\s<>≤≥;]|,\s|[*↑↓▲▼]+(?:\s|$)|$)")
 # "L/L" and "H2" are no flags, nor is the blood group in "A positive".
 _WORD_CONTINUATION = re.compile(r"\d|[-/]\w|(?<=\b[AА])\s?[(+]?[^\W\d]")
+_UNIT_CHARACTER = re.compile(r"[^\d\s.,()\[\]]")
+_TRAILING_MARK = re.compile(r"\s[(\[.]+$|\s[HLhl]$")
 _POWER_START = re.compile(r"10(?:\s?[\^*eе³⁴⁵⁶⁹¹]|\s?(?:[369]|12)/)|1[,.]?000/|1/\D")
 
 
@@ -101,13 +104,19 @@ def _is_age(text: str) -> bool:
 
 
 def _scan_span(text: str, position: int, is_after_text: bool) -> Span:
-    span = _scan_numeric(text, position) or _scan_term("qualitative", Kind.QUALITATIVE, text, position)
+    numeric_span = _scan_numeric(text, position) if has_digit(text) else None
+    span = numeric_span or _scan_term("qualitative", Kind.QUALITATIVE, text, position)
     if span is None:
         span = _scan_final_flag(text, position) if is_after_text else _scan_flag_or_unit(text, position)
-    for kind, pattern in ((Kind.FLAG, _JOINED_FLAG), (Kind.FLAG, _FLAG), (Kind.PUNCTUATION, _PUNCTUATION)):
-        if span is None and (match := pattern.match(text if pattern is _JOINED_FLAG else fold_text(text), position)):
-            span = Span(kind, *match.span())
-    return span or _scan_word(text, position)
+    return span or _scan_mark(text, position) or _scan_word(text, position)
+
+
+def _scan_mark(text: str, position: int) -> Span | None:
+    folded = fold_text(text)
+    if match := _JOINED_FLAG.match(text, position) or _FLAG.match(folded, position):
+        return Span(Kind.FLAG, *match.span())
+    match = _PUNCTUATION.match(folded, position)
+    return Span(Kind.PUNCTUATION, *match.span()) if match else None
 
 
 def _scan_numeric(text: str, position: int) -> Span | None:
@@ -160,7 +169,7 @@ def _scan_unit(text: str, position: int) -> Span | None:
     ends = [match.start() for match in _WORD_BOUNDARY.finditer(text, position + 1)][:MAX_UNIT_WORD_COUNT]
     for end in reversed(ends):
         candidate = text[position:end]
-        if not re.search(r"[^\d\s.,()\[\]]", candidate) or re.search(r"\s[(\[.]+$|\s[HLhl]$", candidate):
+        if not _UNIT_CHARACTER.search(candidate) or _TRAILING_MARK.search(candidate):
             continue
         # A lone "M" after a range is a sex far more often than a million.
         if parse_unit(candidate) and candidate.strip("()") not in ("M", "М", "m", "м"):

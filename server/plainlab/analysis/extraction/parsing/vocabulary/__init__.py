@@ -38,17 +38,18 @@ class Term:
 def find_terms(topic: str, text: str) -> tuple[Term, ...]:
     """Return the non-overlapping phrases of `topic` in `text`. At each word the longest phrase wins."""
     index = _build_index(topic)
-    spans, words = _split_words(text)
+    words, prefixes = _split_words(text)
+    if index.keys().isdisjoint(prefixes):
+        return ()
     terms = []
-    position = 0
-    while position < len(words):
-        length = 1
-        for phrase, category in index.get(words[position][:_INDEX_PREFIX_LENGTH], ()):
-            if _matches_phrase(phrase, words[position : position + len(phrase)]):
-                length = len(phrase)
-                terms.append(Term(category, spans[position][0], spans[position + length - 1][1]))
+    end = 0
+    for start, prefix in enumerate(prefixes):
+        for phrase, category in index.get(prefix, ()) if start >= end else ():
+            if _matches_phrase(phrase, words[start : start + len(phrase)]):
+                end = start + len(phrase)
+                spans = _find_word_spans(text)
+                terms.append(Term(category, spans[start][0], spans[end - 1][1]))
                 break
-        position += length
     return tuple(terms)
 
 
@@ -66,7 +67,8 @@ def match_start(topic: str, text: str) -> str | None:
 
 def match_whole(topic: str, text: str) -> str | None:
     """Return the first category if `text` has no words besides phrases of `topic`."""
-    return None if _WORD.search(remove_terms(topic, text)) else find_category(topic, text)
+    category = find_category(topic, text)
+    return None if category is None or _WORD.search(remove_terms(topic, text)) else category
 
 
 def find_similar_category(topic: str, word: str) -> str | None:
@@ -138,9 +140,15 @@ def _parse_phrase(phrase: str) -> tuple[str, ...]:
 
 
 @lru_cache(maxsize=TEXT_CACHE_SIZE)
-def _split_words(text: str) -> tuple[list[tuple[int, int]], list[str]]:
-    matches = list(_WORD.finditer(fold_text(text)))
-    return [match.span() for match in matches], [match.group() for match in matches]
+def _split_words(text: str) -> tuple[list[str], list[str]]:
+    """Return the folded words of `text`, and the key of each in the index of a topic."""
+    words = _WORD.findall(fold_text(text))
+    return words, [word[:_INDEX_PREFIX_LENGTH] for word in words]
+
+
+@lru_cache(maxsize=TEXT_CACHE_SIZE)
+def _find_word_spans(text: str) -> list[tuple[int, int]]:
+    return [match.span() for match in _WORD.finditer(fold_text(text))]
 
 
 def _matches_phrase(phrase: tuple[str, ...], words: list[str]) -> bool:
