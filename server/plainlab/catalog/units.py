@@ -5,6 +5,7 @@ import unicodedata
 from dataclasses import dataclass
 from decimal import Decimal
 from functools import cache, lru_cache
+from typing import Any
 
 from plainlab.catalog.data_files import compile_substitutions, read_data_file
 
@@ -16,8 +17,9 @@ DIMENSIONLESS = "dimensionless"
 MAX_UNIT_LENGTH = 60
 SUPERSCRIPTS = re.compile(r"\^?([⁰¹²³⁴⁵⁶⁷⁸⁹]+)")
 # The separator is optional because a superscript is often extracted as a plain digit: 109/L.
-POWER_OF_TEN = re.compile(r"[xх×*·]?10(?:\^|\*{1,2}|[eе]\+?)?0?(3|6|9|12|(?<!10)[45])(?!\d)")
-THOUSAND = re.compile(r"[xх×*]?1,?000(?!\d)")
+# Some labs leave out the base: x E9/L.
+POWER_OF_TEN = re.compile(r"(?:[xх*]?10(?:\^|\*{1,2}|[eе]\+?)?|xe)0?(3|6|9|12|(?<!10)[45])(?!\d)")
+THOUSAND = re.compile(r"[xх*]?1,?000(?!\d)")
 IGNORED_CHARACTERS = re.compile(r"[\s.()\[\]]")
 
 
@@ -34,6 +36,7 @@ class Unit:
 @dataclass(frozen=True, slots=True)
 class UnitVocabulary:
     terms: dict[str, Unit]
+    denominator_terms: dict[str, Unit]
     multipliers: dict[str, Decimal]
     rewrites: dict[str, str]
     case_sensitive_rewrites: list[tuple[re.Pattern[str], str]]
@@ -66,14 +69,15 @@ def parse_unit(text: str) -> Unit | None:
     numerator, *denominators = folded.split("/")
     unit = _parse_numerator(numerator, vocabulary)
     for denominator in denominators:
-        unit = _divide_units(unit, vocabulary.terms.get(denominator))
+        unit = _divide_units(unit, vocabulary.denominator_terms.get(denominator))
     return Unit(unit.dimension, unit.scale, qualifier) if unit else None
 
 
 def _fold_spelling(text: str) -> str:
     if not unicodedata.is_normalized("NFKC", text):
         text = unicodedata.normalize("NFKC", SUPERSCRIPTS.sub(r"^\1", text))
-    return IGNORED_CHARACTERS.sub("", text.casefold()).replace("μ", "u").replace("\\", "/")
+    text = IGNORED_CHARACTERS.sub("", text.casefold())
+    return text.replace("μ", "u").replace("\\", "/").replace("·", "*").replace("×", "*")
 
 
 def _parse_numerator(text: str, vocabulary: UnitVocabulary) -> Unit | None:
@@ -101,6 +105,14 @@ def _divide_units(numerator: Unit | None, denominator: Unit | None) -> Unit | No
     return Unit(FRACTION if dimension == "volume/volume" else dimension, numerator.scale / denominator.scale)
 
 
+def _build_terms(entries: list[dict[str, Any]]) -> dict[str, Unit]:
+    return {
+        _fold_spelling(spelling): Unit(entry["dimension"], Decimal(entry["scale"]))
+        for entry in entries
+        for spelling in entry["spellings"]
+    }
+
+
 @cache
 def _load_vocabulary() -> UnitVocabulary:
     data = read_data_file("units.yaml")
@@ -111,17 +123,16 @@ def _load_vocabulary() -> UnitVocabulary:
         for scale, prefixes in data["prefixes"].items()
         for prefix in prefixes
     }
-    for term in data["terms"]:
-        unit = Unit(term["dimension"], Decimal(term["scale"]))
-        terms.update({_fold_spelling(spelling): unit for spelling in term["spellings"]})
+    terms |= _build_terms(data["terms"])
     qualifiers = {word: name for name, words in data["qualifiers"].items() for word in words}
     annotations = sorted([*data["annotations"], *qualifiers], key=len, reverse=True)
     return UnitVocabulary(
         terms=terms,
+        denominator_terms=terms | _build_terms(data["denominator_terms"]),
         multipliers={word: Decimal(scale) for scale, words in data["multipliers"].items() for word in words},
         rewrites={_fold_spelling(text): unit for unit, texts in data["rewrites"].items() for text in texts},
         case_sensitive_rewrites=compile_substitutions(data["case_sensitive_rewrites"]),
         qualifiers=qualifiers,
         annotation_pattern=re.compile("|".join(annotations)),
-        division_pattern=re.compile(rf"(?:^|\s)(?:{'|'.join(data['division_words'])})\s", re.IGNORECASE),
+        division_pattern=re.compile(rf"(?:^[(\[]?|\s)(?:{'|'.join(data['division_words'])})\s", re.IGNORECASE),
     )

@@ -18,7 +18,7 @@ from plainlab.analysis.printed import PrintedRow
 from plainlab.reports.models import PRINTED_ROW_FIELD_NAMES, Report, ReportStatus, ResultValue
 
 # Increase it when a rule or a text changes, so that each profile's next regeneration rewrites its reports.
-INTERPRETATION_VERSION = 3
+INTERPRETATION_VERSION = 4
 
 
 @dataclass(frozen=True, eq=False)

@@ -10,10 +10,20 @@ EQUIVALENT_SPELLINGS = {
     "10^9/L": [
         *["10^9/л", "*10^9/л", "10*9/л", "x10*9/л", "х10^9/л", "10e9/л", "10E9/л", "10⁹/литр", "109/литр"],
         *["тыс/мкл", "Г/л", "G/l", "10^9 клітин/л", "/nl", "x10E3/uL", "X 10³ / µL", "K/mcL", "thou/mm3", "Gpt/l"],
+        *["x E9/L", "E9/l", "×10^9/L", "·10⁹/л", "miles x mm³", "x10^3 µL"],
     ],
-    "10^12/L": ["T/l", "Т/л", "/pl", "x106/mm³", "10E6/µL", "mill/cumm", "million/cu.mm", "M/mcL", "млн/мкл"],
+    "10^12/L": ["T/l", "Т/л", "/pl", "x106/mm³", "10E6/µL", "mill/cumm", "million/cu.mm", "M/mcL", "млн/мкл", "Tpt/l"],
     "10^5/µL": ["lakhs/cumm", "Lakh/cmm"],
-    "/µL": ["cumm", "/ cu.mm", "/mm3", "cells/uL", "кл/мкл"],
+    "/µL": ["cumm", "/ cu.mm", "/mm3", "cells/uL", "кл/мкл", "x mm3", "x mm³", "в 1 мкл"],
+    "/mL": ["в 1 мл", "кл. в 1 мл"],
+    "10^6/mL": ["Mio./ml", "millones/mL", "млн/мл"],
+    "%": ["% of total Hgb", "/100 Leu", "на 100 лейкоцитів"],
+    "kU/L": ["kUA/L", "IU/mL", "кЕдА/л"],
+    "µkat/L": ["µmol/s*l", "µmol/(s·l)", "мккат/л"],
+    "mmol/L/h": ["ммоль/(год·л)", "ммоль/ч×л", "мкмоль/(ч*мл)"],
+    "CFU/mL": ["UFC/ml", "KBE/ml", "КОЕ/мл"],
+    "AU": ["од. SH", "ед. S-H"],
+    "mg/L FEU": ["мкг FEU/мл", "µg/mL (FEU)"],
     "g/L": ["г/л", "g/l", "mg/mL", "grams per litre", "грамм на литр"],
     "g/dL": ["gm/dL", "g%", "g/100 mL", "г/дл"],
     "µg/L": ["ng/mL", "mcg/L", "ug/l", "μg/L", "нг/мл"],
@@ -22,7 +32,7 @@ EQUIVALENT_SPELLINGS = {
     "mIU/L": ["µIU/mL", "uUI/mL", "mU/l", "мкМЕ/мл", "мкМО/мл", "мМЕ/л", "мЕд/л", "мОд/л", "мЕ/л"],
     "U/L": ["IU/L", "UI/l", "IE/l", "mIU/mL", "Ед/л", "Од/л", "МЕ/л", "МО/л", "МОд/л"],
     "mL/min/1.73m²": ["ml/min/1,73m^2", "ml/min/1.73sq.m", "mL/min/1.73 mt²", "мл/хв/1,73м²"],
-    "mm/h": ["mm/hr", "mm/1.Std.", "мм/час", "мм/год"],
+    "mm/h": ["mm/hr", "mm/1.Std.", "мм/час", "мм/год", "mm at 1 hr", "mm/1ª hora", "mm/1era hora", "мм за годину"],
     "fL": ["фл", "µm³"],
     "/hpf": ["/HPF", "в п/зр", "в полі зору", "por campo"],
     "mg/mmol": ["mg Alb/mmol", "мг/ммоль креатинина"],
@@ -55,6 +65,16 @@ def test_d_dimer_basis_is_kept():
 
 @pytest.mark.parametrize("text", ["", " ", "/", "negative", "Glucose", "4.5", "3.9-10.2", "mg/", "12/03/2024"])
 def test_other_text_is_not_a_unit(text):
+    assert parse_unit(text) is None
+
+
+@pytest.mark.parametrize("text", ["1 мл", "60 min", "2 horas", "1 год"])
+def test_denominator_alone_is_not_a_unit(text):
+    assert parse_unit(text) is None
+
+
+@pytest.mark.parametrize("text", ["(calc)", "mg/dL (calc)"])
+def test_remark_is_no_part_of_a_unit(text):
     assert parse_unit(text) is None
 
 

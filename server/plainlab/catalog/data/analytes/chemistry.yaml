@@ -285,6 +285,7 @@ gamma_globulin:
 ldh:
   specimen: blood
   unit: U/L
+  other_units: [mmol/L/h]
   plausible: {low: 10, high: 30000}
   doctor_soon: {high_multiple: 4}
   group: ldh
@@ -299,6 +300,7 @@ ldh:
 amylase:
   specimen: blood
   unit: U/L
+  other_units: [g/L/h, mg/L/s]
   plausible: {low: 0, high: 30000}
   doctor_soon: {high_multiple: 3}
   group: pancreas

@@ -1,6 +1,7 @@
 alt:
   specimen: blood
   unit: U/L
+  other_units: [mmol/L/h]
   plausible: {low: 0, high: 20000}
   doctor_soon: {high_multiple: 5}
   group: liver
@@ -16,6 +17,7 @@ alt:
 ast:
   specimen: blood
   unit: U/L
+  other_units: [mmol/L/h]
   plausible: {low: 0, high: 30000}
   doctor_soon: {high_multiple: 5}
   group: liver
@@ -44,6 +46,7 @@ ast_alt_ratio:
 ggt:
   specimen: blood
   unit: U/L
+  other_units: [mmol/L/h]
   plausible: {low: 0, high: 8000}
   doctor_soon: {high_multiple: 10}
   group: liver
@@ -59,6 +62,7 @@ ggt:
 alkaline_phosphatase:
   specimen: blood
   unit: U/L
+  other_units: [mmol/L/h]
   plausible: {low: 2, high: 8000}
   doctor_soon: {high_multiple: 4}
   group: liver

@@ -518,6 +518,7 @@ urine_iodine:
 urine_amylase:
   specimen: urine
   unit: U/L
+  other_units: [g/L/h, mg/L/s]
   plausible: {low: 0, high: 100000}
   doctor_soon: {high_multiple: 3}
   has_near_bound_margin: false
