@@ -5,6 +5,7 @@ from enum import Enum as PythonEnum
 from typing import Any, ClassVar
 
 from pydantic import TypeAdapter
+from pydantic_core import from_json
 from sqlalchemy import DateTime, Dialect, Engine, Enum, MetaData, Numeric, Text, TypeDecorator, create_engine, make_url
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, Session
@@ -70,6 +71,8 @@ def create_database_engine(database_url: str) -> Engine:
         make_url(database_url).set(drivername="postgresql+psycopg"),
         pool_size=POOL_SIZE,
         pool_pre_ping=True,
+        # Several times faster than json.loads, and a report holds over a hundred JSON values.
+        json_deserializer=from_json,
         # Statement parameters hold health data and must not reach the log in an error message.
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},

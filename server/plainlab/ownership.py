@@ -7,7 +7,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Path
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from plainlab.account.models import User
@@ -17,16 +17,21 @@ from plainlab.errors import NotFoundError
 from plainlab.profiles.models import Profile
 from plainlab.reports.models import Report
 
+# Nearly every request runs one of these, and building a statement takes about as long as executing it.
+IS_OWNED = Profile.user_id == bindparam("user_id")
+SELECT_PROFILE = select(Profile).where(Profile.id == bindparam("id"), IS_OWNED)
+SELECT_REPORT = select(Report).join(Profile).where(Report.id == bindparam("id"), IS_OWNED)
+
 
 def get_owned_profile(session: Session, user: User, profile_id: UUID) -> Profile:
-    profile = session.scalar(select(Profile).where(Profile.id == profile_id, Profile.user_id == user.id))
+    profile = session.scalar(SELECT_PROFILE, {"id": profile_id, "user_id": user.id})
     if profile is None:
         raise NotFoundError("profile", profile_id)
     return profile
 
 
 def find_owned_report(session: Session, user: User, report_id: UUID) -> Report | None:
-    return session.scalar(select(Report).join(Profile).where(Report.id == report_id, Profile.user_id == user.id))
+    return session.scalar(SELECT_REPORT, {"id": report_id, "user_id": user.id})
 
 
 def resolve_profile(

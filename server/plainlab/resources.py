@@ -6,7 +6,7 @@ from contextlib import contextmanager
 from functools import partial
 
 from redis import Redis
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, sessionmaker
 
 from plainlab.account.locking import get_locked_user_id
 from plainlab.database import create_database_engine, pop_after_commit_callbacks
@@ -25,6 +25,9 @@ class Resources:
     def __init__(self, settings: Settings) -> None:
         self.settings = settings
         self.engine = create_database_engine(settings.database_url)
+        self._session_factory = sessionmaker(self.engine, expire_on_commit=False)
+        track_changes(self._session_factory)
+        self._autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
         self.redis = Redis.from_url(
             settings.redis_url, socket_timeout=REDIS_TIMEOUT_SECONDS, socket_connect_timeout=REDIS_TIMEOUT_SECONDS
         )
@@ -36,8 +39,7 @@ class Resources:
     @contextmanager
     def open_session(self) -> Iterator[Session]:
         """Yield a session and commit it once, with its sync change log. Then run the deferred side effects."""
-        with Session(self.engine, expire_on_commit=False) as session:
-            track_changes(session)
+        with self._session_factory() as session:
             yield session
             profile_ids = write_change_log(session)
             session.commit()
@@ -51,6 +53,13 @@ class Resources:
             except Exception:
                 # The data is committed. Polling and the periodic tasks make up for a lost side effect.
                 logger.exception("after-commit callback failed")
+
+    def open_read_session(self) -> Session:
+        """Return a session that saves no change to its objects. Opening and closing it involves no I/O.
+
+        It sends no BEGIN or COMMIT: under READ COMMITTED, each statement has a snapshot of its own in either case.
+        """
+        return Session(self._autocommit_engine, autoflush=False)
 
     def close(self) -> None:
         self.engine.dispose()

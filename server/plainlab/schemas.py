@@ -22,6 +22,13 @@ class Schema(BaseModel):
     )
 
 
+class RecordSchema(Schema):
+    """A response that is built from ORM objects in large numbers."""
+
+    # Otherwise each field is first looked up under its camelCase alias, which raises and catches an AttributeError.
+    model_config = ConfigDict(validate_by_alias=False)
+
+
 class RequestSchema(Schema):
     model_config = ConfigDict(str_strip_whitespace=True, allow_inf_nan=False)
 

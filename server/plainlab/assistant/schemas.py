@@ -9,7 +9,7 @@ from pydantic import AfterValidator, Field
 from plainlab.assistant.answers.answer import CardKind, Caution
 from plainlab.assistant.models import ChatRole
 from plainlab.diary.trackers.models import TrackerKind
-from plainlab.schemas import ClientId, RequestSchema, Schema
+from plainlab.schemas import ClientId, RecordSchema, RequestSchema, Schema
 
 MAX_MESSAGE_LENGTH = 2000
 # Both keep the visit PDF within two pages.
@@ -36,7 +36,7 @@ class MessageInput(RequestSchema):
     time_zone: TimeZoneName
 
 
-class CardResponse(Schema):
+class CardResponse(RecordSchema):
     kind: CardKind
     analyte_code: str | None
     report_id: UUID | None
@@ -45,7 +45,7 @@ class CardResponse(Schema):
     episode_id: str | None
 
 
-class ChatMessageResponse(Schema):
+class ChatMessageResponse(RecordSchema):
     id: str
     profile_id: UUID
     role: ChatRole

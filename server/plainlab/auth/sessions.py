@@ -5,7 +5,7 @@ from http import HTTPStatus
 from uuid import UUID
 
 import jwt
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import Session
 
 from plainlab.account.models import User
@@ -16,6 +16,12 @@ from plainlab.settings import Settings
 
 SESSION_LIFETIME = timedelta(days=180)
 JWT_ALGORITHM = "HS256"
+
+SELECT_USER_AND_SESSION = (
+    select(User, AuthSession)
+    .outerjoin(AuthSession, (AuthSession.id == bindparam("session_id")) & (AuthSession.expires_at > bindparam("now")))
+    .where(User.id == bindparam("user_id"))
+)
 
 
 class SessionExpiredError(ApiError):
@@ -45,9 +51,8 @@ def authenticate_token(session: Session, settings: Settings, token: str) -> tupl
     except jwt.InvalidTokenError as error:
         raise SessionExpiredError from error
 
-    is_valid_session = (AuthSession.id == UUID(claims["sid"])) & (AuthSession.expires_at > get_current_time())
-    statement = select(User, AuthSession).outerjoin(AuthSession, is_valid_session)
-    row = session.execute(statement.where(User.id == UUID(claims["sub"]))).one_or_none()
+    parameters = {"user_id": UUID(claims["sub"]), "session_id": UUID(claims["sid"]), "now": get_current_time()}
+    row = session.execute(SELECT_USER_AND_SESSION, parameters).one_or_none()
     if row is None:
         raise AccountDeletedError
     user, auth_session = row

@@ -7,7 +7,7 @@ from uuid import UUID
 from pydantic import AfterValidator, AwareDatetime, Field, model_validator
 
 from plainlab.database import get_current_time
-from plainlab.schemas import MIN_DATE, PastDate, RequestSchema, Schema
+from plainlab.schemas import MIN_DATE, PastDate, RecordSchema, RequestSchema
 
 # A phone's clock may run ahead of the server's.
 MAX_CLOCK_SKEW = timedelta(minutes=15)
@@ -38,6 +38,6 @@ class DateRangeInput(RequestSchema):
         return self
 
 
-class DiaryRecordResponse(Schema):
+class DiaryRecordResponse(RecordSchema):
     id: str
     profile_id: UUID

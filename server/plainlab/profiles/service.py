@@ -1,6 +1,6 @@
 from collections.abc import Sequence
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from plainlab.account.models import User
@@ -8,9 +8,11 @@ from plainlab.profiles.models import Profile
 from plainlab.profiles.schemas import ProfileInput
 from plainlab.reports.regeneration import regenerate_profile
 
+SELECT_PROFILES = select(Profile).where(Profile.user_id == bindparam("user_id")).order_by(Profile.created_at)
+
 
 def list_profiles(session: Session, user: User) -> Sequence[Profile]:
-    return session.scalars(select(Profile).where(Profile.user_id == user.id).order_by(Profile.created_at)).all()
+    return session.scalars(SELECT_PROFILES, {"user_id": user.id}).all()
 
 
 def create_profile(session: Session, user: User, profile_input: ProfileInput) -> Profile:

@@ -43,6 +43,15 @@ class StoredFile:
     media_type: str
 
 
+@dataclass(frozen=True, slots=True)
+class ValuesDigest:
+    """What the timeline needs to know about a report's values without reading them."""
+
+    analyte_codes: tuple[str, ...]
+    # Of the printed rows.
+    row_hash: str
+
+
 class Report(SyncedRecord):
     __tablename__ = "reports"
     __table_args__ = (UniqueConstraint("profile_id", "file_hash"),)
@@ -92,6 +101,8 @@ class Report(SyncedRecord):
     # Written by regenerate_profile alone.
     duplicate_of_id: Mapped[UUID | None]
     input_hash: Mapped[str | None]
+    # A migration that changes printed rows must set it to NULL, which makes the next regeneration compute it.
+    values_digest: Mapped[ValuesDigest | None] = mapped_column(TypedJson(ValuesDigest | None))
     headline: Mapped[str] = mapped_column(default="")
     summary: Mapped[str] = mapped_column(default="")
     doctor_questions: Mapped[tuple[str, ...]] = mapped_column(TypedJson(tuple[str, ...]), default=())

@@ -1,22 +1,24 @@
 """The one function that derives flags, explanations, comparisons, questions and summaries from what is stored."""
 
 from collections import Counter
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 
 from sqlalchemy import inspect, select
 from sqlalchemy.orm import Session, lazyload, selectinload
 
 from plainlab.analysis.review import PATIENT_MISMATCH_REASONS, list_patient_mismatches
 from plainlab.assistant.history import delete_orphaned_messages
+from plainlab.bulk_update import BulkUpdate
 from plainlab.diary.cycle.history import load_cycle_history
 from plainlab.diary.illness.reports import link_illness_episodes
 from plainlab.profiles.models import Profile
 from plainlab.reminders.service import update_reminders
 from plainlab.reports.duplicates import mark_duplicates
 from plainlab.reports.interpretation import store_interpretation
-from plainlab.reports.models import Report, ReportStatus
+from plainlab.reports.models import Report, ReportStatus, ResultValue
+from plainlab.sync.change_log import mark_changed
 from plainlab.trends.summary import list_recent_entries, update_overall_summary
-from plainlab.trends.timeline import Timeline, build_timeline
+from plainlab.trends.timeline import Timeline, TimelineEntry, build_timeline
 
 
 def regenerate_profile(session: Session, profile: Profile) -> None:
@@ -42,13 +44,30 @@ def regenerate_profile(session: Session, profile: Profile) -> None:
     }
     load_values(session, [entry.report for entry in read_entries])
 
-    for entry in stale_entries:
-        store_interpretation(entry)
-        # A new hash also marks the report for sync when only its values changed.
-        entry.report.input_hash = input_hashes[entry]
+    store_values_digests(session, reports, timeline)
+    rewrite_reports(session, {entry: input_hashes[entry] for entry in stale_entries})
     update_overall_summary(session, profile, timeline, recent_by_code)
     update_reminders(session, profile, timeline)
     delete_orphaned_messages(session, profile, [report.id for report in reports])
+
+
+def store_values_digests(session: Session, reports: Iterable[Report], timeline: Timeline) -> None:
+    digests = {entry.report: entry.values_digest for entry in timeline.entries}
+    report_update = BulkUpdate(Report)
+    for report in reports:
+        report_update.assign_values(report, {"values_digest": digests.get(report)})
+    report_update.execute(session)
+
+
+def rewrite_reports(session: Session, input_hashes: Mapping[TimelineEntry, str]) -> None:
+    """`input_hashes` holds the entries to rewrite, oldest first."""
+    report_update, value_update = BulkUpdate(Report), BulkUpdate(ResultValue)
+    for entry, input_hash in input_hashes.items():
+        store_interpretation(entry, report_update, value_update)
+        report_update.assign_values(entry.report, {"input_hash": input_hash})
+        mark_changed(session, entry.report.get_sync_key())
+    report_update.execute(session)
+    value_update.execute(session)
 
 
 def update_patient_mismatches(profile: Profile, reports: Iterable[Report]) -> None:

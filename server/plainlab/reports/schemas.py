@@ -13,17 +13,17 @@ from plainlab.analysis.interpretation.notices import Notice
 from plainlab.analysis.printed import ReportReviewReason, RowReviewReason
 from plainlab.enums import Comparator, CyclePhase, Flag, Language, Sex
 from plainlab.reports.models import ReportStatus
-from plainlab.schemas import Schema
+from plainlab.schemas import RecordSchema, Schema
 
 # A string such as "4.0", which keeps the decimals that the lab printed.
 DecimalString = Annotated[Decimal, PlainSerializer(lambda value: f"{value:f}", return_type=str)]
 
 
-class SourceResponse(Schema):
+class SourceResponse(RecordSchema):
     page_index: int
 
 
-class ChangeResponse(Schema):
+class ChangeResponse(RecordSchema):
     direction: Direction
     previous_date: date
     # Both are in the newer result's unit, and None when the results are not comparable.
@@ -33,7 +33,7 @@ class ChangeResponse(Schema):
     is_phase_different: bool
 
 
-class ChartScaleResponse(Schema):
+class ChartScaleResponse(RecordSchema):
     """Results of one analyte with the same `basis` are comparable as `value * factor + offset`."""
 
     basis: str
@@ -41,7 +41,7 @@ class ChartScaleResponse(Schema):
     offset: float
 
 
-class ResultValueResponse(Schema):
+class ResultValueResponse(RecordSchema):
     id: UUID
     analyte_code: str
     printed_name: str
@@ -77,15 +77,15 @@ class ResultValueResponse(Schema):
     source: SourceResponse | None
 
 
-class UnreadLineResponse(Schema):
+class UnreadLineResponse(RecordSchema):
     text: str
 
 
-class FileResponse(Schema):
+class FileResponse(RecordSchema):
     media_type: str
 
 
-class ReportResponse(Schema):
+class ReportResponse(RecordSchema):
     id: UUID
     profile_id: UUID
     status: ReportStatus

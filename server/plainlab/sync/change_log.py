@@ -4,7 +4,7 @@ from collections import defaultdict
 from uuid import UUID
 
 from sqlalchemy import event, select, text
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, sessionmaker
 
 from plainlab.account.locking import get_locked_user_id
 from plainlab.profiles.models import Profile
@@ -22,8 +22,8 @@ UPSERT_CHANGES = text("""
 """)
 
 
-def track_changes(session: Session) -> None:
-    event.listen(session, "after_flush", collect_flushed_changes)
+def track_changes(session_factory: sessionmaker[Session]) -> None:
+    event.listen(session_factory, "after_flush", collect_flushed_changes)
 
 
 def collect_flushed_changes(session: Session, _flush_context: object) -> None:

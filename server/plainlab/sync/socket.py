@@ -67,6 +67,6 @@ async def forward_events(websocket: WebSocket, resources: Resources, token: str)
 
 
 def find_user_id(resources: Resources, token: str) -> UUID:
-    with resources.open_session() as session:
+    with resources.open_read_session() as session:
         user, _ = authenticate_token(session, resources.settings, token)
         return user.id

@@ -8,14 +8,14 @@ from datetime import date
 from functools import cached_property
 from uuid import UUID
 
-from sqlalchemy import Text, cast, func, select
+from sqlalchemy import Text, cast, func, inspect, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import Session
 
 from plainlab.analysis.interpretation.comparisons import DatedRow
 from plainlab.analysis.interpretation.context import PatientContext
 from plainlab.analysis.printed import PrintedRow
-from plainlab.reports.models import PRINTED_ROW_FIELD_NAMES, Report, ReportStatus, ResultValue
+from plainlab.reports.models import PRINTED_ROW_FIELD_NAMES, Report, ReportStatus, ResultValue, ValuesDigest
 
 # Increase it when a rule or a text changes, so that each profile's next regeneration rewrites its reports.
 INTERPRETATION_VERSION = 4
@@ -25,7 +25,7 @@ INTERPRETATION_VERSION = 4
 class TimelineEntry:
     report: Report
     context: PatientContext
-    analyte_codes: Sequence[str]
+    values_digest: ValuesDigest
     # Covers the report's own inputs: its printed rows, date, status and patient.
     digest: str
     # For each analyte, the latest earlier entry of the history that holds it.
@@ -71,25 +71,25 @@ def is_in_history(report: Report) -> bool:
     return report.status == ReportStatus.READY and report.duplicate_of_id is None
 
 
-def build_timeline(session: Session, reports: Iterable[Report], contexts: Mapping[UUID, PatientContext]) -> Timeline:
-    contents = _load_contents(session, list(contexts))
+def build_timeline(session: Session, reports: Sequence[Report], contexts: Mapping[UUID, PatientContext]) -> Timeline:
+    values_digests = _collect_values_digests(session, reports)
     entries = []
     history_by_code: dict[str, list[TimelineEntry]] = defaultdict(list)
     for report in sorted(reports, key=lambda report: (report.lab_date or date.max, report.created_at)):
-        if report.id not in contents:
+        values_digest = values_digests.get(report.id)
+        if values_digest is None:
             continue
-        analyte_codes, rows_digest = contents[report.id]
         context = contexts[report.id]
         entry = TimelineEntry(
             report=report,
             context=context,
-            analyte_codes=analyte_codes,
-            digest=_hash_text(repr((rows_digest, report.lab_date, report.status, context))),
-            previous_by_code=_find_previous_entries(report, analyte_codes, history_by_code),
+            values_digest=values_digest,
+            digest=_hash_text(repr((values_digest.row_hash, report.lab_date, report.status, context))),
+            previous_by_code=_find_previous_entries(report, values_digest.analyte_codes, history_by_code),
         )
         entries.append(entry)
         if is_in_history(report):
-            for code in analyte_codes:
+            for code in values_digest.analyte_codes:
                 history_by_code[code].append(entry)
     return Timeline(entries, dict(history_by_code))
 
@@ -109,20 +109,31 @@ def _find_previous_entries(
     return previous_by_code
 
 
-def _load_contents(session: Session, report_ids: Sequence[UUID]) -> dict[UUID, tuple[list[str], str]]:
-    """Return each report's analyte codes and a digest of its printed rows, both computed by the database."""
+def _collect_values_digests(session: Session, reports: Sequence[Report]) -> dict[UUID, ValuesDigest]:
+    """Values change only while they are loaded, so the stored digest of any other report is still current."""
+    stored_digests = {
+        report.id: report.values_digest
+        for report in reports
+        if report.values_digest and "values" in inspect(report).unloaded
+    }
+    other_ids = [report.id for report in reports if report.id not in stored_digests]
+    return stored_digests | _compute_values_digests(session, other_ids) if other_ids else stored_digests
+
+
+def _compute_values_digests(session: Session, report_ids: Sequence[UUID]) -> dict[UUID, ValuesDigest]:
+    """The database computes them. A report without values has none."""
     printed_row = func.row(ResultValue.id, *(getattr(ResultValue, name) for name in PRINTED_ROW_FIELD_NAMES))
     printed_rows = func.array_agg(aggregate_order_by(cast(printed_row, Text), ResultValue.position))
     rows = session.execute(
         select(
             ResultValue.report_id,
             func.array_agg(ResultValue.analyte_code.distinct()).label("analyte_codes"),
-            func.md5(cast(printed_rows, Text)).label("digest"),
+            func.md5(cast(printed_rows, Text)).label("row_hash"),
         )
         .where(ResultValue.report_id.in_(report_ids))
         .group_by(ResultValue.report_id)
     )
-    return {row.report_id: (row.analyte_codes, row.digest) for row in rows}
+    return {row.report_id: ValuesDigest(tuple(row.analyte_codes), row.row_hash) for row in rows}
 
 
 def _hash_text(text: str) -> str:

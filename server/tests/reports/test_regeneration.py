@@ -1,25 +1,39 @@
 from dataclasses import replace
 
-from sqlalchemy import event
+from sqlalchemy import event, update
 
 from dev.fake_analyzer import FIXED_REPORT
 from plainlab.analysis.printed import ReportReviewReason
+from plainlab.reports.models import Report
 from tests.support.accounts import PROFILE
 from tests.support.results import add_results, build_ferritin, build_value, edit_results, get_first_value
 
 UNCONFIRMED_REPORT = replace(FIXED_REPORT, date_review_reason=ReportReviewReason.AMBIGUOUS_DATE)
 
 
-def count_edit_queries(account, report, result):
+def count_queries(account, action):
     statements = []
 
     def record_statement(_connection, _cursor, statement, *_):
         statements.append(statement)
 
     event.listen(account.resources.engine, "before_cursor_execute", record_statement)
-    edit_results(account, report, build_ferritin(result))
+    action()
     event.remove(account.resources.engine, "before_cursor_execute", record_statement)
     return len(statements)
+
+
+def clear_values_digests(account):
+    with account.resources.engine.begin() as connection:
+        connection.execute(update(Report).values(values_digest=None))
+
+
+def count_edit_queries(account, report, result):
+    return count_queries(account, lambda: edit_results(account, report, build_ferritin(result)))
+
+
+def count_language_change_queries(account, language):
+    return count_queries(account, lambda: account.patch("/me", json={"language": language}).raise_for_status())
 
 
 def test_value_is_compared_with_the_latest_earlier_report_that_holds_it(account):
@@ -125,6 +139,30 @@ def test_query_count_of_an_edit_does_not_grow_with_the_history(account):
     for year in range(2006, 2020):
         add_results(account, f"{year}-06-01", build_ferritin("50"))
     assert count_edit_queries(account, reports[1], "70") == short_history_count
+
+
+def test_query_count_of_a_language_change_does_not_grow_with_the_history(account):
+    values = build_ferritin("11"), build_value("Sodium", "140", "mmol/L"), build_value("Zorbium", "1", "U/L")
+    for year in range(2000, 2003):
+        add_results(account, f"{year}-06-01", *values)
+    short_history_count = count_language_change_queries(account, "de")
+    for year in range(2003, 2010):
+        add_results(account, f"{year}-06-01", *values)
+    assert count_language_change_queries(account, "es") == short_history_count
+
+
+def test_report_stored_without_a_values_digest_is_compared_with_the_next_one(account):
+    add_results(account, "2025-06-01", build_ferritin("24"))
+    clear_values_digests(account)
+    assert add_results(account, "2026-06-01", build_ferritin("11"))["values"][0]["change"]["delta"] == "-13"
+
+
+def test_filling_in_a_values_digest_does_not_sync_the_report_again(account):
+    add_results(account, "2025-06-01", build_ferritin("24"))
+    clear_values_digests(account)
+    cursor = account.sync()["cursor"]
+    account.put(f"/profiles/{account.profile_id}", json=PROFILE).raise_for_status()
+    assert account.sync(cursor)["changed"]["reports"] == []
 
 
 def test_same_number_is_flagged_against_each_labs_own_range(account):

@@ -125,6 +125,7 @@ def regenerate_from_scratch(account, profile_ids):
         lock_account(session, account.user_id)
         session.execute(delete(OverallSummary))
         session.execute(update(Report).values(input_hash=None, duplicate_of_id=None, headline="", summary=""))
+        session.execute(update(Report).values(values_digest=None))
         session.execute(
             update(ResultValue).values(flag=Flag.UNKNOWN, ref_low=None, ref_high=None, change=None, is_primary=False)
         )

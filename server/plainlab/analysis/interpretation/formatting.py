@@ -100,7 +100,8 @@ def lower_name(name: str, language: Language) -> str:
 
 def join_sentences(sentences: Iterable[str | None]) -> str:
     # Some dates and units end in an abbreviation's full stop, which also ends the sentence.
-    return _DOUBLE_FULL_STOP.sub(".", " ".join(filter(None, sentences)))
+    text = " ".join(filter(None, sentences))
+    return _DOUBLE_FULL_STOP.sub(".", text) if ".." in text else text
 
 
 @cache

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable
 from dataclasses import dataclass
+from functools import cached_property
 
 from plainlab.analysis.interpretation.comparisons import Change, DatedRow, compare_with_previous
 from plainlab.analysis.interpretation.context import PatientContext
@@ -25,7 +26,7 @@ _SLIGHTLY_OUTSIDE_RANK = 3
 _NEAR_BOUND_RANK = 5
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True)
 class InterpretedValue:
     row: PrintedRow
     display_name: str
@@ -33,11 +34,19 @@ class InterpretedValue:
     position: Position
     side: Flag | None
     caveat: Caveat | None
-    explanation: str
-    full_explanation: str
     notice: Notice | None
     change: Change | None
     cycle_status: CycleStatus | None
+    facts: ExplanationInput
+
+    # The texts are most of the work, and summaries and trends read neither.
+    @cached_property
+    def explanation(self) -> str:
+        return write_short_explanation(self.facts)
+
+    @cached_property
+    def full_explanation(self) -> str:
+        return write_full_explanation(self.facts)
 
     @property
     def flag(self) -> Flag:
@@ -78,11 +87,10 @@ def interpret_value(row: PrintedRow, context: PatientContext, previous: DatedRow
         position=position,
         side=side,
         caveat=caveat,
-        explanation=write_short_explanation(facts),
-        full_explanation=write_full_explanation(facts),
         notice=select_notice(row, selected_range, position, context),
         change=change,
         cycle_status=get_cycle_status(row.analyte_code, context),
+        facts=facts,
     )
 
 

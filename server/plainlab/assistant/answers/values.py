@@ -5,7 +5,6 @@ from datetime import timedelta
 
 from plainlab.analysis.interpretation.comparisons import Direction
 from plainlab.analysis.interpretation.explanations import (
-    ExplanationInput,
     describe_caveat,
     describe_change,
     describe_cycle,
@@ -13,7 +12,6 @@ from plainlab.analysis.interpretation.explanations import (
     describe_result,
 )
 from plainlab.analysis.interpretation.formatting import format_result, join_sentences
-from plainlab.analysis.interpretation.values import InterpretedValue
 from plainlab.assistant.answers.conversation import list_watched_codes
 from plainlab.assistant.answers.subjects import (
     find_nearest_date,
@@ -23,7 +21,7 @@ from plainlab.assistant.answers.subjects import (
 )
 from plainlab.assistant.answers.writer import AnswerWriter
 from plainlab.assistant.intents import Intent
-from plainlab.assistant.records import History, Result, compute_heights, interpret_last
+from plainlab.assistant.records import History, compute_heights, interpret_last
 from plainlab.assistant.topic import Period
 from plainlab.assistant.understanding.messages import Question
 from plainlab.catalog.templates import render_template
@@ -45,7 +43,7 @@ def answer_latest_value(writer: AnswerWriter, question: Question) -> None:
     else:
         is_worried = not question.concepts.isdisjoint(WORRY_CONCEPTS)
         for history in histories:
-            meaning = describe_meaning(_build_facts(history[-1], interpret_last(history))) if is_worried else []
+            meaning = describe_meaning(interpret_last(history).facts) if is_worried else []
             _describe_last_result(writer, "value.latest", history, join_sentences(meaning))
     _suggest_next(writer, histories, Intent.VALUE_TREND, Intent.ANALYTE_MEANING)
 
@@ -114,7 +112,7 @@ def _ask_which_test(writer: AnswerWriter, intent: Intent) -> None:
 
 def _describe_last_result(writer: AnswerWriter, key: str, history: History, closing: str | None = None) -> None:
     result, value = history[-1], interpret_last(history)
-    facts = _build_facts(result, value)
+    facts = value.facts
     writer.cite_result(history)
     writer.add_paragraph(
         writer.render_with_name(key, result.row.analyte_code, date=result.lab_date),
@@ -186,21 +184,14 @@ def _explain_analyte(
         writer.add_paragraph(text.about, *sides, text.factors if includes_factors else None)
     if history:
         result, value = history[-1], interpret_last(history)
-        meaning = [] if sides or is_brief else describe_meaning(_build_facts(result, value))
+        meaning = [] if sides or is_brief else describe_meaning(value.facts)
         writer.cite_result(history)
         writer.add_paragraph(
             writer.render_with_name("value.latest", code, date=result.lab_date),
-            describe_result(_build_facts(result, value)),
+            describe_result(value.facts),
             *meaning,
             writer.describe_notice(result, value),
         )
-
-
-def _build_facts(result: Result, value: InterpretedValue) -> ExplanationInput:
-    text = get_analyte_text(result.row.analyte_code, result.context.language)
-    return ExplanationInput(
-        result.row, result.context, value.selected_range, value.position, value.side, value.caveat, value.change, text
-    )
 
 
 def _cut_at_period(history: History, period: Period | None) -> History:

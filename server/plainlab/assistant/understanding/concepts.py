@@ -6,7 +6,7 @@ A phrase is a sequence of words. `stem*` matches any ending, `*stem` any beginni
 from collections import defaultdict
 from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
-from functools import cache
+from functools import cache, lru_cache
 
 from plainlab.assistant.data_files import read_data_file
 from plainlab.assistant.understanding.words import fold_word
@@ -14,6 +14,7 @@ from plainlab.assistant.understanding.words import fold_word
 WILDCARD = "*"
 GAP = "~"
 MAX_GAP_LENGTH = 3
+MAX_CACHED_WORD_COUNT = 4096
 CONCEPT_FILES = ("concepts/danger.yaml", "concepts/topics.yaml", "concepts/grammar.yaml", "concepts/time.yaml")
 
 type Phrase = tuple[str, ...]
@@ -39,15 +40,20 @@ class PhraseIndex:
                 self._by_first_term[phrase[0]].append((name, phrase))
                 self.stems.update(term.strip(WILDCARD) for term in phrase if term != GAP)
         self._suffix_terms = [term for term in self._by_first_term if term.startswith(WILDCARD)]
+        # Understanding one message searches its words about twenty times.
+        self._get_candidates = lru_cache(MAX_CACHED_WORD_COUNT)(self._list_candidates)
 
     def find_matches(self, words: Sequence[str]) -> Iterator[PhraseMatch]:
         for start, word in enumerate(words):
-            prefix_terms = [word[:length] + WILDCARD for length in range(1, len(word) + 1)]
-            suffix_terms = [term for term in self._suffix_terms if _matches_term(word, term)]
-            for term in (word, *prefix_terms, *suffix_terms):
-                for name, phrase in self._by_first_term.get(term, ()):
-                    if (end := _find_phrase_end(words, start + 1, phrase[1:])) is not None:
-                        yield PhraseMatch(name, start, end)
+            for name, phrase in self._get_candidates(word):
+                if (end := _find_phrase_end(words, start + 1, phrase[1:])) is not None:
+                    yield PhraseMatch(name, start, end)
+
+    def _list_candidates(self, word: str) -> list[tuple[str, Phrase]]:
+        """Return each phrase whose first term matches `word`, with its name."""
+        prefix_terms = [word[:length] + WILDCARD for length in range(1, len(word) + 1)]
+        suffix_terms = [term for term in self._suffix_terms if _matches_term(word, term)]
+        return [entry for term in (word, *prefix_terms, *suffix_terms) for entry in self._by_first_term.get(term, ())]
 
 
 def find_concepts(words: Sequence[str]) -> frozenset[str]:
