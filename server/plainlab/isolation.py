@@ -5,10 +5,16 @@ from collections.abc import Callable
 
 ISOLATION_TIMEOUT_SECONDS = 15
 
+PRELOADED_MODULES = [
+    "__main__",
+    "plainlab.analysis.extraction.decoding.crops",
+    "plainlab.analysis.extraction.decoding.pdf",
+    # Pillow imports these on first use, which would be once in every child process.
+    *(f"PIL.{name}ImagePlugin" for name in ("Bmp", "Gif", "Jpeg", "Png", "Ppm")),
+]
+
 _context = multiprocessing.get_context("forkserver")
-_context.set_forkserver_preload(
-    ["__main__", "plainlab.analysis.extraction.decoding.crops", "plainlab.analysis.extraction.decoding.pdf"]
-)
+_context.set_forkserver_preload(PRELOADED_MODULES)
 
 
 def run_isolated[*Arguments, Result](function: Callable[[*Arguments], Result], *arguments: *Arguments) -> Result:

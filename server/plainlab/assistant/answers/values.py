@@ -112,14 +112,13 @@ def _ask_which_test(writer: AnswerWriter, intent: Intent) -> None:
 
 def _describe_last_result(writer: AnswerWriter, key: str, history: History, closing: str | None = None) -> None:
     result, value = history[-1], interpret_last(history)
-    facts = value.facts
     writer.cite_result(history)
     writer.add_paragraph(
         writer.render_with_name(key, result.row.analyte_code, date=result.lab_date),
-        describe_result(facts),
-        describe_caveat(facts),
-        *describe_cycle(facts)[:1],
-        *describe_change(facts),
+        describe_result(value.facts),
+        describe_caveat(value.facts),
+        *describe_cycle(value.facts)[:1],
+        *describe_change(value.facts),
         closing,
     )
     writer.add_paragraph(writer.describe_notice(result, value))
