@@ -4,6 +4,7 @@ import io
 import math
 from collections.abc import Iterator
 from contextlib import contextmanager
+from typing import Literal
 
 from PIL import Image, ImageOps, UnidentifiedImageError
 from pillow_heif import register_heif_opener
@@ -33,14 +34,17 @@ def open_image(data: bytes) -> Iterator[Image.Image]:
         raise AnalysisError(ErrorCode.UNREADABLE, ErrorDetail.CORRUPT_FILE) from error
 
 
-def decode_image(data: bytes) -> Image.Image:
-    """Return the image in RGB, turned by its EXIF orientation and reduced to MAX_DECODED_PIXELS."""
+def decode_image(data: bytes, mode: Literal["RGB", "L"] = "RGB") -> Image.Image:
+    """Return the image in the Pillow mode, turned by its EXIF orientation and reduced to MAX_DECODED_PIXELS."""
     with open_image(data) as encoded_image:
+        scale = min(1, math.sqrt(MAX_DECODED_PIXELS / (encoded_image.width * encoded_image.height)))
+        size = max(1, int(encoded_image.width * scale)), max(1, int(encoded_image.height * scale))
+        # Lets the JPEG decoder skip the colour planes and the resolution that are not needed.
+        encoded_image.draft(mode, size)
         image = reduce_bit_depth(encoded_image)
-        scale = math.sqrt(MAX_DECODED_PIXELS / (image.width * image.height))
-        if scale < 1:
-            image.thumbnail((image.width * scale, image.height * scale), Image.Resampling.BOX, reducing_gap=1)
-        return flatten_transparency(ImageOps.exif_transpose(image))
+        image.thumbnail(size, Image.Resampling.BOX, reducing_gap=1)
+        ImageOps.exif_transpose(image, in_place=True)
+        return flatten_transparency(image).convert(mode)
 
 
 def reduce_bit_depth(image: Image.Image) -> Image.Image:
@@ -50,7 +54,7 @@ def reduce_bit_depth(image: Image.Image) -> Image.Image:
 
 def flatten_transparency(image: Image.Image) -> Image.Image:
     if not image.has_transparency_data:
-        return image.convert("RGB")
+        return image
     foreground = image.convert("RGBA")
     background = Image.new("RGB", image.size, "white")
     background.paste(foreground, mask=foreground)

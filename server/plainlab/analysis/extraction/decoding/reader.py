@@ -36,7 +36,7 @@ def read_pages(files: Sequence[bytes], on_progress: ProgressCallback = lambda *_
 
 
 def read_image_pages(data: bytes, first_index: int) -> Iterator[Page]:
-    yield recognize_image(decode_image(data).convert("L"), first_index)
+    yield recognize_image(decode_image(data, "L"), first_index)
 
 
 def read_pdf_pages(data: bytes, first_index: int) -> Iterator[Page]:

@@ -69,13 +69,13 @@ def find_lone_dashes(ink: Raster, glyphs: Components, cells: list[Cell]) -> list
     is_dash = (glyphs.widths >= np.maximum(1.5 * glyphs.heights, 0.25 * GLYPH_HEIGHT)) & (
         glyphs.widths <= 1.3 * GLYPH_HEIGHT
     )
+    dash_ys = np.array([cell.box.center_y + 0.1 * cell.box.height for cell in cells])
+    tolerances = np.array([0.2 * cell.box.height for cell in cells])
     dashes = []
     for label in np.flatnonzero(is_dash & (glyphs.heights <= 0.3 * GLYPH_HEIGHT) & (glyphs.heights >= 2)):
         left, y = int(glyphs.lefts[label]), glyphs.tops[label] + glyphs.heights[label] / 2
         right, reach = left + int(glyphs.widths[label]), MAX_DASH_GAP * GLYPH_HEIGHT
-        boxes = [
-            cell.box for cell in cells if abs(cell.box.center_y + 0.1 * cell.box.height - y) < 0.2 * cell.box.height
-        ]
+        boxes = [cells[index].box for index in np.flatnonzero(np.abs(dash_ys - y) < tolerances)]
         before = [box for box in boxes if 0 < left - box.right < reach]
         is_inside = any(box.left <= left <= box.right for box in boxes)
         if before and not is_inside and any(0 < box.left - right < reach for box in boxes):

@@ -1,8 +1,5 @@
-"""Makes columns vertical when perspective leans them and no paper outline says by how much."""
+"""Measures how far perspective leans the columns, for when no paper outline says by how much."""
 
-import itertools
-
-import cv2
 import numpy as np
 
 from plainlab.analysis.extraction.ocr.raster import (
@@ -12,7 +9,6 @@ from plainlab.analysis.extraction.ocr.raster import (
     apply_closing,
     apply_threshold,
     find_components,
-    resize_raster,
 )
 
 MAX_LEAN = 0.2
@@ -22,42 +18,36 @@ MIN_CELL_COUNT = 12
 MIN_ALIGNMENT_GAIN = 1.15
 
 
-def straighten_columns(gray: Raster, ink: Raster) -> Raster:
-    """Shift each pixel row sideways so that the edges of the text line up. Rows keep their height and stay level."""
-    cells = find_components(apply_closing(apply_threshold(resize_raster(ink, 0.5)), 0.7 * GLYPH_HEIGHT, 1))
+def measure_leans(half_ink: Raster) -> tuple[float, float]:
+    """Return dx/dy of a column at the left and at the right border. `half_ink` has level rows and half the scale."""
+    cells = find_components(apply_closing(apply_threshold(half_ink), 0.7 * GLYPH_HEIGHT, 1))
     is_text = (cells.heights > 0.3 * GLYPH_HEIGHT) & (cells.heights < GLYPH_HEIGHT) & (cells.widths > cells.heights)
     if is_text.sum() < MIN_CELL_COUNT:
-        return gray
-    height, width = gray.shape
+        return 0, 0
+    half_height, half_width = half_ink.shape
     lefts, widths = 2.0 * cells.lefts[is_text], 2.0 * cells.widths[is_text]
     edges = np.stack([lefts, lefts + widths / 2, lefts + widths])
-    left_lean, right_lean = find_leans(edges, 2.0 * cells.tops[is_text] - height / 2, width)
-    if left_lean == right_lean == 0:
-        return gray
-    rises = np.arange(height, dtype=np.float32)[:, None] - height / 2
-    # The canvas grows by what the leans move, so that no text leaves it.
-    margin = round(max(abs(left_lean), abs(right_lean)) * height / 2)
-    xs = np.arange(-margin, width + margin, dtype=np.float32)
-    source_xs = xs + (left_lean + (right_lean - left_lean) * xs / width) * rises
-    source_ys = np.broadcast_to(rises + height / 2, source_xs.shape).copy()
-    return cv2.remap(gray, source_xs, source_ys, cv2.INTER_LINEAR, borderMode=cv2.BORDER_REPLICATE)
+    return find_leans(edges, 2.0 * cells.tops[is_text] - half_height, 2 * half_width)
 
 
 def find_leans(edges: Vector, rises: Vector, width: int) -> tuple[float, float]:
-    """Return dx/dy of a column at the left and at the right border of the page."""
+    candidates = np.arange(-MAX_LEAN, MAX_LEAN + LEAN_STEP / 2, LEAN_STEP)
+    best_score, best_leans = MIN_ALIGNMENT_GAIN * score_alignments(edges, rises, np.zeros(1), width)[0], (0.0, 0.0)
+    for left_lean in candidates:
+        right_leans = candidates[np.abs(candidates - left_lean) * np.abs(rises).max() < width / 2]
+        scores = score_alignments(edges - left_lean * rises, rises, right_leans - left_lean, width)
+        if scores.max() > best_score:
+            best_score, best_leans = scores.max(), (float(left_lean), float(right_leans[scores.argmax()]))
+    return best_leans
 
-    def score_alignment(leans: tuple[float, float]) -> float:
-        xs = (edges - leans[0] * rises) / (1 + (leans[1] - leans[0]) * rises / width)
-        bins = np.clip(xs / BIN_WIDTH, -width, width).astype(int)
-        # Left edges, centres and right edges are counted apart, and adjacent bins together.
-        counts = np.bincount((bins - bins.min() + (np.ptp(bins) + 2) * np.arange(3)[:, None]).ravel())
-        return float(np.sum((counts[1:] + counts[:-1]) ** 2))
 
-    candidates = np.arange(-MAX_LEAN, MAX_LEAN + LEAN_STEP / 2, LEAN_STEP).tolist()
-    plausible = [
-        (left, right)
-        for left, right in itertools.product(candidates, repeat=2)
-        if abs(right - left) * np.abs(rises).max() < width / 2
-    ]
-    best_leans = max(plausible, key=score_alignment)
-    return best_leans if score_alignment(best_leans) >= MIN_ALIGNMENT_GAIN * score_alignment((0, 0)) else (0, 0)
+def score_alignments(edges: Vector, rises: Vector, lean_changes: Vector, width: int) -> Vector:
+    """Return how well the edges line up, for each change of the lean from the left to the right border."""
+    xs = edges / (1 + lean_changes[:, None, None] * rises / width)
+    bins = (xs / BIN_WIDTH).astype(int)
+    bins -= bins.min()
+    # Left edges, centres and right edges have a histogram each, and adjacent bins are counted together.
+    bin_count, histogram_count = bins.max() + 2, len(lean_changes) * len(edges)
+    keys = bins.reshape(histogram_count, -1) + bin_count * np.arange(histogram_count)[:, None]
+    counts = np.bincount(keys.ravel(), minlength=bin_count * histogram_count).reshape(len(lean_changes), -1)
+    return np.asarray(np.sum((counts[:, 1:] + counts[:, :-1]) ** 2, axis=1))

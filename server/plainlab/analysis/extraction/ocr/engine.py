@@ -4,7 +4,7 @@ import os
 from dataclasses import dataclass
 from functools import cache
 
-import numpy as np
+import cv2
 from tesserocr import OEM, PSM, RIL, PyTessBaseAPI, iterate_level
 
 from plainlab.analysis.extraction.ocr.cells import Cell
@@ -55,4 +55,4 @@ def crop_line(cell: Cell) -> Raster:
     top, bottom = round(cell.box.top) - cell.top - above, round(cell.box.bottom) - cell.top + below
     left, right = max(0, round(cell.box.left) - cell.left - padding), round(cell.box.right) - cell.left + padding
     ink = cell.ink[max(0, top) : bottom, left:right]
-    return np.pad(ink, ((max(0, -top), max(0, bottom - cell.ink.shape[0])), (0, 0)))
+    return cv2.copyMakeBorder(ink, max(0, -top), max(0, bottom - cell.ink.shape[0]), 0, 0, cv2.BORDER_CONSTANT)

@@ -72,9 +72,17 @@ class Glyph:
         return float(sum(self.probabilities[LABELS.index(label)] for label in labels))
 
 
-def classify_glyphs(cell: Cell) -> list[Glyph]:
+def classify_glyphs(span: Cell) -> list[Glyph]:
+    cell = crop_to_box(span)
     glyphs = classify_shapes(find_shapes(cell), cell)
     return [part for glyph in glyphs for part in (split_glyph(glyph, cell) if glyph.label == OTHER else [glyph])]
+
+
+def crop_to_box(cell: Cell) -> Cell:
+    """Drop the ink far to the left and right of the box, which may be one word of a long line."""
+    start = max(0, round(cell.box.left - cell.box.height) - cell.left)
+    end = round(cell.box.right + cell.box.height) - cell.left
+    return replace(cell, ink=cell.ink[:, start:end], left=cell.left + start)
 
 
 def classify_shapes(shapes: list[Shape], cell: Cell) -> list[Glyph]:
@@ -89,7 +97,7 @@ def classify_shapes(shapes: list[Shape], cell: Cell) -> list[Glyph]:
 
 def split_glyph(glyph: Glyph, cell: Cell) -> list[Glyph]:
     """Return the digits and separators that blur has joined into `glyph`, if its darkest parts are such."""
-    span = replace(cell, box=replace(cell.box, left=glyph.left, right=glyph.right))
+    span = crop_to_box(replace(cell, box=replace(cell.box, left=glyph.left, right=glyph.right)))
     for ink_level in SPLIT_INK_LEVELS if span.box.width >= MIN_SPLIT_WIDTH * span.box.height else ():
         parts = classify_shapes(find_shapes(span, ink_level), span)
         if len(parts) > 1 and all(

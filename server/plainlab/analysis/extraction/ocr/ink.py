@@ -10,12 +10,12 @@ from plainlab.analysis.extraction.ocr.raster import (
     apply_dilation,
     apply_opening,
     apply_threshold,
+    halve_raster,
     reduce_raster,
-    resize_raster,
 )
 
-POLARITY_PIXELS = 1_000_000
-POLARITY_WINDOW = 21
+POLARITY_PIXELS = 500_000
+POLARITY_WINDOW = 15
 # Ink fainter than this is never stretched to full strength: it is noise or shows through from the back.
 MIN_INK_LEVEL = 40
 MIN_RELATIVE_INK_LEVEL = 0.45
@@ -65,7 +65,7 @@ def estimate_stroke_levels(ink: Raster, glyph_height: float) -> Raster:
 
 def invert_filled_regions(gray: Raster) -> Raster:
     """Redraw light text on a dark or coloured fill as dark text on paper. `gray` is at the scale of GLYPH_HEIGHT."""
-    half = resize_raster(gray, 0.5)
+    half = halve_raster(gray)
     brightest = apply_dilation(half, 2 * GLYPH_HEIGHT, 2 * GLYPH_HEIGHT)
     dark_mask = apply_opening(
         apply_threshold(255 - cv2.divide(half, brightest, scale=255), 255 * (1 - MAX_FILL_BRIGHTNESS)), 3, 3

@@ -62,7 +62,8 @@ def build_spline_basis(positions: Vector, knot_count: int) -> Vector:
 def find_baseline_points(ink: Raster) -> tuple[Vector, Vector]:
     """Return the strip index and the y of each point where ink above turns into paper below."""
     strip_count = max(1, ink.shape[1] // STRIP_WIDTH)
-    profiles = ink[:, : strip_count * STRIP_WIDTH].reshape(ink.shape[0], strip_count, -1).mean(axis=2, dtype=np.float32)
+    strip_pixels = ink[:, : strip_count * STRIP_WIDTH].reshape(ink.shape[0] * strip_count, -1)
+    profiles = cv2.reduce(strip_pixels, 1, cv2.REDUCE_AVG, dtype=cv2.CV_32F).reshape(-1, strip_count)
     smooth = cv2.GaussianBlur(profiles, (1, 0), sigmaX=0, sigmaY=0.14 * GLYPH_HEIGHT)
     edges = -np.gradient(smooth, axis=0)
     is_peak = (edges >= MIN_EDGE_STRENGTH) & (edges == apply_dilation(edges, 1, 1.5 * GLYPH_HEIGHT))
@@ -104,13 +105,6 @@ def fit_row_offsets(ink: Raster) -> OffsetField:
     return field
 
 
-def level_rows(gray: Raster, field: OffsetField) -> Raster:
-    step = 8
-    height, width = gray.shape
-    xs, ys = np.arange(step / 2, width + step / 2, step), np.arange(step / 2, height + step / 2, step)
-    offsets = field.evaluate_grid(xs, ys)
-    # The field is indexed by the source y, and remap needs it indexed by the target y.
-    inverse = np.column_stack([np.interp(ys, ys - column, column) for column in offsets.T]).astype(np.float32)
-    source_ys = cv2.resize(inverse, (width, height)) + np.arange(height, dtype=np.float32)[:, None]
-    source_xs = np.tile(np.arange(width, dtype=np.float32), (height, 1))
-    return cv2.remap(gray, source_xs, source_ys, cv2.INTER_LINEAR, borderMode=cv2.BORDER_REPLICATE)
+def invert_offsets(field: OffsetField, xs: Vector, ys: Vector) -> Vector:
+    """Return the offsets on a grid, indexed by the levelled y as remapping needs. The field takes the source y."""
+    return np.column_stack([np.interp(ys, ys - column, column) for column in field.evaluate_grid(xs, ys).T])

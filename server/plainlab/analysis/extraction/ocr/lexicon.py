@@ -1,14 +1,18 @@
 """Tells whether a reading is a word that lab reports print, which decides between readings better than confidence."""
 
 import re
+from collections import Counter
 from functools import cache
-from itertools import product
+from itertools import chain, product
 
+from plainlab.analysis.extraction.parsing.vocabulary import load_vocabulary
 from plainlab.catalog.analytes import list_analytes
 from plainlab.catalog.units import parse_unit
+from plainlab.enums import Language
 
 WORD = re.compile(r"[^\W_]+")
 MIN_KNOWN_LENGTH = 2
+MIN_DISTINCTIVE_LENGTH = 4
 MIN_TRANSLITERATION_LENGTH = 3
 MAX_TRANSLITERATION_LENGTH = 9
 # What a model of one script writes for the letters of the other.
@@ -24,6 +28,25 @@ SIMPLE_UNITS = frozenset(("fL", "fl", "pg", "фл", "пг", "сек", "sec", "se
 def load_name_words() -> frozenset[str]:
     aliases = (alias for analyte in list_analytes() for alias in analyte.list_aliases())
     return frozenset(word for alias in aliases for word in WORD.findall(alias.lower()))
+
+
+@cache
+def load_word_languages() -> dict[str, Language]:
+    """Map each word that the catalog and the vocabulary have in only one language to that language."""
+    word_sets = {language: list_words(language) for language in Language}
+    language_counts = Counter(word for words in word_sets.values() for word in words)
+    return {word: language for language, words in word_sets.items() for word in words if language_counts[word] == 1}
+
+
+def list_words(language: Language) -> set[str]:
+    aliases = [alias for analyte in list_analytes() for alias in analyte.aliases.get(language, ())]
+    categories = [phrases for topic in load_vocabulary(language).values() for phrases in topic.values()]
+    words = WORD.findall(" ".join(chain(aliases, *categories)).lower())
+    return {word for word in words if len(word) >= MIN_DISTINCTIVE_LENGTH and word.isalpha()}
+
+
+def find_word_language(text: str) -> Language | None:
+    return load_word_languages().get(text.strip("(),.:").lower())
 
 
 def is_known_text(text: str) -> bool:

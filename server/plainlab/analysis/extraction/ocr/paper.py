@@ -47,7 +47,7 @@ def has_words_inside(corners: Vector, word_centers: Vector) -> bool:
     return bool(np.mean(is_inside) >= MIN_INSIDE_WORD_SHARE)
 
 
-def warp_to_paper(gray: Raster, corners: Vector) -> Raster:
+def warp_to_paper(gray: Raster, corners: Vector, interpolation: int) -> Raster:
     """Return the paper as seen from straight above, less its very edge, where slivers of the desk would show."""
     top, right, bottom, left = np.linalg.norm(np.roll(corners, -1, axis=0) - corners, axis=1)
     width, height = max(top, bottom), max(left, right)
@@ -55,4 +55,4 @@ def warp_to_paper(gray: Raster, corners: Vector) -> Raster:
     target = np.array([(0, 0), (width, 0), (width, height), (0, height)], np.float32) + margin
     matrix = cv2.getPerspectiveTransform(corners, target)
     size = round(width + 2 * margin), round(height + 2 * margin)
-    return cv2.warpPerspective(gray, matrix, size, flags=cv2.INTER_CUBIC, borderMode=cv2.BORDER_REPLICATE)
+    return cv2.warpPerspective(gray, matrix, size, flags=interpolation, borderMode=cv2.BORDER_REPLICATE)

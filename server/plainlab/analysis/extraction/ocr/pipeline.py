@@ -10,8 +10,9 @@ from plainlab.analysis.errors import ErrorDetail
 from plainlab.analysis.extraction.decoding.images import encode_jpeg
 from plainlab.analysis.extraction.ocr.cells import Cell, find_cells
 from plainlab.analysis.extraction.ocr.engine import CYRILLIC_MODELS, LATIN_MODELS, load_model
+from plainlab.analysis.extraction.ocr.glyphs import load_layers
 from plainlab.analysis.extraction.ocr.ink import extract_ink, invert_filled_regions, normalize_polarity
-from plainlab.analysis.extraction.ocr.lexicon import is_known_text, load_name_words
+from plainlab.analysis.extraction.ocr.lexicon import is_known_text, load_name_words, load_word_languages
 from plainlab.analysis.extraction.ocr.model_selection import choose_model
 from plainlab.analysis.extraction.ocr.noise import extract_denoised_ink, is_noisy
 from plainlab.analysis.extraction.ocr.raster import Raster
@@ -33,12 +34,14 @@ MIN_SOURCE_GLYPH_HEIGHT = 8
 
 def preload_models() -> None:
     load_name_words()
+    load_word_languages()
+    load_layers()
     for model in (*LATIN_MODELS, *CYRILLIC_MODELS):
         load_model(model)
 
 
 def recognize_page(image: Image.Image, index: int) -> Page:
-    source = np.asarray(image.convert("L"))
+    source = np.asarray(image if image.mode == "L" else image.convert("L"))
     gray = smooth_surroundings(normalize_polarity(source))
     metrics = measure_text(gray)
     if metrics is None:

@@ -10,7 +10,7 @@ from plainlab.analysis.extraction.ocr.glyphs import classify_glyphs
 from plainlab.analysis.extraction.ocr.lexicon import is_known_text
 from plainlab.analysis.extraction.ocr.symbols import split_at_symbols
 from plainlab.analysis.extraction.ocr.tokens import Token
-from plainlab.analysis.extraction.ocr.verification import is_speck, verify_number
+from plainlab.analysis.extraction.ocr.verification import is_confirmed, is_speck, verify_comparator, verify_number
 from plainlab.analysis.extraction.ocr.voting import Candidate, Verdict, align_readings, choose_candidate
 from plainlab.analysis.extraction.page import Box, Word
 
@@ -73,13 +73,20 @@ def is_sure_word(token: Token) -> bool:
     return token.confidence >= min_confidence and not is_abbreviation
 
 
+def is_sure_label(token: Token) -> bool:
+    """True for a unit or a short word beside a number, such as "%" or "to", that a second reading would not improve."""
+    candidate = Candidate((token,))
+    return not candidate.digits and has_word_consensus([candidate])
+
+
 def read_span(span: Cell, tokens: list[Token], model: str) -> list[Verdict]:
     """`tokens` is the first reading of the span."""
     first = Candidate(tuple(tokens))
     if not first.digits and len(first.text) >= MIN_WORD_LENGTH:
         verdicts = vote_on_span(span, tokens, model)
         has_numbers = any(verdict.winner.is_numeric for verdict in verdicts)
-        return [verify_number(verdict, classify_glyphs(span)) for verdict in verdicts] if has_numbers else verdicts
+        glyphs = classify_glyphs(span) if has_numbers else []
+        return [verify_number(verdict, glyphs) for verdict in verdicts]
     glyphs = classify_glyphs(span)
     if is_speck(glyphs) and first.text not in ("I", "l"):
         return []
@@ -87,8 +94,14 @@ def read_span(span: Cell, tokens: list[Token], model: str) -> list[Verdict]:
         return [Verdict(Candidate((Token("-", span.box.left, span.box.right, 100 * glyphs[0].probability),)))]
     parts = split_at_symbols(span, glyphs)
     has_symbols = any(isinstance(part, Token) for part in parts)
+    if (
+        first.digits
+        and not has_symbols
+        and all(is_confirmed(token, glyphs) or is_sure_label(token) for token in tokens)
+    ):
+        return [Verdict(Candidate((token,))) for token in tokens]
     verdicts = read_parts(parts, model) if has_symbols else vote_on_span(span, tokens, model)
-    return [verify_number(verdict, glyphs) for verdict in verdicts]
+    return [verify_comparator(verify_number(verdict, glyphs), glyphs, span.box.height) for verdict in verdicts]
 
 
 def read_parts(parts: list[Cell | Token], model: str) -> list[Verdict]:

@@ -28,20 +28,23 @@ class Token:
 
 def locate_tokens(words: list[tuple[str, float]], cell: Cell) -> list[Token]:
     """Assign each word, given with its confidence, the stretch between two blank gaps that fits its length best."""
-    if not words:
-        return []
-    widths = np.array([sum(CHARACTER_WIDTHS.get(character, 1) for character in text) for text, _ in words])
-    unit = cell.box.width / (widths.sum() + SPACE_WIDTH * (len(words) - 1))
-    # Words that touch have no gap, so their proportional positions are candidates too.
-    estimates = cell.box.left + unit * (np.cumsum(widths + SPACE_WIDTH)[:-1] - SPACE_WIDTH / 2)
-    gaps = np.array(sorted([*find_gaps(cell), *((x, x) for x in estimates)]))
-    indexes = choose_gaps(gaps, widths * unit, cell.box.height)
+    spans = find_word_spans([text for text, _ in words], cell) if len(words) > 1 else [(cell.box.left, cell.box.right)]
     tokens = []
-    for (text, confidence), left, right in zip(words, gaps[indexes[:-1], 1], gaps[indexes[1:], 0], strict=True):
+    for (text, confidence), (left, right) in zip(words, spans, strict=False):
         # Tesseract omits what it cannot read at all, which leaves a neighbour with more ink than characters.
         has_omission = right - left > (len(text) + 1) * MAX_CHARACTER_WIDTH * cell.box.height
         tokens.append(Token(text, float(left), float(max(left, right)), 0 if has_omission else confidence))
     return tokens
+
+
+def find_word_spans(texts: list[str], cell: Cell) -> list[tuple[float, float]]:
+    widths = np.array([sum(CHARACTER_WIDTHS.get(character, 1) for character in text) for text in texts])
+    unit = cell.box.width / (widths.sum() + SPACE_WIDTH * (len(texts) - 1))
+    # Words that touch have no gap, so their proportional positions are candidates too.
+    estimates = cell.box.left + unit * (np.cumsum(widths + SPACE_WIDTH)[:-1] - SPACE_WIDTH / 2)
+    gaps = np.array(sorted([*find_gaps(cell), *((x, x) for x in estimates)]))
+    indexes = choose_gaps(gaps, widths * unit, cell.box.height)
+    return list(zip(gaps[indexes[:-1], 1], gaps[indexes[1:], 0], strict=True))
 
 
 def find_gaps(cell: Cell) -> list[tuple[float, float]]:

@@ -12,10 +12,18 @@ MIN_GLYPH_PROBABILITY = 0.8
 MIN_OBJECTION_PROBABILITY = 0.99
 MIN_SPECK_PROBABILITY = 0.9
 MIN_DIGIT_PROBABILITY = 0.003
+MIN_CONFIRMING_PROBABILITY = 0.9
+MIN_CONFIRMED_CONFIDENCE = 60
+MIN_COMPARATOR_PROBABILITY = 0.01
+# In units of the text's height.
+MIN_COMPARATOR_WIDTH = 0.45
 # From centre to centre, in digit widths: about 1.2 within a number and 1.8 across a separator.
 MAX_DIGIT_PITCH = 1.6
 ADJACENT_DIGITS = re.compile(r"\d(?=\d)")
 PLAIN_NUMBERS = re.compile(r"[<>]?\d+([.,]\d+)*(-\d+([.,]\d+)*)?")
+CONFIRMABLE_TEXT = re.compile(rf"[-<>]|[(\[]?{PLAIN_NUMBERS.pattern}[)\]%]?")
+WHOLE_NUMBER = re.compile(r"(?<![\d.,])\d{2,}(?![\d.,])")
+CANONICAL_MARKS = str.maketrans("–—", "--")
 INNER_SEPARATOR = re.compile(r"(?<=[\d?])[.,](?=[\d?])")
 
 
@@ -23,12 +31,47 @@ def is_speck(glyphs: list[Glyph]) -> bool:
     return all(glyph.label == SPECK and glyph.probability >= MIN_SPECK_PROBABILITY for glyph in glyphs)
 
 
+def is_confirmed(token: Token, span_glyphs: list[Glyph]) -> bool:
+    """True when the classifier is sure of the same number, dash or comparator, so that no other reading is needed."""
+    text = token.text.translate(CANONICAL_MARKS)
+    glyphs = select_glyphs(span_glyphs, token.left, token.right)
+    return (
+        token.confidence >= MIN_CONFIRMED_CONFIDENCE
+        # Its separator may be too faint for both, and another model could still find it.
+        and not WHOLE_NUMBER.search(text)
+        and len(glyphs) == len(text)
+        and bool(CONFIRMABLE_TEXT.fullmatch(text))
+        and all(glyph.get_probability(c) >= MIN_CONFIRMING_PROBABILITY for c, glyph in zip(text, glyphs, strict=True))
+        and not has_separator_gap(text, glyphs)
+    )
+
+
+def select_glyphs(glyphs: list[Glyph], left: float, right: float) -> list[Glyph]:
+    return [glyph for glyph in glyphs if left <= (glyph.left + glyph.right) / 2 <= right]
+
+
+def verify_comparator(verdict: Verdict, span_glyphs: list[Glyph], text_height: float) -> Verdict:
+    """Handle a leading "<" or ">" that only some readings have and the classifier rules out: a colon or a bracket."""
+    winner = verdict.winner
+    glyphs = select_glyphs(span_glyphs, winner.tokens[0].left, winner.tokens[-1].right)
+    rivals = [rival for rival in verdict.rivals if rival.digits == winner.digits and rival.text[0] not in "<>"]
+    if winner.text[0] not in "<>" or not rivals or not glyphs:
+        return verdict
+    if sum(map(glyphs[0].get_probability, "<>≤≥")) >= MIN_COMPARATOR_PROBABILITY:
+        return verdict
+    is_narrow = glyphs[0].right - glyphs[0].left < MIN_COMPARATOR_WIDTH * text_height
+    same_numbers = [rival for rival in rivals if rival.numbers == winner.numbers[1:]]
+    if is_narrow and same_numbers:
+        return replace(verdict, winner=max(same_numbers, key=lambda rival: rival.confidence))
+    return replace(verdict, is_disputed=verdict.is_disputed or 2 * len(rivals) > len(verdict.rivals))
+
+
 def verify_number(verdict: Verdict, span_glyphs: list[Glyph]) -> Verdict:
     winner = verdict.winner
     if not winner.is_numeric:
         return verdict
     left, right = winner.tokens[0].left, winner.tokens[-1].right
-    glyphs = [glyph for glyph in span_glyphs if left <= (glyph.left + glyph.right) / 2 <= right]
+    glyphs = select_glyphs(span_glyphs, left, right)
     text = "".join(glyph.label if glyph.probability >= MIN_GLYPH_PROBABILITY else OTHER for glyph in glyphs)
     if PLAIN_NUMBERS.fullmatch(text):
         confidence = 100 * min(glyph.probability for glyph in glyphs)

@@ -26,6 +26,12 @@ def test_sixteen_bit_grey_keeps_its_tones():
     assert decode_image(encode_image(np.full((8, 8), 0x4000, np.uint16))).getpixel((0, 0)) == (64, 64, 64)
 
 
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG"])
+def test_colour_image_can_be_decoded_as_grey(image_format):
+    image = decode_image(encode_image(Image.new("RGB", (8, 8), (0, 255, 0)), image_format), "L")
+    assert image.getpixel((0, 0)) == pytest.approx(150, abs=1)
+
+
 def test_large_image_is_reduced():
     image = decode_image(encode_image(Image.new("L", (6000, 4000)), "JPEG"))
     assert image.width * image.height <= MAX_DECODED_PIXELS

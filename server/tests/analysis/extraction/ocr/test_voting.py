@@ -3,7 +3,7 @@ import pytest
 
 from plainlab.analysis.extraction.ocr.glyphs import LABELS, Glyph, classify_glyphs
 from plainlab.analysis.extraction.ocr.tokens import Token
-from plainlab.analysis.extraction.ocr.verification import verify_number
+from plainlab.analysis.extraction.ocr.verification import is_confirmed, verify_comparator, verify_number
 from plainlab.analysis.extraction.ocr.voting import Candidate, align_readings, choose_candidate
 from tests.support.pages import draw_cell
 
@@ -99,6 +99,27 @@ def test_glyphs_that_show_other_digits_dispute_the_number():
 
 def test_glyphs_that_show_the_same_number_settle_a_dispute():
     assert verify(vote("13.4", "18.4"), "13.4") == ("13.4", False)
+
+
+@pytest.mark.parametrize("text", ["13.4", "<0,5", "3.5-5.1", "7"])
+def test_number_that_the_classifier_also_reads_is_confirmed(text):
+    assert is_confirmed(Token(text, 0, 700, 90), classify_glyphs(draw_cell(text)))
+
+
+@pytest.mark.parametrize(("printed", "text"), [("13.4", "18.4"), ("<0.5", "0.5"), ("1.77", "177")])
+def test_number_that_the_classifier_reads_differently_is_not_confirmed(printed, text):
+    assert not is_confirmed(Token(text, 0, 700, 90), classify_glyphs(draw_cell(printed)))
+
+
+def test_whole_number_is_not_confirmed_by_one_reading():
+    assert not is_confirmed(Token("177", 0, 700, 96), classify_glyphs(draw_cell("177")))
+
+
+@pytest.mark.parametrize(("printed", "expected"), [(":4.1", ":4.1"), (">4.1", ">4.1")])
+def test_comparator_of_one_reading_is_kept_only_if_the_glyph_can_be_one(printed, expected):
+    cell = draw_cell(printed)
+    verdict = verify_comparator(vote(":4.1", ">4.1", ":4.1"), classify_glyphs(cell), cell.box.height)
+    assert verdict.winner.text == expected
 
 
 @pytest.mark.parametrize("text", ["0123456789", "4.5-6,2", "<7", "≥60", "≤5", "9.1↑", "3↓"])
