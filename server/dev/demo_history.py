@@ -122,7 +122,7 @@ def add_reports(
         report = Report(profile=profile, status=ReportStatus.READY, source_language=Language.EN, page_count=1)
         session.add(report)
         session.flush()
-        report.files = store_files(resources, report.get_directory_key(), [pdf])
+        report.files = store_files(session, resources, report.get_directory_key(), [pdf])
         values = [build_value_input(test, result) for test, result in results]
         save_results(session, report, ResultsInput(lab_date=lab_date, lab_name=visit.lab_name, values=values))
 

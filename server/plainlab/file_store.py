@@ -2,9 +2,12 @@ import os
 import shutil
 from collections.abc import Sequence
 from pathlib import Path
+from urllib.parse import quote, unquote
 from uuid import uuid4
 
 from cryptography.fernet import Fernet, MultiFernet
+
+UNCOMMITTED_SUFFIX = ".uncommitted"
 
 
 class MissingFileError(Exception):
@@ -46,3 +49,20 @@ class FileStore:
         path = self._root_directory / directory_key
         if path.exists():
             shutil.rmtree(path)
+
+    def mark_uncommitted(self, directory_key: str) -> None:
+        """Record that no committed row refers to the directory yet. The mark outlasts a rollback and a crash."""
+        self._root_directory.mkdir(parents=True, exist_ok=True)
+        self._get_mark_path(directory_key).touch()
+
+    def unmark_uncommitted(self, directory_key: str) -> None:
+        path = self._get_mark_path(directory_key)
+        # On a read-only volume, unlinking fails even for a missing file.
+        if path.exists():
+            path.unlink(missing_ok=True)
+
+    def list_uncommitted_directories(self) -> list[str]:
+        return [unquote(path.stem) for path in self._root_directory.glob(f"*{UNCOMMITTED_SUFFIX}")]
+
+    def _get_mark_path(self, directory_key: str) -> Path:
+        return self._root_directory / (quote(directory_key, safe="") + UNCOMMITTED_SUFFIX)

@@ -9,7 +9,7 @@ from celery import Celery, signals
 from plainlab.analysis.analyzer import LabAnalyzer
 from plainlab.auth.sessions import delete_expired_credentials
 from plainlab.operations.logs import configure_logging
-from plainlab.reports.deletion import delete_pending_directories
+from plainlab.reports.deletion import delete_orphaned_directories, delete_pending_directories
 from plainlab.reports.processing import process_next_report
 from plainlab.reports.scheduling import wake_worker
 from plainlab.resources import Resources
@@ -45,6 +45,7 @@ def create_worker(settings: Settings, *, analyzer: LabAnalyzer) -> Celery:
 
     def clean_up() -> None:
         delete_pending_directories(resources)
+        delete_orphaned_directories(resources)
         with resources.open_session() as session:
             delete_expired_credentials(session)
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   buildAccount,
   buildReport,
@@ -6,6 +6,8 @@ import {
   PROFILE,
   SECOND_PROFILE,
 } from '../../support/fixtures';
+import { NETWORK_FAILURE } from '../../support/createTestServer';
+import { pressButton } from '../../support/press';
 import { renderApp, settleApp } from '../../support/renderApp';
 
 const POTASSIUM = buildValue({
@@ -264,4 +266,27 @@ it('shows an unreadable photo beside the manual entry', async () => {
 
   expect(screen.getByLabelText('Photo of the report')).toBeOnTheScreen();
   expect(screen.getByLabelText('Value')).toHaveDisplayValue('');
+});
+
+it('sends the same entry id again after a lost response', async () => {
+  const { server, user } = await renderApp({ route: 'Review' });
+  const createReport = server.on('POST /reports/manual');
+  createReport.mockRejectedValue(NETWORK_FAILURE);
+  await pressButton(user, /Date of the sample/);
+  fireEvent(
+    screen.getAllByLabelText('Date of the sample').at(-1),
+    'change',
+    new Date(2025, 5, 9),
+  );
+  await user.paste(screen.getByLabelText('Name'), 'Ferritin');
+  await user.paste(screen.getByLabelText('Value'), '42');
+
+  await pressButton(user, 'Save');
+  await pressButton(user, 'Save');
+
+  const [firstId, secondId] = createReport.mock.calls.map(
+    ([{ body }]) => body.entryId,
+  );
+  expect(firstId).toEqual(expect.any(String));
+  expect(secondId).toBe(firstId);
 });

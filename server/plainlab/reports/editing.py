@@ -11,18 +11,22 @@ from plainlab.catalog.matching import derive_analyte_code, match_analyte
 from plainlab.enums import Specimen
 from plainlab.errors import InvalidFieldError
 from plainlab.profiles.models import Profile
-from plainlab.reports.inputs import ResultsInput, ValueInput
+from plainlab.reports.inputs import ManualReportInput, ResultsInput, ValueInput
 from plainlab.reports.models import Report, ReportStatus, ResultValue
 from plainlab.reports.regeneration import regenerate_profile
 from plainlab.reports.service import require_status
+from plainlab.reports.upload import find_resent_report
 from plainlab.sync.change_log import mark_changed
 
 
-def create_manual_report(session: Session, profile: Profile, results: ResultsInput) -> Report:
-    report = Report(profile=profile, status=ReportStatus.READY)
-    session.add(report)
-    session.flush()
-    save_results(session, report, results)
+def create_manual_report(session: Session, profile: Profile, entry: ManualReportInput) -> Report:
+    """A resent entry replaces the results of its report, since the person may have edited them before resending."""
+    report = find_resent_report(session, profile.user_id, entry.entry_id, file_hash=None) if entry.entry_id else None
+    if report is None:
+        report = Report(profile=profile, status=ReportStatus.READY, upload_id=entry.entry_id)
+        session.add(report)
+        session.flush()
+    save_results(session, report, entry)
     return report
 
 

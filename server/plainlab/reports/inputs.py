@@ -76,6 +76,8 @@ class ResultsInput(RequestSchema):
 
 class ManualReportInput(ResultsInput):
     profile_id: UUID
+    # Sending the same id again saves into the report that it created.
+    entry_id: ClientId | None = None
 
 
 class ReportUpdate(RequestSchema):

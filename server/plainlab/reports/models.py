@@ -63,7 +63,7 @@ class Report(SyncedRecord):
     error_detail: Mapped[ErrorDetail | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
-    # The upload. A report entered by hand has no files.
+    # The upload. A report entered by hand has no files, and its `entry_id` as `upload_id`.
     upload_id: Mapped[str | None]
     file_name: Mapped[str | None]
     file_hash: Mapped[str | None]

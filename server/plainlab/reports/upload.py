@@ -3,6 +3,7 @@
 import hashlib
 import logging
 from collections.abc import Sequence
+from functools import partial
 from http import HTTPStatus
 from uuid import UUID, uuid4
 
@@ -12,6 +13,7 @@ from sqlalchemy.orm import Session
 from plainlab.analysis.errors import AnalysisError
 from plainlab.analysis.extraction.decoding.inspection import detect_media_type
 from plainlab.analysis.limits import MAX_FILE_BYTES, MAX_PAGE_COUNT
+from plainlab.database import run_after_commit
 from plainlab.errors import ApiError, ApiErrorCode
 from plainlab.profiles.models import Profile
 from plainlab.reports.deletion import remove_report
@@ -44,7 +46,7 @@ def accept_upload(session: Session, resources: Resources, profile: Profile, uplo
         id=uuid4(), profile=profile, upload_id=upload.upload_id, file_name=upload.file_name, file_hash=file_hash
     )
     queue_report(session, resources, report)
-    report.files = store_files(resources, report.get_directory_key(), contents)
+    report.files = store_files(session, resources, report.get_directory_key(), contents)
     session.add(report)
     if upload.replaced_report_id:
         link_retake(session, resources, report, upload.replaced_report_id)
@@ -72,7 +74,7 @@ def compute_report_hash(file_hashes: Sequence[str]) -> str:
     return hashlib.sha256("".join(sorted(file_hashes)).encode()).hexdigest()
 
 
-def find_resent_report(session: Session, user_id: UUID, upload_id: str, file_hash: str) -> Report | None:
+def find_resent_report(session: Session, user_id: UUID, upload_id: str, file_hash: str | None) -> Report | None:
     """Search every profile, because the report may have been moved since the response was lost."""
     is_same_upload = (Report.upload_id == upload_id) & (Report.file_hash == file_hash)
     return session.scalar(select(Report).join(Profile).where(Profile.user_id == user_id, is_same_upload))
@@ -82,18 +84,24 @@ def find_report_by_hash(session: Session, profile: Profile, file_hash: str) -> R
     return session.scalar(select(Report).where(Report.profile_id == profile.id, Report.file_hash == file_hash))
 
 
-def store_files(resources: Resources, directory_key: str, contents: Sequence[bytes]) -> tuple[StoredFile, ...]:
+def store_files(
+    session: Session, resources: Resources, directory_key: str, contents: Sequence[bytes]
+) -> tuple[StoredFile, ...]:
     files = tuple(
         StoredFile(f"{directory_key}/file-{index}", get_media_type(content)) for index, content in enumerate(contents)
     )
+    unmark_directory = partial(resources.file_store.unmark_uncommitted, directory_key)
     try:
+        resources.file_store.mark_uncommitted(directory_key)
         for file, content in zip(files, contents, strict=True):
             resources.file_store.write(file.key, content)
     except OSError as error:
         logger.exception("file volume is not writable")
         resources.file_store.delete_directory(directory_key)
+        unmark_directory()
         message = "the file volume is full or not writable"
         raise ApiError(HTTPStatus.SERVICE_UNAVAILABLE, ApiErrorCode.STORAGE_UNAVAILABLE, message) from error
+    run_after_commit(session, unmark_directory)
     return files
 
 

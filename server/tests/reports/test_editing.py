@@ -86,6 +86,29 @@ def test_results_of_an_unreadable_report_can_be_entered_by_hand(account):
     assert (saved["status"], saved["errorCode"], saved["values"][0]["flag"]) == ("ready", None, "in_range")
 
 
+def send_entry(account, entry_id, value="4.1"):
+    body = {"profileId": account.profile_id, "labDate": "2026-06-09", "values": [POTASSIUM_INPUT | {"value": value}]}
+    return account.post("/reports/manual", json=body | {"entryId": entry_id}).raise_for_status().json()
+
+
+@pytest.mark.parametrize(("entry_ids", "report_count"), [(("a", "a"), 1), (("a", "b"), 2), ((None, None), 2)])
+def test_only_the_same_entry_id_reuses_a_report(account, entry_ids, report_count):
+    for entry_id in entry_ids:
+        send_entry(account, entry_id)
+
+    assert len(account.sync()["changed"]["reports"]) == report_count
+
+
+def test_resent_entry_saves_the_edits_made_meanwhile(account):
+    send_entry(account, "a", value="4.1")
+
+    assert [value["value"] for value in send_entry(account, "a", value="4.7")["values"]] == ["4.7"]
+
+
+def test_entry_id_of_another_user_is_a_new_report(account, other_account):
+    assert send_entry(account, "a")["id"] != send_entry(other_account, "a")["id"]
+
+
 def test_report_can_be_entered_without_a_file(account):
     body = {"profileId": account.profile_id, "labDate": "2026-06-09", "values": [POTASSIUM_INPUT]}
 

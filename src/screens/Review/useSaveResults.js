@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { nanoid } from '@reduxjs/toolkit';
+import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import {
   useCreateManualReportMutation,
@@ -28,6 +29,8 @@ export function useSaveResults(report, isReview) {
   const navigation = useNavigation();
   const profileId = useSelector(selectActiveProfileId);
   const reportsToReview = useSelector(selectReportsToReview);
+  // Saving again after a lost response then finds the report that the server has stored.
+  const [entryId] = useState(() => nanoid());
   const [saveResults, saveState] = useSaveResultsMutation();
   const [createManualReport, createState] = useCreateManualReportMutation();
   const {
@@ -55,7 +58,7 @@ export function useSaveResults(report, isReview) {
     report
       ? saveResults({ reportId: report.id, resultsInput })
       : createManualReport({
-          manualReportInput: { ...resultsInput, profileId },
+          manualReportInput: { ...resultsInput, profileId, entryId },
         });
 
   return {
