@@ -13,7 +13,7 @@ from plainlab.analysis.limits import MAX_PAGE_COUNT
 from tests.support.cluster import create_cluster, wait_for_analysis
 
 REPORT = SampleReport(rows=[("Ferritin", "11", "ng/mL", "15 - 150"), ("Sodium", "140", "mmol/L", "135 - 145")])
-PDF_MUTATION_COUNT = 120
+PDF_MUTATION_COUNT = 220
 MUTATION_COUNT_PER_IMAGE_FORMAT = 20
 
 
