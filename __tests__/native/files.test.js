@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
-import { files } from '../../src/native/files';
+import { files, removeOriginalPhotos } from '../../src/native/files';
 
 // Like the library, this file system takes plain paths, and mkdir rejects an existing directory.
 const mockFileSystem = new Map();
@@ -24,7 +24,11 @@ jest.mock('react-native-blob-util', () => {
       },
     }),
     fs: {
-      dirs: { DocumentDir: '/documents', CacheDir: '/cache' },
+      dirs: {
+        DocumentDir: '/documents',
+        CacheDir: '/cache',
+        PictureDir: '/external/files/Pictures',
+      },
       exists: async path => mockFileSystem.has(path),
       async mkdir(path) {
         if (mockFileSystem.has(path)) {
@@ -179,4 +183,35 @@ it('clears uploads and downloads', async () => {
   await files.download(FILE_URL, OPTIONS);
   await files.clear();
   expect(mockFileSystem.size).toBe(0);
+});
+
+describe("the Android photo picker's copies", () => {
+  const ORIGINAL_DIRECTORIES = [
+    '/cache/react-native-image-crop-picker',
+    '/external/cache/temp',
+  ];
+  const COMPRESSED_PATH = '/external/files/Pictures/a.jpg';
+
+  let platform;
+
+  beforeEach(() => {
+    platform = jest.replaceProperty(Platform, 'OS', 'android');
+    [...ORIGINAL_DIRECTORIES, COMPRESSED_PATH].forEach(path =>
+      mockFileSystem.set(path, null),
+    );
+  });
+
+  afterEach(() => platform.restore());
+
+  it('deletes the originals and keeps the returned file', async () => {
+    await removeOriginalPhotos();
+    expect([...mockFileSystem.keys()]).toEqual([COMPRESSED_PATH]);
+  });
+
+  it('deletes the originals at sign-out', async () => {
+    await files.clear();
+    expect(ORIGINAL_DIRECTORIES.some(path => mockFileSystem.has(path))).toBe(
+      false,
+    );
+  });
 });

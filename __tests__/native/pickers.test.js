@@ -1,9 +1,13 @@
 import { keepLocalCopy, pick } from '@react-native-documents/picker';
 import ImagePicker from 'react-native-image-crop-picker';
+import { removeOriginalPhotos } from '../../src/native/files';
 import { pickers } from '../../src/native/pickers';
 import { createNativeError } from '../support/createNativeError';
 
 jest.mock('react-native-image-crop-picker', () => ({ openPicker: jest.fn() }));
+jest.mock('../../src/native/files', () => ({
+  removeOriginalPhotos: jest.fn(async () => {}),
+}));
 jest.mock('@react-native-documents/picker', () => ({
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
   types: { pdf: 'application/pdf' },
@@ -43,6 +47,22 @@ describe('pickPhotos', () => {
   ])('reports %s as %s', async (code, status) => {
     ImagePicker.openPicker.mockRejectedValue(createNativeError(code));
     expect(await pickers.pickPhotos(100)).toEqual({ status, files: [] });
+  });
+
+  it("deletes the library's copies of the originals", async () => {
+    ImagePicker.openPicker.mockResolvedValue([]);
+    await pickers.pickPhotos(100);
+    expect(removeOriginalPhotos).toHaveBeenCalled();
+  });
+
+  it('returns the photos even if a copy cannot be deleted', async () => {
+    ImagePicker.openPicker.mockResolvedValue([
+      { path: '/a.jpg', mime: 'image/jpeg' },
+    ]);
+    removeOriginalPhotos.mockRejectedValueOnce(
+      createNativeError('EUNSPECIFIED'),
+    );
+    expect((await pickers.pickPhotos(100)).files).toHaveLength(1);
   });
 
   it('rejects on any other error', async () => {

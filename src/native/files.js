@@ -7,6 +7,8 @@ const { fs } = BlobUtil;
 // Only file names are persisted: iOS moves the app's container on every update.
 const UPLOAD_DIRECTORY = `${fs.dirs.DocumentDir}/uploads`;
 const DOWNLOAD_DIRECTORY = `${fs.dirs.CacheDir}/downloads`;
+// `PictureDir` is private to the app, and '' while the external volume is not mounted.
+const ANDROID_PICTURE_SUFFIX = '/files/Pictures';
 const DOWNLOAD_TIMEOUT_MS = 60_000;
 const HTTP_OK = 200;
 
@@ -25,6 +27,22 @@ async function ensureDirectory(path) {
 async function removePath(path) {
   if (await fs.exists(path)) {
     await fs.unlink(path);
+  }
+}
+
+/**
+ * On Android, react-native-image-crop-picker copies each original into a cache directory and
+ * returns a compressed copy in `PictureDir`. Its own `clean` misses the external cache.
+ */
+export async function removeOriginalPhotos() {
+  if (Platform.OS !== 'android') {
+    return;
+  }
+  await removePath(`${fs.dirs.CacheDir}/react-native-image-crop-picker`);
+  if (fs.dirs.PictureDir.endsWith(ANDROID_PICTURE_SUFFIX)) {
+    await removePath(
+      fs.dirs.PictureDir.replace(ANDROID_PICTURE_SUFFIX, '/cache/temp'),
+    );
   }
 }
 
@@ -114,9 +132,10 @@ export const files = {
 
   clearDownloads: () => removePath(DOWNLOAD_DIRECTORY),
 
-  /** Deletes every queued upload and cached download. */
+  /** Deletes every queued upload and cached download, and what an interrupted photo pick left. */
   async clear() {
     await removePath(UPLOAD_DIRECTORY);
     await removePath(DOWNLOAD_DIRECTORY);
+    await removeOriginalPhotos();
   },
 };

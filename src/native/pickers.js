@@ -5,6 +5,7 @@ import {
   types,
 } from '@react-native-documents/picker';
 import ImagePicker from 'react-native-image-crop-picker';
+import { removeOriginalPhotos } from './files';
 import { toFileUri } from './fileUri';
 
 // About 340 dpi on an A4 page: enough for OCR and far below the upload limits.
@@ -79,6 +80,9 @@ export const pickers = {
         return { status: PHOTO_ERROR_STATUSES[error.code], files: [] };
       }
       throw error;
+    } finally {
+      // A copy that cannot be deleted must not fail the pick. Sign-out tries again.
+      await removeOriginalPhotos().catch(() => {});
     }
   },
 

@@ -8,6 +8,8 @@ export const deviceSlice = createSlice({
     hasStorageError: false,
     // Sheets, system pickers and share sheets that are on screen.
     modalCount: 0,
+    // Screens that hold picked files, or wait for them, before they are queued.
+    captureCount: 0,
     notificationPermission: null,
   },
   reducers: {
@@ -23,6 +25,12 @@ export const deviceSlice = createSlice({
     modalDismissed(state) {
       state.modalCount -= 1;
     },
+    captureStarted(state) {
+      state.captureCount += 1;
+    },
+    captureEnded(state) {
+      state.captureCount -= 1;
+    },
     notificationPermissionRead(state, { payload: permission }) {
       state.notificationPermission = permission;
     },
@@ -34,6 +42,7 @@ export const deviceSlice = createSlice({
     selectIsOnline: state => state.isOnline,
     selectIsForeground: state => state.isForeground,
     selectHasModal: state => state.modalCount > 0,
+    selectIsCapturing: state => state.captureCount > 0,
     selectNotificationPermission: state => state.notificationPermission,
     selectHasStorageError: state => state.hasStorageError,
   },
@@ -44,6 +53,8 @@ export const {
   foregroundChanged,
   modalPresented,
   modalDismissed,
+  captureStarted,
+  captureEnded,
   notificationPermissionRead,
   storageWriteSettled,
 } = deviceSlice.actions;
@@ -51,6 +62,7 @@ export const {
   selectIsOnline,
   selectIsForeground,
   selectHasModal,
+  selectIsCapturing,
   selectNotificationPermission,
   selectHasStorageError,
 } = deviceSlice.selectors;

@@ -1,11 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
 import { useImperativeHandle } from 'react';
+import { sessionRejected } from '../../../src/api/baseApi';
+import { selectIsSignedIn } from '../../../src/store/session/slice';
+import { startSession } from '../../../src/store/session/thunks';
 import { apiError } from '../../support/createTestServer';
 import { createTestServices } from '../../support/createTestServices';
 import { buildValue } from '../../support/fixtures';
 import { putNote, serveNotes } from '../../support/notes';
 import { renderApp, settleApp } from '../../support/renderApp';
 import { buildPdf, buildPhoto, serveUploads } from '../../support/uploads';
+
+const PICKER_OPEN_MS = 5000;
 
 const capturePhoto = jest.fn();
 
@@ -238,5 +243,48 @@ describe('unsent data', () => {
     expect(
       screen.getByText(/Some of the details weren’t accepted/),
     ).toBeOnTheScreen();
+  });
+});
+
+describe('when the session expires while the picker is open', () => {
+  const isSignedIn = () => selectIsSignedIn(app.store.getState());
+
+  async function pickPhotosDuringExpiry(...names) {
+    app.services.pickers.pickPhotos.mockImplementation(async () => {
+      await new Promise(resolve => setTimeout(resolve, PICKER_OPEN_MS));
+      return { status: 'picked', files: names.map(buildPhoto) };
+    });
+    await press(/Photo library/);
+    uploads.handler.mockRejectedValue(apiError(401, 'session_expired'));
+    act(() => app.store.dispatch(sessionRejected('session_expired')));
+    await settleApp(PICKER_OPEN_MS);
+  }
+
+  async function signInAgain() {
+    uploads.handler.mockClear().mockImplementation(uploads.accept);
+    await act(() =>
+      app.store.dispatch(
+        startSession({ token: 'new-token', account: app.server.account }),
+      ),
+    );
+    await settleApp();
+  }
+
+  beforeEach(() => openAddReport());
+
+  it('sends the photo after the next sign-in', async () => {
+    await pickPhotosDuringExpiry('a');
+    expect(isSignedIn()).toBe(false);
+    await signInAgain();
+    expect(getSentPages()).toEqual([['file:///a']]);
+  });
+
+  it('lets the user group several photos first', async () => {
+    await pickPhotosDuringExpiry('a', 'b');
+    await press('All one report', 'radio');
+    await press('Add 1 report');
+    expect(isSignedIn()).toBe(false);
+    await signInAgain();
+    expect(getSentPages()).toEqual([['file:///a', 'file:///b']]);
   });
 });

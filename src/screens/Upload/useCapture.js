@@ -8,6 +8,7 @@ import {
   MAX_BATCH_FILE_COUNT,
   MAX_PAGE_COUNT,
 } from '../../store/uploads/limits';
+import { useCaptureCount } from './useCaptureCount';
 
 /** The three ways to add reports. `problem` names what stopped the last one. */
 export function useCapture(replacedReportId) {
@@ -16,6 +17,7 @@ export function useCapture(replacedReportId) {
   const dispatch = useDispatch();
   const [problem, setProblem] = useState(null);
   const [isBusy, setIsBusy] = useState(false);
+  useCaptureCount(isBusy);
 
   function queueReports(batch) {
     dispatch(queueUploads(batch));

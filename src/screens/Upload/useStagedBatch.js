@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useServices } from '../../context/ServicesContext';
 import { queueUploads } from '../../store/uploads/importUploads';
+import { useCaptureCount } from './useCaptureCount';
 
 /**
  * For a screen that holds picked files until the user submits them. On leaving, every file
@@ -14,6 +15,7 @@ export function useStagedBatch(files) {
   const dispatch = useDispatch();
   const stagedUris = useRef(new Set()).current;
   const [isSubmitted, setIsSubmitted] = useState(false);
+  useCaptureCount(!isSubmitted);
 
   useEffect(
     () => files.forEach(file => stagedUris.add(file.uri)),
