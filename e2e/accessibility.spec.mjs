@@ -47,6 +47,7 @@ test('the audit reports each kind of defect', async ({ page }) => {
     <div dir="auto" style="color: #ccc">Pale text</div>
     <div dir="auto" style="width: 600px">Wide text</div>
     <div dir="auto" style="width: 20px; overflow: hidden">Untruncated</div>
+    <div dir="auto" style="width: 20px; overflow-wrap: anywhere">Unbroken</div>
     <div dir="auto">summary.watch</div>`);
 
   const defects = await findScreenDefects(page);
@@ -58,6 +59,7 @@ test('the audit reports each kind of defect', async ({ page }) => {
       'target-size',
       'off-screen',
       'clipped-text',
+      'broken-word',
       'raw-text',
     ]),
   );

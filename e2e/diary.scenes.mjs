@@ -1,15 +1,12 @@
-import { format, subDays } from 'date-fns';
 import {
   getButton,
+  getPastDate,
   openApp,
   setAirplaneMode,
   test,
 } from './support/fixtures.mjs';
 
 test.use({ isLifetime: true });
-
-const getPastDate = daysAgo =>
-  format(subDays(new Date(), daysAgo), 'yyyy-MM-dd');
 
 async function openDiary(page, account, t) {
   await openApp(page, account);

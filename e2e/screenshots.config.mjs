@@ -12,5 +12,6 @@ export default defineConfig({
     { name: 'dark', use: { colorScheme: 'dark' } },
     { name: 'de', use: { locale: 'de-DE', viewport: SMALL_PHONE } },
     { name: 'uk', use: { locale: 'uk-UA', viewport: SMALL_PHONE } },
+    { name: 'large-text', use: { fontScale: 2 } },
   ],
 });

@@ -4,6 +4,7 @@
  */
 const DEFAULT_SETTINGS = {
   cameraPermission: 'granted',
+  fontScale: '1',
   libraryPermission: 'granted',
   notificationPermission: 'granted',
   purchase: 'purchased',

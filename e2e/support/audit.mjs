@@ -37,6 +37,21 @@ function measureElements(controlSelector) {
   // A profile's name may be truncated in a button whose label has all of it.
   const isSpokenByButton = element =>
     element.closest('[role=button]')?.ariaLabel?.includes(element.textContent);
+  // A word that is wider than its box wraps at any letter.
+  const hasBrokenWord = element =>
+    [...element.childNodes]
+      .filter(node => node.nodeType === Node.TEXT_NODE)
+      .some(node =>
+        [...node.data.matchAll(/[\p{L}\p{N}]+/gu)].some(
+          ({ 0: word, index }) => {
+            const range = document.createRange();
+            range.setStart(node, index);
+            range.setEnd(node, index + word.length);
+            const lineTops = [...range.getClientRects()].map(({ top }) => top);
+            return new Set(lineTops).size > 1;
+          },
+        ),
+      );
   const measure = element => {
     const { width, height, left, right } = element.getBoundingClientRect();
     return {
@@ -49,6 +64,7 @@ function measureElements(controlSelector) {
       isClipped:
         element.scrollWidth > element.clientWidth + 1 &&
         !isSpokenByButton(element),
+      hasBrokenWord: hasBrokenWord(element),
       isCalendarDay: element.dataset.testid === 'calendar-day',
     };
   };
@@ -99,6 +115,10 @@ export async function findScreenDefects(page) {
     ...describeAll(
       'clipped-text',
       texts.filter(text => text.isClipped),
+    ),
+    ...describeAll(
+      'broken-word',
+      texts.filter(text => text.hasBrokenWord),
     ),
     ...describeAll('raw-text', elements.filter(isRawText)),
   ];

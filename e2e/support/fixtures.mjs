@@ -25,6 +25,9 @@ export const test = baseTest.extend({
   /** For a test that provokes a render error. */
   allowsConsoleErrors: [false, { option: true }],
 
+  /** The system's text size; 2 is 200%. */
+  fontScale: [1, { option: true }],
+
   baseURL: ({}, use) => use(process.env.PLAINLAB_PREVIEW_URL),
 
   language: ({ locale }, use) => use(locale.split('-')[0]),
@@ -39,7 +42,13 @@ export const test = baseTest.extend({
   },
 
   /** Fails the test on an uncaught exception or a console error. */
-  async page({ page, allowsConsoleErrors }, use) {
+  async page({ page, allowsConsoleErrors, fontScale }, use) {
+    if (fontScale !== 1) {
+      await page.addInitScript(
+        scale => localStorage.setItem('device.fontScale', scale),
+        fontScale,
+      );
+    }
     const errors = [];
     page.on('pageerror', error => errors.push(error.stack));
     page.on('console', message => {
@@ -57,10 +66,13 @@ export const test = baseTest.extend({
     }
   },
 
-  /** Saves screenshots/<name>.<project>.png and audits the screen. A `height` shows more of a long screen. */
-  async capture({ page, viewport }, use, { project }) {
-    await use(async (name, { height = viewport.height } = {}) => {
-      await page.setViewportSize({ ...viewport, height });
+  /** Saves screenshots/<name>.<project>.png and audits the screen. A `height` shows more of a long screen, and grows with the text. */
+  async capture({ page, viewport, fontScale }, use, { project }) {
+    await use(async (name, { height } = {}) => {
+      await page.setViewportSize({
+        ...viewport,
+        height: height ? height * fontScale : viewport.height,
+      });
       await page.waitForTimeout(ANIMATION_SETTLE_MS);
       await page.screenshot({
         path: path.join(SCREENSHOT_DIRECTORY, `${name}.${project.name}.png`),

@@ -1,11 +1,13 @@
-import { format, subDays } from 'date-fns';
-import { SAMPLE_ROWS } from './server.mjs';
+import { getPastDate, SAMPLE_ROWS } from './server.mjs';
 
 export const USUAL_SIZE = {
   reportCount: 20,
   latestValueCount: 20,
   diaryDayCount: 180,
   questionCount: 10,
+  reminderCount: 2,
+  habitCount: 2,
+  illnessCount: 3,
 };
 export const LATEST_LAB_NAME = 'Latest Laboratory';
 const DAYS_BETWEEN_REPORTS = 14;
@@ -25,6 +27,33 @@ function buildValues(valueCount, reportIndex) {
   });
 }
 
+async function seedShortLists(account, scale) {
+  const putRecords = async (collection, count, buildRecord) => {
+    for (let index = 0; index < count * scale; index += 1) {
+      await account.request(
+        'PUT',
+        `/profiles/${account.profile.id}/${collection}/record-${index}`,
+        buildRecord(index),
+      );
+    }
+  };
+  const [{ values }] = (await account.listRecords('reports')).filter(
+    report => report.labName === LATEST_LAB_NAME,
+  );
+  await putRecords('reminders', USUAL_SIZE.reminderCount, index => ({
+    analyteCode: values[index].analyteCode,
+    dueDate: getPastDate(index),
+  }));
+  await putRecords('habits', USUAL_SIZE.habitCount, index => ({
+    name: `Habit ${index}`,
+  }));
+  await putRecords('illness-episodes', USUAL_SIZE.illnessCount, index => ({
+    title: 'Flu',
+    startDate: getPastDate(60 * (index + 1)),
+    endDate: getPastDate(60 * (index + 1) - 5),
+  }));
+}
+
 /** Fills the account's profile with `scale` times `USUAL_SIZE`. */
 export async function seedAccount(account, scale) {
   const profileId = account.profile.id;
@@ -40,10 +69,9 @@ export async function seedAccount(account, scale) {
   }
   for (let index = reportCount * scale - 1; index >= 0; index -= 1) {
     const isLatest = index === 0;
-    const labDate = subDays(new Date(), 1 + index * DAYS_BETWEEN_REPORTS);
     await account.request('POST', '/reports/manual', {
       profileId,
-      labDate: format(labDate, 'yyyy-MM-dd'),
+      labDate: getPastDate(1 + index * DAYS_BETWEEN_REPORTS),
       labName: isLatest ? LATEST_LAB_NAME : 'City Clinic',
       values: buildValues(latestValueCount * (isLatest ? scale : 1), index),
     });
@@ -52,4 +80,5 @@ export async function seedAccount(account, scale) {
     'POST',
     `/dev/profiles/${profileId}/demo-diary?days=${diaryDayCount * scale}`,
   );
+  await seedShortLists(account, scale);
 }

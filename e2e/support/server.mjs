@@ -1,6 +1,7 @@
 // Arranges test data through the real API and the routes of server/dev/.
 import { createHash, randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
+import { format as formatDate, subDays } from 'date-fns';
 
 export const ANALYSIS_TIMEOUT_MS = 120_000;
 export const DEMO_EMAIL = 'demo@example.com';
@@ -35,6 +36,10 @@ async function sendRequest(method, url, { body, token } = {}) {
     );
   }
   return response;
+}
+
+export function getPastDate(daysAgo) {
+  return formatDate(subDays(new Date(), daysAgo), 'yyyy-MM-dd');
 }
 
 export function createEmail() {

@@ -1,44 +1,45 @@
-import { SectionList } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
-import { useRefreshControl } from '../hooks/useRefreshControl';
 import CardRow from './CardRow';
-import { LIST_WINDOW_PROPS } from './listWindow';
+import ScreenList from './ScreenList';
 import SectionHeader from './SectionHeader';
 
+function flattenSection(section) {
+  const rows = section.data.map((row, rowIndex) => ({
+    key: `${section.key}/${row.id ?? rowIndex}`,
+    section,
+    rowIndex,
+  }));
+  return rows.length > 0 ? [{ key: section.key, section }, ...rows] : [];
+}
+
 /**
- * A virtualised list that draws each section as a titled card, with pull to refresh.
- * A section is `{ key, title, data }`, optionally with `actionLabel`, `onAction` and its own
- * `renderRow(item)`. Empty sections are left out.
+ * A ScreenList that draws each section as a titled card. A section is `{ key, title, data }`,
+ * optionally with `actionLabel`, `onAction` and its own `renderRow(item)`. Empty sections are left out.
  */
 export default function CardSectionList({ sections, renderRow, ...listProps }) {
   const { tw } = useTheme();
-  const refreshControl = useRefreshControl();
 
-  const renderSectionHeader = ({ section }) => (
-    <SectionHeader
-      title={section.title}
-      actionLabel={section.actionLabel}
-      onAction={section.onAction}
-      style={tw`pb-3 pt-4`}
-    />
-  );
-
-  const renderItem = ({ item, index, section }) => (
-    <CardRow isFirst={index === 0} isLast={index === section.data.length - 1}>
-      {(section.renderRow ?? renderRow)(item)}
-    </CardRow>
-  );
+  const renderItem = ({ item: { section, rowIndex } }) =>
+    rowIndex === undefined ? (
+      <SectionHeader
+        title={section.title}
+        actionLabel={section.actionLabel}
+        onAction={section.onAction}
+        style={tw`pb-3 pt-4`}
+      />
+    ) : (
+      <CardRow
+        isFirst={rowIndex === 0}
+        isLast={rowIndex === section.data.length - 1}
+      >
+        {(section.renderRow ?? renderRow)(section.data[rowIndex])}
+      </CardRow>
+    );
 
   return (
-    <SectionList
-      sections={sections.filter(section => section.data.length > 0)}
-      renderSectionHeader={renderSectionHeader}
+    <ScreenList
+      data={sections.flatMap(flattenSection)}
       renderItem={renderItem}
-      stickySectionHeadersEnabled={false}
-      keyboardShouldPersistTaps="handled"
-      {...LIST_WINDOW_PROPS}
-      refreshControl={refreshControl}
-      contentContainerStyle={tw`grow px-4 pb-4 pt-1`}
       {...listProps}
     />
   );

@@ -5,7 +5,7 @@ import ErrorState from './ErrorState';
 import Skeleton from './Skeleton';
 
 /** Shows a skeleton or an error until the active profile's first sync has completed. */
-export default function SyncGate({ skeletonStyle, children }) {
+export default function SyncGate({ skeletonStyle, children = null }) {
   const dispatch = useDispatch();
   const hasSynced = useSelector(selectHasSynced);
   const error = useSelector(selectSyncError);

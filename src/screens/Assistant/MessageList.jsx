@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { LIST_WINDOW_PROPS } from '../../components/listWindow';
 import { useTheme } from '../../context/ThemeContext';
+import { useListWindow } from '../../hooks/useListWindow';
 import {
   selectChatMessages,
   selectUnsentMessages,
@@ -13,11 +13,10 @@ import DayLabel, { getMessageDay } from './DayLabel';
 import QuestionBubble from './QuestionBubble';
 import UnsentMessage from './UnsentMessage';
 
-const LIST_PADDING = 8;
-
 export default function MessageList() {
   const { tw } = useTheme();
   const listRef = useRef(null);
+  const windowProps = useListWindow();
   const [listHeight, setListHeight] = useState(Infinity);
   const [newestHeight, setNewestHeight] = useState(0);
   const messages = useSelector(selectChatMessages);
@@ -30,7 +29,7 @@ export default function MessageList() {
 
   // An answer taller than the list is shown from its first line.
   useEffect(() => {
-    const offset = Math.max(0, newestHeight + LIST_PADDING - listHeight);
+    const offset = Math.max(0, newestHeight - listHeight);
     listRef.current?.scrollToOffset({ offset });
   }, [listHeight, newestHeight, newestId]);
 
@@ -55,6 +54,7 @@ export default function MessageList() {
   const renderItem = ({ item, index }) => (
     <View
       testID="list-row"
+      style={tw`py-1.5`}
       onLayout={({ nativeEvent: { layout } }) =>
         index === 0 && setNewestHeight(layout.height)
       }
@@ -70,12 +70,12 @@ export default function MessageList() {
     <FlatList
       ref={listRef}
       inverted
-      windowSize={LIST_WINDOW_PROPS.windowSize}
+      {...windowProps}
       data={items}
       renderItem={renderItem}
       onLayout={({ nativeEvent: { layout } }) => setListHeight(layout.height)}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={tw`grow justify-end gap-3 px-4 py-1`}
+      contentContainerStyle={tw`grow justify-end px-4`}
     />
   );
 }

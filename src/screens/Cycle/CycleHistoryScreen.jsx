@@ -21,7 +21,6 @@ export default function CycleHistoryScreen() {
           title: year,
           data,
         }))}
-        keyExtractor={cycle => cycle.period.startDate}
         renderRow={cycle => <CycleHistoryRow cycle={cycle} />}
       />
     </Screen>

@@ -75,10 +75,8 @@ function EpisodeDetail({ episode }) {
       <CardSectionList
         sections={sections}
         renderRow={entry => <IllnessEntryRow entry={entry} />}
-        ListHeaderComponent={
-          <EpisodeSummaryCard episode={episode} entries={entries} />
-        }
-        ListEmptyComponent={
+        header={<EpisodeSummaryCard episode={episode} entries={entries} />}
+        emptyState={
           <EmptyState
             icon={Thermometer}
             tone="outside"

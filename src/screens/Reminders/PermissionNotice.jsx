@@ -7,7 +7,7 @@ import { selectNotificationPermission } from '../../store/device';
 import { requestNotificationPermission } from '../../store/reminders/thunks';
 
 /** Says that reminders cannot notify on this phone; renders nothing once they can. */
-export default function PermissionNotice() {
+export default function PermissionNotice({ style }) {
   const { t } = useTranslation('reminders');
   const { permissions } = useServices();
   const dispatch = useDispatch();
@@ -32,6 +32,7 @@ export default function PermissionNotice() {
       message={t('permission.message')}
       actionLabel={t('permission.action')}
       onAction={enableNotifications}
+      style={style}
     />
   );
 }

@@ -64,7 +64,7 @@ export default function ReportResults({ report }) {
       renderRow={result => (
         <ResultRow result={result} onPress={() => openValue(result)} />
       )}
-      ListHeaderComponent={
+      header={
         <View style={tw`gap-3`}>
           <ResultNotices
             entries={report.values.map(result => ({ result, report }))}
@@ -87,7 +87,7 @@ export default function ReportResults({ report }) {
           <CyclePhaseNote report={report} results={report.values} />
         </View>
       }
-      ListFooterComponent={
+      footer={
         <Text variant="caption" color="muted" style={tw`px-4 pt-5 text-center`}>
           {t('common:disclaimer')}
         </Text>

@@ -31,11 +31,11 @@ export default function ReportsByDate() {
     <>
       <CardSectionList
         sections={sections}
-        ListHeaderComponent={UnsentUploadsNotice}
+        header={<UnsentUploadsNotice />}
         renderRow={report => (
           <ReportRow report={report} onDelete={setReportIdToDelete} />
         )}
-        ListEmptyComponent={
+        emptyState={
           <SyncGate>
             <EmptyState
               icon={FileText}

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import CardRow from '../../components/CardRow';
@@ -11,35 +11,20 @@ import { useTheme } from '../../context/ThemeContext';
 import CollapsedRow from './CollapsedRow';
 import { buildListItems, CLEAR_GROUP_KEY } from './listItems';
 import RowEditor from './RowEditor';
+import { useScrollRequest } from './useScrollRequest';
 
-// Lets the opened row be measured before the list scrolls to it.
-const SCROLL_DELAY_MS = 100;
-// In screens. `scrollToIndex` is exact only for a rendered row, and a save scrolls to any invalid row.
-const EDITOR_WINDOW_SIZE = 21;
-
-/** The virtualised rows of the editor. `editor` comes from `useRowEditing`. */
+/**
+ * The virtualised rows of the editor. `editor` comes from `useRowEditing`. The form holds the
+ * typed text of unmounted rows, and FlatList keeps the focused row mounted.
+ */
 export default function RowList({ report, editor, isGrouped, header, footer }) {
   const { tw } = useTheme();
   const { t } = useTranslation('review');
-  const listRef = useRef(null);
   const [isGroupOpen, setIsGroupOpen] = useState(false);
   const { rows, openIndex, scrollRequest } = editor;
   const items = buildListItems({ rows, openIndex, isGrouped, isGroupOpen });
   const openPosition = items.findIndex(item => item.isOpen);
-
-  useEffect(() => {
-    if (!scrollRequest) {
-      return undefined;
-    }
-    const timer = setTimeout(() => {
-      if (scrollRequest.target === 'top') {
-        listRef.current.scrollToOffset({ offset: 0 });
-      } else if (openPosition !== -1) {
-        listRef.current.scrollToIndex({ index: openPosition, viewOffset: 4 });
-      }
-    }, SCROLL_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [scrollRequest, openPosition]);
+  const scrollProps = useScrollRequest(scrollRequest, openPosition);
 
   const renderClosedItem = ({ key, index, rowCount }) =>
     key === CLEAR_GROUP_KEY ? (
@@ -80,18 +65,14 @@ export default function RowList({ report, editor, isGrouped, header, footer }) {
 
   return (
     <ScreenList
-      ref={listRef}
+      {...scrollProps}
       data={items}
       renderItem={renderItem}
       refreshControl={undefined}
-      windowSize={EDITOR_WINDOW_SIZE}
       // Clipping detaches a focused input on Android.
       removeClippedSubviews={false}
-      onScrollToIndexFailed={({ index, averageItemLength }) =>
-        listRef.current.scrollToOffset({ offset: index * averageItemLength })
-      }
-      ListHeaderComponent={<View style={tw`gap-3 pb-3`}>{header}</View>}
-      ListFooterComponent={<View style={tw`gap-3`}>{footer}</View>}
+      header={<View style={tw`gap-3 pb-3`}>{header}</View>}
+      footer={<View style={tw`gap-3`}>{footer}</View>}
     />
   );
 }

@@ -86,7 +86,7 @@ function TrackerHistory({ kind, entries }) {
     <CardSectionList
       sections={[{ key: 'entries', title: t('entries'), data: spanEntries }]}
       renderRow={entry => <TrackerEntryRow entry={entry} />}
-      ListHeaderComponent={
+      header={
         <View style={tw`gap-3`}>
           <SegmentedControl
             label={t('span.label')}

@@ -77,10 +77,10 @@ function ValueDetail({ entry, history }) {
       footer={history.length > 0 && <ReminderButton result={result} />}
     >
       <CardSectionList
-        initialNumToRender={INITIAL_ROW_COUNT}
+        initialRowCount={INITIAL_ROW_COUNT}
         sections={[{ key: 'history', title: t('history'), data: history }]}
         renderRow={item => <HistoryRow entry={item} />}
-        ListHeaderComponent={
+        header={
           <View style={tw`gap-3`}>
             <ResultNotices entries={[entry]} />
             {report.status === 'needs_review' && (

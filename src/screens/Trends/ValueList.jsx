@@ -78,7 +78,7 @@ export default function ValueList() {
         sections={sections}
         keyboardDismissMode="on-drag"
         renderRow={history => <TrendRow showsDate history={history} />}
-        ListEmptyComponent={<SyncGate>{emptyState}</SyncGate>}
+        emptyState={<SyncGate>{emptyState}</SyncGate>}
       />
     </>
   );

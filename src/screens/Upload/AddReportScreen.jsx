@@ -69,8 +69,8 @@ export default function AddReportScreen({ navigation, route }) {
       <ScreenList
         data={items}
         keyExtractor={({ upload }) => upload.id}
-        ListHeaderComponent={header}
-        ListFooterComponent={
+        header={header}
+        footer={
           <Button
             variant="link"
             icon={PenLine}
@@ -79,7 +79,7 @@ export default function AddReportScreen({ navigation, route }) {
             style={tw`mt-2 self-center`}
           />
         }
-        ListEmptyComponent={CaptureTips}
+        emptyState={<CaptureTips />}
         renderItem={({ item, index }) => (
           <CardRow isFirst={index === 0} isLast={index === items.length - 1}>
             <UploadRow

@@ -91,9 +91,8 @@ export default function GroupPagesScreen({ navigation, route }) {
         data={listRows(reports)}
         keyExtractor={({ file }) => file.uri}
         refreshControl={undefined}
-        initialNumToRender={6}
-        windowSize={5}
-        ListHeaderComponent={header}
+        initialRowCount={6}
+        header={header}
         renderItem={({ item, index }) => (
           <PageRow
             {...item}

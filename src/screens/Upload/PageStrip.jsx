@@ -5,6 +5,7 @@ import { FlatList, View } from 'react-native';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import { useTheme } from '../../context/ThemeContext';
+import { useListWindow } from '../../hooks/useListWindow';
 import Thumbnail from './Thumbnail';
 
 /** The pages taken so far. Pressing one selects it for a retake. */
@@ -12,6 +13,12 @@ export default function PageStrip({ files, selectedIndex, onSelect }) {
   const { tw } = useTheme();
   const { t } = useTranslation('upload');
   const listRef = useRef(null);
+  const windowProps = useListWindow();
+
+  const showLastPage = () => {
+    windowProps.onContentSizeChange();
+    listRef.current.scrollToEnd();
+  };
 
   return (
     <FlatList
@@ -20,14 +27,16 @@ export default function PageStrip({ files, selectedIndex, onSelect }) {
       data={files}
       extraData={selectedIndex}
       keyExtractor={file => file.uri}
-      onContentSizeChange={() => listRef.current.scrollToEnd()}
+      {...windowProps}
+      onContentSizeChange={showLastPage}
       style={tw`h-19 shrink-0 grow-0`}
-      contentContainerStyle={tw`items-center gap-2 px-4`}
+      contentContainerStyle={tw`items-center px-3`}
       renderItem={({ item, index }) => (
         <Touchable
           aria-label={t('camera.retakePage', { pageNumber: index + 1 })}
           accessibilityState={{ selected: index === selectedIndex }}
           onPress={() => onSelect(index === selectedIndex ? null : index)}
+          style={tw`mx-1`}
         >
           <Thumbnail
             uri={item.uri}

@@ -5,29 +5,26 @@ import Flame from 'lucide-react-native/icons/flame';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import Card from '../../components/Card';
 import Icon from '../../components/Icon';
-import SectionHeader from '../../components/SectionHeader';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { useTheme } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useToday';
-import {
-  selectDoneDates,
-  selectHabits,
-  toggleHabitDay,
-} from '../../store/diary/habits';
+import { selectDoneDates, toggleHabitDay } from '../../store/diary/habits';
 import { WEEK_LENGTH } from '../../utils/calendar';
 import { listDates, shiftDate } from '../../utils/dates';
 import { countCurrentStreak } from '../../utils/streaks';
 
-function HabitRow({ habit, dates, today }) {
+/** A habit with its last seven days. */
+export default function HabitRow({ habit }) {
   const { tw } = useTheme();
   const { t } = useTranslation('trackers');
   const { formatDate } = useFormat();
   const navigation = useNavigation();
   const dispatch = useDispatch();
+  const today = useToday();
+  const dates = listDates(shiftDate(today, 1 - WEEK_LENGTH), WEEK_LENGTH);
   const doneDates = useSelector(state => selectDoneDates(state, habit.id));
   const streak = countCurrentStreak(doneDates, today);
 
@@ -63,7 +60,7 @@ function HabitRow({ habit, dates, today }) {
   };
 
   return (
-    <View>
+    <View style={tw`px-4 pb-2 pt-0.5`}>
       <Touchable
         aria-label={`${habit.name}, ${t('habits.streak')}: ${t('diary:dayCount', { count: streak })}`}
         onPress={() => navigation.navigate('Habit', { habitId: habit.id })}
@@ -84,41 +81,5 @@ function HabitRow({ habit, dates, today }) {
       </Touchable>
       <View style={tw`-mx-1.5 flex-row`}>{dates.map(renderDay)}</View>
     </View>
-  );
-}
-
-/** Every habit with its last seven days. */
-export default function HabitsCard() {
-  const { tw } = useTheme();
-  const { t } = useTranslation('trackers');
-  const navigation = useNavigation();
-  const today = useToday();
-  const habits = useSelector(selectHabits);
-  const dates = listDates(shiftDate(today, 1 - WEEK_LENGTH), WEEK_LENGTH);
-
-  return (
-    <Card style={tw`gap-2 py-3`}>
-      <SectionHeader
-        title={t('habits.title')}
-        actionLabel={t('diary:add')}
-        onAction={() => navigation.navigate('HabitForm')}
-      />
-      {habits.length === 0 ? (
-        <Text variant="note" color="muted">
-          {t('habits.empty')}
-        </Text>
-      ) : (
-        <View>
-          {habits.map(habit => (
-            <HabitRow
-              key={habit.id}
-              habit={habit}
-              dates={dates}
-              today={today}
-            />
-          ))}
-        </View>
-      )}
-    </Card>
   );
 }

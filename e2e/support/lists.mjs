@@ -1,0 +1,51 @@
+// Measures the virtualised list of the screen on top.
+
+const SCROLL_FRAME_COUNT = 90;
+// 1,500 pt a second at 60 frames a second: a brisk swipe.
+const SCROLL_STEP = 25;
+
+/** Runs in the page. Scrolls the list one step a frame, and counts the frames that show a spacer in place of rows. */
+async function scrollAndCount(lists, { frameCount, step }) {
+  const scroller = lists.findLast(list => !list.closest('[aria-hidden=true]'));
+  const viewport = scroller.getBoundingClientRect();
+  const isVisible = element => {
+    const { top, bottom, height } = element.getBoundingClientRect();
+    return height > 0 && bottom > viewport.top + 1 && top < viewport.bottom - 1;
+  };
+  const isSpacer = cell => cell.style.height !== '' && !cell.hasChildNodes();
+
+  let blankFrameCount = 0;
+  for (let frame = 0; frame < frameCount; frame += 1) {
+    scroller.scrollTop += step;
+    await new Promise(requestAnimationFrame);
+    const cells = [...scroller.firstChild.children];
+    blankFrameCount += cells.filter(isSpacer).some(isVisible) ? 1 : 0;
+  }
+  const rows = [...scroller.querySelectorAll('[data-testid=list-row]')];
+  return {
+    blankFrameCount,
+    renderedCount: rows.length,
+    visibleCount: rows.filter(isVisible).length,
+  };
+}
+
+const measureList = (page, frameCount) =>
+  page
+    .getByTestId('list')
+    .evaluateAll(scrollAndCount, { frameCount, step: SCROLL_STEP });
+
+/** Returns `{ renderedCount, visibleCount }`. */
+export function countRows(page) {
+  return measureList(page, 0);
+}
+
+/** Returns `{ blankFrameCount }`. */
+export function scrollList(page) {
+  return measureList(page, SCROLL_FRAME_COUNT);
+}
+
+export function scrollToStart(page) {
+  return page
+    .getByTestId('list')
+    .evaluateAll(lists => lists.forEach(list => (list.scrollTop = 0)));
+}
