@@ -1,6 +1,7 @@
 import { findScreenDefects } from './support/audit.mjs';
 import { copyDemoHistory } from './support/demo.mjs';
 import { expect, getButton, openApp, test } from './support/fixtures.mjs';
+import { clickRow } from './support/lists.mjs';
 
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
@@ -10,34 +11,43 @@ const expectNoDefects = (page, screenName) =>
 
 test.use({ isLifetime: true });
 
-for (const colorScheme of ['light', 'dark']) {
-  test(`the main screens have no access or layout defects in the ${colorScheme} theme`, async ({
-    page,
-    account,
-  }) => {
-    await copyDemoHistory(account, 0);
-    await account.request(
-      'POST',
-      `/dev/profiles/${account.profile.id}/demo-diary`,
-    );
-    await page.emulateMedia({ colorScheme });
-    await openApp(page, account);
-    await page.getByText('Worth watching').waitFor();
-    await expectNoDefects(page, 'Home');
+const APPEARANCES = {
+  'in the light theme': { colorScheme: 'light' },
+  'in the dark theme': { colorScheme: 'dark' },
+  'at 200% text size': { fontScale: 2 },
+};
 
-    await getButton(page, /, 11 ng\/mL/).click();
-    await expectNoDefects(page, 'Value detail');
-    await getButton(page, /^\d.*, 11 ng\/mL/).click();
-    await expectNoDefects(page, 'Report detail');
-    await getButton(page, /^Back$/).click();
-    await getButton(page, /^Back$/).click();
+for (const [appearance, options] of Object.entries(APPEARANCES)) {
+  test.describe(appearance, () => {
+    test.use(options);
 
-    for (const tabName of ['Reports', 'Assistant', 'More', 'Diary']) {
-      await openTab(page, tabName);
-      await expectNoDefects(page, tabName);
-    }
-    await getButton(page, 'Cycle').first().click();
-    await expectNoDefects(page, 'Cycle');
+    test('the main screens have no access or layout defects', async ({
+      page,
+      account,
+    }) => {
+      await copyDemoHistory(account, 0);
+      await account.request(
+        'POST',
+        `/dev/profiles/${account.profile.id}/demo-diary`,
+      );
+      await openApp(page, account);
+      await page.getByText('Worth watching').waitFor();
+      await expectNoDefects(page, 'Home');
+
+      await getButton(page, /, 11 ng\/mL/).click();
+      await expectNoDefects(page, 'Value detail');
+      await clickRow(getButton(page, /^\d.*, 11 ng\/mL/));
+      await expectNoDefects(page, 'Report detail');
+      await getButton(page, /^Back$/).click();
+      await getButton(page, /^Back$/).click();
+
+      for (const tabName of ['Reports', 'Assistant', 'More', 'Diary']) {
+        await openTab(page, tabName);
+        await expectNoDefects(page, tabName);
+      }
+      await getButton(page, 'Cycle').first().click();
+      await expectNoDefects(page, 'Cycle');
+    });
   });
 }
 

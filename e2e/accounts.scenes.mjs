@@ -68,11 +68,24 @@ test('more', async ({ page, account, t, capture }) => {
 
   await getButton(page, t('privacy:export.title')).click();
   await capture('export');
+  await page.route('**/api/me/export*', route =>
+    route.fulfill({ status: 503 }),
+  );
+  await getButton(page, t('privacy:export.action')).click();
+  await page.getByRole('alert').waitFor();
+  await capture('export-failed');
   await goBack();
 
   await getButton(page, 'Ivan').click();
   await capture('profile-edit');
+  await getButton(page, t('profiles:delete.label')).click();
+  await capture('profile-delete');
+  await getButton(page, t('cancel')).click();
   await goBack();
+
+  await getButton(page, t('settings:signOutEverywhere.subtitle')).click();
+  await capture('sign-out-everywhere');
+  await getButton(page, t('cancel')).click();
 
   await getButton(page, t('settings:deleteData.label')).click();
   await capture('delete-all-data');
@@ -88,7 +101,6 @@ test('passkeys', async ({ page, account, t, capture }) => {
   await addVirtualAuthenticator(page);
   await page.goto('/');
   await getButton(page, t('passkeys:signIn')).waitFor();
-  await capture('welcome-passkey');
 
   await signInWithCode(page, account.email, t);
   await page.getByText(t('home:empty.title')).waitFor();
@@ -101,4 +113,6 @@ test('passkeys', async ({ page, account, t, capture }) => {
   await getButton(page, t('passkeys:create')).click();
   await page.getByText(t('passkeys:created')).waitFor();
   await capture('passkeys');
+  await getButton(page, t('passkeys:remove.action')).click();
+  await capture('passkey-remove');
 });

@@ -59,6 +59,7 @@ test.describe('with results', () => {
     await setAirplaneMode(page, true);
     await capture('assistant-offline');
     await getButton(page, t('assistant:menu')).click();
+    await capture('assistant-menu');
     await getButton(page, t('assistant:clear.action')).click();
     await page.getByText(t('assistant:clear.title')).waitFor();
     await capture('assistant-clear');

@@ -17,8 +17,13 @@ test('sign-in and profile setup', async ({ page, t, capture }) => {
   await page.getByLabel(t('auth:email.label')).waitFor();
   await capture('welcome');
 
+  await getButton(page, t('auth:email.send')).click();
+  await capture('welcome-invalid');
+
   await page.getByLabel(t('auth:email.label')).fill(email);
-  await page.getByRole('button', { name: t('auth:email.send') }).click();
+  await getButton(page, t('auth:email.send')).click();
+  await page.getByLabel(t('auth:code.label')).waitFor();
+  await capture('code');
   await page.getByLabel(t('auth:code.label')).fill('000000');
   await page.getByRole('alert').waitFor();
   await capture('code-wrong');
@@ -37,6 +42,8 @@ test('empty account', async ({ page, account, t, capture }) => {
 
   await page.getByRole('tab', { name: t('tabs.reports') }).click();
   await capture('reports-empty');
+  await page.getByRole('radio', { name: t('trends:list.values') }).click();
+  await capture('values-empty');
 
   await page.getByRole('tab', { name: t('tabs.more') }).click();
   await capture('more');
@@ -79,6 +86,11 @@ test('reports', async ({ page, account, t, capture }) => {
 
   await getButton(page, t('reports:actions')).click();
   await capture('report-actions');
+  await getButton(page, t('reports:editValues')).last().click();
+  await getButton(page, t('save')).waitFor();
+  await capture('edit-values');
+  await getButton(page, t('back')).click();
+  await getButton(page, t('reports:actions')).click();
   await getButton(page, t('reports:delete.action')).last().click();
   await page.getByText(t('reports:delete.title')).waitFor();
   await capture('report-delete');

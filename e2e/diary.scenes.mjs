@@ -5,13 +5,14 @@ import {
   setAirplaneMode,
   test,
 } from './support/fixtures.mjs';
+import { clickRow } from './support/lists.mjs';
 
 test.use({ isLifetime: true });
 
 async function openDiary(page, account, t) {
   await openApp(page, account);
   await page.getByRole('tab', { name: t('tabs.diary') }).click();
-  await page.getByText(t('trackers:habits.title')).waitFor();
+  await page.getByText(t('trackers:bp.title')).waitFor();
 }
 
 async function openDemoDiary(page, account, t) {
@@ -70,15 +71,23 @@ test('trackers and habits', async ({ page, account, t, capture }) => {
   await press(page, t('trackers:sleep.title'));
   await page.getByRole('radio', { name: t('trackers:span.year') }).click();
   await capture('tracker-sleep-year');
+  await press(page, t('diary:addEntry'));
+  await capture('tracker-form-sleep');
   await press(page, t('back'));
-  await press(page, 'Walk');
+  await press(page, t('back'));
+  await clickRow(getButton(page, 'Walk'));
   await capture('habit');
+  await press(page, t('trackers:habits.edit'));
+  await press(page, t('delete'));
+  await capture('habit-delete');
 });
 
 test('empty diary', async ({ page, account, t, capture }) => {
   await openDiary(page, account, t);
   await capture('diary-empty');
-  await page.getByRole('button', { name: t('diary:add'), exact: true }).click();
+  await clickRow(
+    page.getByRole('button', { name: t('diary:add'), exact: true }),
+  );
   await capture('habit-form');
   await press(page, t('back'));
   await press(page, t('trackers:glucose.title'));
@@ -91,10 +100,15 @@ test('empty diary', async ({ page, account, t, capture }) => {
   await capture('illness-empty');
   await press(page, t('illness:addEpisode'));
   await capture('illness-form');
+  await page.getByLabel(t('illness:form.name')).fill('Flu');
+  await press(page, t('save'));
+  await page.getByText(t('illness:noEntriesMessage')).waitFor();
+  await capture('illness-episode-empty');
   await press(page, t('back'));
   await press(page, t('back'));
 
   await press(page, t('cycle:row.empty'));
+  await capture('cycle-empty');
   await setAirplaneMode(page, true);
   await page.getByRole('radio', { name: t('cycle:flow.medium') }).click();
   await page.getByText(t('cycle:offline')).last().waitFor();
@@ -133,6 +147,44 @@ test('notes on a report', async ({ page, account, t, capture }) => {
   const syncResponse = page.waitForResponse('**/sync*');
   await page.getByRole('radio', { name: t('trends:phases.luteal') }).click();
   await syncResponse;
-  await press(page, /6[.,]1/);
+  await clickRow(getButton(page, /6[.,]1/).last());
   await capture('value-detail-diary-notes', { height: 1200 });
+});
+
+test('hormones across the cycle', async ({ page, account, t, capture }) => {
+  await account.request(
+    'POST',
+    `/dev/profiles/${account.profile.id}/demo-diary`,
+  );
+  for (const [daysAgo, progesterone, estradiol] of [
+    [61, '0.4', '48'],
+    [43, '11.2', '160'],
+    [15, '1.1', '95'],
+  ]) {
+    await account.addReport({
+      labDate: getPastDate(daysAgo),
+      rows: [
+        ['Progesterone', progesterone, 'ng/mL', 'Follicular 0.1 - 0.9'],
+        ['', '', '', 'Luteal 1.8 - 23.9'],
+        ['Estradiol', estradiol, 'pg/mL', 'Follicular 12 - 233'],
+        ['', '', '', 'Luteal 22 - 341'],
+      ],
+    });
+  }
+  await openApp(page, account);
+  await page.getByText('Northside Laboratory').click();
+  await capture('hormones-report', { height: 1300 });
+  await clickRow(getButton(page, /1[.,]1 ng\/mL/).first());
+  await capture('hormones-value', { height: 1500 });
+});
+
+test('a life stage', async ({ page, account, t, capture }) => {
+  await account.request(
+    'PUT',
+    `/profiles/${account.profile.id}/reproductive-states/pregnancy`,
+    { state: 'pregnancy', startDate: getPastDate(60) },
+  );
+  await openDiary(page, account, t);
+  await getButton(page, t('cycle:title')).first().click();
+  await capture('cycle-life-stage');
 });

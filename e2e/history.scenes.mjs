@@ -1,12 +1,16 @@
 import { copyDemoHistory } from './support/demo.mjs';
-import { openApp, setDeviceSetting, test } from './support/fixtures.mjs';
+import {
+  getButton,
+  openApp,
+  setDeviceSetting,
+  test,
+} from './support/fixtures.mjs';
+import { clickRow } from './support/lists.mjs';
 
 const LONG_SCREEN = { height: 1700 };
 const MS_PER_DAY = 86_400_000;
 
 test.use({ isLifetime: true });
-
-const getButton = (page, name) => page.getByRole('button', { name });
 
 test('history', async ({ page, account, t, capture }) => {
   await copyDemoHistory(account, 0);
@@ -24,6 +28,10 @@ test('history', async ({ page, account, t, capture }) => {
   await page.getByTestId('chart-touch-area').click();
   await capture('value-detail-tooltip');
 
+  await getButton(page, t('trends:share.valueTitle')).click();
+  await capture('value-share');
+  await page.keyboard.press('Escape');
+
   await getButton(page, t('reminders:set')).click();
   await capture('reminder-sheet');
   await setDeviceSetting(page, 'notificationPermission', 'denied');
@@ -31,7 +39,7 @@ test('history', async ({ page, account, t, capture }) => {
   await capture('reminder-denied');
   await getButton(page, t('done')).click();
 
-  await getButton(page, /^\d.*, 11 ng\/mL/).click();
+  await clickRow(getButton(page, /^\d.*, 11 ng\/mL/));
   await capture('report-insights', LONG_SCREEN);
   await getButton(page, t('trends:share.reportTitle')).click();
   await capture('report-share');
@@ -58,7 +66,7 @@ test('values in several units, with a notice', async ({
   await getButton(page, /6[.,]9 mmol\/L/).click();
   await capture('value-detail-converted');
   await getButton(page, t('back')).click();
-  await getButton(page, /372/).click();
+  await clickRow(getButton(page, /372/));
   await capture('value-detail-single');
   await getButton(page, t('back')).click();
   await page.getByLabel(t('trends:list.search')).fill('xyz');

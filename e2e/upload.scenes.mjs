@@ -30,6 +30,8 @@ test('upload queue', async ({ page, account, t, capture }) => {
   await capture('add-report-camera-denied');
 
   const pdfButton = getButton(page, t('upload:sources.pdfs'));
+  // The scene waits for rows, which a list renders only on screen.
+  await page.setViewportSize({ ...page.viewportSize(), height: 3000 });
   await chooseFiles(pdfButton, [
     await createReportFile({ labDate: '2026-12-12' }),
     await createReportFile({ name: 'thyroid.pdf', labDate: null }),

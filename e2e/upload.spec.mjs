@@ -45,6 +45,8 @@ test('acceptance 2: a scanned two-page report is ready with a flag and an explan
     Glucose: 'in_range',
     Creatinine: 'in_range',
   });
+  // The list renders only the rows on screen.
+  await page.setViewportSize({ ...page.viewportSize(), height: 2000 });
   for (const { explanation } of report.values) {
     await expect(page.getByText(explanation).last()).toBeVisible();
   }

@@ -1,4 +1,4 @@
-import { createFormat } from '../../src/utils/format';
+import { createFormat, joinCaptionParts } from '../../src/utils/format';
 import { parseDecimal } from '../../src/utils/numbers';
 
 it.each([
@@ -39,4 +39,15 @@ it.each([
   ['12 000', null],
 ])('parses %j as %p', (text, expected) => {
   expect(parseDecimal(text)).toBe(expected);
+});
+
+it('keeps a short part of a caption on one line', () => {
+  expect(joinCaptionParts(['9 Jun 2026', null, '5 days'])).toBe(
+    '9\u00a0Jun\u00a02026 · 5\u00a0days',
+  );
+});
+
+it('lets a long part of a caption wrap', () => {
+  const dateRange = '5 Dec 2026 – 1 Jan 2027';
+  expect(joinCaptionParts([dateRange])).toBe(dateRange);
 });

@@ -1,6 +1,6 @@
 import { getPastDate, SAMPLE_ROWS } from './server.mjs';
 
-export const USUAL_SIZE = {
+const USUAL_SIZE = {
   reportCount: 20,
   latestValueCount: 20,
   diaryDayCount: 180,

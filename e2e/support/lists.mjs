@@ -1,4 +1,5 @@
-// Measures the virtualised list of the screen on top.
+// Scrolls and measures the virtualised list of the screen on top.
+import { expect } from '@playwright/test';
 
 const SCROLL_FRAME_COUNT = 90;
 // 1,500 pt a second at 60 frames a second: a brisk swipe.
@@ -48,4 +49,19 @@ export function scrollToStart(page) {
   return page
     .getByTestId('list')
     .evaluateAll(lists => lists.forEach(list => (list.scrollTop = 0)));
+}
+
+/** Scrolls the list on top until it has rendered `row`, and clicks that. */
+export async function clickRow(row) {
+  const list = row.page().getByTestId('list').filter({ visible: true }).last();
+  await expect(async () => {
+    const isRendered = await row.isVisible();
+    if (!isRendered) {
+      await list.evaluate(element => {
+        element.scrollTop += element.clientHeight / 2;
+      });
+    }
+    expect(isRendered, `${row} is rendered`).toBe(true);
+  }).toPass({ timeout: 30_000, intervals: [150] });
+  await row.click();
 }

@@ -1,5 +1,5 @@
 /** The code of a request that received no response. */
-export const NETWORK_ERROR_CODE = 'network';
+const NETWORK_ERROR_CODE = 'network';
 
 /**
  * Converts an axios error to the app's error shape: the server's `{ code, message, ... }`

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
-import Icon from './Icon';
+import InlineIcon from './InlineIcon';
 import Text from './Text';
 
 export default function Badge({ label, icon, tone = 'neutral', style }) {
@@ -13,7 +13,7 @@ export default function Badge({ label, icon, tone = 'neutral', style }) {
         style,
       ]}
     >
-      {icon && <Icon icon={icon} color={tone} size={13} />}
+      {icon && <InlineIcon icon={icon} color={tone} size={13} />}
       <Text variant="label" color={tone} style={tw`shrink`}>
         {label}
       </Text>

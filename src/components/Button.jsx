@@ -1,7 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import CompactTouchable from './CompactTouchable';
-import Icon from './Icon';
+import InlineIcon from './InlineIcon';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -25,7 +25,7 @@ const SIZES = {
     icon: 20,
   },
   pill: {
-    box: 'gap-1.5 rounded-full px-3.5 py-1.5',
+    box: 'gap-1.5 rounded-3xl px-3.5 py-1.5',
     text: 'link',
     icon: 16,
   },
@@ -57,7 +57,7 @@ export default function Button({
     <>
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isLoading && (
-        <Icon icon={icon} color={color} size={metrics.icon} />
+        <InlineIcon icon={icon} color={color} size={metrics.icon} />
       )}
       <Text variant={metrics.text} color={color} style={tw`shrink text-center`}>
         {label}

@@ -1,6 +1,6 @@
 import { useTheme } from '../context/ThemeContext';
 import CompactTouchable from './CompactTouchable';
-import Icon from './Icon';
+import InlineIcon from './InlineIcon';
 import Text from './Text';
 
 /** A toggle when `isSelected` is a boolean, otherwise a small button. */
@@ -22,10 +22,10 @@ export default function Chip({
     <CompactTouchable
       role={isToggle ? 'checkbox' : 'button'}
       aria-checked={isSelected}
-      surfaceStyle={tw`flex-row items-center gap-1.5 rounded-full border border-${border} bg-${color}Tint px-[15px] py-[5px]`}
+      surfaceStyle={tw`flex-row items-center gap-1.5 rounded-3xl border border-${border} bg-${color}Tint px-[15px] py-[5px]`}
       {...pressableProps}
     >
-      {icon && <Icon icon={icon} color={color} size={16} />}
+      {icon && <InlineIcon icon={icon} color={color} size={16} />}
       <Text variant="link" color={color} style={tw`shrink`}>
         {label}
       </Text>

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import EmptyState from './EmptyState';
 
@@ -10,7 +10,7 @@ function CrashScreen({ onRetry }) {
   const { t } = useTranslation();
 
   return (
-    <View style={tw`flex-1 bg-background`}>
+    <ScrollView style={tw`bg-background`} contentContainerStyle={tw`grow`}>
       <EmptyState
         icon={CircleAlert}
         tone="neutral"
@@ -19,7 +19,7 @@ function CrashScreen({ onRetry }) {
         actionLabel={t('retry')}
         onAction={onRetry}
       />
-    </View>
+    </ScrollView>
   );
 }
 

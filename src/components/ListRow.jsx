@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import Icon from './Icon';
 import IconTile from './IconTile';
 import Text from './Text';
@@ -8,7 +9,7 @@ import Touchable from './Touchable';
 
 /**
  * A row of a CardList. `leading` replaces the icon tile, `trailing` replaces the chevron
- * of a pressable row, and `children` go below the subtitle.
+ * of a pressable row, and `children` go below the subtitle. Large text takes the place of `leading`.
  */
 export default function ListRow({
   icon,
@@ -24,6 +25,7 @@ export default function ListRow({
   ...containerProps
 }) {
   const { tw } = useTheme();
+  const isLargeText = useIsLargeText();
   const Container = onPress ? Touchable : View;
 
   return (
@@ -32,7 +34,7 @@ export default function ListRow({
       style={[tw`min-h-12 flex-row items-center gap-3 px-4 py-3`, style]}
       {...containerProps}
     >
-      {leading}
+      {!isLargeText && leading}
       <View style={tw`flex-1 gap-0.5`}>
         <Text variant="bodyStrong" color={titleColor}>
           {title}

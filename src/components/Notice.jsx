@@ -1,7 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import { View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
-import Icon from './Icon';
+import InlineIcon from './InlineIcon';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -24,7 +24,7 @@ export default function Notice({
       {...viewProps}
     >
       <View style={tw`pt-px`}>
-        <Icon icon={icon} color={tone} />
+        <InlineIcon icon={icon} color={tone} />
       </View>
       <View style={tw`flex-1 gap-0.5`}>
         {title ? (

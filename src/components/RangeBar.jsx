@@ -1,9 +1,16 @@
 import { View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { useFormat } from '../hooks/useFormat';
+import {
+  MAX_GRAPHIC_FONT_SCALE,
+  useGraphicFontScale,
+} from '../hooks/useGraphicFontScale';
 import { FLAG_APPEARANCE } from '../theme/flags';
 import { computeRangeLayout } from '../utils/rangeScale';
 import Text from './Text';
+
+const BAR_HEIGHT = 14;
+const LABEL_HEIGHT = 16;
 
 const toPercent = fraction => `${fraction * 100}%`;
 const toNumberOrNull = bound => (bound === null ? null : Number(bound));
@@ -14,6 +21,7 @@ const toNumberOrNull = bound => (bound === null ? null : Number(bound));
  */
 export default function RangeBar({ value, low = null, high = null, flag }) {
   const { tw } = useTheme();
+  const fontScale = useGraphicFontScale();
   const { formatDecimal } = useFormat();
   const { bandStart, bandEnd, marker } = computeRangeLayout(
     Number(value),
@@ -27,7 +35,7 @@ export default function RangeBar({ value, low = null, high = null, flag }) {
       <Text
         variant="axis"
         color="muted"
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={MAX_GRAPHIC_FONT_SCALE}
         style={tw.style('absolute top-3.5 -ml-12 w-24 text-center', {
           left: toPercent(position),
         })}
@@ -37,7 +45,7 @@ export default function RangeBar({ value, low = null, high = null, flag }) {
     );
 
   return (
-    <View aria-hidden style={tw`h-7.5`}>
+    <View aria-hidden style={{ height: BAR_HEIGHT + LABEL_HEIGHT * fontScale }}>
       <View style={tw`mt-1 h-1.5 rounded-full bg-neutralTint`}>
         <View
           style={tw.style('absolute inset-y-0 rounded-full bg-rangeBand', {

@@ -15,6 +15,11 @@ function getWording({ result, report }, today) {
   return `${kind}.${result.reviewReason ? 'uncertain' : 'certain'}`;
 }
 
+function getMessageKey(wording, resultCount) {
+  const namesSeveralNumbers = resultCount > 1 && wording.endsWith('.uncertain');
+  return `notices.${wording}${namesSeveralNumbers ? 'Several' : ''}`;
+}
+
 /**
  * The notices to see a doctor for `entries` (`{ result, report }`), the most urgent first.
  * They are worded here because the wording depends on today's date.
@@ -35,7 +40,7 @@ export default function ResultNotices({ entries }) {
         tone="outside"
         icon={Stethoscope}
         title={group.map(({ result }) => result.displayName).join(' · ')}
-        message={t(`notices.${wording}`)}
+        message={t(getMessageKey(wording, group.length))}
       />
     ),
   );

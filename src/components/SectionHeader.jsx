@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import Button from './Button';
 import Text from './Text';
 
@@ -11,10 +12,23 @@ export default function SectionHeader({
   style,
 }) {
   const { tw } = useTheme();
+  const isLargeText = useIsLargeText();
 
   return (
-    <View style={[tw`flex-row items-center gap-3 pt-1`, style]}>
-      <Text role="heading" variant="section" style={tw`flex-1`}>
+    <View
+      style={[
+        tw.style(
+          'flex-row items-center gap-3 pt-1',
+          isLargeText && 'flex-wrap',
+        ),
+        style,
+      ]}
+    >
+      <Text
+        role="heading"
+        variant="section"
+        style={isLargeText ? tw`shrink grow` : tw`flex-1`}
+      >
         {title}
       </Text>
       {caption ? (

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useTheme } from '../context/ThemeContext';
 import { selectHasStorageError, selectIsOnline } from '../store/device';
-import Icon from './Icon';
+import InlineIcon from './InlineIcon';
 import Text from './Text';
 
 /** A quiet line below the header while the device is offline or cannot store data. */
@@ -23,7 +23,7 @@ export default function StatusBanner() {
       aria-live="polite"
       style={tw`mx-4 mb-2 flex-row items-center justify-center gap-2 rounded-xl bg-neutralTint px-3 py-1.5`}
     >
-      <Icon
+      <InlineIcon
         icon={hasStorageError ? CircleAlert : WifiOff}
         color="neutral"
         size={14}

@@ -49,7 +49,6 @@ export const accountSlice = createSlice({
       );
   },
   selectors: {
-    selectAccount: state => state,
     selectUser: state => state.user,
     selectIsLifetime: state => state.user?.entitlement === 'lifetime',
     selectRemainingReportCount: state => state.remainingReportCount,
@@ -63,7 +62,6 @@ export const accountSlice = createSlice({
 
 export const { accountReceived, profileSelected } = accountSlice.actions;
 export const {
-  selectAccount,
   selectUser,
   selectIsLifetime,
   selectRemainingReportCount,

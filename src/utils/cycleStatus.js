@@ -3,7 +3,7 @@ import { containsDate, countDaysBetween } from './dates';
 // Looks dates up in the server's cycle analysis. The rules themselves exist only on the server.
 
 /** `states` are sorted by start, the latest first. */
-export const findState = (states, date) =>
+const findState = (states, date) =>
   states.find(state => containsDate(state, date));
 
 /**

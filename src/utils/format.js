@@ -24,6 +24,9 @@ const DATE_STYLES = {
   time: { hour: '2-digit', minute: '2-digit' },
 };
 
+// A longer part may be wider than its line at a large text size.
+const MAX_UNBROKEN_PART_LENGTH = 20;
+
 // Ukrainian and Russian end a date with "р." or "г.", which overlaps the next label on an axis.
 const YEAR_SUFFIX_PATTERN = /\s[рг]\.$/;
 
@@ -77,18 +80,25 @@ export function createFormat(language) {
       ...DATE_STYLES[style],
       timeZone: 'UTC',
     }).format(utcTimestamp);
-    return DATE_STYLES[style].month === 'short'
-      ? text.replace(YEAR_SUFFIX_PATTERN, '')
-      : text;
+    return text.replace(
+      YEAR_SUFFIX_PATTERN,
+      DATE_STYLES[style].month === 'short' ? '' : preventLineBreaks,
+    );
   };
 
   return { locale, decimalSeparator, formatNumber, formatDecimal, formatDate };
+}
+
+export function preventLineBreaks(text) {
+  return text.replace(/ /g, '\u00a0');
 }
 
 /** Joins the non-empty `parts` of a caption so that a line breaks between parts, not inside a date or a quantity. */
 export function joinCaptionParts(parts) {
   return parts
     .filter(Boolean)
-    .map(part => part.replace(/ /g, '\u00a0'))
+    .map(part =>
+      part.length > MAX_UNBROKEN_PART_LENGTH ? part : preventLineBreaks(part),
+    )
     .join(' · ');
 }

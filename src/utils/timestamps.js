@@ -8,7 +8,7 @@ export const getCurrentTimestamp = () => formatISO(new Date());
 
 export const getLocalDate = timestamp => timestamp.slice(0, 10);
 
-export const getLocalTime = timestamp => timestamp.slice(11, 16);
+const getLocalTime = timestamp => timestamp.slice(11, 16);
 
 /** Returns a Date whose fields on this phone are the timestamp's own date and time. */
 export const toWallClock = timestamp => parseISO(timestamp.slice(0, 19));

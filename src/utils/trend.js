@@ -1,8 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 
 /** A result such as "<0.5" or "negative" has no position on an axis. */
-export const isExactNumber = result =>
-  result.value !== null && !result.comparator;
+const isExactNumber = result => result.value !== null && !result.comparator;
 
 /**
  * Returns the chart of a history (newest first) as `{ unit, points }`, oldest point first. It uses

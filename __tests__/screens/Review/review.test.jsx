@@ -224,6 +224,20 @@ it('words the critical notice of an uncertain row conditionally', async () => {
   );
 });
 
+it('words the notice of several uncertain rows in the plural', async () => {
+  await renderReview({
+    labDate: null,
+    values: [POTASSIUM, VITAMIN_B12].map(value => ({
+      ...value,
+      notice: 'critical',
+    })),
+  });
+
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    /If these numbers are right/,
+  );
+});
+
 it('moves someone else’s report to another profile', async () => {
   const account = buildAccount({ profiles: [PROFILE, SECOND_PROFILE] });
   const { server, report, press } = await renderReview(

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { MAX_GRAPHIC_FONT_SCALE } from '../../hooks/useGraphicFontScale';
 import Text from '../Text';
 
 const POINT_CLEARANCE = 14;
@@ -35,11 +36,15 @@ export default function ChartTooltip({ point, width, height }) {
           <Text
             variant="captionStrong"
             color="background"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_GRAPHIC_FONT_SCALE}
           >
             {point.title}
           </Text>
-          <Text variant="axis" color="background" maxFontSizeMultiplier={1.3}>
+          <Text
+            variant="axis"
+            color="background"
+            maxFontSizeMultiplier={MAX_GRAPHIC_FONT_SCALE}
+          >
             {point.caption}
           </Text>
         </View>

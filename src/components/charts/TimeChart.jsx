@@ -3,6 +3,10 @@ import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/useFormat';
 import {
+  MAX_GRAPHIC_FONT_SCALE,
+  useGraphicFontScale,
+} from '../../hooks/useGraphicFontScale';
+import {
   computeValueDomain,
   createScale,
   findNearestPoint,
@@ -18,13 +22,16 @@ import ChartTooltip from './ChartTooltip';
 
 const EDGE_INSET = 14;
 const TIME_LABEL_WIDTH = 88;
+// How far a time label's box may reach past the plot and stay on the screen.
+const LABEL_OVERHANG = 32;
+const AXIS_LINE_HEIGHT = 16;
 const AXIS_CHARACTER_WIDTH = 8.5;
 const AXIS_GAP = 8;
 const AXIS_TEXT_PROPS = {
   variant: 'axis',
   color: 'muted',
   numberOfLines: 1,
-  maxFontSizeMultiplier: 1.1,
+  maxFontSizeMultiplier: MAX_GRAPHIC_FONT_SCALE,
 };
 
 /**
@@ -54,6 +61,7 @@ function computeAxes(series, timeDomain) {
 function Plot({ series, axes, getY, width, height }) {
   const { tw } = useTheme();
   const { formatDate } = useFormat();
+  const labelWidth = TIME_LABEL_WIDTH * useGraphicFontScale();
   const [selectedPoint, setSelectedPoint] = useState(null);
   const getX = useMemo(
     () => createScale(axes.timeDomain, [EDGE_INSET, width - EDGE_INSET]),
@@ -73,7 +81,7 @@ function Plot({ series, axes, getY, width, height }) {
   );
   const timeTicks = listTimeTicks(
     axes.timeDomain,
-    Math.max(2, Math.floor(width / TIME_LABEL_WIDTH) + 1),
+    Math.max(2, Math.floor(width / labelWidth) + 1),
   );
 
   const points = lines.flatMap(line => line.points);
@@ -109,8 +117,11 @@ function Plot({ series, axes, getY, width, height }) {
           {...AXIS_TEXT_PROPS}
           style={tw.style('absolute mt-2 text-center', {
             top: height,
-            left: getX(time) - TIME_LABEL_WIDTH / 2,
-            width: TIME_LABEL_WIDTH,
+            left: Math.min(
+              getX(time) - labelWidth / 2,
+              width + LABEL_OVERHANG - labelWidth,
+            ),
+            width: labelWidth,
           })}
         >
           {formatDate(new Date(time), timeTicks.dateStyle)}
@@ -142,6 +153,8 @@ function Plot({ series, axes, getY, width, height }) {
 export default function TimeChart({ series, label, timeDomain, height = 180 }) {
   const { tw } = useTheme();
   const { formatNumber } = useFormat();
+  const fontScale = useGraphicFontScale();
+  const lineHeight = AXIS_LINE_HEIGHT * fontScale;
   const [plotWidth, setPlotWidth] = useState(0);
   const axes = useMemo(
     () => computeAxes(series, timeDomain),
@@ -156,18 +169,25 @@ export default function TimeChart({ series, label, timeDomain, height = 180 }) {
     formatNumber(value, { maximumFractionDigits: 6, useGrouping: false }),
   );
   const axisWidth =
-    Math.max(...tickLabels.map(text => text.length)) * AXIS_CHARACTER_WIDTH +
+    Math.max(...tickLabels.map(text => text.length)) *
+      AXIS_CHARACTER_WIDTH *
+      fontScale +
     AXIS_GAP;
 
   return (
-    <View accessible role="img" aria-label={label} style={tw`flex-row pb-6`}>
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={tw.style('flex-row', { paddingBottom: AXIS_GAP + lineHeight })}
+    >
       <View style={{ width: axisWidth }}>
         {axes.tickValues.map((value, index) => (
           <Text
             key={value}
             {...AXIS_TEXT_PROPS}
-            style={tw.style('absolute -mt-2', {
-              top: getY(value),
+            style={tw.style('absolute', {
+              top: getY(value) - lineHeight / 2,
               right: AXIS_GAP,
             })}
           >

@@ -6,6 +6,7 @@ import { limits } from '../../api/generated/limits';
 import IconButton from '../../components/IconButton';
 import Text from '../../components/Text';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { FONTS } from '../../theme/tokens';
 import { useSendMessage } from './useSendMessage';
 
@@ -15,6 +16,7 @@ const MAX_LENGTH = limits.MessageInput.text.maxLength;
 export default function Composer() {
   const { tw, colors, isDark } = useTheme();
   const { t } = useTranslation('assistant');
+  const isLargeText = useIsLargeText();
   const { send, isSending, canSend } = useSendMessage();
   const [draft, setDraft] = useState('');
   const text = draft.trim();
@@ -45,7 +47,7 @@ export default function Composer() {
       >
         <TextInput
           aria-label={t('input')}
-          placeholder={t('placeholder')}
+          placeholder={t(isLargeText ? 'shortPlaceholder' : 'placeholder')}
           value={draft}
           onChangeText={setDraft}
           onSubmitEditing={submit}

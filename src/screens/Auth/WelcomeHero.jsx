@@ -10,7 +10,7 @@ import Text from '../../components/Text';
 import { useTheme } from '../../context/ThemeContext';
 import { SHADOWS } from '../../theme/tokens';
 
-// On a shorter screen it would push the sign-in button out of view.
+// On a shorter screen, or with larger text, it would push the sign-in button out of view.
 const MIN_HEIGHT_FOR_ILLUSTRATION = 760;
 
 const ILLUSTRATION_RESULT = {
@@ -28,7 +28,7 @@ const BENEFITS = [
 
 export default function WelcomeHero() {
   const { tw } = useTheme();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const { t } = useTranslation('auth');
 
   return (
@@ -53,7 +53,7 @@ export default function WelcomeHero() {
       >
         {t('welcome.headline')}
       </Text>
-      {height >= MIN_HEIGHT_FOR_ILLUSTRATION && (
+      {height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION && (
         <FadeIn
           index={1}
           style={tw.style('-mx-3 rounded-2xl bg-card py-0.5', {

@@ -7,6 +7,7 @@ import Text from '../../components/Text';
 import { useTheme } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/useFormat';
 import { countDaysBetween, shiftDate } from '../../utils/dates';
+import { joinCaptionParts } from '../../utils/format';
 import { formatDateRange } from '../Diary/dateRanges';
 
 // The cycle length that fills the bar.
@@ -73,7 +74,7 @@ export default function CycleHistoryRow({ cycle }) {
           ? t('diary:dayCount', { count: lengthDays })
           : t('history.current')
       }
-      subtitle={details.join(' · ')}
+      subtitle={joinCaptionParts(details)}
     >
       {kind === 'complete' && <CycleBar cycle={cycle} dayCount={lengthDays} />}
       {kind === 'interrupted' && (

@@ -8,6 +8,7 @@ import SectionHeader from '../../components/SectionHeader';
 import SyncGate from '../../components/SyncGate';
 import TabScreen from '../../components/TabScreen';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { selectActiveProfile } from '../../store/account';
 import { selectHasSynced } from '../../store/sync/slice';
 import CycleRow from '../Cycle/CycleRow';
@@ -18,6 +19,7 @@ import TrackerTile from '../Trackers/TrackerTile';
 
 function DiaryOverview() {
   const { tw } = useTheme();
+  const isLargeText = useIsLargeText();
   const { t } = useTranslation();
   const profile = useSelector(selectActiveProfile);
 
@@ -30,7 +32,11 @@ function DiaryOverview() {
       <SectionHeader title={t('trackers:title')} />
       <View style={tw`flex-row flex-wrap gap-3`}>
         {Object.keys(TRACKERS).map((kind, index) => (
-          <FadeIn key={kind} index={index} style={tw`grow basis-2/5`}>
+          <FadeIn
+            key={kind}
+            index={index}
+            style={tw.style('grow', isLargeText ? 'basis-full' : 'basis-2/5')}
+          >
             <TrackerTile kind={kind} />
           </FadeIn>
         ))}

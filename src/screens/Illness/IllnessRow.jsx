@@ -9,6 +9,7 @@ import {
   selectEpisodeEntries,
   selectEpisodes,
 } from '../../store/diary/illness';
+import { joinCaptionParts } from '../../utils/format';
 import { formatDateRange } from '../Diary/dateRanges';
 import { getDayNumber, listMeasuredEntries } from './episodes';
 import { useIllnessFormat } from './useIllnessFormat';
@@ -45,7 +46,7 @@ export default function IllnessRow() {
       icon={Thermometer}
       tone="outside"
       title={t('title')}
-      subtitle={listDetails().filter(Boolean).join(' · ')}
+      subtitle={joinCaptionParts(listDetails())}
       onPress={() => navigation.navigate('Illness')}
     />
   );

@@ -14,6 +14,7 @@ import {
   selectEpisodeEntries,
   selectEpisodes,
 } from '../../store/diary/illness';
+import { joinCaptionParts } from '../../utils/format';
 import { formatDateRange } from '../Diary/dateRanges';
 import { countEpisodeDays, getPeakTemperature } from './episodes';
 import { useIllnessFormat } from './useIllnessFormat';
@@ -39,7 +40,7 @@ function EpisodeRow({ episode }) {
       icon={Thermometer}
       tone={episode.endDate ? 'neutral' : 'outside'}
       title={episode.title}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinCaptionParts(details)}
       onPress={() => navigation.navigate('Episode', { episodeId: episode.id })}
     />
   );

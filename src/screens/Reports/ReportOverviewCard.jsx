@@ -6,16 +6,23 @@ import Card from '../../components/Card';
 import FlagCountBar from '../../components/FlagCountBar';
 import Text from '../../components/Text';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 export default function ReportOverviewCard({ report }) {
   const { tw } = useTheme();
+  const isLargeText = useIsLargeText();
   const { t } = useTranslation('reports');
   const navigation = useNavigation();
 
   return (
     <Card style={tw`gap-3`}>
-      <View style={tw`flex-row items-center gap-3`}>
-        <Text variant="bodyStrong" style={tw`flex-1`}>
+      <View
+        style={tw.style(
+          'gap-3',
+          isLargeText ? 'items-start' : 'flex-row items-center',
+        )}
+      >
+        <Text variant="bodyStrong" style={!isLargeText && tw`flex-1`}>
           {report.labName ?? t('valueCount', { count: report.values.length })}
         </Text>
         {report.files.length > 0 && (
@@ -25,7 +32,7 @@ export default function ReportOverviewCard({ report }) {
             onPress={() =>
               navigation.navigate('Original', { reportId: report.id })
             }
-            style={tw`-my-3 max-w-1/2`}
+            style={tw.style('-my-3', !isLargeText && 'max-w-1/2')}
           />
         )}
       </View>

@@ -10,12 +10,14 @@ import SwipeToDelete, {
 import Text from '../../components/Text';
 import { useTheme } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { OUTSIDE_FLAGS } from '../../theme/flags';
 import { getFailureKey, STATUS_TONES } from './reportStatus';
 
 function ReportRow({ report, onDelete }) {
   const { tw } = useTheme();
+  const isLargeText = useIsLargeText();
   const { t } = useTranslation('reports');
   const { formatDate } = useFormat();
   const isNarrow = useIsNarrow();
@@ -28,6 +30,13 @@ function ReportRow({ report, onDelete }) {
     status === 'ready'
       ? report.values.filter(({ flag }) => OUTSIDE_FLAGS.includes(flag)).length
       : 0;
+  const badge = (
+    <Badge
+      label={t(`status.${status}`)}
+      tone={STATUS_TONES[status]}
+      style={isLargeText ? tw`mt-1 self-start` : tw`max-w-1/2`}
+    />
+  );
 
   return (
     <SwipeToDelete onDelete={requestDeletion}>
@@ -41,13 +50,7 @@ function ReportRow({ report, onDelete }) {
         subtitle={
           status === 'failed' ? t(`${getFailureKey(report)}.title`) : labName
         }
-        trailing={
-          <Badge
-            label={t(`status.${status}`)}
-            tone={STATUS_TONES[status]}
-            style={tw`max-w-1/2`}
-          />
-        }
+        trailing={!isLargeText && badge}
         onPress={() => navigation.navigate('ReportDetail', { reportId: id })}
         {...deleteActionProps}
       >
@@ -56,6 +59,7 @@ function ReportRow({ report, onDelete }) {
             {t('common:flagCounts.outside', { count: outsideCount })}
           </Text>
         )}
+        {isLargeText && badge}
       </ListRow>
     </SwipeToDelete>
   );

@@ -7,6 +7,7 @@ import { limits } from '../../api/generated/limits';
 import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import Columns from '../../components/Columns';
 import FormTextField from '../../components/form/FormTextField';
 import IconButton from '../../components/IconButton';
 import Text from '../../components/Text';
@@ -50,7 +51,6 @@ export default function RowEditor({ report, index, onRemove }) {
       inputMode={isText ? 'text' : 'decimal'}
       autoCapitalize="none"
       autoCorrect={false}
-      style={tw`flex-1`}
       {...inputProps}
     />
   );
@@ -88,7 +88,7 @@ export default function RowEditor({ report, index, onRemove }) {
         storedValue={storedValue}
         highlightTone={getHighlightTone('name')}
       />
-      <View style={tw`flex-row gap-3`}>
+      <Columns>
         {renderField('result', {
           maxLength: limits.ValueInput.textValue.maxLength,
         })}
@@ -96,11 +96,11 @@ export default function RowEditor({ report, index, onRemove }) {
           inputMode: 'text',
           maxLength: limits.ValueInput.unit.maxLength,
         })}
-      </View>
-      <View style={tw`flex-row gap-3`}>
+      </Columns>
+      <Columns>
         {renderField('refLow', { rules: { deps: `rows.${index}.refHigh` } })}
         {renderField('refHigh')}
-      </View>
+      </Columns>
       {hasTextRange ? (
         <Text variant="caption" color="muted">
           {t('common:labRange', { range: storedValue.refText })}

@@ -1,10 +1,9 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { enums, limits } from '../../api/generated/limits';
+import Columns from '../../components/Columns';
 import ChoiceChips from '../../components/form/ChoiceChips';
 import FormNumberField from '../../components/form/FormNumberField';
-import { useTheme } from '../../context/ThemeContext';
 import { MINUTES_PER_HOUR } from '../../utils/diaryUnits';
 import { parseDecimal } from '../../utils/numbers';
 import UnitSelector from '../Diary/UnitSelector';
@@ -16,13 +15,11 @@ const LIMITS = limits.TrackerEntryInput;
 const toBounds = ({ minimum, maximum }) => ({ min: minimum, max: maximum });
 
 function BloodPressureFields({ control, unit, isNew }) {
-  const { tw } = useTheme();
   const { t } = useTranslation('trackers');
   const sharedProps = {
     control,
     isInteger: true,
     isRequired: true,
-    style: tw`flex-1`,
   };
 
   const validateDiastolic = (diastolic, { v1 }) =>
@@ -30,7 +27,7 @@ function BloodPressureFields({ control, unit, isNew }) {
 
   return (
     <>
-      <View style={tw`flex-row items-start gap-3`}>
+      <Columns>
         <FormNumberField
           {...sharedProps}
           {...toBounds(LIMITS.v1.byKind.bp[unit])}
@@ -47,7 +44,7 @@ function BloodPressureFields({ control, unit, isNew }) {
           hint={t(`diary:units.${unit}`)}
           validate={validateDiastolic}
         />
-      </View>
+      </Columns>
       <FormNumberField
         {...toBounds(LIMITS.pulse)}
         isInteger
@@ -61,7 +58,6 @@ function BloodPressureFields({ control, unit, isNew }) {
 }
 
 function SleepFields({ control, unit, isNew }) {
-  const { tw } = useTheme();
   const { t } = useTranslation('trackers');
   const { minimum, maximum } = LIMITS.v1.byKind.sleep[unit];
 
@@ -73,7 +69,7 @@ function SleepFields({ control, unit, isNew }) {
   };
 
   return (
-    <View style={tw`flex-row items-start gap-3`}>
+    <Columns>
       <FormNumberField
         isRequired
         autoFocus={isNew}
@@ -83,7 +79,6 @@ function SleepFields({ control, unit, isNew }) {
         min={0}
         max={maximum / MINUTES_PER_HOUR}
         validate={validateDuration}
-        style={tw`flex-1`}
       />
       <FormNumberField
         isInteger
@@ -92,9 +87,8 @@ function SleepFields({ control, unit, isNew }) {
         label={t('sleep.minutes')}
         min={0}
         max={MINUTES_PER_HOUR - 1}
-        style={tw`flex-1`}
       />
-    </View>
+    </Columns>
   );
 }
 

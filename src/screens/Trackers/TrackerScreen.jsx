@@ -22,6 +22,7 @@ import {
   getSpanRange,
   TRACKER_SPANS,
 } from '../../utils/trackerStats';
+import { joinCaptionParts } from '../../utils/format';
 import TrackerChartCard from './TrackerChartCard';
 import { TRACKERS } from './trackers';
 import { useTrackerFormat } from './useTrackerFormat';
@@ -42,7 +43,7 @@ function TrackerEntryRow({ entry }) {
   return (
     <ListRow
       title={`${formatEntryFigure(entry)} ${unitLabel}`}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinCaptionParts(details)}
       onPress={() =>
         navigation.navigate('TrackerEntry', {
           kind: entry.kind,

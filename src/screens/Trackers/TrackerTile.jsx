@@ -28,7 +28,7 @@ export default function TrackerTile({ kind }) {
     <GradientCard
       gradient={TRACKERS[kind].gradient}
       onPress={() => navigation.navigate('Tracker', { kind })}
-      style={tw`min-h-30 grow justify-between gap-3 p-3.5`}
+      style={tw`min-h-30 grow gap-4 p-3.5`}
     >
       <View style={tw`flex-row items-center justify-between`}>
         <View style={tw`rounded-full bg-onGradientTint p-2`}>

@@ -9,6 +9,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/useFormat';
 import { formatResult, hasRangeBar } from '../../utils/results';
 import { buildTrend } from '../../utils/trend';
+import { joinCaptionParts, preventLineBreaks } from '../../utils/format';
 import TrendChart from './TrendChart';
 
 function describeChange({ change }, t, { formatDate, formatDecimal }) {
@@ -17,7 +18,7 @@ function describeChange({ change }, t, { formatDate, formatDecimal }) {
   }
   return t(`since.${change.direction}`, {
     delta: formatDecimal(change.delta.replace('-', '')),
-    date: formatDate(change.previousDate, 'short'),
+    date: preventLineBreaks(formatDate(change.previousDate, 'short')),
   });
 }
 
@@ -51,7 +52,7 @@ export default function TrendCard({ entry: { result, report }, history }) {
           <FlagChip flag={result.flag} />
         </View>
         <Text variant="caption" color="muted">
-          {details.filter(Boolean).join(' · ')}
+          {joinCaptionParts(details)}
         </Text>
       </View>
       {hasChart && (

@@ -4,6 +4,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Card from '../../components/Card';
+import Columns from '../../components/Columns';
 import GradientCard from '../../components/GradientCard';
 import Icon from '../../components/Icon';
 import IconTile from '../../components/IconTile';
@@ -14,7 +15,7 @@ function SourceTile({ icon, title, hint, ...cardProps }) {
   const { tw } = useTheme();
 
   return (
-    <Card style={tw`flex-1 gap-0.5`} {...cardProps}>
+    <Card style={tw`grow gap-0.5`} {...cardProps}>
       <IconTile icon={icon} />
       <Text variant="bodyStrong" style={tw`mt-2`}>
         {title}
@@ -54,7 +55,7 @@ export default function SourceChoices({
           <Text color="onGradientMuted">{t('sources.scanHint')}</Text>
         </View>
       </GradientCard>
-      <View style={tw`flex-row gap-3`}>
+      <Columns>
         <SourceTile
           icon={Images}
           title={t('sources.photos')}
@@ -69,7 +70,7 @@ export default function SourceChoices({
           isDisabled={isDisabled}
           onPress={onPickPdfs}
         />
-      </View>
+      </Columns>
     </View>
   );
 }

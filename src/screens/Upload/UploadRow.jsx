@@ -104,7 +104,7 @@ export default function UploadRow({ upload, report, onRetake }) {
           label={actionLabel}
           aria-label={`${actionLabel}: ${name}`}
           onPress={actions[action]}
-          style={tw.style('max-w-28 justify-end', !dismissal && 'mr-4')}
+          style={tw.style('max-w-2/5 justify-end', !dismissal && 'mr-4')}
         />
       )}
       {dismissal && (
