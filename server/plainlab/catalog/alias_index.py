@@ -1,11 +1,11 @@
 """The index from normalised names to the catalog's aliases."""
 
 from collections import defaultdict
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from functools import cache
 
 from plainlab.catalog.analytes import Analyte, list_analytes
-from plainlab.catalog.names import RATIO, NormalizedName, normalize_name
+from plainlab.catalog.names import RATIO, NormalizedName, load_name_vocabulary, normalize_name
 
 
 @dataclass(frozen=True, slots=True)
@@ -20,6 +20,7 @@ class AliasIndex:
         self._by_joined_terms: dict[str, list[Alias]] = defaultdict(list)
         self._by_longest_term: dict[str, list[Alias]] = defaultdict(list)
         self.terms_by_code: dict[str, set[str]] = defaultdict(set)
+        self._optional_terms = load_name_vocabulary().optional_terms
         for analyte in analytes:
             for name in dict.fromkeys(map(normalize_name, analyte.list_aliases())):
                 self._add_alias(Alias(analyte, name, frozenset(name.terms)))
@@ -30,7 +31,15 @@ class AliasIndex:
         self.terms_by_code[alias.analyte.code].update(alias.term_set)
 
     def find_aliases(self, name: NormalizedName) -> list[Alias]:
-        """Return the aliases that account for every term of `name`, alone or with others of the same analyte."""
+        """Return the aliases that account for every term of `name`, or else for all but its optional terms."""
+        aliases = self._find_complete_aliases(name)
+        if aliases or self._optional_terms.isdisjoint(name.terms):
+            return aliases
+        required_terms = tuple(term for term in name.terms if term not in self._optional_terms)
+        return self._find_complete_aliases(replace(name, terms=required_terms))
+
+    def _find_complete_aliases(self, name: NormalizedName) -> list[Alias]:
+        """An alias accounts for the terms of `name` alone or with others of the same analyte."""
         term_set = frozenset(name.terms)
         contained = [
             alias

@@ -62,6 +62,7 @@ class Analyte(CatalogModel):
     other_units: tuple[str, ...] = ()
     # For a test that labs print in either of two magnitudes without a reliable unit: the values in each unit.
     units_by_magnitude: dict[str, Interval] = {}
+    differs_in_whole_blood: bool = False
     needs_unit_qualifier: bool = False
     plausible: Limits | None = None
     doctor_soon: DoctorSoonLimits | None = None

@@ -12,6 +12,7 @@ from plainlab.catalog.alias_index import Alias, load_alias_index
 from plainlab.catalog.analytes import Analyte, list_analytes
 from plainlab.catalog.conversion import convert_to_canonical, is_unit_expected
 from plainlab.catalog.misspellings import correct_name
+from plainlab.catalog.name_prefixes import NAME_PREFIX, expand_ambiguous_prefix, expand_name_prefix
 from plainlab.catalog.names import NormalizedName, load_name_vocabulary, normalize_name
 from plainlab.catalog.units import COUNT_PER_FIELD, DIMENSIONLESS, parse_unit
 from plainlab.enums import Specimen
@@ -20,8 +21,6 @@ MAX_NAME_LENGTH = 200
 DERIVED_CODE_PREFIX = "other_"
 DERIVED_CODE_DIGEST_BYTES = 8
 BRACKETED_TEXT = re.compile(r"[(\[]([^()\[\]]*)(?:[)\]]+|$)")
-# A row number, or the "S." and "Sr." that stand for serum.
-NAME_PREFIX = re.compile(r"^\s*(?:\d{1,2}[.)]\s+)?(?:S[rR]?[.-]\s*(?=\w{3}))?")
 # Punctuation is ignored, which would turn ionized calcium, "Ca++", into total calcium, "Ca".
 CALCIUM_ION = re.compile(r"\b[CС][aа] ?\+\+")
 # Without its accent, the Spanish name of rubella is the English name of measles, unless another word settles it.
@@ -31,6 +30,7 @@ MAX_UNIT_SCALE_RATIO = 1000
 MIN_BRACKETED_ALIAS_LENGTH = 3
 # Labs print "units" or "index" beside any kind of result.
 UNSPECIFIC_DIMENSIONS = (DIMENSIONLESS, "activity", "arbitrary")
+PER_VOLUME = re.compile(r"/\s*(?:\w{0,2}[lл]|c?u?[mм]{2}3?)\b", re.IGNORECASE)
 # Created once, because they are cache keys of _find_text_aliases.
 CORRECT_OCR_NAME = partial(correct_name, is_ocr=True)
 CORRECT_TEXT_NAME = partial(correct_name, is_ocr=False)
@@ -54,7 +54,9 @@ def match_analyte(
     """`specimen` is that of the report's section; a specimen in `printed_name` overrides it."""
     if len(printed_name) > MAX_NAME_LENGTH or AMBIGUOUS_RUBEOLA.match(printed_name):
         return None
-    text = CALCIUM_ION.sub("Ca2+", NAME_PREFIX.sub("", printed_name))
+    text = CALCIUM_ION.sub("Ca2+", expand_name_prefix(printed_name))
+    if (unprefixed_text := expand_ambiguous_prefix(text)) and not _find_text_aliases(text, normalize_name):
+        text = unprefixed_text
     if analyte := _match_text(text, unit, specimen, normalize_name):
         return AnalyteMatch(analyte, is_exact=True)
     if analyte := _match_text(text, unit, specimen, CORRECT_OCR_NAME if is_ocr else CORRECT_TEXT_NAME):
@@ -87,11 +89,12 @@ def _match_text(
         return None
     name = normalize(text)
     analytes = _filter_by_specimen(aliases, name, _infer_specimen(name, unit, specimen))
-    operand_codes = _find_operand_codes(text, normalize)
+    operand_codes = set() if aliases[0].name.has_division_sign else _find_operand_codes(text, normalize)
     analytes = [
         analyte
         for analyte in _filter_by_unit(analytes, name, unit)
-        if analyte.code not in operand_codes or (analyte.unit and is_unit_expected(unit, analyte))
+        if (analyte.code not in operand_codes or (analyte.unit and is_unit_expected(unit, analyte)))
+        and not (name.is_whole_blood and analyte.differs_in_whole_blood)
     ]
     return _select_analyte(_filter_by_unit_scale(analytes, unit))
 
@@ -141,7 +144,7 @@ def _find_aliases_by_part(outer_name: NormalizedName, bracketed_names: list[Norm
 
 def _infer_specimen(name: NormalizedName, unit: str, section_specimen: Specimen | None) -> Specimen | None:
     specimen = name.specimen or section_specimen
-    parsed_unit = parse_unit(unit)
+    parsed_unit = parse_unit(unit or name.implied_unit)
     is_sediment_count = parsed_unit is not None and parsed_unit.dimension == COUNT_PER_FIELD
     return Specimen.URINE if is_sediment_count and specimen in (None, Specimen.BLOOD) else specimen
 
@@ -162,6 +165,9 @@ def _filter_by_unit(analytes: list[Analyte], name: NormalizedName, unit: str) ->
             return expected
     if name.implied_unit:
         return [analyte for analyte in analytes if not analyte.unit or is_unit_expected(name.implied_unit, analyte)]
+    if parsed_unit is None and PER_VOLUME.search(unit):
+        # A cell count in an unknown unit is still not the percentage of the same name.
+        return [analyte for analyte in analytes if analyte.unit != "%"] or analytes
     return analytes
 
 

@@ -12,11 +12,15 @@ from plainlab.enums import Specimen
 RATIO = "ratio"
 PERCENT = "percent"
 ABSOLUTE = "absolute"
+PER_FIELD = "perfield"
+WHOLE_BLOOD = "wholeblood"
+SPECIMEN_ONLY = "specimenonly"
 IGNORED = "ignored"
 ANTIBODY = "antibody"
 ANTIBODY_CLASSES = frozenset({"iga", "igg", "igm", "ige"})
 SPECIMEN_TERMS = {specimen.value: specimen for specimen in Specimen}
-NON_IDENTIFYING_TERMS = frozenset({*SPECIMEN_TERMS, PERCENT, ABSOLUTE, IGNORED})
+IMPLIED_UNITS = {PERCENT: "%", ABSOLUTE: "10^9/L", PER_FIELD: "/hpf"}
+NON_IDENTIFYING_TERMS = frozenset({*SPECIMEN_TERMS, *IMPLIED_UNITS, WHOLE_BLOOD, SPECIMEN_ONLY, IGNORED})
 MAX_PHRASE_LENGTH = 4
 DIVISION_SIGN = re.compile(r"\w\W*[/:]\W*\w")
 
@@ -26,9 +30,10 @@ class NormalizedName:
     terms: tuple[str, ...]
     # The specimen that the name itself states.
     specimen: Specimen | None
-    # The unit that the name implies: "%" for "Lymph%", a count for "Lymph#", else empty.
+    # The unit that the name implies: "%" for "Lymph%", a count for "Lymph#" and "WBC/HPF", else empty.
     implied_unit: str
     has_division_sign: bool
+    is_whole_blood: bool
 
 
 @dataclass(frozen=True, slots=True)
@@ -37,6 +42,7 @@ class NameVocabulary:
     terms: dict[str, str]
     phrase_first_words: frozenset[str]
     distinguishing_terms: frozenset[str]
+    optional_terms: frozenset[str]
     other_test_words: frozenset[str]
 
 
@@ -49,7 +55,7 @@ def normalize_words(words: Sequence[str], has_division_sign: bool) -> Normalized
     all_terms = _translate_words(words)
     specimens = [SPECIMEN_TERMS[term] for term in all_terms if term in SPECIMEN_TERMS]
     terms = [term for term in all_terms if term not in NON_IDENTIFYING_TERMS]
-    if not terms and Specimen.BLOOD in specimens:
+    if not terms and Specimen.BLOOD in specimens and SPECIMEN_ONLY not in all_terms:
         # "Blood" alone is a test of urine or stool, not a specimen.
         terms = [Specimen.BLOOD.value]
         specimens = [specimen for specimen in specimens if specimen != Specimen.BLOOD]
@@ -59,9 +65,17 @@ def normalize_words(words: Sequence[str], has_division_sign: bool) -> Normalized
     return NormalizedName(
         terms=tuple(terms),
         specimen=min(specimens, key=lambda specimen: specimen == Specimen.BLOOD, default=None),
-        implied_unit="%" if PERCENT in all_terms else "10^9/L" if ABSOLUTE in all_terms else "",
+        implied_unit=_find_implied_unit(all_terms),
         has_division_sign=has_division_sign,
+        is_whole_blood=WHOLE_BLOOD in all_terms,
     )
+
+
+def _find_implied_unit(terms: list[str]) -> str:
+    for term, unit in IMPLIED_UNITS.items():
+        if term in terms:
+            return unit
+    return ""
 
 
 def _translate_words(words: Sequence[str]) -> list[str]:
@@ -88,5 +102,6 @@ def load_name_vocabulary() -> NameVocabulary:
         terms=terms,
         phrase_first_words=frozenset(phrase.split()[0] for phrase in terms if " " in phrase),
         distinguishing_terms=frozenset(data["distinguishing"]),
+        optional_terms=frozenset(data["optional"]),
         other_test_words=frozenset(word for name in data["other_tests"] for word in split_words(name)),
     )

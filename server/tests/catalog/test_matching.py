@@ -38,6 +38,15 @@ def test_unit_and_specimen_settle_every_alias():
         pytest.param("Thyroid regulating hormone (TSH)", "tsh", id="abbreviation in brackets"),
         pytest.param("Srm-Urea; c. subst.", "urea", id="IUPAC name"),
         pytest.param("3. Естрадіол (E2)", "estradiol", id="row number"),
+        pytest.param("Dosaje de vitamina B12", "vitamin_b12", id="wording of the order"),
+        pytest.param("Креатинин, молярная концентрация в сыворотке или плазме крови", "creatinine", id="property"),
+        pytest.param("Активность АЛТ", "alt", id="optional term"),
+        pytest.param("fP-Glukose", "glucose", id="plasma initial"),
+        pytest.param("U-Kreatinin", "urine_creatinine", id="urine initial"),
+        pytest.param("THRO Thrombozyten", "platelets", id="lab code"),
+        pytest.param("WBC/HPF", "urine_wbc", id="unit of the sediment"),
+        pytest.param("СРБ ультрачувствительный", "hs_crp", id="synonyms of two terms"),
+        pytest.param("y-Globulin", "gamma_globulin_percent", id="y for gamma"),
         pytest.param("Röteln IgG", "rubella_igg", id="antibody class alone"),
     ],
 )
@@ -83,8 +92,62 @@ def test_urine_test_outside_the_catalog_is_not_filed_as_blood():
     assert match_code("Magnesium", "mmol/L", Specimen.URINE) is None
 
 
-def test_specimen_in_the_name_overrides_the_section():
-    assert match_code("Serum glucose", "mg/dL", Specimen.URINE) == "glucose"
+@pytest.mark.parametrize("printed_name", ["Serum glucose", "S-Glucose", "P-Glucose", "Glicemia basal", "Blutzucker"])
+def test_specimen_in_the_name_overrides_the_section(printed_name):
+    assert match_code(printed_name, "mg/dL", Specimen.URINE) == "glucose"
+
+
+@pytest.mark.parametrize("specimen", [None, Specimen.BLOOD, Specimen.URINE])
+def test_creatinine_clearance_matches_in_blood_and_urine_sections(specimen):
+    assert match_code("Creatinine clearance", "mL/min", specimen) == "creatinine_clearance"
+
+
+@pytest.mark.parametrize(
+    ("printed_name", "code"),
+    [("P-Amylase", "pancreatic_amylase"), ("B-Lymphozyten", "cd19_percent"), ("P-ANCA", None)],
+)
+def test_initial_that_belongs_to_the_name_is_no_specimen(printed_name, code):
+    assert match_code(printed_name) == code
+
+
+@pytest.mark.parametrize("printed_name", ["Serum", "Plasma (EDTA)", "Whole blood", "Сыворотка крови"])
+def test_specimen_alone_is_not_the_test_for_blood_in_urine(printed_name):
+    assert match_code(printed_name, "", Specimen.URINE) is None
+
+
+def test_optional_term_is_kept_where_it_names_another_test():
+    assert (match_code("Renin activity"), match_code("Renin concentration")) == ("renin_activity", "renin")
+
+
+def test_mineral_in_whole_blood_is_not_the_serum_analyte():
+    assert match_code("Magnesium im Vollblut", "mmol/L") is None
+
+
+def test_whole_blood_is_the_usual_specimen_of_a_blood_count():
+    assert match_code("Hemoglobin, whole blood", "g/dL") == "hemoglobin"
+
+
+def test_count_in_an_unknown_unit_is_not_the_percentage():
+    assert match_code("Neutrophils", "x1O9/L") == "neutrophils_count"
+
+
+def test_multiple_of_the_median_is_not_the_concentration():
+    assert match_code("PAPP-A", "MoM") is None
+
+
+@pytest.mark.parametrize(
+    "printed_name",
+    [
+        *["Prothrombin time (control)", "Platelets (clumps)", "Prolactin (PEG)", "Cortisol (dexamethasone)"],
+        *["Cholesterol (remnant)", "Thyroxine (binding globulin)", "Glucose (ascitic fluid)", "Eosinophils (nasal)"],
+    ],
+)
+def test_bracket_that_changes_the_test_prevents_a_match(printed_name):
+    assert match_code(printed_name) is None
+
+
+def test_dihydroxy_vitamin_d_is_calcitriol():
+    assert match_code("Vitamin D (1,25-OH)") == "calcitriol"
 
 
 @pytest.mark.parametrize(

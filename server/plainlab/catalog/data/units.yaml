@@ -89,7 +89,7 @@ rewrites:
     p/campo, /c, x/campo, в пз, кл/п/з, кл/п/зр, ед/п/з, од/п/з, од. в п/з, ед. в п/з, кл. в п/з, шт. в п/з, шт. в п/зр]
   /lpf: [LPF]
   /ul: [cumm, cmm, mm3, mm^3, x mm3, x mm^3, x mmc, x µL, cel x mm3, cel x mm^3, p/mm3, p/mm^3, p/mmc, Erys/µl, Leuk/µl,
-    эр/мкл, ер/мкл, лейк/мкл]
+    эр/мкл, ер/мкл, лейк/мкл, ед/мкл, од/мкл]
   10^3/ul: [mil x mm3, mil x mm^3, miles x mm3, miles x mm^3, 10^3 x mm3, 10^3 x mm^3, 10^3 µL, 10^3 mm3, 10^3 mm^3, x10^3 µL, x10^3 mm3, x10^3 mm^3]
   10^6/ul: [mill x mm3, mill x mm^3, millones x mm3, millones x mm^3, 10^6 x mm3, 10^6 x mm^3, 10^6 µL, 10^6 mm3, 10^6 mm^3, x10^6 µL, x10^6 mm3,
     x10^6 mm^3]
@@ -124,8 +124,8 @@ rewrites:
 # Regular expressions for the few spellings whose case matters: G/l is 10^9/L, and мЕ is a thousandth of МЕ.
 case_sensitive_rewrites:
   - ['^[(\[]?[GГ] ?/ ?[lLл][)\]]?$', 10^9/L]
-  - ['^мЕ(?=/)', mU]
-  - ['^(мк|м)?М(?:Ед|Од)', '\1МЕ']
+  - ['^[(\[]?мЕ(?= ?/)', mU]
+  - ['^[(\[]?(мк|м)?М(?:Ед|Од)', '\1МЕ']
 
 division_words: [per, por, pro, на, в]
 

@@ -10,7 +10,7 @@ hemoglobin:
     any: [Hb]
     en: [Hemoglobin, Hb concentration]
     es: [Hemoglobina]
-    de: [Hämoglobin]
+    de: [Hämoglobin, Roter Blutfarbstoff]
     uk: [Гемоглобін]
     ru: [Гемоглобин, Концентрация гемоглобина]
 
@@ -22,12 +22,12 @@ hematocrit:
   doctor_soon: {high: 56}
   group: anemia
   aliases:
-    any: [HCT, Ht, Hkt, Hto, HK, PCV]
-    en: [Hematocrit, Haematocrit, Packed cell volume]
-    es: [Hematocrito]
+    any: [HCT, Ht, Hkt, Hto, HK, PCV, Hcto, Htc, EVF]
+    en: [Hematocrit, Haematocrit, Packed cell volume, Packed red cell volume, Erythrocyte volume fraction]
+    es: [Hematocrito, Volumen globular, Microhematocrito]
     de: [Hämatokrit]
-    uk: [Гематокрит]
-    ru: [Гематокрит]
+    uk: [Гематокрит, Гематокритна величина]
+    ru: [Гематокрит, Гематокритное число]
 
 rbc:
   specimen: blood
@@ -35,12 +35,12 @@ rbc:
   plausible: {low: 0.5, high: 10}
   group: anemia
   aliases:
-    any: [RBC, RCC]
+    any: [RBC, RCC, TRBC]
     en: [Erythrocytes]
-    es: [Hematíes]
+    es: [Hematíes, Cuenta roja, Hematimetría]
     de: [Erythrozyten, Rote Blutkörperchen]
-    uk: [Еритроцити]
-    ru: [Эритроциты]
+    uk: [Еритроцити, Червоні кров’яні тільця]
+    ru: [Эритроциты, Красные кровяные тельца]
 
 wbc:
   specimen: blood
@@ -50,9 +50,9 @@ wbc:
   critical: {low: 2.0, high: 37}
   group: white_cells
   aliases:
-    any: [WBC, WCC, TLC]
+    any: [WBC, WCC, TLC, TWBC, TWCC, TWC]
     en: [Leukocytes, WBC (TC)]
-    es: [Leucocitos]
+    es: [Leucocitos, Cuenta blanca]
     de: [Leukozyten, Weiße Blutkörperchen]
     uk: [Лейкоцити]
     ru: [Лейкоциты]
@@ -65,12 +65,12 @@ platelets:
   critical: {low: 37, high: 910}
   group: platelets
   aliases:
-    any: [PLT]
+    any: [PLT, PLTS]
     en: [Platelets]
     es: [Plaquetas]
     de: [Thrombozyten, Thrombos, Blutplättchen]
     uk: [Тромбоцити]
-    ru: [Тромбоциты]
+    ru: [Тромбоциты, Кровяные пластинки]
 
 mcv:
   specimen: blood
@@ -81,9 +81,9 @@ mcv:
   aliases:
     any: [MCV, VCM, VGM]
     en: [Mean corpuscular volume, Mean cell volume, Mean RBC volume]
-    es: [Volumen corpuscular medio]
-    de: [Mittleres Ery-Volumen, Mittleres Zellvolumen, Mittleres korpuskuläres Volumen,
-      Größe roter Blutkörperchen (MCV)]
+    es: [Volumen corpuscular medio, Volumen celular medio, V. corpuscular medio]
+    de: [Mittleres Ery-Volumen, Mittleres Zellvolumen, Mittleres korpuskuläres Volumen, Größe roter Blutkörperchen (MCV),
+      Mittleres Erythrozytenvolumen, Mittleres Erythrozyteneinzelvolumen]
     uk: [Середній об’єм еритроцитів]
     ru: [Средний объем эритроцитов]
 
@@ -95,10 +95,11 @@ mch:
   has_near_bound_margin: false
   group: anemia
   aliases:
-    any: [MCH, HCM]
+    any: [MCH, HCM, CMH, HGM]
     en: [Mean corpuscular hemoglobin, Mean cell hemoglobin]
-    es: [Hemoglobina corpuscular media, Hemoglobina globular media]
-    de: [Hb pro Erythrozyt, HbE, Mittlerer Hämoglobingehalt, Mittleres korpuskuläres Hämoglobin]
+    es: [Hemoglobina corpuscular media, Hemoglobina globular media, Hemoglobina celular media]
+    de: [Hb pro Erythrozyt, HbE, Mittlerer Hämoglobingehalt, Mittleres korpuskuläres Hämoglobin, Färbekoeffizient,
+      Mittlerer korpuskulärer Hämoglobingehalt]
     uk: [Середній вміст гемоглобіну в еритроциті]
     ru: [Среднее содержание гемоглобина в эритроците, Среднее содержание Hb]
 
@@ -111,13 +112,13 @@ mchc:
   has_near_bound_margin: false
   group: anemia
   aliases:
-    any: [MCHC, CHCM, CCMH, CMHC, CMHG]
-    en: [Mean corpuscular hemoglobin concentration, Mean cell hemoglobin concentration, MCH concentration,
-      Mean cell haemoglobin con]
+    any: [MCHC, CHCM, CCMH, CMHC, CMHG, CHGM]
+    en: [Mean corpuscular hemoglobin concentration, Mean cell hemoglobin concentration, MCH concentration, Mean cell haemoglobin con]
     es: [Concentración de hemoglobina corpuscular media]
-    de: [Mittlere Hb-Konzentration, Mittlere korpuskuläre Hämoglobinkonzentration, Mittlere Hämoglobinkonzentration]
+    de: [Mittlere Hb-Konzentration, Mittlere korpuskuläre Hämoglobinkonzentration, Mittlere Hämoglobinkonzentration,
+      Mittlere zelluläre Hämoglobinkonzentration]
     uk: [Середня концентрація гемоглобіну в еритроциті]
-    ru: [Средняя концентрация гемоглобина в эритроците, Средняя концентрация Hb]
+    ru: [Средняя концентрация гемоглобина в эритроците, Средняя концентрация Hb, Средняя концентрация гемоглобина в клетке]
 
 rdw_cv:
   specimen: blood
@@ -126,15 +127,17 @@ rdw_cv:
   has_near_bound_margin: false
   group: anemia
   aliases:
-    any: [RDW, RDW-CV, ADE, IDE, EVB]
-    en: [Red cell distribution width, Red cell distribution width CV, RBC distribution width]
-    es: [Ancho de distribución eritrocitaria, Anchura distribución hematíes, Amplitud de distribución eritrocitaria,
-      ADE-CV, Ancho de distribución de eritrocitos, Amplitud de distribución de hematíes,
-      Índice de distribución eritrocitaria, Índice de anisocitosis]
-    de: [Erythrozytenverteilungsbreite, Ery-Verteilungsbreite]
+    any: [RDW, RDW-CV, ADE, IDE, EVB, RDWc]
+    en: [Red cell distribution width, Red cell distribution width CV, RBC distribution width, Red distribution width, RDW RBC]
+    es: [Ancho de distribución eritrocitaria, Anchura distribución hematíes, Amplitud de distribución eritrocitaria, ADE-CV,
+      Ancho de distribución de eritrocitos, Amplitud de distribución de hematíes, Índice de distribución eritrocitaria,
+      Índice de anisocitosis, Ancho de distribución G.R., Dispersión de hematíes, Dispersión de hematíes (volumen),
+      Área de distribución eritrocitaria, Índice de dispersión eritrocitaria, Ancho de distribución G.R. C.V.]
+    de: [Erythrozytenverteilungsbreite, Ery-Verteilungsbreite, Erythrozytenvolumenverteilungsbreite]
     uk: [Ширина розподілу еритроцитів за об’ємом, Показник анізоцитозу еритроцитів]
-    ru: [Ширина распределения эритроцитов, Шир. распред. эритр, Индекс распределения эритроцитов,
-      Анизоцитоз эритроцитов, 'Ширина распределения эритроцитов по объему, коэффициент вариации']
+    ru: [Ширина распределения эритроцитов, Шир. распред. эритр, Индекс распределения эритроцитов, Анизоцитоз эритроцитов,
+      'Ширина распределения эритроцитов по объему, коэффициент вариации', Показатель анизоцитоза эритроцитов,
+      Показатель гетерогенности эритроцитов, Распределение эритроцитов по объему]
 
 rdw_sd:
   specimen: blood
@@ -143,13 +146,13 @@ rdw_sd:
   has_near_bound_margin: false
   group: anemia
   aliases:
-    any: [RDW, RDW-SD, ADE, ADE-SD]
-    en: [Red cell distribution width, Red cell distribution width SD]
-    es: [Ancho de distribución eritrocitaria, Ancho de distribución de eritrocitos, Anchura distribución hematíes]
-    de: [Erythrozytenverteilungsbreite, Erythrozyten-Verteilungsbreite (RDW-SD)]
+    any: [RDW, RDW-SD, ADE, ADE-SD, RDWs, RDWa, IDE-SD]
+    en: [Red cell distribution width, Red cell distribution width SD, Red distribution width]
+    es: [Ancho de distribución eritrocitaria, Ancho de distribución de eritrocitos, Anchura distribución hematíes,
+      Ancho de distribución G.R., Dispersión de hematíes, Dispersión de hematíes (volumen), Área de distribución eritrocitaria]
+    de: [Erythrozytenverteilungsbreite, Erythrozyten-Verteilungsbreite (RDW-SD), Erythrozytenvolumenverteilungsbreite]
     uk: [Ширина розподілу еритроцитів за об’ємом]
-    ru: [Ширина распределения эритроцитов, 'Ширина распределения эритроцитов по объему, стандартное отклонение',
-      Шир. распред. эритр]
+    ru: [Ширина распределения эритроцитов, 'Ширина распределения эритроцитов по объему, стандартное отклонение', Шир. распред. эритр]
 
 mpv:
   specimen: blood
@@ -161,7 +164,7 @@ mpv:
     any: [MPV, VPM, VMP, MTV]
     en: [Mean platelet volume]
     es: [Volumen plaquetar medio]
-    de: [Mittleres Thrombozytenvolumen, Größe der Blutplättchen (MPV)]
+    de: [Mittleres Thrombozytenvolumen, Größe der Blutplättchen (MPV), Mittleres Plättchenvolumen]
     uk: [Середній об’єм тромбоцитів]
     ru: [Средний объем тромбоцитов]
 
@@ -174,10 +177,11 @@ pdw_percent:
   aliases:
     any: [PDW, PDW-CV, PDWc, ADP, IDP]
     en: [Platelet distribution width]
-    es: [Ancho de distribución plaquetaria]
+    es: [Ancho de distribución plaquetaria, Dispersión de plaquetas (volumen), Dispersión de plaquetas]
     de: [Thrombozytenverteilungsbreite]
-    uk: [Ширина розподілу тромбоцитів за об’ємом]
-    ru: [Ширина распределения тромбоцитов, Индекс распределения тромбоцитов]
+    uk: [Ширина розподілу тромбоцитів за об’ємом, Показник анізоцитозу тромбоцитів]
+    ru: [Ширина распределения тромбоцитов, Индекс распределения тромбоцитов, Показатель анизоцитоза тромбоцитов,
+      Показатель гетерогенности тромбоцитов, Распределение тромбоцитов по объему]
 
 pdw_sd:
   specimen: blood
@@ -188,10 +192,11 @@ pdw_sd:
   aliases:
     any: [PDW, PDW-SD, PDWs]
     en: [Platelet distribution width]
-    es: [Ancho de distribución plaquetaria]
+    es: [Ancho de distribución plaquetaria, Dispersión de plaquetas (volumen), Dispersión de plaquetas, Índice de distribución plaquetaria]
     de: [Thrombozytenverteilungsbreite]
-    uk: [Ширина розподілу тромбоцитів за об’ємом]
-    ru: [Ширина распределения тромбоцитов]
+    uk: [Ширина розподілу тромбоцитів за об’ємом, Показник анізоцитозу тромбоцитів]
+    ru: [Ширина распределения тромбоцитов, Показатель анизоцитоза тромбоцитов, Показатель гетерогенности тромбоцитов,
+      Распределение тромбоцитов по объему]
 
 plateletcrit:
   specimen: blood
@@ -201,11 +206,11 @@ plateletcrit:
   group: platelets
   aliases:
     any: [PCT]
-    en: [Plateletcrit, Thrombocrit]
+    en: [Plateletcrit, Thrombocrit, Platelet crit, Platelet hematocrit]
     es: [Plaquetocrito]
-    de: [Thrombokrit]
+    de: [Thrombokrit, Plättchenkrit]
     uk: [Тромбокрит]
-    ru: [Тромбокрит]
+    ru: [Тромбокрит, Тромбоцитокрит]
 
 p_lcr:
   specimen: blood
@@ -214,12 +219,12 @@ p_lcr:
   has_near_bound_margin: false
   group: platelets
   aliases:
-    any: [P-LCR, PLCR]
-    en: [Platelet large cell ratio]
+    any: [P-LCR, PLCR, LPCR]
+    en: [Platelet large cell ratio, Large platelets, Large platelet ratio]
     es: [Plaquetas grandes]
     de: [Große Thrombozyten]
-    uk: [Коефіцієнт великих тромбоцитів, 'Великі тромбоцити, % (P-LCR)']
-    ru: [Коэффициент больших тромбоцитов, Крупные тромбоциты]
+    uk: [Коефіцієнт великих тромбоцитів, 'Великі тромбоцити, % (P-LCR)', Частка великих тромбоцитів]
+    ru: [Коэффициент больших тромбоцитов, Крупные тромбоциты, Коэффициент крупных тромбоцитов, Большие тромбоциты]
 
 p_lcc:
   specimen: blood
@@ -229,11 +234,11 @@ p_lcc:
   group: platelets
   aliases:
     any: [P-LCC]
-    en: [Platelet large cell count]
+    en: [Platelet large cell count, Large platelet count]
     es: [Plaquetas grandes]
     de: [Große Thrombozyten]
     uk: [Великі тромбоцити]
-    ru: [Крупные тромбоциты]
+    ru: [Крупные тромбоциты, Большие тромбоциты]
 
 color_index:
   specimen: blood
@@ -244,8 +249,8 @@ color_index:
     en: [Color index, Colour index]
     es: [Índice de color]
     de: [Färbeindex]
-    uk: [Колірний показник, Кольоровий показник, КП]
-    ru: [Цветовой показатель, Цветной показатель, ЦП]
+    uk: [Колірний показник, Кольоровий показник, КП, Кольор. показник, Колірний індекс]
+    ru: [Цветовой показатель, Цветной показатель, ЦП, Цв. показатель, Цвет. показатель, Цветовой индекс, Цв. пок.]
 
 mentzer_index:
   specimen: blood
@@ -296,10 +301,10 @@ reticulocyte_hemoglobin:
   aliases:
     any: [RET-He, CHr, Ret-Hb]
     en: [Reticulocyte hemoglobin, Reticulocyte hemoglobin equivalent]
-    es: [Hemoglobina reticulocitaria]
-    de: [Retikulozyten-Hämoglobin]
+    es: [Hemoglobina reticulocitaria, Contenido de hemoglobina en reticulocitos]
+    de: [Retikulozyten-Hämoglobin, Retikulozyten-Hb-Äquivalent]
     uk: [Гемоглобін в ретикулоцитах, Гемоглобін у ретикулоцитах]
-    ru: [Гемоглобин в ретикулоцитах]
+    ru: [Гемоглобин в ретикулоцитах, Эквивалент гемоглобина в ретикулоцитах]
 
 immature_reticulocyte_fraction:
   specimen: blood
@@ -324,9 +329,9 @@ nrbc_percent:
   aliases:
     any: [NRBC]
     en: [Nucleated RBC, Normoblasts, Erythroblasts]
-    es: [Eritroblastos]
-    de: [Normoblasten]
-    uk: [Нормобласти]
+    es: [Eritroblastos, Eritrocitos nucleados]
+    de: [Normoblasten, Kernhaltige Erythrozyten]
+    uk: [Нормобласти, Ядерні еритроцити, Еритробласти]
     ru: [Нормобласты, Ядросодержащие эритроциты]
 
 nrbc_count:
@@ -338,9 +343,9 @@ nrbc_count:
   aliases:
     any: [NRBC]
     en: [Nucleated RBC, Normoblasts, Erythroblasts]
-    es: [Eritroblastos]
-    de: [Normoblasten]
-    uk: [Нормобласти]
+    es: [Eritroblastos, Eritrocitos nucleados]
+    de: [Normoblasten, Kernhaltige Erythrozyten]
+    uk: [Нормобласти, Ядерні еритроцити, Еритробласти]
     ru: [Нормобласты, Ядросодержащие эритроциты]
 
 immature_platelet_fraction:
@@ -416,11 +421,11 @@ abo_group:
   group: blood_type
   aliases:
     any: [ABO, AB0]
-    en: [Blood group, ABO group, ABO grouping]
-    es: [Grupo ABO]
+    en: [Blood group, ABO group, ABO grouping, ABO type, ABO typing, Blood grouping]
+    es: [Grupo ABO, Grupo hemático, Tipo de sangre, Tipificación ABO]
     de: [Blutgruppe]
-    uk: [Група крові]
-    ru: [Группа крови]
+    uk: [Група крові, Група крові за системою АВ0]
+    ru: [Группа крови, Группа крови по системе АВО]
 
 rh_factor:
   specimen: blood
@@ -428,8 +433,8 @@ rh_factor:
   group: blood_type
   aliases:
     any: [Rh, RhD, Rh D]
-    en: [Rh factor, Rh type, Rh typing, Rhesus]
-    es: [Factor Rh]
-    de: [Rhesusfaktor]
-    uk: [Резус-фактор, Резус-належність]
+    en: [Rh factor, Rh type, Rh typing, Rhesus, Rhesus D, Rh group, Rh status, Rhesus factor]
+    es: [Factor Rh, Grupo Rh, Tipo Rh]
+    de: [Rhesusfaktor, Rhesusfaktor D]
+    uk: [Резус-фактор, Резус-належність, Резус, Rh-фактор, Резус-приналежність]
     ru: [Резус-фактор, Резус-принадлежность]

@@ -8,12 +8,12 @@ troponin_i:
   is_normally_negative: true
   group: heart
   aliases:
-    any: [TnI, cTnI, hs-TnI, hs-cTnI]
+    any: [TnI, cTnI, hs-TnI, hs-cTnI, Trop I, hs Trop I]
     en: [Troponin I, Troponin I high sensitivity, hs troponin I, Cardiac troponin I]
     es: [Troponina I, Troponina I ultrasensible]
-    de: [Troponin I hochsensitiv]
+    de: [Troponin I hochsensitiv, Kardiales Troponin I]
     uk: [Тропонін I, Тропонін I високочутливий]
-    ru: [Тропонин I, Тропонин I высокочувствительный]
+    ru: [Тропонин I, Тропонин I высокочувствительный, Тропонин I сердечный]
 
 troponin_t:
   specimen: blood
@@ -25,12 +25,12 @@ troponin_t:
   is_normally_negative: true
   group: heart
   aliases:
-    any: [TnT, cTnT, hs-TnT, hs-cTnT]
+    any: [TnT, cTnT, hs-TnT, hs-cTnT, Trop T, hs Trop T]
     en: [Troponin T, Troponin T high sensitivity, hs troponin T, Cardiac troponin T]
     es: [Troponina T, Troponina T ultrasensible]
-    de: [Troponin T hochsensitiv]
+    de: [Troponin T hochsensitiv, Kardiales Troponin T]
     uk: [Тропонін T, Тропонін T високочутливий]
-    ru: [Тропонин T, Тропонин T высокочувствительный]
+    ru: [Тропонин T, Тропонин T высокочувствительный, Тропонин T сердечный]
 
 creatine_kinase:
   specimen: blood
@@ -40,7 +40,7 @@ creatine_kinase:
   group: muscle
   aliases:
     any: [CK, CPK, CK-NAC]
-    en: [Creatine kinase, Creatine phosphokinase]
+    en: [Creatine kinase, Creatine phosphokinase, Creatinine kinase, Creatinine phosphokinase]
     es: [Creatina quinasa, Creatinquinasa, Creatinfosfoquinasa, Creatincinasa]
     de: [Kreatinkinase]
     uk: [Креатинкіназа, КФК]
@@ -56,10 +56,10 @@ ck_mb:
   aliases:
     any: [CK-MB, CPK-MB]
     en: [Creatine kinase MB, CK-MB activity]
-    es: [Creatina quinasa MB]
+    es: [Creatina quinasa MB, Creatinfosfoquinasa MB, CK fracción MB]
     de: [Kreatinkinase MB, CK-MB Aktivität]
     uk: [Креатинкіназа-МВ]
-    ru: [Креатинкиназа-МВ, КФК-МВ]
+    ru: [Креатинкиназа-МВ, КФК-МВ, Креатинфосфокиназа-МВ, КК-МВ]
 
 ck_mb_mass:
   specimen: blood
@@ -70,10 +70,10 @@ ck_mb_mass:
   aliases:
     any: [CK-MB, CPK-MB]
     en: [CK-MB mass, Creatine kinase MB]
-    es: [CK-MB masa]
+    es: [CK-MB masa, Creatinquinasa MB, Creatinfosfoquinasa MB, CK fracción MB]
     de: [CK-MB-Masse]
     uk: [Креатинкіназа-МВ, КФК-МВ (маса)]
-    ru: [Креатинкиназа-МВ, КФК-МВ масса]
+    ru: [Креатинкиназа-МВ, КФК-МВ масса, Креатинфосфокиназа-МВ, КК-МВ]
 
 myoglobin:
   specimen: blood
@@ -113,12 +113,14 @@ nt_probnp:
   is_read_by_cutoff: true
   group: heart
   aliases:
-    any: [NT-proBNP, NT-pro BNP, proBNP]
-    en: [N-terminal pro B-type natriuretic peptide]
+    any: [NT-proBNP, NT-pro BNP, proBNP, NT-proBNP II]
+    en: [N-terminal pro B-type natriuretic peptide, N-terminal proBNP, NT-pro B-type natriuretic peptide,
+      N-terminal pro-brain natriuretic peptide]
     es: [Propéptido natriurético cerebral N-terminal]
     de: [NT-proBNP]
     uk: [N-кінцевий пропептид натрійуретичного гормону]
-    ru: [N-концевой пропептид натрийуретического гормона]
+    ru: [N-концевой пропептид натрийуретического гормона, N-терминальный мозговой натрийуретический пропептид,
+      Мозговой натрийуретический пропептид]
 
 homocysteine:
   specimen: blood

@@ -10,10 +10,10 @@ sodium:
   aliases:
     any: [Na]
     en: [Sodium]
-    es: [Sodio, Natremia]
+    es: [Sodio, Natremia, Sodemia]
     de: [Natrium]
     uk: [Натрій]
-    ru: [Натрий]
+    ru: [Натрий, Ионы натрия]
 
 potassium:
   specimen: blood
@@ -27,10 +27,10 @@ potassium:
   aliases:
     any: [K]
     en: [Potassium]
-    es: [Potasio, Kalemia, Potasemia]
+    es: [Potasio, Kalemia, Potasemia, Kaliemia]
     de: [Kalium]
     uk: [Калій]
-    ru: [Калий]
+    ru: [Калий, Ионы калия]
 
 chloride:
   specimen: blood
@@ -41,11 +41,11 @@ chloride:
   group: electrolytes
   aliases:
     any: [Cl]
-    en: [Chloride]
+    en: [Chloride, Chlorine]
     es: [Cloro, Cloruro, Cloremia]
-    de: [Chlorid]
+    de: [Chlorid, Chlor]
     uk: [Хлор, Хлориди]
-    ru: [Хлор, Хлориды]
+    ru: [Хлор, Хлориды, Ионы хлора]
 
 bicarbonate:
   specimen: blood
@@ -55,12 +55,12 @@ bicarbonate:
   doctor_soon: {low: 15, high: 40}
   group: acid_base
   aliases:
-    any: [HCO3, CO2, TCO2]
-    en: [Bicarbonate, Carbon dioxide]
-    es: [Bicarbonato, Dióxido de carbono]
-    de: [Bikarbonat]
-    uk: [Бікарбонат]
-    ru: [Бикарбонат]
+    any: [HCO3, CO2, TCO2, cHCO3, Bicarb, ECO2, SBC]
+    en: [Bicarbonate, Carbon dioxide, Standard bicarbonate, Actual bicarbonate, HCO3 standard, CO2 content]
+    es: [Bicarbonato, Dióxido de carbono, Bicarbonato real, Bicarbonato estándar, Reserva alcalina]
+    de: [Bikarbonat, Aktuelles Bikarbonat, Hydrogencarbonat]
+    uk: [Бікарбонат, Гідрокарбонат]
+    ru: [Бикарбонат, Стандартный бикарбонат]
 
 anion_gap:
   specimen: blood
@@ -70,11 +70,12 @@ anion_gap:
   has_near_bound_margin: false
   group: acid_base
   aliases:
+    any: [AGAP]
     en: [Anion gap]
-    es: [Brecha aniónica, Hiato aniónico]
+    es: [Brecha aniónica, Hiato aniónico, Anión restante]
     de: [Anionenlücke]
     uk: [Аніонний проміжок, Аніонна різниця]
-    ru: [Анионный интервал, Анионная разница]
+    ru: [Анионный интервал, Анионная разница, Анионный промежуток]
 
 osmolality:
   specimen: blood
@@ -97,10 +98,10 @@ total_protein:
   doctor_soon: {high: 100}
   group: proteins
   aliases:
-    any: [TP]
+    any: [TP, TPROT, T. protein]
     en: [Total protein]
-    es: [Proteínas totales, Proteinemia]
-    de: [Gesamteiweiß, Gesamtprotein]
+    es: [Proteínas totales, Proteinemia, Protidemia, Prótidos totales]
+    de: [Gesamteiweiß, Gesamtprotein, Totalprotein, Serumeiweiß]
     uk: [Загальний білок]
     ru: [Общий белок]
 
@@ -115,7 +116,7 @@ albumin:
     any: [ALB]
     en: [Albumin]
     es: [Albúmina, Albuminemia]
-    de: [Albumin]
+    de: [Albumin, Serumalbumin]
     uk: [Альбумін]
     ru: [Альбумин]
 
@@ -139,7 +140,7 @@ albumin_globulin_ratio:
   group: proteins
   aliases:
     any: [A/G, ALB/GLOB]
-    en: [Albumin/globulin, AG ratio]
+    en: [Albumin/globulin, AG ratio, Alb/Glo, Alb/Globulin]
     es: [Albúmina/globulina]
     de: [Albumin/Globulin]
     uk: [Альбумін/глобулін, А/Г, Альбумін-глобуліновий коефіцієнт]
@@ -177,12 +178,12 @@ alpha1_globulin_percent:
   has_near_bound_margin: false
   group: proteins
   aliases:
-    any: [Alpha 1]
+    any: [Alpha 1, a1-globulin]
     en: [Alpha-1 globulin]
     es: [Alfa-1 globulina]
     de: [Alpha-1-Globulin]
     uk: [Альфа-1-глобуліни]
-    ru: [Альфа-1-глобулины]
+    ru: [Альфа-1-глобулины, а1-глобулины]
 
 alpha2_globulin_percent:
   specimen: blood
@@ -191,12 +192,12 @@ alpha2_globulin_percent:
   has_near_bound_margin: false
   group: proteins
   aliases:
-    any: [Alpha 2]
+    any: [Alpha 2, a2-globulin]
     en: [Alpha-2 globulin]
     es: [Alfa-2 globulina]
     de: [Alpha-2-Globulin]
     uk: [Альфа-2-глобуліни]
-    ru: [Альфа-2-глобулины]
+    ru: [Альфа-2-глобулины, а2-глобулины]
 
 beta_globulin_percent:
   specimen: blood
@@ -233,12 +234,12 @@ alpha1_globulin:
   has_near_bound_margin: false
   group: proteins
   aliases:
-    any: [Alpha 1]
+    any: [Alpha 1, a1-globulin]
     en: [Alpha-1 globulin]
     es: [Alfa-1 globulina]
     de: [Alpha-1-Globulin]
     uk: [Альфа-1-глобуліни]
-    ru: [Альфа-1-глобулины]
+    ru: [Альфа-1-глобулины, а1-глобулины]
 
 alpha2_globulin:
   specimen: blood
@@ -247,12 +248,12 @@ alpha2_globulin:
   has_near_bound_margin: false
   group: proteins
   aliases:
-    any: [Alpha 2]
+    any: [Alpha 2, a2-globulin]
     en: [Alpha-2 globulin]
     es: [Alfa-2 globulina]
     de: [Alpha-2-Globulin]
     uk: [Альфа-2-глобуліни]
-    ru: [Альфа-2-глобулины]
+    ru: [Альфа-2-глобулины, а2-глобулины]
 
 beta_globulin:
   specimen: blood
@@ -292,7 +293,7 @@ ldh:
   aliases:
     any: [LDH, LD, DHL]
     en: [Lactate dehydrogenase, Lactic dehydrogenase]
-    es: [Lactato deshidrogenasa, Deshidrogenasa láctica]
+    es: [Lactato deshidrogenasa, Deshidrogenasa láctica, Lactodeshidrogenasa, Lacticodeshidrogenasa]
     de: [Laktatdehydrogenase]
     uk: [Лактатдегідрогеназа, ЛДГ]
     ru: [Лактатдегидрогеназа, ЛДГ]
@@ -305,12 +306,12 @@ amylase:
   doctor_soon: {high_multiple: 3}
   group: pancreas
   aliases:
-    any: [AMY]
+    any: [AMY, a-Amylase, AMYL, AMS]
     en: [Amylase, Alpha-amylase]
     es: [Amilasa, Amilasemia]
     de: [Alpha-Amylase]
     uk: [Амілаза, Альфа-амілаза]
-    ru: [Амилаза, Альфа-амилаза]
+    ru: [Амилаза, Альфа-амилаза, а-Амилаза]
 
 pancreatic_amylase:
   specimen: blood
@@ -321,9 +322,9 @@ pancreatic_amylase:
   aliases:
     any: [P-amylase]
     en: [Pancreatic amylase]
-    es: [Amilasa pancreática]
-    de: [Pankreas-Amylase]
-    uk: [Амілаза панкреатична, Альфа-амілаза панкреатична]
+    es: [Amilasa pancreática, Alfa-amilasa pancreática]
+    de: [Pankreas-Amylase, Pankreatische Amylase, Amylase pankreasspezifisch]
+    uk: [Амілаза панкреатична, Альфа-амілаза панкреатична, Амілаза підшлункової залози]
     ru: [Амилаза панкреатическая, Альфа-амилаза панкреатическая]
 
 lipase:
@@ -333,9 +334,10 @@ lipase:
   doctor_soon: {high_multiple: 3}
   group: pancreas
   aliases:
-    en: [Lipase]
-    es: [Lipasa]
-    de: [Lipase]
+    any: [LIPA]
+    en: [Lipase, Pancreatic lipase]
+    es: [Lipasa, Lipasemia]
+    de: [Lipase, Pankreaslipase]
     uk: [Ліпаза]
     ru: [Липаза]
 
@@ -348,6 +350,7 @@ lactate:
   doctor_soon: {high: 4}
   group: acid_base
   aliases:
+    any: [cLac]
     en: [Lactate, Lactic acid]
     es: [Lactato, Ácido láctico]
     de: [Laktat]
@@ -417,10 +420,10 @@ base_excess:
   has_near_bound_margin: false
   group: acid_base
   aliases:
-    any: [BE, BEecf]
-    en: [Base excess]
+    any: [BE, BEecf, SBE, cBase]
+    en: [Base excess, Standard base excess]
     es: [Exceso de base]
-    de: [Basenüberschuss, Basenabweichung]
+    de: [Basenüberschuss, Basenabweichung, Basenexzess]
     uk: [Надлишок основ]
     ru: [Избыток оснований]
 

@@ -5,11 +5,12 @@ prothrombin_time:
   group: clotting
   aliases:
     any: [PT, TP, PTZ, TPZ]
-    en: [Prothrombin time, Protime]
-    es: [Tiempo de protrombina]
+    en: [Prothrombin time, Protime, PT patient, Prothrombin time patient, Pro time]
+    es: [Tiempo de protrombina, PT paciente, TP paciente, Tiempo de protrombina paciente, T. de protrombina, Tpo. de protrombina,
+      Tiempo de Quick]
     de: [Prothrombinzeit, Prothrombinz., Thromboplastinzeit]
     uk: [Протромбіновий час, ПЧ, ПТЧ]
-    ru: [Протромбиновое время, ПВ, ПТВ]
+    ru: [Протромбиновое время, ПВ, ПТВ, Протромб. время]
 
 prothrombin_activity:
   specimen: blood
@@ -19,11 +20,12 @@ prothrombin_activity:
   group: clotting
   aliases:
     any: [Quick, PT, TP, PTZ, TPZ]
-    en: [Prothrombin activity, Prothrombin time]
-    es: [Actividad de protrombina, Índice de Quick, Tiempo de protrombina, Tasa de protrombina]
-    de: [Quick-Wert, Prothrombinzeit, Prothrombinz., Thromboplastinzeit]
-    uk: [Протромбін за Квіком, Протромбін]
-    ru: [Протромбин по Квику, Протромбин]
+    en: [Prothrombin activity, Prothrombin time, Prothrombin concentration]
+    es: [Actividad de protrombina, Índice de Quick, Tiempo de protrombina, Tasa de protrombina, Tiempo de Quick, T. de protrombina,
+      Protrombinemia, Actividad protrombínica]
+    de: [Quick-Wert, Prothrombinzeit, Prothrombinz., Thromboplastinzeit, Thromboplastinzeit nach Quick, Prothrombinzeit nach Quick]
+    uk: [Протромбін за Квіком, Протромбін, Протромбінова активність за Квіком, Протромбіновий час за Квіком]
+    ru: [Протромбин по Квику, Протромбин, Протромбиновый индекс по Квику]
 
 prothrombin_index:
   specimen: blood
@@ -47,7 +49,7 @@ inr:
   group: clotting
   aliases:
     any: [INR, PT INR, RIN]
-    en: [International normalized ratio, International normalised ratio]
+    en: [International normalized ratio, International normalised ratio, Int. normalised ratio]
     es: [Razón internacional normalizada]
     de: [INR-Wert]
     uk: [Міжнародне нормалізоване відношення, МНВ, МНС]
@@ -60,13 +62,15 @@ aptt:
   doctor_soon: {high_multiple: 2}
   group: clotting
   aliases:
-    any: [aPTT, PTT, TTPa, TPT, KPTT, TTPK, TTP]
-    en: [Activated partial thromboplastin time, Partial thromboplastin time]
-    es: [Tiempo de tromboplastina parcial activada, Tiempo de tromboplastina parcial, Tiempo de cefalina,
-      Tiempo parcial de tromboplastina, Tiempo parcial de tromboplastina activada]
-    de: [Aktivierte partielle Thromboplastinzeit, Partielle Thromboplastinzeit]
-    uk: [Активований частковий тромбопластиновий час, АЧТЧ]
-    ru: [Активированное частичное тромбопластиновое время, АЧТВ, АПТВ]
+    any: [aPTT, PTT, TTPa, TPT, KPTT, TTPK, TTP, PTTK, TPTa, aPTZ]
+    en: [Activated partial thromboplastin time, Partial thromboplastin time, aPTT patient, PTT patient, PTT activated,
+      Partial thromboplastin time with kaolin]
+    es: [Tiempo de tromboplastina parcial activada, Tiempo de tromboplastina parcial, Tiempo de cefalina, Tiempo parcial de tromboplastina,
+      Tiempo parcial de tromboplastina activada, PTT paciente, TPT paciente, TTPa paciente, T. tromboplastina parcial,
+      T. tromboplastina parcial activada, T. de cefalina, Tiempo de cefalina activada, Tiempo de cefalina caolín, Tiempo de tromboplastina]
+    de: [Aktivierte partielle Thromboplastinzeit, Partielle Thromboplastinzeit, Akt. part. Thromboplastinzeit, Part. Thromboplastinzeit]
+    uk: [Активований частковий тромбопластиновий час, АЧТЧ, Активований парціальний тромбопластиновий час, АПТЧ]
+    ru: [Активированное частичное тромбопластиновое время, АЧТВ, АПТВ, Активированное парциальное тромбопластиновое время]
 
 aptt_ratio:
   specimen: blood
@@ -90,8 +94,8 @@ thrombin_time:
   aliases:
     any: [TT, TZ]
     en: [Thrombin time]
-    es: [Tiempo de trombina]
-    de: [Thrombinzeit]
+    es: [Tiempo de trombina, T. de trombina]
+    de: [Thrombinzeit, Plasmathrombinzeit]
     uk: [Тромбіновий час, ТЧ]
     ru: [Тромбиновое время, ТВ]
 
@@ -103,12 +107,12 @@ fibrinogen:
   is_raised_in_pregnancy: true
   group: clotting
   aliases:
-    any: [FIB]
-    en: [Fibrinogen]
-    es: [Fibrinógeno, Fibrinógeno derivado]
-    de: [Fibrinogen]
+    any: [FIB, FIBR]
+    en: [Fibrinogen, Factor I]
+    es: [Fibrinógeno, Fibrinógeno derivado, Fibrinógeno funcional, Fibrinogenemia]
+    de: [Fibrinogen, Fibrinogen nach Clauss, Fibrinogen abgeleitet]
     uk: [Фібриноген]
-    ru: [Фибриноген]
+    ru: [Фибриноген, Фибриноген А]
 
 d_dimer:
   specimen: blood
@@ -119,6 +123,7 @@ d_dimer:
   is_normally_negative: true
   group: clotting
   aliases:
+    any: [DDimer, D-dimer FEU, D-dimer DDU, D-dimer hs]
     en: [D-dimer]
     es: [Dímero D]
     de: [D-Dimere]
@@ -245,10 +250,10 @@ bleeding_time:
   aliases:
     any: [BT]
     en: [Bleeding time]
-    es: [Tiempo de sangría, Tiempo de sangrado]
+    es: [Tiempo de sangría, Tiempo de sangrado, T. de sangría, Tiempo de hemorragia]
     de: [Blutungszeit]
     uk: [Тривалість кровотечі, Час кровотечі]
-    ru: [Время кровотечения, Длительность кровотечения]
+    ru: [Время кровотечения, Длительность кровотечения, Длительность кровотечения по Дуке, Время кровотечения по Дуке]
 
 clotting_time:
   specimen: blood
@@ -257,7 +262,7 @@ clotting_time:
   group: clotting
   aliases:
     en: [Clotting time, Coagulation time]
-    es: [Tiempo de coagulación]
+    es: [Tiempo de coagulación, T. de coagulación]
     de: [Gerinnungszeit]
-    uk: [Час згортання, Час зсідання крові]
-    ru: [Время свертывания]
+    uk: [Час згортання, Час зсідання крові, Час згортання крові за Лі-Уайтом]
+    ru: [Время свертывания, Время свертывания по Сухареву, Время свертываемости, ВСК]

@@ -7,10 +7,10 @@ glucose:
   critical: {low: 2.6, high: 26.9}
   group: blood_sugar
   aliases:
-    any: [FBS, FBG, FPG, RBS]
+    any: [FBS, FBG, FPG, RBS, RPG, BSF, BSL, FBSL, GLUF, GLUCF]
     en: [Glucose, Fasting blood sugar, Glucose (F), Blood glucose (FBS), Glucose R]
-    es: [Glucosa, Glucemia en ayunas, Glucosa pre, Glucosa sérica]
-    de: [Glukose, Nüchternblutzucker, Nüchternglukose, BZ, Blutglukose, Plasmaglukose]
+    es: [Glucosa, Glucemia en ayunas, Glucosa pre, Glucosa sérica, Glucosa en ayuno de 8 horas]
+    de: [Glukose, Nüchternblutzucker, Nüchternglukose, BZ, Blutglukose, Plasmaglukose, NBZ, Serumglukose, Glukose 0 min, oGTT nüchtern]
     uk: [Глюкоза]
     ru: [Глюкоза]
 
@@ -23,11 +23,11 @@ glucose_1h:
   critical: {low: 2.6, high: 26.9}
   group: blood_sugar
   aliases:
-    en: [Glucose 1 hour, Glucose 60 min, Glucose after 1 hour, Glucose after 60 min]
-    es: [Glucosa 60 minutos, O'Sullivan, Glucosa a la hora]
+    en: [Glucose 1 hour, Glucose 60 min, Glucose after 1 hour, Glucose after 60 min, GTT 1 hour, OGTT 60 min, Glucose challenge 1 hour]
+    es: [Glucosa 60 minutos, O'Sullivan, Glucosa a la hora, Glucosa a los 60 minutos]
     de: [Glukose nach 1 Std, oGTT 1 h]
     uk: [Глюкоза через 1 годину]
-    ru: [Глюкоза через 1 час]
+    ru: [Глюкоза через 1 час, Глюкоза после нагрузки через 1 час]
 
 glucose_2h:
   specimen: blood
@@ -38,12 +38,13 @@ glucose_2h:
   critical: {low: 2.6, high: 26.9}
   group: blood_sugar
   aliases:
-    any: [PPBS, PPBG]
-    en: [Glucose 2 hour, Glucose 120 min, Glucose postprandial, Glucose after 2 hours, Glucose after 120 min]
-    es: [Glucosa 120 minutos, Glucosa poscarga, Glucosa a las 2 horas]
+    any: [PPBS, PPBG, PPG, PLBS, PPPG, BSPP, 2HPP, 2hPG]
+    en: [Glucose 2 hour, Glucose 120 min, Glucose postprandial, Glucose after 2 hours, Glucose after 120 min, Glucose 2 hours ABF,
+      GTT 2 hour, OGTT 120 min, Glucose 2 hours post 75 g, Glucose 2nd hour]
+    es: [Glucosa 120 minutos, Glucosa poscarga, Glucosa a las 2 horas, Glucosa a los 120 minutos]
     de: [Glukose nach 2 Std, oGTT 2 h]
-    uk: [Глюкоза через 2 години, Глюкоза після навантаження через 2 години]
-    ru: [Глюкоза через 2 часа, Глюкоза после нагрузки через 2 часа]
+    uk: [Глюкоза через 2 години, Глюкоза після навантаження через 2 години, Глюкоза після їжі, Глюкоза після навантаження]
+    ru: [Глюкоза через 2 часа, Глюкоза после нагрузки через 2 часа, Глюкоза после еды, Глюкоза после нагрузки]
 
 hba1c:
   specimen: blood
@@ -55,11 +56,11 @@ hba1c:
   group: blood_sugar
   aliases:
     any: [HbA1c, A1c, HbAlc, HbAIc, HgbA1c]
-    en: [Hemoglobin A1c, Glycated hemoglobin, Glycohemoglobin, Glycated Hb, GHb]
+    en: [Hemoglobin A1c, Glycated hemoglobin, Glycohemoglobin, Glycated Hb, GHb, Glyco Hb]
     es: [Hemoglobina glicada, Glicohemoglobina, Hemoglobina glicosilada fracción A1c]
-    de: [Hämoglobin A1c, HbA1c Langzeitzucker]
+    de: [Hämoglobin A1c, HbA1c Langzeitzucker, Langzeitzucker, Langzeitblutzucker, Glykohämoglobin]
     uk: [Глікований гемоглобін]
-    ru: [Гликированный гемоглобин, Гликогемоглобин]
+    ru: [Гликированный гемоглобин, Гликогемоглобин, Гликолизированный гемоглобин]
 
 estimated_average_glucose:
   specimen: blood
@@ -69,10 +70,10 @@ estimated_average_glucose:
   has_near_bound_margin: false
   group: blood_sugar
   aliases:
-    any: [eAG, ABG, MBG]
+    any: [eAG, ABG, MBG, MPG]
     en: [Estimated average glucose, 90 day average blood glucose]
     es: [Glucosa media estimada, Glucosa promedio]
-    de: [Mittlere Glukose]
+    de: [Mittlere Glukose, Durchschnittlicher Blutzucker]
     uk: [Середня глюкоза]
     ru: [Средняя глюкоза]
 
@@ -95,11 +96,12 @@ insulin:
   plausible: {low: 0, high: 2000}
   group: blood_sugar
   aliases:
+    any: [IRI]
     en: [Insulin]
     es: [Insulina, Insulina pre, Insulinemia]
     de: [Insulin]
     uk: [Інсулін]
-    ru: [Инсулин]
+    ru: [Инсулин, Инсулин иммунореактивный]
 
 c_peptide:
   specimen: blood
@@ -121,7 +123,7 @@ homa_ir:
   group: blood_sugar
   aliases:
     any: [HOMA, HOMA-IR]
-    en: [HOMA index, HOMA-IR index, Insulin resistance index]
+    en: [HOMA index, HOMA-IR index, Insulin resistance index, HOMA insulin resistance, HOMA score]
     es: [Índice HOMA, Índice de resistencia a la insulina]
     de: [HOMA-Index]
     uk: [Індекс HOMA, Індекс інсулінорезистентності]

@@ -5,9 +5,10 @@ neutrophils_percent:
   has_near_bound_margin: false
   group: white_cells
   aliases:
-    any: [NEUT, NE]
-    en: [Neutrophils, Polymorphs, Neutrophil granulocytes]
-    es: [Neutrófilos]
+    any: [NEUT, NE, PMN, Polys]
+    en: [Neutrophils, Polymorphs, Neutrophil granulocytes, Polymorphonuclear cells, Polymorphonuclear neutrophils,
+      Polymorphonuclear leukocytes]
+    es: [Neutrófilos, Polimorfonucleares, Polinucleares neutrófilos]
     de: [Neutrophile Granulozyten]
     uk: [Нейтрофіли]
     ru: [Нейтрофилы, Зрелые нейтрофилы]
@@ -20,9 +21,10 @@ neutrophils_count:
   has_near_bound_margin: false
   group: white_cells
   aliases:
-    any: [ANC, NEUT, NE]
-    en: [Neutrophils, Polymorphs, Neutrophil granulocytes]
-    es: [Neutrófilos]
+    any: [ANC, NEUT, NE, PMN, Polys]
+    en: [Neutrophils, Polymorphs, Neutrophil granulocytes, Polymorphonuclear cells, Polymorphonuclear neutrophils,
+      Polymorphonuclear leukocytes]
+    es: [Neutrófilos, Polimorfonucleares, Polinucleares neutrófilos]
     de: [Neutrophile Granulozyten]
     uk: [Нейтрофіли]
     ru: [Нейтрофилы, Зрелые нейтрофилы]
@@ -35,11 +37,13 @@ segmented_neutrophils_percent:
   group: white_cells
   aliases:
     any: [Seg, Segs]
-    en: [Segmented neutrophils]
-    es: [Segmentados, Neutrófilos segmentados]
-    de: [Segmentkernige, Segmentkernige Granulozyten, Segmentkernige Neutrophile, seg. Granulozyten]
-    uk: [Сегментоядерні, Нейтрофіли сегментоядерні]
-    ru: [Сегментоядерные, Нейтрофилы сегментоядерные, Нейтрофилы сегм., Сегм., Нейтрофилы с/я]
+    en: [Segmented neutrophils, Segmenters, Segmented, Seg neutrophils]
+    es: [Segmentados, Neutrófilos segmentados, Granulocitos segmentados, N. segmentados]
+    de: [Segmentkernige, Segmentkernige Granulozyten, Segmentkernige Neutrophile, seg. Granulozyten, Segmentk., Segmentk. Neutrophile,
+      Segmentierte]
+    uk: [Сегментоядерні, Нейтрофіли сегментоядерні, Сегментоядерні гранулоцити]
+    ru: [Сегментоядерные, Нейтрофилы сегментоядерные, Нейтрофилы сегм., Сегм., Нейтрофилы с/я, Сегменты, Сегментояд.,
+      Нейтрофилы сегментояд.]
 
 segmented_neutrophils_count:
   specimen: blood
@@ -50,11 +54,12 @@ segmented_neutrophils_count:
   group: white_cells
   aliases:
     any: [Seg, Segs]
-    en: [Segmented neutrophils]
-    es: [Segmentados, Neutrófilos segmentados]
-    de: [Segmentkernige, Segmentkernige Granulozyten, Segmentkernige Neutrophile, seg. Granulozyten]
-    uk: [Сегментоядерні, Нейтрофіли сегментоядерні]
-    ru: [Сегментоядерные, Нейтрофилы сегментоядерные]
+    en: [Segmented neutrophils, Segmenters, Segmented, Seg neutrophils]
+    es: [Segmentados, Neutrófilos segmentados, Granulocitos segmentados, N. segmentados]
+    de: [Segmentkernige, Segmentkernige Granulozyten, Segmentkernige Neutrophile, seg. Granulozyten, Segmentk., Segmentk. Neutrophile,
+      Segmentierte]
+    uk: [Сегментоядерні, Нейтрофіли сегментоядерні, Сегментоядерні гранулоцити]
+    ru: [Сегментоядерные, Нейтрофилы сегментоядерные, Сегм., Сегменты, Сегментояд., Нейтрофилы сегментояд.]
 
 band_neutrophils_percent:
   specimen: blood
@@ -64,11 +69,12 @@ band_neutrophils_percent:
   group: white_cells
   aliases:
     any: [Bands]
-    en: [Band neutrophils, Band forms, Stab cells]
-    es: [Cayados, Bastones, Baciliformes, Neutrófilos en banda, Neutrófilos en cayado, Bandas, Abastonados]
-    de: [Stabkernige, Stabkernige Granulozyten, Stabkernige Neutrophile]
-    uk: [Паличкоядерні, Нейтрофіли паличкоядерні]
-    ru: [Палочкоядерные, Нейтрофилы палочкоядерные, Нейтрофилы палочк., Палочк., Нейтрофилы п/я]
+    en: [Band neutrophils, Band forms, Stab cells, Stabs, Band cells, Stab neutrophils]
+    es: [Cayados, Bastones, Baciliformes, Neutrófilos en banda, Neutrófilos en cayado, Bandas, Abastonados, Neutrófilos baciliformes,
+      Neutrófilos abastonados, N. abastonados, Neutrófilos no segmentados]
+    de: [Stabkernige, Stabkernige Granulozyten, Stabkernige Neutrophile, Stabk., Stabk. Neutrophile]
+    uk: [Паличкоядерні, Нейтрофіли паличкоядерні, Паличк., Нейтрофіли паличк., Паличкояд., Паличкоядерні гранулоцити]
+    ru: [Палочкоядерные, Нейтрофилы палочкоядерные, Нейтрофилы палочк., Палочк., Нейтрофилы п/я, Палочкояд., Нейтрофилы палочкояд.]
 
 band_neutrophils_count:
   specimen: blood
@@ -78,11 +84,12 @@ band_neutrophils_count:
   group: white_cells
   aliases:
     any: [Bands]
-    en: [Band neutrophils, Band forms, Stab cells]
-    es: [Cayados, Bastones, Baciliformes, Neutrófilos en banda, Neutrófilos en cayado]
-    de: [Stabkernige, Stabkernige Granulozyten, Stabkernige Neutrophile]
-    uk: [Паличкоядерні, Нейтрофіли паличкоядерні]
-    ru: [Палочкоядерные, Нейтрофилы палочкоядерные]
+    en: [Band neutrophils, Band forms, Stab cells, Stabs, Band cells, Stab neutrophils]
+    es: [Cayados, Bastones, Baciliformes, Neutrófilos en banda, Neutrófilos en cayado, Neutrófilos baciliformes, Neutrófilos abastonados,
+      N. abastonados, Neutrófilos no segmentados, Abastonados]
+    de: [Stabkernige, Stabkernige Granulozyten, Stabkernige Neutrophile, Stabk., Stabk. Neutrophile]
+    uk: [Паличкоядерні, Нейтрофіли паличкоядерні, Паличк., Нейтрофіли паличк., Паличкояд., Паличкоядерні гранулоцити]
+    ru: [Палочкоядерные, Нейтрофилы палочкоядерные, Палочкояд., Нейтрофилы палочкояд.]
 
 lymphocytes_percent:
   specimen: blood
@@ -205,7 +212,7 @@ immature_granulocytes_percent:
   group: white_cells
   aliases:
     any: [IG, IMG]
-    en: [Immature granulocytes]
+    en: [Immature granulocytes, Imm gran]
     es: [Granulocitos inmaduros]
     de: [Unreife Granulozyten]
     uk: [Незрілі гранулоцити]
@@ -219,7 +226,7 @@ immature_granulocytes_count:
   group: white_cells
   aliases:
     any: [IG, IMG]
-    en: [Immature granulocytes]
+    en: [Immature granulocytes, Imm gran]
     es: [Granulocitos inmaduros]
     de: [Unreife Granulozyten]
     uk: [Незрілі гранулоцити]
@@ -262,11 +269,11 @@ mid_cells_percent:
   group: white_cells
   aliases:
     any: [MID, MXD]
-    en: [Mid cells, Mixed cells]
-    es: [Células medias, Células mixtas]
-    de: [Mittelgroße Zellen]
-    uk: [Середні клітини]
-    ru: [Средние клетки]
+    en: [Mid cells, Mixed cells, Mid-range cells, Mid-sized cells, Intermediate cells]
+    es: [Células medias, Células mixtas, Células intermedias, Mixtos]
+    de: [Mittelgroße Zellen, Mischzellen]
+    uk: [Середні клітини, 'Суміш моноцитів, еозинофілів, базофілів']
+    ru: [Средние клетки, 'Смесь моноцитов, эозинофилов, базофилов', Смешанные клетки]
 
 mid_cells_count:
   specimen: blood
@@ -276,11 +283,11 @@ mid_cells_count:
   group: white_cells
   aliases:
     any: [MID, MXD]
-    en: [Mid cells, Mixed cells]
-    es: [Células medias, Células mixtas]
-    de: [Mittelgroße Zellen]
-    uk: [Середні клітини]
-    ru: [Средние клетки]
+    en: [Mid cells, Mixed cells, Mid-range cells, Mid-sized cells, Intermediate cells]
+    es: [Células medias, Células mixtas, Células intermedias, Mixtos]
+    de: [Mittelgroße Zellen, Mischzellen]
+    uk: [Середні клітини, 'Суміш моноцитів, еозинофілів, базофілів']
+    ru: [Средние клетки, 'Смесь моноцитов, эозинофилов, базофилов', Смешанные клетки]
 
 reactive_lymphocytes_percent:
   specimen: blood
@@ -289,10 +296,10 @@ reactive_lymphocytes_percent:
   has_near_bound_margin: false
   group: white_cells
   aliases:
-    any: [ALY]
+    any: [ALY, ATL, RE-LYMP]
     en: [Reactive lymphocytes, Variant lymphocytes]
-    es: [Linfocitos reactivos]
-    de: [Reaktive Lymphozyten]
+    es: [Linfocitos reactivos, Linfocitos activados]
+    de: [Reaktive Lymphozyten, Lymphatische Reizformen, Aktivierte Lymphozyten]
     uk: [Реактивні лімфоцити, Віроцити]
     ru: [Реактивные лимфоциты, Атипичные мононуклеары]
 
@@ -321,7 +328,7 @@ myelocytes_percent:
     es: [Mielocitos]
     de: [Myelozyten]
     uk: [Мієлоцити]
-    ru: [Миелоциты]
+    ru: [Миелоциты, Нейтрофилы миелоциты]
 
 metamyelocytes_percent:
   specimen: blood
@@ -331,10 +338,10 @@ metamyelocytes_percent:
   group: white_cells
   aliases:
     en: [Metamyelocytes]
-    es: [Metamielocitos, Juveniles]
+    es: [Metamielocitos, Juveniles, Neutrófilos juveniles]
     de: [Metamyelozyten, Jugendliche]
-    uk: [Метамієлоцити, Юні]
-    ru: [Метамиелоциты, Юные]
+    uk: [Метамієлоцити, Юні, Нейтрофіли юні]
+    ru: [Метамиелоциты, Юные, Нейтрофилы юные]
 
 promyelocytes_percent:
   specimen: blood

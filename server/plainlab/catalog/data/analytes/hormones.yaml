@@ -7,10 +7,10 @@ lh:
   aliases:
     any: [LH]
     en: [Luteinizing hormone, Luteinising hormone, Lutropin]
-    es: [Hormona luteinizante, H. luteinizante]
+    es: [Hormona luteinizante, H. luteinizante, Luteotropina, Hormona luteoestimulante]
     de: [Luteinisierendes Hormon]
-    uk: [Лютеїнізуючий гормон, ЛГ]
-    ru: [Лютеинизирующий гормон, ЛГ]
+    uk: [Лютеїнізуючий гормон, ЛГ, Лютеїнізувальний гормон]
+    ru: [Лютеинизирующий гормон, ЛГ, Лютропин]
 
 fsh:
   specimen: blood
@@ -20,11 +20,11 @@ fsh:
   group: sex_hormones
   aliases:
     any: [FSH]
-    en: [Follicle stimulating hormone, Follitropin]
-    es: [Hormona folículo estimulante, Hormona foliculoestimulante, H. folículo estimulante]
+    en: [Follicle stimulating hormone, Follitropin, Follicular stimulating hormone]
+    es: [Hormona folículo estimulante, Hormona foliculoestimulante, H. folículo estimulante, Foliculotropina]
     de: [Follikelstimulierendes Hormon]
-    uk: [Фолікулостимулюючий гормон, ФСГ]
-    ru: [Фолликулостимулирующий гормон, ФСГ]
+    uk: [Фолікулостимулюючий гормон, ФСГ, Фолікулостимулювальний гормон]
+    ru: [Фолликулостимулирующий гормон, ФСГ, Фоллитропин]
 
 lh_fsh_ratio:
   specimen: blood
@@ -50,11 +50,11 @@ estradiol:
   group: sex_hormones
   aliases:
     any: [E2]
-    en: [Estradiol, Oestradiol, 17-beta estradiol]
+    en: [Estradiol, Oestradiol, 17-beta estradiol, Estradiol sensitive, 17b-estradiol]
     es: [Estradiol]
-    de: [Östradiol, 17-beta-Östradiol]
+    de: [Östradiol, 17-beta-Östradiol, 17-ß-Östradiol]
     uk: [Естрадіол]
-    ru: [Эстрадиол]
+    ru: [Эстрадиол, 17-бета-эстрадиол]
 
 estrone:
   specimen: blood
@@ -113,11 +113,11 @@ hydroxyprogesterone_17:
   group: sex_hormones
   aliases:
     any: [17-OHP]
-    en: [17-OH progesterone, 17-hydroxyprogesterone, 17-alpha-hydroxyprogesterone]
+    en: [17-OH progesterone, 17-hydroxyprogesterone, 17-alpha-hydroxyprogesterone, 17-alpha-OH progesterone]
     es: [17-hidroxiprogesterona]
     de: [17-OH-Progesteron]
     uk: [17-ОН-прогестерон, 17-гідроксипрогестерон]
-    ru: [17-ОН-прогестерон, 17-оксипрогестерон, 17-ОП]
+    ru: [17-ОН-прогестерон, 17-оксипрогестерон, 17-ОП, 17-ОПГ]
 
 prolactin:
   specimen: blood
@@ -130,10 +130,10 @@ prolactin:
   aliases:
     any: [PRL]
     en: [Prolactin]
-    es: [Prolactina]
+    es: [Prolactina, Prolactinemia]
     de: [Prolaktin]
     uk: [Пролактин]
-    ru: [Пролактин]
+    ru: [Пролактин, ПРЛ]
 
 macroprolactin:
   specimen: blood
@@ -157,10 +157,10 @@ amh:
   group: sex_hormones
   aliases:
     any: [AMH]
-    en: [Anti-Müllerian hormone]
+    en: [Anti-Müllerian hormone, Mullerian inhibiting substance]
     es: [Hormona antimülleriana]
     de: [Anti-Müller-Hormon]
-    uk: [Антимюллерів гормон, АМГ]
+    uk: [Антимюллерів гормон, АМГ, Антимюллерівський гормон]
     ru: [Антимюллеров гормон, Анти-Мюллеров гормон, АМГ]
 
 inhibin_b:
@@ -186,11 +186,14 @@ hcg:
   group: pregnancy
   aliases:
     any: [hCG, Beta-hCG, b-hCG, ß-hCG]
-    en: [Human chorionic gonadotropin, Chorionic gonadotropin, hCG beta subunit]
-    es: [Gonadotropina coriónica, Gonadotropina coriónica humana, Gonadotropina coriónica subunidad beta]
-    de: [Humanes Choriongonadotropin]
-    uk: [ХГЛ, Бета-ХГЛ, Хоріонічний гонадотропін людини]
-    ru: [ХГЧ, Бета-ХГЧ, Хорионический гонадотропин, Хорионический гонадотропин человека]
+    en: [Human chorionic gonadotropin, Chorionic gonadotropin, hCG beta subunit, Beta human chorionic gonadotropin, Chorionic gonadotrophin,
+      Human chorionic gonadotrophin]
+    es: [Gonadotropina coriónica, Gonadotropina coriónica humana, Gonadotropina coriónica subunidad beta, Subunidad beta hCG,
+      Fracción beta de hCG, Gonadotrofina coriónica humana, Hormona gonadotropina coriónica]
+    de: [Humanes Choriongonadotropin, Choriongonadotropin]
+    uk: [ХГЛ, Бета-ХГЛ, Хоріонічний гонадотропін людини, Бета-субодиниця ХГЛ]
+    ru: [ХГЧ, Бета-ХГЧ, Хорионический гонадотропин, Хорионический гонадотропин человека, Бета-субъединица ХГЧ,
+      Бета-субъединица хорионического гонадотропина человека]
 
 free_beta_hcg:
   specimen: blood
@@ -201,10 +204,10 @@ free_beta_hcg:
   group: pregnancy
   aliases:
     any: [Free b-hCG]
-    en: [Free beta-hCG]
-    es: [Beta-hCG libre]
+    en: [Free beta-hCG, Free hCG beta subunit]
+    es: [Beta-hCG libre, Subunidad beta libre de hCG]
     de: [Freies beta-hCG, Freies ß-hCG]
-    uk: [Вільний бета-ХГЛ]
+    uk: [Вільний бета-ХГЛ, Вільна бета-субодиниця ХГЛ]
     ru: [Свободный бета-ХГЧ, Свободная бета-субъединица ХГЧ]
 
 papp_a:
@@ -273,11 +276,11 @@ shbg:
   aliases:
     any: [SHBG]
     en: [Sex hormone binding globulin, Sex horm binding glob]
-    es: [Globulina transportadora de hormonas sexuales, Globulina fijadora de hormonas sexuales,
-      Globulina ligadora de hormonas sexuales]
+    es: [Globulina transportadora de hormonas sexuales, Globulina fijadora de hormonas sexuales, Globulina ligadora de hormonas sexuales,
+      Globulina de unión a hormonas sexuales]
     de: [Sexualhormon-bindendes Globulin]
-    uk: ['Глобулін, що зв’язує статеві гормони', ГЗСГ, 'Глобулін, який зв’язує статеві гормони']
-    ru: ['Глобулин, связывающий половые гормоны', ГСПГ, Секс-связывающий глобулин]
+    uk: ['Глобулін, що зв’язує статеві гормони', ГЗСГ, 'Глобулін, який зв’язує статеві гормони', СЗГ, Секс-стероїд-зв’язуючий глобулін]
+    ru: ['Глобулин, связывающий половые гормоны', ГСПГ, Секс-связывающий глобулин, ГСПС, Секс-стероид-связывающий глобулин]
 
 free_androgen_index:
   specimen: blood
@@ -290,8 +293,8 @@ free_androgen_index:
     en: [Free androgen index, Free testosterone index]
     es: [Índice de andrógenos libres]
     de: [Freier Androgenindex]
-    uk: [Індекс вільного тестостерону, Індекс вільних андрогенів]
-    ru: [Индекс свободного тестостерона, Индекс свободных андрогенов]
+    uk: [Індекс вільного тестостерону, Індекс вільних андрогенів, ІВА]
+    ru: [Индекс свободного тестостерона, Индекс свободных андрогенов, ИСА, ИСТ]
 
 dihydrotestosterone:
   specimen: blood
@@ -327,12 +330,12 @@ dhea_sulfate:
   plausible: {low: 0, high: 120}
   group: sex_hormones
   aliases:
-    any: [DHEA-S, DHEA-SO4, SDHEA]
+    any: [DHEA-S, DHEA-SO4, SDHEA, DHEAS]
     en: [DHEA sulfate, Dehydroepiandrosterone sulfate]
-    es: [Sulfato de dehidroepiandrosterona]
+    es: [Sulfato de dehidroepiandrosterona, Deshidroepiandrosterona sulfato]
     de: [DHEA-Sulfat]
     uk: [Дегідроепіандростерон-сульфат, ДГЕА-С, ДГЕА-сульфат]
-    ru: [Дегидроэпиандростерон-сульфат, ДГЭА-С, ДГЭА-сульфат, ДЭА-SO4]
+    ru: [Дегидроэпиандростерон-сульфат, ДГЭА-С, ДГЭА-сульфат, ДЭА-SO4, ДЭА-С, ДГЭА-SO4, ДЭА-сульфат]
 
 cortisol:
   specimen: blood
@@ -342,9 +345,9 @@ cortisol:
   doctor_soon: {low: 80}
   group: adrenal
   aliases:
-    en: [Cortisol, Cortisol AM, Morning cortisol]
-    es: [Cortisol matutino]
-    de: [Kortisol morgens]
+    en: [Cortisol, Cortisol AM, Morning cortisol, Cortisol 8 AM, Cortisol 9 AM, Cortisol 8 h, Cortisol 9 h]
+    es: [Cortisol matutino, Cortisolemia, Cortisol matinal, Cortisol mañana]
+    de: [Kortisol morgens, Cortisol 8 Uhr]
     uk: [Кортизол]
     ru: [Кортизол]
 
@@ -355,9 +358,9 @@ evening_cortisol:
   plausible: {low: 0, high: 8000}
   group: adrenal
   aliases:
-    en: [Evening cortisol]
-    es: [Cortisol vespertino]
-    de: [Kortisol abends]
+    en: [Evening cortisol, Cortisol 4 PM, Cortisol 8 PM, Cortisol 11 PM, Midnight cortisol]
+    es: [Cortisol vespertino, Cortisol nocturno, Cortisol 16 h, Cortisol 20 h]
+    de: [Kortisol abends, Cortisol 16 Uhr, Cortisol 18 Uhr, Cortisol 20 Uhr, Cortisol 22 Uhr, Cortisol 24 Uhr]
     uk: [Кортизол вечірній]
     ru: [Кортизол вечерний]
 
@@ -382,11 +385,11 @@ acth:
   group: adrenal
   aliases:
     any: [ACTH]
-    en: [Adrenocorticotropic hormone, Corticotropin]
-    es: [Hormona adrenocorticotropa]
+    en: [Adrenocorticotropic hormone, Corticotropin, Adrenocorticotrophic hormone]
+    es: [Hormona adrenocorticotropa, Corticotrofina]
     de: [Adrenocorticotropes Hormon]
     uk: [Адренокортикотропний гормон, АКТГ]
-    ru: [Адренокортикотропный гормон, АКТГ]
+    ru: [Адренокортикотропный гормон, АКТГ, Кортикотропин]
 
 aldosterone:
   specimen: blood
@@ -477,11 +480,11 @@ growth_hormone:
   group: growth
   aliases:
     any: [GH, hGH, STH]
-    en: [Growth hormone, Somatotropin]
-    es: [Hormona de crecimiento]
+    en: [Growth hormone, Somatotropin, Human growth hormone]
+    es: [Hormona de crecimiento, Somatotrofina]
     de: [Wachstumshormon]
     uk: [Соматотропний гормон, СТГ]
-    ru: [Соматотропный гормон, Гормон роста, СТГ]
+    ru: [Соматотропный гормон, Гормон роста, СТГ, Соматотропин]
 
 igf1:
   specimen: blood
@@ -492,10 +495,10 @@ igf1:
   aliases:
     any: [IGF-1, IGF-I]
     en: [Insulin-like growth factor 1, Somatomedin C]
-    es: [Factor de crecimiento insulínico tipo 1]
-    de: [Somatomedin C]
+    es: [Factor de crecimiento insulínico tipo 1, Factor de crecimiento similar a la insulina 1]
+    de: [Somatomedin C, Insulinähnlicher Wachstumsfaktor 1]
     uk: [Інсуліноподібний фактор росту 1, ІФР-1]
-    ru: [Инсулиноподобный фактор роста 1, Соматомедин C, ИФР-1]
+    ru: [Инсулиноподобный фактор роста 1, Соматомедин C, ИФР-1, Инсулиноподобный фактор роста I, ИПФР-1]
 
 gastrin:
   specimen: blood

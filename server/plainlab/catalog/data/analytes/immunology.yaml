@@ -7,7 +7,7 @@ iga:
     any: [IgA]
     en: [Immunoglobulin A]
     es: [Inmunoglobulina A]
-    de: [Immunglobulin A]
+    de: [Immunglobulin A, IgA (S)]
     uk: [Імуноглобулін A]
     ru: [Иммуноглобулин A]
 
@@ -21,7 +21,7 @@ igg:
     any: [IgG]
     en: [Immunoglobulin G]
     es: [Inmunoglobulina G]
-    de: [Immunglobulin G]
+    de: [Immunglobulin G, IgG (S)]
     uk: [Імуноглобулін G]
     ru: [Иммуноглобулин G]
 
@@ -34,7 +34,7 @@ igm:
     any: [IgM]
     en: [Immunoglobulin M]
     es: [Inmunoglobulina M]
-    de: [Immunglobulin M]
+    de: [Immunglobulin M, IgM (S)]
     uk: [Імуноглобулін M]
     ru: [Иммуноглобулин M]
 
@@ -50,7 +50,7 @@ ige:
     any: [IgE]
     en: [Immunoglobulin E]
     es: [Inmunoglobulina E]
-    de: [Immunglobulin E]
+    de: [Immunglobulin E, Gesamt-IgE (S)]
     uk: [Імуноглобулін E]
     ru: [Иммуноглобулин E]
 
@@ -63,9 +63,9 @@ complement_c3:
     any: [C3, C3c]
     en: [Complement C3]
     es: [Complemento C3]
-    de: [Komplement C3]
+    de: [Komplement C3, Komplementfaktor C3]
     uk: [Комплемент C3]
-    ru: [Компонент комплемента C3]
+    ru: [Компонент комплемента C3, C3 компонент системы комплемента]
 
 complement_c4:
   specimen: blood
@@ -76,9 +76,9 @@ complement_c4:
     any: [C4]
     en: [Complement C4]
     es: [Complemento C4]
-    de: [Komplement C4]
+    de: [Komplement C4, Komplementfaktor C4]
     uk: [Комплемент C4]
-    ru: [Компонент комплемента C4]
+    ru: [Компонент комплемента C4, C4 компонент системы комплемента]
 
 rheumatoid_factor:
   specimen: blood
@@ -89,9 +89,9 @@ rheumatoid_factor:
   group: autoimmunity
   aliases:
     any: [RF, FR]
-    en: [Rheumatoid factor, RA factor]
-    es: [Factor reumatoide, Factor reumatoideo]
-    de: [Rheumafaktor]
+    en: [Rheumatoid factor, RA factor, RA test, RF IgM, Rheumatoid factor IgM, Rheumatoid arthritis factor]
+    es: [Factor reumatoide, Factor reumatoideo, Factor reumático, Artritest]
+    de: [Rheumafaktor, Rheumafaktor IgM]
     uk: [Ревматоїдний фактор, РФ]
     ru: [Ревматоидный фактор, Ревмофактор, РФ]
 
@@ -102,11 +102,12 @@ anti_ccp:
   is_normally_negative: true
   group: autoimmunity
   aliases:
-    any: [Anti-CCP, CCP, ACPA, ACCP]
+    any: [Anti-CCP, CCP, ACPA, ACCP, Anti-CCP IgG, Anti-CCP2]
     en: [Cyclic citrullinated peptide antibodies]
-    es: [Anticuerpos antipéptido cíclico citrulinado, Anti péptido citrulinado]
+    es: [Anticuerpos antipéptido cíclico citrulinado, Anti péptido citrulinado, Anticuerpos anti péptido cíclico citrulinado,
+      Anticuerpos anticitrulina]
     de: [CCP-Antikörper]
-    uk: [Антитіла до циклічного цитрулінового пептиду, АЦЦП]
+    uk: [Антитіла до циклічного цитрулінового пептиду, АЦЦП, Антитіла до циклічного цитрулінованого пептиду]
     ru: [Антитела к циклическому цитруллинированному пептиду, АЦЦП, Антитела к ЦЦП (АЦЦП)]
 
 ana:
@@ -116,12 +117,13 @@ ana:
   is_normally_negative: true
   group: autoimmunity
   aliases:
-    any: [ANA]
-    en: [Antinuclear antibodies, Anti-nuclear antibodies, ANA titer, ANA IFA]
+    any: [ANA, ANA HEp-2, ANA IgG]
+    en: [Antinuclear antibodies, Anti-nuclear antibodies, ANA titer, ANA IFA, Antinuclear factor]
     es: [Anticuerpos antinucleares]
     de: [Antinukleäre Antikörper]
     uk: [Антинуклеарні антитіла]
-    ru: [Антинуклеарные антитела, Антинуклеарный фактор, АНФ]
+    ru: [Антинуклеарные антитела, Антинуклеарный фактор, АНФ, Антинуклеарный фактор на HEp-2,
+      Антинуклеарный фактор на клеточной линии HEp-2]
 
 anti_dsdna:
   specimen: blood
@@ -130,12 +132,12 @@ anti_dsdna:
   is_normally_negative: true
   group: autoimmunity
   aliases:
-    any: [Anti-dsDNA, dsDNA]
+    any: [Anti-dsDNA, dsDNA, dsDNA IgG]
     en: [Double-stranded DNA antibodies, Anti-DNA (ds)]
     es: [Anticuerpos anti ADN de doble cadena, Anti ADN nativo]
-    de: [dsDNS-Antikörper]
+    de: [dsDNS-Antikörper, Doppelstrang-DNA-Antikörper]
     uk: [Антитіла до двоспіральної ДНК]
-    ru: [Антитела к двуспиральной ДНК]
+    ru: [Антитела к двуспиральной ДНК, Антитела IgG к двуспиральной ДНК, Антитела к двухцепочечной ДНК]
 
 anti_ssa:
   specimen: blood

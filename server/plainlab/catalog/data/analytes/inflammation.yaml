@@ -8,10 +8,10 @@ crp:
   aliases:
     any: [CRP]
     en: [C-reactive protein]
-    es: [Proteína C reactiva, PCR]
-    de: [C-reaktives Protein]
+    es: [Proteína C reactiva, PCR, Prot. C reactiva, P. C reactiva]
+    de: [C-reaktives Protein, C-reakt. Protein]
     uk: [С-реактивний білок, СРБ]
-    ru: [С-реактивный белок, СРБ, СРП]
+    ru: [С-реактивный белок, СРБ, СРП, С-реакт. белок]
 
 hs_crp:
   specimen: blood
@@ -21,13 +21,13 @@ hs_crp:
   doctor_soon: {high: 100}
   group: inflammation
   aliases:
-    any: [hs-CRP, CRP us]
-    en: [High sensitivity C-reactive protein, High sensitivity CRP, C-reactive protein cardiac, CRP ultrasensitive]
-    es: [Proteína C reactiva ultrasensible, PCR ultrasensible, PCR us, Proteína C reactiva de alta sensibilidad]
+    any: [hs-CRP, CRP us, CRPhs, CRP-H]
+    en: [High sensitivity C-reactive protein, High sensitivity CRP, C-reactive protein cardiac, CRP ultrasensitive, Cardio CRP]
+    es: [Proteína C reactiva ultrasensible, PCR ultrasensible, PCR us, Proteína C reactiva de alta sensibilidad, PCRus, PCR-as]
     de: [CRP hochsensitiv, CRP sensitiv]
     uk: [С-реактивний білок високочутливий, СРБ високочутливий, С-реактивний білок ультрачутливий]
-    ru: [С-реактивный белок высокочувствительный, С-реактивный белок ультрачувствительный, СРБ высокочувствительный,
-      вчСРБ]
+    ru: [С-реактивный белок высокочувствительный, С-реактивный белок ультрачувствительный, СРБ высокочувствительный, вчСРБ, СРБ ультра,
+      СРБ кардио]
 
 esr:
   specimen: blood
@@ -37,14 +37,16 @@ esr:
   doctor_soon: {high: 100}
   group: inflammation
   aliases:
-    any: [ESR, VSG, VHS, BSG, BKS, BSR]
-    en: [Erythrocyte sedimentation rate, Sedimentation rate, Sed rate, ESR 1 hour, ESR 1st hour]
-    es: [Velocidad de sedimentación globular, Velocidad de sedimentación, Eritrosedimentación,
-      Eritrosedimentación 1ª hora, VSG 1ª hora, Velocidad de eritrosedimentación, Velocidad de hemosedimentación, VES]
-    de: [Blutsenkung, Blutsenkung 1 h, BSG 1 h, Blutsenkungsgeschwindigkeit, Senkung,
-      Blutkörperchensenkungsgeschwindigkeit, BSG nach 1 Std]
-    uk: [Швидкість осідання еритроцитів, ШОЕ]
-    ru: [Скорость оседания эритроцитов, СОЭ, РОЭ, Скорость оседания]
+    any: [ESR, VSG, VHS, BSG, BKS, BSR, ERS, VSE, BKSG]
+    en: [Erythrocyte sedimentation rate, Sedimentation rate, Sed rate, ESR 1 hour, ESR 1st hour, ESR first hour, Erythrocyte sed rate]
+    es: [Velocidad de sedimentación globular, Velocidad de sedimentación, Eritrosedimentación, Eritrosedimentación 1ª hora, VSG 1ª hora,
+      Velocidad de eritrosedimentación, Velocidad de hemosedimentación, VES, VSG 1ra hora, VSG 1 hora, VSG primera hora, VSG 1era hora,
+      Sedimentación globular, Velocidad de sedimentación eritrocitaria, Velocidad de sed. globular, Eritrosedimentación 1ra hora,
+      VES 1ra hora, VES 1ª hora, VHS 1 hora, Velocidad de sedimentación globular 1ª hora, Velocidad de sedimentación 1ra hora]
+    de: [Blutsenkung, Blutsenkung 1 h, BSG 1 h, Blutsenkungsgeschwindigkeit, Senkung, Blutkörperchensenkungsgeschwindigkeit, BSG nach 1 Std,
+      Blutsenkungsreaktion, Senkungsreaktion, Blutkörperchensenkung, Senkung 1 h, Blutsenkung nach 1 Stunde]
+    uk: [Швидкість осідання еритроцитів, ШОЕ, ШЗЕ, Швидкість зсідання еритроцитів]
+    ru: [Скорость оседания эритроцитов, СОЭ, РОЭ, Скорость оседания, Реакция оседания эритроцитов]
 
 esr_2h:
   specimen: blood
@@ -53,9 +55,11 @@ esr_2h:
   plausible: {low: 0, high: 200}
   group: inflammation
   aliases:
-    en: [ESR 2 hour, Sedimentation rate after 2 hours]
-    es: [VSG 2ª hora, Eritrosedimentación 2ª hora]
-    de: [Blutsenkung 2 h, BSG 2 h, Blutsenkung nach 2 Stunden]
+    en: [ESR 2 hour, Sedimentation rate after 2 hours, ESR 2nd hour, Sedimentation rate 2 hours]
+    es: [VSG 2ª hora, Eritrosedimentación 2ª hora, VSG 2da hora, VSG segunda hora, VSG 2 horas, VES 2da hora, VES 2ª hora,
+      Eritrosedimentación 2da hora, Eritrosedimentación 2 horas, Velocidad de sedimentación globular 2ª hora,
+      Velocidad de sedimentación 2ª hora]
+    de: [Blutsenkung 2 h, BSG 2 h, Blutsenkung nach 2 Stunden, BKS 2 h, Senkung 2 h, BSG nach 2 Std, Blutsenkungsgeschwindigkeit 2 h]
     uk: [ШОЕ 2 години]
     ru: [СОЭ 2 часа]
 
@@ -93,9 +97,9 @@ antistreptolysin_o:
   has_near_bound_margin: false
   group: inflammation
   aliases:
-    any: [ASO, ASLO, ASL, ASTO]
+    any: [ASO, ASLO, ASL, ASTO, ASOT, AELO]
     en: [Antistreptolysin O, Anti-streptolysin O, ASO titer]
-    es: [Antiestreptolisina O, Antiestreptolisinas]
+    es: [Antiestreptolisina O, Antiestreptolisinas, Anti estreptolisina O]
     de: [Antistreptolysin, Antistreptolysintiter]
     uk: [Антистрептолізин-О]
     ru: [Антистрептолизин-О, АСЛ-О]

@@ -6,7 +6,7 @@ ferritin:
   doctor_soon: {high: 1000}
   group: anemia
   aliases:
-    any: [FERR]
+    any: [FERR, FER, FRT]
     en: [Ferritin]
     es: [Ferritina, Ferritinemia]
     de: [Ferritin, Serumferritin]
@@ -23,7 +23,7 @@ iron:
     any: [Fe]
     en: [Iron]
     es: [Hierro, Sideremia, Ferremia, Fierro]
-    de: [Eisen, Serumeisen]
+    de: [Eisen, Serumeisen, Ferrum]
     uk: [Залізо]
     ru: [Железо]
 
@@ -34,7 +34,7 @@ transferrin:
   plausible: {low: 0.1, high: 8}
   group: anemia
   aliases:
-    any: [TRF]
+    any: [TRF, TRSF, TRFE]
     en: [Transferrin]
     es: [Transferrina]
     de: [Transferrin]
@@ -47,13 +47,14 @@ transferrin_saturation:
   plausible: {low: 0, high: 130}
   group: anemia
   aliases:
-    any: [TSAT, TfS, IST]
-    en: [Transferrin saturation, Iron saturation, Transferrin saturation index, Saturation]
-    es: [Índice de saturación de transferrina, Índice de saturación, Saturación de hierro]
-    de: [Transferrinsättigung, Transf. Sättig. Grad]
-    uk: [Насичення трансферину залізом, Коефіцієнт насичення трансферину залізом]
-    ru: [Насыщение трансферрина железом, Коэффициент насыщения трансферрина железом, НТЖ,
-      Коэффициент насыщения трансферрина, Насыщение трансферрина]
+    any: [TSAT, TfS, IST, ISAT]
+    en: [Transferrin saturation, Iron saturation, Transferrin saturation index, Saturation, Trans sat, Transf. saturation, Fe saturation,
+      TIBC saturation]
+    es: [Índice de saturación de transferrina, Índice de saturación, Saturación de hierro, Coeficiente de saturación de transferrina]
+    de: [Transferrinsättigung, Transf. Sättig. Grad, Eisensättigung]
+    uk: [Насичення трансферину залізом, Коефіцієнт насичення трансферину залізом, Сатурація трансферину]
+    ru: [Насыщение трансферрина железом, Коэффициент насыщения трансферрина железом, НТЖ, Коэффициент насыщения трансферрина,
+      Насыщение трансферрина, Степень насыщения трансферрина железом, КНТ]
 
 tibc:
   specimen: blood
@@ -62,11 +63,12 @@ tibc:
   plausible: {low: 5, high: 200}
   group: anemia
   aliases:
-    any: [TIBC, CTFH, TEBK]
+    any: [TIBC, CTFH, TEBK, CTFF, CFH]
     en: [Total iron binding capacity, Iron bind. cap.]
-    es: [Capacidad total de fijación de hierro, Capacidad de captación de hierro]
-    de: [Eisenbindungskapazität]
-    uk: [Загальна залізозв’язуюча здатність, Загальна залізозв’язувальна здатність, ЗЗЗС]
+    es: [Capacidad total de fijación de hierro, Capacidad de captación de hierro, Captación de hierro, Capacidad de unión de hierro,
+      Capacidad de fijación de transferrina, Capacidad de saturación de hierro, Capacidad de fijación de fierro]
+    de: [Eisenbindungskapazität, EBK]
+    uk: [Загальна залізозв’язуюча здатність, Загальна залізозв’язувальна здатність, ЗЗЗС, ЗЗЗСК]
     ru: [Общая железосвязывающая способность, ОЖСС]
 
 uibc:
@@ -77,11 +79,10 @@ uibc:
   group: anemia
   aliases:
     any: [UIBC]
-    en: [Unsaturated iron binding capacity]
-    es: [Capacidad latente de fijación de hierro, Capacidad libre de fijación de hierro]
+    en: [Unsaturated iron binding capacity, Latent iron binding capacity, Unbound iron binding capacity]
+    es: [Capacidad latente de fijación de hierro, Capacidad libre de fijación de hierro, Capacidad no saturada de fijación de hierro]
     de: [Latente Eisenbindungskapazität, Freie Eisenbindungskapazität]
-    uk: [Латентна залізозв’язуюча здатність, Ненасичена залізозв’язуюча здатність,
-      Ненасичена залізозв’язувальна здатність]
+    uk: [Латентна залізозв’язуюча здатність, Ненасичена залізозв’язуюча здатність, Ненасичена залізозв’язувальна здатність, ЛЗЗС, НЗЗС]
     ru: [Латентная железосвязывающая способность, Ненасыщенная железосвязывающая способность, ЛЖСС, НЖСС]
 
 soluble_transferrin_receptor:

@@ -6,7 +6,7 @@ creatinine:
   doctor_soon: {high_multiple: 2}
   group: kidney
   aliases:
-    any: [CREA]
+    any: [CREA, SCr, CREJ]
     en: [Creatinine]
     es: [Creatinina, Creatininemia]
     de: [Kreatinin, Serumkreatinin]
@@ -22,13 +22,15 @@ egfr:
   has_near_bound_margin: false
   group: kidney
   aliases:
-    any: [eGFR, GFR, CKD-EPI, MDRD, eGFRcr, eGFR creatinine]
+    any: [eGFR, GFR, CKD-EPI, MDRD, eGFRcr, eGFR creatinine, eGFRcreat, GFRe, IFG, IFGe, eTFG, eFG]
     en: [Glomerular filtration rate, eGFR using creatinine (CKD-EPI) per 1.73 square metres, eGFR non-African American,
-      eGFR if NonAfricn Am, eGFR CKD-EPI 2021, eGFR non-Afr. American, eGFR CKD-EPI 2009, eGFR creatinine CKD-EPI]
-    es: [Filtrado glomerular, Tasa de filtración glomerular, Velocidad de filtración glomerular, VFG, TFG, TFGe, FG,
-      FGe, VFGe, Índice de filtrado glomerular, Filtración glomerular, MDRD-4, MDRD-4 IDMS]
-    de: [Glomeruläre Filtrationsrate, GFR nach CKD-EPI, GFR MDRD-Formel, GFR n. CKD-EPI, GFR n. MDRD,
-      Filterleistung der Nieren (eGFR)]
+      eGFR if NonAfricn Am, eGFR CKD-EPI 2021, eGFR non-Afr. American, eGFR CKD-EPI 2009, eGFR creatinine CKD-EPI, eGFR EPI, eGFR 1.73 m2,
+      eGFR non-black, eGFR Schwartz]
+    es: [Filtrado glomerular, Tasa de filtración glomerular, Velocidad de filtración glomerular, VFG, TFG, TFGe, FG, FGe, VFGe,
+      Índice de filtrado glomerular, Filtración glomerular, MDRD-4, MDRD-4 IDMS, 'Filtrado glomerular 1,73 m²', Tasa de filtrado glomerular,
+      Índice de filtración glomerular, Ritmo de filtración glomerular, F. glomerular, Filt. glomerular]
+    de: [Glomeruläre Filtrationsrate, GFR nach CKD-EPI, GFR MDRD-Formel, GFR n. CKD-EPI, GFR n. MDRD, Filterleistung der Nieren (eGFR),
+      Glom. Filtrationsrate, GFR nach MDRD, eGFR nach CKD-EPI]
     uk: [Швидкість клубочкової фільтрації, ШКФ, рШКФ]
     ru: [Скорость клубочковой фильтрации, СКФ, рСКФ, Клубочковая фильтрация]
 
@@ -42,11 +44,11 @@ egfr_cystatin_c:
   group: kidney
   aliases:
     any: [eGFRcys, eGFR cystatin C, GFR cystatin C, eGFR CKD-EPI cystatin C]
-    en: [Glomerular filtration rate cystatin C]
+    en: [Glomerular filtration rate cystatin C, eGFR cys]
     es: [Filtrado glomerular cistatina C, TFGe por cistatina C]
     de: [GFR (Cystatin C), eGFR nach Cystatin C]
     uk: [ШКФ за цистатином C]
-    ru: [СКФ по цистатину C]
+    ru: [СКФ по цистатину C, Скорость клубочковой фильтрации по цистатину C]
 
 cystatin_c:
   specimen: blood
@@ -55,6 +57,7 @@ cystatin_c:
   doctor_soon: {high_multiple: 2}
   group: kidney
   aliases:
+    any: [CysC]
     en: [Cystatin C]
     es: [Cistatina C]
     de: [Cystatin C]
@@ -69,9 +72,10 @@ urea:
   doctor_soon: {high_multiple: 3}
   group: kidney
   aliases:
-    en: [Urea]
+    any: [HST]
+    en: [Urea, Urea GLDH]
     es: [Urea, Uremia, Azoemia]
-    de: [Harnstoff]
+    de: [Harnstoff, Serumharnstoff]
     uk: [Сечовина]
     ru: [Мочевина]
 
@@ -84,8 +88,8 @@ bun:
   group: kidney
   aliases:
     any: [BUN]
-    en: [Blood urea nitrogen, Urea nitrogen]
-    es: [Nitrógeno ureico, Nitrógeno de urea]
+    en: [Blood urea nitrogen, Urea nitrogen, BUN urease GLDH]
+    es: [Nitrógeno ureico, Nitrógeno de urea, N. ureico, NUS]
     de: [Harnstoff-N, Harnstoff-Stickstoff]
     uk: [Азот сечовини]
     ru: [Азот мочевины]
@@ -97,7 +101,7 @@ bun_creatinine_ratio:
   group: kidney
   aliases:
     any: [BUN/creatinine]
-    en: [Urea nitrogen/creatinine]
+    en: [Urea nitrogen/creatinine, BUN/Sr. creatinine]
     es: [Nitrógeno ureico/creatinina]
     de: [BUN/Kreatinin]
     uk: [Азот сечовини/креатинін, Співвідношення азоту сечовини й креатиніну]
@@ -109,7 +113,7 @@ urea_creatinine_ratio:
   has_near_bound_margin: false
   group: kidney
   aliases:
-    en: [Urea/creatinine]
+    en: [Urea/creatinine, Urea/Sr. creatinine]
     es: [Urea/creatinina]
     de: [Harnstoff/Kreatinin]
     uk: [Сечовина/креатинін, Співвідношення сечовини й креатиніну]
@@ -123,24 +127,24 @@ uric_acid:
   doctor_soon: {high: 770}
   group: uric_acid
   aliases:
-    any: [UA]
+    any: [UA, URIC, HSR]
     en: [Uric acid, Urate]
-    es: [Ácido úrico, Ac. úrico, Uricemia, Urato]
+    es: [Ácido úrico, Ac. úrico, Uricemia, Urato, A. úrico]
     de: [Harnsäure]
-    uk: [Сечова кислота]
-    ru: [Мочевая кислота]
+    uk: [Сечова кислота, Сеч. кислота]
+    ru: [Мочевая кислота, Моч. кислота]
 
 creatinine_clearance:
-  specimen: blood
+  specimen: urine
   unit: mL/min
   other_units: [mL/min/1.73m²]
   plausible: {low: 0, high: 350}
   doctor_soon: {low: 30, also_in_units: [mL/min/1.73m²]}
   group: kidney
   aliases:
-    any: [CrCl]
+    any: [CrCl, CCr, ClCr]
     en: [Creatinine clearance]
-    es: [Aclaramiento de creatinina]
+    es: [Aclaramiento de creatinina, Depuración de creatinina en orina de 24 horas, Depuración de creatinina endógena]
     de: [Kreatinin-Clearance]
     uk: [Кліренс креатиніну]
-    ru: [Клиренс креатинина, Проба Реберга]
+    ru: [Клиренс креатинина, Проба Реберга, Клиренс эндогенного креатинина]

@@ -6,11 +6,11 @@ total_cholesterol:
   doctor_soon: {high: 9}
   group: lipids
   aliases:
-    any: [TC]
+    any: [TC, TCHOL, T. cholesterol, TCHO]
     en: [Total cholesterol]
     es: [Colesterol total, Colesterolemia]
     de: [Gesamtcholesterin]
-    uk: [Холестерин загальний]
+    uk: [Холестерин загальний, ЗХС]
     ru: [Холестерин общий, ОХС]
 
 ldl_cholesterol:
@@ -22,9 +22,9 @@ ldl_cholesterol:
   group: lipids
   aliases:
     any: [LDL, LDL-C, LDLc, cLDL]
-    en: [LDL cholesterol, LDL cholesterol direct, LDL direct, LDL Chol Calc (NIH)]
-    es: [Colesterol LDL]
-    de: [LDL-Cholesterin]
+    en: [LDL cholesterol, LDL cholesterol direct, LDL direct, LDL Chol Calc (NIH), Bad cholesterol, dLDL]
+    es: [Colesterol LDL, Colesterol malo]
+    de: [LDL-Cholesterin, LDL-Cholesterin nach Friedewald]
     uk: [Холестерин ЛПНЩ]
     ru: [Холестерин ЛПНП]
 
@@ -36,8 +36,8 @@ hdl_cholesterol:
   group: lipids
   aliases:
     any: [HDL, HDL-C, HDLc, cHDL]
-    en: [HDL cholesterol, HDL cholesterol direct, HDL direct]
-    es: [Colesterol HDL]
+    en: [HDL cholesterol, HDL cholesterol direct, HDL direct, Good cholesterol]
+    es: [Colesterol HDL, Colesterol bueno]
     de: [HDL-Cholesterin]
     uk: [Холестерин ЛПВЩ]
     ru: [Холестерин ЛПВП, Альфа-холестерин]
@@ -55,7 +55,7 @@ non_hdl_cholesterol:
     es: [Colesterol no HDL]
     de: [Non-HDL-Cholesterin]
     uk: [ХС не-ЛПВЩ]
-    ru: [Холестерин не-ЛПВП]
+    ru: [Холестерин не-ЛПВП, 'Холестерин, не связанный с ЛПВП', 'Холестерин, не входящий в состав ЛПВП']
 
 vldl_cholesterol:
   specimen: blood
@@ -66,7 +66,7 @@ vldl_cholesterol:
   aliases:
     any: [VLDL, VLDL-C]
     en: [VLDL cholesterol, VLDL cholesterol cal]
-    es: [Colesterol VLDL]
+    es: [Colesterol VLDL, Lipoproteínas de muy baja densidad, cVLDL]
     de: [VLDL-Cholesterin]
     uk: [Холестерин ЛПДНЩ]
     ru: [Холестерин ЛПОНП]
@@ -79,7 +79,7 @@ triglycerides:
   doctor_soon: {high: 10}
   group: lipids
   aliases:
-    any: [TG, TRIG, TGL]
+    any: [TG, TRIG, TGL, TRG, TGC]
     en: [Triglycerides]
     es: [Triglicéridos, Trigliceridemia]
     de: [Triglyzeride]
@@ -92,9 +92,11 @@ cholesterol_hdl_ratio:
   has_near_bound_margin: false
   group: lipids
   aliases:
-    any: [TC/HDL, CT/HDL, Chol/HDLC]
-    en: [Cholesterol/HDL, Cholesterol/HDL cholesterol, T. Chol/HDL, TC/HDL cholesterol, Cardiac risk ratio]
-    es: [Índice aterogénico, Índice de Castelli, Colesterol total/colesterol HDL, Riesgo aterogénico]
+    any: [TC/HDL, CT/HDL, Chol/HDLC, TC/HDL-C, Cholesterol/HDL-C, CT/cHDL]
+    en: [Cholesterol/HDL, Cholesterol/HDL cholesterol, T. Chol/HDL, TC/HDL cholesterol, Cardiac risk ratio, Coronary risk ratio,
+      Chol/HDL risk]
+    es: [Índice aterogénico, Índice de Castelli, Colesterol total/colesterol HDL, Riesgo aterogénico, Riesgo coronario I,
+      Índice de Castelli I, Índice de riesgo coronario, Índice de aterogenicidad]
     de: [Cholesterin/HDL]
     uk: [Холестерин/ЛПВЩ, Співвідношення холестерину й ЛПВЩ]
     ru: [Холестерин/ЛПВП, Соотношение холестерина и ЛПВП]
@@ -105,9 +107,9 @@ ldl_hdl_ratio:
   has_near_bound_margin: false
   group: lipids
   aliases:
-    any: [LDL/HDL, LDL-C/HDL-C]
+    any: [LDL/HDL, LDL-C/HDL-C, cLDL/cHDL, LDLC/HDLC]
     en: [LDL cholesterol/HDL cholesterol, LDL/HDL cholesterol]
-    es: [Colesterol LDL/colesterol HDL, Colesterol LDL/HDL]
+    es: [Colesterol LDL/colesterol HDL, Colesterol LDL/HDL, Índice de Castelli II, Riesgo coronario II]
     de: [LDL/HDL-Quotient]
     uk: [ЛПНЩ/ЛПВЩ, Співвідношення ЛПНЩ і ЛПВЩ]
     ru: [ЛПНП/ЛПВП, Соотношение ЛПНП и ЛПВП]
@@ -143,12 +145,12 @@ apolipoprotein_a1:
   plausible: {low: 0.02, high: 4.5}
   group: lipids
   aliases:
-    any: [Apo A1, Apo A-I]
+    any: [Apo A1, Apo A-I, Apo A]
     en: [Apolipoprotein A1, Apolipoprotein A-I]
     es: [Apolipoproteína A1]
     de: [Apolipoprotein A1]
     uk: [Аполіпопротеїн A1]
-    ru: [Аполипопротеин A1, Апо A1]
+    ru: [Аполипопротеин A1, Апо A1, Аполипопротеид A1]
 
 apolipoprotein_b:
   specimen: blood
@@ -161,7 +163,7 @@ apolipoprotein_b:
     es: [Apolipoproteína B]
     de: [Apolipoprotein B]
     uk: [Аполіпопротеїн B]
-    ru: [Аполипопротеин B, Апо B]
+    ru: [Аполипопротеин B, Апо B, Аполипопротеид B]
 
 apob_apoa1_ratio:
   specimen: blood
@@ -184,11 +186,11 @@ lipoprotein_a:
   group: lipids
   aliases:
     any: [Lp(a)]
-    en: [Lipoprotein (a)]
+    en: [Lipoprotein (a), Lipoprotein little a]
     es: [Lipoproteína (a)]
     de: [Lipoprotein (a)]
     uk: [Ліпопротеїн (a)]
-    ru: [Липопротеин (a), Липопротеид (a)]
+    ru: [Липопротеин (a), Липопротеид (a), Лп(а)]
 
 total_lipids:
   specimen: blood

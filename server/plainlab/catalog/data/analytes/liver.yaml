@@ -7,12 +7,12 @@ alt:
   group: liver
   aliases:
     any: [ALT, ALAT, GPT, SGPT, TGP, ALTL]
-    en: [Alanine aminotransferase, Alanine transaminase]
-    es: [Alanina aminotransferasa, Transaminasa glutámico pirúvica, Transaminasa pirúvica, Transaminasa GPT,
-      Alanino aminotransferasa, Transaminasa glutámica pirúvica]
+    en: [Alanine aminotransferase, Alanine transaminase, Alanine transferase, Alanine amino transferase]
+    es: [Alanina aminotransferasa, Transaminasa glutámico pirúvica, Transaminasa pirúvica, Transaminasa GPT, Alanino aminotransferasa,
+      Transaminasa glutámica pirúvica, Transaminasa TGP, Transaminasa ALT, Transaminasa G. pirúvica]
     de: [Alanin-Aminotransferase, Glutamat-Pyruvat-Transaminase]
     uk: [Аланінамінотрансфераза, АЛТ]
-    ru: [Аланинаминотрансфераза, АЛТ, АлАТ, Аланиновая аминотрансфераза]
+    ru: [Аланинаминотрансфераза, АЛТ, АлАТ, Аланиновая аминотрансфераза, Аланиновая трансаминаза, Аланинтрансаминаза]
 
 ast:
   specimen: blood
@@ -23,12 +23,15 @@ ast:
   group: liver
   aliases:
     any: [AST, ASAT, GOT, SGOT, TGO, ASTL]
-    en: [Aspartate aminotransferase, Aspartate transaminase]
+    en: [Aspartate aminotransferase, Aspartate transaminase, Aspartate transferase, Aspartate amino transferase,
+      Glutamate oxaloacetate transaminase]
     es: [Aspartato aminotransferasa, Transaminasa glutámico oxalacética, Transaminasa oxalacética, Transaminasa GOT,
-      Transaminasa glutámica oxalacética, Transaminasa glutámico oxaloacética]
+      Transaminasa glutámica oxalacética, Transaminasa glutámico oxaloacética, Transaminasa TGO, Transaminasa AST,
+      Transaminasa oxaloacética, Transaminasa G. oxalacética]
     de: [Aspartat-Aminotransferase, Glutamat-Oxalacetat-Transaminase]
     uk: [Аспартатамінотрансфераза, АСТ]
-    ru: [Аспартатаминотрансфераза, АСТ, АсАТ, Аспарагиновая аминотрансфераза]
+    ru: [Аспартатаминотрансфераза, АСТ, АсАТ, Аспарагиновая аминотрансфераза, Аспарагиновая трансаминаза, Аспартаттрансаминаза,
+      Аспарагинаминотрансфераза]
 
 ast_alt_ratio:
   specimen: blood
@@ -41,7 +44,7 @@ ast_alt_ratio:
     es: [Índice de De Ritis]
     de: [De-Ritis-Quotient]
     uk: [Коефіцієнт де Рітіса]
-    ru: [Коэффициент де Ритиса, АСТ/АЛТ]
+    ru: [Коэффициент де Ритиса, АСТ/АЛТ, АсАТ/АлАТ]
 
 ggt:
   specimen: blood
@@ -51,13 +54,14 @@ ggt:
   doctor_soon: {high_multiple: 10}
   group: liver
   aliases:
-    any: [GGT, GGTP, Gamma-GT, y-GT, g-GT]
-    en: [Gamma glutamyl transferase, Gamma glutamyl transpeptidase, Gamma-glutamyltransferase]
+    any: [GGT, GGTP, Gamma-GT, y-GT, g-GT, Gamma-GTP]
+    en: [Gamma glutamyl transferase, Gamma glutamyl transpeptidase, Gamma-glutamyltransferase, g-Glutamyl transferase,
+      y-Glutamyl transferase, G. glutamyl transpeptidase]
     es: [Gamma-glutamiltranspeptidasa]
     de: [Gamma-Glutamyltransferase]
     uk: [Гамма-глутамілтрансфераза, ГГТ, Гамма-глутаматтрансфераза]
-    ru: [Гамма-глутамилтранспептидаза, Гамма-глютамилтранспептидаза, Гамма-глютамилтрансфераза,
-      Гаммаглутамилтрансфераза, Гамма-ГТ, ГГТП, ГГТ]
+    ru: [Гамма-глутамилтранспептидаза, Гамма-глютамилтранспептидаза, Гамма-глютамилтрансфераза, Гаммаглутамилтрансфераза, Гамма-ГТ, ГГТП,
+      ГГТ, Гамма-ГТП, Г-глутамилтрансфераза, у-глутамилтрансфераза, у-глутамилтранспептидаза]
 
 alkaline_phosphatase:
   specimen: blood
@@ -67,12 +71,12 @@ alkaline_phosphatase:
   doctor_soon: {high_multiple: 4}
   group: liver
   aliases:
-    any: [ALP, AP, ALKP, FA, FAL]
+    any: [ALP, AP, ALKP, FA, FAL, ALKPHOS, Alk PO4]
     en: [Alkaline phosphatase, Alk phos, Alk phosphatase]
-    es: [Fosfatasa alcalina, F. alcalina]
-    de: [Alkalische Phosphatase, Alkal. Phosphatase]
-    uk: [Лужна фосфатаза, ЛФ]
-    ru: [Щелочная фосфатаза, ЩФ]
+    es: [Fosfatasa alcalina, F. alcalina, Fosf. alcalina, FALC]
+    de: [Alkalische Phosphatase, Alkal. Phosphatase, Alk. Phosph., Alk. Phosphat.]
+    uk: [Лужна фосфатаза, ЛФ, Луж. фосфатаза]
+    ru: [Щелочная фосфатаза, ЩФ, Щел. фосфатаза, Щелоч. фосфатаза]
 
 total_bilirubin:
   specimen: blood
@@ -82,12 +86,12 @@ total_bilirubin:
   doctor_soon: {high_multiple: 3}
   group: liver
   aliases:
-    any: [TBIL, T. Bili, Bili]
+    any: [TBIL, T. Bili, Bili, BILT, TBILI, TSB]
     en: [Total bilirubin, T. bilirubin]
-    es: [Bilirrubina total]
+    es: [Bilirrubina total, Bilirrubinemia]
     de: [Gesamtbilirubin]
     uk: [Білірубін загальний]
-    ru: [Билирубин общий]
+    ru: [Билирубин общий, Бил. общий]
 
 direct_bilirubin:
   specimen: blood
@@ -97,9 +101,9 @@ direct_bilirubin:
   doctor_soon: {high_multiple: 5}
   group: liver
   aliases:
-    any: [DBIL, D. Bili]
+    any: [DBIL, D. Bili, BILD, DBILI]
     en: [Direct bilirubin, D. bilirubin]
-    es: [Bilirrubina directa, Bilirrubina esterificada]
+    es: [Bilirrubina directa, Bilirrubina esterificada, Bilirrubinemia directa]
     de: [Bilirubin direkt]
     uk: [Білірубін прямий]
     ru: [Билирубин прямой]
@@ -112,10 +116,10 @@ indirect_bilirubin:
   group: liver
   aliases:
     any: [IBIL]
-    en: [Indirect bilirubin]
-    es: [Bilirrubina indirecta, Bilirrubina no esterificada]
+    en: [Indirect bilirubin, I. bilirubin]
+    es: [Bilirrubina indirecta, Bilirrubina no esterificada, Bilirrubinemia indirecta]
     de: [Bilirubin indirekt]
-    uk: [Білірубін непрямий]
+    uk: [Білірубін непрямий, Білірубін незв’язаний]
     ru: [Билирубин непрямой, Билирубин свободный, Билирубин непрямой свободный]
 
 cholinesterase:
@@ -124,12 +128,12 @@ cholinesterase:
   plausible: {low: 50, high: 35000}
   group: liver
   aliases:
-    any: [CHE]
-    en: [Cholinesterase, Pseudocholinesterase]
-    es: [Colinesterasa]
+    any: [CHE, PCHE]
+    en: [Cholinesterase, Pseudocholinesterase, Butyrylcholinesterase]
+    es: [Colinesterasa, Seudocolinesterasa, Pseudocolinesterasa]
     de: [Cholinesterase]
     uk: [Холінестераза]
-    ru: [Холинэстераза]
+    ru: [Холинэстераза, Псевдохолинэстераза]
 
 gldh:
   specimen: blood
@@ -165,7 +169,7 @@ thymol_test:
     es: [Prueba de timol]
     de: [Thymoltest]
     uk: [Тимолова проба]
-    ru: [Тимоловая проба]
+    ru: [Тимоловая проба, Тимоловая]
 
 fib4_index:
   specimen: blood

@@ -7,9 +7,9 @@ hbsag:
   positive_meaning: screening
   group: hepatitis_b
   aliases:
-    any: [HBsAg, HBs Ag, HBs antigen]
-    en: [Hepatitis B surface antigen, Hepatitis B surface Ag, Australia antigen]
-    es: [Antígeno de superficie de hepatitis B, AgHBs]
+    any: [HBsAg, HBs Ag, HBs antigen, Hepatitis B HBsAg, Hepatitis B HBs antigen]
+    en: [Hepatitis B surface antigen, Hepatitis B surface Ag, Australia antigen, Hepatitis Bs antigen]
+    es: [Antígeno de superficie de hepatitis B, AgHBs, Ag de superficie VHB, HBsAg antígeno de superficie, VHB Ag HBs]
     de: [Hepatitis-B-Oberflächenantigen]
     uk: [Поверхневий антиген гепатиту B, Австралійський антиген]
     ru: [Поверхностный антиген гепатита B, Австралийский антиген]
@@ -22,12 +22,12 @@ anti_hbs:
   is_read_by_cutoff: true
   group: hepatitis_b
   aliases:
-    any: [Anti-HBs, HBsAb, Anti-HBsAg]
+    any: [Anti-HBs, HBsAb, Anti-HBsAg, Hepatitis B anti-HBs, Hepatitis B anti-HBsAg]
     en: [Hepatitis B surface antibody]
-    es: [Anticuerpos anti antígeno de superficie de hepatitis B]
+    es: [Anticuerpos anti antígeno de superficie de hepatitis B, Anticuerpos de superficie de hepatitis B, Anticuerpos anti HBs Ag]
     de: [HBs-Antikörper]
     uk: [Антитіла до HBsAg]
-    ru: [Антитела к HBs-антигену]
+    ru: [Антитела к HBs-антигену, Антитела к поверхностному антигену гепатита B]
 
 anti_hbc_total:
   specimen: blood
@@ -36,9 +36,9 @@ anti_hbc_total:
   is_normally_negative: true
   group: hepatitis_b
   aliases:
-    any: [Anti-HBc, HBcAb, Anti-HBcor, Anti-HBcore]
+    any: [Anti-HBc, HBcAb, Anti-HBcor, Anti-HBcore, Hepatitis B anti-HBc, Anti-HBc IgG IgM, Hepatitis B anti-HBcor]
     en: [Hepatitis B core antibody]
-    es: [Anticuerpos anti core de hepatitis B]
+    es: [Anticuerpos anti core de hepatitis B, Anti-core total]
     de: [HBc-Antikörper]
     uk: [Антитіла до HBcAg]
     ru: [Антитела к HBcAg, Антитела к ядерному антигену гепатита B]
@@ -94,7 +94,7 @@ anti_hcv:
   positive_meaning: screening
   group: hepatitis_c
   aliases:
-    any: [Anti-HCV, HCV, Anti-VHC]
+    any: [Anti-HCV, HCV, Anti-VHC, Anti-HCV IgG, Anti-HCV IgG IgM, HCVAb, aHCV]
     en: [Hepatitis C antibody, Hepatitis C]
     es: [Anticuerpos anti hepatitis C]
     de: [HCV-Antikörper]
@@ -139,13 +139,15 @@ hiv_screen:
   positive_meaning: screening
   group: hiv
   aliases:
-    any: [HIV, HIV 1 2, Anti-HIV, Anti-HIV 1 2, HIV Ag Ab, HIV 1 2 Ag Ab, HIV Ag Ab combo]
+    any: [HIV, HIV 1 2, Anti-HIV, Anti-HIV 1 2, HIV Ag Ab, HIV 1 2 Ag Ab, HIV Ag Ab combo, HIV p24, HIV 1 2 p24 antigen, HIV 1 2 Ag p24,
+      HIV Ag, HIV combo, HIV duo, HIV I II, HIV 1 and 2, HIV Ag Ab 1 2 combi]
     en: [HIV antibodies, HIV I and II, HIV 1 and 2 antibodies, HIV p24 antigen and antibodies, HIV Ab p24 Ag,
-      HIV 1 and 2 antigen and antibodies]
-    es: [VIH, VIH 1 2, Anticuerpos anti VIH, Anticuerpos anti VIH 1 2, Prueba de detección del VIH]
+      HIV 1 and 2 antigen and antibodies, HIV rapid, HIV antigen and antibody]
+    es: [VIH, VIH 1 2, Anticuerpos anti VIH, Anticuerpos anti VIH 1 2, Prueba de detección del VIH, VIH 1 y 2 antígeno anticuerpo]
     de: [HIV-Suchtest, HIV 1 2 Suchtest]
-    uk: [ВІЛ, Антитіла до ВІЛ, Антитіла до ВІЛ 1 2, Скринінговий тест на ВІЛ]
-    ru: [ВИЧ, Антитела к ВИЧ, Антитела к ВИЧ 1 2, Антитела к ВИЧ 1 и 2 и антиген ВИЧ 1 и 2, Скрининговый тест на ВИЧ]
+    uk: [ВІЛ, Антитіла до ВІЛ, Антитіла до ВІЛ 1 2, Скринінговий тест на ВІЛ, Антитіла до ВІЛ 1 2 та антиген p24, Антитіла до ВІЛ 1 2 типів]
+    ru: [ВИЧ, Антитела к ВИЧ, Антитела к ВИЧ 1 2, Антитела к ВИЧ 1 и 2 и антиген ВИЧ 1 и 2, Скрининговый тест на ВИЧ,
+      Антитела к ВИЧ 1 2 типов, Антитела и антиген ВИЧ]
 
 syphilis_antibodies:
   specimen: blood
@@ -156,10 +158,10 @@ syphilis_antibodies:
   positive_meaning: screening
   group: syphilis
   aliases:
-    any: [TPHA, TPPA, FTA-ABS]
-    en: [Treponema pallidum antibodies, Syphilis antibodies, Syphilis, Treponema pallidum]
-    es: [Anticuerpos anti Treponema pallidum, Sífilis]
-    de: [Lues-Suchtest, Lues-Serologie]
+    any: [TPHA, TPPA, FTA-ABS, Anti-TP, T. pallidum antibodies, Treponema pallidum IgG IgM, Syphilis IgG IgM]
+    en: [Treponema pallidum antibodies, Syphilis antibodies, Syphilis, Treponema pallidum, Treponemal antibodies, Syphilis serology]
+    es: [Anticuerpos anti Treponema pallidum, Sífilis, Anticuerpos treponémicos]
+    de: [Lues-Suchtest, Lues-Serologie, Lues-Antikörper, Lues-Suchreaktion]
     uk: [Антитіла до блідої трепонеми, Сифіліс, Антитіла до збудника сифілісу]
     ru: [Антитела к бледной трепонеме, Сифилис, РПГА, Антитела к возбудителю сифилиса]
 
@@ -173,11 +175,11 @@ rpr:
   group: syphilis
   aliases:
     any: [RPR, VDRL]
-    en: [Rapid plasma reagin, Syphilis RPR]
-    es: [Reagina plasmática rápida, Serología luética]
+    en: [Rapid plasma reagin, Syphilis RPR, VDRL syphilis]
+    es: [Reagina plasmática rápida, Serología luética, Serología VDRL, Reaginas]
     de: [Cardiolipin-Mikroflockungstest]
-    uk: [Реакція мікропреципітації, Сифіліс RPR]
-    ru: [Реакция микропреципитации, РМП, RW]
+    uk: [Реакція мікропреципітації, Сифіліс RPR, Реакція Вассермана]
+    ru: [Реакция микропреципитации, РМП, RW, Микрореакция на сифилис, ЭДС, Антикардиолипиновый тест]
 
 rubella_igg:
   specimen: blood
@@ -399,7 +401,7 @@ h_pylori_igg:
     es: [Anticuerpos Helicobacter pylori IgG]
     de: [Helicobacter-IgG-Antikörper]
     uk: [Антитіла IgG до хелікобактер пілорі, 'Гелікобактер (H. pylori), IgG']
-    ru: [Антитела IgG к хеликобактер пилори, 'Хеликобактер (H. pylori), IgG']
+    ru: [Антитела IgG к хеликобактер пилори, 'Хеликобактер (H. pylori), IgG', Хеликобактер IgG]
 
 sars_cov2_igg:
   specimen: blood

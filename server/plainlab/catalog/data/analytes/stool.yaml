@@ -7,12 +7,11 @@ stool_occult_blood:
   positive_meaning: screening
   group: bowel
   aliases:
-    any: [FOBT, FOB, iFOBT, FIT]
-    en: [Fecal occult blood, Occult blood, Fecal immunochemical test, Stool blood, Stool hemoglobin,
-      Hidden blood in stool]
-    es: [Sangre oculta en heces, SOH]
-    de: [Okkultes Blut im Stuhl, Verborgenes Blut im Stuhl]
-    uk: [Прихована кров у калі]
+    any: [FOBT, FOB, iFOBT, FIT, gFOBT, SOMF, TSOH, qFIT]
+    en: [Fecal occult blood, Occult blood, Fecal immunochemical test, Stool blood, Stool hemoglobin, Hidden blood in stool, Guaiac]
+    es: [Sangre oculta en heces, SOH, Thevenon en heces, Hemorragias ocultas]
+    de: [Okkultes Blut im Stuhl, Verborgenes Blut im Stuhl, Hämoccult, Immunologischer Stuhltest]
+    uk: [Прихована кров у калі, Реакція Грегерсена]
     ru: [Скрытая кровь в кале, Реакция на скрытую кровь]
 
 stool_calprotectin:
@@ -52,11 +51,11 @@ stool_h_pylori_antigen:
   group: h_pylori
   aliases:
     any: [H. pylori Ag]
-    en: [H. pylori antigen, Helicobacter pylori antigen, Stool Helicobacter pylori]
+    en: [H. pylori antigen, Helicobacter pylori antigen, Stool Helicobacter pylori, H. pylori stool]
     es: [Antígeno de Helicobacter pylori]
-    de: [Helicobacter-pylori-Antigen, Helicobacter-Antigen im Stuhl]
+    de: [Helicobacter-pylori-Antigen, Helicobacter-Antigen im Stuhl, Helicobacter-pylori-Ag]
     uk: [Антиген Helicobacter pylori]
-    ru: [Антиген хеликобактер пилори]
+    ru: [Антиген хеликобактер пилори, Хеликобактер пилори в кале]
 
 stool_parasites:
   specimen: stool
@@ -64,10 +63,11 @@ stool_parasites:
   is_normally_negative: true
   group: bowel
   aliases:
-    en: [Ova and parasites, Stool parasites, Stool ova, Stool parasites and eggs]
-    es: [Parásitos en heces, Coproparasitológico, Coproparasitoscópico, Parásitos y huevos en heces]
+    en: [Ova and parasites, Stool parasites, Stool ova, Stool parasites and eggs, Ova and cysts, Helminth eggs]
+    es: [Parásitos en heces, Coproparasitológico, Coproparasitoscópico, Parásitos y huevos en heces, Parasitológico, Examen parasitológico,
+      Huevos de helmintos]
     de: [Wurmeier, Parasiten im Stuhl, Parasiten und Wurmeier im Stuhl]
-    uk: [Яйця гельмінтів, Паразити та яйця гельмінтів у калі]
+    uk: [Яйця гельмінтів, Паразити та яйця гельмінтів у калі, Яйця глистів]
     ru: [Яйца гельминтов, Яйца глистов, Паразиты и яйца гельминтов в кале]
 
 stool_ph:
@@ -123,8 +123,8 @@ stool_fat:
   has_near_bound_margin: false
   group: bowel
   aliases:
-    en: [Fecal fat, Neutral fat]
-    es: [Grasa en heces, Grasas neutras]
+    en: [Fecal fat, Neutral fat, Stool fat globules]
+    es: [Grasa en heces, Grasas neutras, Gotas de grasa en heces]
     de: [Fett im Stuhl]
     uk: [Нейтральний жир, Жир у калі]
     ru: [Нейтральный жир, Жир в кале]

@@ -5,15 +5,16 @@ tsh:
   doctor_soon: {low: 0.05, high: 10}
   group: thyroid
   aliases:
-    any: [TSH, TSH us, hsTSH]
-    en: [Thyroid stimulating hormone, Thyrotropin, TSH ultrasensitive, TSH sensitive, TSH w reflex to FT4,
-      TSH with reflex to free T4, TSH reflex]
-    es: [Tirotropina, Tirotrofina, Hormona estimulante de tiroides, Hormona tiroestimulante, H. tiroestimulante,
-      TSH ultrasensible, Hormona estimulante de tiroides ultrasensible, Hormona tirotropa,
-      Hormona estimulante del tiroides]
-    de: [Thyreotropin, TSH hypersensitiv, Thyreoidea-stimulierendes Hormon]
-    uk: [Тиреотропний гормон, ТТГ, Тиреотропін]
-    ru: [Тиреотропный гормон, Тиреотропин, ТТГ чувствительный]
+    any: [TSH, TSH us, hsTSH, sTSH, uTSH, TSH3, TSH3-UL]
+    en: [Thyroid stimulating hormone, Thyrotropin, TSH ultrasensitive, TSH sensitive, TSH w reflex to FT4, TSH with reflex to free T4,
+      TSH reflex, Thyroid stimulating hormone ultrasensitive, Thyrotropin ultrasensitive, TSH progressive]
+    es: [Tirotropina, Tirotrofina, Hormona estimulante de tiroides, Hormona tiroestimulante, H. tiroestimulante, TSH ultrasensible,
+      Hormona estimulante de tiroides ultrasensible, Hormona tirotropa, Hormona estimulante del tiroides, Hormona estimuladora de tiroides,
+      Hormona tiroidea estimulante, Tirotrofina ultrasensible]
+    de: [Thyreotropin, TSH hypersensitiv, Thyreoidea-stimulierendes Hormon, Thyreoideastimulierendes Hormon, Thyreotropes Hormon,
+      Schilddrüsenstimulierendes Hormon]
+    uk: [Тиреотропний гормон, ТТГ, Тиреотропін, Тиреотропний гормон гіпофіза]
+    ru: [Тиреотропный гормон, Тиреотропин, ТТГ чувствительный, Тиреостимулирующий гормон]
 
 free_t4:
   specimen: blood
@@ -25,10 +26,10 @@ free_t4:
   aliases:
     any: [FT4, T4L]
     en: [Free T4, Free thyroxine, T4 free (direct)]
-    es: [T4 libre, Tiroxina libre]
-    de: [Freies T4]
-    uk: [Тироксин вільний, вТ4]
-    ru: [Тироксин свободный, свТ4]
+    es: [T4 libre, Tiroxina libre, Tetrayodotironina libre, Tiroxina no unida a proteína]
+    de: [Freies T4, Freies Tetrajodthyronin]
+    uk: [Тироксин вільний, вТ4, Т4в]
+    ru: [Тироксин свободный, свТ4, сТ4]
 
 free_t3:
   specimen: blood
@@ -42,8 +43,8 @@ free_t3:
     en: [Free T3, Free triiodothyronine, Free tri-iodothyronine]
     es: [T3 libre, Triyodotironina libre]
     de: [Freies Trijodthyronin]
-    uk: [Трийодтиронін вільний, вТ3]
-    ru: [Трийодтиронин свободный, свТ3]
+    uk: [Трийодтиронін вільний, вТ3, Т3в]
+    ru: [Трийодтиронин свободный, свТ3, сТ3]
 
 total_t4:
   specimen: blood
@@ -54,7 +55,7 @@ total_t4:
   aliases:
     any: [T4, TT4]
     en: [Total T4, Thyroxine]
-    es: [Tiroxina total]
+    es: [Tiroxina total, Tetrayodotironina]
     de: [Gesamt-Thyroxin]
     uk: [Тироксин загальний]
     ru: [Тироксин общий]
@@ -110,12 +111,14 @@ tpo_antibodies:
   group: thyroid
   aliases:
     any: [Anti-TPO, TPO, aTPO, TPOAb]
-    en: [Thyroid peroxidase antibodies, Microsomal antibodies]
-    es: [Anticuerpos anti peroxidasa tiroidea, Anticuerpos antiperoxidasa, Anticuerpos antimicrosomales,
-      Anti tiroperoxidasa, Ac. antiperoxidasa tiroidea]
-    de: [Thyreoperoxidase-Antikörper, MAK]
+    en: [Thyroid peroxidase antibodies, Microsomal antibodies, Antithyroid peroxidase antibodies]
+    es: [Anticuerpos anti peroxidasa tiroidea, Anticuerpos antiperoxidasa, Anticuerpos antimicrosomales, Anti tiroperoxidasa,
+      Ac. antiperoxidasa tiroidea, Anticuerpos antitiroperoxidasa, Anticuerpos antitiroideos peroxidasa, Anticuerpos anti peroxidasa,
+      Anticuerpos microsomales tiroideos]
+    de: [Thyreoperoxidase-Antikörper, MAK, Schilddrüsenperoxidase-Antikörper]
     uk: [Антитіла до тиреопероксидази, 'Пероксидаза щитоподібної залози, антитіла', АТПО, Антитіла до ТПО]
-    ru: [Антитела к тиреоидной пероксидазе, Антитела к тиреопероксидазе, Анти-ТПО, антиТПО]
+    ru: [Антитела к тиреоидной пероксидазе, Антитела к тиреопероксидазе, Анти-ТПО, антиТПО, Антитела к микросомальной тиреопероксидазе,
+      Антитела к пероксидазе щитовидной железы]
 
 thyroglobulin_antibodies:
   specimen: blood
@@ -142,9 +145,9 @@ tsh_receptor_antibodies:
   aliases:
     any: [TRAb, TRAK, Anti-TSHR]
     en: [TSH receptor antibodies, Thyrotropin receptor antibodies]
-    es: [Anticuerpos anti receptor de TSH]
+    es: [Anticuerpos anti receptor de TSH, Anticuerpos antirreceptor de TSH]
     de: [TSH-Rezeptor-Antikörper]
-    uk: [Антитіла до рецепторів ТТГ]
+    uk: [Антитіла до рецепторів ТТГ, АТрТТГ]
     ru: [Антитела к рецепторам ТТГ, АТ к рТТГ, Антитела к рецепторам тиреотропного гормона]
 
 thyroglobulin:

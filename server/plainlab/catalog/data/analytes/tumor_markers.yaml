@@ -8,10 +8,10 @@ psa:
   group: prostate
   aliases:
     any: [PSA, tPSA, APE]
-    en: [Prostate specific antigen, Prostate specific Ag]
+    en: [Prostate specific antigen, Prostate specific Ag, PSA ultrasensitive]
     es: [Antígeno prostático específico, Antígeno prostático]
     de: [Prostataspezifisches Antigen]
-    uk: [ПСА, Простатспецифічний антиген, Простат-специфічний антиген]
+    uk: [ПСА, Простатспецифічний антиген, Простат-специфічний антиген, Простатичний специфічний антиген]
     ru: [ПСА, Простатический специфический антиген, Простатспецифический антиген]
 
 free_psa:
@@ -23,10 +23,11 @@ free_psa:
   aliases:
     any: [fPSA]
     en: [Free PSA, Free prostate specific antigen]
-    es: [PSA libre, Antígeno prostático específico libre]
+    es: [PSA libre, Antígeno prostático específico libre, APE libre, Antígeno prostático libre]
     de: [Freies PSA]
     uk: [ПСА вільний, Простатспецифічний антиген вільний]
-    ru: [ПСА свободный, Простатический специфический антиген свободный]
+    ru: [ПСА свободный, Простатический специфический антиген свободный, Простатспецифический антиген свободный,
+      Простат-специфический антиген свободный]
 
 complexed_psa:
   specimen: blood
@@ -53,8 +54,8 @@ free_psa_ratio:
   aliases:
     any: [fPSA/PSA, fPSA/tPSA]
     en: [Free PSA/total PSA, Free PSA, Free PSA ratio]
-    es: [PSA libre/PSA total, Índice PSA]
-    de: [PSA-Quotient]
+    es: [PSA libre/PSA total, Índice PSA, PSA L/T]
+    de: [PSA-Quotient, f/t-PSA]
     uk: [ПСА вільний/ПСА загальний, Індекс вільного ПСА, Співвідношення вільного й загального ПСА]
     ru: [ПСА свободный/ПСА общий, Соотношение свободного и общего ПСА]
 
@@ -68,11 +69,11 @@ cea:
   group: tumor_markers
   aliases:
     any: [CEA]
-    en: [Carcinoembryonic antigen]
-    es: [Antígeno carcinoembrionario]
+    en: [Carcinoembryonic antigen, Carcino embryonic antigen]
+    es: [Antígeno carcinoembrionario, Antígeno carcinoembrionario ACE, Antígeno carcino embrionario]
     de: [Carcinoembryonales Antigen]
     uk: [Раково-ембріональний антиген, РЕА]
-    ru: [Раково-эмбриональный антиген, РЭА]
+    ru: [Раково-эмбриональный антиген, РЭА, Карциноэмбриональный антиген]
 
 afp:
   specimen: blood
@@ -85,11 +86,11 @@ afp:
   group: tumor_markers
   aliases:
     any: [AFP]
-    en: [Alpha-fetoprotein]
+    en: [Alpha-fetoprotein, a-Fetoprotein]
     es: [Alfafetoproteína]
     de: [Alpha-1-Fetoprotein]
     uk: [Альфа-фетопротеїн, АФП]
-    ru: [Альфа-фетопротеин, АФП]
+    ru: [Альфа-фетопротеин, АФП, а-Фетопротеин]
 
 ca_125:
   specimen: blood
@@ -105,7 +106,7 @@ ca_125:
     es: [Antígeno CA 125]
     de: [CA 12-5]
     uk: [Онкомаркер яєчників CA 125]
-    ru: [Онкомаркер CA 125]
+    ru: [Онкомаркер CA 125, Углеводный антиген CA 125, Раковый антиген CA 125]
 
 ca_15_3:
   specimen: blood
@@ -121,7 +122,7 @@ ca_15_3:
     es: [Antígeno CA 15-3]
     de: [CA 15-3]
     uk: [Онкомаркер молочної залози CA 15-3]
-    ru: [Онкомаркер CA 15-3]
+    ru: [Онкомаркер CA 15-3, Раковый антиген CA 15-3, Углеводный антиген CA 15-3]
 
 ca_19_9:
   specimen: blood
@@ -137,7 +138,7 @@ ca_19_9:
     es: [Antígeno CA 19-9]
     de: [CA 19-9]
     uk: [Онкомаркер підшлункової залози CA 19-9]
-    ru: [Онкомаркер CA 19-9]
+    ru: [Онкомаркер CA 19-9, Раковый антиген CA 19-9, Углеводный антиген CA 19-9]
 
 ca_72_4:
   specimen: blood

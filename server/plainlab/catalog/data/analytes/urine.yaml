@@ -6,18 +6,18 @@ urine_color:
     en: [Urine color, Urine colour]
     es: [Color de orina]
     de: [Farbe Urin, Urinfarbe]
-    uk: [Колір сечі]
-    ru: [Цвет мочи]
+    uk: [Колір сечі, Забарвлення сечі]
+    ru: [Цвет мочи, Окраска мочи]
 
 urine_clarity:
   specimen: urine
   has_near_bound_margin: false
   group: urine_appearance
   aliases:
-    en: [Urine clarity, Urine appearance, Urine transparency, Urine turbidity]
+    en: [Urine clarity, Urine appearance, Urine transparency, Urine turbidity, Urine character]
     es: [Aspecto de orina, Turbidez de orina]
     de: [Aussehen Urin, Trübung Urin, Beschaffenheit Urin, Klarheit des Urins]
-    uk: [Прозорість сечі, Прозорість]
+    uk: [Прозорість сечі, Прозорість, Каламутність сечі, Мутність сечі]
     ru: [Прозрачность мочи, Мутность мочи, Прозрачность]
 
 urine_volume:
@@ -29,9 +29,9 @@ urine_volume:
   group: urine_appearance
   aliases:
     en: [Urine volume, Urine quantity, 24 hour urine volume]
-    es: [Volumen de orina, Diuresis, Cantidad de orina]
-    de: [Urinmenge, Sammelmenge, Menge Urin]
-    uk: [Об’єм сечі, Діурез]
+    es: [Volumen de orina, Diuresis, Cantidad de orina, Diuresis de 24 horas]
+    de: [Urinmenge, Sammelmenge, Menge Urin, Urinvolumen, Harnmenge, Sammelvolumen]
+    uk: [Об’єм сечі, Діурез, Добовий діурез]
     ru: [Объем мочи, Диурез]
 
 urine_specific_gravity:
@@ -43,11 +43,11 @@ urine_specific_gravity:
   group: urine_appearance
   aliases:
     any: [SG]
-    en: [Specific gravity, Sp. gravity]
-    es: [Densidad, Gravedad específica, Peso específico]
-    de: [Spezifisches Gewicht, Spez. Gewicht, Dichte]
-    uk: [Питома вага, Відносна щільність, Відносна густина]
-    ru: [Удельный вес, Относительная плотность, Плотность]
+    en: [Specific gravity, Sp. gravity, Sp. Gr., Spec gravity, Spec grav, Relative density]
+    es: [Densidad, Gravedad específica, Peso específico, Densidad específica]
+    de: [Spezifisches Gewicht, Spez. Gewicht, Dichte, Spez. Gew.]
+    uk: [Питома вага, Відносна щільність, Відносна густина, Пит. вага]
+    ru: [Удельный вес, Относительная плотность, Плотность, Уд. вес, Удельная плотность]
 
 urine_ph:
   specimen: urine
@@ -73,9 +73,9 @@ urine_protein:
     any: [PRO urine]
     en: [Urine protein, Proteinuria]
     es: [Proteínas en orina]
-    de: [Eiweiß im Urin]
+    de: [Eiweiß im Urin, Gesamteiweiß im Urin]
     uk: [Білок у сечі]
-    ru: [Белок в моче]
+    ru: [Белок в моче, Протеинурия]
 
 urine_glucose:
   specimen: urine
@@ -86,9 +86,9 @@ urine_glucose:
   is_normally_negative: true
   group: blood_sugar
   aliases:
-    en: [Urine glucose, Glycosuria]
+    en: [Urine glucose, Glycosuria, Urine glucose F, Urine glucose postprandial, Corresponding urine glucose]
     es: [Glucosa en orina, Glucosuria]
-    de: [Glukose im Urin]
+    de: [Glukose im Urin, Harnzucker, Urinzucker]
     uk: [Глюкоза в сечі]
     ru: [Глюкоза в моче]
 
@@ -101,7 +101,7 @@ urine_ketones:
   aliases:
     any: [KET]
     en: [Ketones, Ketone bodies, Urine acetone]
-    es: [Cuerpos cetónicos, Cetonas]
+    es: [Cuerpos cetónicos, Cetonas, Cetonuria]
     de: [Ketone, Ketonkörper, Ketokörper]
     uk: [Кетони, Кетонові тіла]
     ru: [Кетоны, Кетоновые тела, Ацетон в моче]
@@ -115,7 +115,7 @@ urine_bilirubin:
   aliases:
     any: [BIL urine]
     en: [Urine bilirubin, Bile pigments]
-    es: [Bilirrubina en orina, Pigmentos biliares]
+    es: [Bilirrubina en orina, Pigmentos biliares, Bilirrubinuria]
     de: [Bilirubin im Urin]
     uk: [Білірубін у сечі, Жовчні пігменти]
     ru: [Билирубин в моче, Желчные пигменты]
@@ -130,10 +130,10 @@ urine_urobilinogen:
   aliases:
     any: [URO, UBG]
     en: [Urobilinogen]
-    es: [Urobilinógeno]
+    es: [Urobilinógeno, Urobilina]
     de: [Urobilinogen]
-    uk: [Уробіліноген]
-    ru: [Уробилиноген, Уробилин, Уробилиноиды]
+    uk: [Уробіліноген, Уробілінові тіла]
+    ru: [Уробилиноген, Уробилин, Уробилиноиды, Уробилиновые тела]
 
 urine_nitrite:
   specimen: urine
@@ -158,7 +158,7 @@ urine_blood:
   aliases:
     any: [BLD]
     en: [Urine blood, Urine occult blood, Urine hemoglobin]
-    es: [Sangre en orina, Hemoglobina en orina]
+    es: [Sangre en orina, Hemoglobina en orina, Hemoglobinuria, Thevenon en orina]
     de: [Blut im Urin]
     uk: [Кров у сечі]
     ru: [Кровь в моче]
@@ -170,21 +170,23 @@ urine_leukocyte_esterase:
   is_normally_negative: true
   group: urinary_tract
   aliases:
-    en: [Leukocyte esterase]
-    es: [Esterasa leucocitaria]
+    any: [LEU esterase]
+    en: [Leukocyte esterase, Urine esterase]
+    es: [Esterasa leucocitaria, Estearasa leucocitaria]
     de: [Leukozytenesterase]
     uk: [Лейкоцитарна естераза]
-    ru: [Лейкоцитарная эстераза]
+    ru: [Лейкоцитарная эстераза, Эстераза лейкоцитов]
 
 urine_wbc:
   specimen: urine
   unit: /hpf
-  other_units: [/µL, /lpf]
+  other_units: [/µL, /lpf, U/mL]
   has_near_bound_margin: false
   group: urinary_tract
   aliases:
+    any: [LEU urine]
     en: [Urine WBC, Urine pus cells, Pus cells]
-    es: [Leucocitos en orina, Piocitos]
+    es: [Leucocitos en orina, Piocitos, Leucocituria]
     de: [Leukozyten im Urin]
     uk: [Лейкоцити в сечі]
     ru: [Лейкоциты в моче]
@@ -192,15 +194,15 @@ urine_wbc:
 urine_rbc:
   specimen: urine
   unit: /hpf
-  other_units: [/µL, /lpf]
+  other_units: [/µL, /lpf, U/mL]
   has_near_bound_margin: false
   group: urinary_tract
   aliases:
     en: [Urine RBC]
-    es: [Hematíes en orina]
+    es: [Hematíes en orina, Eritrocitos isomórficos, Hematíes eumórficos]
     de: [Erythrozyten im Urin, Ery (isomorph) Urin]
     uk: [Еритроцити в сечі, Еритроцити незмінені в сечі]
-    ru: [Эритроциты в моче, Эритроциты неизмененные в моче]
+    ru: [Эритроциты в моче, Эритроциты неизмененные в моче, Эритроциты свежие в моче, Эритроциты неизм. в моче]
 
 urine_epithelial_cells:
   specimen: urine
@@ -209,8 +211,8 @@ urine_epithelial_cells:
   has_near_bound_margin: false
   group: urine_sediment
   aliases:
-    en: [Epithelial cells, Epi cells]
-    es: [Células epiteliales, Células de descamación]
+    en: [Epithelial cells, Epi cells, Urine epithelial, Urine epithelium, Epith. cells]
+    es: [Células epiteliales, Células de descamación, Cél. epiteliales, Células de epitelio]
     de: [Epithelien, Epithelzellen]
     uk: [Епітелій, Епітеліальні клітини]
     ru: [Эпителий, Эпителиальные клетки]
@@ -222,11 +224,13 @@ urine_squamous_cells:
   has_near_bound_margin: false
   group: urine_sediment
   aliases:
+    any: [SQEP]
     en: [Squamous epithelial cells, Squamous cells, Squamous epithelial, Squam epithelial]
-    es: [Células epiteliales escamosas, Células escamosas, Células epiteliales planas]
-    de: [Plattenepithelien]
+    es: [Células epiteliales escamosas, Células escamosas, Células epiteliales planas, Células planas, Células pavimentosas, Epitelio plano,
+      Células epiteliales bajas]
+    de: [Plattenepithelien, Plattenepithel, Plattenepithelzellen]
     uk: [Епітелій плоский, Епітелій плаский, Клітини плоского епітелію]
-    ru: [Эпителий плоский, Клетки плоского эпителия]
+    ru: [Эпителий плоский, Клетки плоского эпителия, Эпит. плоский, Плоские эпителиальные клетки]
 
 urine_transitional_cells:
   specimen: urine
@@ -236,8 +240,8 @@ urine_transitional_cells:
   group: urine_sediment
   aliases:
     en: [Transitional epithelial cells, Urothelial cells, Urine transitional cells]
-    es: [Células transicionales, Células de transición]
-    de: [Übergangsepithelien]
+    es: [Células transicionales, Células de transición, Células epiteliales de transición, Epitelio de transición]
+    de: [Übergangsepithelien, Urothelzellen]
     uk: [Епітелій перехідний]
     ru: [Эпителий переходный, Клетки переходного эпителия]
 
@@ -249,15 +253,15 @@ urine_renal_cells:
   group: urine_sediment
   aliases:
     en: [Renal epithelial cells, Renal tubular cells, Urine kidney cells]
-    es: [Células renales]
-    de: [Nierenepithelien]
+    es: [Células renales, Epitelio renal]
+    de: [Nierenepithelien, Tubulusepithelien]
     uk: [Епітелій нирковий]
     ru: [Эпителий почечный, Клетки почечного эпителия]
 
 urine_casts:
   specimen: urine
   unit: /hpf
-  other_units: [/µL, /lpf]
+  other_units: [/µL, /lpf, U/mL]
   has_near_bound_margin: false
   is_normally_negative: true
   group: urine_sediment
@@ -275,11 +279,11 @@ urine_hyaline_casts:
   has_near_bound_margin: false
   group: urine_sediment
   aliases:
-    en: [Hyaline casts]
+    en: [Hyaline casts, Hyal cast]
     es: [Cilindros hialinos]
     de: [Hyaline Zylinder]
     uk: [Циліндри гіалінові]
-    ru: [Цилиндры гиалиновые]
+    ru: [Цилиндры гиалиновые, Цил. гиалиновые]
 
 urine_granular_casts:
   specimen: urine
@@ -290,7 +294,7 @@ urine_granular_casts:
   group: urine_sediment
   aliases:
     en: [Granular casts]
-    es: [Cilindros granulosos]
+    es: [Cilindros granulosos, Cilindros granulares]
     de: [Granulierte Zylinder]
     uk: [Циліндри зернисті]
     ru: [Цилиндры зернистые]
@@ -320,7 +324,7 @@ urine_crystals:
     es: [Cristales]
     de: [Kristalle]
     uk: [Солі, Кристали]
-    ru: [Соли, Кристаллы, Кристаллы солей]
+    ru: [Соли, Кристаллы, Кристаллы солей, Неорганизованный осадок]
 
 urine_bacteria:
   specimen: urine
@@ -330,11 +334,12 @@ urine_bacteria:
   is_normally_negative: true
   group: urinary_tract
   aliases:
+    any: [BACT]
     en: [Urine bacteria]
-    es: [Bacterias en orina]
+    es: [Bacterias en orina, Bacteriuria, Gérmenes en orina, Flora bacteriana en orina]
     de: [Bakterien im Urin]
     uk: [Бактерії в сечі]
-    ru: [Бактерии в моче]
+    ru: [Бактерии в моче, Бактериурия]
 
 urine_yeast:
   specimen: urine
@@ -344,11 +349,11 @@ urine_yeast:
   is_normally_negative: true
   group: urinary_tract
   aliases:
-    en: [Urine yeast, Urine yeast cells]
-    es: [Levaduras en orina]
-    de: [Hefen im Urin, Hefezellen im Urin, Hefepilze im Urin]
-    uk: [Дріжджові гриби в сечі, Гриби в сечі]
-    ru: [Дрожжевые грибы в моче, Дрожжевые клетки в моче, Грибы в моче]
+    en: [Urine yeast, Urine yeast cells, Budding yeast, Urine fungi, Yeast-like cells]
+    es: [Levaduras en orina, Hongos en orina]
+    de: [Hefen im Urin, Hefezellen im Urin, Hefepilze im Urin, Pilze im Urin, Sprosspilze im Urin]
+    uk: [Дріжджові гриби в сечі, Гриби в сечі, Дріжджі в сечі, Дріжджоподібні гриби в сечі]
+    ru: [Дрожжевые грибы в моче, Дрожжевые клетки в моче, Грибы в моче, Дрожжи в моче, Дрожжеподобные грибы в моче, Грибки в моче]
 
 urine_mucus:
   specimen: urine
@@ -357,9 +362,9 @@ urine_mucus:
   has_near_bound_margin: false
   group: urine_sediment
   aliases:
-    en: [Urine mucus, Mucus threads]
-    es: [Moco en orina, Filamento mucoso]
-    de: [Schleim im Urin]
+    en: [Urine mucus, Mucus threads, Mucous threads, Urine mucous]
+    es: [Moco en orina, Filamento mucoso, Fibras mucosas, Filamentos de moco, Filamentos de mucina, Mucina en orina, Hilos de moco]
+    de: [Schleim im Urin, Schleimfäden]
     uk: [Слиз у сечі]
     ru: [Слизь в моче]
 
@@ -372,12 +377,12 @@ urine_albumin:
   has_near_bound_margin: false
   group: kidney
   aliases:
-    any: [MAU]
+    any: [MAU, mALB, Microalb, Micro albumin]
     en: [Urine albumin, Microalbumin, Microalbuminuria]
     es: [Albúmina en orina, Microalbúmina, Albuminuria]
     de: [Albumin im Urin, Mikroalbumin]
-    uk: [Альбумін у сечі, Мікроальбумін]
-    ru: [Альбумин в моче, Микроальбумин]
+    uk: [Альбумін у сечі, Мікроальбумін, Мікроальбумінурія]
+    ru: [Альбумин в моче, Микроальбумин, МАУ]
 
 urine_creatinine:
   specimen: urine
@@ -388,9 +393,9 @@ urine_creatinine:
   has_near_bound_margin: false
   group: kidney
   aliases:
-    en: [Urine creatinine]
-    es: [Creatinina en orina, Creatininuria]
-    de: [Kreatinin im Urin]
+    en: [Urine creatinine, 24 hour urine creatinine]
+    es: [Creatinina en orina, Creatininuria, Creatininuria de 24 horas]
+    de: [Kreatinin im Urin, Urinkreatinin]
     uk: [Креатинін у сечі]
     ru: [Креатинин в моче]
 
@@ -404,11 +409,11 @@ urine_albumin_creatinine_ratio:
   group: kidney
   aliases:
     any: [ACR, UACR, Alb/creat]
-    en: [Albumin/creatinine, Microalbumin/creatinine, Albumin creatinine ratio]
-    es: [Albúmina/creatinina, RAC]
+    en: [Albumin/creatinine, Microalbumin/creatinine, Albumin creatinine ratio, Microalb/creat]
+    es: [Albúmina/creatinina, RAC, Microalbuminuria/creatinina, Albuminuria/creatininuria, Microalbuminuria/creatininuria]
     de: [Albumin-Kreatinin-Quotient]
     uk: [Альбумін/креатинін, Альбумін-креатинінове співвідношення]
-    ru: [Альбумин/креатинин, Альбумин-креатининовое соотношение]
+    ru: [Альбумин/креатинин, Альбумин-креатининовое соотношение, Микроальбумин/креатинин]
 
 urine_protein_creatinine_ratio:
   specimen: urine
@@ -420,8 +425,8 @@ urine_protein_creatinine_ratio:
   group: kidney
   aliases:
     any: [UPCR]
-    en: [Protein/creatinine, Protein creatinine ratio]
-    es: [Proteínas/creatinina]
+    en: [Protein/creatinine, Protein creatinine ratio, P/C urine]
+    es: [Proteínas/creatinina, Proteinuria/creatininuria]
     de: [Protein-Kreatinin-Quotient]
     uk: [Білок/креатинін]
     ru: [Белок/креатинин]
@@ -437,8 +442,8 @@ urine_protein_24h:
     en: [24 hour urine protein, Urine protein]
     es: [Proteinuria de 24 horas, Proteinuria]
     de: [Eiweiß im 24 h Urin, Eiweiß im 24-Stunden-Urin]
-    uk: [Добова протеїнурія]
-    ru: [Суточная протеинурия, Белок в суточной моче]
+    uk: [Добова протеїнурія, Добова втрата білка]
+    ru: [Суточная протеинурия, Белок в суточной моче, Суточная потеря белка]
 
 urine_calcium_24h:
   specimen: urine
@@ -479,8 +484,8 @@ urine_sodium:
   group: electrolytes
   aliases:
     any: [Na urine]
-    en: [Urine sodium]
-    es: [Sodio en orina]
+    en: [Urine sodium, 24 hour urine sodium]
+    es: [Sodio en orina, Natriuria, Natriuresis]
     de: [Natrium im Urin]
     uk: [Натрій у сечі]
     ru: [Натрий в моче]
@@ -495,8 +500,8 @@ urine_potassium:
   group: electrolytes
   aliases:
     any: [K urine]
-    en: [Urine potassium]
-    es: [Potasio en orina]
+    en: [Urine potassium, 24 hour urine potassium]
+    es: [Potasio en orina, Potasuria, Kaliuria]
     de: [Kalium im Urin]
     uk: [Калій у сечі]
     ru: [Калий в моче]

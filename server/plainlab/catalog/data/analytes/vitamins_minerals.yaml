@@ -7,13 +7,14 @@ vitamin_d:
   group: bone
   aliases:
     any: [25-OH-D, 25-OH-D3, 25(OH)D]
-    en: [Vitamin D, Vitamin D3, 25-OH vitamin D, 25-OH vitamin D3, Vitamin D 25-hydroxy, 25-hydroxyvitamin D,
-      25-hydroxyvitamin D3, Calcidiol, 25-hydroxycholecalciferol, Vitamin D2 and D3 25-OH, 25-hydroxy vitamin D (D2+D3)]
-    es: [Vitamina D 25-hidroxi, Calcifediol, 25-hidroxicolecalciferol]
+    en: [Vitamin D, Vitamin D3, 25-OH vitamin D, 25-OH vitamin D3, Vitamin D 25-hydroxy, 25-hydroxyvitamin D, 25-hydroxyvitamin D3,
+      Calcidiol, 25-hydroxycholecalciferol, Vitamin D2 and D3 25-OH, 25-hydroxy vitamin D (D2+D3), 25-hydroxy D, 25-OH cholecalciferol,
+      Vitamin D 25-OH D2 D3, 25-hydroxycalciferol]
+    es: [Vitamina D 25-hidroxi, Calcifediol, 25-hidroxicolecalciferol, 25-OH colecalciferol]
     de: [25-Hydroxy-Vitamin D3]
-    uk: [25-гідроксивітамін D, Вітамін D 25-гідрокси, 25-гідроксикальциферол]
-    ru: [25-гидроксивитамин D, 25-OH витамин D (кальциферол), 25-гидроксикальциферол, 'Витамин D, 25-гидрокси',
-      Витамин D3 25-OH]
+    uk: [25-гідроксивітамін D, Вітамін D 25-гідрокси, 25-гідроксикальциферол, 25-гідроксивітамін D3]
+    ru: [25-гидроксивитамин D, 25-OH витамин D (кальциферол), 25-гидроксикальциферол, 'Витамин D, 25-гидрокси', Витамин D3 25-OH,
+      Кальцидиол, 25-гидроксихолекальциферол, Витамин D кальциферол]
 
 calcitriol:
   specimen: blood
@@ -22,8 +23,9 @@ calcitriol:
   plausible: {low: 1, high: 1500}
   group: bone
   aliases:
-    any: ['1,25-(OH)2 vitamin D', '1,25-(OH)2 vitamin D3', '1,25 vitamin D']
-    en: [Calcitriol, '1,25-dihydroxyvitamin D', 'Vitamin D 1,25 dihydroxy']
+    any: ['1,25-(OH)2 vitamin D', '1,25-(OH)2 vitamin D3', '1,25 vitamin D', '1,25-OH vitamin D', '1,25-OH vitamin D3', '1,25-(OH)2 D3',
+      '1,25-(OH)2 D']
+    en: [Calcitriol, '1,25-dihydroxyvitamin D', 'Vitamin D 1,25 dihydroxy', '1,25-dihydroxycholecalciferol']
     es: ['1,25-dihidroxivitamina D']
     de: ['1,25-Dihydroxy-Vitamin D3']
     uk: [Кальцитріол]
@@ -37,7 +39,7 @@ vitamin_b12:
   doctor_soon: {low: 75}
   group: anemia
   aliases:
-    any: [B12]
+    any: [B12, VB12]
     en: [Vitamin B12, Cobalamin, Cyanocobalamin]
     es: [Vitamina B12, Cianocobalamina]
     de: [Vitamin B12]
@@ -64,9 +66,9 @@ folate:
   plausible: {low: 0.3, high: 500}
   group: anemia
   aliases:
-    any: [Vitamin B9]
+    any: [Vitamin B9, FOL]
     en: [Folate, Folic acid]
-    es: [Ácido fólico, Ac. fólico, Folato]
+    es: [Ácido fólico, Ac. fólico, Folato, Á. fólico]
     de: [Folsäure]
     uk: [Фолієва кислота]
     ru: [Фолиевая кислота, Фолаты]
@@ -147,7 +149,7 @@ vitamin_b6:
     any: [PLP]
     en: [Vitamin B6, Pyridoxine, Pyridoxal phosphate, Pyridoxal-5-phosphate]
     es: [Vitamina B6]
-    de: [Vitamin B6]
+    de: [Vitamin B6, Vitamin B6 Pyridoxalphosphat]
     uk: [Вітамін B6]
     ru: [Витамин B6, Пиридоксин, Пиридоксаль-5-фосфат]
 
@@ -200,10 +202,10 @@ calcium:
   critical: {low: 1.65, high: 3.22}
   group: bone
   aliases:
-    any: [Ca]
+    any: [Ca, tCa]
     en: [Calcium]
     es: [Calcio, Calcemia]
-    de: [Kalzium, Gesamtcalcium]
+    de: [Kalzium, Gesamtcalcium, Serumcalcium]
     uk: [Кальцій]
     ru: [Кальций]
 
@@ -219,10 +221,10 @@ corrected_calcium:
   aliases:
     any: [Ca corrected]
     en: [Corrected calcium, Calcium adjusted for albumin, Adjusted calcium concentration, Albumin corrected calcium]
-    es: [Calcio corregido, Calcio corregido por albúmina]
-    de: [Calcium korrigiert, Calcium albuminkorrigiert]
+    es: [Calcio corregido, Calcio corregido por albúmina, Calcio corregido por proteínas]
+    de: [Calcium korrigiert, Calcium albuminkorrigiert, Calcium eiweißkorrigiert]
     uk: [Кальцій скоригований]
-    ru: [Кальций скорректированный]
+    ru: [Кальций скорректированный, 'Кальций, скорректированный по альбумину', Кальций с поправкой на альбумин]
 
 ionized_calcium:
   specimen: blood
@@ -233,9 +235,9 @@ ionized_calcium:
   doctor_soon: {low: 0.95, high: 1.5}
   group: bone
   aliases:
-    any: [iCa, Ca ionized, Ca2]
+    any: [iCa, Ca ionized, Ca2, cCa2, Cai]
     en: [Ionized calcium, Free calcium]
-    es: [Calcio iónico]
+    es: [Calcio iónico, Calcemia iónica, Calcio libre]
     de: [Calcium ionisiert]
     uk: [Кальцій іонізований]
     ru: [Кальций ионизированный]
@@ -249,11 +251,12 @@ phosphate:
   group: bone
   aliases:
     any: [P, PHOS, PO4]
-    en: [Phosphate, Phosphorus, Phosphorous, Inorganic phosphate, Inorganic phosphorus]
-    es: [Fósforo, Fosfatemia, Fósforo inorgánico]
-    de: [Phosphor, Phosphor anorg., Phosphat anorg., Anorganisches Phosphat]
+    en: [Phosphate, Phosphorus, Phosphorous, Inorganic phosphate, Inorganic phosphorus, Phosphorous inorganic, Inorg. phosphorus,
+      Inorg. phosphate]
+    es: [Fósforo, Fosfatemia, Fósforo inorgánico, Fosfemia, Fosforemia, Fosfato no esterificado]
+    de: [Phosphor, Phosphor anorg., Phosphat anorg., Anorganisches Phosphat, Anorganischer Phosphor]
     uk: [Фосфор, Фосфор неорганічний]
-    ru: [Фосфор, Фосфор неорганический, Фосфаты]
+    ru: [Фосфор, Фосфор неорганический, Фосфаты, Фосфор неорг., Фосфат неорганический]
 
 magnesium:
   specimen: blood
@@ -262,11 +265,12 @@ magnesium:
   valence: 2
   plausible: {low: 0.1, high: 6}
   doctor_soon: {low: 0.5, high: 2}
+  differs_in_whole_blood: true
   group: electrolytes
   aliases:
-    any: [Mg]
+    any: [Mg, Mg2]
     en: [Magnesium]
-    es: [Magnesio, Magnesemia]
+    es: [Magnesio, Magnesemia, Magnesiemia]
     de: [Magnesium]
     uk: [Магній]
     ru: [Магний]
@@ -276,6 +280,7 @@ zinc:
   unit: µmol/L
   molar_mass: 65.38
   plausible: {low: 0.5, high: 250}
+  differs_in_whole_blood: true
   group: trace_elements
   aliases:
     any: [Zn]
@@ -290,6 +295,7 @@ copper:
   unit: µmol/L
   molar_mass: 63.546
   plausible: {low: 0.2, high: 100}
+  differs_in_whole_blood: true
   group: copper
   aliases:
     any: [Cu]
@@ -304,6 +310,7 @@ selenium:
   unit: µg/L
   molar_mass: 78.97
   plausible: {low: 2, high: 3000}
+  differs_in_whole_blood: true
   group: trace_elements
   aliases:
     en: [Selenium]
@@ -351,11 +358,11 @@ pth:
   group: bone
   aliases:
     any: [PTH, iPTH, PTHi]
-    en: [Parathyroid hormone, PTH intact, Parathyroid hormone intact]
-    es: [Paratohormona, Hormona paratiroidea, Parathormona intacta]
+    en: [Parathyroid hormone, PTH intact, Parathyroid hormone intact, PTH 1-84]
+    es: [Paratohormona, Hormona paratiroidea, Parathormona intacta, Paratirina, PTH molécula intacta]
     de: [Parathormon]
     uk: [Паратгормон, Паратиреоїдний гормон, ПТГ]
-    ru: [Паратгормон, Паратиреоидный гормон, Паратгормон интактный]
+    ru: [Паратгормон, Паратиреоидный гормон, Паратгормон интактный, Паратирин]
 
 osteocalcin:
   specimen: blood
