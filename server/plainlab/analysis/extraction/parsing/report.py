@@ -3,15 +3,21 @@
 from collections.abc import Sequence
 
 from plainlab.analysis.extraction.page import Page
-from plainlab.analysis.extraction.parsing.assembly.row_set import drop_repeated_rows, resolve_comparator_flags
+from plainlab.analysis.extraction.parsing.assembly.row_set import (
+    drop_false_marks,
+    drop_repeated_rows,
+    resolve_comparator_flags,
+)
 from plainlab.analysis.extraction.parsing.assembly.rows import build_rows
 from plainlab.analysis.extraction.parsing.assembly.style import detect_style
 from plainlab.analysis.extraction.parsing.detection.search import find_blocks
 from plainlab.analysis.extraction.parsing.detection.tables import split_tables
 from plainlab.analysis.extraction.parsing.layout.enumerations import split_enumerations
 from plainlab.analysis.extraction.parsing.layout.fields import merge_field_blocks
-from plainlab.analysis.extraction.parsing.layout.lines import build_lines
-from plainlab.analysis.extraction.parsing.layout.panes import order_panes
+from plainlab.analysis.extraction.parsing.layout.lines import Line, build_lines
+from plainlab.analysis.extraction.parsing.layout.name_affixes import detach_statuses, drop_row_numbers
+from plainlab.analysis.extraction.parsing.layout.panes import split_panes
+from plainlab.analysis.extraction.parsing.layout.stray_marks import drop_stray_marks
 from plainlab.analysis.extraction.parsing.metadata.date_order import detect_date_order
 from plainlab.analysis.extraction.parsing.metadata.letterhead import detect_language, find_lab_name, find_sex
 from plainlab.analysis.extraction.parsing.metadata.report_dates import (
@@ -20,6 +26,7 @@ from plainlab.analysis.extraction.parsing.metadata.report_dates import (
     select_birth_date,
     select_lab_date,
 )
+from plainlab.analysis.extraction.validation.applicability import mark_rows_without_applicable_range
 from plainlab.analysis.extraction.validation.conflicts import mark_conflicting_rows
 from plainlab.analysis.extraction.validation.rows import validate_rows
 from plainlab.analysis.extraction.validation.unread_lines import find_illegible_pages, find_unread_lines
@@ -35,25 +42,37 @@ def parse_pages(pages: Sequence[Page]) -> PrintedReport:
     dates = find_labelled_dates(lines)
     date_order = detect_date_order(dates, language, texts)
 
-    ordered_pages = [merge_field_blocks(split_enumerations(order_panes(page_lines))) for page_lines in lines_by_page]
-    tables = split_tables(ordered_pages, date_order.is_day_first)
+    regions = [region for page_lines in lines_by_page for region in _split_regions(page_lines)]
+    tables = split_tables(regions, date_order.is_day_first)
     blocks = find_blocks(tables)
-    rows = resolve_comparator_flags(build_rows(blocks, detect_style(blocks, language)))
+    rows = drop_false_marks(resolve_comparator_flags(build_rows(blocks, detect_style(blocks, language))))
 
     column_date = max(filter(None, (table.columns.result_date for table in tables)), default=None)
     lab_date, date_review_reason = select_lab_date(dates, date_order, column_date)
     if lab_date and has_unread_collection_date(lines, dates):
         date_review_reason = ReportReviewReason.AMBIGUOUS_DATE
-    letterhead = blocks[0].preceding if blocks else lines
+    letterhead = [line for line in lines if not blocks or _is_above(line, blocks[0].line)]
+    sex, birth_date = find_sex(letterhead), select_birth_date(dates, date_order)
+    checked_rows = mark_conflicting_rows(drop_repeated_rows(validate_rows(rows)))
     return PrintedReport(
-        rows=mark_conflicting_rows(drop_repeated_rows(validate_rows(rows))),
+        rows=mark_rows_without_applicable_range(checked_rows, sex, birth_date, lab_date),
         language=language,
         page_count=len(pages),
         lab_date=lab_date,
         lab_name=find_lab_name(letterhead),
-        sex=find_sex(letterhead),
-        birth_date=select_birth_date(dates, date_order),
+        sex=sex,
+        birth_date=birth_date,
         unread_lines=find_unread_lines(tables, rows) + find_illegible_pages(pages),
         date_review_reason=date_review_reason,
         page_images={page.index: page.image for page in pages if page.image},
     )
+
+
+def _split_regions(page_lines: list[Line]) -> list[list[Line]]:
+    """Rearrange a page so that each region is one column of lines, with at most one test on a line."""
+    panes = split_panes(detach_statuses(drop_row_numbers(drop_stray_marks(page_lines))))
+    return [merge_field_blocks(split_enumerations(lines)) for lines in panes]
+
+
+def _is_above(line: Line, other: Line) -> bool:
+    return (line.page.index, line.box.center_y) < (other.page.index, other.box.top)

@@ -59,7 +59,8 @@ def is_unsupported(parsed: ParsedRow) -> bool:
         return False
     if parsed.result.kind is Kind.TEXT:
         return " " in parsed.result.value.text and (not row.ref_text or bool(parsed.reference.ranges or row.unit))
-    return row.value is not None and not (row.unit or row.ref_text)
+    is_in_table = parsed.result.is_aligned and len(parsed.result.line.cells) > 1
+    return row.value is not None and not (row.ref_text or (row.unit and is_in_table))
 
 
 def is_value_implausible(parsed: ParsedRow) -> bool:
@@ -80,7 +81,9 @@ def is_range_malformed(parsed: ParsedRow) -> bool:
     if row.value is None:
         return False
     if not ranges:
-        return bool(parsed.reference.ranges) or any(_has_stray_number(line) for line in parsed.reference.lines)
+        texts = (cell.text.replace(row.unit, "") for cell in parsed.result.references)
+        has_number = any(re.search("[1-9]", text) and not is_condition(text) for text in texts)
+        return bool(parsed.reference.ranges) or has_number or any(map(_has_stray_number, parsed.reference.lines))
     if any(sum(not labelled.label for labelled in split_ranges(line)) > 1 for line in parsed.reference.lines):
         # Nothing says which of two ranges side by side applies, unless they differ in their unit.
         return len({labelled.unit for labelled in parsed.reference.ranges}) == 1

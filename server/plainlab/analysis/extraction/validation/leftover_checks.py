@@ -1,6 +1,7 @@
 """Checks for what the parser left unexplained on a row. They catch layouts that it misunderstood."""
 
 from plainlab.analysis.extraction.parsing.assembly.rows import ParsedRow
+from plainlab.analysis.extraction.parsing.layout.cells import Cell, measure_overlap, measure_pitch
 from plainlab.analysis.extraction.parsing.layout.columns import Role
 from plainlab.analysis.extraction.parsing.syntax.ranges import split_ranges
 from plainlab.analysis.extraction.parsing.syntax.tokens import Kind, scan_text
@@ -14,6 +15,8 @@ from plainlab.catalog.analytes import get_analyte
 from plainlab.catalog.matching import match_analyte
 from plainlab.enums import Specimen
 
+# In heights of the text.
+MAX_STACKED_PITCH = 3
 _RESULT_PATTERNS = (
     [Kind.NUMBER, Kind.UNIT],
     [Kind.NUMBER, Kind.FLAG],
@@ -35,7 +38,8 @@ def has_unexplained_unit(parsed: ParsedRow) -> bool:
     """Tell whether a row without a unit has one beside or under it."""
     if parsed.row.value is None or parsed.row.unit:
         return False
-    if lacks_expected_unit(parsed) and any("/" in cell.text or "%" in cell.text for cell in parsed.result.remainder):
+    cells = parsed.result.remainder + parsed.result.references
+    if lacks_expected_unit(parsed) and any("/" in cell.text or "%" in cell.text for cell in cells):
         return True
     return any("/" in cell.text and scan_text(cell.text)[0].kind is Kind.UNIT for cell in parsed.nearby_cells)
 
@@ -89,3 +93,19 @@ def is_unknown_outside_columns(parsed: ParsedRow) -> bool:
     result = parsed.result
     is_outside = result.columns.has_role(Role.RESULT) and not result.is_aligned
     return is_outside and not parsed.row.ranges and get_analyte(parsed.row.analyte_code) is None
+
+
+def has_unexplained_range(parsed: ParsedRow) -> bool:
+    """Tell whether a range stands right under the row's own and was not read with it."""
+    used_words = {id(word) for cell in parsed.reference.cells for word in cell.words}
+    return any(
+        split_ranges(cell.text) and id(cell.words[-1]) not in used_words
+        for cell in parsed.nearby_cells
+        if measure_overlap(cell.box, parsed.name_parts[0].box) < 0
+        and measure_overlap(cell.box, parsed.result.value.box) < 0
+        if any(_is_stacked(cell, own) for own in parsed.result.references)
+    )
+
+
+def _is_stacked(cell: Cell, other: Cell) -> bool:
+    return measure_overlap(cell.box, other.box) > 0 and measure_pitch(cell.box, other.box) <= MAX_STACKED_PITCH

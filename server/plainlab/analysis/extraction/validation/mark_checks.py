@@ -19,7 +19,10 @@ def measure_marked_share(rows: Sequence[ParsedRow]) -> float:
 
 def is_unmarked_and_abnormal(parsed: ParsedRow) -> bool:
     """Where the lab marks abnormal values, one without a mark is misread, or has another value's range."""
-    return parsed.row.lab_flag is None and is_abnormal(parsed.row)
+    row = parsed.row
+    # A lab that prints tiers lets them speak, and marks nothing.
+    is_in_tier = any(printed.is_abnormal_tier and _contains(printed, row.value or Decimal(0)) for printed in row.ranges)
+    return row.lab_flag is None and is_abnormal(row) and (parsed.is_ocr or not is_in_tier)
 
 
 def is_abnormal(row: PrintedRow) -> bool:

@@ -34,6 +34,7 @@ _CONTENT_CHECKS: tuple[Check, ...] = (
     (leftover_checks.has_unexplained_unit, RowReviewReason.UNCERTAIN_UNIT),
     (leftover_checks.has_unsuitable_unit, RowReviewReason.UNCERTAIN_UNIT),
     (leftover_checks.has_unexplained_bound, RowReviewReason.UNCERTAIN_RANGE),
+    (leftover_checks.has_unexplained_range, RowReviewReason.UNCERTAIN_RANGE),
     (leftover_checks.has_unexplained_limit, RowReviewReason.UNCERTAIN_RANGE),
     (leftover_checks.has_merged_text_value, RowReviewReason.UNCERTAIN_VALUE),
     (leftover_checks.is_annotated_outside_columns, RowReviewReason.UNCERTAIN_VALUE),

@@ -7,21 +7,22 @@ from itertools import zip_longest
 from plainlab.analysis.extraction.page import Page
 from plainlab.analysis.extraction.parsing.assembly.rows import ParsedRow, build_region
 from plainlab.analysis.extraction.parsing.detection.tables import Table
+from plainlab.analysis.extraction.parsing.detection.values import is_named_value
 from plainlab.analysis.extraction.parsing.layout.cells import Cell, measure_pitch
 from plainlab.analysis.extraction.parsing.layout.columns import Columns, Role
 from plainlab.analysis.extraction.parsing.layout.lines import Line, Token
 from plainlab.analysis.extraction.parsing.syntax.names import is_known_name, is_label, is_range_label
 from plainlab.analysis.extraction.parsing.syntax.text import LETTER, has_digit
-from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind, is_quantity, scan_text
-from plainlab.analysis.extraction.parsing.vocabulary import find_category
+from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind, is_quantity
+from plainlab.analysis.extraction.parsing.vocabulary import find_category, match_start
 from plainlab.analysis.printed import UnreadLine
 
 MAX_VALUE_WORD_COUNT = 3
 MAX_NAME_WORD_COUNT = 10
 MAX_WORDED_CELL_COUNT = 3
+NEARBY_LINE_COUNT = 3
 # In heights of the text. The axis labels of a chart are further from its title.
 MAX_VALUE_PITCH = 3
-_VALUE_PATTERNS = ([Kind.NUMBER], [Kind.NUMBER, Kind.INTERVAL], [Kind.NUMBER, Kind.LIMIT], [Kind.LIMIT, Kind.INTERVAL])
 _ROW_NUMBER = re.compile(r"\d{1,3}[.)]?")
 _NAME = re.compile(rf"(?![(\[]).*{LETTER}{{2}}")
 
@@ -45,6 +46,7 @@ def find_unread_lines(tables: Sequence[Table], rows: Sequence[ParsedRow]) -> tup
         and (
             _looks_like_result(line, table.columns, has_cards)
             or (next_line in unused_lines and _is_name_above_value(line, next_line))
+            or (_is_between_rows(line, table, read_lines) and _has_cell_in_result_column(line, table.columns))
         )
     )
 
@@ -61,7 +63,7 @@ def find_illegible_pages(pages: Sequence[Page]) -> tuple[UnreadLine, ...]:
 def _looks_like_result(line: Line, columns: Columns, has_cards: bool) -> bool:
     if find_category("qualitative", line.text) == "missing" or _is_guideline(line):
         return False
-    if _has_named_value(line):
+    if is_named_value(line):
         return True
     if line.tokens[0].kind is Kind.NUMBER and columns.get_role(line.cells[0].box) is Role.RESULT:
         return any(token.kind in RANGE_KINDS and token.start == 0 for token in line.tokens[1:])
@@ -76,12 +78,28 @@ def _looks_like_result(line: Line, columns: Columns, has_cards: bool) -> bool:
         return False
     evidence_count = is_known + (Kind.UNIT in kinds) + (not kinds.isdisjoint(RANGE_KINDS))
     if any(_can_be_value(token, columns) for token in tokens):
+        if not is_known and match_start("labels", line.cells[-1].text) == "field":
+            # A footer, which ends with "Page 1 of 2".
+            return False
         return evidence_count >= 1 if has_digit(line.text) else is_known and len(line.cells) <= MAX_WORDED_CELL_COUNT
-    if is_known and any(_is_stray_number(token, columns) for token in tokens):
+    if is_known and any(_is_stray_value(token, columns) for token in tokens):
         return True
     # In a text layer an empty result cell is empty; OCR may have missed what was there.
     is_value_illegible = any(columns.get_role(box) is Role.RESULT for box in line.list_illegible_boxes())
     return line.page.is_ocr and (evidence_count >= 2 or (is_known and (has_cards or is_value_illegible)))
+
+
+def _is_between_rows(line: Line, table: Table, read_lines: set[Line]) -> bool:
+    index = table.lines.index(line)
+    above, below = table.lines[max(0, index - NEARBY_LINE_COUNT) : index], table.lines[index:][: NEARBY_LINE_COUNT + 1]
+    return not read_lines.isdisjoint(above) and not read_lines.isdisjoint(below)
+
+
+def _has_cell_in_result_column(line: Line, columns: Columns) -> bool:
+    """Tell whether a number, or a word such as "negative" beside a name, stands where the table has its results."""
+    kinds = (Kind.NUMBER, Kind.QUALITATIVE) if _find_name(line) and len(line.cells) > 1 else (Kind.NUMBER,)
+    tokens = [token for token in line.tokens if token.kind in kinds and token.text == token.cell.text]
+    return len(tokens) == 1 and columns.get_value_role(tokens[0].box) is Role.RESULT
 
 
 def _is_name_above_value(line: Line, next_line: Line) -> bool:
@@ -90,13 +108,6 @@ def _is_name_above_value(line: Line, next_line: Line) -> bool:
     cells = (cell for cell in next_line.cells if measure_pitch(cell.box, name.box) <= MAX_VALUE_PITCH)
     has_value = any(is_quantity(cell.text) and cell.text[0].isdecimal() for cell in cells)
     return has_value and is_known_name(name.text, line.page.is_ocr)
-
-
-def _has_named_value(line: Line) -> bool:
-    """Tell whether the line reads "known name: value", alone or before a range, whatever the table's columns are."""
-    name, _, content = line.text.partition(": ")
-    kinds = [span.kind for span in scan_text(content) if span.kind in (Kind.TEXT, Kind.NUMBER, *RANGE_KINDS)]
-    return kinds[:2] in _VALUE_PATTERNS and is_known_name(name, line.page.is_ocr)
 
 
 def _find_name(line: Line) -> Cell | None:
@@ -118,11 +129,16 @@ def _is_date_in_range_column(token: Token, columns: Columns) -> bool:
     return token.kind is Kind.DATE and columns.get_role(token.box) is Role.RANGE
 
 
-def _is_stray_number(token: Token, columns: Columns) -> bool:
-    """Tell whether a number opens a cell where the table has neither earlier results nor bounds nor codes."""
-    is_in_table = columns.has_role(Role.RESULT) and not columns.has_role(Role.PREVIOUS)
-    is_number = token.kind is Kind.NUMBER and token.start == 0 and len(token.cell.words) <= MAX_VALUE_WORD_COUNT
-    return is_in_table and is_number and columns.get_role(token.box) in (None, Role.UNIT, Role.FLAG)
+def _is_stray_value(token: Token, columns: Columns) -> bool:
+    """Tell whether a value opens a cell where the table has neither earlier results nor bounds nor codes."""
+    is_value = token.kind in (Kind.NUMBER, Kind.QUALITATIVE) or is_quantity(token.cell.text)
+    is_short = token.start == 0 and len(token.cell.words) <= MAX_VALUE_WORD_COUNT
+    return (
+        is_value
+        and is_short
+        and not columns.has_role(Role.PREVIOUS)
+        and columns.get_role(token.box) in (None, Role.UNIT, Role.FLAG)
+    )
 
 
 def _can_be_value(token: Token, columns: Columns) -> bool:

@@ -1,5 +1,6 @@
 """Collects the reference text of a row from its range column and from the remarks around it."""
 
+import math
 import re
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
@@ -14,7 +15,8 @@ from plainlab.analysis.extraction.parsing.syntax.conditions import parse_conditi
 from plainlab.analysis.extraction.parsing.syntax.names import is_condition, is_known_name, is_label
 from plainlab.analysis.extraction.parsing.syntax.numbers import NUMBER, parse_number
 from plainlab.analysis.extraction.parsing.syntax.ranges import LabelledRange, parse_ranges, split_ranges
-from plainlab.analysis.extraction.parsing.vocabulary import find_terms
+from plainlab.analysis.extraction.parsing.syntax.tokens import Kind
+from plainlab.analysis.extraction.parsing.vocabulary import find_terms, match_whole
 
 MAX_GAUGE_DISTANCE = 2
 # In heights of the text.
@@ -40,15 +42,21 @@ class Reference:
 def collect_reference(block: Block, result_index: int, name_parts: Sequence[Cell]) -> Reference:
     """The range column comes first. Remarks count when it has no range, or only ranges for certain patients."""
     result = block.results[result_index]
-    cell_lines = [_find_column_cells(line, result, name_parts) for line in block.above if result_index == 0]
-    cell_lines.append(list(result.references))
-    cell_lines += [
-        _find_column_cells(line, result, name_parts) for line in _list_lines_below(block) if result_index == 0
+    cell_lines = [
+        *(_find_column_cells(_crop_line(line, block, result_index), result, name_parts) for line in block.above),
+        list(result.references),
+        *(
+            _find_column_cells(_crop_line(line, block, result_index), result, name_parts)
+            for line in _list_lines_below(block)
+        ),
     ]
     cells = [cell for line_cells in cell_lines for cell in line_cells]
     lines = _write_lines(list(filter(None, cell_lines)), result)
     ranges = parse_ranges(lines)
-    if all(labelled.condition.depends_on_patient or labelled.condition.is_abnormal_tier for labelled in ranges):
+    has_expectation = result.kind is Kind.QUALITATIVE and any(match_whole("qualitative", line) for line in lines)
+    if not has_expectation and all(
+        labelled.condition.depends_on_patient or labelled.condition.is_abnormal_tier for labelled in ranges
+    ):
         used_words = {id(word) for cell in cells for word in cell.words}
         remarks = [r for r in find_remarks(block, result_index, name_parts) if used_words.isdisjoint(map(id, r.words))]
         remark_ranges = parse_ranges([remark.text for remark in remarks])
@@ -110,9 +118,15 @@ def _list_lines_below(block: Block) -> Iterator[Line]:
             yield line
 
 
-def _find_column_cells(line: Line, result: Result, name_parts: Sequence[Cell]) -> list[Cell]:
-    """Return the cells of `line` that continue the row's range column."""
-    cells = [cell for cell in line.cells if cell not in name_parts]
+def _crop_line(line: Line, block: Block, result_index: int) -> list[Cell]:
+    """Return the cells of `line` between one of the block's values and the next."""
+    edges = [-math.inf, *(result.value.box.left for result in block.results[1:]), math.inf]
+    return [cell for cell in line.cells if edges[result_index] <= cell.box.left < edges[result_index + 1]]
+
+
+def _find_column_cells(line_cells: Sequence[Cell], result: Result, name_parts: Sequence[Cell]) -> list[Cell]:
+    """Return those of `line_cells` that continue the row's range column."""
+    cells = [cell for cell in line_cells if cell not in name_parts]
     matches = [cell for cell in cells if _is_in_range_column(cell, result)]
     if not matches:
         return []
@@ -141,7 +155,9 @@ def _is_beside_name(cell: Cell, result: Result) -> bool:
 
 def _labels_range(cell: Cell) -> bool:
     """Tell whether `cell`, left of the range column, makes its line a remark or another test's row."""
-    return not is_label(cell.text) and (parse_condition(cell.text).is_recognised or is_known_name(cell.text))
+    if is_label(cell.text) or match_whole("specimens", cell.text):
+        return False
+    return parse_condition(cell.text).is_recognised or is_known_name(cell.text)
 
 
 def _is_in_range_column(cell: Cell, result: Result) -> bool:

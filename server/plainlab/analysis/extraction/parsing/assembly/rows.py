@@ -50,8 +50,12 @@ class ParsedRow:
     name_parts: tuple[Cell, ...]
     reference: Reference
     is_unit_certain: bool
-    # The cells right beside and under the row.
-    nearby_cells: tuple[Cell, ...]
+    # The first lines under the row, up to the next test.
+    lines_below: tuple[Line, ...]
+
+    @property
+    def nearby_cells(self) -> tuple[Cell, ...]:
+        return (*self.result.remainder, *(cell for line in self.lines_below for cell in line.cells))
 
     @property
     def is_ocr(self) -> bool:
@@ -65,7 +69,11 @@ def build_rows(blocks: Sequence[Block], style: ReportStyle) -> list[ParsedRow]:
     previous_parts: list[Cell] = []
     for index, block in enumerate(blocks):
         neighbours = [other.name_line for other in blocks[max(0, index - 1) : index + 2] if other is not block]
-        name_parts = collect_name_parts(block, previous_parts, neighbours, row_pitch)
+        is_second_unit = block.results[0].name in previous_parts
+        name_parts = (
+            previous_parts if is_second_unit else collect_name_parts(block, previous_parts, neighbours, row_pitch)
+        )
+        block.end_before_next_test(name_parts)
         section = advance_section(section, block.preceding, previous_parts + name_parts)
         for result_index, result in enumerate(block.results):
             if result_index == 0 and (block.above or block.below):
@@ -121,5 +129,5 @@ def _build_row(
         panel=section.panel,
         source=build_region(result.line.page, box, result.value.box),
     )
-    nearby_cells = (*result.remainder, *(cell for line in below[:NEARBY_LINE_COUNT] for cell in line.cells))
-    return ParsedRow(resolve_leading_minus(row), result, tuple(name_parts), reference, unit.is_certain, nearby_cells)
+    lines_below = tuple(below[:NEARBY_LINE_COUNT])
+    return ParsedRow(resolve_leading_minus(row), result, tuple(name_parts), reference, unit.is_certain, lines_below)

@@ -21,6 +21,7 @@ from plainlab.catalog.units import parse_unit
 MAX_TIGHT_PITCH_RATIO = 0.85
 MIN_HEIGHT_RATIO = 0.9
 MAX_PART_WORD_COUNT = 8
+_UNIT_START = re.compile(r"\S+/")
 _UNIT_BREAK = re.compile(r" ?/ ?")
 
 
@@ -45,7 +46,8 @@ def collect_name_parts(
     index = lines.index(block.name_line)
     cells = [_find_name_cell(line, result.name, block) for line in lines]
     above = [cell for cell in reversed(cells[:index]) if cell]
-    below = [cell for cell in cells[index + 1 :] if cell]
+    own_count = next((i for i in range(index + 1, len(lines)) if lines[i] in neighbours), len(lines))
+    below = [cell for cell in cells[index + 1 : own_count] if cell]
     other_boxes = [line.cells[0].box for line in neighbours if line.page is block.line.page]
     parts = [result.name]
 
@@ -107,17 +109,14 @@ def _take_value_cells(lines: Iterable[Line], result: Result) -> Iterator[Cell]:
 def find_unit(block: Block) -> Cell | None:
     """Return the first result's unit, completed from the line above or below it."""
     unit = block.results[0].unit
-    for line in [*block.below[:1], *block.above[-1:]]:
+    for line in [*block.above[-1:], *block.below[:1]]:
         for cell in line.cells:
             if measure_pitch(cell.box, block.results[0].value.box) > MAX_WRAP_PITCH or cell.box.right < _get_left(
                 block
             ):
                 continue
-            if (
-                unit is None
-                and cell is not block.results[0].name
-                and [span.kind for span in scan_text(cell.text)] == [Kind.UNIT]
-            ):
+            is_unit = [span.kind for span in scan_text(cell.text)] == [Kind.UNIT] or _UNIT_START.fullmatch(cell.text)
+            if unit is None and cell is not block.results[0].name and is_unit:
                 unit = cell
             elif unit and measure_overlap(cell.box, unit.box) > 0 and _continues_unit(unit, cell):
                 unit = replace(join_cells([unit, cell]), text=_UNIT_BREAK.sub("/", f"{unit.text} {cell.text}"))

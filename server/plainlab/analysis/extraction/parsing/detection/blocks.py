@@ -1,21 +1,25 @@
 """A result line with the lines around it that belong to the same row."""
 
+import math
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
 from itertools import pairwise, takewhile
 
 from plainlab.analysis.extraction.parsing.detection.results import Result
-from plainlab.analysis.extraction.parsing.layout.cells import measure_pitch
+from plainlab.analysis.extraction.parsing.layout.cells import Cell, measure_pitch
 from plainlab.analysis.extraction.parsing.layout.columns import Columns, Role
 from plainlab.analysis.extraction.parsing.layout.lines import Line
-from plainlab.analysis.extraction.parsing.syntax.names import is_range_label
-from plainlab.analysis.extraction.parsing.syntax.tokens import Kind
+from plainlab.analysis.extraction.parsing.syntax.conditions import parse_condition
+from plainlab.analysis.extraction.parsing.syntax.names import is_label, is_range_label
+from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind
 
 # In heights of the text, between two lines of one cell.
 MAX_WRAP_PITCH = 1.8
 # The gap between two rows exceeds the gap between the lines of one row by at least this factor.
 MIN_ROW_GAP_RATIO = 1.15
 MIN_CLEAR_GAP_RATIO = 1.4
+# A method or a comment under a name is in smaller type.
+MIN_NAME_HEIGHT_RATIO = 0.95
 
 
 @dataclass(slots=True)
@@ -45,6 +49,23 @@ class Block:
         """The lines up to the first one with a value of its own, which is a row that was not read."""
         columns = self.results[0].columns
         return list(takewhile(lambda line: not has_value(line, columns), self.following[: self.below_count]))
+
+    def end_before_next_test(self, name_parts: Sequence[Cell]) -> None:
+        """Give up the lines from the first one that is another test's row with an empty result cell."""
+        for index, line in enumerate(self.following[: self.below_count]):
+            if line.cells[0] not in name_parts and _is_empty_row(line, self.results[0]):
+                self.below_count = index
+                return
+
+
+def _is_empty_row(line: Line, result: Result) -> bool:
+    """Tell whether the line has a name exactly under the result's, and then a unit or a range without a label."""
+    name = line.cells[0]
+    if result.name is None or abs(name.box.left - result.name.box.left) > name.box.height:
+        return False
+    has_own_cell = any(token.kind in (Kind.UNIT, *RANGE_KINDS) and token.start == 0 for token in line.tokens[1:])
+    is_new_row = name.text[0].isupper() and name.box.height >= MIN_NAME_HEIGHT_RATIO * result.name.box.height
+    return has_own_cell and is_new_row and not is_label(name.text) and not parse_condition(name.text).is_recognised
 
 
 def has_value(line: Line, columns: Columns) -> bool:
@@ -85,11 +106,11 @@ def _find_split_index(block: Block | None, next_block: Block) -> int:
             # A cell with no line below its value, as in a bottom-aligned table, needs a clearer gap.
             is_clear = first_index == 0 and max(gaps) > MIN_CLEAR_GAP_RATIO * gaps[-1]
             return widest_index if is_clear else max(widest_index, centred_index)
-        if block and first_index == 0:
+        if block and first_index == 0 and gaps[-1] <= MIN_CLEAR_GAP_RATIO * max(gaps[:-1], default=math.inf):
             # Without padding between rows, a centred value has as many lines below it as above it.
             is_centred = block.name_line is block.line and block.above_count > 0
             return min(block.above_count, len(lines)) if is_centred else len(lines)
-        if block and not previous.cells[0].is_bold:
+        if block and (first_index == 0 or not previous.cells[0].is_bold):
             return len(lines)
     return centred_index
 

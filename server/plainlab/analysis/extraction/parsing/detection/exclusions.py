@@ -13,7 +13,7 @@ from plainlab.analysis.extraction.parsing.syntax.names import (
     is_range_label,
 )
 from plainlab.analysis.extraction.parsing.syntax.text import count_words
-from plainlab.analysis.extraction.parsing.syntax.tokens import Kind
+from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind, scan_text
 from plainlab.analysis.extraction.parsing.vocabulary import find_terms, match_start, match_whole
 from plainlab.catalog.matching import match_analyte
 
@@ -46,11 +46,26 @@ def is_excluded(result: Result) -> bool:
         return True
     if result.has_known_name:
         return False
+    if _is_remark(result):
+        return True
     if _is_address(result) or _is_panel_status(result) or (not result.unit and _CITATION.search(result.line.text)):
         return True
     is_complete = result.unit is not None and result.has_range and result.is_aligned and result.kind is Kind.NUMBER
     is_other = count_words(name) > MAX_NAME_WORD_COUNT or is_label(name) or _is_range_line(result, name)
     return is_other and not is_generic_name(name) and not is_complete
+
+
+def _is_remark(result: Result) -> bool:
+    """Tell whether an unknown name is the start of a legend, a footer or a comment under a row."""
+    if result.name is None:
+        return False
+    kinds = {span.kind for span in scan_text(result.name.text)}
+    is_legend = bool(result.references) and result.references[0].text.startswith(":")
+    if Kind.DATE in kinds or is_legend or (":" in result.name.text and not kinds.isdisjoint(RANGE_KINDS)):
+        return True
+    is_in_table = result.columns.get_inferred_box(Role.RESULT) is not None
+    is_one_cell = len(result.line.cells) == 1 and result.name.words[0] is result.line.cells[0].words[0]
+    return is_in_table and is_one_cell and not (result.unit and result.has_range and result.is_aligned)
 
 
 def _is_threshold(result: Result) -> bool:

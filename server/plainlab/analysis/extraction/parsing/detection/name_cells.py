@@ -13,6 +13,8 @@ MIN_NAME_LENGTH = 3
 MAX_NAME_GAP = 2
 # As a share of the page's width.
 MAX_FIRST_COLUMN_LEFT = 0.25
+# An allergen's "w11" or a service's "B-204".
+_CODE = re.compile(r"[^\W\d]{1,3}-?\d[\d.]*")
 _NAME_LETTER = re.compile(r"[A-Za-zÀ-ɏЀ-ӿ]")
 
 
@@ -34,7 +36,7 @@ def _rank_name(tokens: list[Token], line: Line, columns: Columns) -> tuple[float
     is_in_column = columns.get_role(name.box) is Role.NAME
     if is_known_name(name.text, line.page.is_ocr):
         return is_in_column, True, len(name.text), name.box.left
-    return is_in_column, False, len(name.text) >= MIN_NAME_LENGTH
+    return is_in_column, False, len(name.text) >= MIN_NAME_LENGTH and not _CODE.fullmatch(name.text)
 
 
 def _ends_with_flag(tokens: list[Token]) -> bool:

@@ -44,7 +44,7 @@ class Result:
 
     @property
     def is_aligned(self) -> bool:
-        return self.columns.get_role(self.value.box) is Role.RESULT
+        return self.columns.get_value_role(self.value.box) is Role.RESULT
 
     @property
     def has_known_name(self) -> bool:
@@ -92,11 +92,11 @@ def _find_value_indexes(line: Line, value_index: int, columns: Columns) -> list[
 
 def _find_second_pair(line: Line, value_index: int, columns: Columns) -> int | None:
     """Return the index of the second number in "60 | 40-70 | 4.2 | 2.0-7.0", which has a range of its own."""
-    for index in range(value_index + 2, len(line.tokens) - 1):
-        before, token, after = line.tokens[index - 1 : index + 2]
+    tokens = [token for token in line.tokens[value_index + 1 :] if token.kind is not Kind.FLAG]
+    for before, token, after in zip(tokens, tokens[1:], tokens[2:], strict=False):
         is_between_ranges = before.kind in RANGE_KINDS and after.kind in RANGE_KINDS
-        if is_between_ranges and token.kind is Kind.NUMBER and token.text == token.cell.text:
-            return None if columns.has_role(Role.PREVIOUS) else index
+        if is_between_ranges and token.kind is Kind.NUMBER and token.cell not in (before.cell, after.cell):
+            return None if columns.has_role(Role.PREVIOUS) else line.tokens.index(token)
     return None
 
 
@@ -195,12 +195,13 @@ def _is_flag(token: Token, tokens: list[Token], value: Token, columns: Columns) 
     if token.start == 0 and kinds and kinds[0] in (Kind.TEXT, Kind.NUMBER):
         return False
     is_word = token.text[0].isalpha() or token.text in _DASHES
+    if is_word and token.cell.text.startswith(":", token.end):
+        return False
     if not is_word or token.cell is value.cell or not any(kind in RANGE_KINDS for kind in kinds):
         return True
     if columns.has_role(Role.RANGE):
         return columns.get_role(token.box) is not Role.RANGE
-    is_label = len(token.text) > MAX_LETTER_FLAG_LENGTH or token.cell.text.startswith(":", token.end)
-    return token.start > 0 or not is_label
+    return token.start > 0 or len(token.text) <= MAX_LETTER_FLAG_LENGTH
 
 
 def _is_reference(tokens: list[Token], value: Token, columns: Columns) -> bool:

@@ -4,7 +4,8 @@ from collections.abc import Sequence
 from dataclasses import replace
 from itertools import pairwise
 
-from plainlab.analysis.extraction.parsing.detection.blocks import MAX_WRAP_PITCH, Block, has_value, share_lines
+from plainlab.analysis.extraction.parsing.detection.blocks import Block, share_lines
+from plainlab.analysis.extraction.parsing.detection.continuations import continues_worded_row, read_second_unit
 from plainlab.analysis.extraction.parsing.detection.evidence import is_certain, is_result
 from plainlab.analysis.extraction.parsing.detection.name_lines import MAX_CENTRED_PITCH, find_name_line
 from plainlab.analysis.extraction.parsing.detection.results import Result, read_results
@@ -12,15 +13,13 @@ from plainlab.analysis.extraction.parsing.detection.tables import Table
 from plainlab.analysis.extraction.parsing.layout.cells import measure_pitch
 from plainlab.analysis.extraction.parsing.layout.columns import Columns, Role
 from plainlab.analysis.extraction.parsing.layout.lines import Line
-from plainlab.analysis.extraction.parsing.syntax.names import is_generic_name, is_known_name, is_qualitative_test
+from plainlab.analysis.extraction.parsing.syntax.names import is_generic_name, is_qualitative_test
 from plainlab.analysis.extraction.parsing.syntax.tokens import Kind, is_quantity
 from plainlab.analysis.extraction.parsing.vocabulary import match_whole
-from plainlab.catalog.matching import match_analyte
 
 # A table ends at a vertical gap of this many text heights, or after this many lines without a result.
 MAX_ROW_PITCH = 4
 MAX_SKIPPED_LINE_COUNT = 3
-MAX_PREPOSITION_LENGTH = 2
 MIN_COMPLETE_CELL_COUNT = 3
 
 
@@ -32,13 +31,8 @@ def find_blocks(tables: Sequence[Table]) -> list[Block]:
         skipped: list[Line] = []
         for index, line in enumerate(table.lines):
             is_in_table = is_open and _is_adjacent(table.lines[max(0, index - len(skipped) - 1) : index + 1], skipped)
-            block = (
-                _read_block(table, index, pending, is_in_table)
-                or _read_second_unit(line, table, blocks, pending)
-                or _read_outside_columns(line, table, pending)
-            )
-            # A name between two lines of its value is taken by the first of them.
-            if block and not (blocks and block.name_line is blocks[-1].name_line):
+            block = _read_block(table, index, blocks[-1] if blocks else None, pending, is_in_table)
+            if block := block or _read_outside_columns(line, table, pending):
                 blocks.append(block)
                 pending, skipped, is_open = block.following, [], True
             else:
@@ -61,11 +55,19 @@ def _is_note_heading(line: Line) -> bool:
     return match_whole("labels", line.text) == "note" and line.text.endswith(":")
 
 
-def _read_block(table: Table, index: int, preceding: list[Line], is_in_table: bool) -> Block | None:
+def _read_block(
+    table: Table, index: int, above: Block | None, preceding: list[Line], is_in_table: bool
+) -> Block | None:
     results = _read_line(table.lines[index], table.columns)
     if not results or _is_status_line(table, index):
         return None
+    if above and (second_unit := read_second_unit(results, above, preceding)):
+        return second_unit
+    if above and continues_worded_row(results[0], above, preceding):
+        return None
     name_line = table.lines[index]
+    # "Your value: 4.7 %" is a result, whatever the title above it is.
+    is_labelled_result = results[0].name is not None and is_certain(results[0])
     if results[0].name is None or is_generic_name(results[0].name.text):
         following = [
             line
@@ -73,12 +75,14 @@ def _read_block(table: Table, index: int, preceding: list[Line], is_in_table: bo
             if not read_results(line, table.columns) or _is_status_line(table, index + 1)
         ]
         found = find_name_line(results[0], preceding, following)
+        # A name between two lines of its value is taken by the first of them.
+        if above and found is above.name_line:
+            return None
         if found:
             name_line = found
             results = [replace(result, name=found.cells[0]) for result in results]
-    if _continues_worded_row(results[0], table.lines[max(0, index - 1)], preceding):
-        return None
-    return Block(results, name_line, preceding) if results[0].name and is_result(results[0], is_in_table) else None
+    is_accepted = is_labelled_result or (results[0].name is not None and is_result(results[0], is_in_table))
+    return Block(results, name_line, preceding) if is_accepted else None
 
 
 def _is_status_line(table: Table, index: int) -> bool:
@@ -105,30 +109,6 @@ def _read_line(line: Line, columns: Columns) -> list[Result]:
     free_results = read_results(line, Columns())
     is_complete = all(result.has_known_unit and result.has_range and not result.has_rival for result in free_results)
     return free_results if free_results and is_complete and is_certain(free_results[0]) else results
-
-
-def _continues_worded_row(result: Result, previous_line: Line, preceding: list[Line]) -> bool:
-    """Tell whether the line holds the wrapped ends of both the name and the worded result of the row above."""
-    if preceding or result.name is None or result.kind not in (Kind.TEXT, Kind.QUALITATIVE):
-        return False
-    name = result.name.text
-    first_word = name.split()[0]
-    opens_name = is_known_name(name) and len(first_word) > MAX_PREPOSITION_LENGTH
-    is_name_end = (first_word.islower() or name[0] == "(") and not (opens_name or result.references or result.unit)
-    is_close = measure_pitch(previous_line.cells[0].box, result.name.box) <= MAX_WRAP_PITCH
-    return is_name_end and is_close and not previous_line.text[0].islower()
-
-
-def _read_second_unit(line: Line, table: Table, blocks: list[Block], preceding: list[Line]) -> Block | None:
-    """Read a value without a name that repeats the row right above it in another unit."""
-    if not blocks or preceding or line.page is not blocks[-1].line.page or not has_value(line, table.columns):
-        return None
-    above, results = blocks[-1].results[0], read_results(line, table.columns)
-    if len(results) != 1 or results[0].name or not (above.name and above.unit and results[0].unit):
-        return None
-    if results[0].unit.text == above.unit.text or not match_analyte(above.name.text, results[0].unit.text):
-        return None
-    return Block([replace(results[0], name=above.name)], line, preceding)
 
 
 def _read_outside_columns(line: Line, table: Table, preceding: list[Line]) -> Block | None:

@@ -2,14 +2,16 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, field, replace
-from itertools import islice
+from itertools import islice, pairwise
 
 from plainlab.analysis.extraction.parsing.detection.evidence import is_certain
+from plainlab.analysis.extraction.parsing.detection.layout_changes import find_foreign_sections
 from plainlab.analysis.extraction.parsing.detection.results import Result, read_results
 from plainlab.analysis.extraction.parsing.layout.cells import join_cells, merge_overlapping
 from plainlab.analysis.extraction.parsing.layout.columns import RANGE_ROLES, Columns, Role, infer_column
 from plainlab.analysis.extraction.parsing.layout.headers import is_header_wrap, read_header
 from plainlab.analysis.extraction.parsing.layout.lines import Line
+from plainlab.analysis.extraction.parsing.layout.overflow import split_at_column_edges
 from plainlab.analysis.extraction.parsing.syntax.names import is_known_name
 from plainlab.analysis.extraction.parsing.syntax.tokens import Kind
 
@@ -29,11 +31,13 @@ class Table:
     lines: list[Line] = field(default_factory=list)
 
 
-def split_tables(pages: Sequence[Sequence[Line]], is_day_first: bool) -> list[Table]:
-    tables: list[Table] = []
-    for lines in filter(None, pages):
+def split_tables(regions: Sequence[Sequence[Line]], is_day_first: bool) -> list[Table]:
+    """`regions` are the pages and panes in reading order. An empty one separates a pane from the page before it."""
+    tables = [Table(Columns(), has_header=False)]
+    for previous_lines, lines in pairwise([(), *regions]):
         # Two photos of one report do not share their coordinates.
-        is_continued = bool(tables) and not lines[0].page.is_ocr
+        is_next_page = bool(previous_lines and lines) and lines[0].page is not previous_lines[0].page
+        is_continued = is_next_page and not lines[0].page.is_ocr
         tables.append(Table(tables[-1].columns if is_continued else Columns(), has_header=False))
         for index, line in enumerate(lines):
             table = tables[-1]
@@ -45,10 +49,27 @@ def split_tables(pages: Sequence[Sequence[Line]], is_day_first: bool) -> list[Ta
                 tables.append(Table(_keep_dated_columns(table, columns), has_header=True))
             else:
                 table.lines.append(line)
-    for table in tables:
-        table.columns = _align_result_columns(table)
-        table.columns = _infer_columns(table)
-    return tables
+    return [part for table in tables for part in _split_at_layout_changes(table)]
+
+
+def _split_at_layout_changes(table: Table) -> list[Table]:
+    """Return the table with its columns learned, in several parts if some of its rows have other columns."""
+    learned = _learn_columns(table)
+    sections = find_foreign_sections(table.lines, learned.columns)
+    if not sections:
+        return [learned]
+    edges = sorted({0, len(table.lines), *(edge for section in sections for edge in (section.start, section.stop))})
+    parts = []
+    for start, stop in pairwise(edges):
+        has_header = table.has_header and start == 0
+        is_foreign = range(start, stop) in sections and not has_header
+        parts.append(Table(Columns() if is_foreign else table.columns, has_header, table.lines[start:stop]))
+    return [_learn_columns(part) for part in parts]
+
+
+def _learn_columns(table: Table) -> Table:
+    columns = _infer_columns(replace(table, columns=_align_result_columns(table)))
+    return Table(columns, table.has_header, [split_at_column_edges(line, columns) for line in table.lines])
 
 
 def _keep_dated_columns(previous: Table, columns: Columns) -> Columns:
@@ -98,8 +119,13 @@ def _infer_columns(table: Table) -> Columns:
     # A few units that stand alone in the range column do not make a unit column.
     if MIN_UNIT_SHARE * len(boxes_by_role.get(Role.RANGE, ())) > len(boxes_by_role[Role.UNIT]):
         del boxes_by_role[Role.UNIT]
-    inferred = (infer_column(role, boxes) for role, boxes in boxes_by_role.items())
-    return replace(table.columns, inferred=tuple(filter(None, inferred)) if 2 * len(detached) > len(results) else ())
+    if 2 * len(detached) <= len(results):
+        return replace(table.columns, inferred=(), has_inline_units=False)
+    return replace(
+        table.columns,
+        inferred=tuple(filter(None, (infer_column(role, boxes) for role, boxes in boxes_by_role.items()))),
+        has_inline_units=2 * sum(map(_has_inline_unit, detached)) > len(detached),
+    )
 
 
 def _read_certain_results(table: Table) -> Iterator[Result]:
@@ -109,6 +135,15 @@ def _read_certain_results(table: Table) -> Iterator[Result]:
             results = read_results(line, table.columns)
             if results and is_certain(results[0]):
                 yield results[0]
+
+
+def _has_inline_unit(result: Result) -> bool:
+    unit_words = result.unit.words if result.unit else ()
+    return any(
+        result.value.words[0] in cell.words and word in cell.words
+        for cell in result.line.cells
+        for word in unit_words[:1]
+    )
 
 
 def _has_unit_cell(result: Result) -> bool:

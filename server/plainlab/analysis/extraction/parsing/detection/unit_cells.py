@@ -35,6 +35,9 @@ def select_unit(tokens: list[Token], value: Token, columns: Columns, is_ocr: boo
         rest = [other for other in tokens if other.cell is token.cell and other.start >= token.start]
         if (token.start == 0 or _is_right_after(token, value)) and _is_whole_unit(rest, role, is_ocr):
             return rest
+        if value.kind is Kind.QUALITATIVE and role is not Role.UNIT and rest[1:2] and rest[1].kind is Kind.TEXT:
+            # Beside a worded result, "Titre" in "Titre cut-off 1/16" opens a remark.
+            continue
         if token.kind is Kind.UNIT or _is_damaged_unit(token, [value, *tokens], is_ocr):
             return [token]
     return []

@@ -4,13 +4,21 @@ import re
 
 from plainlab.analysis.extraction.parsing.layout.columns import Columns, Role
 from plainlab.analysis.extraction.parsing.layout.lines import Line, Token
-from plainlab.analysis.extraction.parsing.syntax.names import is_known_name, is_qualitative_test
-from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind
+from plainlab.analysis.extraction.parsing.syntax.names import is_known_name, is_qualitative_test, is_range_label
+from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind, scan_text
 from plainlab.analysis.extraction.parsing.vocabulary import find_terms
 
 # Sediment counts such as "2-3".
 _COUNT_INTERVAL = re.compile(r"\d{1,3}\s?(?:\W|a|to)\s?\d{1,3}")
 _PLUS_GRADE = re.compile(r"\(?\++\)?")
+
+_NAMED_VALUE_PATTERNS = (
+    [Kind.NUMBER],
+    [Kind.QUALITATIVE],
+    [Kind.NUMBER, Kind.INTERVAL],
+    [Kind.NUMBER, Kind.LIMIT],
+    [Kind.LIMIT, Kind.INTERVAL],
+)
 
 _KIND_SCORES = {Kind.NUMBER: 6, Kind.QUALITATIVE: 6, Kind.LIMIT: 3, Kind.INTERVAL: 2, Kind.FLAG: 1, Kind.TEXT: 0}
 RESULT_COLUMN_BONUS = 7
@@ -33,7 +41,8 @@ def is_candidate(line: Line, index: int, columns: Columns) -> bool:
     token = line.tokens[index]
     if token.kind not in _KIND_SCORES or columns.is_previous(token.box) or _is_inside_phrase(line, index):
         return False
-    role = columns.get_role(token.box)
+    is_value_shaped = token.start == 0 and token.kind in (Kind.NUMBER, Kind.QUALITATIVE, Kind.LIMIT)
+    role = columns.get_value_role(token.box) if is_value_shaped else columns.get_role(token.box)
     if token.kind is Kind.NUMBER:
         return _is_number_candidate(line, index, role)
     if token.kind is Kind.TEXT:
@@ -58,12 +67,22 @@ def is_candidate(line: Line, index: int, columns: Columns) -> bool:
 def _is_number_candidate(line: Line, index: int, role: Role | None) -> bool:
     token = line.tokens[index]
     next_kind = next((other.kind for other in line.tokens[index + 1 : index + 2] if other.cell is token.cell), None)
+    if token.text.isdecimal() and token.cell.text.startswith(": ", token.end):
+        # A label, as in "Class 2: 0.7-3.5".
+        return False
     if line.page.is_ocr and len(token.text) == 1 and next_kind is Kind.NUMBER:
         # An arrow before the value, read as a digit.
         return False
     # Where value and unit are right-aligned together, a short pair lies in the column of the longer units.
     is_before_word = role is Role.UNIT and token.start == 0 and next_kind is Kind.TEXT
     return role in (Role.RESULT, None) or is_before_word or find_following_unit(line, index) is not None
+
+
+def is_named_value(line: Line) -> bool:
+    """Tell whether the line reads "known name: value", alone or before a range, whatever the table's columns are."""
+    name, _, content = line.text.partition(": ")
+    kinds = [span.kind for span in scan_text(content) if span.kind not in (Kind.UNIT, Kind.FLAG, Kind.PUNCTUATION)]
+    return kinds[:2] in _NAMED_VALUE_PATTERNS and is_known_name(name, line.page.is_ocr)
 
 
 def is_detached(line: Line, index: int) -> bool:
@@ -94,6 +113,8 @@ def _is_inside_phrase(line: Line, index: int) -> bool:
     if prefix.count("(") + prefix.count("[") > prefix.count(")") + prefix.count("]"):
         return True
     if token.kind in RANGE_KINDS and _ends_with_range_label(prefix) and not _has_later_range(line, index):
+        return True
+    if token.kind in RANGE_KINDS and token.cell is not line.cells[0] and prefix and is_range_label(prefix):
         return True
     following = line.tokens[index + 1] if index + 1 < len(line.tokens) else None
     if following and following.cell is token.cell and _continues_phrase(line, index, following):

@@ -47,6 +47,8 @@ class Columns:
     inferred: tuple[Column, ...] = ()
     # The date of the newest column of a cumulative table.
     result_date: date | None = None
+    # True when units follow their values in one cell, so that a value can reach into the unit column.
+    has_inline_units: bool = False
 
     def get_role(self, box: Box) -> Role | None:
         """Return the role of the column that `box` overlaps most."""
@@ -57,6 +59,14 @@ class Columns:
             if overlapping:
                 return overlapping[0].role
         return None
+
+    def get_value_role(self, box: Box) -> Role | None:
+        """Like `get_role`, for text that could be a result. A wide or right-aligned one overlaps the unit column."""
+        role = self.get_role(box)
+        if role is not Role.UNIT:
+            return role
+        result_box = self.get_inferred_box(Role.RESULT)
+        return Role.RESULT if result_box and (self.has_inline_units or measure_overlap(result_box, box) > 0) else role
 
     def get_label(self, box: Box) -> str:
         column = _find_nearest([column for column in self.printed if column.role in RANGE_ROLES], box)

@@ -1,60 +1,109 @@
 """Splits running text such as "Sodium 140 mmol/L, potassium 4.1 mmol/L" into one line for each result."""
 
 import re
+from collections.abc import Iterator
+from dataclasses import replace
 from itertools import pairwise
 
-from plainlab.analysis.extraction.parsing.layout.cells import Cell, build_cell, move_words
+from plainlab.analysis.extraction.page import Box, Word
+from plainlab.analysis.extraction.parsing.layout.cells import Cell, build_cell, measure_pitch
 from plainlab.analysis.extraction.parsing.layout.lines import Line
 from plainlab.analysis.extraction.parsing.syntax.names import is_known_name
-from plainlab.analysis.extraction.parsing.syntax.tokens import Kind, scan_text
+from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind, scan_text
 
 MIN_ITEM_COUNT = 2
-# Text up to a comma or semicolon that is neither inside brackets nor inside a number.
-_ITEM = re.compile(r"(?=\S)(?:\([^()]*\)|\[[^\[\]]*\]|[,;](?!\s|$)|[^,;])+")
+# In heights of the text.
+MAX_PARAGRAPH_PITCH = 2
+_SEPARATOR = re.compile(r"[,;] ")
 
 
 def split_enumerations(lines: list[Line]) -> list[Line]:
-    item_lines: list[Line] = []
-    is_item_open = False
+    return [line for paragraph in _group_paragraphs(lines) for line in _split_paragraph(paragraph)]
+
+
+def _group_paragraphs(lines: list[Line]) -> Iterator[list[Line]]:
+    start = 0
+    for index, (line, next_line) in enumerate(pairwise(lines), start=1):
+        if not _is_continued(line, next_line):
+            yield lines[start:index]
+            start = index
+    yield lines[start:]
+
+
+def _is_continued(line: Line, next_line: Line) -> bool:
+    if len(line.cells) > 1 or len(next_line.cells) > 1 or not _SEPARATOR.search(line.text):
+        return False
+    if line.text.endswith(".") or measure_pitch(line.box, next_line.box) > MAX_PARAGRAPH_PITCH:
+        return False
+    tail, head = _SEPARATOR.split(f"{line.text} ")[-1], _SEPARATOR.split(next_line.text)[0]
+    # A result that opens a line is complete, unless the line above ends with the start of its name.
+    return not (tail and _is_result(head)) or (not _is_result(tail) and _is_result(tail + head))
+
+
+def _split_paragraph(lines: list[Line]) -> list[Line]:
+    """Return `lines` unchanged unless they list several results."""
+    if not lines or len(lines[0].cells) > 1 or not _SEPARATOR.search(lines[0].text):
+        return lines
+    if sum(token.kind in (Kind.NUMBER, Kind.LIMIT) for line in lines for token in line.tokens) < MIN_ITEM_COUNT:
+        return lines
+    items = [part for item in _split_items(lines) for part in _split_lead_in(item)]
+    if sum(_is_result(item.text) for item in items) < MIN_ITEM_COUNT:
+        return lines
+    return [Line(lines[0].page, (item,)) for item in items]
+
+
+def _join_lines(lines: list[Line]) -> list[Word]:
+    """Return the words of a paragraph, with a unit that breaks after its slash as one word."""
+    words: list[Word] = []
     for line in lines:
-        items = _split_items(line, is_item_open)
-        if items and is_item_open and not (_is_result(item_lines[-1].text) and _is_result(items[0].text)):
-            items[0] = _join_wrapped(item_lines.pop().cells[0], items[0])
-        item_lines += [Line(line.page, (item,)) for item in items] or [line]
-        is_item_open = bool(items) and not line.text.endswith((",", ";", "."))
-    return item_lines
+        first, *others = line.cells[0].words
+        if words and words[-1].text.endswith("/"):
+            first = replace(first, text=words.pop().text + first.text)
+        words += [first, *others]
+    return words
 
 
-def _split_items(line: Line, is_item_open: bool) -> list[Cell]:
-    """Return nothing for a line that is no enumeration. `is_item_open` says that the line above broke off."""
-    unit_count = sum(token.kind is Kind.UNIT for token in line.tokens) if len(line.cells) == 1 else 0
-    if unit_count < (1 if is_item_open else MIN_ITEM_COUNT):
-        return []
-    cell = line.cells[0]
-    items = [_drop_lead_in(cell.slice(match.start(), match.end())) for match in _ITEM.finditer(cell.text.rstrip("."))]
-    is_continuation = is_item_open and bool(items) and not _is_result(items[0].text)
-    return items if is_continuation or sum(_is_result(item.text) for item in items) >= MIN_ITEM_COUNT else []
+def _split_items(lines: list[Line]) -> Iterator[Cell]:
+    """Cut at each comma or semicolon that ends a word outside brackets."""
+    words = _join_lines(lines)
+    item_words: list[Word] = []
+    bracket_depth = 0
+    for word in words:
+        bracket_depth += sum(map(word.text.count, "([")) - sum(map(word.text.count, ")]"))
+        is_end = word is words[-1] or (bracket_depth <= 0 and word.text.endswith((",", ";")))
+        item_words.append(replace(word, text=word.text.rstrip(",;.") or word.text) if is_end else word)
+        if is_end:
+            yield build_cell(_unwrap(item_words))
+            item_words, bracket_depth = [], 0
 
 
-def _join_wrapped(head: Cell, tail: Cell) -> Cell:
-    """Move the part without the value beside the other one, so that the value keeps its true position."""
-    shift_x, shift_y = head.box.right - tail.box.left, head.box.top - tail.box.top
-    if any(span.kind in (Kind.NUMBER, Kind.LIMIT) for span in scan_text(head.text)):
-        return build_cell([*move_words(head, 0, 0), *move_words(tail, shift_x, shift_y)])
-    return build_cell([*move_words(head, -shift_x, -shift_y), *move_words(tail, 0, 0)])
+def _unwrap(words: list[Word]) -> list[Word]:
+    """Put the words of an item on one line. Its first number keeps its true position, which the crop shows."""
+    anchor_index = next((i for i, word in enumerate(words) if i and re.match(r"[<>]?\d", word.text)), 0)
+    anchor = words[anchor_index].box
+    space = anchor.height / 4
+    left = anchor.left - sum(word.box.width + space for word in words[:anchor_index])
+    unwrapped = []
+    for word in words:
+        unwrapped.append(replace(word, box=Box(left, anchor.top, left + word.box.width, anchor.bottom)))
+        left += word.box.width + space
+    return unwrapped
 
 
-def _drop_lead_in(item: Cell) -> Cell:
-    """Cut "Blood count:" from "Blood count: Hb 13.5 g/dL"."""
+def _split_lead_in(item: Cell) -> tuple[Cell, ...]:
+    """In "Blood count: Hb 13.5 g/dL" the lead-in is the heading of the results."""
     for match in re.finditer(r": ", item.text):
         if _is_result(item.text[match.end() :]):
-            return item.slice(match.end(), len(item.text))
-    return item
+            return item.slice(0, match.start()), item.slice(match.end(), len(item.text))
+    return (item,)
 
 
 def _is_result(text: str) -> bool:
-    spans = scan_text(text)
+    """Tell whether `text` is a known name and a number, followed by a unit or a range."""
+    spans = [span for span in scan_text(text) if span.kind not in (Kind.FLAG, Kind.PUNCTUATION)]
     return any(
-        span.kind in (Kind.NUMBER, Kind.LIMIT) and following.kind is Kind.UNIT and is_known_name(text[: span.start])
+        span.kind in (Kind.NUMBER, Kind.LIMIT)
+        and following.kind in (Kind.UNIT, *RANGE_KINDS)
+        and is_known_name(text[: span.start])
         for span, following in pairwise(spans)
     )

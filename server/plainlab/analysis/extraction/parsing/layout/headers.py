@@ -7,12 +7,18 @@ from datetime import date
 from itertools import pairwise
 
 from plainlab.analysis.extraction.page import Box
-from plainlab.analysis.extraction.parsing.layout.cells import Cell, measure_overlap, measure_pitch
+from plainlab.analysis.extraction.parsing.layout.cells import (
+    Cell,
+    join_cells,
+    measure_overlap,
+    measure_pitch,
+    merge_boxes,
+)
 from plainlab.analysis.extraction.parsing.layout.columns import Column, Columns, Role
 from plainlab.analysis.extraction.parsing.layout.lines import Line, Token
 from plainlab.analysis.extraction.parsing.syntax.conditions import parse_condition
 from plainlab.analysis.extraction.parsing.syntax.dates import find_dates
-from plainlab.analysis.extraction.parsing.syntax.names import is_condition
+from plainlab.analysis.extraction.parsing.syntax.names import is_condition, is_known_name
 from plainlab.analysis.extraction.parsing.syntax.text import count_words, has_digit
 from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind
 from plainlab.analysis.extraction.parsing.vocabulary import find_terms, match_whole, remove_terms
@@ -27,6 +33,7 @@ MIN_DATED_COLUMN_COUNT = 2
 DATED_ROW_SEARCH_COUNT = 12
 _HEADING_UNIT = re.compile(r"(?:^|(?<=\w) ?[(\[]|, )([^\s(\[]*[/%][^\s)\]]*)[)\]]?$")
 _MAIN_CATEGORIES = {"name", "result", "unit", "unit_result", "range", "target", "previous", "normal", "abnormal"}
+_RESULT_LIKE_CATEGORIES = {"unit_result", "tier", "normal", "abnormal", "low", "high"}
 _ROLES_BESIDE_RESULT = {"normal": Role.RANGE, "abnormal": Role.FLAG}
 _SPLIT_RESULT_CATEGORIES = ("low", "high", "normal", "abnormal")
 
@@ -45,12 +52,15 @@ def read_header(lines: Sequence[Line], index: int, is_day_first: bool) -> Column
     line = lines[index]
     if len(line.cells) == 1 and match_whole("columns", line.text) is None:
         return None
-    if _has_results(line):
+    if _has_results(line) and not _has_titled_headings(line):
         return None
     dated_headings = _find_dated_headings(line, is_day_first)
     headings_by_cell = [_find_headings(cell) for cell in line.cells]
     headings = [heading for cell_headings in headings_by_cell for heading in cell_headings]
     categories = {heading.category for heading in headings}
+    if categories <= _RESULT_LIKE_CATEGORIES and not dated_headings and is_known_name(line.cells[0].text):
+        # "Glucose | Normal | mg/dL" is a row.
+        return None
     heading_cell_count = sum(map(bool, headings_by_cell)) + len(dated_headings)
     # One cell such as "Test results" is a title.
     is_title = heading_cell_count == 1 and len(categories) < MIN_RUN_IN_HEADING_COUNT
@@ -60,7 +70,7 @@ def read_header(lines: Sequence[Line], index: int, is_day_first: bool) -> Column
     if (len(categories & _MAIN_CATEGORIES) >= 2 or (is_sub_header and not has_digit(line.text))) and is_mostly_headings:
         for neighbour in lines[max(0, index - 1) : index + 2]:
             if neighbour is not line and is_header_wrap(neighbour, line):
-                headings = _merge_wrapped(headings, neighbour)
+                headings = _merge_wrapped(headings, neighbour, line)
                 dated_headings += _find_dated_headings(neighbour, is_day_first)
         return _assign_roles(headings, dated_headings)
     if _has_dated_rows(dated_headings, lines[index + 1 : index + DATED_ROW_SEARCH_COUNT]):
@@ -130,6 +140,12 @@ def _has_results(line: Line) -> bool:
     return has_field or has_quantity or any(kind in RANGE_KINDS for kind in kinds)
 
 
+def _has_titled_headings(line: Line) -> bool:
+    """Tell whether a title such as "Profile: Wellness 55" stands before the headings of a result and a range."""
+    categories = {match_whole("columns", cell.text) for cell in line.cells[1:]}
+    return categories >= {"result", "range"} and not any(has_digit(cell.text) for cell in line.cells[1:])
+
+
 def is_header_wrap(line: Line, header: Line) -> bool:
     has_numbers = any(token.kind in (Kind.NUMBER, *RANGE_KINDS) for token in line.tokens)
     is_close = not has_numbers and measure_pitch(line.cells[0].box, header.cells[0].box) <= MAX_WRAP_PITCH
@@ -142,9 +158,25 @@ def _is_heading_text(text: str) -> bool:
     return is_unit or not count_words(text) or match_whole("columns", text) is not None or _names_sex(text)
 
 
-def _merge_wrapped(headings: list[Heading], line: Line) -> list[Heading]:
+def _find_wrapped_phrase(cell: Cell, header: Line) -> Heading | None:
+    """Return the heading that `cell` forms with the header's cell above or below it, such as "Out of | range"."""
+    for other in header.cells:
+        text = join_cells(sorted((cell, other), key=lambda part: part.box.top)).text
+        terms = find_terms("columns", text) if measure_overlap(cell.box, other.box) > 0 else ()
+        if len(terms) == 1 and match_whole("columns", text):
+            return Heading(terms[0].category, merge_boxes([cell.box, other.box]))
+    return None
+
+
+def _merge_wrapped(headings: list[Heading], line: Line, header: Line) -> list[Heading]:
     """Add the headings of a wrapped header line. "Previous" or "Reference" changes what "value" under it means."""
-    for addition in (heading for cell in line.cells for heading in _find_headings(cell)):
+    additions = []
+    for cell in line.cells:
+        if phrase := _find_wrapped_phrase(cell, header):
+            headings = [*(heading for heading in headings if measure_overlap(heading.box, phrase.box) <= 0), phrase]
+        else:
+            additions += _find_headings(cell)
+    for addition in additions:
         stacked = [heading for heading in headings if measure_overlap(heading.box, addition.box) > 0]
         if addition.category in ("previous", "low", "high") or (addition.category == "range" and len(stacked) == 1):
             headings = [heading for heading in headings if heading not in stacked or heading.category == "previous"]

@@ -1,36 +1,44 @@
-"""Puts tables or cards that stand side by side into reading order."""
+"""Separates tables or cards that stand side by side."""
 
 from itertools import pairwise
 
-from plainlab.analysis.extraction.parsing.layout.cells import Cell
+from plainlab.analysis.extraction.parsing.layout.cells import Cell, measure_overlap
 from plainlab.analysis.extraction.parsing.layout.lines import Line
 from plainlab.analysis.extraction.parsing.syntax.names import is_known_name
-from plainlab.analysis.extraction.parsing.syntax.tokens import Kind
+from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind, scan_text
 from plainlab.analysis.extraction.parsing.vocabulary import match_whole
 
 MIN_PAIRED_LINE_COUNT = 2
 # As a share of the page's width.
 MIN_PANE_WIDTH = 0.2
 MAX_NAME_WORD_COUNT = 8
-_VALUE_KINDS = (Kind.NUMBER, Kind.QUALITATIVE)
+MAX_HEADER_LINE_COUNT = 2
+_VALUE_KINDS = (Kind.NUMBER, Kind.QUALITATIVE, Kind.LIMIT, Kind.INTERVAL)
 
 
-def order_panes(lines: list[Line]) -> list[Line]:
-    """Return the lines of one page, with each side-by-side region split into its left and then its right pane."""
+def split_panes(lines: list[Line]) -> list[list[Line]]:
+    """Return the regions of one page in reading order. The first is full width and can be empty."""
     second_names = {index: cell for index, line in enumerate(lines) if (cell := _find_second_name(line))}
-    if len(second_names) < MIN_PAIRED_LINE_COUNT:
-        return lines
-    gutter = min(cell.box.left - cell.box.height / 2 for cell in _select_aligned(list(second_names.values())))
-    start, end = min(second_names), max(second_names) + 1
-    while start > 0 and _is_divided(lines[start - 1], gutter):
-        start -= 1
-    while end < len(lines) and not _is_crossed(lines[end], gutter):
-        end += 1
-    left_pane = _crop_lines(lines[start:end], gutter, is_right=False)
-    right_pane = _crop_lines(lines[start:end], gutter, is_right=True)
-    if not (_has_values(left_pane) and _has_values(right_pane)):
-        return lines
-    return [*lines[:start], *left_pane, *order_panes(right_pane), *lines[end:]]
+    regions: list[list[Line]] = []
+    position = 0
+    for index, name in second_names.items():
+        aligned = [cell for cell in second_names.values() if measure_overlap(cell.box, name.box) > 0]
+        if index < position or len(aligned) < MIN_PAIRED_LINE_COUNT:
+            continue
+        gutter = min(cell.box.left - cell.box.height / 2 for cell in aligned)
+        start, end = index, index + 1
+        while start > position and _has_divided_line(
+            lines[max(position, start - MAX_HEADER_LINE_COUNT) : start], gutter
+        ):
+            start -= 1
+        while end < len(lines) and not _is_full_width(lines[end], gutter):
+            end += 1
+        left_pane = _crop_lines(lines[start:end], gutter, is_right=False)
+        right_pane = _crop_lines(lines[start:end], gutter, is_right=True)
+        if _has_values(left_pane) and _has_values(right_pane):
+            regions += [lines[position:start], left_pane, *split_panes(right_pane)]
+            position = end
+    return [*regions, lines[position:]]
 
 
 def _find_second_name(line: Line) -> Cell | None:
@@ -47,18 +55,31 @@ def _is_name(cell: Cell) -> bool:
     return match_whole("columns", cell.text) == "name" or is_known_name(cell.text)
 
 
-def _select_aligned(cells: list[Cell]) -> list[Cell]:
-    """Keep the cells that stand in the same column as the median one."""
-    median = sorted(cells, key=lambda cell: cell.box.left)[len(cells) // 2].box
-    return [cell for cell in cells if cell.box.left < median.right and median.left < cell.box.right]
-
-
 def _is_crossed(line: Line, gutter: float) -> bool:
     return any(cell.box.left < gutter < cell.box.right for cell in line.cells)
 
 
-def _is_divided(line: Line, gutter: float) -> bool:
-    return line.box.left < gutter < line.box.right and not _is_crossed(line, gutter)
+def _is_full_width(line: Line, gutter: float) -> bool:
+    """Tell whether `line` is a heading across both panes, or a row whose own cells go on beyond the gutter."""
+    if _find_second_name(line):
+        return False
+    right_cell = next((cell for cell in line.cells if cell.box.left >= gutter), None)
+    if _is_crossed(line, gutter) or right_cell is None:
+        return _is_crossed(line, gutter)
+    has_left_name = line.box.left < gutter and _is_name(line.cells[0])
+    kind = scan_text(right_cell.text)[0].kind
+    is_column = kind in (Kind.NUMBER, Kind.UNIT, *RANGE_KINDS) or match_whole("columns", right_cell.text) == "range"
+    return has_left_name and is_column and not _is_name(right_cell)
+
+
+def _has_divided_line(lines_above: list[Line], gutter: float) -> bool:
+    """The headers of two panes need not be level, so a line of only one pane may lie between lines of both."""
+    for line in reversed(lines_above):
+        if _is_full_width(line, gutter):
+            return False
+        if line.box.left < gutter < line.box.right:
+            return True
+    return False
 
 
 def _crop_lines(lines: list[Line], gutter: float, is_right: bool) -> list[Line]:
@@ -67,5 +88,4 @@ def _crop_lines(lines: list[Line], gutter: float, is_right: bool) -> list[Line]:
 
 
 def _has_values(lines: list[Line]) -> bool:
-    value_lines = [line for line in lines if any(token.kind in _VALUE_KINDS for token in line.tokens)]
-    return len(value_lines) >= MIN_PAIRED_LINE_COUNT
+    return any(token.kind in _VALUE_KINDS for line in lines for token in line.tokens)

@@ -14,7 +14,7 @@ _EXPONENT = r"(?<![\d.,])10(?:[³⁴⁵⁶⁹]|¹²)|[mмt][²³]"
 _FOOTNOTE = re.compile(rf"({_EXPONENT})|[{_SUPERSCRIPTS}][{_SUPERSCRIPTS},]*\)?|[†‡✓✔®™]")
 # Three points between digits are a range's dash.
 _SEPARATOR = re.compile(r"(?!(?<=\d)\.{3}\d)[.·]{3,}|…{2,}\.*|[-_=─—]{3,}|[|│¦]")
-_GAUGE = re.compile(r"(?=.*[-.·_])[^\w+]{6,}")
+_GAUGE = re.compile(r"(?=.*[-.·_])[^\w+]{6,}|\*?[(\[](?=.*\*|---)(?=.*[-.])[-.*]{3,}[)\]]\*?")
 # Most words need no cleaning: they have no superscript, and no two marks in a row.
 _PLAIN_WORD = re.compile(r"[-<>(]?[0-9A-Za-zÀ-ɏЀ-ӿµ%]*(?:[-.,/^:][0-9A-Za-zÀ-ɏЀ-ӿµ%]+)*[,:)]?")
 _BULLET = re.compile(r"[·•_]{1,2}|\.\.")

@@ -25,7 +25,8 @@ _NUMBER_START = r"(?<![\w^])(?<!\d[.,])"
 
 _INTERVAL = (
     rf"(?:{WORD_START}{build_pattern('connectors', 'from')}\s+|(?P<low_sign>{GREATER_SIGN})\s*)?"
-    rf"{_NUMBER_START}(?P<low>{_SIGNED})\s*%?\s*{_DASH}\s*(?P<high_sign>{LESS_SIGN})?\s*(?P<high>[-+]?{NUMBER})"
+    rf"{_NUMBER_START}(?P<low>{_SIGNED})(?P<ratio>:1)?\s*%?\s*{_DASH}\s*(?P<high_sign>{LESS_SIGN})?\s*(?P<high>[-+]?{NUMBER})"
+    r"(?(ratio):1)"
 )
 # The Russian "с" (from) folds to the same letter as the "c" of an instrument's model, "c8000" or "c 501".
 _NOT_SINGLE_LETTER = r"(?![^\W\d][\s\d])"

@@ -52,9 +52,10 @@ _TIME = re.compile(
 )
 _FLAG = re.compile(
     r"\[\s?[*!]+\s?\]|\(\s?[-+*!]+\s?\)|[*!↑↓▲▼⬆⬇△▽⇧⇩]+|(?:\++|-{1,3}|#|[<>]{1,2})(?!\s?[\w.=]|\()|\++|(?<=[*!])-(?=\s)"
+    r"|(?<=\d)-(?= 10\D)"
 )
 _JOINED_FLAG = re.compile(r"[HLН](?=[<>]?\d)")
-_PUNCTUATION = re.compile(r"[()\[\]{};:,=]")
+_PUNCTUATION = re.compile(r"[()\[\]{};:,=]|^-(?= \D)")
 _WORD = re.compile(r"(?:/\(|[^\s:;(\[<>≤≥])*[^\s;(\[<>≤≥]?|.")
 _WORD_BOUNDARY = re.compile(r"(?<=\S)(?=[\s<>≤≥;]|,\s|[*↑↓▲▼]+(?:\s|$)|$)")
 # "L/L" and "H2" are no flags, nor is the blood group in "A positive".
@@ -125,7 +126,10 @@ def _scan_numeric(text: str, position: int) -> Span | None:
         return unit
     if match := _TITRE.match(folded, position):
         return Span(Kind.QUALITATIVE, *match.span())
-    if (match := BOUNDS_PATTERN.match(folded, position)) and _is_number_end(text, match.end()):
+    match = BOUNDS_PATTERN.match(folded, position)
+    # In "3.72- 10^9/L" the dash is a flag.
+    is_before_power = match and match["high"] == "10" and _POWER_START.match(folded, match.start("high"))
+    if match and _is_number_end(text, match.end()) and not (is_before_power and text[match.end()] not in " *"):
         bounds = build_bounds(match)
         return Span(Kind.LIMIT if bounds.comparator else Kind.INTERVAL, *match.span(), bounds)
     if (match := _NUMBER.match(folded, position)) and _is_number_end(text, match.end()):

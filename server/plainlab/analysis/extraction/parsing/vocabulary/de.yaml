@@ -1,14 +1,16 @@
 # Model-written. The topics are described in docs/reading-reports.md.
 columns:
-  name: [untersuchung*, analyse, analysen, analyt, bezeichnung, laborwert*, messgrösse, messgröße, bestimmung, verfahren,
-    testname, testbezeichnung, anforderung]
-  result: [ergebnis*, resultat*, messwert*, wert, werte, befund, ihr wert, aktuell*, istwert, neuester, relativ, absolut, konzentration]
+  name: [untersuchung*, analyse, analysen, analyt, bezeichnung, laborwert*, messgrösse, messgröße, bestimmung,
+    verfahren, testname, testbezeichnung, anforderung, fraktion]
+  result: [ergebnis*, resultat*, messwert*, wert, werte, befund, ihr wert, aktuell*, istwert, neuester, relativ,
+    absolut, konzentration, dein wert, dein ergebnis, ihr ergebnis, dein messwert, ihr messwert, aktueller wert]
   unit: [einheit*, einh, dimension, dim, masseinheit, maßeinheit]
   range: [referenz*, normbereich*, normwert*, normalwert*, normalbereich*, richtwert*, richtgrenze*, sollwert*, bereich,
     ref wert*, grenzwert*]
   flag: [bewertung, hinweis, kennz*, indikator, tendenz]
   previous: [vorwert*, vorbefund*, vorergebnis*, letzter wert, voriger, vorherig*]
-  other: [methode*, material, bemerkung*, kommentar*, grafik, graphik, kürzel, verlauf, externes labor, datum, z log wert]
+  other: [methode*, material, bemerkung*, kommentar*, grafik, graphik, kürzel, verlauf, externes labor, datum,
+    z log wert, klasse]
   low: [von, untergrenze, unterer, niedrig]
   high: [bis, obergrenze, oberer, hoch]
   target: [zielbereich, zielwert*, optimalbereich]
@@ -66,7 +68,8 @@ labels:
     unterzeichnet, erfassung*, druck*, prüflabor, zyklustag, mit freundlichen]
   note: [hinweis*, bemerkung*, anmerkung*, kommentar*, beurteilung, methode, gerät, quelle, bitte, siehe, fussnote,
     fußnote, legende]
-  generic: [ergebnis, resultat, wert, messwert, ihr wert, konzentration, aktivität]
+  generic: [ergebnis, resultat, wert, messwert, ihr wert, konzentration, aktivität, dein wert, dein ergebnis,
+    ihr ergebnis, dein messwert, ihr messwert, aktueller wert]
 specimens:
   urine: [urin*, harn, harnstatus, harnbefund, harnsediment, harnanalyse, harnstreifen*, spontanurin, sammelurin,
     mittelstrahl*, morgenurin]
@@ -78,7 +81,7 @@ specimens:
     endokrinologie, immunologie, serologie, tumormarker]
 dates:
   collection: [entnahme*, abnahme*, probenentnahme*, probenahme*, probennahme*, blutentnahme*, blutabnahme*, gewinnung,
-    entnommen, abgenommen, probendatum]
+    entnommen, abgenommen, probendatum, probe vom, proben vom, material vom]
   order: [auftrag*, anforderung*, untersuchungsdatum, erfass*, labor vom, laborwerte vom]
   receipt: [eingang*, probeneingang*, laboreingang*, materialeingang, eingegangen, einlangen*, eingelangt]
   report: [befund*, endbefund, bericht*, ausgang*, freigabe*, freigegeben, validiert, erstellt, erzeugt, unterzeichnet, laborbefund*, laborbericht*, teilbefund, erstbefund, gesamtbefund]

@@ -1,9 +1,11 @@
 # Model-written. The topics are described in docs/reading-reports.md.
 columns:
   name: [test, tests, test name, test description, test parameter, investigation*, analyte*, parameter*, observation,
-    component*, examination, description, assay, name, item, biomarker*, marker, procedure, particulars, determination]
+    component*, examination, description, assay, name, item, biomarker*, marker, procedure, particulars, determination,
+    allergen*, antigen, antibody, fraction, hormone, exam]
   result: [result, results, value, values, observed value*, observed, your value, your result*, current result and flag,
-    current, test result*, test value, patient value*, patient result*, finding*, measured value, latest, reading, relative, absolute, percent, percentage, concentration]
+    current, test result*, test value, patient value*, patient result*, finding*, measured value, latest, reading,
+    relative, absolute, percent, percentage, concentration, your level, your reading]
   unit: [unit, units, uom, unit of measure*, units of measure*, si units]
   range: [reference, ref, range, ranges, interval*, reference value*, ref value*, normal value*, normal range*,
     normal limit*, biological, bio, standard range, expected, expected value*, expected result*, limits, norm,
@@ -11,7 +13,7 @@ columns:
   flag: [flag, flags, status, indicator, abn, interpretation]
   previous: [previous*, prior, prev, last result, last value, historic*, earlier, past]
   other: [method*, comment*, note, notes, remark*, lab, site, code, loinc, specimen, sample, technology, trend, delta,
-    change, graph*, performed, date, time, sr no, s no, sl no, analyser, analyzer]
+    change, graph*, performed, date, time, sr no, s no, sl no, analyser, analyzer, class]
   low: [low, min, minimum, lower, lower limit, below, low limit, ref low]
   high: [high, max, maximum, upper, upper limit, above, high limit, ref high]
   normal: [normal, in range, within range, within]
@@ -82,7 +84,7 @@ labels:
   note: [note, notes, comment*, remark*, interpretation*, method*, technique, technology, instrument*, analyser,
     analyzer, source, references, clinical, advice, advise*, disclaimer, please, calculated, performed, legend, key]
   generic: [result, results, value, your value, your result, concentration, activity, level, observed value,
-    patient value, current result, test result]
+    patient value, current result, test result, your level, your reading]
 specimens:
   urine: [urine, urinary, urinalysis, dipstick, sediment, cue]
   stool: [stool, faec*, fecal, feces]

@@ -1,14 +1,16 @@
 # Model-written; includes Catalan. The topics are described in docs/reading-reports.md.
 columns:
   name: [prueba*, examen*, analisis, determinacion*, parametro*, estudio*, analito*, magnitud*, descripcion, prova,
-    proves, prestacion*, nombre, componente, practica, ensayo, determinacio]
-  result: [resultado*, resultat*, valor, valor hallado, valor obtenido, valor observado, valores hallados, actual, relativo*, absoluto*, porcentaje, valor relativo, valor absoluto, valores relativos, valores absolutos, concentracion]
+    proves, prestacion*, nombre, componente, practica, ensayo, determinacio, alergeno*, fraccion]
+  result: [resultado*, resultat*, valor, valor hallado, valor obtenido, valor observado, valores hallados, actual,
+    relativo*, absoluto*, porcentaje, valor relativo, valor absoluto, valores relativos, valores absolutos,
+    concentracion, tu resultado, su resultado, tu valor, su valor]
   unit: [unidad*, unitat*, unid, uds, ud, u m, u medida, medida]
   range: [referencia*, valor de referencia, valor referencia*, valor ref, valor de ref, valor normal, valores, valors,
     val de referencia, rango*, intervalo*, limites, normalidad, v r, v n, vr]
   flag: [indicador, alerta, estado, marca, interpretacion]
   previous: [anterior*, previo*, historico*, ultimo]
-  other: [metodo*, tecnica, observacion*, comentario*, muestra, codigo, fecha, nota*]
+  other: [metodo*, tecnica, observacion*, comentario*, muestra, codigo, fecha, nota*, clase]
   low: [bajo, minimo, inferior, limite inferior]
   high: [alto, sobre, maximo, superior, limite superior]
   normal: [dentro, dentro de rango, dentro de limites, en rango]
@@ -73,7 +75,8 @@ labels:
     muestra, tipo de muestra, validado, firmado, cama, servicio, peso, talla, importe, precio, informe, procedencia,
     expediente, matricula, entidad, convenio]
   note: [nota, notas, observacion*, comentario*, interpretacion, metodo*, tecnica, equipo, analizador, fuente, metode]
-  generic: [resultado, resultat, valor, concentracion, actividad, valor hallado, valor obtenido, dosaje]
+  generic: [resultado, resultat, valor, concentracion, actividad, valor hallado, valor obtenido, dosaje, tu resultado,
+    su resultado, tu valor, su valor]
 specimens:
   urine: [orina, urinari*, urianalisis, uroanalisis, sedimento, ego, uri]
   stool: [heces, copro*, materia fecal]

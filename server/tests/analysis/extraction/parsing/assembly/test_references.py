@@ -127,3 +127,31 @@ def test_heading_gives_each_range_column_its_tier():
         (239, True),
         (None, True),
     ]
+
+
+def test_each_unit_of_a_row_takes_the_ranges_of_its_own_column():
+    text = """
+    Test         Result   Unit      Range          Result   Unit     Range
+                                    M: 202-416                       M: 3.4-7.0
+    ½Uric acid   458      umol/L                   7.7      mg/dL
+    ½                               F: 142-339                       F: 2.4-5.7
+    """
+    assert [[str(printed.high) for printed in row.ranges] for row in parse_text(text).rows] == [
+        ["416", "339"],
+        ["7.0", "5.7"],
+    ]
+
+
+def test_range_of_an_empty_row_is_not_given_to_the_row_above():
+    text = """
+    Test        Result    Range
+    Sodium      140       135-145
+    Gamma band            9.6-17.5
+    """
+    assert parse_row(text).ref_text == "135-145"
+
+
+def test_range_of_a_ratio_can_be_written_against_one():
+    assert describe_rows(parse_text("BUN/Creatinine ratio    12.7    9:1-23:1")) == [
+        "BUN/Creatinine ratio | 12.7 |  | 9..23"
+    ]

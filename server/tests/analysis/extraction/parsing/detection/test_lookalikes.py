@@ -50,3 +50,32 @@ def test_abbreviation_left_of_the_value_is_not_a_unit():
 )
 def test_specimen_or_address_line_is_not_a_row(line):
     assert [row.printed_name for row in parse_text(TABLE + line).rows] == ["Sodium", "Chloride"]
+
+
+@pytest.mark.parametrize(
+    "line",
+    [
+        "  Targets of ESC 2019: low risk <116,",
+        "  Roche ECLIA, value of 11.03.25: 2.31 ng/ml",
+        "Class 0: < 0.35       Class 1: 0.35 - 0.70      Class 2: 0.71 - 3.50",
+    ],
+)
+def test_comment_or_legend_under_a_row_is_not_a_row(line):
+    assert [row.printed_name for row in parse_text(TABLE + line).rows] == ["Sodium", "Chloride"]
+
+
+def test_allergen_code_in_its_own_column_is_not_the_name():
+    assert parse_row("w11     Russian thistle     2.18    kU/L    <0.35").printed_name == "Russian thistle"
+
+
+@pytest.mark.parametrize("mark", ["-", "▼", "[-*-]"])
+def test_mark_on_every_normal_row_is_no_flag(mark):
+    text = f"""
+    Sodium      140    {mark}    mmol/L    135-145
+    Chloride    101    {mark}    mmol/L    95-110
+    """
+    assert [row.lab_flag for row in parse_text(text).rows] == [None, None]
+
+
+def test_minus_flag_before_a_power_of_ten_is_no_interval():
+    assert describe_rows(parse_text("WBC    3.72- 10^9/L    [4.00-9.00]")) == ["WBC | 3.72 | 10^9/L | 4.00..9.00"]
