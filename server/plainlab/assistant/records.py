@@ -70,7 +70,16 @@ class ProfileRecords:
         return summarize_history(histories, self.language) if histories else None
 
     def translate(self, language: Language) -> "ProfileRecords":
-        return self if language is self.language else replace(self, language=language)
+        if language is self.language:
+            return self
+        translated = replace(self, language=language)
+        # Both hold the same data, so the translation does not query it again.
+        translated.cycle_history = self.cycle_history
+        translated.recent_histories = {
+            code: [replace(result, context=replace(result.context, language=language)) for result in history]
+            for code, history in self.recent_histories.items()
+        }
+        return translated
 
     def list_lab_dates(self) -> list[date]:
         statement = select(Report.lab_date).where(Report.profile_id == self.profile.id, IS_IN_HISTORY).distinct()
