@@ -16,20 +16,18 @@ from plainlab.resources import Resources
 
 def delete_profile(session: Session, resources: Resources, profile: Profile) -> None:
     reports = session.scalars(select(Report).options(lazyload(Report.values)).where(Report.profile_id == profile.id))
-    for report in reports.all():
-        schedule_directory_deletion(session, resources, report.get_directory_key())
+    schedule_directory_deletion(session, resources, [report.get_directory_key() for report in reports.all()])
     session.delete(profile)
 
 
 def delete_all_data(session: Session, resources: Resources, user: User) -> None:
     """Delete every profile. Sessions, passkeys, the purchase and the counters of the free limits stay."""
     # Not the user's whole directory: a deletion that is repeated after a crash would take later uploads with it.
-    for directory_key in resources.file_store.list_directories(str(user.id)):
-        schedule_directory_deletion(session, resources, directory_key)
+    schedule_directory_deletion(session, resources, resources.file_store.list_directories(str(user.id)))
     session.execute(delete(Profile).where(Profile.user_id == user.id))
 
 
 def delete_account(session: Session, resources: Resources, user: User) -> None:
-    schedule_directory_deletion(session, resources, str(user.id))
+    schedule_directory_deletion(session, resources, [str(user.id)])
     session.execute(delete(SignInCode).where(SignInCode.email == user.email))
     session.delete(user)

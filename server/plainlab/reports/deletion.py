@@ -1,5 +1,6 @@
 """Deletes reports together with their files."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import select
@@ -14,13 +15,15 @@ from plainlab.resources import Resources
 
 def remove_report(session: Session, resources: Resources, report: Report) -> None:
     """Delete the report's rows and files. The caller regenerates the profile."""
-    schedule_directory_deletion(session, resources, report.get_directory_key())
+    schedule_directory_deletion(session, resources, [report.get_directory_key()])
     session.delete(report)
 
 
-def schedule_directory_deletion(session: Session, resources: Resources, directory_key: str) -> None:
-    session.execute(insert(PendingFileDeletion).values(directory_key=directory_key).on_conflict_do_nothing())
-    run_after_commit(session, lambda: delete_pending_directories(resources))
+def schedule_directory_deletion(session: Session, resources: Resources, directory_keys: Sequence[str]) -> None:
+    if directory_keys:
+        rows = [{"directory_key": key} for key in directory_keys]
+        session.execute(insert(PendingFileDeletion).values(rows).on_conflict_do_nothing())
+        run_after_commit(session, lambda: delete_pending_directories(resources))
 
 
 def delete_pending_directories(resources: Resources) -> None:

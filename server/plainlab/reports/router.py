@@ -31,7 +31,8 @@ def create_manual_report(body: ManualReportInput, session: DatabaseSession, user
 
 
 @router.get("/reports/{reportId}")
-def get_report(report: OwnedReport) -> ReportResponse:
+async def get_report(report: OwnedReport) -> ReportResponse:
+    # The report is fully loaded, so nothing blocks here, and each poll saves two switches to the thread pool.
     return ReportResponse.model_validate(report)
 
 
