@@ -49,7 +49,7 @@ class TimelineEntry:
             if value.is_primary
         }
 
-    @property
+    @cached_property
     def lab_date(self) -> date:
         # A ready report always has a date, and no other report enters the history.
         return self.report.lab_date or date.max
@@ -103,7 +103,7 @@ def _find_previous_entries(
     previous_by_code = {}
     for code in analyte_codes:
         for entry in reversed(history_by_code.get(code, ())):
-            if entry.report.lab_date != lab_date:
+            if entry.lab_date != lab_date:
                 previous_by_code[code] = entry
                 break
     return previous_by_code

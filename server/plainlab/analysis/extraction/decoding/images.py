@@ -34,8 +34,8 @@ def open_image(data: bytes) -> Iterator[Image.Image]:
         raise AnalysisError(ErrorCode.UNREADABLE, ErrorDetail.CORRUPT_FILE) from error
 
 
-def decode_image(data: bytes, mode: Literal["RGB", "L"] = "RGB") -> Image.Image:
-    """Return the image in the Pillow mode, turned by its EXIF orientation and reduced to MAX_DECODED_PIXELS."""
+def decode_image(data: bytes, mode: Literal["RGB", "L"] | None = "RGB") -> Image.Image:
+    """Return the image in `mode`, or else its own, turned by its EXIF orientation and reduced to MAX_DECODED_PIXELS."""
     with open_image(data) as encoded_image:
         scale = min(1, math.sqrt(MAX_DECODED_PIXELS / (encoded_image.width * encoded_image.height)))
         size = max(1, int(encoded_image.width * scale)), max(1, int(encoded_image.height * scale))
@@ -44,7 +44,9 @@ def decode_image(data: bytes, mode: Literal["RGB", "L"] = "RGB") -> Image.Image:
         image = reduce_bit_depth(encoded_image)
         image.thumbnail(size, Image.Resampling.BOX, reducing_gap=1)
         ImageOps.exif_transpose(image, in_place=True)
-        return flatten_transparency(image).convert(mode)
+        image = flatten_transparency(image)
+        # Image.convert copies even an image that is already in `mode`.
+        return image if mode in (None, image.mode) else image.convert(mode)
 
 
 def reduce_bit_depth(image: Image.Image) -> Image.Image:

@@ -64,6 +64,10 @@ def render_pdf_page(pdf_page: pdfium.PdfPage, dpi: float, *, is_grayscale: bool 
 
 
 def render_bitmap(pdf_page: pdfium.PdfPage, dpi: float, *, is_grayscale: bool) -> pdfium.PdfBitmap:
+    return pdf_page.render(scale=compute_render_scale(pdf_page, dpi), grayscale=is_grayscale)
+
+
+def compute_render_scale(pdf_page: pdfium.PdfPage, dpi: float) -> float:
+    """Return the pixels per point."""
     width, height = pdf_page.get_size()
-    scale = min(dpi / POINTS_PER_INCH, math.sqrt(MAX_RENDER_PIXELS / (width * height)))
-    return pdf_page.render(scale=scale, grayscale=is_grayscale)
+    return min(dpi / POINTS_PER_INCH, math.sqrt(MAX_RENDER_PIXELS / (width * height)))

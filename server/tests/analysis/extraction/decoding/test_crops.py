@@ -4,7 +4,7 @@ import numpy as np
 import pytest
 from PIL import Image
 
-from plainlab.analysis.extraction.decoding.crops import OUTLINE_COLOR, render_crop, render_page
+from plainlab.analysis.extraction.decoding.crops import OUTLINE_COLOR, open_pdf_page_image, render_crop, render_page
 from plainlab.analysis.extraction.page import Box
 from plainlab.analysis.printed import SourceRegion
 from tests.support.pages import build_pdf, encode_image
@@ -23,6 +23,13 @@ def draw_black_row(canvas):
 def test_crop_comes_from_the_page_that_the_index_names_across_files():
     files = [encode_image(Image.new("L", (50, 50), 255)), build_pdf(lambda _: None, draw_black_row)]
     assert np.asarray(open_jpeg(render_crop(files, SourceRegion(2, ROW_BOX)))).max() < 10
+
+
+@pytest.mark.parametrize("box", [(0, 0, 40, 30), (101, 950, 1203, 1250)])
+def test_crop_of_a_pdf_page_equals_that_part_of_the_whole_page(box):
+    with open_pdf_page_image(build_pdf(draw_black_row), 0) as page:
+        whole_page = page.crop((0, 0, page.width, page.height))
+        assert page.crop(box).tobytes() == whole_page.crop(box).tobytes()
 
 
 def test_value_is_outlined():
