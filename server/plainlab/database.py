@@ -71,6 +71,8 @@ def create_database_engine(database_url: str) -> Engine:
         make_url(database_url).set(drivername="postgresql+psycopg"),
         pool_size=POOL_SIZE,
         pool_pre_ping=True,
+        # Reusing the latest connection keeps its prepared statements and caches warm.
+        pool_use_lifo=True,
         # Several times faster than json.loads, and a report holds over a hundred JSON values.
         json_deserializer=from_json,
         # Statement parameters hold health data and must not reach the log in an error message.
