@@ -5,7 +5,7 @@ from dataclasses import dataclass, replace
 from functools import cache
 
 from plainlab.catalog.analytes import Analyte, list_analytes
-from plainlab.catalog.names import RATIO, NormalizedName, load_name_vocabulary, normalize_name
+from plainlab.catalog.names import ANTIBODY_CLASSES, RATIO, NormalizedName, load_name_vocabulary, normalize_name
 
 
 @dataclass(frozen=True, slots=True)
@@ -36,6 +36,9 @@ class AliasIndex:
         if aliases or self._optional_terms.isdisjoint(name.terms):
             return aliases
         required_terms = tuple(term for term in name.terms if term not in self._optional_terms)
+        # "IgG titer" is an antibody to something that a heading names, not total IgG.
+        if ANTIBODY_CLASSES.issuperset(required_terms):
+            return []
         return self._find_complete_aliases(replace(name, terms=required_terms))
 
     def _find_complete_aliases(self, name: NormalizedName) -> list[Alias]:

@@ -21,8 +21,9 @@ MAX_NAME_LENGTH = 200
 DERIVED_CODE_PREFIX = "other_"
 DERIVED_CODE_DIGEST_BYTES = 8
 BRACKETED_TEXT = re.compile(r"[(\[]([^()\[\]]*)(?:[)\]]+|$)")
-# Punctuation is ignored, which would turn ionized calcium, "Ca++", into total calcium, "Ca".
-CALCIUM_ION = re.compile(r"\b[CС][aа] ?\+\+")
+# Punctuation and endings are ignored, which would read "Ca++" as "Ca", "DHEAS" as "DHEA" and "120'" as a bare number.
+LOSSY_SPELLING = re.compile(r"(?P<calcium_ion>\b[CС][aа] ?\+\+)|(?P<sulfate>\bDHEAS\b)|(?P<minutes>(?<=\d0)['’′´])")
+LOSSLESS_SPELLINGS = {"calcium_ion": "Ca2+", "sulfate": "DHEA-S", "minutes": " min"}
 # Without its accent, the Spanish name of rubella is the English name of measles, unless another word settles it.
 AMBIGUOUS_RUBEOLA = re.compile(r"(?!.*\b(?:anticuerpos?|acs?|measles)\b).*\brubeola\b", re.IGNORECASE)
 # A test is not printed in a unit this many times larger or smaller than the catalog's, if another of its name fits.
@@ -54,7 +55,7 @@ def match_analyte(
     """`specimen` is that of the report's section; a specimen in `printed_name` overrides it."""
     if len(printed_name) > MAX_NAME_LENGTH or AMBIGUOUS_RUBEOLA.match(printed_name):
         return None
-    text = CALCIUM_ION.sub("Ca2+", expand_name_prefix(printed_name))
+    text = LOSSY_SPELLING.sub(lambda match: LOSSLESS_SPELLINGS[str(match.lastgroup)], expand_name_prefix(printed_name))
     if (unprefixed_text := expand_ambiguous_prefix(text)) and not _find_text_aliases(text, normalize_name):
         text = unprefixed_text
     if analyte := _match_text(text, unit, specimen, normalize_name):

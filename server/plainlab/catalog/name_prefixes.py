@@ -4,7 +4,8 @@ import re
 
 # A row number, or the "S." and "Sr." that stand for serum.
 NAME_PREFIX = re.compile(r"^\s*(?:\d{1,2}[.)]\s+)?(?P<serum>S[rR]?[.-]\s*(?=\w{3}))?")
-# The "f" and "d" stand for fasting and for a day's collection: fP-Glucose, dU-Protein. The "P" of P-ANCA is its staining pattern.
+# The "f" and "d" stand for fasting and for a day's collection: fP-Glucose, dU-Protein.
+# The "P" of P-ANCA is its staining pattern.
 SPECIMEN_INITIAL = re.compile(r"(?:[fd]?(?P<initial>[SPBUF]) ?- ?|S )(?!ANCA)(?=[^\W\d][\w-])")
 SPECIMEN_BY_INITIAL = {"U": "urine", "F": "stool"}
 # A code that shortens the name after it: "THRO Thrombozyten".

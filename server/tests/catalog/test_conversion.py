@@ -19,6 +19,7 @@ KNOWN_PAIRS = [
     ("total_bilirubin", "1", "mg/dL", "17.1", "µmol/L"),
     ("calcium", "96", "mg/L", "2.40", "mmol/L"),
     ("calcium", "5", "mEq/L", "2.5", "mmol/L"),
+    ("coenzyme_q10", "1", "mg/L", "1.16", "µmol/L"),
     ("sodium", "140", "mEq/L", "140", "mmol/L"),
     ("magnesium", "2", "mg/dL", "0.823", "mmol/L"),
     ("phosphate", "3.1", "mg/dL", "1.0", "mmol/L"),

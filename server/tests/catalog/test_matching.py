@@ -115,6 +115,33 @@ def test_specimen_alone_is_not_the_test_for_blood_in_urine(printed_name):
     assert match_code(printed_name, "", Specimen.URINE) is None
 
 
+@pytest.mark.parametrize(
+    ("printed_name", "code"),
+    [
+        ("t3 Birke", "birch_ige"),
+        ("Епітелій кота (e1), IgE", "cat_ige"),
+        ("Білок яєчний (f1), IgE", "egg_white_ige"),
+        ("d1 Hausstaubmilbe", "dust_mite_pteronyssinus_ige"),
+    ],
+)
+def test_allergen_matches_its_specific_ige(printed_name, code):
+    assert match_code(printed_name, "kUA/L") == code
+
+
+@pytest.mark.parametrize("printed_name", ["Milk", "Milk IgG", "Wheat (IgG4)", "Peanut IgE (rAra h 2)", "Dust mite"])
+def test_food_antibody_of_another_class_or_allergen_component_stays_unknown(printed_name):
+    assert match_code(printed_name, "U/mL") is None
+
+
+def test_unit_tells_sperm_concentration_from_the_total_count():
+    codes = [match_code("Sperm count", unit, Specimen.OTHER) for unit in ("million/mL", "million/ejaculate")]
+    assert codes == ["sperm_concentration", "sperm_total_count"]
+
+
+def test_volume_of_an_unnamed_fluid_is_not_semen_volume():
+    assert match_code("Volume", "mL", Specimen.OTHER) is None
+
+
 def test_optional_term_is_kept_where_it_names_another_test():
     assert (match_code("Renin activity"), match_code("Renin concentration")) == ("renin_activity", "renin")
 
@@ -140,10 +167,20 @@ def test_multiple_of_the_median_is_not_the_concentration():
     [
         *["Prothrombin time (control)", "Platelets (clumps)", "Prolactin (PEG)", "Cortisol (dexamethasone)"],
         *["Cholesterol (remnant)", "Thyroxine (binding globulin)", "Glucose (ascitic fluid)", "Eosinophils (nasal)"],
+        *["Glucose (30 min)", "Glucose (3 h)", "Insulina (120')", "ANCA (MPO)", "Factor VIII (inhibitor)"],
     ],
 )
 def test_bracket_that_changes_the_test_prevents_a_match(printed_name):
     assert match_code(printed_name) is None
+
+
+@pytest.mark.parametrize(("printed_name", "code"), [("Glucosa (120')", "glucose_2h"), ("Glucosa (0 min)", "glucose")])
+def test_minutes_select_the_sample_of_a_tolerance_test(printed_name, code):
+    assert match_code(printed_name, "mg/dL") == code
+
+
+def test_dhea_is_not_its_sulfate():
+    assert (match_code("DHEA"), match_code("DHEAS")) == (None, "dhea_sulfate")
 
 
 def test_dihydroxy_vitamin_d_is_calcitriol():
@@ -195,8 +232,8 @@ def test_damage_to_the_distinguishing_word_is_not_guessed(printed_name):
     "printed_name",
     [
         *["Cortisone", "Androsterone", "Proinsulin", "Creatine", "Methemoglobin", "Vitamin B3", "HDL/LDL ratio"],
-        *["Insulin antibodies", "Insulin (antibodies)", "Chlamydia (IgG)", "Chlamydia (PCR)", "IgE (cat dander)"],
-        *["Magnesium (RBC)", "Hepatitis C (RNA)", "Urea (BUN)", "", "%", "()"],
+        *["Insulin antibodies", "Insulin (antibodies)", "Chlamydia (IgG)", "Chlamydia (PCR)", "IgE (horse dander)"],
+        *["Magnesium (RBC)", "Hepatitis C (RNA)", "Urea (BUN)", "IgG titer", "Активность", "", "%", "()"],
     ],
 )
 def test_name_outside_the_catalog_stays_unknown(printed_name):
@@ -257,7 +294,15 @@ def test_rubeola_matches_only_where_its_language_is_evident(printed_name, code):
 
 
 @pytest.mark.parametrize(
-    "printed_name", ["Cortisol PM", "Cortisol vespertino", "Cortisol abends", "Кортизол (вечер)", "Кортизол вечірній"]
+    "printed_name",
+    [
+        "Cortisol PM",
+        "Cortisol (23:00)",
+        "Cortisol vespertino",
+        "Cortisol abends",
+        "Кортизол (вечер)",
+        "Кортизол вечірній",
+    ],
 )
 def test_evening_cortisol_is_an_analyte_of_its_own(printed_name):
     assert match_code(printed_name, "nmol/L") == "evening_cortisol"

@@ -13,7 +13,7 @@ from plainlab.catalog.analytes import Analyte, Limits, get_analyte
 from plainlab.catalog.conversion import convert_to_canonical
 from plainlab.catalog.templates import render_template
 from plainlab.catalog.units import parse_unit
-from plainlab.enums import Comparator, Flag, Language
+from plainlab.enums import Comparator, Flag, Language, Specimen
 
 RECENT_REPORT_DAYS = 14
 
@@ -27,7 +27,8 @@ def select_notice(
     row: PrintedRow, selected_range: PrintedRange | None, position: Position, context: PatientContext
 ) -> Notice | None:
     analyte = get_analyte(row.analyte_code)
-    if analyte is None or row.specimen not in (None, analyte.specimen) or position.is_inside_range:
+    # Older reports store creatinine clearance as blood, which the catalog now files under urine.
+    if analyte is None or row.specimen not in (None, Specimen.BLOOD, analyte.specimen) or position.is_inside_range:
         return None
     if row.value is None:
         is_positive = get_polarity(row.text_value or "") is Polarity.POSITIVE

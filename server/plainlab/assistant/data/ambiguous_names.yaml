@@ -7,4 +7,5 @@ by_language:
 # These never name a test by themselves.
 never: [blood, sangre, blut, кровь, крови, кров, крові, lead, bands, beta, gamma, alpha, color, colour, farbe, цвет, колір,
   aspecto, appearance, volume, volumen, menge, total, fat, grasa, fett, жир, mg, na, ne, la, p, k, юные, юні, количество,
-  кількість, реакция, реакція, объем, обєм, форма, соли, солі, белки, білки, cantidad, forma, form]
+  кількість, реакция, реакція, объем, обєм, форма, соли, солі, белки, білки, cantidad, forma, form,
+  vitality, vitalidad, vitalität, sperm, movilidad, beweglichkeit, подвижность, рухливість]

@@ -8,7 +8,7 @@ specimens:
     венозная, венозна, капиллярная, капілярна, сыворотка, сывороточный, сыв, в крови, в сыворотке, в плазме, в сироватці, в плазмі,
     сироватка, сироватці, сироватковий, плазма, serum or plasma, SerPl, Plas, suero o plasma, sanguínea, venosa, capilar, venös, kapillär,
     Kapillarblut, Venenblut, Citratplasma, Citratblut, Heparinplasma, i. Blut, или плазме, або плазмі, в сыворотке крови, плазмовий,
-    периферической, периферичної, венозной, капиллярной, капілярної, венозної]
+    периферической, периферичної, венозной, капиллярной, капілярної, венозної, i. S, i. P]
   urine: [urine, urinary, ur, orina, urinario, uri, Urin, Harn, i. Urin, i.U., Spontanurin, Sammelurin, моча, мочи, моче, в моче, сеча,
     сечі, в сечі, у сечі, micción, Morgenurin, Mittelstrahlurin, Stix, мочой, сечею, в осадке, в осаді, по Нечипоренко, за Нечипоренком,
     in sediment, en sedimento, im Sediment]
@@ -42,11 +42,12 @@ synonyms:
   hemoglobin: [hemoglobin, haemoglobin, Hämoglobin, Hb, Hgb, гемоглобин, hemoglob, гемогл, Хб]
   erythrocytes: [erythrocytes, RBC, RBCs, red blood cells, red blood cell, red cell, red cells, hematíes, glóbulos rojos, Ery, Erys,
     эритроциты, эритр, эр, ер, в эр, в эритроците, в эр-те, в еритроциті, в одном эритроците, в одному еритроциті, erythrocytic,
-    red blood corpuscles, eritrocitario, eritrocítico, hematías, G. rojos, Erythro, Ec, эритроц, еритр, эр-тов, ер-тів, у еритроциті]
+    red blood corpuscles, eritrocitario, eritrocítico, hematías, G. rojos, Erythro, Ec, эритроц, еритр, эр-тов, ер-тів, у еритроциті,
+    Erythrozytenzahl]
   leukocytes: [leukocytes, white blood count, WBC, WBCs, white blood cells, white blood cell, white cell, white cells, glóbulos blancos,
-    Leuko, лейкоциты, white blood corpuscles, leucocitario, G. blancos, Leuk, Leukos, Lc, лейк, лейкоц]
+    Leuko, лейкоциты, white blood corpuscles, leucocitario, G. blancos, Leuk, Leukos, Lc, лейк, лейкоц, Leukozytenzahl]
   platelets: [platelets, PLT, thrombocytes, plaquetas, plaquetar, plaquetario, тромбоциты, platelet, plaq, plaquetaria, Thromb, тромб,
-    тромбоц]
+    тромбоц, Thrombozytenzahl]
   mean: [mean, average, medio, media, mittleres, mittl, средний, ср, сред, средн, середній, сер, avg, promedio, mittlere, mittlerer, mittel,
     серед, середн]
   corpuscular: [corpuscular, corp, corpusc, korp, globular, корпускулярный]
@@ -72,7 +73,7 @@ synonyms:
   ph: [pH]
   blood specimenonly wholeblood: [whole blood, sangre total, sangre entera, Vollblut, i. Vollblut, Heparinblut, цельная кровь, цельной крови,
     в цельной крови, цільна кров, цільної крові]
-  other semen: [semen, seminal, seminal fluid, líquido seminal, ejaculate, eyaculado, esperma, Ejakulat, Sperma, эякулят, в эякуляте,
+  other semen: [semen, seminal, seminal fluid, líquido seminal, ejaculate, eyaculado, esperma, Ejakulat, эякулят, в эякуляте,
     сперма, сперми]
   blood glucose: [glucemia, glicemia, glycemia, glycaemia, Blutzucker, Blutglukose, Nüchternblutzucker, гликемия, RBG]
   perfield: [HPF, per HPF, por campo, x campo, в п/зр, в п/з, в поле зрения, в полі зору]
@@ -88,7 +89,7 @@ synonyms:
   bilirubin: [bilirubin, bili, билирубин, билир, білір]
   triglycerides: [triglycerides, trigs, trigl, triacylglycerols, triacilglicéridos, Neutralfette, триглицериды, триацилглицериды,
     триацилглицерины]
-  activity: [activity, act, actividad, Aktivität, Akt, активность, активність]
+  activity: [activity, actividad, Aktivität, Akt, активность, активність]
   titer: [titer, titre, título, титр]
   reaction: [reaction, reacción, Reaktion, реакция]
   crp: [CRP, C-reactive protein, C-reactive proteins, proteína C reactiva, C-reaktives Protein, СРБ, СРП, ЦРБ, С-реактивный белок,
@@ -113,6 +114,32 @@ synonyms:
   gamma globulin: [y-globulin, g-globulin, gammaglobulin, у-глобулины]
   beta globulin: [b-globulin, ß-Globulin, betaglobulin]
   stimulating: [stimulating, stim]
+  dander: [dander, epithelium and dander, caspa, Schuppen, лупа, перхоть]
+  pollen: [pollen, polen, пилок, пилку, пыльца]
+  dustmite: [dust mite, house dust mite, mite, ácaro, ácaro del polvo, Hausstaubmilbe, Milbe, клещ, клещ домашней пыли, кліщ,
+    кліщ домашнього пилу]
+  pteronyssinus: [Dermatophagoides pteronyssinus, D. pteronyssinus, Derm. pteronyssinus, D. pteron]
+  farinae: [Dermatophagoides farinae, D. farinae, Derm. farinae]
+  cat: [cat, gato, Katze, Katzenschuppen, Katzenepithel, Katzenepithelien, Katzenhaare, кіт, кота, кішка, кошка]
+  dog: [dog, perro, Hund, Hundeschuppen, собака]
+  birch: [birch, silver birch, common silver birch, Betula verrucosa, abedul, Birke, Birkenpollen, береза, береза бородавчатая]
+  timothygrass: [timothy, timothy grass, Phleum pratense, hierba timotea, Lieschgras, Wiesenlieschgras, тимофіївка, тимофіївка лучна,
+    тимофеевка, тимофеевка луговая]
+  mugwort: [mugwort, Artemisia vulgaris, artemisa, Beifuß, полин, полин звичайний, полынь обыкновенная]
+  ragweed: [ragweed, common ragweed, short ragweed, ambrosía, Ambrosia elatior, Ambrosia artemisiifolia, амброзия, амброзия полыннолистная,
+    амброзія полинолиста]
+  alternaria: [Alternaria, Alternaria alternata, Alternaria tenuis, альтернария]
+  eggwhite: [egg white, clara de huevo, Hühnereiweiß, Eiklar, білок яєчний, яєчний білок, яичный белок, белок яичный, белок куриного яйца]
+  milk: [milk, cow's milk, cow milk, leche, leche de vaca, Milch, Kuhmilch, Milcheiweiß, молоко, молоко коров’яче, коров’яче молоко,
+    молоко коровье, коровье молоко]
+  wheat: [wheat, Weizen, Weizenmehl, пшеница, пшеничная мука, мука пшеничная, пшеничне борошно]
+  peanut: [peanut, cacahuete, cacahuate, maní, Erdnuss, арахис]
+  salmonella typhi: [S. typhi, Salmonella typhi, typhi, tífico, Eberth]
+  salmonella paratyphi: [S. paratyphi, Salmonella paratyphi, paratyphi, paratífico]
+  dengue: [dengue, DENV, Denguevirus, денге]
+  motility: [motility, motile, movilidad, motilidad, móviles, Motilität, Beweglichkeit, bewegliche, подвижность, подвижные, рухливість,
+    рухливі]
+  progressive: [progressive, progressively, progresiva, progressiv, прогрессивная, прогрессивно, прогресивна, прогресивно]
 
 # A name that holds one of these terms never matches an analyte whose aliases lack it.
 distinguishing:
@@ -128,8 +155,8 @@ distinguishing:
   ratio: [ratio, index, relación, índice, cociente, razón, Quotient, Verhältnis, соотношение, отношение, индекс, коэффициент,
     співвідношення, відношення, коефіцієнт, indice, relac, Quot, коэф, коеф, коэфф, соотн]
   iga: [IgA, lgA, Ig A, immunoglobulin A, inmunoglobulina A, Immunglobulin A, иммуноглобулин A, IgA к, иммуноглобулины A, імуноглобулін A]
-  igg: [IgG, lgG, Ig G, immunoglobulin G, inmunoglobulina G, Immunglobulin G, иммуноглобулин G, IgG к]
-  igm: [IgM, lgM, Ig M, immunoglobulin M, inmunoglobulina M, Immunglobulin M, иммуноглобулин M, IgM к]
+  igg: [IgG, lgG, Ig G, immunoglobulin G, inmunoglobulina G, Immunglobulin G, иммуноглобулин G, IgG к, класса G, класу G]
+  igm: [IgM, lgM, Ig M, immunoglobulin M, inmunoglobulina M, Immunglobulin M, иммуноглобулин M, IgM к, класса M, класу M]
   ige: [IgE, lgE, Ig E, immunoglobulin E, inmunoglobulina E, Immunglobulin E, иммуноглобулин E, IgE к]
   non: [non, 'no', nicht, не]
   ionized: [ionized, ionised, ionic, iónico, ionizado, ionisiert, ионизированный, іонізований, ionis, ioniz, ионизир, іоніз]
@@ -146,7 +173,9 @@ distinguishing:
   hour: [h, hr, hrs, hour, hours, hora, horas, Std, Stunden, ч, часа, часов, год, години, Stunde, годин]
   minute: [min, minutes, minutos, мин, минут, хв, хвилин]
   daily: [24 h, 24 hr, 24 hrs, 24 hour, 24 horas, 24 Std, суточная, добова, 24 hs, 24 Stunden, 24 часа, 24 години, добовій, суточной]
-  evening: [evening, afternoon, PM, vespertino, tarde, abends, nachmittags, вечер, вечером, вечерний, вечір, увечері, вечірній]
+  evening: [evening, afternoon, PM, vespertino, tarde, abends, nachmittags, вечер, вечером, вечерний, вечір, увечері, вечірній, night,
+    midnight, nocturno, nachts, ночь, ніч, 15 00, 16 00, 17 00, 18 00, 20 00, 22 00, 23 00, 15 h, 16 h, 17 h, 18 h, 20 h, 22 h, 23 h,
+    15 Uhr, 16 Uhr, 17 Uhr, 18 Uhr, 20 Uhr, 22 Uhr, 23 Uhr, 24 Uhr]
   mb: [MB]
   avidity: [avidity, avidez, Avidität, авидность, авідність]
   nucleicacid: [DNA, RNA, ADN, ARN, ДНК, РНК, ПЦР, ПЛР, viral load, carga viral, Viruslast]
@@ -168,6 +197,11 @@ distinguishing:
   remnant: [remnant, remanente, ремнантный]
   pattern: [pattern, patrón, Muster, тип свечения, тип світіння, genotype, genotipo, генотип]
   component: [recombinant, rBet, Bet v, rPhl, Phl p, Der p, rDer, nDer, Fel d, rFel, Ara h, rAra, Gal d, nGal, Bos d, nBos]
+  mixture: [mix, mixture, mezcla, Mischung, смесь, суміш]
+  tolerance: [GTT, OGTT, PTOG, ГТТ, ПГТТ, ОГТТ, 50 g, 75 g, 100 g, 75 г, с нагрузкой, з навантаженням]
+  score: [SDS, z-score]
+  subset: [large granular, naive, memory, regulatory, HLA-DR, fluorescence, peroxidase positive, round, placental, intestinal,
+    transcutaneous, M-spike, PR3, MPO, inhibitor, carotene, related peptide, normal plasma, mean normal, nucleocapsid, цилиндрический]
 
 # Words that do not change which test is meant: fillers, methods and conditions of sampling. A word that also stands
 # alone as a heading does not belong here or under specimens, because the parser would join it to the name below.
@@ -204,7 +238,8 @@ ignored:
    biuret, BCG, diazo, Arsenazo, ferrozine, ferrozina, Ferene, 37 C, Wintrobe, Sahli, Сали, Owren, nach Owren, Martin-Hopkins, Sampson,
    Фридевальду, Фрідевальдом, Панченковим, 2nd generation, 3rd gen, 4th gen, 5th generation, 3ra generación, 3ª generación,
    tercera generación, 4ta generación, 4ª generación, cuarta generación, 3. Generation, 4. Generation, 3-го поколения, 4-го поколения,
-   3 поколения, 3-го покоління, 3 покоління, 4 покоління, в 1 мл]
+   3 поколения, 3-го покоління, 3 покоління, 4 покоління, в 1 мл,
+   0 min, 0 мин, 0 хв, 7 h, 8 h, 9 h, 7 Uhr, 8 Uhr, 9 Uhr, 8 horas, 12 horas, DLC, lev, abbreviated, Fluoridplasma, n. IFCC, i. NaF, w/o K]
 
 # Terms that are dropped when a name has no match with them: "ALT activity" is ALT, but "Renin activity" is not renin.
 optional: [concentration, activity, titer, reaction, intact]

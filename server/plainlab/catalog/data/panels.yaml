@@ -14,7 +14,9 @@ inflammation: {en: Inflammation, es: Inflamación, de: Entzündung, uk: Запа
 cardiac: {en: Heart and muscle, es: Corazón y músculos, de: Herz und Muskeln, uk: Серце та м’язи, ru: Сердце и мышцы}
 coagulation: {en: Blood clotting, es: Coagulación, de: Blutgerinnung, uk: Згортання крові, ru: Свёртывание крови}
 immunology: {en: Immune system, es: Sistema inmunitario, de: Immunsystem, uk: Імунна система, ru: Иммунная система}
+allergy: {en: Allergy tests, es: Pruebas de alergia, de: Allergietests, uk: Аналізи на алергію, ru: Анализы на аллергию}
 serology: {en: Infections and immunity, es: Infecciones e inmunidad, de: Infektionen und Immunität, uk: Інфекції та імунітет, ru: Инфекции и иммунитет}
 tumor_markers: {en: Tumor markers, es: Marcadores tumorales, de: Tumormarker, uk: Онкомаркери, ru: Онкомаркеры}
 urine: {en: Urine, es: Orina, de: Urin, uk: Аналіз сечі, ru: Анализ мочи}
 stool: {en: Stool, es: Heces, de: Stuhl, uk: Аналіз калу, ru: Анализ кала}
+semen: {en: Semen analysis, es: Seminograma, de: Spermiogramm, uk: Спермограма, ru: Спермограмма}

@@ -1,10 +1,11 @@
+from dataclasses import replace
 from datetime import date
 
 import pytest
 
 from plainlab.analysis.interpretation.notices import Notice, describe_notice
 from plainlab.analysis.interpretation.values import interpret_value
-from plainlab.enums import Language
+from plainlab.enums import Language, Specimen
 from tests.analysis.interpretation.rows import GIRL, MAN, build_row
 
 
@@ -50,6 +51,11 @@ def test_any_share_of_blasts_gets_the_soon_notice():
 
 def test_urine_result_gets_no_blood_notice():
     assert interpret_value(build_row("urine_wbc", "1", "/hpf"), MAN).notice is None
+
+
+def test_creatinine_clearance_stored_as_blood_keeps_its_notice():
+    row = replace(build_row("creatinine_clearance", "25", "mL/min", ">80"), specimen=Specimen.BLOOD)
+    assert interpret_value(row, MAN).notice is Notice.SOON
 
 
 def test_result_past_a_threshold_gets_the_soon_notice():

@@ -337,7 +337,7 @@ lipase:
     any: [LIPA]
     en: [Lipase, Pancreatic lipase]
     es: [Lipasa, Lipasemia]
-    de: [Lipase, Pankreaslipase]
+    de: [Lipase, Pankreaslipase, Pankreas-Lipase]
     uk: [Ліпаза]
     ru: [Липаза]
 

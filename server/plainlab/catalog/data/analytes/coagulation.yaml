@@ -266,3 +266,16 @@ clotting_time:
     de: [Gerinnungszeit]
     uk: [Час згортання, Час зсідання крові, Час згортання крові за Лі-Уайтом]
     ru: [Время свертывания, Время свертывания по Сухареву, Время свертываемости, ВСК]
+
+von_willebrand_activity:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 0, high: 1000}
+  group: clotting
+  aliases:
+    any: [vWF activity, vWF RCo]
+    en: [Von Willebrand factor activity, Ristocetin cofactor]
+    es: [Actividad del factor von Willebrand, Cofactor de ristocetina]
+    de: [Von-Willebrand-Faktor-Aktivität, Ristocetin-Kofaktor]
+    uk: [Активність фактора Віллебранда]
+    ru: [Активность фактора Виллебранда]

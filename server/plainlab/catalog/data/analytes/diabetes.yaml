@@ -9,8 +9,8 @@ glucose:
   aliases:
     any: [FBS, FBG, FPG, RBS, RPG, BSF, BSL, FBSL, GLUF, GLUCF]
     en: [Glucose, Fasting blood sugar, Glucose (F), Blood glucose (FBS), Glucose R]
-    es: [Glucosa, Glucemia en ayunas, Glucosa pre, Glucosa sérica, Glucosa en ayuno de 8 horas]
-    de: [Glukose, Nüchternblutzucker, Nüchternglukose, BZ, Blutglukose, Plasmaglukose, NBZ, Serumglukose, Glukose 0 min, oGTT nüchtern]
+    es: [Glucosa, Glucemia en ayunas, Glucosa pre, Glucosa sérica]
+    de: [Glukose, Nüchternblutzucker, Nüchternglukose, BZ, Blutglukose, Plasmaglukose, NBZ, Serumglukose]
     uk: [Глюкоза]
     ru: [Глюкоза]
 

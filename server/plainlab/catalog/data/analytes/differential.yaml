@@ -100,7 +100,7 @@ lymphocytes_percent:
   aliases:
     any: [LYM, LY]
     en: [Lymphocytes]
-    es: [Linfocitos]
+    es: [Linfocitos, Linfocitos típicos]
     de: [Lymphozyten]
     uk: [Лімфоцити]
     ru: [Лимфоциты]

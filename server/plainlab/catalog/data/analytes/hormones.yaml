@@ -330,7 +330,7 @@ dhea_sulfate:
   plausible: {low: 0, high: 120}
   group: sex_hormones
   aliases:
-    any: [DHEA-S, DHEA-SO4, SDHEA, DHEAS]
+    any: [DHEA-S, DHEA-SO4, SDHEA]
     en: [DHEA sulfate, Dehydroepiandrosterone sulfate]
     es: [Sulfato de dehidroepiandrosterona, Deshidroepiandrosterona sulfato]
     de: [DHEA-Sulfat]
@@ -345,9 +345,9 @@ cortisol:
   doctor_soon: {low: 80}
   group: adrenal
   aliases:
-    en: [Cortisol, Cortisol AM, Morning cortisol, Cortisol 8 AM, Cortisol 9 AM, Cortisol 8 h, Cortisol 9 h]
+    en: [Cortisol, Cortisol AM, Morning cortisol, Cortisol 8 AM, Cortisol 9 AM]
     es: [Cortisol matutino, Cortisolemia, Cortisol matinal, Cortisol mañana]
-    de: [Kortisol morgens, Cortisol 8 Uhr]
+    de: [Kortisol morgens]
     uk: [Кортизол]
     ru: [Кортизол]
 
@@ -358,9 +358,9 @@ evening_cortisol:
   plausible: {low: 0, high: 8000}
   group: adrenal
   aliases:
-    en: [Evening cortisol, Cortisol 4 PM, Cortisol 8 PM, Cortisol 11 PM, Midnight cortisol]
-    es: [Cortisol vespertino, Cortisol nocturno, Cortisol 16 h, Cortisol 20 h]
-    de: [Kortisol abends, Cortisol 16 Uhr, Cortisol 18 Uhr, Cortisol 20 Uhr, Cortisol 22 Uhr, Cortisol 24 Uhr]
+    en: [Evening cortisol, Cortisol 4 PM, Cortisol 8 PM, Cortisol 11 PM]
+    es: [Cortisol vespertino]
+    de: [Kortisol abends]
     uk: [Кортизол вечірній]
     ru: [Кортизол вечерний]
 

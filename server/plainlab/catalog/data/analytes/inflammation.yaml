@@ -100,6 +100,6 @@ antistreptolysin_o:
     any: [ASO, ASLO, ASL, ASTO, ASOT, AELO]
     en: [Antistreptolysin O, Anti-streptolysin O, ASO titer]
     es: [Antiestreptolisina O, Antiestreptolisinas, Anti estreptolisina O]
-    de: [Antistreptolysin, Antistreptolysintiter]
+    de: [Antistreptolysin, Antistreptolysintiter, Anti-Streptolysin]
     uk: [Антистрептолізин-О]
     ru: [Антистрептолизин-О, АСЛ-О]

@@ -203,3 +203,16 @@ total_lipids:
     de: [Gesamtlipide]
     uk: [Загальні ліпіди]
     ru: [Общие липиды]
+
+omega3_index:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 0.5, high: 25}
+  has_near_bound_margin: false
+  group: omega3
+  aliases:
+    en: [Omega-3 index, HS-Omega-3 index]
+    es: [Índice omega-3]
+    de: [Omega-3-Index]
+    uk: [Омега-3 індекс]
+    ru: [Омега-3 индекс]

@@ -57,7 +57,7 @@ ggt:
     any: [GGT, GGTP, Gamma-GT, y-GT, g-GT, Gamma-GTP]
     en: [Gamma glutamyl transferase, Gamma glutamyl transpeptidase, Gamma-glutamyltransferase, g-Glutamyl transferase,
       y-Glutamyl transferase, G. glutamyl transpeptidase]
-    es: [Gamma-glutamiltranspeptidasa]
+    es: [Gamma-glutamiltranspeptidasa, Gammaglutamiltranspeptidasa, Gammaglutamiltransferasa]
     de: [Gamma-Glutamyltransferase]
     uk: [Гамма-глутамілтрансфераза, ГГТ, Гамма-глутаматтрансфераза]
     ru: [Гамма-глутамилтранспептидаза, Гамма-глютамилтранспептидаза, Гамма-глютамилтрансфераза, Гаммаглутамилтрансфераза, Гамма-ГТ, ГГТП,
@@ -72,7 +72,7 @@ alkaline_phosphatase:
   group: liver
   aliases:
     any: [ALP, AP, ALKP, FA, FAL, ALKPHOS, Alk PO4]
-    en: [Alkaline phosphatase, Alk phos, Alk phosphatase]
+    en: [Alkaline phosphatase, Alk phos, Alk phosphatase, Alkaline phosphate]
     es: [Fosfatasa alcalina, F. alcalina, Fosf. alcalina, FALC]
     de: [Alkalische Phosphatase, Alkal. Phosphatase, Alk. Phosph., Alk. Phosphat.]
     uk: [Лужна фосфатаза, ЛФ, Луж. фосфатаза]

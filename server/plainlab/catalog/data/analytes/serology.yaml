@@ -416,3 +416,124 @@ sars_cov2_igg:
     de: [SARS-CoV-2-IgG-Antikörper]
     uk: [Антитіла IgG до коронавірусу SARS-CoV-2]
     ru: [Антитела IgG к коронавирусу SARS-CoV-2]
+
+widal_typhi_o:
+  specimen: blood
+  has_near_bound_margin: false
+  is_read_by_cutoff: true
+  group: typhoid
+  aliases:
+    any: [S. Typhi O, S. Typhi TO, Widal O, Widal O antigen]
+    en: [Widal S. Typhi O, S. Typhi O antigen]
+    es: [Tífico O]
+    de: [S. Typhi O Antikörper]
+    uk: ['Реакція Відаля, S. Typhi O']
+    ru: ['Реакция Видаля, S. Typhi O']
+
+widal_typhi_h:
+  specimen: blood
+  has_near_bound_margin: false
+  is_read_by_cutoff: true
+  group: typhoid
+  aliases:
+    any: [S. Typhi H, S. Typhi TH, Widal H, Widal H antigen]
+    en: [Widal S. Typhi H, S. Typhi H antigen]
+    es: [Tífico H]
+    de: [S. Typhi H Antikörper]
+    uk: ['Реакція Відаля, S. Typhi H']
+    ru: ['Реакция Видаля, S. Typhi H']
+
+widal_paratyphi_a:
+  specimen: blood
+  has_near_bound_margin: false
+  is_read_by_cutoff: true
+  group: typhoid
+  aliases:
+    any: [S. Paratyphi A, S. Paratyphi AH]
+    en: [Widal S. Paratyphi A, S. Paratyphi A antigen]
+    es: [Paratífico A]
+    de: [S. Paratyphi A Antikörper]
+    uk: ['Реакція Відаля, S. Paratyphi A']
+    ru: ['Реакция Видаля, S. Paratyphi A']
+
+widal_paratyphi_b:
+  specimen: blood
+  has_near_bound_margin: false
+  is_read_by_cutoff: true
+  group: typhoid
+  aliases:
+    any: [S. Paratyphi B, S. Paratyphi BH]
+    en: [Widal S. Paratyphi B, S. Paratyphi B antigen]
+    es: [Paratífico B]
+    de: [S. Paratyphi B Antikörper]
+    uk: ['Реакція Відаля, S. Paratyphi B']
+    ru: ['Реакция Видаля, S. Paratyphi B']
+
+dengue_ns1:
+  specimen: blood
+  other_units: [U/mL, AU/mL]
+  doctor_soon: {high_multiple: 1, is_positive: true}
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: dengue
+  aliases:
+    any: [Dengue NS1, NS1 antigen, Dengue NS1 Ag]
+    en: [Dengue NS1 antigen]
+    es: [Antígeno NS1 de dengue]
+    de: [Dengue-NS1-Antigen]
+    uk: [Антиген NS1 вірусу денге]
+    ru: [Антиген NS1 вируса денге]
+
+dengue_igm:
+  specimen: blood
+  other_units: [U/mL, AU/mL]
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: dengue
+  aliases:
+    en: [Dengue IgM antibodies]
+    es: [Anticuerpos dengue IgM]
+    de: [Dengue-IgM-Antikörper]
+    uk: [Антитіла IgM до вірусу денге]
+    ru: [Антитела IgM к вирусу денге]
+
+dengue_igg:
+  specimen: blood
+  other_units: [U/mL, AU/mL]
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: dengue
+  aliases:
+    en: [Dengue IgG antibodies]
+    es: [Anticuerpos dengue IgG]
+    de: [Dengue-IgG-Antikörper]
+    uk: [Антитіла IgG до вірусу денге]
+    ru: [Антитела IgG к вирусу денге]
+
+chagas_antibodies:
+  specimen: blood
+  other_units: [U/mL, AU/mL]
+  has_near_bound_margin: false
+  is_normally_negative: true
+  positive_meaning: screening
+  group: chagas
+  aliases:
+    any: [Chagas, Chagas IgG, Trypanosoma cruzi antibodies, Trypanosoma cruzi IgG, T. cruzi IgG]
+    en: [Chagas antibodies]
+    es: [Chagas HAI, Serología para Chagas, Chagas hemaglutinación indirecta, Enfermedad de Chagas]
+    de: [Chagas-Antikörper]
+    uk: [Антитіла до збудника хвороби Шагаса]
+    ru: [Антитела к возбудителю болезни Шагаса]
+
+malaria_parasites:
+  specimen: blood
+  doctor_soon: {is_positive: true}
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: malaria
+  aliases:
+    en: [Malaria parasites, Malarial parasites, Malaria smear, Smear for malarial parasites, Malaria thick film, MP smear]
+    es: [Gota gruesa, Gota gruesa para malaria]
+    de: [Dicker Tropfen, Plasmodien]
+    uk: [Малярійні плазмодії]
+    ru: [Малярийные плазмодии, Кровь на малярию]

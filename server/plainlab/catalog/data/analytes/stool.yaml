@@ -128,3 +128,28 @@ stool_fat:
     de: [Fett im Stuhl]
     uk: [Нейтральний жир, Жир у калі]
     ru: [Нейтральный жир, Жир в кале]
+
+stool_rbc:
+  specimen: stool
+  other_units: [/hpf]
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: bowel
+  aliases:
+    en: [Stool RBC]
+    es: [Hematíes en heces]
+    de: [Erythrozyten im Stuhl]
+    uk: [Еритроцити в калі]
+    ru: [Эритроциты в кале]
+
+stool_mucus:
+  specimen: stool
+  other_units: [/hpf]
+  has_near_bound_margin: false
+  group: bowel
+  aliases:
+    en: [Stool mucus]
+    es: [Moco en heces]
+    de: [Schleim im Stuhl]
+    uk: [Слиз у калі]
+    ru: [Слизь в кале]

@@ -28,7 +28,7 @@ free_t4:
     en: [Free T4, Free thyroxine, T4 free (direct)]
     es: [T4 libre, Tiroxina libre, Tetrayodotironina libre, Tiroxina no unida a proteína]
     de: [Freies T4, Freies Tetrajodthyronin]
-    uk: [Тироксин вільний, вТ4, Т4в]
+    uk: [Тироксин вільний, вТ4, Т4в, Т4 віл., Тироксин віл.]
     ru: [Тироксин свободный, свТ4, сТ4]
 
 free_t3:
@@ -43,7 +43,7 @@ free_t3:
     en: [Free T3, Free triiodothyronine, Free tri-iodothyronine]
     es: [T3 libre, Triyodotironina libre]
     de: [Freies Trijodthyronin]
-    uk: [Трийодтиронін вільний, вТ3, Т3в]
+    uk: [Трийодтиронін вільний, вТ3, Т3в, Т3 віл., Трийодтиронін віл.]
     ru: [Трийодтиронин свободный, свТ3, сТ3]
 
 total_t4:

@@ -43,7 +43,7 @@ urine_specific_gravity:
   group: urine_appearance
   aliases:
     any: [SG]
-    en: [Specific gravity, Sp. gravity, Sp. Gr., Spec gravity, Spec grav, Relative density]
+    en: [Specific gravity, Sp. gravity, Sp. Gr., Spec gravity, Spec grav, Relative density, Specific gravity UA]
     es: [Densidad, Gravedad específica, Peso específico, Densidad específica]
     de: [Spezifisches Gewicht, Spez. Gewicht, Dichte, Spez. Gew.]
     uk: [Питома вага, Відносна щільність, Відносна густина, Пит. вага]
@@ -55,7 +55,7 @@ urine_ph:
   has_near_bound_margin: false
   group: urine_appearance
   aliases:
-    en: [Urine pH, Urine reaction]
+    en: [Urine pH, Urine reaction, pH UA]
     es: [pH de orina, Reacción de orina]
     de: [pH Urin]
     uk: [Реакція сечі, pH сечі]
@@ -71,7 +71,7 @@ urine_protein:
   group: kidney
   aliases:
     any: [PRO urine]
-    en: [Urine protein, Proteinuria]
+    en: [Urine protein, Proteinuria, Protein UA]
     es: [Proteínas en orina]
     de: [Eiweiß im Urin, Gesamteiweiß im Urin]
     uk: [Білок у сечі]
@@ -86,7 +86,7 @@ urine_glucose:
   is_normally_negative: true
   group: blood_sugar
   aliases:
-    en: [Urine glucose, Glycosuria, Urine glucose F, Urine glucose postprandial, Corresponding urine glucose]
+    en: [Urine glucose, Glycosuria, Urine glucose F, Urine glucose postprandial, Corresponding urine glucose, Glucose UA]
     es: [Glucosa en orina, Glucosuria]
     de: [Glukose im Urin, Harnzucker, Urinzucker]
     uk: [Глюкоза в сечі]
@@ -100,7 +100,7 @@ urine_ketones:
   group: blood_sugar
   aliases:
     any: [KET]
-    en: [Ketones, Ketone bodies, Urine acetone]
+    en: [Ketones, Ketone bodies, Urine acetone, Ketones UA]
     es: [Cuerpos cetónicos, Cetonas, Cetonuria]
     de: [Ketone, Ketonkörper, Ketokörper]
     uk: [Кетони, Кетонові тіла]
@@ -114,7 +114,7 @@ urine_bilirubin:
   group: liver
   aliases:
     any: [BIL urine]
-    en: [Urine bilirubin, Bile pigments]
+    en: [Urine bilirubin, Bile pigments, Bilirubin UA]
     es: [Bilirrubina en orina, Pigmentos biliares, Bilirrubinuria]
     de: [Bilirubin im Urin]
     uk: [Білірубін у сечі, Жовчні пігменти]
@@ -143,7 +143,7 @@ urine_nitrite:
   group: urinary_tract
   aliases:
     any: [NIT]
-    en: [Nitrite]
+    en: [Nitrite, Nitrite UA]
     es: [Nitritos]
     de: [Nitrit]
     uk: [Нітрити]
@@ -171,7 +171,7 @@ urine_leukocyte_esterase:
   group: urinary_tract
   aliases:
     any: [LEU esterase]
-    en: [Leukocyte esterase, Urine esterase]
+    en: [Leukocyte esterase, Urine esterase, Leukocyte esterase UA]
     es: [Esterasa leucocitaria, Estearasa leucocitaria]
     de: [Leukozytenesterase]
     uk: [Лейкоцитарна естераза]
@@ -185,7 +185,7 @@ urine_wbc:
   group: urinary_tract
   aliases:
     any: [LEU urine]
-    en: [Urine WBC, Urine pus cells, Pus cells]
+    en: [Urine WBC, Urine pus cells, Pus cells, WBC UA]
     es: [Leucocitos en orina, Piocitos, Leucocituria]
     de: [Leukozyten im Urin]
     uk: [Лейкоцити в сечі]
@@ -198,7 +198,7 @@ urine_rbc:
   has_near_bound_margin: false
   group: urinary_tract
   aliases:
-    en: [Urine RBC]
+    en: [Urine RBC, RBC UA]
     es: [Hematíes en orina, Eritrocitos isomórficos, Hematíes eumórficos]
     de: [Erythrozyten im Urin, Ery (isomorph) Urin]
     uk: [Еритроцити в сечі, Еритроцити незмінені в сечі]
@@ -307,10 +307,10 @@ urine_cellular_casts:
   is_normally_negative: true
   group: urine_sediment
   aliases:
-    en: [Cellular casts, Pathological casts]
-    es: [Cilindros celulares]
-    de: [Zell-Zylinder, Zellzylinder im Urin]
-    uk: [Циліндри клітинні]
+    en: [Cellular casts, Pathological casts, RBC casts, WBC casts]
+    es: [Cilindros celulares, Cilindros hemáticos, Cilindros leucocitarios]
+    de: [Zell-Zylinder, Zellzylinder im Urin, Erythrozytenzylinder, Leukozytenzylinder]
+    uk: [Циліндри клітинні, Циліндри еритроцитарні, Циліндри лейкоцитарні]
     ru: [Цилиндры клеточные, Цилиндры патологические]
 
 urine_crystals:
@@ -534,3 +534,41 @@ urine_amylase:
     de: [Amylase im Urin]
     uk: [Діастаза, Амілаза сечі]
     ru: [Диастаза, Амилаза мочи, Альфа-амилаза в моче]
+
+urine_bile_salts:
+  specimen: urine
+  has_near_bound_margin: false
+  is_normally_negative: true
+  group: liver
+  aliases:
+    en: [Bile salts]
+    es: [Sales biliares]
+    de: [Gallensalze]
+    uk: [Жовчні кислоти в сечі]
+    ru: [Желчные кислоты в моче]
+
+urine_oxalate_crystals:
+  specimen: urine
+  unit: /hpf
+  other_units: [/µL, /lpf]
+  has_near_bound_margin: false
+  group: urine_sediment
+  aliases:
+    en: [Calcium oxalate crystals, Calcium oxalate, Ca oxalate crystals, Oxalate crystals]
+    es: [Cristales de oxalato de calcio, Oxalato de calcio, Cristales de oxalato cálcico]
+    de: [Calciumoxalat-Kristalle, Oxalatkristalle, Calciumoxalat]
+    uk: [Солі оксалати, Оксалати]
+    ru: [Соли оксалаты, Оксалаты, Кристаллы оксалата кальция, Кристаллы оксалаты]
+
+urine_amorphous_salts:
+  specimen: urine
+  unit: /hpf
+  other_units: [/µL, /lpf]
+  has_near_bound_margin: false
+  group: urine_sediment
+  aliases:
+    en: [Amorphous urates, Amorphous phosphates, Amorphous deposits, Amorphous material, Amorphous crystals, Amorphous sediment]
+    es: [Uratos amorfos, Fosfatos amorfos, Sales amorfas, Cristales de urato amorfo, Cristales de fosfato amorfo]
+    de: [Amorphe Urate, Amorphe Phosphate, Amorphe Salze]
+    uk: [Аморфні фосфати, Аморфні урати, Аморфні солі]
+    ru: [Аморфные фосфаты, Аморфные ураты, Аморфные соли]

@@ -401,3 +401,17 @@ p1np:
     de: [Prokollagen Typ 1 N-terminales Propeptid]
     uk: [Маркер формування кісткового матриксу]
     ru: [Маркер формирования костного матрикса]
+
+coenzyme_q10:
+  specimen: blood
+  unit: mg/L
+  molar_mass: 863.34
+  plausible: {low: 0.01, high: 30}
+  group: coenzyme_q10
+  aliases:
+    any: [CoQ10, Q10]
+    en: [Coenzyme Q10, Ubiquinone]
+    es: [Coenzima Q10]
+    de: [Coenzym Q10, Ubichinon]
+    uk: [Коензим Q10]
+    ru: [Коэнзим Q10, Кофермент Q10, Убихинон]

@@ -75,7 +75,7 @@ specimens:
     mittelstrahl*, morgenurin]
   stool: [stuhl*]
   saliva: [speichel*]
-  other: [liquor, knochenmark, ejakulat, abstrich, punktat]
+  other: [liquor, knochenmark, ejakulat*, spermiogramm, spermatogramm, abstrich, punktat]
   blood: [blut, vollblut, blutbild, differentialblutbild, hämatologie, klinische chemie, biochemie, gerinnung*,
     hämostas*, stoffwechsel, fettstoffwechsel, eisenstoffwechsel, leber*, niere*, elektrolyte, schilddrüse*,
     endokrinologie, immunologie, serologie, tumormarker]

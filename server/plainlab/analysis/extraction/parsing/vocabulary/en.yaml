@@ -89,7 +89,7 @@ specimens:
   urine: [urine, urinary, urinalysis, dipstick, sediment, cue]
   stool: [stool, faec*, fecal, feces]
   saliva: [saliva*]
-  other: [semen, csf, cerebrospinal, bone marrow, synovial, pleural, swab]
+  other: [semen, seminal, csf, cerebrospinal, bone marrow, synovial, pleural, swab]
   blood: [blood, serum, plasma, edta, haematology, hematology, haemogram, hemogram, cbc, fbc, biochemistry,
     clinical chemistry, metabolic, lipid*, liver, hepatic, renal, kidney, thyroid, electrolytes, coagulation, hormone*,
     endocrinology, immunology, serology, vitamin*, iron studies, differential, diabetes, tumour marker*, tumor marker*]

@@ -81,7 +81,8 @@ specimens:
   urine: [orina, urinari*, urianalisis, uroanalisis, sedimento, ego, uri]
   stool: [heces, copro*, materia fecal]
   saliva: [salival]
-  other: [lcr, liquido cefalorraquideo, medula osea, espermograma, seminograma]
+  other: [lcr, liquido cefalorraquideo, medula osea, espermograma, espermiograma, espermatograma, espermatobioscop*,
+    seminograma, liquido seminal]
   blood: [sangre, sanguine*, suero, seric*, srm, hematologia, hemograma, biometria, bioquimica, quimica clinica,
     coagulacion, hemostasia, hormona*, endocrinologia, inmunologia, serologia, hepatic*, tiroide*, serie roja, serie blanca]
 dates:

@@ -172,3 +172,11 @@ clotting_time:
   low: Eine kurze Zeit liegt meist an der Art der Abnahme.
   high: Eine lange Zeit kann an Gerinnungshemmern oder einem deutlichen Mangel an Gerinnungsfaktoren liegen.
   factors: Raumtemperatur und Messmethode verändern sie.
+
+von_willebrand_activity:
+  name: Von-Willebrand-Faktor-Aktivität
+  brief: Zeigt, wie gut ein Gerinnungseiweiß arbeitet.
+  about: Der Faktor hilft Blutplättchen, an einem verletzten Gefäß zu haften. Gemessen wird seine Funktion, nicht seine Menge.
+  low: Eine niedrige Aktivität kann mit blauen Flecken, Nasenbluten oder starker Regelblutung einhergehen. Meist wird sie zusammen mit der Menge kontrolliert.
+  high: Eine hohe Aktivität folgt oft auf Stress, Sport oder eine Entzündung.
+  factors: Bei Blutgruppe 0 ist sie niedriger. Schwangerschaft, Östrogene und Alter erhöhen sie.

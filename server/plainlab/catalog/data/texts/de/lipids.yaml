@@ -142,3 +142,11 @@ total_lipids:
   low: Ein niedriger Wert bedeutet oft wenig und kann an fettarmer Kost oder schlechter Fettaufnahme liegen.
   high: Ein hoher Wert entsteht meist durch hohes Cholesterin oder hohe Triglyceride.
   factors: Eine Mahlzeit vor dem Test erhöht ihn.
+
+omega3_index:
+  name: Omega-3-Index
+  brief: Zeigt Ihre Omega-3-Zufuhr der letzten Monate.
+  about: Er ist der Anteil von EPA und DHA, den Omega-3-Fetten aus Fisch und Algen, an den Fetten der roten Blutkörperchen.
+  low: Ein niedriger Index zeigt meist, dass wenig fetter Fisch gegessen wird. Studien verbinden ihn mit dem Herzrisiko, der beste Zielwert ist aber offen.
+  high: Ein hoher Index kommt meist von viel Fisch oder Omega-3-Präparaten.
+  factors: Er folgt einer Ernährungsumstellung über drei bis vier Monate. Die Methoden der Labore unterscheiden sich.

@@ -253,3 +253,75 @@ sars_cov2_igg:
   low: Negativ heißt, dass keine Antikörper gefunden wurden. Sie können geschwunden oder noch nicht gebildet sein.
   high: Positiv bedeutet eine frühere Infektion oder Impfung. Kein Wert garantiert Schutz.
   factors: Die meisten Impfstoffe erzeugen nur Antikörper gegen das Spike-Eiweiß, und die Tests messen Verschiedenes.
+
+widal_typhi_o:
+  name: Widal-Test, S. Typhi O
+  brief: Sucht nach Antikörpern gegen Typhus-Bakterien.
+  about: Der Widal-Test zeigt, wie stark sich Blut verdünnen lässt und noch mit dem Antigen S. Typhi O reagiert.
+  low: Ein niedriger Titer schließt eine Infektion nicht aus, vor allem in der ersten Fieberwoche.
+  high: Ein erhöhter Titer kann auf eine aktuelle oder frühere Infektion oder eine Impfung folgen. Ein einzelner Wert reicht nicht aus, eine Blutkultur ist zuverlässiger.
+  factors: Malaria, Dengue und andere Infektionen können den Test anschlagen lassen. Übliche Titer hängen von der Region ab, frühe Antibiotika können ihn niedrig halten.
+
+widal_typhi_h:
+  name: Widal-Test, S. Typhi H
+  brief: Sucht nach Antikörpern gegen Typhus-Bakterien.
+  about: Der Widal-Test zeigt, wie stark sich Blut verdünnen lässt und noch mit dem Antigen S. Typhi H reagiert.
+  low: Ein niedriger Titer schließt eine Infektion nicht aus, vor allem in der ersten Fieberwoche.
+  high: Ein erhöhter Titer kann auf eine aktuelle oder frühere Infektion oder eine Impfung folgen. Ein einzelner Wert reicht nicht aus, eine Blutkultur ist zuverlässiger.
+  factors: Malaria, Dengue und andere Infektionen können den Test anschlagen lassen. Übliche Titer hängen von der Region ab, frühe Antibiotika können ihn niedrig halten.
+
+widal_paratyphi_a:
+  name: Widal-Test, S. Paratyphi A
+  brief: Sucht nach Antikörpern gegen Paratyphus-Bakterien.
+  about: Der Widal-Test zeigt, wie stark sich Blut verdünnen lässt und noch mit dem Antigen S. Paratyphi A reagiert.
+  low: Ein niedriger Titer schließt eine Infektion nicht aus, vor allem in der ersten Fieberwoche.
+  high: Ein erhöhter Titer kann auf eine aktuelle oder frühere Infektion oder eine Impfung folgen. Ein einzelner Wert reicht nicht aus, eine Blutkultur ist zuverlässiger.
+  factors: Malaria, Dengue und andere Infektionen können den Test anschlagen lassen. Übliche Titer hängen von der Region ab, frühe Antibiotika können ihn niedrig halten.
+
+widal_paratyphi_b:
+  name: Widal-Test, S. Paratyphi B
+  brief: Sucht nach Antikörpern gegen Paratyphus-Bakterien.
+  about: Der Widal-Test zeigt, wie stark sich Blut verdünnen lässt und noch mit dem Antigen S. Paratyphi B reagiert.
+  low: Ein niedriger Titer schließt eine Infektion nicht aus, vor allem in der ersten Fieberwoche.
+  high: Ein erhöhter Titer kann auf eine aktuelle oder frühere Infektion oder eine Impfung folgen. Ein einzelner Wert reicht nicht aus, eine Blutkultur ist zuverlässiger.
+  factors: Malaria, Dengue und andere Infektionen können den Test anschlagen lassen. Übliche Titer hängen von der Region ab, frühe Antibiotika können ihn niedrig halten.
+
+dengue_ns1:
+  name: Dengue-NS1-Antigen
+  brief: Sucht in den ersten Fiebertagen nach Dengue.
+  about: NS1 ist ein Eiweiß des Dengue-Virus. Es ist etwa in der ersten Krankheitswoche im Blut.
+  low: Negativ schließt Dengue nicht aus, vor allem nach den ersten Tagen oder bei einer Zweitinfektion.
+  high: Positiv spricht meist für eine aktuelle Dengue-Infektion, die rasch ärztlich betreut werden sollte.
+  factors: Am wichtigsten ist, an welchem Krankheitstag die Probe genommen wurde.
+
+dengue_igm:
+  name: Dengue-IgM
+  brief: Sucht nach einer frischen Dengue-Infektion.
+  about: Diese Antikörper erscheinen etwa am fünften Krankheitstag und bleiben rund drei Monate.
+  low: Negativ schließt Dengue in den ersten Fiebertagen nicht aus.
+  high: Positiv kann eine aktuelle oder kürzliche Infektion bedeuten. Beurteilt wird es mit Ihren Beschwerden und weiteren Tests.
+  factors: Verwandte Viren wie Zika und Impfungen gegen Dengue oder Gelbfieber können den Test anschlagen lassen.
+
+dengue_igg:
+  name: Dengue-IgG
+  brief: Zeigt früheren Kontakt mit dem Dengue-Virus.
+  about: Diese Antikörper bilden sich etwa ab der zweiten Woche einer Erstinfektion und bleiben über Jahre.
+  low: Negativ heißt, dass keine Antikörper gefunden wurden. Früh in einer Infektion können sie fehlen.
+  high: Positiv zeigt meist eine frühere Infektion, bei einer erneuten steigt der Wert früh. Schutz vor allen Dengue-Typen bedeutet das nicht.
+  factors: Verwandte Viren wie Zika und Impfungen gegen Dengue oder Gelbfieber können den Test anschlagen lassen.
+
+chagas_antibodies:
+  name: Chagas-Antikörper
+  brief: Suchtest auf die Chagas-Krankheit.
+  about: Gesucht werden Antikörper gegen Trypanosoma cruzi. Der Parasit wird in Amerika durch Raubwanzen und von der Mutter auf das Kind übertragen.
+  low: Negativ heißt, dass keine Antikörper gefunden wurden. Sie brauchen einige Wochen, um sich zu bilden.
+  high: Positiv muss erst durch einen zweiten Test anderer Art geprüft werden.
+  factors: Verwandte Parasiten wie Leishmanien können den Test anschlagen lassen. Babys tragen monatelang die Antikörper der Mutter.
+
+malaria_parasites:
+  name: Malaria-Mikroskopie
+  brief: Sucht im Blut nach Malaria-Erregern.
+  about: Ein Tropfen Blut wird gefärbt und unter dem Mikroskop untersucht.
+  low: Ein einzelner negativer Befund schließt Malaria nicht aus. Bei anhaltendem Fieber wird er oft wiederholt.
+  high: Erreger im Blut sprechen für Malaria, die noch am selben Tag ärztlich versorgt werden muss.
+  factors: Die Zahl der Erreger schwankt innerhalb von Stunden, und Malariamittel können sie verbergen.

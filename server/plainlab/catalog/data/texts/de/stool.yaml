@@ -88,3 +88,19 @@ stool_fat:
   low: Wenig oder kein Fett ist der übliche Befund.
   high: Mehr Fett kann auf üppiges Essen folgen. Kommt es wiederholt vor, kann es an Bauchspeicheldrüse, Gallenfluss oder Darmschleimhaut liegen.
   factors: Ölige Abführmittel, Zäpfchen, Cremes und Fettblocker erhöhen es.
+
+stool_rbc:
+  name: Erythrozyten im Stuhl
+  brief: Sucht unter dem Mikroskop nach frischem Blut.
+  about: Intakte rote Blutkörperchen im Stuhl stammen meist aus dem unteren Darm oder vom After.
+  low: Üblicherweise finden sich keine. Eine Blutung weiter oben schließt das nicht aus.
+  high: Sie können von Hämorrhoiden, einem kleinen Riss, einem Infekt oder einer anderen Darmerkrankung stammen und sollten ärztlich besprochen werden.
+  factors: Menstruationsblut kann in die Probe gelangen.
+
+stool_mucus:
+  name: Schleim im Stuhl
+  brief: Zeigt, wie viel Schleim der Stuhl enthält.
+  about: Der Darm bildet Schleim, der seine Wand schützt und den Stuhl gleiten lässt.
+  low: Kein oder wenig Schleim ist üblich.
+  high: Mehr kommt bei Verstopfung, Reizdarm, einem Infekt oder einer Entzündung vor.
+  factors: Abführmittel, Einläufe und ein kürzlicher Magen-Darm-Infekt können ihn vermehren.

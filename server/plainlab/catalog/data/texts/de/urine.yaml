@@ -329,3 +329,27 @@ urine_amylase:
   low: Ein niedriger Wert bedeutet meist wenig und kann an dünnem Urin oder schwächeren Nieren liegen.
   high: Ein hoher Wert kann mit einer Reizung der Bauchspeicheldrüse oder der Speicheldrüsen zusammenhängen.
   factors: Konzentrierter Urin oder Speichel in der Probe erhöhen ihn.
+
+urine_bile_salts:
+  name: Gallensalze im Urin
+  brief: Sucht nach Bestandteilen der Galle im Urin.
+  about: Gallensalze fließen aus der Leber in den Darm und gelangen kaum in den Urin.
+  low: Üblicherweise sind keine nachweisbar.
+  high: Sie können auftreten, wenn die Galle schlecht abfließt oder die Leber entzündet ist. Leberwerte im Blut zeigen mehr.
+  factors: Reste von Seife oder Spülmittel im Gefäß können den Test anschlagen lassen.
+
+urine_oxalate_crystals:
+  name: Kalziumoxalat-Kristalle
+  brief: Die häufigsten Kristalle im Urin.
+  about: Sie entstehen aus Kalzium und Oxalat, einem Stoff aus Nahrung und Stoffwechsel.
+  low: Keine oder wenige sind üblich.
+  high: Sie sind bei Gesunden häufig. Wiederholt viele können mit einer Neigung zu Nierensteinen einhergehen.
+  factors: Wenig Trinken, Spinat, Rhabarber, Nüsse, viel Vitamin C und langes Stehen der Probe vermehren sie.
+
+urine_amorphous_salts:
+  name: Amorphe Salze im Urin
+  brief: Feine Körnchen aus Uraten oder Phosphaten.
+  about: Gelöste Salze fallen aus, wenn Urin abkühlt. Urate bilden sich in saurem, Phosphate in basischem Urin.
+  low: Keine oder wenige sind üblich.
+  high: Eine größere Menge kann den Urin trüben und ist für sich allein selten von Bedeutung.
+  factors: Wenig Trinken, die Ernährung und eine gekühlte oder ältere Probe vermehren sie.

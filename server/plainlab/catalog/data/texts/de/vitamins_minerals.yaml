@@ -299,3 +299,11 @@ p1np:
   - flag: high
     audience: child
     text: Im Wachstum sind die Werte von Natur aus viel höher.
+
+coenzyme_q10:
+  name: Coenzym Q10
+  brief: Ein Stoff, der Zellen bei der Energiegewinnung hilft.
+  about: Der Körper bildet das meiste selbst. Im Blut wird es mit dem Cholesterin transportiert, daher sagt der Wert wenig über das Gewebe.
+  low: Ein niedriger Wert geht oft mit niedrigem Cholesterin oder Statinen einher. Seine Bedeutung für die Gesundheit ist unklar.
+  high: Ein hoher Wert kommt meist von Präparaten oder hohem Cholesterin.
+  factors: Nahrungsergänzungsmittel, Statine und Blutfette verändern ihn.

@@ -172,3 +172,11 @@ clotting_time:
   low: A short time mostly comes from how the sample was taken.
   high: A long time can relate to blood thinners or a marked lack of clotting factors.
   factors: Room temperature and the lab's method change it.
+
+von_willebrand_activity:
+  name: Von Willebrand factor activity
+  brief: Shows how well a clotting protein works.
+  about: Von Willebrand factor helps platelets stick to an injured vessel. This test measures its function, not its amount.
+  low: Low activity can go with easy bruising, nosebleeds or heavy periods. It is usually rechecked together with the amount.
+  high: High activity often follows stress, exercise or inflammation.
+  factors: It runs lower in blood group O, and rises with pregnancy, estrogen and age.

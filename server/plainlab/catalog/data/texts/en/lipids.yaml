@@ -142,3 +142,11 @@ total_lipids:
   low: A low level often means little, and can reflect a lean diet or poor fat uptake.
   high: A high level usually comes from high cholesterol or triglycerides.
   factors: A meal before the test raises it.
+
+omega3_index:
+  name: Omega-3 index
+  brief: Shows your omega-3 intake over recent months.
+  about: It is the share of EPA and DHA, the omega-3 fats of fish and algae, among the fats of red blood cells.
+  low: A low index usually reflects eating little oily fish. Studies link it to heart risk, but the best target is not settled.
+  high: A high index usually reflects a lot of fish or omega-3 supplements.
+  factors: It follows a change of diet over three to four months. Methods differ between labs.

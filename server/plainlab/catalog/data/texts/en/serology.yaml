@@ -253,3 +253,75 @@ sars_cov2_igg:
   low: Negative means no antibodies were found. They may have faded or not formed yet.
   high: Positive means a past infection or vaccination. No level guarantees protection.
   factors: Most vaccines raise only antibodies to the spike protein, and tests differ in what they measure.
+
+widal_typhi_o:
+  name: Widal test, S. Typhi O
+  brief: Looks for antibodies to typhoid bacteria.
+  about: The Widal test shows how far blood can be diluted and still react with the S. Typhi O antigen.
+  low: A low titer does not rule out an infection, above all in the first week of fever.
+  high: A raised titer can follow a current or past infection or a vaccination. One result is not enough to tell, and a blood culture is more reliable.
+  factors: Malaria, dengue and other infections can trigger the test. Usual titers differ by region, and early antibiotics can keep it low.
+
+widal_typhi_h:
+  name: Widal test, S. Typhi H
+  brief: Looks for antibodies to typhoid bacteria.
+  about: The Widal test shows how far blood can be diluted and still react with the S. Typhi H antigen.
+  low: A low titer does not rule out an infection, above all in the first week of fever.
+  high: A raised titer can follow a current or past infection or a vaccination. One result is not enough to tell, and a blood culture is more reliable.
+  factors: Malaria, dengue and other infections can trigger the test. Usual titers differ by region, and early antibiotics can keep it low.
+
+widal_paratyphi_a:
+  name: Widal test, S. Paratyphi A
+  brief: Looks for antibodies to paratyphoid bacteria.
+  about: The Widal test shows how far blood can be diluted and still react with the S. Paratyphi A antigen.
+  low: A low titer does not rule out an infection, above all in the first week of fever.
+  high: A raised titer can follow a current or past infection or a vaccination. One result is not enough to tell, and a blood culture is more reliable.
+  factors: Malaria, dengue and other infections can trigger the test. Usual titers differ by region, and early antibiotics can keep it low.
+
+widal_paratyphi_b:
+  name: Widal test, S. Paratyphi B
+  brief: Looks for antibodies to paratyphoid bacteria.
+  about: The Widal test shows how far blood can be diluted and still react with the S. Paratyphi B antigen.
+  low: A low titer does not rule out an infection, above all in the first week of fever.
+  high: A raised titer can follow a current or past infection or a vaccination. One result is not enough to tell, and a blood culture is more reliable.
+  factors: Malaria, dengue and other infections can trigger the test. Usual titers differ by region, and early antibiotics can keep it low.
+
+dengue_ns1:
+  name: Dengue NS1 antigen
+  brief: Looks for dengue in the first days of fever.
+  about: NS1 is a protein of the dengue virus. It is in the blood during about the first week of illness.
+  low: Negative does not rule out dengue, above all after the first days or in a second infection.
+  high: Positive usually points to a current dengue infection, which needs prompt medical follow-up.
+  factors: The day of illness on which the sample was taken matters most.
+
+dengue_igm:
+  name: Dengue IgM
+  brief: Looks for a recent dengue infection.
+  about: These antibodies appear about five days into the illness and last for around three months.
+  low: Negative does not rule out dengue in the first days of fever.
+  high: Positive can mean a current or recent infection. It is read with your symptoms and other tests.
+  factors: Related viruses such as Zika, and vaccines against dengue or yellow fever, can trigger the test.
+
+dengue_igg:
+  name: Dengue IgG
+  brief: Shows earlier contact with the dengue virus.
+  about: These antibodies form from about the second week of a first infection and last for years.
+  low: Negative means no antibodies were found. They can be missing early in an infection.
+  high: Positive usually reflects a past infection, and rises early in a repeat one. It does not mean protection from every type of dengue.
+  factors: Related viruses such as Zika, and vaccines against dengue or yellow fever, can trigger the test.
+
+chagas_antibodies:
+  name: Chagas antibodies
+  brief: Screens for Chagas disease.
+  about: The test looks for antibodies to Trypanosoma cruzi, a parasite spread by insects in the Americas and from mother to baby.
+  low: Negative means no antibodies were found. They take some weeks to form.
+  high: Positive needs a second test of another kind before any conclusion.
+  factors: Related parasites such as Leishmania can trigger the test. Babies carry their mother's antibodies for months.
+
+malaria_parasites:
+  name: Malaria smear
+  brief: Looks for malaria parasites in the blood.
+  about: A drop of blood is stained and searched under a microscope.
+  low: One negative smear does not rule out malaria. It is often repeated while a fever lasts.
+  high: Parasites in the smear point to malaria, which needs medical care the same day.
+  factors: Parasite numbers rise and fall over hours, and malaria medicines can hide them.

@@ -88,3 +88,19 @@ stool_fat:
   low: Little or no fat is the usual finding.
   high: Extra fat can follow a rich meal. If it keeps appearing, it can relate to the pancreas, bile flow or the gut lining.
   factors: Oily laxatives, suppositories, creams and fat-blocking medicines raise it.
+
+stool_rbc:
+  name: Stool red blood cells
+  brief: Looks for fresh blood under the microscope.
+  about: Whole red cells in stool usually come from the lower bowel or the anus.
+  low: None is the usual finding. It does not rule out bleeding higher up.
+  high: They can come from hemorrhoids, a small tear, an infection or another bowel condition, and are worth raising with a doctor.
+  factors: Menstrual blood can get into the sample.
+
+stool_mucus:
+  name: Stool mucus
+  brief: Shows how much mucus the stool holds.
+  about: The bowel makes mucus to protect its lining and ease the passage of stool.
+  low: None or a little is usual.
+  high: More can go with constipation, an irritable bowel, an infection or inflammation.
+  factors: Laxatives, enemas and a recent stomach bug can raise it.

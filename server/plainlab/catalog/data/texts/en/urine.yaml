@@ -329,3 +329,27 @@ urine_amylase:
   low: A low level usually means little, and can come from dilute urine or weaker kidneys.
   high: A high level can relate to an irritated pancreas or saliva glands.
   factors: Concentrated urine or saliva in the sample raises it.
+
+urine_bile_salts:
+  name: Urine bile salts
+  brief: Looks for parts of bile in urine.
+  about: Bile salts normally pass from the liver into the gut and hardly reach the urine.
+  low: None is the usual finding.
+  high: They can appear when bile does not drain well or the liver is inflamed. Blood tests of the liver show more.
+  factors: Traces of soap or detergent in the container can trigger the test.
+
+urine_oxalate_crystals:
+  name: Calcium oxalate crystals
+  brief: The most common crystals in urine.
+  about: They form from calcium and oxalate, a substance from food and metabolism.
+  low: None or a few is usual.
+  high: They are common in healthy people. Many, found repeatedly, can go with a tendency to kidney stones.
+  factors: Drinking little, spinach, rhubarb, nuts, high-dose vitamin C and a sample left standing raise them.
+
+urine_amorphous_salts:
+  name: Amorphous salts in urine
+  brief: Fine grains of urates or phosphates.
+  about: Dissolved salts settle out as urine cools. Urates form in acidic urine and phosphates in alkaline urine.
+  low: None or a little is usual.
+  high: A larger amount can cloud the urine and rarely matters by itself.
+  factors: Drinking little, diet and a chilled or old sample raise them.

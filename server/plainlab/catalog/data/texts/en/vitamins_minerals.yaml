@@ -299,3 +299,11 @@ p1np:
   - flag: high
     audience: child
     text: Levels are naturally much higher during growth.
+
+coenzyme_q10:
+  name: Coenzyme Q10
+  brief: A substance that helps cells make energy.
+  about: The body makes most of its coenzyme Q10. In blood it travels with cholesterol, so the level says little about the tissues.
+  low: A low level often goes with low cholesterol or with taking a statin. What it means for health is uncertain.
+  high: A high level usually comes from supplements or high cholesterol.
+  factors: Supplements, statins and blood fats change it.

@@ -172,3 +172,11 @@ clotting_time:
   low: Un tiempo corto suele deberse a cómo se tomó la muestra.
   high: Un tiempo largo puede deberse a anticoagulantes o a una falta marcada de factores de coagulación.
   factors: Influyen la temperatura ambiente y el método del laboratorio.
+
+von_willebrand_activity:
+  name: Actividad del factor von Willebrand
+  brief: Indica cómo funciona una proteína de la coagulación.
+  about: Este factor ayuda a las plaquetas a adherirse a un vaso lesionado. La prueba mide su función, no su cantidad.
+  low: Una actividad baja puede acompañarse de moretones, sangrado nasal o reglas abundantes. Suele repetirse junto con la cantidad.
+  high: Una actividad alta suele deberse a estrés, ejercicio o inflamación.
+  factors: Es menor en el grupo sanguíneo O, y sube con el embarazo, los estrógenos y la edad.

@@ -142,3 +142,11 @@ total_lipids:
   low: Un nivel bajo suele importar poco y puede reflejar una dieta con poca grasa o mala absorción.
   high: Un nivel alto suele deberse a colesterol o triglicéridos altos.
   factors: Comer antes del análisis los eleva.
+
+omega3_index:
+  name: Índice omega-3
+  brief: Refleja su consumo de omega-3 de los últimos meses.
+  about: Es la proporción de EPA y DHA, los omega-3 del pescado y las algas, entre las grasas de los glóbulos rojos.
+  low: Un índice bajo suele reflejar que se come poco pescado azul. Se ha asociado al riesgo cardíaco, pero el objetivo ideal no está claro.
+  high: Un índice alto suele reflejar mucho pescado o suplementos de omega-3.
+  factors: Tarda de tres a cuatro meses en reflejar un cambio de dieta. Los métodos varían entre laboratorios.

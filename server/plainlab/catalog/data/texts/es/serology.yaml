@@ -253,3 +253,75 @@ sars_cov2_igg:
   low: Un negativo indica que no se hallaron anticuerpos. Pueden haber bajado o no haberse formado aún.
   high: Un positivo indica infección pasada o vacunación. Ningún nivel garantiza protección.
   factors: Casi todas las vacunas generan solo anticuerpos contra la espícula, y cada prueba mide algo distinto.
+
+widal_typhi_o:
+  name: Reacción de Widal, S. Typhi O
+  brief: Busca anticuerpos frente a la bacteria de la fiebre tifoidea.
+  about: La reacción de Widal indica cuánto puede diluirse la sangre y seguir reaccionando con el antígeno S. Typhi O.
+  low: Un título bajo no descarta una infección, sobre todo en la primera semana de fiebre.
+  high: Un título elevado puede deberse a una infección actual o pasada, o a una vacuna. Un solo resultado no basta, y el hemocultivo es más fiable.
+  factors: La malaria, el dengue y otras infecciones pueden elevarlo. Los títulos habituales varían por región, y los antibióticos tempranos pueden mantenerlo bajo.
+
+widal_typhi_h:
+  name: Reacción de Widal, S. Typhi H
+  brief: Busca anticuerpos frente a la bacteria de la fiebre tifoidea.
+  about: La reacción de Widal indica cuánto puede diluirse la sangre y seguir reaccionando con el antígeno S. Typhi H.
+  low: Un título bajo no descarta una infección, sobre todo en la primera semana de fiebre.
+  high: Un título elevado puede deberse a una infección actual o pasada, o a una vacuna. Un solo resultado no basta, y el hemocultivo es más fiable.
+  factors: La malaria, el dengue y otras infecciones pueden elevarlo. Los títulos habituales varían por región, y los antibióticos tempranos pueden mantenerlo bajo.
+
+widal_paratyphi_a:
+  name: Reacción de Widal, S. Paratyphi A
+  brief: Busca anticuerpos frente a la bacteria de la fiebre paratifoidea.
+  about: La reacción de Widal indica cuánto puede diluirse la sangre y seguir reaccionando con el antígeno S. Paratyphi A.
+  low: Un título bajo no descarta una infección, sobre todo en la primera semana de fiebre.
+  high: Un título elevado puede deberse a una infección actual o pasada, o a una vacuna. Un solo resultado no basta, y el hemocultivo es más fiable.
+  factors: La malaria, el dengue y otras infecciones pueden elevarlo. Los títulos habituales varían por región, y los antibióticos tempranos pueden mantenerlo bajo.
+
+widal_paratyphi_b:
+  name: Reacción de Widal, S. Paratyphi B
+  brief: Busca anticuerpos frente a la bacteria de la fiebre paratifoidea.
+  about: La reacción de Widal indica cuánto puede diluirse la sangre y seguir reaccionando con el antígeno S. Paratyphi B.
+  low: Un título bajo no descarta una infección, sobre todo en la primera semana de fiebre.
+  high: Un título elevado puede deberse a una infección actual o pasada, o a una vacuna. Un solo resultado no basta, y el hemocultivo es más fiable.
+  factors: La malaria, el dengue y otras infecciones pueden elevarlo. Los títulos habituales varían por región, y los antibióticos tempranos pueden mantenerlo bajo.
+
+dengue_ns1:
+  name: Antígeno NS1 del dengue
+  brief: Busca el dengue en los primeros días de fiebre.
+  about: NS1 es una proteína del virus del dengue. Está en la sangre más o menos durante la primera semana de la enfermedad.
+  low: Un negativo no descarta el dengue, sobre todo pasados los primeros días o en una segunda infección.
+  high: Un positivo suele indicar una infección actual por dengue, que requiere seguimiento médico sin demora.
+  factors: Lo que más influye es el día de la enfermedad en que se tomó la muestra.
+
+dengue_igm:
+  name: Dengue IgM
+  brief: Busca una infección reciente por dengue.
+  about: Estos anticuerpos aparecen hacia el quinto día de la enfermedad y duran unos tres meses.
+  low: Un negativo no descarta el dengue en los primeros días de fiebre.
+  high: Un positivo puede indicar una infección actual o reciente. Se interpreta con sus síntomas y otras pruebas.
+  factors: Virus emparentados como el zika y las vacunas contra el dengue o la fiebre amarilla pueden dar positivo.
+
+dengue_igg:
+  name: Dengue IgG
+  brief: Indica un contacto previo con el virus del dengue.
+  about: Estos anticuerpos se forman hacia la segunda semana de una primera infección y duran años.
+  low: Un negativo significa que no se hallaron anticuerpos. Pueden faltar al inicio de una infección.
+  high: Un positivo suele reflejar una infección pasada, y aparece pronto en una reinfección. No implica protección frente a todos los tipos de dengue.
+  factors: Virus emparentados como el zika y las vacunas contra el dengue o la fiebre amarilla pueden dar positivo.
+
+chagas_antibodies:
+  name: Anticuerpos de Chagas
+  brief: Prueba de detección de la enfermedad de Chagas.
+  about: Busca anticuerpos frente a Trypanosoma cruzi, un parásito que transmiten ciertos insectos en América y que pasa de madre a hijo.
+  low: Un negativo significa que no se hallaron anticuerpos. Tardan unas semanas en formarse.
+  high: Un positivo necesita una segunda prueba de otro tipo antes de sacar conclusiones.
+  factors: Parásitos emparentados como Leishmania pueden dar positivo. Los bebés conservan durante meses los anticuerpos de la madre.
+
+malaria_parasites:
+  name: Gota gruesa (malaria)
+  brief: Busca parásitos de la malaria en la sangre.
+  about: Se tiñe una gota de sangre y se examina al microscopio.
+  low: Un solo negativo no descarta la malaria. Suele repetirse mientras dura la fiebre.
+  high: La presencia de parásitos apunta a malaria, que requiere atención médica el mismo día.
+  factors: El número de parásitos sube y baja en horas, y los antipalúdicos pueden ocultarlos.

@@ -88,3 +88,19 @@ stool_fat:
   low: Lo habitual es que haya poca o ninguna.
   high: Puede haber más tras una comida grasa. Si se repite, puede relacionarse con el páncreas, la bilis o el intestino.
   factors: La aumentan los laxantes oleosos, los supositorios, las cremas y los fármacos que bloquean la grasa.
+
+stool_rbc:
+  name: Glóbulos rojos en heces
+  brief: Busca sangre fresca al microscopio.
+  about: Los glóbulos rojos enteros en las heces suelen venir del final del intestino o del ano.
+  low: Lo habitual es que no haya. Eso no descarta un sangrado más arriba.
+  high: Pueden deberse a hemorroides, una fisura, una infección u otro problema intestinal, y conviene comentarlo con un médico.
+  factors: La sangre menstrual puede mezclarse con la muestra.
+
+stool_mucus:
+  name: Moco en heces
+  brief: Indica cuánto moco contienen las heces.
+  about: El intestino produce moco para proteger su pared y facilitar el paso de las heces.
+  low: Lo habitual es que no haya o haya poco.
+  high: Puede aumentar con el estreñimiento, el intestino irritable, una infección o una inflamación.
+  factors: Los laxantes, los enemas y una gastroenteritis reciente pueden aumentarlo.

@@ -329,3 +329,27 @@ urine_amylase:
   low: Un nivel bajo suele decir poco, y puede deberse a orina diluida o función renal baja.
   high: Un nivel alto puede relacionarse con irritación del páncreas o las glándulas salivales.
   factors: La suben la orina concentrada o la saliva en la muestra.
+
+urine_bile_salts:
+  name: Sales biliares en orina
+  brief: Busca componentes de la bilis en la orina.
+  about: Las sales biliares pasan del hígado al intestino y apenas llegan a la orina.
+  low: Lo habitual es que no haya.
+  high: Pueden aparecer si la bilis no drena bien o el hígado está inflamado. Los análisis hepáticos en sangre informan más.
+  factors: Los restos de jabón o detergente en el recipiente pueden dar positivo.
+
+urine_oxalate_crystals:
+  name: Cristales de oxalato de calcio
+  brief: Los cristales más comunes en la orina.
+  about: Se forman con calcio y oxalato, una sustancia de los alimentos y del metabolismo.
+  low: Lo habitual es que no haya o haya pocos.
+  high: Son comunes en personas sanas. Si abundan de forma repetida, pueden acompañar a una tendencia a los cálculos renales.
+  factors: Aumentan al beber poco, con espinacas, ruibarbo, frutos secos o mucha vitamina C, y si la muestra reposa.
+
+urine_amorphous_salts:
+  name: Sales amorfas en orina
+  brief: Gránulos finos de uratos o fosfatos.
+  about: Las sales disueltas precipitan al enfriarse la orina. Los uratos se forman en orina ácida y los fosfatos en orina alcalina.
+  low: Lo habitual es que no haya o haya pocas.
+  high: Una cantidad mayor puede enturbiar la orina y rara vez importa por sí sola.
+  factors: Aumentan al beber poco, según la dieta y si la muestra está fría o no es reciente.

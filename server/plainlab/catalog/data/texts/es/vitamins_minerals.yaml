@@ -299,3 +299,11 @@ p1np:
   - flag: high
     audience: child
     text: Es mucho más alto por naturaleza durante el crecimiento.
+
+coenzyme_q10:
+  name: Coenzima Q10
+  brief: Una sustancia que ayuda a las células a producir energía.
+  about: El cuerpo fabrica la mayor parte. En la sangre viaja con el colesterol, así que su nivel dice poco de los tejidos.
+  low: Un nivel bajo suele acompañar al colesterol bajo o a las estatinas. Su significado para la salud es incierto.
+  high: Un nivel alto suele deberse a suplementos o al colesterol alto.
+  factors: Lo cambian los suplementos, las estatinas y las grasas de la sangre.
