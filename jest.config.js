@@ -1,3 +1,6 @@
+const { availableParallelism } = require('node:os');
+
+const MAX_WORKER_COUNT = 4;
 const UNTRANSPILED_PACKAGES = [
   'react-native',
   '@react-native',
@@ -11,6 +14,12 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
 ];
 
+const TEST_PATTERNS = {
+  ios: ['**/*.test.{js,jsx}'],
+  // Only what renders or wraps a native library depends on the platform.
+  android: ['**/*.test.jsx', '**/native/**/*.test.js'],
+};
+
 function createProject(platform) {
   return {
     displayName: platform,
@@ -18,7 +27,7 @@ function createProject(platform) {
     haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
     resolver: 'react-native-reanimated/jest/resolver',
     roots: ['<rootDir>/__tests__', '<rootDir>/src'],
-    testMatch: ['**/*.test.{js,jsx}'],
+    testMatch: TEST_PATTERNS[platform],
     // The preset does not transform .jsx and .mjs files.
     transform: { '^.+\\.(js|jsx|mjs|ts|tsx)$': 'babel-jest' },
     transformIgnorePatterns: [
@@ -32,6 +41,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   // The first render in a file also transforms React Native's lazily loaded modules.
   testTimeout: 120_000,
 };

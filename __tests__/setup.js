@@ -1,5 +1,3 @@
-import { setUpTests } from 'react-native-reanimated';
-
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
@@ -23,5 +21,3 @@ jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
 
 // React captures a stack for every element. At Jest's limit of 100 frames that is a seventh of a screen test.
 Error.stackTraceLimit = 10;
-
-setUpTests();

@@ -44,6 +44,7 @@ dependencies:
   - dnspython=2.8.0=pyhcf101f3_0
   - email-validator=2.3.0=pyhd8ed1ab_0
   - exceptiongroup=1.3.1=pyhd8ed1ab_0
+  - execnet=2.1.2=pyhd8ed1ab_0
   - fastapi-core=0.136.3=pyhcf101f3_0
   - ffmpeg=8.0.0=gpl_hc3e963e_905
   - fido2=2.1.1=pyhd8ed1ab_0
@@ -232,6 +233,7 @@ dependencies:
   - pypdfium2=5.13.0=py313hd42f317_1
   - pysocks=1.7.1=pyha55dd90_7
   - pytest=9.1.1=pyhc364b38_2
+  - pytest-xdist=3.8.0=pyhd8ed1ab_0
   - python=3.13.16=hf47f18c_101_cp313
   - python-dateutil=2.9.0.post0=pyhe01879c_2
   - python-dotenv=1.2.4=pyh5ded981_0

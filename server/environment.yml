@@ -39,6 +39,7 @@ dependencies:
   - mypy
   - types-pyyaml
   - pytest
+  - pytest-xdist
   - hypothesis
   - httpx
   - time-machine

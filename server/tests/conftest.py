@@ -1,5 +1,6 @@
 import shutil
 
+import hypothesis
 import pytest
 from fastapi.testclient import TestClient
 
@@ -7,6 +8,12 @@ from dev.app import create_dev_app
 from dev.database import create_temporary_storage, delete_redis_keys
 from plainlab.models import metadata
 from tests.support.accounts import TestAccount
+
+# Timing checks fail at random on a busy machine, and on the example that first loads a vocabulary.
+hypothesis.settings.register_profile(
+    "plainlab", deadline=None, database=None, suppress_health_check=[hypothesis.HealthCheck.too_slow]
+)
+hypothesis.settings.load_profile("plainlab")
 
 
 @pytest.fixture(scope="session")

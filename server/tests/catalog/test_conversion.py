@@ -1,7 +1,7 @@
 from decimal import Decimal
 
 import pytest
-from hypothesis import given, seed, settings
+from hypothesis import given, seed
 from hypothesis import strategies as st
 
 from plainlab.catalog.conversion import convert_value, is_plausible
@@ -61,7 +61,6 @@ def test_conversion_gives_the_known_pair(code, value, from_unit, expected, to_un
 
 
 @seed(1)
-@settings(deadline=None, database=None)
 @given(st.sampled_from(KNOWN_PAIRS), st.decimals(min_value=0, max_value=10000, places=3))
 def test_converting_there_and_back_gives_the_value(pair, value):
     code, _, from_unit, _, to_unit = pair

@@ -1,7 +1,7 @@
 from decimal import Decimal
 
 import pytest
-from hypothesis import given, seed, settings
+from hypothesis import given, seed
 from hypothesis import strategies as st
 
 from plainlab.catalog.units import Unit, parse_unit
@@ -40,7 +40,6 @@ EQUIVALENT_SPELLINGS = {
 PREFIX_SCALES = {"": "1", "m": "1e-3", "µ": "1e-6", "n": "1e-9", "p": "1e-12"}
 VOLUME_SCALES = {"L": "1", "dL": "0.1", "mL": "1e-3"}
 spellings = st.sampled_from([spelling for group in EQUIVALENT_SPELLINGS.values() for spelling in group])
-property_settings = settings(deadline=None, database=None)
 
 
 @pytest.mark.parametrize("unit", EQUIVALENT_SPELLINGS)
@@ -79,7 +78,6 @@ def test_remark_is_no_part_of_a_unit(text):
 
 
 @seed(1)
-@property_settings
 @given(st.sampled_from(list(PREFIX_SCALES)), st.sampled_from(["g", "mol"]), st.sampled_from(list(VOLUME_SCALES)))
 def test_scale_is_the_prefix_over_the_volume(prefix, base, volume):
     expected_scale = Decimal(PREFIX_SCALES[prefix]) / Decimal(VOLUME_SCALES[volume])
@@ -87,14 +85,12 @@ def test_scale_is_the_prefix_over_the_volume(prefix, base, volume):
 
 
 @seed(1)
-@property_settings
 @given(spellings, st.sampled_from(["/", " /", "/ ", " / "]), st.sampled_from(["{}", " {} ", "({})", "[{}]"]))
 def test_spaces_and_brackets_leave_a_unit_unchanged(spelling, division_sign, template):
     assert parse_unit(template.format(spelling.replace("/", division_sign))) == parse_unit(spelling)
 
 
 @seed(1)
-@property_settings
 @given(st.text() | st.text("0139^*x/µmgLл%. "))
 def test_any_text_gives_no_unit_or_a_positive_scale(text):
     unit = parse_unit(text)

@@ -17,17 +17,19 @@ from tests.support.accounts import TestAccount
 from tests.support.ports import find_free_port
 
 WAIT_TIMEOUT_SECONDS = 120
-POLL_INTERVAL_SECONDS = 0.02
+MIN_POLL_INTERVAL_SECONDS = 0.02
+# A long wait polls less often, since each poll takes CPU from the worker, which runs at a lower priority.
+POLL_INTERVAL_SHARE = 0.05
 
 
 def wait_until(get_result):
     """Return the first truthy result. A refused connection counts as not yet."""
-    deadline = time.monotonic() + WAIT_TIMEOUT_SECONDS
-    while time.monotonic() < deadline:
+    start_time = time.monotonic()
+    while (elapsed_seconds := time.monotonic() - start_time) < WAIT_TIMEOUT_SECONDS:
         with suppress(httpx.TransportError, RedisError):
             if result := get_result():
                 return result
-        time.sleep(POLL_INTERVAL_SECONDS)
+        time.sleep(max(MIN_POLL_INTERVAL_SECONDS, POLL_INTERVAL_SHARE * elapsed_seconds))
     raise TimeoutError(f"condition not met within {WAIT_TIMEOUT_SECONDS} s")
 
 

@@ -3,14 +3,14 @@
 from collections.abc import Sequence
 from functools import cache
 from itertools import combinations, pairwise
-
-from sklearn.feature_extraction.text import TfidfVectorizer
-from sklearn.pipeline import FeatureUnion, Pipeline, make_pipeline
-from sklearn.svm import LinearSVC
+from typing import TYPE_CHECKING
 
 from plainlab.assistant.intents import Intent
 from plainlab.assistant.understanding.concepts import find_concepts
 from plainlab.assistant.understanding.examples import DATE_PLACEHOLDER, TEST_PLACEHOLDER, load_examples
+
+if TYPE_CHECKING:
+    from sklearn.pipeline import Pipeline
 
 CHARACTER_NGRAM_LENGTHS = (3, 4, 5)
 # Words are cut to this length, which drops most inflection in all five languages.
@@ -31,7 +31,12 @@ def score_intents(words: Sequence[str]) -> dict[Intent, float]:
 
 
 @cache
-def train_classifier() -> Pipeline:
+def train_classifier() -> "Pipeline":
+    # Imported on first use: scikit-learn takes two seconds to load, and many processes never classify.
+    from sklearn.feature_extraction.text import TfidfVectorizer
+    from sklearn.pipeline import FeatureUnion, make_pipeline
+    from sklearn.svm import LinearSVC
+
     analyzers = {
         "characters": _list_character_ngrams,
         "stems": _list_stems,

@@ -1,7 +1,7 @@
 from dataclasses import replace
 
 import pytest
-from hypothesis import given, settings, strategies
+from hypothesis import given, strategies
 
 from plainlab.analysis.interpretation.comparisons import Direction
 from plainlab.analysis.interpretation.values import interpret_value
@@ -45,7 +45,6 @@ def test_converted_value_keeps_its_significant_digits():
     assert str(change.previous_value) == "5.4"
 
 
-@settings(deadline=None)
 @given(previous=NUMBERS, previous_unit=UNITS, current=NUMBERS, current_unit=UNITS)
 def test_any_accepted_numbers_have_a_delta(previous, previous_unit, current, current_unit):
     change = get_change(build_row("glucose", previous, previous_unit), build_row("glucose", current, current_unit))

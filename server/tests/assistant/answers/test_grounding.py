@@ -64,7 +64,7 @@ def list_numbers_outside_dates(text, dates, language):
     return {number.replace(",", ".") for number in NUMBER.findall(text)}
 
 
-@settings(max_examples=15, deadline=None, derandomize=True, suppress_health_check=[HealthCheck.function_scoped_fixture])
+@settings(max_examples=15, derandomize=True, suppress_health_check=[HealthCheck.function_scoped_fixture])
 @given(reports=reports_by_date, language=st.sampled_from(Language))
 def test_every_result_and_date_in_an_answer_comes_from_the_profile_s_confirmed_reports(account, reports, language):
     account.profile_id = account.create_profile()

@@ -69,7 +69,7 @@ def test_training_twice_gives_the_same_scores():
 FRAGMENTS = ["31.02.2025", "99", "0", "²", "may", "years", "ago", "since", "2099", "00/00", "9999-99", "§", "Fe", "%"]
 
 
-@settings(max_examples=150, deadline=None, derandomize=True)
+@settings(max_examples=150, derandomize=True)
 @given(st.lists(st.sampled_from(FRAGMENTS) | st.text(max_size=8), max_size=8), st.sampled_from(Language))
 def test_any_text_gets_an_answerable_intent(fragments, language):
     assert understand_message(" ".join(fragments), language, TODAY).topic.intent is not Intent.FOLLOW_UP

@@ -13,7 +13,7 @@ page_texts = st.lists(st.sampled_from(FRAGMENTS), max_size=60).map(" ".join)
 
 
 @seed(9)
-@settings(max_examples=300, deadline=None)
+@settings(max_examples=300)
 @given(st.lists(page_texts, min_size=1, max_size=2), st.booleans())
 def test_any_arrangement_of_report_words_gives_well_formed_rows(texts, is_ocr):
     for row in parse_text(*texts, is_ocr=is_ocr).rows:
