@@ -54,6 +54,11 @@ def test_case_tells_giga_from_gram(upper, lower):
     assert (parse_unit(upper).dimension, parse_unit(lower).dimension) == ("count/volume", "mass/volume")
 
 
+@pytest.mark.parametrize(("text", "expected"), [("(МОд/л)", "IU/L"), ("[мЕ / л]", "mU/L")])
+def test_case_tells_international_from_milli_inside_brackets(text, expected):
+    assert parse_unit(text) == parse_unit(expected)
+
+
 def test_litre_per_litre_is_a_fraction():
     assert parse_unit("L/L") == Unit("fraction", Decimal(1))
 
