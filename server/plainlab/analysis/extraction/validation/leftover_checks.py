@@ -28,7 +28,11 @@ _RESULT_PATTERNS = (
 def has_unexplained_result(parsed: ParsedRow) -> bool:
     """Tell whether another cell of the line looks like a result and is not under a heading for earlier ones."""
     result = parsed.result
-    cells = (cell for cell in result.remainder + result.references if not result.columns.is_previous(cell.box))
+    cells = (
+        cell
+        for cell in result.remainder + _list_unwrapped_references(parsed)
+        if not result.columns.is_previous(cell.box)
+    )
     return parsed.row.value is not None and any(
         [span.kind for span in scan_text(cell.text)] in _RESULT_PATTERNS for cell in cells
     )
@@ -46,7 +50,7 @@ def has_unexplained_unit(parsed: ParsedRow) -> bool:
 
 def has_unexplained_bound(parsed: ParsedRow) -> bool:
     """Tell whether the row's own range cell has a number that is part of no range."""
-    own_texts = (cell.text for cell in parsed.result.references if len(cell.words) > 1)
+    own_texts = (cell.text for cell in _list_unwrapped_references(parsed) if len(cell.words) > 1)
     return bool(list_numeric_ranges(parsed.row)) and any(has_unread_number(text) for text in own_texts)
 
 
@@ -109,3 +113,9 @@ def has_unexplained_range(parsed: ParsedRow) -> bool:
 
 def _is_stacked(cell: Cell, other: Cell) -> bool:
     return measure_overlap(cell.box, other.box) > 0 and measure_pitch(cell.box, other.box) <= MAX_STACKED_PITCH
+
+
+def _list_unwrapped_references(parsed: ParsedRow) -> tuple[Cell, ...]:
+    """A range that wraps after its dash looks like a number with a flag."""
+    is_wrapped = len(parsed.reference.cells) > len(parsed.result.references)
+    return tuple(cell for cell in parsed.result.references if not (is_wrapped and cell.text.endswith(("-", "–"))))

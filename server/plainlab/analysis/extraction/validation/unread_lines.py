@@ -12,6 +12,7 @@ from plainlab.analysis.extraction.parsing.layout.cells import Cell, measure_pitc
 from plainlab.analysis.extraction.parsing.layout.columns import Columns, Role
 from plainlab.analysis.extraction.parsing.layout.lines import Line, Token
 from plainlab.analysis.extraction.parsing.syntax.names import is_known_name, is_label, is_range_label
+from plainlab.analysis.extraction.parsing.syntax.numbers import is_identifier
 from plainlab.analysis.extraction.parsing.syntax.text import LETTER, has_digit
 from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind, is_quantity
 from plainlab.analysis.extraction.parsing.vocabulary import find_category, match_start
@@ -142,6 +143,6 @@ def _is_stray_value(token: Token, columns: Columns) -> bool:
 
 
 def _can_be_value(token: Token, columns: Columns) -> bool:
-    if token.kind in RANGE_KINDS or len(token.cell.words) > MAX_VALUE_WORD_COUNT:
+    if token.kind in RANGE_KINDS or len(token.cell.words) > MAX_VALUE_WORD_COUNT or is_identifier(token.text):
         return False
     return columns.get_role(token.box) is Role.RESULT and not is_known_name(token.cell.text)

@@ -9,7 +9,7 @@ from plainlab.analysis.extraction.parsing.layout.columns import Role
 from plainlab.analysis.extraction.parsing.syntax.names import find_analyte_code, is_condition, is_label
 from plainlab.analysis.extraction.parsing.syntax.ranges import split_ranges
 from plainlab.analysis.extraction.parsing.syntax.text import count_words, has_digit
-from plainlab.analysis.extraction.parsing.vocabulary import find_terms, match_whole
+from plainlab.analysis.extraction.parsing.vocabulary import find_category, find_terms, match_start, match_whole
 
 MAX_UNKNOWN_WORD_COUNT = 4
 MAX_SKIPPED_LINE_COUNT = 5
@@ -18,7 +18,9 @@ MAX_SKIPPED_LINE_COUNT = 5
 def find_remarks(block: Block, result_index: int, name_parts: Sequence[Cell]) -> Iterator[Cell]:
     """Yield the remarks up to the name of another test, or up to a longer stretch of other text."""
     result = block.results[result_index]
-    yield from (part for part in result.remainder if is_range_remark(part.text))
+    # After "see comment", the comment's ranges need no label.
+    is_announced = any(find_category("range_labels", part.text) == "pointer" for part in result.references)
+    yield from (part for part in result.remainder if is_announced or is_range_remark(part.text))
     own_code = find_analyte_code(result.name.text) if result.name else None
     above = block.above[block.above.index(block.name_line) :] if block.name_line in block.above else []
     skipped_count = 0
@@ -26,10 +28,17 @@ def find_remarks(block: Block, result_index: int, name_parts: Sequence[Cell]) ->
         cells = [cell for cell in line.cells if cell not in name_parts and not _is_earlier_result(cell, result)]
         if not cells:
             continue
-        if find_analyte_code(cells[0].text) not in (None, own_code) and not split_ranges(cells[0].text):
+        is_other_test = find_analyte_code(cells[0].text) not in (None, own_code)
+        if is_other_test and not split_ranges(cells[0].text) and match_start("labels", cells[0].text) != "note":
             return
         remark = join_cells(_select_own_cells(cells, result_index, len(block.results)))
-        if is_range_remark(remark.text) or is_condition(remark.text) or is_labelled_reference(remark.text):
+        is_comment = is_announced and remark.box.left > result.value.box.right and bool(split_ranges(remark.text))
+        if (
+            is_comment
+            or is_range_remark(remark.text)
+            or is_condition(remark.text)
+            or is_labelled_reference(remark.text)
+        ):
             skipped_count = 0
             yield remark
         elif line.page is result.line.page:

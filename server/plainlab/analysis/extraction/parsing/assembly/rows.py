@@ -1,5 +1,6 @@
 """Builds a PrintedRow from a result and the lines around it."""
 
+import math
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
@@ -22,6 +23,7 @@ from plainlab.analysis.extraction.parsing.assembly.references import Reference, 
 from plainlab.analysis.extraction.parsing.assembly.sections import Section, advance_section
 from plainlab.analysis.extraction.parsing.assembly.style import ReportStyle
 from plainlab.analysis.extraction.parsing.assembly.wrapping import (
+    MAX_TIGHT_PITCH_RATIO,
     collect_name_parts,
     complete_text_value,
     find_unit,
@@ -73,7 +75,7 @@ def build_rows(blocks: Sequence[Block], style: ReportStyle) -> list[ParsedRow]:
         name_parts = (
             previous_parts if is_second_unit else collect_name_parts(block, previous_parts, neighbours, row_pitch)
         )
-        block.end_before_next_test(name_parts)
+        block.end_before_next_test(name_parts, MAX_TIGHT_PITCH_RATIO * row_pitch if row_pitch < math.inf else 0)
         section = advance_section(section, block.preceding, previous_parts + name_parts)
         for result_index, result in enumerate(block.results):
             if result_index == 0 and (block.above or block.below):

@@ -50,22 +50,24 @@ class Block:
         columns = self.results[0].columns
         return list(takewhile(lambda line: not has_value(line, columns), self.following[: self.below_count]))
 
-    def end_before_next_test(self, name_parts: Sequence[Cell]) -> None:
+    def end_before_next_test(self, name_parts: Sequence[Cell], min_row_pitch: float) -> None:
         """Give up the lines from the first one that is another test's row with an empty result cell."""
-        for index, line in enumerate(self.following[: self.below_count]):
-            if line.cells[0] not in name_parts and _is_empty_row(line, self.results[0]):
+        for index, (previous, line) in enumerate(pairwise([self.line, *self.following[: self.below_count]])):
+            is_apart = measure_pitch(previous.cells[0].box, line.cells[0].box) >= min_row_pitch
+            if is_apart and _is_empty_row(line, self.results[0], name_parts):
                 self.below_count = index
                 return
 
 
-def _is_empty_row(line: Line, result: Result) -> bool:
-    """Tell whether the line has a name exactly under the result's, and then a unit or a range without a label."""
-    name = line.cells[0]
-    if result.name is None or abs(name.box.left - result.name.box.left) > name.box.height:
+def _is_empty_row(line: Line, result: Result, name_parts: Sequence[Cell]) -> bool:
+    """Tell whether the line has a name of its own under the result's, and then a range without a label."""
+    own_box = result.name.box if result.name else result.line.cells[0].box
+    name = next((cell for cell in line.cells if abs(cell.box.left - own_box.left) <= own_box.height), None)
+    if name is None or name in name_parts:
         return False
-    has_own_cell = any(token.kind in (Kind.UNIT, *RANGE_KINDS) and token.start == 0 for token in line.tokens[1:])
-    is_new_row = name.text[0].isupper() and name.box.height >= MIN_NAME_HEIGHT_RATIO * result.name.box.height
-    return has_own_cell and is_new_row and not is_label(name.text) and not parse_condition(name.text).is_recognised
+    has_range = any(token.kind in RANGE_KINDS and token.start == 0 for token in line.tokens[1:])
+    is_new_row = name.text[0].isupper() and name.box.height >= MIN_NAME_HEIGHT_RATIO * own_box.height
+    return has_range and is_new_row and not is_label(name.text) and not parse_condition(name.text).is_recognised
 
 
 def has_value(line: Line, columns: Columns) -> bool:

@@ -12,6 +12,7 @@ from plainlab.analysis.extraction.parsing.syntax.names import (
     is_label,
     is_range_label,
 )
+from plainlab.analysis.extraction.parsing.syntax.numbers import is_identifier
 from plainlab.analysis.extraction.parsing.syntax.text import count_words
 from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind, scan_text
 from plainlab.analysis.extraction.parsing.vocabulary import find_terms, match_start, match_whole
@@ -21,19 +22,23 @@ MAX_NAME_WORD_COUNT = 14
 MAX_TRAILING_WORD_COUNT = 2
 MAX_VALUE_CELL_WORD_COUNT = 6
 MAX_REFERENCE_WORD_COUNT = 5
+MIN_TABLE_CELL_COUNT = 3
 MIN_OCR_NAME_LENGTH = 4
+MIN_LEGIBLE_CONFIDENCE = 85
 MIN_WRAPPED_NAME_LENGTH = 12
 _PHONE_NUMBER = re.compile(r"\d{3}-\d{2,4}-\d{2,4}")
 _CITATION = re.compile(r"\bet al\b|\b(?:19|20)\d\d; ?\d+(?:\(\d+\))?: ?\d")
-_IDENTIFIER = re.compile(r"\d{8,}|0\d{3,}")
 
 
 def is_excluded(result: Result) -> bool:
     """Tell whether the line is something else, however well its cells fit the table."""
     name = result.name.text if result.name else ""
-    if _IDENTIFIER.fullmatch(result.value.text) or _is_sentence(result) or _is_end_of_heading(result):
+    if is_identifier(result.value.text) or _is_sentence(result) or _is_end_of_heading(result):
         return True
-    is_stray = not (result.is_detached or result.is_aligned or result.references)
+    is_in_name = (
+        result.columns.get_role(result.value.box) is Role.NAME and len(result.line.cells) >= MIN_TABLE_CELL_COUNT
+    )
+    is_stray = not (result.is_detached or result.is_aligned) and (is_in_name or not result.references)
     if is_stray and result.columns.has_role(Role.RESULT):
         # Under a table, "Fasting glucose 126 mg/dL" is an item of a list of criteria.
         return True
@@ -50,7 +55,8 @@ def is_excluded(result: Result) -> bool:
         return True
     if _is_address(result) or _is_panel_status(result) or (not result.unit and _CITATION.search(result.line.text)):
         return True
-    is_complete = result.unit is not None and result.has_range and result.is_aligned and result.kind is Kind.NUMBER
+    is_measured = result.kind is Kind.NUMBER or (result.kind is Kind.LIMIT and result.range_count == 1)
+    is_complete = result.unit is not None and result.has_range and result.is_aligned and is_measured
     is_other = count_words(name) > MAX_NAME_WORD_COUNT or is_label(name) or _is_range_line(result, name)
     return is_other and not is_generic_name(name) and not is_complete
 
@@ -61,6 +67,9 @@ def _is_remark(result: Result) -> bool:
         return False
     kinds = {span.kind for span in scan_text(result.name.text)}
     is_legend = bool(result.references) and result.references[0].text.startswith(":")
+    is_legend = is_legend or (
+        result.line.tokens[0].kind is Kind.LIMIT and result.value.words[0] not in result.line.cells[0].words
+    )
     if Kind.DATE in kinds or is_legend or (":" in result.name.text and not kinds.isdisjoint(RANGE_KINDS)):
         return True
     is_in_table = result.columns.get_inferred_box(Role.RESULT) is not None
@@ -100,6 +109,11 @@ def is_ocr_noise(result: Result) -> bool:
     """Logos, stamps and stains are read as short words and digits, with no range and outside the columns."""
     if not result.line.page.is_ocr or result.name is None or result.has_range or result.is_aligned:
         return False
+    words = result.name.words + result.value.words
+    if min(word.confidence for word in words) >= MIN_LEGIBLE_CONFIDENCE and len(result.line.cells) > 1:
+        is_test_name = result.has_known_name and not result.name.text.islower()
+        is_worded = result.kind is Kind.QUALITATIVE and len(result.name.text) >= MIN_OCR_NAME_LENGTH
+        return not (is_worded or result.has_known_unit or (is_test_name and result.kind is Kind.NUMBER))
     name = result.name.text
     is_legible = result.has_known_name and (len(name) >= MIN_OCR_NAME_LENGTH or name.isupper()) and not name.islower()
     has_legible_value = result.kind is not Kind.FLAG and not any(word.is_disputed for word in result.value.words)

@@ -35,7 +35,8 @@ def _rank_name(tokens: list[Token], line: Line, columns: Columns) -> tuple[float
     name = _join_group(tokens)
     is_in_column = columns.get_role(name.box) is Role.NAME
     if is_known_name(name.text, line.page.is_ocr):
-        return is_in_column, True, len(name.text), name.box.left
+        # One heading often covers a column of codes and one of names, so only the learned column tells them apart.
+        return is_in_column or columns.get_inferred_box(Role.NAME) is None, True, len(name.text), name.box.left
     return is_in_column, False, len(name.text) >= MIN_NAME_LENGTH and not _CODE.fullmatch(name.text)
 
 

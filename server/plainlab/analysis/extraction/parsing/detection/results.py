@@ -12,7 +12,7 @@ from plainlab.analysis.extraction.parsing.detection.values import (
     is_detached,
     select_value,
 )
-from plainlab.analysis.extraction.parsing.layout.cells import Cell
+from plainlab.analysis.extraction.parsing.layout.cells import Cell, merge_boxes
 from plainlab.analysis.extraction.parsing.layout.columns import RANGE_ROLES, Columns, Role
 from plainlab.analysis.extraction.parsing.layout.lines import Line, Token, group_by_cell, join_tokens
 from plainlab.analysis.extraction.parsing.syntax.names import is_condition, is_known_name
@@ -123,7 +123,9 @@ def _read_result(line: Line, columns: Columns, name: Cell | None, index: int, to
     is_unit_in_range = bool(unit_tokens) and follows_range(unit_tokens[0], others)
     others = _drop_flags(others, flag_tokens)
     groups = group_by_cell([t for t in others if is_unit_in_range or t not in unit_tokens])
-    reference_groups = [group for group in groups if _is_reference(group, value_tokens[0], columns)]
+    bound_groups = _find_bound_pair(groups, columns)
+    reference_groups = [g for g in groups if g in bound_groups or _is_reference(g, value_tokens[0], columns)]
+    bound_tokens = [token for group in bound_groups for token in group]
     return Result(
         line=line,
         columns=columns,
@@ -135,8 +137,23 @@ def _read_result(line: Line, columns: Columns, name: Cell | None, index: int, to
         references=tuple(map(join_tokens, reference_groups)),
         flags=tuple(token.text for token in flag_tokens),
         remainder=tuple(join_tokens(group) for group in groups if group not in reference_groups),
-        has_rival=any(_is_rival(token, value_tokens[0], columns) for token in others if token not in unit_tokens),
+        has_rival=any(
+            _is_rival(token, value_tokens[0], columns) for token in others if token not in unit_tokens + bound_tokens
+        ),
     )
+
+
+def _find_bound_pair(groups: list[list[Token]], columns: Columns) -> list[list[Token]]:
+    """Return two adjacent cells that are the bounds of a range whose heading is centred over both."""
+    for pair in pairwise(groups):
+        if any(len(group) > 1 or group[0].kind is not Kind.NUMBER for group in pair):
+            continue
+        low, high = (group[0] for group in pair)
+        span_role = columns.get_role(merge_boxes([low.box, high.box]))
+        is_free = all(columns.get_role(token.box) in (None, *RANGE_ROLES) for token in (low, high))
+        if is_free and span_role in RANGE_ROLES:
+            return list(pair)
+    return []
 
 
 def _drop_flags(tokens: list[Token], flag_tokens: list[Token]) -> list[Token]:

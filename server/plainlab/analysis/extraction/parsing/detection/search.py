@@ -10,17 +10,18 @@ from plainlab.analysis.extraction.parsing.detection.evidence import is_certain, 
 from plainlab.analysis.extraction.parsing.detection.name_lines import MAX_CENTRED_PITCH, find_name_line
 from plainlab.analysis.extraction.parsing.detection.results import Result, read_results
 from plainlab.analysis.extraction.parsing.detection.tables import Table
-from plainlab.analysis.extraction.parsing.layout.cells import measure_pitch
+from plainlab.analysis.extraction.parsing.layout.cells import Cell, measure_pitch
 from plainlab.analysis.extraction.parsing.layout.columns import Columns, Role
 from plainlab.analysis.extraction.parsing.layout.lines import Line
 from plainlab.analysis.extraction.parsing.syntax.names import is_generic_name, is_qualitative_test
-from plainlab.analysis.extraction.parsing.syntax.tokens import Kind, is_quantity
+from plainlab.analysis.extraction.parsing.syntax.tokens import Kind, is_quantity, scan_text
 from plainlab.analysis.extraction.parsing.vocabulary import match_whole
 
 # A table ends at a vertical gap of this many text heights, or after this many lines without a result.
 MAX_ROW_PITCH = 4
 MAX_SKIPPED_LINE_COUNT = 3
 MIN_COMPLETE_CELL_COUNT = 3
+MIN_LARGE_VALUE_RATIO = 1.3
 
 
 def find_blocks(tables: Sequence[Table]) -> list[Block]:
@@ -94,9 +95,15 @@ def _is_status_line(table: Table, index: int) -> bool:
         for other in table.lines[max(0, index + offset) : index + offset + 1]:
             cell = other.cells[0]
             is_close = measure_pitch(cell.box, line.cells[0].box) <= max_pitch
-            if is_close and is_quantity(cell.text) and table.columns.get_role(cell.box) is not Role.RANGE:
+            if is_close and _is_value_cell(cell, line) and table.columns.get_role(cell.box) is not Role.RANGE:
                 return True
     return False
+
+
+def _is_value_cell(cell: Cell, title: Line) -> bool:
+    """OCR often misreads the small unit beside a card's large number."""
+    is_large = cell.box.height >= MIN_LARGE_VALUE_RATIO * title.cells[0].box.height
+    return is_quantity(cell.text) or (is_large and scan_text(cell.text)[0].kind in (Kind.NUMBER, Kind.LIMIT))
 
 
 def _read_line(line: Line, columns: Columns) -> list[Result]:

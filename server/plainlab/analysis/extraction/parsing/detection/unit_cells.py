@@ -27,7 +27,7 @@ def select_unit(tokens: list[Token], value: Token, columns: Columns, is_ocr: boo
 
     candidates = [token for token in tokens if token.kind in (Kind.UNIT, Kind.TEXT, Kind.NUMBER, Kind.FLAG)]
     for token in sorted(candidates, key=rank):
-        role = columns.get_role(token.box)
+        role = columns.get_role(token.box) or (columns.get_role(token.cell.box) if token.start == 0 else None)
         if role is Role.OTHER or (token.start == 0 and is_condition(token.text)):
             continue
         if _is_test_abbreviation(token, value, columns):
@@ -56,7 +56,8 @@ def _is_test_abbreviation(token: Token, value: Token, columns: Columns) -> bool:
 def _is_whole_unit(tokens: list[Token], role: Role | None, is_ocr: bool) -> bool:
     """Tell whether the rest of a cell is a unit, also one that the catalog lacks or that OCR damaged."""
     text = join_tokens(tokens).text
-    if len(text.split()) > MAX_UNIT_WORD_COUNT or _PLACEHOLDER.fullmatch(text):
+    is_unit_phrase = role is Role.UNIT and tokens[0].kind is Kind.UNIT and tokens[0].start == 0 and text.islower()
+    if (len(text.split()) > MAX_UNIT_WORD_COUNT and not is_unit_phrase) or _PLACEHOLDER.fullmatch(text):
         return False
     if any(token.kind not in (Kind.UNIT, Kind.TEXT, Kind.NUMBER) for token in tokens):
         # OCR reads an exponent or a slash as a mark: "X 10* / uL".

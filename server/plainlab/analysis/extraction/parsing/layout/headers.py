@@ -61,6 +61,10 @@ def read_header(lines: Sequence[Line], index: int, is_day_first: bool) -> Column
     if categories <= _RESULT_LIKE_CATEGORIES and not dated_headings and is_known_name(line.cells[0].text):
         # "Glucose | Normal | mg/dL" is a row.
         return None
+    worded_cells = [cell for cell, found in zip(line.cells, headings_by_cell, strict=True) if found]
+    if line.text[0].isupper() and worded_cells and all(cell.text[0].islower() for cell in worded_cells):
+        # The wrapped ends of a row's cells, such as "CKD-EPI | min/1.73m2 | value".
+        return None
     heading_cell_count = sum(map(bool, headings_by_cell)) + len(dated_headings)
     # One cell such as "Test results" is a title.
     is_title = heading_cell_count == 1 and len(categories) < MIN_RUN_IN_HEADING_COUNT

@@ -14,7 +14,7 @@ from plainlab.enums import Language, Sex
 # As a share of the page's height.
 LETTERHEAD_HEIGHT = 0.3
 MAX_LAB_NAME_WORD_COUNT = 8
-MAX_SEX_DISTANCE = 16
+MAX_SEX_DISTANCE = 20
 _DISTINCT_LETTERS = {Language.UK: "іїєґ", Language.RU: "ыэъё", Language.DE: "äöüß", Language.ES: "ñáéíóú"}
 _CYRILLIC = frozenset("абвгдежзийклмнопрстуфхцчшщьюя")
 _WORD = re.compile(rf"{LETTER}+")
@@ -56,7 +56,8 @@ def find_sex(lines: Sequence[Line]) -> Sex | None:
         label_ends = [term.end for term in terms if term.category == "label"]
         for term in terms:
             is_initial = term.end - term.start == 1 and line.text.startswith(".", term.end)
-            if term.category == "label" or is_initial:
+            is_age_unit = re.search(r"\d ?$", line.text[: term.start]) and re.match(r" ?\d", line.text[term.end :])
+            if term.category == "label" or is_initial or is_age_unit:
                 continue
             if any(0 <= term.start - end <= MAX_SEX_DISTANCE for end in label_ends):
                 labelled.add(Sex(term.category))

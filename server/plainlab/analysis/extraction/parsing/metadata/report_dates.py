@@ -8,7 +8,7 @@ from datetime import date, timedelta
 from plainlab.analysis.extraction.parsing.layout.cells import Cell, measure_overlap, measure_pitch
 from plainlab.analysis.extraction.parsing.layout.lines import Line
 from plainlab.analysis.extraction.parsing.syntax.dates import PrintedDate, find_dates
-from plainlab.analysis.extraction.parsing.syntax.text import count_words
+from plainlab.analysis.extraction.parsing.syntax.text import count_words, has_digit
 from plainlab.analysis.extraction.parsing.vocabulary import find_terms, match_start
 from plainlab.analysis.printed import ReportReviewReason
 
@@ -23,6 +23,7 @@ MAX_CAPTION_WORD_COUNT = 6
 _PRIORITIES = (("collection",), ("receipt", "order"), ("generic",), ("report",), ("print",), (None,))
 _ISSUE_LABELS = ("report", "print")
 _YEAR = re.compile(r"20\d\d|\d[./:]\d")
+_ASIDE = re.compile(r"(?: [^\W\d]+){1,2},? ")
 _BIRTH_MARK = re.compile(r"\*\s?$")
 
 
@@ -44,8 +45,10 @@ def find_labelled_dates(lines: Sequence[Line]) -> list[LabelledDate]:
     labelled_dates = []
     for index, line in enumerate(lines):
         label_start = 0
-        for printed in find_dates(line.text):
+        printed_dates = find_dates(line.text)
+        for printed in printed_dates:
             cell = _find_cell(line, printed.start)
+            label_start = max(label_start, _find_field_start(line, cell))
             label = _read_inline_label(line.text[label_start : printed.start], line.text[printed.end :])
             if label is None and count_words(cell.text) > MAX_CAPTION_WORD_COUNT:
                 label = "other"
@@ -53,10 +56,9 @@ def find_labelled_dates(lines: Sequence[Line]) -> list[LabelledDate]:
                 label = "print"
             elif label in (None, "generic"):
                 label = _read_caption(cell, lines[max(0, index - 3) : index + 2], line) or label
-            # OCR makes dates of specks and initials, so one without a label needs a person's eye.
-            is_disputed = _is_disputed(cell, line.text[printed.start : printed.end]) or (
-                line.page.is_ocr and label is None
-            )
+            # OCR makes dates of specks and initials, so one with no label or other date beside it needs a person's eye.
+            is_isolated = line.page.is_ocr and label is None and len(printed_dates) == 1
+            is_disputed = is_isolated or _is_disputed(cell, line.text[printed.start : printed.end])
             labelled_dates.append(LabelledDate(printed, label, line.page.index, is_disputed))
             label_start = printed.end
     return labelled_dates
@@ -144,12 +146,23 @@ def _find_cell(line: Line, offset: int) -> Cell:
     return cell
 
 
+def _find_field_start(line: Line, cell: Cell) -> int:
+    """Return the offset of `cell` if it has a label of its own and follows a filled-in field, else 0."""
+    previous_cells = line.cells[: line.cells.index(cell)]
+    has_own_label = match_start("dates", cell.text) is not None
+    is_after_field = any(has_digit(previous.text) for previous in previous_cells)
+    return sum(len(previous.text) + 1 for previous in previous_cells) if has_own_label and is_after_field else 0
+
+
 def _read_inline_label(before: str, after: str) -> str | None:
     if _BIRTH_MARK.search(before) or (match_start("dates", after[:6]) == "birth" and ":" not in after[:12]):
         return "birth"
     # Text before an earlier field's colon labels that field, unless only its number follows: "Order: 123 / date".
     fields = re.split(r":(?=.*[^\W\d_]{3})", before)
-    return _select_label(fields[-1])
+    label = _select_label(fields[-1])
+    # A weekday or a town can stand between the label and its date: "Date: Friday, 27 March".
+    is_after_aside = len(fields) > 1 and _ASIDE.fullmatch(fields[-1]) is not None
+    return _select_label(fields[-2]) if label is None and is_after_aside else label
 
 
 def _select_label(text: str) -> str | None:

@@ -9,7 +9,7 @@ from plainlab.analysis.extraction.parsing.vocabulary import find_similar_categor
 
 _YEAR = r"(?:19|20)\d\d"
 _MONTH_NAME = rf"{LETTER}{{2,10}}"
-_DAY_SUFFIX = r"(?:st|nd|rd|th|[»\"”º°])?"
+_DAY_SUFFIX = r"(?:st|nd|rd|th| ?[»\"”º°])?"
 
 NUMERIC_DATE = (
     rf"(?<![\d.,/])(?:(?P<iso_year>{_YEAR})[-./](?P<iso_month>\d\d?)[-./](?P<iso_day>\d\d?)"

@@ -13,6 +13,7 @@ NUMBER = rf"(?:{_GROUPED}|{_SPACED}|{_PLAIN})(?![.,]?\d)"
 
 _SIMPLE = re.compile(r"\d+(?:[.,]\d\d?)?")
 _AMBIGUOUS = re.compile(r"[-+]?[1-9]\d{0,2}([.,])\d{3}")
+_IDENTIFIER = re.compile(r"\d{8,}|0\d{3,}")
 _CERTAIN_DECIMAL = re.compile(r"(?<![\w.,])(?:\d+([.,])\d{1,2}|0([.,])\d+)(?![.,]?\d)")
 
 
@@ -34,6 +35,11 @@ def parse_number(text: str, decimal_separator: str) -> Decimal:
 def is_ambiguous(text: str) -> bool:
     """Tell whether the separator in `text` can mark either decimals or thousands."""
     return _AMBIGUOUS.fullmatch(text) is not None
+
+
+def is_identifier(text: str) -> bool:
+    """Tell whether `text` is an order number or a phone number, which no result resembles."""
+    return _IDENTIFIER.fullmatch(text) is not None
 
 
 def detect_decimal_separator(texts: Iterable[str], default: str) -> str:

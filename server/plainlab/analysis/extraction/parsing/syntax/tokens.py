@@ -6,11 +6,11 @@ from enum import Enum, auto
 from functools import lru_cache
 
 from plainlab.analysis.extraction.parsing.syntax.ages import find_age_spans
-from plainlab.analysis.extraction.parsing.syntax.bounds import BOUNDS_PATTERN, Bounds, build_bounds
+from plainlab.analysis.extraction.parsing.syntax.bounds import BOUNDS_PATTERN, LIMIT_WORD, Bounds, build_bounds
 from plainlab.analysis.extraction.parsing.syntax.dates import find_dates
 from plainlab.analysis.extraction.parsing.syntax.numbers import NUMBER
 from plainlab.analysis.extraction.parsing.syntax.text import TEXT_CACHE_SIZE, fold_text, has_digit
-from plainlab.analysis.extraction.parsing.vocabulary import find_category, find_terms
+from plainlab.analysis.extraction.parsing.vocabulary import build_pattern, find_category, find_terms
 from plainlab.catalog.units import parse_unit
 
 
@@ -48,7 +48,8 @@ _NUMBER = re.compile(rf"-?{NUMBER}")
 _TITRE = re.compile(r"(?:[<>≤≥]\s?)?1\s?[:/]\s?\d*[02468](?![\d.,:])(?<!:00)")
 _TIME = re.compile(
     r"(?<![\d:.,])(?:(?!1:)\d\d?(?::[0-5]\d){1,2}(?:\s?-\s?\d\d?:[0-5]\d)?"
-    r"|\d\d?(?:\s?(?:-|a|to)\s?\d\d?)?\s?(?:[ap]\.?\s?m|uhr)\b)"
+    r"|\d\d?(?:\s?(?:-|a|to)\s?\d\d?)?\s?(?:[ap]\.?\s?m|uhr)\b"
+    rf"|(?:{LIMIT_WORD}\s?)?\d\d?(?:\s?-\s?\d\d?)?\s?{build_pattern('hours')}\.?(?=:))"
 )
 _FLAG = re.compile(
     r"\[\s?[*!]+\s?\]|\(\s?[-+*!]+\s?\)|[*!↑↓▲▼⬆⬇△▽⇧⇩]+|(?:\++|-{1,3}|#|[<>]{1,2})(?!\s?[\w.=]|\()|\++|(?<=[*!])-(?=\s)"

@@ -32,6 +32,8 @@ age_units:
   month: [monaten, monate, monat, mon]
   week: [wochen, woche, ssw, wo]
   day: [tagen, tage, tag]
+hours:
+  hour: [uhr]
 conditions:
   female: [frau, frauen, weibl*, w, mädchen]
   male: [mann, männer, männl*, jungen, knaben]

@@ -14,7 +14,7 @@ columns:
   previous: [previous*, prior, prev, last result, last value, historic*, earlier, past]
   other: [method*, comment*, note, notes, remark*, lab, site, code, loinc, specimen, sample, technology, trend, delta,
     change, graph*, performed, date, time, sr no, s no, sl no, analyser, analyzer, class]
-  low: [low, min, minimum, lower, lower limit, below, low limit, ref low]
+  low: [low, min, minimum, lower, lower limit, below, low limit, ref low, from]
   high: [high, max, maximum, upper, upper limit, above, high limit, ref high]
   normal: [normal, in range, within range, within]
   abnormal: [abnormal, out of range, outside range]
@@ -38,6 +38,8 @@ age_units:
   month: [months, month, mos, mo, mths]
   week: [weeks, week, wks, wk]
   day: [days, day, d]
+hours:
+  hour: [h, hr, hrs, hours]
 conditions:
   female: [female*, women, woman, f, girls]
   male: [male, males, men, man, m, boys]
@@ -95,9 +97,10 @@ specimens:
     endocrinology, immunology, serology, vitamin*, iron studies, differential, diabetes, tumour marker*, tumor marker*]
 dates:
   collection: [collect*, coll, drawn, draw date, date of draw, sampled, sampling, sample date, specimen date, taken,
-    date of sample, obtained, sample time]
+    date of sample, obtained, sample time, observation date, observed, extracted, withdrawn]
   order: [order*, request*, regist*, reg, referred, date of service, service date, visit, booking, booked, billed,
-    test date, date of test, tested, exam date]
+    test date, date of test, tested, exam date, time of analysis, analysis time, run time, analysed, analyzed,
+    test time]
   receipt: [receiv*, recd, receipt, accession*, entered]
   report: [report*, result*, approved, released, authoris*, authoriz*, verified, validated, issued, signed, completed, final]
   print: [print*, generated, created, filed, downloaded, exported]

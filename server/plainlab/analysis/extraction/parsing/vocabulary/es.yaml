@@ -11,8 +11,8 @@ columns:
   flag: [indicador, alerta, estado, marca, interpretacion]
   previous: [anterior*, previo*, historico*, ultimo]
   other: [metodo*, tecnica, observacion*, comentario*, muestra, codigo, fecha, nota*, clase]
-  low: [bajo, minimo, inferior, limite inferior]
-  high: [alto, sobre, maximo, superior, limite superior]
+  low: [bajo, minimo, inferior, limite inferior, desde]
+  high: [alto, sobre, maximo, superior, limite superior, hasta]
   normal: [dentro, dentro de rango, dentro de limites, en rango]
   abnormal: [fuera, fuera de rango, fuera de limites, anormal]
   target: [optimo*, deseable*]
@@ -37,6 +37,8 @@ age_units:
   month: [meses, mes]
   week: [semanas, semana, sem]
   day: [dias, dia]
+hours:
+  hour: [hs, horas]
 conditions:
   female: [mujer*, femenin*, fem, dona, dones, ninas]
   male: [hombre*, varon*, masculin*, masc, homes]

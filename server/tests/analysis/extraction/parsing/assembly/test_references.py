@@ -155,3 +155,25 @@ def test_range_of_a_ratio_can_be_written_against_one():
     assert describe_rows(parse_text("BUN/Creatinine ratio    12.7    9:1-23:1")) == [
         "BUN/Creatinine ratio | 12.7 |  | 9..23"
     ]
+
+
+def test_two_bare_numbers_under_one_heading_are_the_bounds():
+    text = """
+    Тест       Результат         Норма        Ед. изм.
+    Глюкоза    5,2            3,9    6,1      ммоль/л
+    """
+    assert describe_rows(parse_text(text)) == ["Глюкоза | 5.2 | ммоль/л | 3.9..6.1"]
+
+
+def test_range_in_the_comment_that_the_range_cell_points_to_is_read():
+    text = """
+    Исследование   Результат   Единицы    Норма        Комментарий
+    Холестерин     4.63        ммоль/л    см. комм.    Рекомендации общества кардиологов
+                                                       <5.0 ммоль/л
+    """
+    assert describe_rows(parse_text(text)) == ["Холестерин | 4.63 | ммоль/л | ..5.0"]
+
+
+def test_hour_of_sampling_is_a_label_and_no_limit():
+    row = parse_row("Кортизол    412    нмоль/л    до 10 часов: 101.2 - 535.7")
+    assert [str(printed.high) for printed in row.ranges] == ["535.7"]

@@ -79,3 +79,17 @@ def test_mark_on_every_normal_row_is_no_flag(mark):
 
 def test_minus_flag_before_a_power_of_ten_is_no_interval():
     assert describe_rows(parse_text("WBC    3.72- 10^9/L    [4.00-9.00]")) == ["WBC | 3.72 | 10^9/L | 4.00..9.00"]
+
+
+def test_name_is_preferred_to_the_analyser_code_before_it():
+    text = """
+    Параметр                Результат      Норма
+    WBC     Лейкоцити       6.4 10^9/L     4.0-9.0
+    HGB     Гемоглобін      151 g/L        130-160
+    """
+    assert [row.printed_name for row in parse_text(text).rows] == ["Лейкоцити", "Гемоглобін"]
+
+
+def test_number_in_the_name_of_an_empty_row_is_no_value():
+    report = parse_text(TABLE + "BSG 1h" + " " * 31 + "<20            mm")
+    assert len(report.rows) == 2

@@ -29,6 +29,7 @@ def test_lab_name_is_the_organisation_and_not_the_title():
     ("text", "expected"),
     [
         ("Age / Sex: 60 Y / M", Sex.MALE),
+        ("Age/Gender: 34 Y 5 M 12 D /F", Sex.FEMALE),
         ("Стать: Жін.", Sex.FEMALE),
         ("geb. 26.08.1983 männlich", Sex.MALE),
         ("Referred by: Dr M. Smith", None),

@@ -17,6 +17,9 @@ def parse_header(text, is_ocr=False):
     [
         "Reported: 16 Feb 2024    Received: 15 Feb 2024    Collected: 14 Feb 2024",
         "Befunddatum: 16.02.2024    Probeneingang: 14.02.2024",
+        "Рік нар. 1979    Стать Ч    Дата 14.02.24",
+        "Observation date: 14-Feb-2024    Date received: 15 Feb 2024",
+        "« 14 » лютого 2024 р.",
         "Fecha de impresión: 20/02/2024    Fecha de validación: 14/02/2024",
         "Замовлення: 5829078 / 14.02.2024    Дата видачі: 16.02.2024",
         "АНАЛІЗ КРОВІ\n«14» лютого 2024 р.\n\n\nДата видачі 16.02.2024",
@@ -75,3 +78,8 @@ def test_illegible_collection_date_makes_its_substitute_need_review():
 
 def test_print_date_alone_needs_review():
     assert parse_header("Printed: 16 Feb 2024").date_review_reason is ReportReviewReason.AMBIGUOUS_DATE
+
+
+def test_label_reaches_across_a_weekday_so_that_a_photo_needs_no_review():
+    report = parse_header("FECHA: viernes, 27 de marzo de 2026", is_ocr=True)
+    assert (report.lab_date, report.date_review_reason) == (date(2026, 3, 27), None)
