@@ -41,6 +41,7 @@ def test_unit_and_specimen_settle_every_alias():
         pytest.param("Dosaje de vitamina B12", "vitamin_b12", id="wording of the order"),
         pytest.param("Креатинин, молярная концентрация в сыворотке или плазме крови", "creatinine", id="property"),
         pytest.param("Активность АЛТ", "alt", id="optional term"),
+        pytest.param("Исследование уровня мочевины в крови", "urea", id="name of the service"),
         pytest.param("fP-Glukose", "glucose", id="plasma initial"),
         pytest.param("U-Kreatinin", "urine_creatinine", id="urine initial"),
         pytest.param("THRO Thrombozyten", "platelets", id="lab code"),

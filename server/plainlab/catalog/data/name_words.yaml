@@ -45,7 +45,7 @@ synonyms:
     red blood corpuscles, eritrocitario, eritrocítico, hematías, G. rojos, Erythro, Ec, эритроц, еритр, эр-тов, ер-тів, у еритроциті,
     Erythrozytenzahl]
   leukocytes: [leukocytes, white blood count, WBC, WBCs, white blood cells, white blood cell, white cell, white cells, glóbulos blancos,
-    Leuko, лейкоциты, white blood corpuscles, leucocitario, G. blancos, Leuk, Leukos, Lc, лейк, лейкоц, Leukozytenzahl]
+    Leuko, лейкоциты, white blood corpuscles, leucocitario, G. blancos, Leuk, Leukos, Lc, лейк, лейкоц, Leukozytenzahl, leucocytic]
   platelets: [platelets, PLT, thrombocytes, plaquetas, plaquetar, plaquetario, тромбоциты, platelet, plaq, plaquetaria, Thromb, тромб,
     тромбоц, Thrombozytenzahl]
   mean: [mean, average, medio, media, mittleres, mittl, средний, ср, сред, средн, середній, сер, avg, promedio, mittlere, mittlerer, mittel,
@@ -60,10 +60,10 @@ synonyms:
   granulocytes: [granulocytes, gran, grans, gra, granulo, гранулоциты]
   creatinine: [creatinine, creat, crea, Krea, креатинин, kreat, креат]
   glucose: [glucose, glu, gluc, sugar, Zucker, глюкоза, сахар, цукор, glucosa, azúcar, глюк]
-  protein: [protein, Eiweiß, белок, белка, білок, протеин, prot, prote]
+  protein: [protein, Eiweiß, белок, белка, білок, протеин, prot, prote, білка]
   hormone: [hormone, гормон, horm]
   acid: [acid, кислота, к-та]
-  time: [time, tiempo, Zeit, время, час]
+  time: [time, tiempo, Zeit, время, час, времени, часу]
   hepatitis: [hepatitis, hep, гепатит]
   cells: [cells, cell, células, Zellen, клетки, клітини]
   bloodgroup: [blood group, blood type, grupo sanguíneo, Blutgruppe, группа крови, група крові]
@@ -234,12 +234,13 @@ ignored:
    турбидиметрия, иммунотурбидиметрия, nephelometry, Nephelometrie, nefelometría, chemiluminescence, quimioluminiscencia,
    electroquimioluminiscencia, immunoassay, inmunoensayo, coagulometría, potentiometry, potenciometría, impedance, flow cytometry,
    citometría de flujo, látex, латекс, латекс-тест, FEIA, ImmunoCAP, RIA, IRMA, MEIA, ELFA, CLEIA, IFT, IIF, IFI, ИХА, ІХЛА, ЭХЛА, ВЭЖХ,
-   ВЕРХ, ICP-MS, GC-MS, LC-MS/MS, AAS, IDMS, GOD-POD, GOD-PAP, CHOD-PAP, GPO-PAP, glucose oxidase, cholesterol oxidase, urease, uricase,
+   ВЕРХ, ICP-MS, GC-MS, LC-MS/MS, AAS, IDMS, GOD-POD, GOD-PAP, CHOD-PAP, GPO-PAP, glucose oxidase, cholesterol oxidase, urease GLDH, ureasa GLDH, uricase,
    biuret, BCG, diazo, Arsenazo, ferrozine, ferrozina, Ferene, 37 C, Wintrobe, Sahli, Сали, Owren, nach Owren, Martin-Hopkins, Sampson,
    Фридевальду, Фрідевальдом, Панченковим, 2nd generation, 3rd gen, 4th gen, 5th generation, 3ra generación, 3ª generación,
    tercera generación, 4ta generación, 4ª generación, cuarta generación, 3. Generation, 4. Generation, 3-го поколения, 4-го поколения,
    3 поколения, 3-го покоління, 3 покоління, 4 покоління, в 1 мл,
-   0 min, 0 мин, 0 хв, 7 h, 8 h, 9 h, 7 Uhr, 8 Uhr, 9 Uhr, 8 horas, 12 horas, DLC, lev, abbreviated, Fluoridplasma, n. IFCC, i. NaF, w/o K]
+   0 min, 0 мин, 0 хв, 7 h, 8 h, 9 h, 7 Uhr, 8 Uhr, 9 Uhr, 8 horas, 12 horas, DLC, lev, abbreviated, Fluoridplasma, n. IFCC, i. NaF, w/o K,
+   уровня, рівня, вмісту, загального, niveles]
 
 # Terms that are dropped when a name has no match with them: "ALT activity" is ALT, but "Renin activity" is not renin.
 optional: [concentration, activity, titer, reaction, intact]

@@ -116,6 +116,7 @@ rewrites:
   ‰: [/1000 Ery, /1000 Erys, /1000 RBC, на 1000 эритроцитов, на 1000 еритроцитів]
   index: [S/CO, S/C, OD ratio, OD/CO, DO/CO, S/CO ratio, index value]
   mm/h: [mm in 1st hr, mm in 1st hour, mm in 1 hr, mm in 1 hour, mm 1st hr, mm 1st hour, mm at 1 hr, mm at 1 hour, mm at 1st hr, mm at 1st hour,
+    mm at the end of 1 hour, mm at the end of 1 hr, mm at the end of 1st hour, mm at end of 1 hr, mm after 1 hour,
     mm fall, mm fall/hr, mm 1ª hora, mm 1ra hora, mm x hora, mm x h, mm en 1 hora, mm n.W., mm/h n.W., мм за годину, мм за час]
   pg: [pg/cell, pg/Ery, pg/Zelle, pg/RBC, pg/cel, µµg, пг/кл, пг/клітину]
   ml/min/173: [mL/min/BSA, mL/min/KOF, mL/min x 1.73m2, 'mL/min x 1,73m2', mL/min*1.73m2, 'mL/min*1,73m2', mL/min 1.73m2, mL/min 1.73m^2,

@@ -439,3 +439,17 @@ ace:
     de: [Angiotensin-Converting-Enzym]
     uk: [Ангіотензинперетворювальний фермент, АПФ]
     ru: [Ангиотензинпревращающий фермент, АПФ]
+
+oxygen_saturation:
+  specimen: blood
+  unit: '%'
+  plausible: {low: 5, high: 100}
+  has_near_bound_margin: false
+  group: acid_base
+  aliases:
+    any: [sO2, SaO2, O2 saturation, O2Sat]
+    en: [Oxygen saturation]
+    es: [Saturación de oxígeno]
+    de: [Sauerstoffsättigung]
+    uk: [Сатурація кисню, Насичення киснем]
+    ru: [Сатурация кислорода, Насыщение кислородом]

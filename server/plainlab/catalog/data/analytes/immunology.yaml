@@ -483,7 +483,7 @@ kappa_lambda_ratio:
   aliases:
     any: [Kappa/lambda]
     en: [Free kappa/lambda]
-    es: [Cociente kappa/lambda]
+    es: [Cociente kappa/lambda, Kappa/lambda libres, Kappa libre/lambda libre]
     de: [Kappa/Lambda-Quotient]
     uk: [Каппа/лямбда]
     ru: [Каппа/лямбда]

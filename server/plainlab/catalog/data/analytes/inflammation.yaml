@@ -103,3 +103,14 @@ antistreptolysin_o:
     de: [Antistreptolysin, Antistreptolysintiter, Anti-Streptolysin]
     uk: [Антистрептолізин-О]
     ru: [Антистрептолизин-О, АСЛ-О]
+
+seromucoids:
+  specimen: blood
+  other_units: [g/L, AU]
+  group: inflammation
+  aliases:
+    en: [Seromucoid]
+    es: [Seromucoide, Mucoproteínas]
+    de: [Seromukoid]
+    uk: [Серомукоїди, Сіромукоїди, Сероглікоїди]
+    ru: [Серомукоиды, Серогликоиды]

@@ -73,7 +73,7 @@ urea:
   group: kidney
   aliases:
     any: [HST]
-    en: [Urea, Urea GLDH]
+    en: [Urea]
     es: [Urea, Uremia, Azoemia]
     de: [Harnstoff, Serumharnstoff]
     uk: [Сечовина]
@@ -88,7 +88,7 @@ bun:
   group: kidney
   aliases:
     any: [BUN]
-    en: [Blood urea nitrogen, Urea nitrogen, BUN urease GLDH]
+    en: [Blood urea nitrogen, Urea nitrogen]
     es: [Nitrógeno ureico, Nitrógeno de urea, N. ureico, NUS]
     de: [Harnstoff-N, Harnstoff-Stickstoff]
     uk: [Азот сечовини]

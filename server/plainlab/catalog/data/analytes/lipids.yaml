@@ -216,3 +216,14 @@ omega3_index:
     de: [Omega-3-Index]
     uk: [Омега-3 індекс]
     ru: [Омега-3 индекс]
+
+beta_lipoproteins:
+  specimen: blood
+  other_units: [g/L, AU]
+  group: lipids
+  aliases:
+    en: [Beta-lipoproteins]
+    es: [Beta-lipoproteínas]
+    de: [Beta-Lipoproteine]
+    uk: [Бета-ліпопротеїди, Бета-ліпопротеїни, В-ліпопротеїди]
+    ru: [Бета-липопротеиды, Бета-липопротеины]

@@ -12,7 +12,7 @@ from plainlab.catalog.matching import derive_analyte_code, match_analyte
 from plainlab.catalog.units import DIMENSIONLESS, parse_unit
 from plainlab.enums import Specimen
 
-_BLOOD_ONLY_PANELS = ("blood_count", "coagulation", "lipids", "thyroid")
+_BLOOD_ONLY_PANELS = ("blood_count", "coagulation", "diabetes", "lipids", "liver", "thyroid")
 _UNIT_SUFFIX = re.compile(r"(?P<name>.+?)\s*(?:,\s*(?P<listed>[^,]+)|[(\[](?P<bracketed>[^()\[\]]+)[)\]])")
 
 

@@ -284,3 +284,11 @@ ace:
   - flag: high
     audience: child
     text: Kinder und Jugendliche haben meist höhere Werte.
+
+oxygen_saturation:
+  name: Sauerstoffsättigung
+  brief: Wie vollständig Ihr Hämoglobin mit Sauerstoff beladen ist.
+  about: Sie gehört zur Blutgasanalyse. Venöses Blut enthält normalerweise viel weniger Sauerstoff als arterielles.
+  low: In arteriellem Blut kann ein niedriger Wert an Lunge oder Herz liegen und muss ärztlich beurteilt werden. In venösem Blut ist er zu erwarten.
+  high: Ein hoher Wert ist meist unbedenklich und bei Sauerstoffgabe häufig.
+  factors: Höhenlage, Sauerstoffgabe, Luft in der Probe und eine verzögerte Messung verändern sie.

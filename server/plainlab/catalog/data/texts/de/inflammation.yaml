@@ -76,3 +76,11 @@ antistreptolysin_o:
   - flag: high
     audience: child
     text: Schulkinder haben oft höhere Werte, weil sie Streptokokken häufig begegnen.
+
+seromucoids:
+  name: Seromukoide
+  brief: Ein älterer Test auf Entzündungen.
+  about: Seromukoide sind zuckerhaltige Bluteiweiße, von denen die Leber bei Entzündungen mehr bildet.
+  low: Ein niedriger Wert ist für sich allein selten von Bedeutung. Er kommt bei Lebererkrankungen oder Eiweißverlust vor.
+  high: Ein hoher Wert spricht für eine Entzündung oder Gewebeschädigung, zeigt aber weder Ursache noch Ort.
+  factors: Kürzliche Infekte, Operationen und Verletzungen erhöhen ihn. Methoden und Einheiten unterscheiden sich je nach Labor.

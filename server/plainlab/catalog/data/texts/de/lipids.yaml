@@ -150,3 +150,11 @@ omega3_index:
   low: Ein niedriger Index zeigt meist, dass wenig fetter Fisch gegessen wird. Studien verbinden ihn mit dem Herzrisiko, der beste Zielwert ist aber offen.
   high: Ein hoher Index kommt meist von viel Fisch oder Omega-3-Präparaten.
   factors: Er folgt einer Ernährungsumstellung über drei bis vier Monate. Die Methoden der Labore unterscheiden sich.
+
+beta_lipoproteins:
+  name: Beta-Lipoproteine
+  brief: Ein älteres Maß für cholesterintragende Teilchen.
+  about: Es spiegelt grob LDL und verwandte Teilchen wider. Das LDL-Cholesterin hat es weitgehend abgelöst.
+  low: Ein niedriger Wert ist meist unbedenklich.
+  high: Ein hoher Wert geht meist mit hohem LDL-Cholesterin oder hohen Triglyzeriden einher.
+  factors: Eine kürzliche Mahlzeit, Ernährung, Schilddrüse und Cholesterinsenker verändern ihn.

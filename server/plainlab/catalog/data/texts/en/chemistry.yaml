@@ -284,3 +284,11 @@ ace:
   - flag: high
     audience: child
     text: Children and teens normally have higher levels.
+
+oxygen_saturation:
+  name: Oxygen saturation
+  brief: How fully your hemoglobin is loaded with oxygen.
+  about: It is part of a blood gas test. Blood from a vein normally holds much less oxygen than blood from an artery.
+  low: In arterial blood, a low value can relate to the lungs or heart and needs a doctor's review. In venous blood it is expected.
+  high: A high value is not usually a concern, and is common with extra oxygen.
+  factors: Altitude, extra oxygen, air in the sample and a delay before testing change it.

@@ -76,3 +76,11 @@ antistreptolysin_o:
   - flag: high
     audience: child
     text: Higher levels are common in schoolchildren, who meet strep often.
+
+seromucoids:
+  name: Seromucoids
+  brief: An older test for inflammation.
+  about: Seromucoids are sugar-bearing blood proteins that the liver makes more of during inflammation.
+  low: A low level rarely matters by itself. It can go with liver conditions or protein loss.
+  high: A high level points to inflammation or tissue injury, but not to its cause or place.
+  factors: Recent infections, surgery and injuries raise it. Methods and units differ between labs.

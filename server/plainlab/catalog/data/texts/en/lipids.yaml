@@ -150,3 +150,11 @@ omega3_index:
   low: A low index usually reflects eating little oily fish. Studies link it to heart risk, but the best target is not settled.
   high: A high index usually reflects a lot of fish or omega-3 supplements.
   factors: It follows a change of diet over three to four months. Methods differ between labs.
+
+beta_lipoproteins:
+  name: Beta-lipoproteins
+  brief: An older measure of cholesterol-carrying particles.
+  about: It roughly reflects LDL and related particles. LDL cholesterol has largely replaced it.
+  low: A low level is not usually a concern.
+  high: A high level usually goes with high LDL cholesterol or triglycerides.
+  factors: A recent meal, diet, thyroid function and cholesterol medicines change it.

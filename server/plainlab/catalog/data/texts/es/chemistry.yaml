@@ -284,3 +284,11 @@ ace:
   - flag: high
     audience: child
     text: Los niños y adolescentes suelen tener niveles más altos.
+
+oxygen_saturation:
+  name: Saturación de oxígeno
+  brief: Cuánto oxígeno lleva su hemoglobina.
+  about: Forma parte de la gasometría. La sangre venosa contiene normalmente mucho menos oxígeno que la arterial.
+  low: En sangre arterial, un valor bajo puede relacionarse con los pulmones o el corazón y requiere valoración médica. En sangre venosa es lo esperable.
+  high: Un valor alto no suele preocupar y es común al recibir oxígeno.
+  factors: La cambian la altitud, el oxígeno suplementario, el aire en la muestra y la demora del análisis.

@@ -76,3 +76,11 @@ antistreptolysin_o:
   - flag: high
     audience: child
     text: Los niveles más altos son comunes en escolares, que se exponen a menudo.
+
+seromucoids:
+  name: Seromucoides
+  brief: Una prueba antigua de inflamación.
+  about: Son proteínas de la sangre unidas a azúcares. El hígado fabrica más cuando hay inflamación.
+  low: Un nivel bajo rara vez importa por sí solo. Puede acompañar a problemas del hígado o a pérdida de proteínas.
+  high: Un nivel alto indica inflamación o lesión de tejidos, pero no su causa ni su lugar.
+  factors: Lo elevan las infecciones, cirugías y lesiones recientes. Los métodos y las unidades varían entre laboratorios.

@@ -150,3 +150,11 @@ omega3_index:
   low: Un índice bajo suele reflejar que se come poco pescado azul. Se ha asociado al riesgo cardíaco, pero el objetivo ideal no está claro.
   high: Un índice alto suele reflejar mucho pescado o suplementos de omega-3.
   factors: Tarda de tres a cuatro meses en reflejar un cambio de dieta. Los métodos varían entre laboratorios.
+
+beta_lipoproteins:
+  name: Betalipoproteínas
+  brief: Una medida antigua de las partículas que llevan colesterol.
+  about: Refleja de forma aproximada las LDL y partículas afines. El colesterol LDL la ha sustituido en gran parte.
+  low: Un nivel bajo no suele ser motivo de preocupación.
+  high: Un nivel alto suele acompañar al colesterol LDL o los triglicéridos altos.
+  factors: Lo cambian una comida reciente, la dieta, la tiroides y los fármacos para el colesterol.
