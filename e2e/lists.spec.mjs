@@ -67,3 +67,18 @@ test('saving scrolls to an invalid row that was unmounted, with its typed text',
   await expect(getField(page, 'Value')).toBeInViewport();
   await expect(getField(page, 'Value')).toHaveValue('4..3');
 });
+
+test('closing a tall row leaves no gap in the list', async ({
+  page,
+  account,
+}) => {
+  await openLongEditor(page, account);
+  await getButton(page, 'Save').waitFor();
+  await getButton(page, 'Marker 0').click();
+  await scrollList(page);
+  await scrollToStart(page);
+
+  await getButton(page, 'Leave this value out').click();
+
+  await expect(getButton(page, 'Marker 7')).toBeInViewport();
+});

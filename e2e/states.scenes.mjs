@@ -68,7 +68,8 @@ test('report that needs a check', async ({ page, account, t, capture }) => {
 });
 
 test('offline', async ({ page, account, t, capture }) => {
-  const goBack = () => getButton(page, t('back')).click();
+  const goBack = () =>
+    page.getByRole('button', { name: t('back'), exact: true }).click();
   await account.addReport();
   await openApp(page, account);
   await page.getByText(t('trends:summary.watch')).waitFor();

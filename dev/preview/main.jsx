@@ -2,8 +2,10 @@ import { createRoot } from 'react-dom/client';
 import App from '../../App';
 import { getDeviceSetting } from './device';
 import { emulateFontScale } from './fontScale';
+import { reportMovedListRows } from './listLayout';
 import { previewServices } from './services';
 
+reportMovedListRows();
 const fontScale = Number(getDeviceSetting('fontScale'));
 if (fontScale !== 1) {
   emulateFontScale(fontScale);

@@ -58,7 +58,9 @@ export async function clickRow(row) {
     const isRendered = await row.isVisible();
     if (!isRendered) {
       await list.evaluate(element => {
-        element.scrollTop += element.clientHeight / 2;
+        const { scrollTop, scrollHeight, clientHeight } = element;
+        const isAtEnd = scrollTop + clientHeight >= scrollHeight - 1;
+        element.scrollTop = isAtEnd ? 0 : scrollTop + clientHeight / 2;
       });
     }
     expect(isRendered, `${row} is rendered`).toBe(true);
