@@ -1,5 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import CompactTouchable from './CompactTouchable';
 import InlineIcon from './InlineIcon';
 import Text from './Text';
@@ -43,8 +44,10 @@ export default function Button({
   ...pressableProps
 }) {
   const { tw, colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { fill, color } = VARIANTS[variant];
   const metrics = SIZES[size];
+  const hasRoomForIcon = !isLargeText || size !== 'large';
   const surfaceStyle = tw`flex-row items-center justify-center bg-${fill} ${metrics.box}`;
   const touchableProps = {
     'aria-label': label,
@@ -56,7 +59,7 @@ export default function Button({
   const content = (
     <>
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isLoading && (
+      {icon && !isLoading && hasRoomForIcon && (
         <InlineIcon icon={icon} color={color} size={metrics.icon} />
       )}
       <Text variant={metrics.text} color={color} style={tw`shrink text-center`}>

@@ -57,7 +57,8 @@ export default function CollapsedRow({ index, isUnchecked, onOpen }) {
     <ListRow
       {...rowProps}
       icon={Check}
-      tone="inRange"
+      // Green would read as "in range" on a row that was never in doubt.
+      tone={reason ? 'inRange' : 'neutral'}
       subtitle={`${result} ${unit}`.trim()}
     />
   );

@@ -6,13 +6,24 @@ import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { useTheme } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { formatQuantity, formatResult } from '../../utils/results';
 import { listPhaseLabels } from './phases';
 
+function getResultLayout(isLargeText, isNarrow) {
+  if (isLargeText) {
+    return 'flex-row flex-wrap items-center justify-between gap-x-2.5';
+  }
+  return isNarrow
+    ? 'max-w-3/5 items-end gap-1'
+    : 'max-w-3/5 flex-row items-center gap-2.5';
+}
+
 /** One past result, as its lab printed it. It opens its report. */
 export default function HistoryRow({ entry: { result, report } }) {
   const { tw } = useTheme();
+  const isLargeText = useIsLargeText();
   const { t } = useTranslation();
   const { formatDate, formatDecimal } = useFormat();
   const navigation = useNavigation();
@@ -33,9 +44,12 @@ export default function HistoryRow({ entry: { result, report } }) {
       onPress={() =>
         navigation.navigate('ReportDetail', { reportId: report.id })
       }
-      style={tw`min-h-12 flex-row items-center gap-3 px-4 py-2.5`}
+      style={tw.style(
+        'min-h-12 px-4 py-2.5',
+        isLargeText ? 'gap-1' : 'flex-row items-center gap-3',
+      )}
     >
-      <View style={tw`flex-1`}>
+      <View style={!isLargeText && tw`flex-1`}>
         <Text>{date}</Text>
         {details.length > 0 && (
           <Text variant="caption" color="muted">
@@ -43,12 +57,7 @@ export default function HistoryRow({ entry: { result, report } }) {
           </Text>
         )}
       </View>
-      <View
-        style={tw.style(
-          'max-w-3/5',
-          isNarrow ? 'items-end gap-1' : 'flex-row items-center gap-2.5',
-        )}
-      >
+      <View style={tw.style(getResultLayout(isLargeText, isNarrow))}>
         <Text variant="bodyStrong" style={tw`shrink text-right`}>
           {formatResult(result, formatDecimal)}
           {result.unit ? (
