@@ -8,7 +8,7 @@ from plainlab.analysis.extraction.parsing.layout.columns import Role
 from plainlab.analysis.extraction.parsing.syntax.names import is_condition
 from plainlab.analysis.extraction.parsing.syntax.ranges import split_ranges
 from plainlab.analysis.extraction.parsing.syntax.tokens import Kind, is_quantity, scan_text
-from plainlab.analysis.extraction.parsing.vocabulary import match_whole
+from plainlab.analysis.extraction.parsing.vocabulary import find_terms, match_whole
 from plainlab.analysis.printed import LabFlag, PrintedRange, PrintedRow
 from plainlab.catalog.analytes import get_analyte
 from plainlab.catalog.conversion import is_plausible
@@ -58,9 +58,10 @@ def is_unsupported(parsed: ParsedRow) -> bool:
     if get_analyte(row.analyte_code):
         return False
     if parsed.result.kind is Kind.TEXT:
-        return " " in parsed.result.value.text and (not row.ref_text or bool(parsed.reference.ranges or row.unit))
+        has_own_expectation = bool(find_terms("qualitative", row.ref_text or "")) or row.ref_text == row.text_value
+        return not has_own_expectation and (" " in parsed.result.value.text or bool(row.ref_text or row.unit))
     is_in_table = parsed.result.is_aligned and len(parsed.result.line.cells) > 1
-    return row.value is not None and not (row.ref_text or (row.unit and is_in_table))
+    return row.value is not None and not (row.ranges or (parsed.result.has_known_unit and is_in_table))
 
 
 def is_value_implausible(parsed: ParsedRow) -> bool:
@@ -81,7 +82,7 @@ def is_range_malformed(parsed: ParsedRow) -> bool:
     if row.value is None:
         return False
     if not ranges:
-        texts = (cell.text.replace(row.unit, "") for cell in parsed.result.references)
+        texts = (cell.text.replace(row.unit, "") for cell in parsed.reference.cells)
         has_number = any(re.search("[1-9]", text) and not is_condition(text) for text in texts)
         return bool(parsed.reference.ranges) or has_number or any(map(_has_stray_number, parsed.reference.lines))
     if any(sum(not labelled.label for labelled in split_ranges(line)) > 1 for line in parsed.reference.lines):

@@ -77,6 +77,9 @@ def _looks_like_result(line: Line, columns: Columns, has_cards: bool) -> bool:
     if kinds == {Kind.TEXT, Kind.DATE} and any(_is_date_in_range_column(token, columns) for token in tokens):
         # A row of a table of specimens, such as "Blood | Venipuncture | 01/13/2023".
         return False
+    if sum(token.kind is Kind.QUALITATIVE and token.text == token.cell.text for token in tokens) == 2:
+        # A worded result and its expectation.
+        return columns.has_role(Role.RANGE) and not columns.has_role(Role.PREVIOUS)
     evidence_count = is_known + (Kind.UNIT in kinds) + (not kinds.isdisjoint(RANGE_KINDS))
     if any(_can_be_value(token, columns) for token in tokens):
         if not is_known and match_start("labels", line.cells[-1].text) == "field":

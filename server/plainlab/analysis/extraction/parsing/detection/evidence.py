@@ -43,7 +43,10 @@ def is_result(result: Result, is_in_table: bool) -> bool:
     is_in_columns = result.is_aligned and result.is_detached and _is_name_aligned(result)
     if result.kind is Kind.TEXT:
         return is_in_table and _is_text_value(result) and _is_text_expected(result, is_in_columns)
-    if not (is_in_table or result.has_known_name or result.has_known_unit):
+    has_expectation = result.kind is Kind.QUALITATIVE and any(
+        match_whole("qualitative", part.text) for part in result.references
+    )
+    if not (is_in_table or result.has_known_name or result.has_known_unit or (is_in_columns and has_expectation)):
         return False
     if result.kind in RANGE_KINDS:
         return _is_bounded_result(result, is_in_columns, is_in_table)

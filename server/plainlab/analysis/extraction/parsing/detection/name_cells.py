@@ -9,11 +9,14 @@ from plainlab.analysis.extraction.parsing.syntax.names import is_known_name
 from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind
 
 MIN_NAME_LENGTH = 3
+MAX_LETTER_FLAG_LENGTH = 2
 # In heights of the text.
 MAX_NAME_GAP = 2
 # As a share of the page's width.
 MAX_FIRST_COLUMN_LEFT = 0.25
-# An allergen's "w11" or a service's "B-204".
+# "t3" is birch pollen, which only the name after it tells from the hormone.
+_ALLERGEN_CODE = re.compile(r"[a-z]x?\d{1,3}")
+# A service's code, such as "B-204".
 _CODE = re.compile(r"[^\W\d]{1,3}-?\d[\d.]*")
 _NAME_LETTER = re.compile(r"[A-Za-zÀ-ɏЀ-ӿ]")
 
@@ -45,6 +48,14 @@ def _ends_with_flag(tokens: list[Token]) -> bool:
     last = tokens[-1]
     if last.kind is not Kind.FLAG or last.text == "#":
         return False
+    if (
+        len(tokens) > 1
+        and len(last.text) > MAX_LETTER_FLAG_LENGTH
+        and last.text.isalpha()
+        and last.end == len(last.cell.text)
+    ):
+        # A name that wraps, as "Colesterol de alta | densidad" does.
+        return False
     is_joined_to_value = last.cell.text[last.end : last.end + 1].isdecimal()
     return is_joined_to_value or not last.text[0].isalpha() or not is_known_name(join_tokens(tokens).text)
 
@@ -65,12 +76,13 @@ def _can_be_name(tokens: list[Token], line: Line, columns: Columns) -> bool:
 
 
 def _merge_close_groups(groups: list[list[Token]]) -> list[list[Token]]:
-    """Rejoin a name that a double space or justified text split into cells."""
+    """Rejoin a name that a double space or justified text split into cells, and an allergen with its code."""
     merged = groups[:1]
     for group in groups[1:]:
         previous, box = merged[-1], group[0].box
         is_close = box.left - previous[-1].box.right <= MAX_NAME_GAP * box.height
-        if is_close and (_is_known(previous + group) or not _is_known(previous)):
+        is_allergen = _ALLERGEN_CODE.fullmatch(_join_group(previous).text) is not None
+        if is_allergen or (is_close and (_is_known(previous + group) or not _is_known(previous))):
             merged[-1] = previous + group
         else:
             merged.append(group)

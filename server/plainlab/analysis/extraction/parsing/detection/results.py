@@ -4,11 +4,10 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import pairwise
 
-from plainlab.analysis.extraction.parsing.detection.name_cells import read_name
+from plainlab.analysis.extraction.parsing.detection.further_values import find_value_indexes
+from plainlab.analysis.extraction.parsing.detection.name_cells import MAX_LETTER_FLAG_LENGTH, read_name
 from plainlab.analysis.extraction.parsing.detection.unit_cells import follows_range, select_unit
 from plainlab.analysis.extraction.parsing.detection.values import (
-    find_following_unit,
-    is_candidate,
     is_detached,
     select_value,
 )
@@ -20,7 +19,6 @@ from plainlab.analysis.extraction.parsing.syntax.text import has_digit
 from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind, scan_text
 from plainlab.catalog.units import parse_unit
 
-MAX_LETTER_FLAG_LENGTH = 2
 _NORMAL_VERDICTS = ("normal", "норма")
 _DASHES = "-–—"
 
@@ -68,49 +66,13 @@ def read_results(line: Line, columns: Columns) -> list[Result]:
     value_index = select_value(line, columns)
     if value_index is None:
         return []
-    value_indexes = _find_value_indexes(line, value_index, columns)
+    value_indexes = find_value_indexes(line, value_index, columns)
     name, name_end = read_name(line, value_indexes[0], columns)
     edges = pairwise([name_end, *value_indexes[1:], len(line.tokens)])
     return [
         _read_result(line, columns, name, index, line.tokens[start:end])
         for index, (start, end) in zip(value_indexes, edges, strict=True)
     ]
-
-
-def _find_value_indexes(line: Line, value_index: int, columns: Columns) -> list[int]:
-    """Return `value_index` with the indexes of other numbers that each carry a different unit."""
-    indexes_by_unit: dict[str, int] = {}
-    for index, token in enumerate(line.tokens):
-        unit = find_following_unit(line, index) if token.kind is Kind.NUMBER or index == value_index else None
-        if unit and (index == value_index or _is_further_value(line, index, value_index, columns)):
-            indexes_by_unit.setdefault(unit.text, index)
-    if len(indexes_by_unit) > 1 and value_index in indexes_by_unit.values():
-        return sorted(indexes_by_unit.values())
-    second_index = _find_second_pair(line, value_index, columns)
-    return [value_index] if second_index is None else [value_index, second_index]
-
-
-def _find_second_pair(line: Line, value_index: int, columns: Columns) -> int | None:
-    """Return the index of the second number in "60 | 40-70 | 4.2 | 2.0-7.0", which has a range of its own."""
-    tokens = [token for token in line.tokens[value_index + 1 :] if token.kind is not Kind.FLAG]
-    for before, token, after in zip(tokens, tokens[1:], tokens[2:], strict=False):
-        is_between_ranges = before.kind in RANGE_KINDS and after.kind in RANGE_KINDS
-        if is_between_ranges and token.kind is Kind.NUMBER and token.cell not in (before.cell, after.cell):
-            return None if columns.has_role(Role.PREVIOUS) else line.tokens.index(token)
-    return None
-
-
-def _is_further_value(line: Line, index: int, value_index: int, columns: Columns) -> bool:
-    token = line.tokens[index]
-    if columns.get_role(token.box) in (Role.OTHER, Role.NAME, *RANGE_ROLES):
-        return False
-    # The last number along the axis of a chart beside the table also has a unit.
-    if index - 1 != value_index and line.tokens[index - 1].kind is Kind.NUMBER and index > value_index:
-        return False
-    if token.cell is line.cells[0]:
-        return index > value_index and is_candidate(line, index, columns)
-    is_in_comment = line.tokens[index - 1].kind is Kind.TEXT and not is_detached(line, index)
-    return not is_in_comment and is_candidate(line, index, columns)
 
 
 def _read_result(line: Line, columns: Columns, name: Cell | None, index: int, tokens: Sequence[Token]) -> Result:

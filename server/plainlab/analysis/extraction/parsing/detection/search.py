@@ -114,6 +114,8 @@ def _read_line(line: Line, columns: Columns) -> list[Result]:
     if results[0].is_aligned and results[0].kind not in (Kind.INTERVAL, Kind.TEXT):
         return results
     free_results = read_results(line, Columns())
+    if any(columns.get_role(result.value.box) is Role.OTHER for result in free_results):
+        return results
     is_complete = all(result.has_known_unit and result.has_range and not result.has_rival for result in free_results)
     return free_results if free_results and is_complete and is_certain(free_results[0]) else results
 

@@ -1,50 +1,38 @@
 """Recognises a table's header and gives each heading a role."""
 
-import re
 from collections.abc import Sequence
-from dataclasses import dataclass, replace
-from datetime import date
+from dataclasses import replace
 from itertools import pairwise
 
-from plainlab.analysis.extraction.page import Box
 from plainlab.analysis.extraction.parsing.layout.cells import (
-    Cell,
-    join_cells,
     measure_overlap,
     measure_pitch,
-    merge_boxes,
 )
 from plainlab.analysis.extraction.parsing.layout.columns import Column, Columns, Role
-from plainlab.analysis.extraction.parsing.layout.lines import Line, Token
-from plainlab.analysis.extraction.parsing.syntax.conditions import parse_condition
+from plainlab.analysis.extraction.parsing.layout.headings import (
+    MAIN_CATEGORIES,
+    Heading,
+    find_dated_headings,
+    find_headings,
+    is_heading_text,
+    merge_wrapped_headings,
+)
+from plainlab.analysis.extraction.parsing.layout.lines import Line
 from plainlab.analysis.extraction.parsing.syntax.dates import find_dates
-from plainlab.analysis.extraction.parsing.syntax.names import is_condition, is_known_name
-from plainlab.analysis.extraction.parsing.syntax.text import count_words, has_digit
+from plainlab.analysis.extraction.parsing.syntax.names import is_known_name
+from plainlab.analysis.extraction.parsing.syntax.text import has_digit
 from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind
-from plainlab.analysis.extraction.parsing.vocabulary import find_terms, match_whole, remove_terms
-from plainlab.catalog.units import parse_unit
+from plainlab.analysis.extraction.parsing.vocabulary import match_whole
 
-MAX_HEADING_WORD_COUNT = 7
 MAX_CELLS_PER_HEADING = 3
 MIN_CELLS_PER_UNKNOWN_WORD = 2
 MIN_RUN_IN_HEADING_COUNT = 3
 MAX_WRAP_PITCH = 1.6
 MIN_DATED_COLUMN_COUNT = 2
 DATED_ROW_SEARCH_COUNT = 12
-_HEADING_UNIT = re.compile(r"(?:^|(?<=\w) ?[(\[]|, )([^\s(\[]*[/%][^\s)\]]*)[)\]]?$")
-_MAIN_CATEGORIES = {"name", "result", "unit", "unit_result", "range", "target", "previous", "normal", "abnormal"}
 _RESULT_LIKE_CATEGORIES = {"unit_result", "tier", "normal", "abnormal", "low", "high"}
 _ROLES_BESIDE_RESULT = {"normal": Role.RANGE, "abnormal": Role.FLAG}
 _SPLIT_RESULT_CATEGORIES = ("low", "high", "normal", "abnormal")
-
-
-@dataclass(frozen=True, slots=True)
-class Heading:
-    category: str
-    box: Box
-    printed_date: date | None = None
-    label: str = ""
-    unit: Cell | None = None
 
 
 def read_header(lines: Sequence[Line], index: int, is_day_first: bool) -> Columns | None:
@@ -54,16 +42,11 @@ def read_header(lines: Sequence[Line], index: int, is_day_first: bool) -> Column
         return None
     if _has_results(line) and not _has_titled_headings(line):
         return None
-    dated_headings = _find_dated_headings(line, is_day_first)
-    headings_by_cell = [_find_headings(cell) for cell in line.cells]
+    dated_headings = find_dated_headings(line, is_day_first)
+    headings_by_cell = [find_headings(cell) for cell in line.cells]
     headings = [heading for cell_headings in headings_by_cell for heading in cell_headings]
     categories = {heading.category for heading in headings}
-    if categories <= _RESULT_LIKE_CATEGORIES and not dated_headings and is_known_name(line.cells[0].text):
-        # "Glucose | Normal | mg/dL" is a row.
-        return None
-    worded_cells = [cell for cell, found in zip(line.cells, headings_by_cell, strict=True) if found]
-    if line.text[0].isupper() and worded_cells and all(cell.text[0].islower() for cell in worded_cells):
-        # The wrapped ends of a row's cells, such as "CKD-EPI | min/1.73m2 | value".
+    if not dated_headings and _resembles_row(line, headings_by_cell):
         return None
     heading_cell_count = sum(map(bool, headings_by_cell)) + len(dated_headings)
     # One cell such as "Test results" is a title.
@@ -71,68 +54,26 @@ def read_header(lines: Sequence[Line], index: int, is_day_first: bool) -> Column
     is_mostly_headings = MAX_CELLS_PER_HEADING * heading_cell_count >= len(line.cells) and not is_title
     # A sub-table may name its first columns freely, but its header still ends the columns above it.
     is_sub_header = "range" in categories and heading_cell_count >= 2 and len(line.cells) > heading_cell_count
-    if (len(categories & _MAIN_CATEGORIES) >= 2 or (is_sub_header and not has_digit(line.text))) and is_mostly_headings:
+    if (len(categories & MAIN_CATEGORIES) >= 2 or (is_sub_header and not has_digit(line.text))) and is_mostly_headings:
         for neighbour in lines[max(0, index - 1) : index + 2]:
             if neighbour is not line and is_header_wrap(neighbour, line):
-                headings = _merge_wrapped(headings, neighbour, line)
-                dated_headings += _find_dated_headings(neighbour, is_day_first)
+                headings = merge_wrapped_headings(headings, neighbour, line)
+                dated_headings += find_dated_headings(neighbour, is_day_first)
         return _assign_roles(headings, dated_headings)
     if _has_dated_rows(dated_headings, lines[index + 1 : index + DATED_ROW_SEARCH_COUNT]):
         return _assign_roles([heading for heading in headings if heading.category != "other"], dated_headings)
     return None
 
 
-def _find_headings(cell: Cell) -> list[Heading]:
-    """A heading can be or end in a unit, as in "Result (mg/dL)", and can name a tier, as in "Borderline"."""
-    unit = _find_heading_unit(cell)
-    if unit and unit.text == cell.text:
-        return [Heading("unit_result", cell.box, unit=unit)]
-    headings = _find_worded_headings(cell.slice(0, cell.text.rindex(unit.text)) if unit else cell)
-    is_tier = match_whole("tiers", cell.text) is not None
-    if is_tier and not headings:
-        return [Heading("tier", cell.box, label=cell.text)]
-    if len(headings) == 1 and (unit or is_tier):
-        return [replace(headings[0], box=cell.box, unit=unit, label=cell.text if is_tier else headings[0].label)]
-    return headings
-
-
-def _find_heading_unit(cell: Cell) -> Cell | None:
-    match = _HEADING_UNIT.search(cell.text)
-    return cell.slice(*match.span(1)) if match and parse_unit(match[1]) else None
-
-
-def _find_worded_headings(cell: Cell) -> list[Heading]:
-    terms = find_terms("columns", cell.text)
-    word_count = count_words(cell.text)
-    if word_count <= MAX_HEADING_WORD_COUNT and _names_sex(remove_terms("columns", cell.text)):
-        return [Heading("range", cell.box, label=cell.text)]
-    if not terms or count_words(remove_terms("columns", cell.text)) > min(2 * len(terms), MAX_HEADING_WORD_COUNT // 2):
-        return []
-    categories = {term.category for term in terms}
-    for category in ("previous", "target"):
-        if category in categories:
-            return [Heading(category, cell.box)]
-    if len(categories) == 1 or (word_count <= MAX_HEADING_WORD_COUNT and not categories <= {"flag", *_MAIN_CATEGORIES}):
-        return [Heading("range" if "range" in categories else terms[0].category, cell.box)]
-    return [Heading(term.category, cell.slice(term.start, term.end).box) for term in terms]
-
-
-def _names_sex(text: str) -> bool:
-    return not has_digit(text) and is_condition(text) and parse_condition(text).sex is not None
-
-
-def _find_dated_headings(line: Line, is_day_first: bool) -> list[Heading]:
-    """A date after a label such as "Reported:" is a form field."""
-    return [
-        Heading("date", _get_date_extent(token), find_dates(token.text)[0].resolve(is_day_first))
-        for token in line.tokens
-        if token.kind is Kind.DATE and find_dates(token.text) and ":" not in token.cell.text[: token.start]
-    ]
-
-
-def _get_date_extent(token: Token) -> Box:
-    """Values align with the whole of "Collected 03/09/2025", unless the cell holds several dates."""
-    return token.cell.box if len(find_dates(token.cell.text)) == 1 else token.box
+def _resembles_row(line: Line, headings_by_cell: list[list[Heading]]) -> bool:
+    """Recognise a worded row, "Glucose | Normal | mg/dL", and a row's wrapped ends, "CKD-EPI | min/1.73m2 | value"."""
+    cells = [cell for cell, headings in zip(line.cells, headings_by_cell, strict=True) if headings]
+    if not cells:
+        return False
+    if line.text[0].isupper() and all(cell.text[0].islower() for cell in cells):
+        return True
+    categories = {heading.category for headings in headings_by_cell for heading in headings}
+    return categories <= _RESULT_LIKE_CATEGORIES and is_known_name(line.cells[0].text)
 
 
 def _has_results(line: Line) -> bool:
@@ -153,43 +94,8 @@ def _has_titled_headings(line: Line) -> bool:
 def is_header_wrap(line: Line, header: Line) -> bool:
     has_numbers = any(token.kind in (Kind.NUMBER, *RANGE_KINDS) for token in line.tokens)
     is_close = not has_numbers and measure_pitch(line.cells[0].box, header.cells[0].box) <= MAX_WRAP_PITCH
-    unknown_count = sum(not _is_heading_text(cell.text) for cell in line.cells)
+    unknown_count = sum(not is_heading_text(cell.text) for cell in line.cells)
     return is_close and MIN_CELLS_PER_UNKNOWN_WORD * unknown_count < len(line.cells)
-
-
-def _is_heading_text(text: str) -> bool:
-    is_unit = "/" in text and parse_unit(text) is not None
-    return is_unit or not count_words(text) or match_whole("columns", text) is not None or _names_sex(text)
-
-
-def _find_wrapped_phrase(cell: Cell, header: Line) -> Heading | None:
-    """Return the heading that `cell` forms with the header's cell above or below it, such as "Out of | range"."""
-    for other in header.cells:
-        text = join_cells(sorted((cell, other), key=lambda part: part.box.top)).text
-        terms = find_terms("columns", text) if measure_overlap(cell.box, other.box) > 0 else ()
-        if len(terms) == 1 and match_whole("columns", text):
-            return Heading(terms[0].category, merge_boxes([cell.box, other.box]))
-    return None
-
-
-def _merge_wrapped(headings: list[Heading], line: Line, header: Line) -> list[Heading]:
-    """Add the headings of a wrapped header line. "Previous" or "Reference" changes what "value" under it means."""
-    additions = []
-    for cell in line.cells:
-        if phrase := _find_wrapped_phrase(cell, header):
-            headings = [*(heading for heading in headings if measure_overlap(heading.box, phrase.box) <= 0), phrase]
-        else:
-            additions += _find_headings(cell)
-    for addition in additions:
-        stacked = [heading for heading in headings if measure_overlap(heading.box, addition.box) > 0]
-        if addition.category in ("previous", "low", "high") or (addition.category == "range" and len(stacked) == 1):
-            headings = [heading for heading in headings if heading not in stacked or heading.category == "previous"]
-            stacked = []
-        if addition.category == "unit_result":
-            headings = [replace(h, unit=addition.unit) if h in stacked else h for h in headings]
-        elif not stacked:
-            headings = [*headings, addition]
-    return headings
 
 
 def _has_dated_rows(dated_headings: list[Heading], lines: Sequence[Line]) -> bool:

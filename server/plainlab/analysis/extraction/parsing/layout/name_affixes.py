@@ -7,6 +7,7 @@ from plainlab.analysis.extraction.parsing.layout.cells import Cell, measure_over
 from plainlab.analysis.extraction.parsing.layout.lines import Line
 from plainlab.analysis.extraction.parsing.syntax.names import is_known_name
 from plainlab.analysis.extraction.parsing.syntax.tokens import Kind, scan_text
+from plainlab.analysis.extraction.parsing.vocabulary import match_whole
 
 MIN_NUMBERED_ROW_COUNT = 3
 _ROW_NUMBER = re.compile(r"[0-9]{1,3}[.)]?")
@@ -68,5 +69,7 @@ def _split_status(cell: Cell) -> tuple[Cell, ...]:
     if len(spans) == 1 or not is_worded_flag:
         return (cell,)
     name = cell.slice(0, len(cell.text[: last.start].rstrip()))
-    is_title = is_known_name(name.text) and not is_known_name(cell.text)
+    # "Colesterol de alta" wraps before "densidad".
+    is_unfinished = match_whole("connectors", name.words[-1].text) == "from"
+    is_title = not is_unfinished and is_known_name(name.text) and not is_known_name(cell.text)
     return (name, cell.slice(last.start, last.end)) if is_title else (cell,)

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from functools import lru_cache
 
-from plainlab.analysis.extraction.parsing.syntax.bounds import Bounds
+from plainlab.analysis.extraction.parsing.syntax.bounds import Bounds, find_bounds
 from plainlab.analysis.extraction.parsing.syntax.conditions import Condition, parse_condition
 from plainlab.analysis.extraction.parsing.syntax.text import TEXT_CACHE_SIZE, fold_text
 from plainlab.analysis.extraction.parsing.syntax.tokens import Kind, Span, scan_text
@@ -53,9 +53,12 @@ def split_ranges(line: str) -> tuple[LabelledRange, ...]:
     spans = scan_text(line)
     expressions = []
     for span, following in zip(spans, [*spans[1:], None], strict=False):
+        unit = following if following and _is_range_unit(following, line) else None
+        unit_text = line[unit.start : unit.end] if unit else ""
         if span.bounds:
-            unit = following if following and _is_range_unit(following, line) else None
-            expressions.append((span.bounds, line[unit.start : unit.end] if unit else "", (unit or span).end))
+            expressions.append((span.bounds, unit_text, (unit or span).end))
+        elif span.kind is Kind.NUMBER and unit and (bounds := _find_limit_after_unit(span, unit, line)):
+            expressions.append((bounds, unit_text, bounds.end))
     if not expressions:
         return ()
     are_labels_after = not re.search(r"\w", fold_text(line[: expressions[0][0].start]))
@@ -73,6 +76,12 @@ def split_ranges(line: str) -> tuple[LabelledRange, ...]:
         ranges.append(LabelledRange(text, bounds, unit_text.strip("()[] "), label, parse_condition(f"{label}:")))
         start = label_end
     return tuple(ranges)
+
+
+def _find_limit_after_unit(number: Span, unit: Span, line: str) -> Bounds | None:
+    """Read "0.01 K/uL or below" as "0.01 or below"."""
+    masked = line[: unit.start].ljust(unit.end) + line[unit.end :]
+    return next((bounds for bounds in find_bounds(masked) if bounds.start == number.start and bounds.comparator), None)
 
 
 def _resolve_spanish_initials(ranges: list[LabelledRange]) -> list[LabelledRange]:

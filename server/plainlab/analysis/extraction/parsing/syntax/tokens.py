@@ -42,7 +42,7 @@ class Span:
     bounds: Bounds | None = None
 
 
-MAX_UNIT_WORD_COUNT = 6
+MAX_UNIT_WORD_COUNT = 7
 MIN_AGE_WORD_LENGTH = 3
 _NUMBER = re.compile(rf"-?{NUMBER}")
 _TITRE = re.compile(r"(?:[<>≤≥]\s?)?1\s?[:/]\s?\d*[02468](?![\d.,:])(?<!:00)")
@@ -102,7 +102,7 @@ def _find_fixed_spans(text: str) -> dict[int, Span]:
 
 def _is_age(text: str) -> bool:
     """Reject "105 A" and "12 d", which are a result with a flag or a unit."""
-    return not re.fullmatch(rf"[\d.,]+\s?\D{{1,{MIN_AGE_WORD_LENGTH - 1}}}|.*\d A", text)
+    return not re.fullmatch(rf"[\d.,]+\s?\D{{1,{MIN_AGE_WORD_LENGTH - 1}}}|.*[\d+] A", text)
 
 
 def _scan_span(text: str, position: int, is_after_text: bool) -> Span:

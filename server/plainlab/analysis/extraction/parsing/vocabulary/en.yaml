@@ -58,11 +58,12 @@ conditions:
     evening, afternoon, pm, p m, supine, upright, tanner, goal*, known diabet*, good control, fair control, poor control]
 tiers:
   normal: [normal, desirable, optimal, optimum, sufficien*, adequate, negative, non reactive, nonreactive, non diabet*,
-    nondiabet*, low risk, no risk, lower risk, healthy, recommended, ideal, target, euthyroid, replete]
+    nondiabet*, low risk, no risk, lower risk, healthy, recommended, ideal, target, euthyroid, replete, neg]
   abnormal: [high, low, borderline, elevated, increased, decreased, reduced, raised, deficien*, insufficien*, toxic*,
     intoxication, prediabet*, pre diabet*, diabet*, impaired, near optimal, above optimal, near or above optimal,
     suboptimal, sub optimal, risk, moderate*, mild*, severe*, positive, reactive, equivocal, indeterminate, critical,
-    abnormal, undesirable, excess*, failure, stage, above desirable, acceptable, microalbuminuria, macroalbuminuria]
+    abnormal, undesirable, excess*, failure, stage, above desirable, acceptable, microalbuminuria, macroalbuminuria,
+    pos, grey zone, gray zone]
 flags:
   high: [h, hh, hi, high, above high reference limit, above high normal, above range, above normal, above reference range,
     elevated, critical high, alert high, raised, very high, abnormal high]

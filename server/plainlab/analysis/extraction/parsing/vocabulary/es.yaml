@@ -13,8 +13,10 @@ columns:
   other: [metodo*, tecnica, observacion*, comentario*, muestra, codigo, fecha, nota*, clase]
   low: [bajo, minimo, inferior, limite inferior, desde]
   high: [alto, sobre, maximo, superior, limite superior, hasta]
-  normal: [dentro, dentro de rango, dentro de limites, en rango]
-  abnormal: [fuera, fuera de rango, fuera de limites, anormal]
+  normal: [dentro, dentro de rango, dentro de limites, en rango, dentro de referencia, dentro de ref, dentro de valores,
+    dentro de intervalo, dentro del rango]
+  abnormal: [fuera, fuera de rango, fuera de limites, anormal, fuera de referencia, fuera de ref, fuera de valores,
+    fuera de intervalo, fuera del rango]
   target: [optimo*, deseable*]
 range_labels:
   label: [referencia*, valor de referencia, valores de referencia, valores, valor, valores normales, valor normal, rango,
@@ -59,7 +61,7 @@ tiers:
     bajo riesgo, sin riesgo, recomend*, favorable, normalidad]
   abnormal: [alto*, bajo*, limitrofe, limite, elevad*, aumentad*, disminu*, deficit, insuficien*, carencia, casi optimo,
     cercano al optimo, sobre el optimo, suboptimo, riesgo, moderad*, leve*, grave, severo, positivo, reactivo, dudoso,
-    indeterminado, intermedio, alterad*, patologic*, estadio, aceptable, exceso]
+    indeterminado, intermedio, alterad*, patologic*, estadio, aceptable, exceso, cercano, zona gris]
 flags:
   high: [alto, alta, elevado, aumentado]
   low: [bajo, baja, disminuido]

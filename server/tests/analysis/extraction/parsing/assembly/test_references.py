@@ -177,3 +177,8 @@ def test_range_in_the_comment_that_the_range_cell_points_to_is_read():
 def test_hour_of_sampling_is_a_label_and_no_limit():
     row = parse_row("Кортизол    412    нмоль/л    до 10 часов: 101.2 - 535.7")
     assert [str(printed.high) for printed in row.ranges] == ["535.7"]
+
+
+def test_unit_can_stand_between_a_limit_and_its_word():
+    text = "Reticulocytes    1.2\nNormal range: 2.5 % or below"
+    assert describe_rows(parse_text(text)) == ["Reticulocytes | 1.2 | % | ..2.5"]

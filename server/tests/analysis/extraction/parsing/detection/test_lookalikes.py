@@ -64,8 +64,22 @@ def test_comment_or_legend_under_a_row_is_not_a_row(line):
     assert [row.printed_name for row in parse_text(TABLE + line).rows] == ["Sodium", "Chloride"]
 
 
-def test_allergen_code_in_its_own_column_is_not_the_name():
-    assert parse_row("w11     Russian thistle     2.18    kU/L    <0.35").printed_name == "Russian thistle"
+def test_allergen_code_in_its_own_column_is_not_taken_for_a_hormone():
+    assert parse_row("t3      Birch     2.18    kU/L    <0.35").printed_name == "t3 Birch"
+
+
+def test_lab_site_code_is_not_the_value_of_a_sediment_count():
+    text = """
+    Name                 Value      Reference range     Lab
+    Specific gravity     1.021      1.005-1.035         01
+    White blood cells    11-20 A    0-5 (/HPF)          01
+    """
+    assert parse_text(text).rows[1].text_value == "11-20"
+
+
+def test_last_word_of_a_wrapping_name_is_no_flag():
+    text = "Colesterol de alta      41    mg/dL    40-60\ndensidad (HDL)"
+    assert parse_row(text).printed_name == "Colesterol de alta densidad (HDL)"
 
 
 @pytest.mark.parametrize("mark", ["-", "▼", "[-*-]"])
