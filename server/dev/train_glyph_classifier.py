@@ -9,6 +9,7 @@ from PIL import Image, ImageDraw, ImageFont
 from sklearn.neural_network import MLPClassifier
 
 from plainlab.analysis.extraction.ocr.cells import Cell
+from plainlab.analysis.extraction.ocr.focus import sharpen_page
 from plainlab.analysis.extraction.ocr.glyphs import (
     LABELS,
     OTHER,
@@ -23,12 +24,13 @@ from plainlab.analysis.extraction.ocr.ink import extract_ink
 from plainlab.analysis.extraction.ocr.raster import GLYPH_HEIGHT, Raster, Vector, resize_raster
 from plainlab.analysis.extraction.page import Box
 
-LINE_COUNT = 16_000
+LINE_COUNT = 18_000
 LINE_LENGTH = 16
 HIDDEN_LAYER_SIZES = (192, 96)
 EPOCH_COUNT = 14
 HELD_OUT_SHARE = 0.05
 FONT_SIZE = 48
+SHARPNESS_SAMPLING_RANGE = (0.22, 0.52)
 CANVAS_HEIGHT, BASELINE = 96, 66
 # Letters that are drawn exactly like a digit, such as "O" and "З", are left out.
 LETTERS = "abcdefghijkmnpqrstuvwxyzABCDEFGHJKLMNPRSTUVWXYZгдлмфДЛГТtfAVv%/()[]*+=:;#!"
@@ -74,11 +76,13 @@ def build_samples(font: ImageFont.FreeTypeFont, alphabet: tuple[list[str], Vecto
     characters = generator.choice(alphabet[0], LINE_LENGTH, p=alphabet[1]).tolist()
     image, extents = draw_line(characters, font)
     text_height = -font.getbbox("8", anchor="ls")[1]
-    source_height = generator.uniform(8.5, 16) if generator.random() < 0.6 else generator.uniform(16, 26)
+    source_height = generator.uniform(8, 16) if generator.random() < 0.6 else generator.uniform(16, 26)
     source = degrade_image(
         resize_raster(image, source_height / text_height * generator.uniform(0.85, 1.1), source_height / text_height)
     )
-    ink = extract_ink(resize_raster(source, GLYPH_HEIGHT / source_height * generator.uniform(0.85, 1.25)))
+    gray = resize_raster(source, GLYPH_HEIGHT / source_height * generator.uniform(0.85, 1.25))
+    # A page is sharpened for its most blurred part, so any line may get any amount.
+    ink = extract_ink(sharpen_page(gray, generator.uniform(*SHARPNESS_SAMPLING_RANGE)))
     scale_x, scale_y = ink.shape[1] / image.shape[1], ink.shape[0] / image.shape[0]
     # The measured box is taller than the digits when the line has brackets or blur.
     baseline = BASELINE * scale_y + generator.normal(0.5, 0.8)
@@ -131,7 +135,7 @@ def draw_speck() -> Raster:
 
 
 def degrade_image(image: Raster) -> Raster:
-    blurred = cv2.GaussianBlur(image.astype(np.float32), (0, 0), generator.uniform(0.2, 0.035 * image.shape[0]))
+    blurred = cv2.GaussianBlur(image.astype(np.float32), (0, 0), generator.uniform(0.2, 0.04 * image.shape[0]))
     # The exponent thickens or thins the strokes, as printers and cameras do.
     tones = (np.clip(blurred, 0, 255) / 255) ** generator.uniform(0.7, 1.6) * generator.uniform(110, 200) + 40
     noisy = np.clip(tones + generator.normal(0, generator.uniform(0, 5), image.shape), 0, 255).astype(np.uint8)

@@ -16,11 +16,16 @@ LEAN_STEP = 0.008
 BIN_WIDTH = 0.4 * GLYPH_HEIGHT
 MIN_CELL_COUNT = 12
 MIN_ALIGNMENT_GAIN = 1.15
+# Decides for parallel columns where one side of the page has too few cells to show its lean.
+LEAN_CHANGE_PENALTY = 0.3
 
 
 def measure_leans(half_ink: Raster) -> tuple[float, float]:
     """Return dx/dy of a column at the left and at the right border. `half_ink` has level rows and half the scale."""
-    cells = find_components(apply_closing(apply_threshold(half_ink), 0.7 * GLYPH_HEIGHT, 1))
+    marks = find_components(apply_threshold(half_ink))
+    # Without its rules and specks, which would join the cells of a table into one shape.
+    is_letter = (marks.heights > 0.2 * GLYPH_HEIGHT) & (marks.heights < GLYPH_HEIGHT)
+    cells = find_components(apply_closing(marks.build_mask(is_letter), 0.7 * GLYPH_HEIGHT, 1))
     is_text = (cells.heights > 0.3 * GLYPH_HEIGHT) & (cells.heights < GLYPH_HEIGHT) & (cells.widths > cells.heights)
     if is_text.sum() < MIN_CELL_COUNT:
         return 0, 0
@@ -36,6 +41,7 @@ def find_leans(edges: Vector, rises: Vector, width: int) -> tuple[float, float]:
     for left_lean in candidates:
         right_leans = candidates[np.abs(candidates - left_lean) * np.abs(rises).max() < width / 2]
         scores = score_alignments(edges - left_lean * rises, rises, right_leans - left_lean, width)
+        scores = scores * (1 - LEAN_CHANGE_PENALTY * np.abs(right_leans - left_lean))
         if scores.max() > best_score:
             best_score, best_leans = scores.max(), (float(left_lean), float(right_leans[scores.argmax()]))
     return best_leans

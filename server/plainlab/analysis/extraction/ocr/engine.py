@@ -8,6 +8,7 @@ import cv2
 from tesserocr import OEM, PSM, RIL, PyTessBaseAPI, iterate_level
 
 from plainlab.analysis.extraction.ocr.cells import Cell
+from plainlab.analysis.extraction.ocr.corrections import correct_reading
 from plainlab.analysis.extraction.ocr.raster import Raster, resize_raster, sharpen_raster
 from plainlab.analysis.extraction.ocr.tokens import Token, locate_tokens
 
@@ -44,7 +45,7 @@ def read_cell(cell: Cell, variant: Variant) -> list[Token]:
     api.Recognize()
     iterator = iterate_level(api.GetIterator(), RIL.WORD)
     words = [(word.GetUTF8Text(RIL.WORD), word.Confidence(RIL.WORD)) for word in iterator if not word.Empty(RIL.WORD)]
-    return locate_tokens([(text.strip(), confidence) for text, confidence in words if text.strip()], cell)
+    return locate_tokens(correct_reading([(text.strip(), score) for text, score in words if text.strip()]), cell)
 
 
 def crop_line(cell: Cell) -> Raster:

@@ -40,7 +40,8 @@ DISTINCTIVE_SPELLINGS = {
 DISTINCTIVE_WORD_BONUS = 1.5
 DISTINCTIVE_WORD_CONFIDENCE = 80
 # A language is evident when it has this many distinctive words more than twice those of any other.
-MIN_LANGUAGE_LEAD = 3
+MIN_LANGUAGE_LEAD = 2
+LANGUAGE_WORD_BONUS = 4
 
 
 @dataclass(frozen=True, slots=True)
@@ -74,7 +75,7 @@ def choose_model(cells: list[Cell]) -> tuple[ModelChoice, float]:
         if is_script_settled and (model := find_evident_model(read_samples(best, sample_count), best.model)):
             return replace(best, model=model), scores[best]
     siblings = [replace(best, model=model) for model in SCRIPT_MODELS[best.model]]
-    best = max(siblings, key=lambda choice: score_choice(choice, SAMPLE_COUNT))
+    best = max(siblings, key=lambda choice: score_language(read_samples(choice, SAMPLE_COUNT), choice.model))
     return best, score_choice(best, SAMPLE_COUNT)
 
 
@@ -106,6 +107,11 @@ def count_distinctive_words(tokens: list[Token], model: str) -> int:
 def has_distinctive_spelling(token: Token, model: str) -> bool:
     is_confident = token.confidence >= DISTINCTIVE_WORD_CONFIDENCE
     return is_confident and bool(DISTINCTIVE_SPELLINGS[model].search(token.text.lower()))
+
+
+def score_language(tokens: list[Token], model: str) -> float:
+    """Models of one script are about equally confident of any language, so its words weigh more."""
+    return score_tokens(tokens, model) + LANGUAGE_WORD_BONUS * count_distinctive_words(tokens, model)
 
 
 def score_tokens(tokens: list[Token], model: str) -> float:

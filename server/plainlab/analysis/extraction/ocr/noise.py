@@ -12,8 +12,10 @@ from plainlab.analysis.extraction.ocr.raster import (
     find_components,
 )
 
-# A clean page has about 0.3: its points, commas and accents.
-MAX_SPECKS_PER_GLYPH = 1.3
+# A clean page has about 0.2: its points, commas and accents.
+MAX_SPECKS_PER_GLYPH = 0.8
+TILE_WIDTH, TILE_HEIGHT = 10 * GLYPH_HEIGHT, 5 * GLYPH_HEIGHT
+MIN_TILE_GLYPH_COUNT = 6
 SPECK_INK_LEVEL = 100
 # In glyph heights.
 MAX_SPECK_SIZE = 0.35
@@ -26,9 +28,14 @@ MIN_RELATIVE_STROKE_LEVEL = 0.95
 
 
 def is_noisy(ink: Raster) -> bool:
+    """Judge by the median tile with text, so that a grainy desk or shadow does not cost a page its faint marks."""
     components = find_components(apply_threshold(ink, SPECK_INK_LEVEL))
-    speck_count = np.sum(np.maximum(components.widths, components.heights) <= MAX_SPECK_SIZE * GLYPH_HEIGHT)
-    return bool(speck_count > MAX_SPECKS_PER_GLYPH * np.sum(components.heights >= MIN_GLYPH_SIZE * GLYPH_HEIGHT))
+    tiles = components.tops // TILE_HEIGHT * ink.shape[1] + components.lefts // TILE_WIDTH
+    is_speck = np.maximum(components.widths, components.heights) <= MAX_SPECK_SIZE * GLYPH_HEIGHT
+    speck_counts = np.bincount(tiles, is_speck)
+    glyph_counts = np.bincount(tiles, components.heights >= MIN_GLYPH_SIZE * GLYPH_HEIGHT)
+    has_text = glyph_counts >= MIN_TILE_GLYPH_COUNT
+    return bool(has_text.any() and np.median(speck_counts[has_text] / glyph_counts[has_text]) > MAX_SPECKS_PER_GLYPH)
 
 
 def extract_denoised_ink(gray: Raster) -> Raster:

@@ -10,6 +10,7 @@ from plainlab.analysis.errors import ErrorDetail
 from plainlab.analysis.extraction.decoding.images import encode_jpeg
 from plainlab.analysis.extraction.ocr.cells import Cell, find_cells
 from plainlab.analysis.extraction.ocr.engine import CYRILLIC_MODELS, LATIN_MODELS, load_model
+from plainlab.analysis.extraction.ocr.focus import measure_sharpness, sharpen_page
 from plainlab.analysis.extraction.ocr.glyphs import load_layers
 from plainlab.analysis.extraction.ocr.ink import extract_ink, invert_filled_regions, normalize_polarity
 from plainlab.analysis.extraction.ocr.lexicon import is_known_text, load_name_words, load_word_languages
@@ -47,22 +48,23 @@ def recognize_page(image: Image.Image, index: int) -> Page:
     if metrics is None:
         return build_page(index, source)
     deskewed = deskew_page(gray, metrics)
-    gray, cells = segment_page(deskewed)
+    sharpness = measure_sharpness(gray, metrics)
+    gray, cells = segment_page(deskewed, sharpness)
     choice, score = choose_model(cells)
     defect = ErrorDetail.LOW_RESOLUTION if metrics.glyph_height < MIN_SOURCE_GLYPH_HEIGHT else ErrorDetail.LOW_SHARPNESS
     if score < MIN_PAGE_SCORE:
         page = build_page(index, source)
         return replace(page, illegible_boxes=(Box(0, 0, page.width, page.height),), likely_defect=defect)
     if choice.is_upside_down:
-        gray, cells = segment_page(cv2.rotate(deskewed, cv2.ROTATE_180))
+        gray, cells = segment_page(cv2.rotate(deskewed, cv2.ROTATE_180), sharpness)
     words, illegible_boxes = recognize_cells(cells, choice.model)
     return replace(build_page(index, gray), words=words, illegible_boxes=illegible_boxes, likely_defect=defect)
 
 
-def segment_page(deskewed: Raster) -> tuple[Raster, list[Cell]]:
+def segment_page(deskewed: Raster, sharpness: float) -> tuple[Raster, list[Cell]]:
     gray = dewarp_page(deskewed)
     dark_on_light = invert_filled_regions(gray)
-    ink = erase_rules(extract_ink(dark_on_light))
+    ink = erase_rules(extract_ink(sharpen_page(dark_on_light, sharpness)))
     return gray, find_cells(erase_rules(extract_denoised_ink(dark_on_light)) if is_noisy(ink) else ink)
 
 

@@ -5,6 +5,8 @@ from dataclasses import replace
 from itertools import groupby
 
 from plainlab.analysis.extraction.ocr.cells import Cell
+from plainlab.analysis.extraction.ocr.corrections import correct_word
+from plainlab.analysis.extraction.ocr.dashes import restore_dashes
 from plainlab.analysis.extraction.ocr.engine import Variant, read_cell
 from plainlab.analysis.extraction.ocr.glyphs import classify_glyphs
 from plainlab.analysis.extraction.ocr.lexicon import is_known_text
@@ -30,16 +32,6 @@ SECOND_OPINIONS = {
 }
 # A model can drop a letter and leave another known acronym: "МСНС" is read as "МНС" or "МСН".
 ACRONYM = re.compile(r"\b[А-Я]{3,4}\b")
-CORRECTIONS = (
-    # What is left of a rule.
-    (re.compile(r"^[|_‘`:]+(?=[^\W\d]{3})|^[|_‘`]+$|_+$"), ""),
-    # A Cyrillic "Н" before a number is an analyser's flag for "high".
-    (re.compile(r"^Н(?=\d)"), "H"),
-    # A letter that looks the same in both cases is sometimes read in both.
-    (re.compile(r"^Uu(?=/)"), "U"),
-    # A sans-serif font draws "l" and "I" alike.
-    (re.compile(r"l(?=U/)|(?<=U)l(?=/)"), "I"),
-)
 # A word's box is as high as its font size, as in a text layer. In units of the height of a digit.
 ASCENT, DESCENT = 1.12, 0.28
 
@@ -101,7 +93,8 @@ def read_span(span: Cell, tokens: list[Token], model: str) -> list[Verdict]:
     ):
         return [Verdict(Candidate((token,))) for token in tokens]
     verdicts = read_parts(parts, model) if has_symbols else vote_on_span(span, tokens, model)
-    return [verify_comparator(verify_number(verdict, glyphs), glyphs, span.box.height) for verdict in verdicts]
+    verdicts = [verify_comparator(verify_number(verdict, glyphs), glyphs, span.box.height) for verdict in verdicts]
+    return restore_dashes(verdicts, glyphs)
 
 
 def read_parts(parts: list[Cell | Token], model: str) -> list[Verdict]:
@@ -153,15 +146,9 @@ def build_word(token: Token, verdict: Verdict, cell: Cell) -> Word:
     is_disputed = verdict.is_disputed and any(map(str.isdigit, token.text))
     alternatives = dict.fromkeys(rival.text for rival in verdict.rivals if rival.text != verdict.winner.text)
     return Word(
-        clean_text(token.text),
+        correct_word(token.text),
         box,
         confidence=token.confidence,
         is_disputed=is_disputed,
         alternatives=tuple(alternatives),
     )
-
-
-def clean_text(text: str) -> str:
-    for pattern, replacement in CORRECTIONS:
-        text = pattern.sub(replacement, text)
-    return text

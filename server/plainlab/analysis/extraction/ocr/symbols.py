@@ -16,6 +16,7 @@ MIN_TRAILING_SYMBOL_PROBABILITY = 0.25
 MAX_TRAILING_DIGIT_PROBABILITY = 0.1
 # In units of the text's height.
 MIN_SYMBOL_WIDTH = 0.15
+MAX_LETTER_GAP = 0.25
 
 
 def find_symbol(glyphs: list[Glyph], index: int, text_height: float) -> str | None:
@@ -30,7 +31,18 @@ def find_symbol(glyphs: list[Glyph], index: int, text_height: float) -> str | No
         other.left < (glyph.left + glyph.right) / 2 < other.right for other in glyphs if other is not glyph
     )
     is_whole = glyph.right - glyph.left >= MIN_SYMBOL_WIDTH * text_height and not is_overlapped
+    if symbol in "↑↓" and is_inside_word(glyphs, index, text_height):
+        return None
     return symbol if is_whole and glyph.get_probability(symbol) >= min_probability else None
+
+
+def is_inside_word(glyphs: list[Glyph], index: int, text_height: float) -> bool:
+    """True when glyphs stand close on both sides, where a blurred "т" or "1" is likelier than an arrow."""
+    if not 0 < index < len(glyphs) - 1:
+        return False
+    before, glyph, after = glyphs[index - 1 : index + 2]
+    is_close = max(glyph.left - before.right, after.left - glyph.right) <= MAX_LETTER_GAP * text_height
+    return is_close and before.label not in SYMBOLS and after.label not in SYMBOLS
 
 
 def split_at_symbols(span: Cell, glyphs: list[Glyph]) -> list[Cell | Token]:

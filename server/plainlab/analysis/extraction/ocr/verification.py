@@ -72,18 +72,45 @@ def verify_number(verdict: Verdict, span_glyphs: list[Glyph]) -> Verdict:
         return verdict
     left, right = winner.tokens[0].left, winner.tokens[-1].right
     glyphs = select_glyphs(span_glyphs, left, right)
-    text = "".join(glyph.label if glyph.probability >= MIN_GLYPH_PROBABILITY else OTHER for glyph in glyphs)
+    text = spell_glyphs(glyphs)
+    if mark := find_misread_mark(verdict, glyphs):
+        return Verdict(mark, rivals=(winner,))
     if PLAIN_NUMBERS.fullmatch(text):
         confidence = 100 * min(glyph.probability for glyph in glyphs)
         verdict = compare_reading(verdict, Candidate((Token(text, left, right, confidence),)))
     number = verdict.winner.text.replace(" ", "")
     if not PLAIN_NUMBERS.fullmatch(number):
         return verdict
+    if restored := restore_separator(verdict.winner, text):
+        return Verdict(restored, True, (verdict.winner, *verdict.rivals))
     is_aligned = len(glyphs) == len(number)
     is_doubtful = count_separators(text) > count_separators(number) or (
         is_aligned and (has_false_digit(number, glyphs) or has_separator_gap(verdict.winner.text, glyphs))
     )
     return replace(verdict, is_disputed=verdict.is_disputed or is_doubtful)
+
+
+def spell_glyphs(glyphs: list[Glyph]) -> str:
+    return "".join(glyph.label if glyph.probability >= MIN_GLYPH_PROBABILITY else OTHER for glyph in glyphs)
+
+
+def find_misread_mark(verdict: Verdict, glyphs: list[Glyph]) -> Candidate | None:
+    """Return the reading without digits, such as "[*]", that lost to a lone digit which the classifier rules out."""
+    digit = verdict.winner.digits
+    if len(digit) > 1 or any(glyph.get_probability(digit) >= MIN_DIGIT_PROBABILITY for glyph in glyphs):
+        return None
+    is_lone = bool(glyphs) and sum(map(str.isalnum, verdict.winner.text)) == 1
+    marks = [rival for rival in verdict.rivals if is_lone and not rival.digits]
+    return max(marks, key=lambda rival: rival.confidence, default=None)
+
+
+def restore_separator(winner: Candidate, glyph_text: str) -> Candidate | None:
+    """Return the winner with the separator that the classifier sees among as many glyphs, some of them unclear."""
+    separator = INNER_SEPARATOR.search(glyph_text)
+    if separator is None or not winner.text.isdecimal() or len(glyph_text) != len(winner.text) + 1:
+        return None
+    text = winner.text[: separator.start()] + separator[0] + winner.text[separator.start() :]
+    return Candidate((replace(winner.tokens[0], text=text),))
 
 
 def has_false_digit(number: str, glyphs: list[Glyph]) -> bool:

@@ -18,7 +18,10 @@ MIN_DIGIT_SHARE = 0.34
 CYRILLIC_LETTER = re.compile("[а-яіїєґё]", re.IGNORECASE)
 LATIN_LETTER = re.compile("[A-Za-z]")
 LATIN_ONLY_LETTER = re.compile("[DFGLQRSVWZdfghlqsvwz]")
+# A count or a share of cells, such as "Neu#" or "GRA%".
+ANALYSER_CODE = re.compile(r"\b[A-Z][A-Za-z]{2,5}[#%]")
 # In points of confidence.
+ANALYSER_CODE_BONUS = 25
 FIRST_READING_BONUS = 12
 KNOWN_TEXT_BONUS = 70
 # Of two known acronyms the longer is likelier, since letters are dropped more often than invented.
@@ -87,6 +90,9 @@ def map_boundaries(reference: list[Token], reading: list[Token]) -> dict[int, in
 
 def choose_candidate(candidates: list[Candidate], model: str) -> Verdict:
     """The first candidate is from `model`, the page's own."""
+    if model == "ukr" and len(candidates) > 2 and any("%" in candidate.text for candidate in candidates[1:]):
+        # It has no "%", and writes "96" or "9" instead.
+        candidates = candidates[1:] if candidates[0].is_numeric else candidates
     numeric_count = sum(candidate.is_numeric for candidate in candidates)
     is_name = any(not candidate.is_numeric and is_known_text(candidate.text) for candidate in candidates)
     is_best_numeric = max(candidates, key=lambda candidate: candidate.confidence).is_numeric
@@ -134,6 +140,8 @@ def choose_spelling(candidates: list[Candidate], model: str) -> Candidate:
             return score - FOREIGN_SCRIPT_PENALTY * bool(CYRILLIC_LETTER.search(candidate.text))
         # A Latin model reads Cyrillic with confidence, as letters of a similar shape: "нг/мл" as "Hr/mn".
         is_transliterated = LATIN_LETTER.search(candidate.text) and not LATIN_ONLY_LETTER.search(candidate.text)
+        if ANALYSER_CODE.search(candidate.text):
+            return score + ANALYSER_CODE_BONUS
         return score - FOREIGN_SCRIPT_PENALTY * bool(is_transliterated)
 
     return max(candidates, key=score_candidate)

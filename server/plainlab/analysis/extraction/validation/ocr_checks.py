@@ -1,5 +1,6 @@
 """Checks for the typical errors of OCR. Its confidence is no guard by itself: a lost point is read confidently."""
 
+import re
 from collections.abc import Iterable
 from decimal import Decimal
 
@@ -25,6 +26,8 @@ MAX_BOUND_RATIO = 10
 # For analytes that labs also print in ‰: no normal range in % ends above this bound, not even a newborn's.
 MAX_PERCENT_BOUNDS = {"reticulocytes_percent": 8}
 _ARROW_LOOKALIKES = ("1", "4", "7")
+# "02" is "0.2" without its point. An hour, as in "07:00" or "07-10 h", and a group of thousands are not.
+_ZERO_LED_INTEGER = re.compile(r"(?<![\d.,:])(?<!\d )0\d+(?![\d.,:])(?!.*\b[hч])")
 
 
 def is_decimal_point_lost(parsed: ParsedRow) -> bool:
@@ -105,6 +108,10 @@ def _is_bound_word(word: Word, row: PrintedRow) -> bool:
 
 def _has_misread_bound(printed: PrintedRange, row: PrintedRow) -> bool:
     if printed.high and not is_plausible(printed.high, row.unit, row.analyte_code):
+        return True
+    # Labs that pad whole numbers, as in "02-10", print no decimals beside them.
+    numbers = [number for number in (row.value, *_list_bounds(printed)) if number is not None]
+    if _ZERO_LED_INTEGER.search(printed.text) and any(map(count_decimals, numbers)):
         return True
     if not (printed.low and printed.high):
         return False

@@ -8,9 +8,10 @@ from plainlab.analysis.extraction.ocr.ink import extract_ink
 from plainlab.analysis.extraction.ocr.paper import find_paper_corners
 from plainlab.analysis.extraction.ocr.raster import GLYPH_HEIGHT, resize_raster
 from plainlab.analysis.extraction.ocr.rectification import deskew_page, dewarp_page
+from plainlab.analysis.extraction.ocr.rules import erase_rules
 from plainlab.analysis.extraction.ocr.surroundings import smooth_surroundings
 from plainlab.analysis.extraction.ocr.text_metrics import measure_text
-from tests.support.pages import ROW_PITCH, ROWS, curl_page, draw_table, draw_texts, place_on_desk
+from tests.support.pages import COLUMN_LEFTS, ROW_PITCH, ROWS, curl_page, draw_table, draw_texts, place_on_desk
 
 PAPER_CORNERS = [(180, 90), (1150, 140), (1260, 900), (70, 850)]
 
@@ -81,6 +82,17 @@ def test_leaning_columns_come_out_vertical():
     table = draw_table(ROWS * 3)
     leaning = cv2.warpAffine(table, np.array([(1, 0.08, 0), (0, 1, 0)]), (1320, table.shape[0]), borderValue=255)
     assert np.ptp([row[1].left for row in list_cell_rows(dewarp_page(leaning))]) <= GLYPH_HEIGHT / 2
+
+
+def test_leaning_columns_of_a_ruled_table_come_out_vertical():
+    table = draw_table(ROWS * 3)
+    for left in COLUMN_LEFTS:
+        table[:, left - 12 : left - 9] = 0
+    leaning = cv2.warpAffine(table, np.array([(1, 0.08, 0), (0, 1, 0)]), (1320, table.shape[0]), borderValue=255)
+
+    boxes = [cell.box for cell in find_cells(erase_rules(extract_ink(dewarp_page(leaning))))]
+
+    assert np.ptp(sorted(box.left for box in boxes)[-3 * len(ROWS) :]) <= GLYPH_HEIGHT / 2
 
 
 def test_flat_page_is_left_unchanged():

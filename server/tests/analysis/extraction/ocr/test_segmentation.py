@@ -70,6 +70,11 @@ def test_clean_page_is_not_noisy():
     assert not is_noisy(extract_ink(draw_table()))
 
 
+def test_grain_beside_the_text_does_not_make_the_page_noisy():
+    grain = np.where(np.random.default_rng(0).random((300, 1200)) < 0.03, 0, 255).astype(np.uint8)
+    assert not is_noisy(extract_ink(np.vstack([draw_table(), grain])))
+
+
 def test_screen_pattern_is_detected_and_removed():
     table = draw_table()
     ys, xs = np.indices(table.shape)

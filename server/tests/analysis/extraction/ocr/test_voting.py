@@ -1,6 +1,7 @@
 import numpy as np
 import pytest
 
+from plainlab.analysis.extraction.ocr.dashes import restore_dashes
 from plainlab.analysis.extraction.ocr.glyphs import LABELS, Glyph, classify_glyphs
 from plainlab.analysis.extraction.ocr.tokens import Token
 from plainlab.analysis.extraction.ocr.verification import is_confirmed, verify_comparator, verify_number
@@ -87,6 +88,36 @@ def test_separator_that_every_reading_lost_is_restored_from_the_glyphs():
 
 def test_separator_beside_an_unclear_glyph_disputes_the_number():
     assert verify(vote("123", "123"), "?.3") == ("123", True)
+
+
+def test_separator_among_as_many_unclear_glyphs_is_restored_and_disputed():
+    assert verify(vote("65", "65"), "?.5") == ("6.5", True)
+
+
+def test_lone_digit_that_the_glyphs_rule_out_loses_to_a_mark():
+    assert verify(vote("1", "1", "[*]"), "???") == ("[*]", False)
+
+
+def test_percent_sign_that_the_ukrainian_model_lacks_is_no_dispute():
+    assert not vote("3,0 96", "3,0%", "3,0 %", model="ukr").is_disputed
+
+
+def test_analyser_code_beats_its_cyrillic_look_alike():
+    assert vote("Меці", "Neu#", model="ukr").winner.text == "Neu#"
+
+
+@pytest.mark.parametrize(
+    ("printed", "text", "expected"),
+    [("4 - 14", "4. 14", "4-14"), ("2,9 - 4,9", "2,9 - - 4,9", "2,9-4,9"), ("0 - 4", "O: 4", "0-4")],
+)
+def test_dash_of_a_range_is_restored_from_the_glyphs(printed, text, expected):
+    [verdict] = restore_dashes([vote(text, text)], classify_glyphs(draw_cell(printed)))
+    assert verdict.winner.text == expected
+
+
+def test_dash_is_not_restored_between_other_bounds():
+    verdicts = [vote("4. 74", "4. 74")]
+    assert restore_dashes(verdicts, classify_glyphs(draw_cell("4 - 14"))) == verdicts
 
 
 def test_separator_that_the_glyphs_lack_is_kept():

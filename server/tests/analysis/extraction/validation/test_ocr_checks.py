@@ -18,3 +18,12 @@ def test_nanograms_per_litre_that_could_be_micrograms_need_review():
 
 def test_nanograms_per_litre_that_could_not_be_micrograms_are_accepted():
     assert parse_row("Vitamin B12    420    ng/l    197 - 771", is_ocr=True).review_reason is None
+
+
+def test_bound_with_a_leading_zero_beside_decimals_needs_review():
+    row = parse_row("Basophils absolute    0.1    10^9/L    0 - 02", is_ocr=True)
+    assert row.review_reason is RowReviewReason.UNCERTAIN_RANGE
+
+
+def test_bounds_padded_with_zeros_are_accepted():
+    assert parse_row("Monocytes    4    %    02 - 10", is_ocr=True).review_reason is None
