@@ -4,7 +4,7 @@ import re
 from dataclasses import dataclass
 
 from plainlab.analysis.extraction.parsing.syntax.bounds import GREATER_SIGN, LESS_SIGN, LIMIT_WORD, find_bounds
-from plainlab.analysis.extraction.parsing.syntax.text import WORD_END, WORD_START, fold_text
+from plainlab.analysis.extraction.parsing.syntax.text import WORD_END, WORD_START, fold_text, has_digit
 from plainlab.analysis.extraction.parsing.vocabulary import build_pattern, find_terms
 
 _YEARS_PER_UNIT = {"year": 1.0, "month": 1 / 12, "week": 7 / 365.25, "day": 1 / 365.25}
@@ -36,6 +36,8 @@ class AgeSpan:
 
 
 def find_age_spans(text: str) -> list[AgeSpan]:
+    if not has_digit(text):
+        return []
     folded = fold_text(text)
     matches = _AGE.finditer(folded) if find_terms("age_units", text) else ()
     spans = [AgeSpan(*match.span(), *_compute_limits(match)) for match in matches]

@@ -45,6 +45,7 @@ class Span:
 MAX_UNIT_WORD_COUNT = 7
 MIN_AGE_WORD_LENGTH = 3
 _NUMBER = re.compile(rf"-?{NUMBER}")
+_PLAIN_NUMBER = re.compile(r"\d+(?:[.,]\d+)?")
 _TITRE = re.compile(r"(?:[<>≤≥]\s?)?1\s?[:/]\s?\d*[02468](?![\d.,:])(?<!:00)")
 _TIME = re.compile(
     r"(?<![\d:.,])(?:(?!1:)\d\d?(?::[0-5]\d){1,2}(?:\s?-\s?\d\d?:[0-5]\d)?"
@@ -92,7 +93,7 @@ def is_quantity(text: str) -> bool:
 
 def _find_fixed_spans(text: str) -> dict[int, Span]:
     """Find dates, times and ages first, because they resemble numbers and ranges."""
-    if not has_digit(text):
+    if not has_digit(text) or _PLAIN_NUMBER.fullmatch(text):
         return {}
     spans = [Span(Kind.TEXT, *match.span()) for match in _TIME.finditer(fold_text(text))]
     spans += [Span(Kind.TEXT, age.start, age.end) for age in find_age_spans(text) if _is_age(text[age.start : age.end])]
