@@ -63,6 +63,8 @@ class Analyte(CatalogModel):
     # For a test that labs print in either of two magnitudes without a reliable unit: the values in each unit.
     units_by_magnitude: dict[str, Interval] = {}
     differs_in_whole_blood: bool = False
+    has_subtypes: bool = False
+    min_range_high: Decimal | None = None
     needs_unit_qualifier: bool = False
     plausible: Limits | None = None
     doctor_soon: DoctorSoonLimits | None = None

@@ -17,18 +17,26 @@ from plainlab.catalog.names import NormalizedName, load_name_vocabulary, normali
 from plainlab.catalog.units import COUNT_PER_FIELD, DIMENSIONLESS, parse_unit
 from plainlab.enums import Specimen
 
+# Increase it when names, units or matching rules change, so that stored results with a derived code are matched again.
+CATALOG_VERSION = 1
 MAX_NAME_LENGTH = 200
 DERIVED_CODE_PREFIX = "other_"
 DERIVED_CODE_DIGEST_BYTES = 8
 BRACKETED_TEXT = re.compile(r"[(\[]([^()\[\]]*)(?:[)\]]+|$)")
 # Punctuation and endings are ignored, which would read "Ca++" as "Ca", "DHEAS" as "DHEA" and "120'" as a bare number.
-LOSSY_SPELLING = re.compile(r"(?P<calcium_ion>\b[CС][aа] ?\+\+)|(?P<sulfate>\bDHEAS\b)|(?P<minutes>(?<=\d0)['’′´])")
-LOSSLESS_SPELLINGS = {"calcium_ion": "Ca2+", "sulfate": "DHEA-S", "minutes": " min"}
+# So is case, which tells the isoenzyme in "CK (MM)" from the unit in "ESR (mm)".
+LOSSY_SPELLING = re.compile(
+    r"(?P<calcium_ion>\b[CС][aа] ?\+\+)|(?P<sulfate>\bDHEAS\b)|(?P<minutes>(?<=\d0)['’′´])"
+    r"|(?P<isoenzyme>\([MМ]{2}\))"
+)
+LOSSLESS_SPELLINGS = {"calcium_ion": "Ca2+", "sulfate": "DHEA-S", "minutes": " min", "isoenzyme": "(isoenzyme MM)"}
 # Without its accent, the Spanish name of rubella is the English name of measles, unless another word settles it.
 AMBIGUOUS_RUBEOLA = re.compile(r"(?!.*\b(?:anticuerpos?|acs?|measles)\b).*\brubeola\b", re.IGNORECASE)
 # A test is not printed in a unit this many times larger or smaller than the catalog's, if another of its name fits.
 MAX_UNIT_SCALE_RATIO = 1000
 MIN_BRACKETED_ALIAS_LENGTH = 3
+# "(S)" and "(P)" stand for serum and plasma.
+SPECIMEN_INITIALS = frozenset({"s", "p"})
 # Labs print "units" or "index" beside any kind of result.
 UNSPECIFIC_DIMENSIONS = (DIMENSIONLESS, "activity", "arbitrary")
 PER_VOLUME = re.compile(r"/\s*(?:\w{0,2}[lл]|c?u?[mм]{2}3?)\b", re.IGNORECASE)
@@ -140,7 +148,12 @@ def _find_aliases_by_part(outer_name: NormalizedName, bracketed_names: list[Norm
         # "Chlamydia (PCR)" shares no word with the Spanish name of C-reactive protein.
         outer_terms = set(outer_name.terms) - distinguishing_terms
         codes = {code for code in codes if outer_terms & index.terms_by_code[code]}
-    return [alias for alias in matches[0] if alias.analyte.code in codes]
+    may_name_subtype = any(not SPECIMEN_INITIALS.issuperset(name.terms) for name in bracketed_names)
+    return [
+        alias
+        for alias in matches[0]
+        if alias.analyte.code in codes and not (may_name_subtype and alias.analyte.has_subtypes)
+    ]
 
 
 def _infer_specimen(name: NormalizedName, unit: str, section_specimen: Specimen | None) -> Specimen | None:

@@ -307,3 +307,46 @@ def test_rubeola_matches_only_where_its_language_is_evident(printed_name, code):
 )
 def test_evening_cortisol_is_an_analyte_of_its_own(printed_name):
     assert match_code(printed_name, "nmol/L") == "evening_cortisol"
+
+
+@pytest.mark.parametrize(
+    "printed_name",
+    [
+        *["CK (MM)", "CK (BB)", "Prolactin (macro)", "HSV (type 2) IgG", "HSV (1) IgM", "Milk (goat) IgE"],
+        *["Egg white IgE (ovomucoid)", "Motility (grade c)", "Progressive motility (slow)", "Neutrophils (toxic)"],
+    ],
+)
+def test_subtype_in_brackets_is_not_the_general_test(printed_name):
+    assert match_code(printed_name) is None
+
+
+@pytest.mark.parametrize(
+    ("printed_name", "code"),
+    [
+        ("ESR (mm)", "esr"),
+        ("HSV (type 1 and 2) IgG", "hsv_igg"),
+        ("HSV IgG (S)", "hsv_igg"),
+        ("Birch IgE (FEIA)", "birch_ige"),
+    ],
+)
+def test_bracket_that_names_no_subtype_keeps_the_match(printed_name, code):
+    assert match_code(printed_name) == code
+
+
+@pytest.mark.parametrize("printed_name", ["Immotile", "Formas anormales", "Непрогрессивная подвижность"])
+def test_negating_prefix_is_not_corrected_away(printed_name):
+    assert match_code(printed_name, "%", is_ocr=True) is None
+
+
+@pytest.mark.parametrize(("printed_name", "code"), [("Latex IgE", None), ("IgE (латекс)", None), ("CRP latex", "crp")])
+def test_latex_is_a_method_except_beside_ige(printed_name, code):
+    assert match_code(printed_name) == code
+
+
+@pytest.mark.parametrize("printed_name", ["Apo(a)", "CFH", "Luteotropina", "Standard bicarbonate", "RBC casts"])
+def test_name_that_can_mean_a_related_test_stays_unknown(printed_name):
+    assert match_code(printed_name) is None
+
+
+def test_sedimentation_after_two_hours_is_not_the_hourly_rate():
+    assert match_code("VSG", "mm/2 horas") is None

@@ -97,6 +97,7 @@ synonyms:
   hs: [hs, us, high sensitivity, high sensitive, highly sensitive, ultrasensitive, ultra sensitive, supersensitive, sensitive,
     ultrasensible, ultra sensible, alta sensibilidad, hochsensitiv, hochsensitives, hoch sensitiv, ultrasensitiv, hypersensitiv,
     высокочувствительный, ультрачувствительный, сверхчувствительный, чувствительный, вч, високочутливий, ультрачутливий, надчутливий]
+  latex: [látex, латекс, латекс-тест]
   intact: [intact, intacta, intakt, интактный, інтактний]
   hepatitis b: [HBV, VHB, ВГВ]
   hepatitis c: [HCV, VHC, ВГС]
@@ -182,7 +183,7 @@ distinguishing:
   blot: [blot, immunoblot, inmunoblot, блот, иммуноблот]
   mom: [MoM]
   specific: [specific, específico, spezifisches, специфический, специфічний, allergen, alérgeno, аллерген, аллергену]
-  fraction: [fraction, fracción, isoenzyme, isoenzima, фракция, изофермент]
+  fraction: [fraction, fracción, isoenzyme, isoenzima, фракция, изофермент, BB, macro, макро, esters, ésteres, эфиры]
   bone: [bone, ósea, Knochen, костная, кісткова]
   oxidized: [oxidized, oxidised, oxidada, oxidiert, small, particle, окисленные]
   cd: [CD]
@@ -197,6 +198,8 @@ distinguishing:
   remnant: [remnant, remanente, ремнантный]
   pattern: [pattern, patrón, Muster, тип свечения, тип світіння, genotype, genotipo, генотип]
   component: [recombinant, rBet, Bet v, rPhl, Phl p, Der p, rDer, nDer, Fel d, rFel, Ara h, rAra, Gal d, nGal, Bos d, nBos]
+  abnormal: [abnormal, anormales, dead, muertos, toxic, tóxicos]
+  immotile: [immotile, immotility, immotil, inmóviles, unbewegliche, неподвижные, нерухливі, nonprogressive, непрогрессивная, непрогресивна]
   mixture: [mix, mixture, mezcla, Mischung, смесь, суміш]
   tolerance: [GTT, OGTT, PTOG, ГТТ, ПГТТ, ОГТТ, 50 g, 75 g, 100 g, 75 г, с нагрузкой, з навантаженням]
   score: [SDS, z-score]
@@ -233,7 +236,7 @@ ignored:
    turbidimetry, turbidimetric, Turbidimetrie, turbidimetría, Turb, immunoturbidimetry, immunoturbidimetric, inmunoturbidimetría,
    турбидиметрия, иммунотурбидиметрия, nephelometry, Nephelometrie, nefelometría, chemiluminescence, quimioluminiscencia,
    electroquimioluminiscencia, immunoassay, inmunoensayo, coagulometría, potentiometry, potenciometría, impedance, flow cytometry,
-   citometría de flujo, látex, латекс, латекс-тест, FEIA, ImmunoCAP, RIA, IRMA, MEIA, ELFA, CLEIA, IFT, IIF, IFI, ИХА, ІХЛА, ЭХЛА, ВЭЖХ,
+   citometría de flujo, NAC, FEIA, ImmunoCAP, RIA, IRMA, MEIA, ELFA, CLEIA, IFT, IIF, IFI, ИХА, ІХЛА, ЭХЛА, ВЭЖХ,
    ВЕРХ, ICP-MS, GC-MS, LC-MS/MS, AAS, IDMS, GOD-POD, GOD-PAP, CHOD-PAP, GPO-PAP, glucose oxidase, cholesterol oxidase, urease GLDH, ureasa GLDH, uricase,
    biuret, BCG, diazo, Arsenazo, ferrozine, ferrozina, Ferene, 37 C, Wintrobe, Sahli, Сали, Owren, nach Owren, Martin-Hopkins, Sampson,
    Фридевальду, Фрідевальдом, Панченковим, 2nd generation, 3rd gen, 4th gen, 5th generation, 3ra generación, 3ª generación,
@@ -243,7 +246,7 @@ ignored:
    уровня, рівня, вмісту, загального, niveles]
 
 # Terms that are dropped when a name has no match with them: "ALT activity" is ALT, but "Renin activity" is not renin.
-optional: [concentration, activity, titer, reaction, intact]
+optional: [concentration, activity, titer, reaction, intact, latex]
 
 # Words of tests outside the catalog that are spelled almost like a word inside it. They are never corrected.
 other_tests:

@@ -45,7 +45,8 @@ terms:
   - {dimension: time, scale: 1, spellings: [s, sec, secs, second, seconds, seg, segs, segundo, segundos, sek, Sekunden, с, c, сек, секунд, секунды]}
   - {dimension: time, scale: 60, spellings: [min, mins, minute, minutes, minuto, minutos, Minuten, мин, минут, хв, хвилин]}
   - {dimension: time, scale: 3600, spellings: [h, hr, hrs, hour, hora, Std, Stunde, 1h, 1hr, 1st hr, 1st hour, 1 hour, 1ª hora, 1ªh, 1ra hora, 1.Std, ч, час, год, годину]}
-  - {dimension: time, scale: 7200, spellings: [2h, 2hr, 2.Std, 2ª hora]}
+  # Sedimentation slows down, so its second hour does not convert to mm/h.
+  - {dimension: second_hour, scale: 1, spellings: [2h, 2hr, 2.Std, 2ª hora]}
   - {dimension: time, scale: 86400, spellings: [24h, 24hr, 24hrs, 24 hours, 24 horas, 24 Std, d, day, día, die, Tag,
       сут, сутки, 24ч, доб, добу, доба, 24год]}
   - {dimension: length, scale: 1, spellings: [mm, мм]}
@@ -72,7 +73,7 @@ denominator_terms:
   - dimension: time
     scale: 3600
     spellings: [1st h, Ist hr, Ist hour, first hour, 1 hora, 1° hora, 1º hora, 1°h, 1era hora, primera hora, 1.Stunde, 60min, 1ч, 1час, 1год]
-  - {dimension: time, scale: 7200, spellings: [2nd hr, 2nd hour, 2da hora, 2 horas, 2.Stunde]}
+  - {dimension: second_hour, scale: 1, spellings: [2nd hr, 2nd hour, 2da hora, 2 horas, 2.Stunde]}
   - {dimension: time, scale: 86400, spellings: [24hs, dia, 24 часа, 24 години, 24 Stunden]}
   - {dimension: field, scale: 1, spellings: [camp, Blickfeld, п.зр, п.з, поле зрения, полі зору]}
 

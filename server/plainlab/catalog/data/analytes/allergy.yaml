@@ -4,6 +4,7 @@ dust_mite_pteronyssinus_ige:
   plausible: {low: 0, high: 5000}
   has_near_bound_margin: false
   is_read_by_cutoff: true
+  has_subtypes: true
   group: allergy
   aliases:
     en: [d1 D. pteronyssinus, D. pteronyssinus IgE, D. pteronyssinus specific IgE, d1 D. pteronyssinus (S), D. pteronyssinus,
@@ -19,6 +20,7 @@ dust_mite_farinae_ige:
   plausible: {low: 0, high: 5000}
   has_near_bound_margin: false
   is_read_by_cutoff: true
+  has_subtypes: true
   group: allergy
   aliases:
     en: [d2 D. farinae, D. farinae IgE, D. farinae specific IgE, d2 D. farinae (S), D. farinae, Dust mite D. farinae, d2 dust mite,
@@ -34,6 +36,7 @@ cat_ige:
   plausible: {low: 0, high: 5000}
   has_near_bound_margin: false
   is_read_by_cutoff: true
+  has_subtypes: true
   group: allergy
   aliases:
     en: [e1 cat, cat IgE, cat specific IgE, e1 cat (S), Cat dander, cat epithelium, Cat dander IgE]
@@ -48,6 +51,7 @@ dog_ige:
   plausible: {low: 0, high: 5000}
   has_near_bound_margin: false
   is_read_by_cutoff: true
+  has_subtypes: true
   group: allergy
   aliases:
     en: [e5 dog, dog IgE, dog specific IgE, e5 dog (S), Dog dander, dog epithelium, Dog dander IgE]
@@ -62,6 +66,7 @@ birch_ige:
   plausible: {low: 0, high: 5000}
   has_near_bound_margin: false
   is_read_by_cutoff: true
+  has_subtypes: true
   group: allergy
   aliases:
     en: [t3 Birch, Birch IgE, Birch specific IgE, t3 Birch (S), Birch pollen]
@@ -76,6 +81,7 @@ timothy_grass_ige:
   plausible: {low: 0, high: 5000}
   has_near_bound_margin: false
   is_read_by_cutoff: true
+  has_subtypes: true
   group: allergy
   aliases:
     en: [g6 Timothy grass, Timothy grass IgE, Timothy grass specific IgE, g6 Timothy grass (S), Timothy grass pollen, Timothy grass]
@@ -90,6 +96,7 @@ mugwort_ige:
   plausible: {low: 0, high: 5000}
   has_near_bound_margin: false
   is_read_by_cutoff: true
+  has_subtypes: true
   group: allergy
   aliases:
     en: [w6 Mugwort, Mugwort IgE, Mugwort specific IgE, w6 Mugwort (S), Mugwort pollen]
@@ -104,6 +111,7 @@ ragweed_ige:
   plausible: {low: 0, high: 5000}
   has_near_bound_margin: false
   is_read_by_cutoff: true
+  has_subtypes: true
   group: allergy
   aliases:
     en: [w1 Ragweed, Ragweed IgE, Ragweed specific IgE, w1 Ragweed (S), Ragweed pollen]
@@ -118,6 +126,7 @@ alternaria_ige:
   plausible: {low: 0, high: 5000}
   has_near_bound_margin: false
   is_read_by_cutoff: true
+  has_subtypes: true
   group: allergy
   aliases:
     en: [m6 Alternaria alternata, Alternaria alternata IgE, Alternaria alternata specific IgE, m6 Alternaria alternata (S),
@@ -133,6 +142,7 @@ egg_white_ige:
   plausible: {low: 0, high: 5000}
   has_near_bound_margin: false
   is_read_by_cutoff: true
+  has_subtypes: true
   group: allergy
   aliases:
     en: [f1 Egg white, Egg white IgE, Egg white specific IgE, f1 Egg white (S)]
@@ -147,6 +157,7 @@ milk_ige:
   plausible: {low: 0, high: 5000}
   has_near_bound_margin: false
   is_read_by_cutoff: true
+  has_subtypes: true
   group: allergy
   aliases:
     en: [f2 Cow's milk, Cow's milk IgE, Cow's milk specific IgE, f2 Cow's milk (S)]
@@ -161,6 +172,7 @@ wheat_ige:
   plausible: {low: 0, high: 5000}
   has_near_bound_margin: false
   is_read_by_cutoff: true
+  has_subtypes: true
   group: allergy
   aliases:
     en: [f4 Wheat, Wheat IgE, Wheat specific IgE, f4 Wheat (S)]
@@ -175,6 +187,7 @@ peanut_ige:
   plausible: {low: 0, high: 5000}
   has_near_bound_margin: false
   is_read_by_cutoff: true
+  has_subtypes: true
   group: allergy
   aliases:
     en: [f13 Peanut, Peanut IgE, Peanut specific IgE, f13 Peanut (S)]

@@ -55,12 +55,12 @@ bicarbonate:
   doctor_soon: {low: 15, high: 40}
   group: acid_base
   aliases:
-    any: [HCO3, CO2, TCO2, cHCO3, Bicarb, ECO2, SBC]
-    en: [Bicarbonate, Carbon dioxide, Standard bicarbonate, Actual bicarbonate, HCO3 standard, CO2 content]
-    es: [Bicarbonato, Dióxido de carbono, Bicarbonato real, Bicarbonato estándar, Reserva alcalina]
+    any: [HCO3, CO2, TCO2, cHCO3, Bicarb, ECO2]
+    en: [Bicarbonate, Carbon dioxide, Actual bicarbonate, CO2 content]
+    es: [Bicarbonato, Dióxido de carbono, Bicarbonato real, Reserva alcalina]
     de: [Bikarbonat, Aktuelles Bikarbonat, Hydrogencarbonat]
     uk: [Бікарбонат, Гідрокарбонат]
-    ru: [Бикарбонат, Стандартный бикарбонат]
+    ru: [Бикарбонат]
 
 anion_gap:
   specimen: blood

@@ -3,6 +3,7 @@ neutrophils_percent:
   unit: '%'
   plausible: {low: 0, high: 100}
   has_near_bound_margin: false
+  min_range_high: 20
   group: white_cells
   aliases:
     any: [NEUT, NE, PMN, Polys]
@@ -34,6 +35,7 @@ segmented_neutrophils_percent:
   unit: '%'
   plausible: {low: 0, high: 100}
   has_near_bound_margin: false
+  min_range_high: 20
   group: white_cells
   aliases:
     any: [Seg, Segs]
@@ -96,6 +98,7 @@ lymphocytes_percent:
   unit: '%'
   plausible: {low: 0, high: 100}
   has_near_bound_margin: false
+  min_range_high: 20
   group: white_cells
   aliases:
     any: [LYM, LY]
@@ -124,6 +127,7 @@ monocytes_percent:
   unit: '%'
   plausible: {low: 0, high: 100}
   has_near_bound_margin: false
+  min_range_high: 2.5
   group: white_cells
   aliases:
     any: [MONO, MON, MO, Monos]
@@ -152,6 +156,7 @@ eosinophils_percent:
   unit: '%'
   plausible: {low: 0, high: 100}
   has_near_bound_margin: false
+  min_range_high: 1
   group: white_cells
   aliases:
     any: [EOS, EO]
@@ -181,6 +186,7 @@ basophils_percent:
   unit: '%'
   plausible: {low: 0, high: 100}
   has_near_bound_margin: false
+  min_range_high: 0.5
   group: white_cells
   aliases:
     any: [BASO, BAS, BA, Basos]
@@ -237,6 +243,7 @@ granulocytes_percent:
   unit: '%'
   plausible: {low: 0, high: 100}
   has_near_bound_margin: false
+  min_range_high: 20
   group: white_cells
   aliases:
     any: [GRAN, GR]
@@ -266,6 +273,7 @@ mid_cells_percent:
   unit: '%'
   plausible: {low: 0, high: 100}
   has_near_bound_margin: false
+  min_range_high: 2.5
   group: white_cells
   aliases:
     any: [MID, MXD]

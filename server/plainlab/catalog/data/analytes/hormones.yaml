@@ -7,7 +7,7 @@ lh:
   aliases:
     any: [LH]
     en: [Luteinizing hormone, Luteinising hormone, Lutropin]
-    es: [Hormona luteinizante, H. luteinizante, Luteotropina, Hormona luteoestimulante]
+    es: [Hormona luteinizante, H. luteinizante, Hormona luteoestimulante]
     de: [Luteinisierendes Hormon]
     uk: [Лютеїнізуючий гормон, ЛГ, Лютеїнізувальний гормон]
     ru: [Лютеинизирующий гормон, ЛГ, Лютропин]

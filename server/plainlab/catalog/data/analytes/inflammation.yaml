@@ -51,6 +51,7 @@ esr:
 esr_2h:
   specimen: blood
   unit: mm
+  equivalents: [{unit: mm/2nd hr, factor: 1}]
   other_units: [mm/h]
   plausible: {low: 0, high: 200}
   group: inflammation

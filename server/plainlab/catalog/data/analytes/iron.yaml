@@ -63,7 +63,7 @@ tibc:
   plausible: {low: 5, high: 200}
   group: anemia
   aliases:
-    any: [TIBC, CTFH, TEBK, CTFF, CFH]
+    any: [TIBC, CTFH, TEBK, CTFF]
     en: [Total iron binding capacity, Iron bind. cap.]
     es: [Capacidad total de fijación de hierro, Capacidad de captación de hierro, Captación de hierro, Capacidad de unión de hierro,
       Capacidad de fijación de transferrina, Capacidad de saturación de hierro, Capacidad de fijación de fierro]

@@ -145,7 +145,7 @@ apolipoprotein_a1:
   plausible: {low: 0.02, high: 4.5}
   group: lipids
   aliases:
-    any: [Apo A1, Apo A-I, Apo A]
+    any: [Apo A1, Apo A-I]
     en: [Apolipoprotein A1, Apolipoprotein A-I]
     es: [Apolipoproteína A1]
     de: [Apolipoprotein A1]

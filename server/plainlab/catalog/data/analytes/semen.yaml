@@ -42,6 +42,7 @@ sperm_progressive_motility:
   unit: '%'
   plausible: {low: 0, high: 100}
   has_near_bound_margin: false
+  has_subtypes: true
   group: semen
   aliases:
     en: [Progressive motility, Sperm progressive motility, Progressive motility PR, Progressive motility a+b]
@@ -55,6 +56,7 @@ sperm_total_motility:
   unit: '%'
   plausible: {low: 0, high: 100}
   has_near_bound_margin: false
+  has_subtypes: true
   group: semen
   aliases:
     en: [Total motility, Total sperm motility, Total motility PR+NP, Total motility a+b+c]

@@ -311,12 +311,14 @@ hsv_igg:
   other_units: [U/mL, AU/mL]
   has_near_bound_margin: false
   is_read_by_cutoff: true
+  has_subtypes: true
   group: hsv
   aliases:
     any: [Anti-HSV IgG, Anti-HSV 1 2 IgG]
-    en: [Herpes simplex IgG antibodies, Herpes simplex 1 2 IgG antibodies, HSV 1 and 2 IgG antibodies]
-    es: [Anticuerpos herpes simple IgG, Anticuerpos herpes simple 1 y 2 IgG]
-    de: [Herpes-simplex-IgG-Antikörper]
+    en: [Herpes simplex IgG antibodies, Herpes simplex 1 2 IgG antibodies, HSV 1 and 2 IgG antibodies, HSV type 1 2 IgG,
+      HSV type 1 and 2 IgG]
+    es: [Anticuerpos herpes simple IgG, Anticuerpos herpes simple 1 y 2 IgG, Herpes simple tipo 1 y 2 IgG]
+    de: [Herpes-simplex-IgG-Antikörper, HSV Typ 1 2 IgG]
     uk: [Антитіла IgG до простого герпесу, Антитіла IgG до простого герпесу 1 2 типу]
     ru: [Антитела IgG к простого герпеса, Антитела IgG к простого герпеса 1 и 2 типов]
 
@@ -325,12 +327,14 @@ hsv_igm:
   other_units: [U/mL, AU/mL]
   has_near_bound_margin: false
   is_normally_negative: true
+  has_subtypes: true
   group: hsv
   aliases:
     any: [Anti-HSV IgM, Anti-HSV 1 2 IgM]
-    en: [Herpes simplex IgM antibodies, Herpes simplex 1 2 IgM antibodies, HSV 1 and 2 IgM antibodies]
-    es: [Anticuerpos herpes simple IgM, Anticuerpos herpes simple 1 y 2 IgM]
-    de: [Herpes-simplex-IgM-Antikörper]
+    en: [Herpes simplex IgM antibodies, Herpes simplex 1 2 IgM antibodies, HSV 1 and 2 IgM antibodies, HSV type 1 2 IgM,
+      HSV type 1 and 2 IgM]
+    es: [Anticuerpos herpes simple IgM, Anticuerpos herpes simple 1 y 2 IgM, Herpes simple tipo 1 y 2 IgM]
+    de: [Herpes-simplex-IgM-Antikörper, HSV Typ 1 2 IgM]
     uk: [Антитіла IgM до простого герпесу, Антитіла IgM до простого герпесу 1 2 типу]
     ru: [Антитела IgM к простого герпеса, Антитела IgM к простого герпеса 1 и 2 типов]
 

@@ -307,10 +307,10 @@ urine_cellular_casts:
   is_normally_negative: true
   group: urine_sediment
   aliases:
-    en: [Cellular casts, Pathological casts, RBC casts, WBC casts]
-    es: [Cilindros celulares, Cilindros hemáticos, Cilindros leucocitarios]
-    de: [Zell-Zylinder, Zellzylinder im Urin, Erythrozytenzylinder, Leukozytenzylinder]
-    uk: [Циліндри клітинні, Циліндри еритроцитарні, Циліндри лейкоцитарні]
+    en: [Cellular casts, Pathological casts]
+    es: [Cilindros celulares]
+    de: [Zell-Zylinder, Zellzylinder im Urin]
+    uk: [Циліндри клітинні]
     ru: [Цилиндры клеточные, Цилиндры патологические]
 
 urine_crystals:

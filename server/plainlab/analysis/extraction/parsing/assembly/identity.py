@@ -7,12 +7,16 @@ from plainlab.analysis.extraction.parsing.assembly.references import Reference
 from plainlab.analysis.extraction.parsing.syntax.names import clean_name, is_known_name
 from plainlab.analysis.extraction.parsing.syntax.numbers import parse_number
 from plainlab.analysis.printed import PrintedRow
+from plainlab.catalog.analytes import get_analyte
 from plainlab.catalog.conversion import is_plausible
 from plainlab.catalog.matching import derive_analyte_code, match_analyte
+from plainlab.catalog.names import normalize_name
 from plainlab.catalog.units import DIMENSIONLESS, parse_unit
 from plainlab.enums import Specimen
 
 _BLOOD_ONLY_PANELS = ("blood_count", "coagulation", "diabetes", "lipids", "liver", "thyroid")
+_CELL_COUNT_UNIT = "10^9/L"
+_MAX_PERCENTAGE = 100
 _UNIT_SUFFIX = re.compile(r"(?P<name>.+?)\s*(?:,\s*(?P<listed>[^,]+)|[(\[](?P<bracketed>[^()\[\]]+)[)\]])")
 
 
@@ -54,6 +58,19 @@ def prefer_plausible_specimen(row: PrintedRow, reference: Reference) -> PrintedR
     if not highs or any(is_plausible(number, row.unit, row.analyte_code) for number in (row.value, *highs)):
         return row
     return replace(row, analyte_code=match.code, specimen=match.analyte.specimen)
+
+
+def prefer_cell_count(row: PrintedRow) -> PrintedRow:
+    """File a row without a unit under the count if its range is no percentage's: "Neutrophils 4.2, 1.8-7.7"."""
+    analyte = get_analyte(row.analyte_code)
+    highs = [printed.high for printed in row.ranges if printed.high is not None]
+    if row.unit or not highs or analyte is None or analyte.min_range_high is None:
+        return row
+    if any(analyte.min_range_high <= high <= _MAX_PERCENTAGE for high in highs):
+        return row
+    has_percent_sign = normalize_name(row.printed_name).implied_unit == "%"
+    match = None if has_percent_sign else match_analyte(row.printed_name, _CELL_COUNT_UNIT, row.specimen)
+    return replace(row, analyte_code=match.code) if match else row
 
 
 def _strip_brackets(unit: str) -> str:

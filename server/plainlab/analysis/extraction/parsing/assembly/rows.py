@@ -7,6 +7,7 @@ from dataclasses import dataclass, replace
 from plainlab.analysis.extraction.page import Box, Page
 from plainlab.analysis.extraction.parsing.assembly.identity import (
     identify_test,
+    prefer_cell_count,
     prefer_plausible_specimen,
     separate_unit,
 )
@@ -132,4 +133,5 @@ def _build_row(
         source=build_region(result.line.page, box, result.value.box),
     )
     lines_below = tuple(below[:NEARBY_LINE_COUNT])
-    return ParsedRow(resolve_leading_minus(row), result, tuple(name_parts), reference, unit.is_certain, lines_below)
+    row = prefer_cell_count(resolve_leading_minus(row))
+    return ParsedRow(row, result, tuple(name_parts), reference, unit.is_certain, lines_below)

@@ -76,7 +76,7 @@ egg_white_ige:
   about: Gemessen werden IgE-Antikörper, die dieses Allergen erkennen. Der Wert wird zusammen mit Ihren Beschwerden beurteilt.
   low: Ein niedriger Wert macht diese Allergie weniger wahrscheinlich, schließt sie aber nicht aus.
   high: Ein erhöhter Wert zeigt eine Sensibilisierung. Eine Allergie ist es nur, wenn der Kontakt Beschwerden auslöst. Wie stark eine Reaktion wäre, zeigt er nicht.
-  factors: Viele Menschen mit erhöhtem Wert vertragen das Lebensmittel, vor allem bei Neurodermitis. Antihistaminika beeinflussen ihn nicht.
+  factors: Erhöhte Werte ohne Beschwerden sind häufig, vor allem bei Neurodermitis. Holen Sie ärztlichen Rat, bevor Sie das Lebensmittel weglassen oder wieder essen.
 
 milk_ige:
   name: IgE gegen Kuhmilch
@@ -84,7 +84,7 @@ milk_ige:
   about: Gemessen werden IgE-Antikörper, die dieses Allergen erkennen. Der Wert wird zusammen mit Ihren Beschwerden beurteilt.
   low: Ein niedriger Wert macht diese Allergie weniger wahrscheinlich, schließt sie aber nicht aus.
   high: Ein erhöhter Wert zeigt eine Sensibilisierung. Eine Allergie ist es nur, wenn der Kontakt Beschwerden auslöst. Wie stark eine Reaktion wäre, zeigt er nicht.
-  factors: Viele Menschen mit erhöhtem Wert vertragen das Lebensmittel, vor allem bei Neurodermitis. Antihistaminika beeinflussen ihn nicht.
+  factors: Erhöhte Werte ohne Beschwerden sind häufig, vor allem bei Neurodermitis. Holen Sie ärztlichen Rat, bevor Sie das Lebensmittel weglassen oder wieder essen.
 
 wheat_ige:
   name: IgE gegen Weizen
@@ -92,7 +92,7 @@ wheat_ige:
   about: Gemessen werden IgE-Antikörper, die dieses Allergen erkennen. Der Wert wird zusammen mit Ihren Beschwerden beurteilt.
   low: Ein niedriger Wert macht diese Allergie weniger wahrscheinlich, schließt sie aber nicht aus.
   high: Ein erhöhter Wert zeigt eine Sensibilisierung. Eine Allergie ist es nur, wenn der Kontakt Beschwerden auslöst. Wie stark eine Reaktion wäre, zeigt er nicht.
-  factors: Viele Menschen mit erhöhtem Wert vertragen das Lebensmittel, vor allem bei Neurodermitis. Antihistaminika beeinflussen ihn nicht.
+  factors: Erhöhte Werte ohne Beschwerden sind häufig, vor allem bei Neurodermitis. Holen Sie ärztlichen Rat, bevor Sie das Lebensmittel weglassen oder wieder essen.
 
 peanut_ige:
   name: IgE gegen Erdnuss
@@ -100,4 +100,4 @@ peanut_ige:
   about: Gemessen werden IgE-Antikörper, die dieses Allergen erkennen. Der Wert wird zusammen mit Ihren Beschwerden beurteilt.
   low: Ein niedriger Wert macht diese Allergie weniger wahrscheinlich, schließt sie aber nicht aus.
   high: Ein erhöhter Wert zeigt eine Sensibilisierung. Eine Allergie ist es nur, wenn der Kontakt Beschwerden auslöst. Wie stark eine Reaktion wäre, zeigt er nicht.
-  factors: Viele Menschen mit erhöhtem Wert vertragen das Lebensmittel, vor allem bei Neurodermitis. Antihistaminika beeinflussen ihn nicht.
+  factors: Erhöhte Werte ohne Beschwerden sind häufig, vor allem bei Neurodermitis. Holen Sie ärztlichen Rat, bevor Sie das Lebensmittel weglassen oder wieder essen.

@@ -76,7 +76,7 @@ egg_white_ige:
   about: This measures IgE antibodies that recognize egg white. It is read together with your symptoms.
   low: A low level makes this allergy less likely, but does not rule it out.
   high: A raised level shows sensitization. It means an allergy only if contact causes symptoms, and it does not show how strong a reaction would be.
-  factors: Many people with a raised level eat the food without trouble, above all those with eczema. Antihistamines do not affect it.
+  factors: A raised level without symptoms is common, above all with eczema. Talk to a doctor before you cut out the food or try it again.
 
 milk_ige:
   name: Cow's milk IgE
@@ -84,7 +84,7 @@ milk_ige:
   about: This measures IgE antibodies that recognize cow's milk. It is read together with your symptoms.
   low: A low level makes this allergy less likely, but does not rule it out.
   high: A raised level shows sensitization. It means an allergy only if contact causes symptoms, and it does not show how strong a reaction would be.
-  factors: Many people with a raised level eat the food without trouble, above all those with eczema. Antihistamines do not affect it.
+  factors: A raised level without symptoms is common, above all with eczema. Talk to a doctor before you cut out the food or try it again.
 
 wheat_ige:
   name: Wheat IgE
@@ -92,7 +92,7 @@ wheat_ige:
   about: This measures IgE antibodies that recognize wheat. It is read together with your symptoms.
   low: A low level makes this allergy less likely, but does not rule it out.
   high: A raised level shows sensitization. It means an allergy only if contact causes symptoms, and it does not show how strong a reaction would be.
-  factors: Many people with a raised level eat the food without trouble, above all those with eczema. Antihistamines do not affect it.
+  factors: A raised level without symptoms is common, above all with eczema. Talk to a doctor before you cut out the food or try it again.
 
 peanut_ige:
   name: Peanut IgE
@@ -100,4 +100,4 @@ peanut_ige:
   about: This measures IgE antibodies that recognize peanut. It is read together with your symptoms.
   low: A low level makes this allergy less likely, but does not rule it out.
   high: A raised level shows sensitization. It means an allergy only if contact causes symptoms, and it does not show how strong a reaction would be.
-  factors: Many people with a raised level eat the food without trouble, above all those with eczema. Antihistamines do not affect it.
+  factors: A raised level without symptoms is common, above all with eczema. Talk to a doctor before you cut out the food or try it again.

@@ -76,7 +76,7 @@ egg_white_ige:
   about: Mide los anticuerpos IgE que reconocen este alérgeno. Se interpreta junto con sus síntomas.
   low: Un nivel bajo hace menos probable esta alergia, pero no la descarta.
   high: Un nivel elevado indica sensibilización. Solo supone alergia si el contacto causa síntomas, y no indica lo fuerte que sería una reacción.
-  factors: Muchas personas con un nivel elevado toleran el alimento, sobre todo si tienen eccema. Los antihistamínicos no lo alteran.
+  factors: Es común un nivel elevado sin síntomas, sobre todo con eccema. Consulte a un médico antes de retirar el alimento o volver a probarlo.
 
 milk_ige:
   name: IgE frente a leche de vaca
@@ -84,7 +84,7 @@ milk_ige:
   about: Mide los anticuerpos IgE que reconocen este alérgeno. Se interpreta junto con sus síntomas.
   low: Un nivel bajo hace menos probable esta alergia, pero no la descarta.
   high: Un nivel elevado indica sensibilización. Solo supone alergia si el contacto causa síntomas, y no indica lo fuerte que sería una reacción.
-  factors: Muchas personas con un nivel elevado toleran el alimento, sobre todo si tienen eccema. Los antihistamínicos no lo alteran.
+  factors: Es común un nivel elevado sin síntomas, sobre todo con eccema. Consulte a un médico antes de retirar el alimento o volver a probarlo.
 
 wheat_ige:
   name: IgE frente a trigo
@@ -92,7 +92,7 @@ wheat_ige:
   about: Mide los anticuerpos IgE que reconocen este alérgeno. Se interpreta junto con sus síntomas.
   low: Un nivel bajo hace menos probable esta alergia, pero no la descarta.
   high: Un nivel elevado indica sensibilización. Solo supone alergia si el contacto causa síntomas, y no indica lo fuerte que sería una reacción.
-  factors: Muchas personas con un nivel elevado toleran el alimento, sobre todo si tienen eccema. Los antihistamínicos no lo alteran.
+  factors: Es común un nivel elevado sin síntomas, sobre todo con eccema. Consulte a un médico antes de retirar el alimento o volver a probarlo.
 
 peanut_ige:
   name: IgE frente a cacahuete
@@ -100,4 +100,4 @@ peanut_ige:
   about: Mide los anticuerpos IgE que reconocen este alérgeno. Se interpreta junto con sus síntomas.
   low: Un nivel bajo hace menos probable esta alergia, pero no la descarta.
   high: Un nivel elevado indica sensibilización. Solo supone alergia si el contacto causa síntomas, y no indica lo fuerte que sería una reacción.
-  factors: Muchas personas con un nivel elevado toleran el alimento, sobre todo si tienen eccema. Los antihistamínicos no lo alteran.
+  factors: Es común un nivel elevado sin síntomas, sobre todo con eccema. Consulte a un médico antes de retirar el alimento o volver a probarlo.

@@ -93,3 +93,17 @@ def test_source_is_a_fraction_of_the_page():
 def test_unit_that_ocr_damaged_is_restored(line, expected):
     header = "Test          Result  Units    Range\n"
     assert parse_row(header + line, is_ocr=True).unit.replace("L", "l") == expected
+
+
+@pytest.mark.parametrize(
+    ("line", "code"),
+    [
+        ("Neutrophils    4.2    1.8 - 7.7", "neutrophils_count"),
+        ("Eosinophils    80    30 - 350", "eosinophils_count"),
+        ("Neutrophils    4.2    40 - 75", "neutrophils_percent"),
+        ("Basophils    0.4    0 - 1", "basophils_percent"),
+    ],
+)
+def test_range_tells_count_from_percentage_without_a_unit(line, code):
+    report = parse_text(f"Test           Result    Reference range\n{line}\nHemoglobin    13.5    12.0 - 15.5")
+    assert report.rows[0].analyte_code == code
