@@ -20,6 +20,7 @@ from plainlab.analysis.printed import (
     SourceRegion,
     UnreadLine,
 )
+from plainlab.catalog.matching import CATALOG_VERSION
 from plainlab.database import Base, TypedJson, get_current_time
 from plainlab.enums import Comparator, CyclePhase, Flag, Language, Sex, Specimen
 from plainlab.profiles.models import Profile
@@ -101,6 +102,8 @@ class Report(SyncedRecord):
     # Written by regenerate_profile alone.
     duplicate_of_id: Mapped[UUID | None]
     input_hash: Mapped[str | None]
+    # The catalog that the derived codes of its values come from.
+    catalog_version: Mapped[int] = mapped_column(default=CATALOG_VERSION, server_default="0")
     # A migration that changes printed rows must set it to NULL, which makes the next regeneration compute it.
     values_digest: Mapped[ValuesDigest | None] = mapped_column(TypedJson(ValuesDigest | None))
     headline: Mapped[str] = mapped_column(default="")
@@ -145,6 +148,8 @@ class ResultValue(Base):
     source: Mapped[SourceRegion | None] = mapped_column(TypedJson(SourceRegion | None))
 
     # Written by regenerate_profile alone.
+    # The derived code before reidentify_values replaced it. A phone that was offline may still send it.
+    former_analyte_code: Mapped[str | None]
     display_name: Mapped[str] = mapped_column(default="")
     ref_low: Mapped[Decimal | None]
     ref_high: Mapped[Decimal | None]

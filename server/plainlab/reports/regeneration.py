@@ -7,15 +7,17 @@ from sqlalchemy import inspect, select
 from sqlalchemy.orm import Session, lazyload, selectinload
 
 from plainlab.analysis.review import PATIENT_MISMATCH_REASONS, list_patient_mismatches
-from plainlab.assistant.history import delete_orphaned_messages
+from plainlab.assistant.history import delete_orphaned_messages, replace_message_codes
 from plainlab.bulk_update import BulkUpdate
+from plainlab.catalog.matching import CATALOG_VERSION
 from plainlab.diary.cycle.history import load_cycle_history
 from plainlab.diary.illness.reports import link_illness_episodes
 from plainlab.profiles.models import Profile
-from plainlab.reminders.service import update_reminders
+from plainlab.reminders.service import replace_reminder_codes, update_reminders
 from plainlab.reports.duplicates import mark_duplicates
 from plainlab.reports.interpretation import store_interpretation
 from plainlab.reports.models import Report, ReportStatus, ResultValue
+from plainlab.reports.reidentification import reidentify_values
 from plainlab.sync.change_log import mark_changed
 from plainlab.trends.summary import list_recent_entries, update_overall_summary
 from plainlab.trends.timeline import Timeline, TimelineEntry, build_timeline
@@ -27,6 +29,7 @@ def regenerate_profile(session: Session, profile: Profile) -> None:
     It finds what the change affects by itself: only a report whose input hash differs is loaded, rewritten and synced.
     """
     reports = load_reports(session, profile)
+    update_analyte_codes(session, profile, reports)
     report_count_by_date = Counter(report.lab_date for report in reports)
     load_values(session, [report for report in reports if report_count_by_date[report.lab_date] > 1])
     mark_duplicates(reports)
@@ -49,6 +52,15 @@ def regenerate_profile(session: Session, profile: Profile) -> None:
     update_overall_summary(session, profile, timeline, recent_by_code)
     update_reminders(session, profile, timeline)
     delete_orphaned_messages(session, profile, [report.id for report in reports])
+
+
+def update_analyte_codes(session: Session, profile: Profile, reports: Iterable[Report]) -> None:
+    """After a catalog change, move results and the records that refer to them to the codes that new results get."""
+    outdated_reports = [report for report in reports if report.catalog_version < CATALOG_VERSION]
+    load_values(session, outdated_reports)
+    if new_codes := reidentify_values(outdated_reports):
+        replace_reminder_codes(session, profile, new_codes)
+        replace_message_codes(session, profile, new_codes)
 
 
 def store_values_digests(session: Session, reports: Iterable[Report], timeline: Timeline) -> None:
