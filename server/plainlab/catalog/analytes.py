@@ -64,7 +64,7 @@ class Analyte(CatalogModel):
     units_by_magnitude: dict[str, Interval] = {}
     differs_in_whole_blood: bool = False
     has_subtypes: bool = False
-    min_range_high: Decimal | None = None
+    count_range_high: Interval | None = None
     needs_unit_qualifier: bool = False
     plausible: Limits | None = None
     doctor_soon: DoctorSoonLimits | None = None

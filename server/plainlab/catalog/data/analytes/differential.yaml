@@ -3,7 +3,7 @@ neutrophils_percent:
   unit: '%'
   plausible: {low: 0, high: 100}
   has_near_bound_margin: false
-  min_range_high: 20
+  count_range_high: {low: 1.5, high: 18}
   group: white_cells
   aliases:
     any: [NEUT, NE, PMN, Polys]
@@ -35,7 +35,7 @@ segmented_neutrophils_percent:
   unit: '%'
   plausible: {low: 0, high: 100}
   has_near_bound_margin: false
-  min_range_high: 20
+  count_range_high: {low: 1.5, high: 18}
   group: white_cells
   aliases:
     any: [Seg, Segs]
@@ -98,7 +98,7 @@ lymphocytes_percent:
   unit: '%'
   plausible: {low: 0, high: 100}
   has_near_bound_margin: false
-  min_range_high: 20
+  count_range_high: {low: 1.5, high: 18}
   group: white_cells
   aliases:
     any: [LYM, LY]
@@ -127,7 +127,7 @@ monocytes_percent:
   unit: '%'
   plausible: {low: 0, high: 100}
   has_near_bound_margin: false
-  min_range_high: 2.5
+  count_range_high: {low: 0.3, high: 2.4}
   group: white_cells
   aliases:
     any: [MONO, MON, MO, Monos]
@@ -156,7 +156,7 @@ eosinophils_percent:
   unit: '%'
   plausible: {low: 0, high: 100}
   has_near_bound_margin: false
-  min_range_high: 1
+  count_range_high: {low: 0.2, high: 0.9}
   group: white_cells
   aliases:
     any: [EOS, EO]
@@ -186,7 +186,7 @@ basophils_percent:
   unit: '%'
   plausible: {low: 0, high: 100}
   has_near_bound_margin: false
-  min_range_high: 0.5
+  count_range_high: {low: 0.05, high: 0.4}
   group: white_cells
   aliases:
     any: [BASO, BAS, BA, Basos]
@@ -243,7 +243,7 @@ granulocytes_percent:
   unit: '%'
   plausible: {low: 0, high: 100}
   has_near_bound_margin: false
-  min_range_high: 20
+  count_range_high: {low: 1.5, high: 18}
   group: white_cells
   aliases:
     any: [GRAN, GR]
@@ -273,7 +273,7 @@ mid_cells_percent:
   unit: '%'
   plausible: {low: 0, high: 100}
   has_near_bound_margin: false
-  min_range_high: 2.5
+  count_range_high: {low: 0.3, high: 2.4}
   group: white_cells
   aliases:
     any: [MID, MXD]

@@ -61,12 +61,13 @@ def prefer_plausible_specimen(row: PrintedRow, reference: Reference) -> PrintedR
 
 
 def prefer_cell_count(row: PrintedRow) -> PrintedRow:
-    """File a row without a unit under the count if its range is no percentage's: "Neutrophils 4.2, 1.8-7.7"."""
+    """File a row without a unit under the count if only a count has such a range: "Neutrophils 4.2, 1.8-7.7"."""
     analyte = get_analyte(row.analyte_code)
     highs = [printed.high for printed in row.ranges if printed.high is not None]
-    if row.unit or not highs or analyte is None or analyte.min_range_high is None:
+    interval = analyte.count_range_high if analyte else None
+    if row.unit or not highs or interval is None:
         return row
-    if any(analyte.min_range_high <= high <= _MAX_PERCENTAGE for high in highs):
+    if not all(interval.low <= high <= interval.high or high > _MAX_PERCENTAGE for high in highs):
         return row
     has_percent_sign = normalize_name(row.printed_name).implied_unit == "%"
     match = None if has_percent_sign else match_analyte(row.printed_name, _CELL_COUNT_UNIT, row.specimen)

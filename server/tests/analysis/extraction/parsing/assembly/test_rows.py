@@ -101,6 +101,7 @@ def test_unit_that_ocr_damaged_is_restored(line, expected):
         ("Neutrophils    4.2    1.8 - 7.7", "neutrophils_count"),
         ("Eosinophils    80    30 - 350", "eosinophils_count"),
         ("Neutrophils    4.2    40 - 75", "neutrophils_percent"),
+        ("Lymphocytes    0.30    0.20 - 0.40", "lymphocytes_percent"),
         ("Basophils    0.4    0 - 1", "basophils_percent"),
     ],
 )
