@@ -19,6 +19,8 @@ from plainlab.enums import Specimen
 MIN_SCALE_ERROR_FACTOR = 200
 MAX_RANGE_WORD_COUNT = 10
 MAX_PERCENTAGE = 200
+# A stage such as "G1", or a genotype such as "AS".
+_RESULT_CODE = re.compile(r"[A-Z][A-Z\d][ab]?")
 _MALFORMED_UNIT = re.compile(r".*/|[^/%]*\d[^/%]*")
 _SHORT_NUMERIC_TEXT = re.compile(r"(?:.*: )?(?:\S )?[^\s:]*\d[^\s:]*(?: [^\s:]+){0,2}")
 
@@ -59,7 +61,7 @@ def is_unsupported(parsed: ParsedRow) -> bool:
         return False
     if parsed.result.kind is Kind.TEXT:
         has_own_expectation = bool(find_terms("qualitative", row.ref_text or "")) or row.ref_text == row.text_value
-        return not has_own_expectation and (" " in parsed.result.value.text or bool(row.ref_text or row.unit))
+        return not (has_own_expectation or _RESULT_CODE.fullmatch(parsed.result.value.text))
     is_in_table = parsed.result.is_aligned and len(parsed.result.line.cells) > 1
     return row.value is not None and not (row.ranges or (parsed.result.has_known_unit and is_in_table))
 
@@ -114,7 +116,8 @@ def lacks_expected_unit(parsed: ParsedRow) -> bool:
 def lacks_unit_and_range(parsed: ParsedRow) -> bool:
     """Where the row sits in a table with a unit column, the lab left that cell empty."""
     is_in_table = parsed.result.is_aligned and parsed.result.columns.has_role(Role.UNIT)
-    return lacks_expected_unit(parsed) and not parsed.row.ranges and not is_in_table
+    has_unit_in_name = "/" in parsed.row.printed_name.partition(",")[2]
+    return lacks_expected_unit(parsed) and (has_unit_in_name or not (parsed.row.ranges or is_in_table))
 
 
 def is_count_or_percentage(parsed: ParsedRow) -> bool:

@@ -15,7 +15,7 @@ from plainlab.analysis.extraction.parsing.syntax.names import is_known_name, is_
 from plainlab.analysis.extraction.parsing.syntax.numbers import is_identifier
 from plainlab.analysis.extraction.parsing.syntax.text import LETTER, has_digit
 from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind, is_quantity
-from plainlab.analysis.extraction.parsing.vocabulary import find_category, match_start
+from plainlab.analysis.extraction.parsing.vocabulary import find_category, match_start, match_whole
 from plainlab.analysis.printed import UnreadLine
 
 MAX_VALUE_WORD_COUNT = 3
@@ -24,7 +24,7 @@ MAX_WORDED_CELL_COUNT = 3
 NEARBY_LINE_COUNT = 3
 # In heights of the text. The axis labels of a chart are further from its title.
 MAX_VALUE_PITCH = 3
-_ROW_NUMBER = re.compile(r"\d{1,3}[.)]?")
+_ROW_PREFIX = re.compile(r"\d{1,3}[.)]?|\W{1,2}|\w")
 _NAME = re.compile(rf"(?![(\[]).*{LETTER}{{2}}")
 
 
@@ -62,15 +62,18 @@ def find_illegible_pages(pages: Sequence[Page]) -> tuple[UnreadLine, ...]:
 
 
 def _looks_like_result(line: Line, columns: Columns, has_cards: bool) -> bool:
-    if find_category("qualitative", line.text) == "missing" or _is_guideline(line):
+    is_plain_text = len(line.tokens) == 1 and not line.page.is_ocr
+    if is_plain_text or find_category("qualitative", line.text) == "missing" or _is_guideline(line):
         return False
     if is_named_value(line):
         return True
     if line.tokens[0].kind is Kind.NUMBER and columns.get_role(line.cells[0].box) is Role.RESULT:
         return any(token.kind in RANGE_KINDS and token.start == 0 for token in line.tokens[1:])
     name = _find_name(line)
-    if name is None:
-        return False
+    return name is not None and _has_result_evidence(line, name, columns, has_cards)
+
+
+def _has_result_evidence(line: Line, name: Cell, columns: Columns, has_cards: bool) -> bool:
     tokens = [token for token in line.tokens if token.box.left > name.box.right]
     is_known = is_known_name(name.text, line.page.is_ocr)
     kinds = {token.kind for token in tokens}
@@ -115,13 +118,14 @@ def _is_name_above_value(line: Line, next_line: Line) -> bool:
 
 
 def _find_name(line: Line) -> Cell | None:
-    """Return the cell after a row number, or the first one, unless it opens a note, a form field or a range."""
-    is_numbered = len(line.cells) > 1 and _ROW_NUMBER.fullmatch(line.cells[0].text)
-    cell = line.cells[1 if is_numbered else 0]
+    """Return the first cell besides a row number or a mark, unless it opens a note, a form field or a range."""
+    has_prefix = len(line.cells) > 1 and _ROW_PREFIX.fullmatch(line.cells[0].text)
+    cell = line.cells[1 if has_prefix else 0]
     is_name = (
         _NAME.match(cell.text) and len(cell.words) <= MAX_NAME_WORD_COUNT and line.tokens[0].kind not in RANGE_KINDS
     )
-    return cell if is_name and not is_label(cell.text) and not is_range_label(cell.text) else None
+    is_other = is_label(cell.text) or is_range_label(cell.text) or match_whole("labels", cell.text) == "legend"
+    return cell if is_name and not is_other else None
 
 
 def _is_guideline(line: Line) -> bool:

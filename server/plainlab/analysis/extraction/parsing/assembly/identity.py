@@ -17,7 +17,9 @@ from plainlab.enums import Specimen
 _BLOOD_ONLY_PANELS = ("blood_count", "coagulation", "diabetes", "lipids", "liver", "thyroid")
 _CELL_COUNT_UNIT = "10^9/L"
 _MAX_PERCENTAGE = 100
-_UNIT_SUFFIX = re.compile(r"(?P<name>.+?)\s*(?:,\s*(?P<listed>[^,]+)|[(\[](?P<bracketed>[^()\[\]]+)[)\]])")
+_UNIT_SUFFIX = re.compile(
+    r"(?P<name>.+?)\s*(?:,(?!\d)\s*(?P<listed>(?:[^,]|,(?=\d))+)|[(\[](?P<bracketed>[^()\[\]]+)[)\]])"
+)
 
 
 def separate_unit(name: str, unit: str, is_ocr: bool) -> tuple[str, str]:

@@ -108,7 +108,7 @@ def _find_split_index(block: Block | None, next_block: Block) -> int:
             # A cell with no line below its value, as in a bottom-aligned table, needs a clearer gap.
             is_clear = first_index == 0 and max(gaps) > MIN_CLEAR_GAP_RATIO * gaps[-1]
             return widest_index if is_clear else max(widest_index, centred_index)
-        if block and first_index == 0 and gaps[-1] <= MIN_CLEAR_GAP_RATIO * max(gaps[:-1], default=math.inf):
+        if block and first_index == 0 and gaps[-1] <= MIN_ROW_GAP_RATIO * max(gaps[:-1], default=math.inf):
             # Without padding between rows, a centred value has as many lines below it as above it.
             is_centred = block.name_line is block.line and block.above_count > 0
             return min(block.above_count, len(lines)) if is_centred else len(lines)

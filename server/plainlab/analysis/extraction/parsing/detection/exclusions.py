@@ -24,6 +24,7 @@ MAX_VALUE_CELL_WORD_COUNT = 6
 MAX_REFERENCE_WORD_COUNT = 5
 MIN_TABLE_CELL_COUNT = 3
 MIN_OCR_NAME_LENGTH = 4
+MIN_LOWERCASE_NAME_LENGTH = 7
 MIN_LEGIBLE_CONFIDENCE = 85
 MIN_WRAPPED_NAME_LENGTH = 12
 _PHONE_NUMBER = re.compile(r"\d{3}-\d{2,4}-\d{2,4}")
@@ -70,6 +71,7 @@ def _is_remark(result: Result) -> bool:
     is_legend = is_legend or (
         result.line.tokens[0].kind is Kind.LIMIT and result.value.words[0] not in result.line.cells[0].words
     )
+    is_legend = is_legend or match_whole("labels", result.name.text) == "legend"
     if Kind.DATE in kinds or is_legend or (":" in result.name.text and not kinds.isdisjoint(RANGE_KINDS)):
         return True
     is_in_table = result.columns.get_inferred_box(Role.RESULT) is not None
@@ -115,7 +117,8 @@ def is_ocr_noise(result: Result) -> bool:
         is_worded = result.kind is Kind.QUALITATIVE and len(result.name.text) >= MIN_OCR_NAME_LENGTH
         return not (is_worded or result.has_known_unit or (is_test_name and result.kind is Kind.NUMBER))
     name = result.name.text
-    is_legible = result.has_known_name and (len(name) >= MIN_OCR_NAME_LENGTH or name.isupper()) and not name.islower()
+    min_length = 0 if name.isupper() else MIN_LOWERCASE_NAME_LENGTH if name.islower() else MIN_OCR_NAME_LENGTH
+    is_legible = result.has_known_name and len(name) >= min_length
     has_legible_value = result.kind is not Kind.FLAG and not any(word.is_disputed for word in result.value.words)
     is_long_name = len(name) >= MIN_WRAPPED_NAME_LENGTH and result.is_detached
     has_unit = result.unit is not None and ("/" in result.unit.text or is_long_name) and result.has_known_unit

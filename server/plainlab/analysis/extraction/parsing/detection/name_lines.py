@@ -43,7 +43,7 @@ def find_name_line(result: Result, preceding: Sequence[Line], following: Sequenc
 def _stands_alone(result: Result, preceding: Sequence[Line]) -> bool:
     """Reject a range's line, the end labels of a gauge and the numbers along a chart's axis."""
     is_after_range = any(part.box.right < result.value.box.left for part in result.references + result.remainder)
-    if is_after_range and result.kind is not Kind.NUMBER:
+    if is_after_range and result.kind is not Kind.NUMBER and not (result.is_aligned and result.references):
         return False
     if result.kind in RANGE_KINDS:
         is_tier = any(count_words(part.text) for part in result.remainder + result.references) and not result.is_aligned

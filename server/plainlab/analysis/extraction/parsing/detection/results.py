@@ -1,7 +1,8 @@
 """Reads one line into results: a value with the name, unit, range and flags that share its line."""
 
+import re
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from itertools import pairwise
 
 from plainlab.analysis.extraction.parsing.detection.further_values import find_value_indexes
@@ -15,11 +16,16 @@ from plainlab.analysis.extraction.parsing.layout.cells import Cell, merge_boxes
 from plainlab.analysis.extraction.parsing.layout.columns import RANGE_ROLES, Columns, Role
 from plainlab.analysis.extraction.parsing.layout.lines import Line, Token, group_by_cell, join_tokens
 from plainlab.analysis.extraction.parsing.syntax.names import is_condition, is_known_name
-from plainlab.analysis.extraction.parsing.syntax.text import has_digit
+from plainlab.analysis.extraction.parsing.syntax.text import fold_text, has_digit
 from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind, scan_text
+from plainlab.analysis.extraction.parsing.vocabulary import build_pattern
 from plainlab.catalog.units import parse_unit
 
 _NORMAL_VERDICTS = ("normal", "норма")
+# "Low Normal: 12-15" is a flag that touches the range.
+_RANGE_LABEL_AFTER_FLAG = re.compile(
+    rf" (?:{build_pattern('range_labels', 'label')}|{build_pattern('tiers', 'normal')}):"
+)
 _DASHES = "-–—"
 
 
@@ -69,10 +75,22 @@ def read_results(line: Line, columns: Columns) -> list[Result]:
     value_indexes = find_value_indexes(line, value_index, columns)
     name, name_end = read_name(line, value_indexes[0], columns)
     edges = pairwise([name_end, *value_indexes[1:], len(line.tokens)])
-    return [
+    results = [
         _read_result(line, columns, name, index, line.tokens[start:end])
         for index, (start, end) in zip(value_indexes, edges, strict=True)
     ]
+    return _distribute_references(results) if len(results) > 1 else results
+
+
+def _distribute_references(results: list[Result]) -> list[Result]:
+    """In "57 % | 4218 /mm3 | 45-70 % | 1800-7000 /mm3" the ranges follow in the order of the values."""
+    references = results[-1].references
+    if any(result.references for result in results[:-1]) or results[-1].range_count != len(results):
+        return results
+    if len(references) == len(results):
+        return [replace(result, references=(part,)) for result, part in zip(results, references, strict=True)]
+    # In one cell, their units tell them apart.
+    return [replace(result, references=references) for result in results]
 
 
 def _read_result(line: Line, columns: Columns, name: Cell | None, index: int, tokens: Sequence[Token]) -> Result:
@@ -176,6 +194,8 @@ def _is_flag(token: Token, tokens: list[Token], value: Token, columns: Columns) 
     is_word = token.text[0].isalpha() or token.text in _DASHES
     if is_word and token.cell.text.startswith(":", token.end):
         return False
+    if token.start == 0 and _RANGE_LABEL_AFTER_FLAG.match(fold_text(token.cell.text), token.end):
+        return True
     if not is_word or token.cell is value.cell or not any(kind in RANGE_KINDS for kind in kinds):
         return True
     if columns.has_role(Role.RANGE):

@@ -132,7 +132,8 @@ def _read_certain_results(table: Table) -> Iterator[Result]:
     """Read every third line first, so that a limited sample covers the whole table."""
     for offset in range(SAMPLE_STRIDE):
         for line in table.lines[offset::SAMPLE_STRIDE]:
-            results = read_results(line, table.columns)
+            has_number = any(token.kind is Kind.NUMBER for token in line.tokens)
+            results = read_results(line, table.columns) if has_number else []
             if results and is_certain(results[0]):
                 yield results[0]
 

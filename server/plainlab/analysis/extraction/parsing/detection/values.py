@@ -41,7 +41,7 @@ def is_candidate(line: Line, index: int, columns: Columns) -> bool:
     token = line.tokens[index]
     if token.kind not in _KIND_SCORES or columns.is_previous(token.box) or _is_inside_phrase(line, index):
         return False
-    is_value_shaped = token.start == 0 and token.kind in (Kind.NUMBER, Kind.QUALITATIVE, Kind.LIMIT)
+    is_value_shaped = token.start == 0 and token.kind in (Kind.NUMBER, Kind.QUALITATIVE, *RANGE_KINDS)
     role = columns.get_value_role(token.box) if is_value_shaped else columns.get_role(token.box)
     if token.kind is Kind.NUMBER:
         return _is_number_candidate(line, index, role)
@@ -81,6 +81,8 @@ def _is_number_candidate(line: Line, index: int, role: Role | None) -> bool:
 def is_named_value(line: Line) -> bool:
     """Tell whether the line reads "known name: value", alone or before a range, whatever the table's columns are."""
     name, _, content = line.text.partition(": ")
+    if not content or len(line.tokens) == 1:
+        return False
     kinds = [span.kind for span in scan_text(content) if span.kind not in (Kind.UNIT, Kind.FLAG, Kind.PUNCTUATION)]
     return kinds[:2] in _NAMED_VALUE_PATTERNS and is_known_name(name, line.page.is_ocr)
 

@@ -30,8 +30,14 @@ def _group_paragraphs(lines: list[Line]) -> Iterator[list[Line]]:
     yield lines[start:]
 
 
+def _may_list_results(line: Line) -> bool:
+    if len(line.cells) > 1:
+        return False
+    return bool(_SEPARATOR.search(line.text)) or sum(token.kind is Kind.UNIT for token in line.tokens) >= MIN_ITEM_COUNT
+
+
 def _is_continued(line: Line, next_line: Line) -> bool:
-    if len(line.cells) > 1 or len(next_line.cells) > 1 or not _SEPARATOR.search(line.text):
+    if len(next_line.cells) > 1 or not _may_list_results(line):
         return False
     if line.text.endswith(".") or measure_pitch(line.box, next_line.box) > MAX_PARAGRAPH_PITCH:
         return False
@@ -42,11 +48,13 @@ def _is_continued(line: Line, next_line: Line) -> bool:
 
 def _split_paragraph(lines: list[Line]) -> list[Line]:
     """Return `lines` unchanged unless they list several results."""
-    if not lines or len(lines[0].cells) > 1 or not _SEPARATOR.search(lines[0].text):
+    if not lines or not _may_list_results(lines[0]):
         return lines
     if sum(token.kind in (Kind.NUMBER, Kind.LIMIT) for line in lines for token in line.tokens) < MIN_ITEM_COUNT:
         return lines
-    items = [part for item in _split_items(lines) for part in _split_lead_in(item)]
+    items = [
+        part for item in _split_items(lines) for piece in _split_unseparated(item) for part in _split_lead_in(piece)
+    ]
     if sum(_is_result(item.text) for item in items) < MIN_ITEM_COUNT:
         return lines
     return [Line(lines[0].page, (item,)) for item in items]
@@ -88,6 +96,17 @@ def _unwrap(words: list[Word]) -> list[Word]:
         unwrapped.append(replace(word, box=Box(left, anchor.top, left + word.box.width, anchor.bottom)))
         left += word.box.width + space
     return unwrapped
+
+
+def _split_unseparated(item: Cell) -> Iterator[Cell]:
+    """Cut after a unit that another result follows, since OCR loses commas."""
+    start = 0
+    for number, unit in pairwise(scan_text(item.text)):
+        rest = item.text[unit.end :].lstrip()
+        if (number.kind, unit.kind) == (Kind.NUMBER, Kind.UNIT) and rest[:1].isalpha() and _is_result(rest):
+            yield item.slice(start, unit.end)
+            start = len(item.text) - len(rest)
+    yield item.slice(start, len(item.text))
 
 
 def _split_lead_in(item: Cell) -> tuple[Cell, ...]:

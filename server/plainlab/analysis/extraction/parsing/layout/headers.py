@@ -27,6 +27,7 @@ from plainlab.analysis.extraction.parsing.vocabulary import match_whole
 MAX_CELLS_PER_HEADING = 3
 MIN_CELLS_PER_UNKNOWN_WORD = 2
 MIN_RUN_IN_HEADING_COUNT = 3
+MAX_RUN_IN_HEADER_WORD_COUNT = 12
 MAX_WRAP_PITCH = 1.6
 MIN_DATED_COLUMN_COUNT = 2
 DATED_ROW_SEARCH_COUNT = 12
@@ -38,7 +39,8 @@ _SPLIT_RESULT_CATEGORIES = ("low", "high", "normal", "abnormal")
 def read_header(lines: Sequence[Line], index: int, is_day_first: bool) -> Columns | None:
     """Return the columns if `lines[index]` is a table's header, or a line of dates over result columns."""
     line = lines[index]
-    if len(line.cells) == 1 and match_whole("columns", line.text) is None:
+    is_sentence = len(line.cells[0].words) > MAX_RUN_IN_HEADER_WORD_COUNT
+    if len(line.cells) == 1 and (is_sentence or match_whole("columns", line.text) is None):
         return None
     if _has_results(line) and not _has_titled_headings(line):
         return None

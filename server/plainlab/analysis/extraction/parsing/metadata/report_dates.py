@@ -13,6 +13,7 @@ from plainlab.analysis.extraction.parsing.vocabulary import find_terms, match_st
 from plainlab.analysis.printed import ReportReviewReason
 
 MAX_COLLECTION_SPREAD = timedelta(days=7)
+MAX_TRANSPORT = timedelta(days=3)
 MAX_TURNAROUND = timedelta(days=14)
 # In heights of the text.
 MAX_CAPTION_PITCH = 2.5
@@ -44,12 +45,15 @@ class DateOrder:
 def find_labelled_dates(lines: Sequence[Line]) -> list[LabelledDate]:
     labelled_dates = []
     for index, line in enumerate(lines):
-        label_start = 0
+        label_start, inline_label = 0, None
         printed_dates = find_dates(line.text)
         for printed in printed_dates:
             cell = _find_cell(line, printed.start)
             label_start = max(label_start, _find_field_start(line, cell))
-            label = _read_inline_label(line.text[label_start : printed.start], line.text[printed.end :])
+            # The dates over the columns of a cumulative table share the label of their line.
+            if line.text[label_start : printed.start].strip() or inline_label is None:
+                inline_label = _read_inline_label(line.text[label_start : printed.start], line.text[printed.end :])
+            label = inline_label
             if label is None and count_words(cell.text) > MAX_CAPTION_WORD_COUNT:
                 label = "other"
             elif label is None and _is_in_margin(line):
@@ -72,12 +76,24 @@ def select_lab_date(
     for labels in _PRIORITIES:
         candidates = [d for d in dates if d.label in labels and d.printed.resolve(order.is_day_first) != birth_date]
         if column_date:
-            candidates = [d for d in dates if d.printed.resolve(order.is_day_first) == column_date]
+            candidates = _find_column_dates(dates, column_date, order)
         elif candidates and labels[0] in _ISSUE_LABELS:
             candidates = _find_title_dates(dates, candidates[0], order) or candidates
         if candidates:
             return _select_candidate(candidates, order)
     return None, None
+
+
+def _find_column_dates(dates: Sequence[LabelledDate], column_date: date, order: DateOrder) -> list[LabelledDate]:
+    """A column can be headed by both its collection date and its receipt date."""
+    offsets = [(labelled, column_date - labelled.printed.resolve(order.is_day_first)) for labelled in dates]
+    same_dates = [labelled for labelled, offset in offsets if not offset]
+    if any(labelled.label == "receipt" for labelled in same_dates):
+        collections = [
+            (abs(offset), d) for d, offset in offsets if d.label == "collection" and abs(offset) <= MAX_TRANSPORT
+        ]
+        return [min(collections, key=lambda item: item[0])[1]] if collections else same_dates
+    return same_dates
 
 
 def _find_title_dates(dates: Sequence[LabelledDate], issue: LabelledDate, order: DateOrder) -> list[LabelledDate]:

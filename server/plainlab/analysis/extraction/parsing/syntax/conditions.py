@@ -39,7 +39,7 @@ class Condition:
 
 @lru_cache(maxsize=TEXT_CACHE_SIZE)
 def parse_condition(label: str) -> Condition:
-    categories = [term.category for term in find_terms("conditions", label) if not _is_unit_letter(term, label)]
+    categories = [term.category for term in find_terms("conditions", label) if not _is_stray_letter(term, label)]
     tiers = {term.category for term in find_terms("tiers", label)}
     sexes = {Sex(category) for category in categories if category in Sex}
     age_groups = [_AGE_GROUPS[category] for category in categories if category in _AGE_GROUPS]
@@ -65,9 +65,12 @@ def parse_condition(label: str) -> Condition:
     )
 
 
-def _is_unit_letter(term: Term, label: str) -> bool:
-    """In "24 ч" the letter is an hour and not a sex."""
-    return term.end - term.start == 1 and label[term.start].islower() and label[: term.start].rstrip()[-1:].isdecimal()
+def _is_stray_letter(term: Term, label: str) -> bool:
+    """The letter is no sex in "24 ч", where it is an hour, nor in a name such as "М-градиент"."""
+    if term.end - term.start > 1:
+        return False
+    is_hour = label[term.start].islower() and label[: term.start].rstrip()[-1:].isdecimal()
+    return is_hour or (label.startswith("-", term.end) and label[term.end + 1 : term.end + 2].isalpha())
 
 
 def _count_unknown_words(label: str) -> int:

@@ -44,6 +44,7 @@ class Span:
 
 MAX_UNIT_WORD_COUNT = 7
 MIN_AGE_WORD_LENGTH = 3
+MIN_SENTENCE_WORD_COUNT = 9
 _NUMBER = re.compile(rf"-?{NUMBER}")
 _PLAIN_NUMBER = re.compile(r"\d+(?:[.,]\d+)?")
 _TITRE = re.compile(r"(?:[<>≤≥]\s?)?1\s?[:/]\s?\d*[02468](?![\d.,:])(?<!:00)")
@@ -70,6 +71,9 @@ _POWER_START = re.compile(r"10(?:\s?[\^*eе³⁴⁵⁶⁹¹]|\s?(?:[369]|12)/)|1
 @lru_cache(maxsize=TEXT_CACHE_SIZE)
 def scan_text(text: str) -> tuple[Span, ...]:
     """Return the spans of `text` from left to right. Adjacent plain words form one TEXT span."""
+    if text.count(" ") >= MIN_SENTENCE_WORD_COUNT and ":" not in text and not has_digit(text):
+        # Sentences are most of the text of many reports, and hold no result.
+        return (Span(Kind.TEXT, 0, len(text)),)
     fixed_spans = _find_fixed_spans(text)
     spans: list[Span] = []
     position = 0

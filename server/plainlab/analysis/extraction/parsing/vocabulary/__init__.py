@@ -65,6 +65,7 @@ def match_start(topic: str, text: str) -> str | None:
     return terms[0].category if terms and not _WORD.search(text, 0, terms[0].start) else None
 
 
+@lru_cache(maxsize=TEXT_CACHE_SIZE)
 def match_whole(topic: str, text: str) -> str | None:
     """Return the first category if `text` has no words besides phrases of `topic`."""
     category = find_category(topic, text)

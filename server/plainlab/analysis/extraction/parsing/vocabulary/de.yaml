@@ -67,11 +67,13 @@ labels:
   field: [patientin, vorname, alter, geschlecht, geb, geboren, geburtsdatum, datum, uhrzeit, telefon, seite, strasse,
     straße, plz, arzt, praxis, einsender, auftrag*, labor nr, labornummer, fall*, material, probe*, eingang*, entnahme*,
     abnahme*, befund*, endbefund, kasse, versicher*, station, gewicht, grösse, größe, betrag, validiert, freigabe,
-    unterzeichnet, erfassung*, druck*, prüflabor, zyklustag, mit freundlichen]
+    unterzeichnet, erfassung*, druck*, prüflabor, zyklustag, mit freundlichen, chefarzt, chefärztin, oberarzt,
+    oberärztin, ärztin, facharzt, fachärztin, assistenzarzt, laborleit*]
   note: [hinweis*, bemerkung*, anmerkung*, kommentar*, beurteilung, methode, gerät, quelle, bitte, siehe, fussnote,
     fußnote, legende]
   generic: [ergebnis, resultat, wert, messwert, ihr wert, konzentration, aktivität, dein wert, dein ergebnis,
     ihr ergebnis, dein messwert, ihr messwert, aktueller wert]
+  legend: [klasse, klassen, grad, stufe, kategorie]
 specimens:
   urine: [urin*, harn, harnstatus, harnbefund, harnsediment, harnanalyse, harnstreifen*, spontanurin, sammelurin,
     mittelstrahl*, morgenurin]

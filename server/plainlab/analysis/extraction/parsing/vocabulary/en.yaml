@@ -88,6 +88,7 @@ labels:
     analyzer, source, references, clinical, advice, advise*, disclaimer, please, calculated, performed, legend, key]
   generic: [result, results, value, your value, your result, concentration, activity, level, observed value,
     patient value, current result, test result, your level, your reading]
+  legend: [class, grade, category, group, score]
 specimens:
   urine: [urine, urinary, urinalysis, dipstick, sediment, cue]
   stool: [stool, faec*, fecal, feces]

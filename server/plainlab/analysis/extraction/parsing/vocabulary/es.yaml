@@ -81,6 +81,7 @@ labels:
   note: [nota, notas, observacion*, comentario*, interpretacion, metodo*, tecnica, equipo, analizador, fuente, metode]
   generic: [resultado, resultat, valor, concentracion, actividad, valor hallado, valor obtenido, dosaje, tu resultado,
     su resultado, tu valor, su valor]
+  legend: [clase, grado, categoria]
 specimens:
   urine: [orina, urinari*, urianalisis, uroanalisis, sedimento, ego, uri]
   stool: [heces, copro*, materia fecal]

@@ -182,3 +182,12 @@ def test_hour_of_sampling_is_a_label_and_no_limit():
 def test_unit_can_stand_between_a_limit_and_its_word():
     text = "Reticulocytes    1.2\nNormal range: 2.5 % or below"
     assert describe_rows(parse_text(text)) == ["Reticulocytes | 1.2 | % | ..2.5"]
+
+
+def test_ranges_after_both_values_follow_the_order_of_the_values():
+    report = parse_text("Segmentados    57 %    4218 /mm3    45 - 70 %    1800 - 7000 /mm3")
+    assert describe_rows(report) == ["Segmentados | 57 | % | 45..70", "Segmentados | 4218 | /mm3 | 1800..7000"]
+
+
+def test_flag_that_touches_the_range_label_is_no_tier():
+    assert describe_rows(parse_text("MCV: 79.4 fL      Low Normal: 83 - 101")) == ["MCV | 79.4 | fL | 83..101"]

@@ -107,3 +107,12 @@ def test_name_is_preferred_to_the_analyser_code_before_it():
 def test_number_in_the_name_of_an_empty_row_is_no_value():
     report = parse_text(TABLE + "BSG 1h" + " " * 31 + "<20            mm")
     assert len(report.rows) == 2
+
+
+def test_legend_of_classes_is_neither_rows_nor_unread_lines():
+    report = parse_text(TABLE + "Class 1               low            0.35-0.69      kU/L")
+    assert (len(report.rows), report.unread_lines) == (2, ())
+
+
+def test_name_that_opens_with_a_letter_is_not_the_range_of_a_sex():
+    assert len(parse_text(TABLE + "M-gradient            negative       negative").rows) == 3

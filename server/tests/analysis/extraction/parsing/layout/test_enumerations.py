@@ -21,3 +21,8 @@ def test_unit_that_wraps_after_its_slash_is_rejoined():
 def test_lead_in_of_a_paragraph_gives_the_specimen():
     report = parse_text("Urine: Creatinine 8.1 mmol/L (2.5-19), Sodium 88 mmol/L (40-220).")
     assert {row.specimen for row in report.rows} == {Specimen.URINE}
+
+
+def test_results_whose_commas_ocr_lost_are_separate_rows():
+    report = parse_text("гемоглобін - 146 г/л гематокрит - 43,5 %", is_ocr=True)
+    assert describe_rows(report) == ["гемоглобін | 146 | г/л |", "гематокрит | 43.5 | % |"]

@@ -83,3 +83,13 @@ def test_print_date_alone_needs_review():
 def test_label_reaches_across_a_weekday_so_that_a_photo_needs_no_review():
     report = parse_header("FECHA: viernes, 27 de marzo de 2026", is_ocr=True)
     assert (report.lab_date, report.date_review_reason) == (date(2026, 3, 27), None)
+
+
+def test_collection_date_of_the_newest_column_wins_over_its_receipt_date():
+    text = """
+    Entnahmedatum                18.11.25    09.09.26
+    Eingang                      18.11.25    10.09.26
+    Analyse       Referenz       Vorwert     Resultat
+    Leukozyten    3.0 - 9.6      7.2         8.9
+    """
+    assert parse_text(text).lab_date == date(2026, 9, 9)
