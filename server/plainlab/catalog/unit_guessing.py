@@ -48,7 +48,9 @@ def guess_unit(
         return None
     rival_costs = [cost for text, cost in costs.items() if resolve_unit(text, analyte) != resolve_unit(best, analyte)]
     is_distinct = all(cost - costs[best] >= MIN_CERTAIN_MARGIN for cost in rival_costs)
-    return UnitGuess(best, is_distinct and costs[best] <= MAX_CERTAIN_COST * max(2, len(fold_shape(best))))
+    # That a unit is common in the report makes it the best guess, but no more like the text.
+    damage = costs[best] + SEEN_UNIT_BONUS * (fold_shape(best) in seen_shapes)
+    return UnitGuess(best, is_distinct and damage <= MAX_CERTAIN_COST * max(2, len(fold_shape(best))))
 
 
 def is_other_script(unit: str, seen_units: Sequence[str]) -> bool:

@@ -24,7 +24,7 @@ similar_characters: [aа, bвьъ6, cс, eе, hн, kк, mм, oо0, pр, tт, xх
 # What OCR makes of each printed character or pair. Only guess_unit, which knows the analyte, relies on these.
 misreadings:
   /: [l, i, '7', f, '']
-  /l: [n, a, л, и, '4']
+  /l: [n, a, л, и, '4', '']
   l: [i, t, u, ']', '1.']
   г/: [и, п, н]
   г: [t, i]

@@ -9,12 +9,18 @@ READING_CORRECTIONS = (
     # `ukr` has no comparators. A day in quotation marks, as in «14» квітня, is none.
     (re.compile(r"(?<!\S)«(?= ?\d[\d.,]*(?!\S))"), "<"),
     (re.compile(r"(?<!\S)»(?= ?\d)"), ">"),
-    # The Spanish "25 a 40" with a space lost.
+    # The Spanish "25 a 40" with a space lost, or with its "0" or "1" read as a letter.
     (re.compile(r"(?<=\d)[aа] (?=\d)|(?<=\d) [aа](?=\d)"), " a "),
+    (re.compile(r"(?<![^\s:(])([0-9]+|[Oo]|[lı])(?: ?[aа]+ ?)(?=\d+(?![^\s)%]))"), r"\1 a "),
+    (re.compile(r"(?<![^\s:(])[lı](?= a \d)"), "1"),
+    # A leading zero is read as a letter.
+    (re.compile(r"(?<![^\s(\[<>])[QOО](?=[.,]\d)"), "0"),
+    # A speck after a comparator.
+    (re.compile(r"(?<=[<>])[.,](?=\d+[.,]\d)"), ""),
     # No Latin model has the "^" of "10^9/L".
     (re.compile(r"(?<![\d.,])10[7”“\"’'°?м]+(?=(?:9|12)/)"), "10^"),
     # A zero on its own is read as a letter.
-    (re.compile(r"(?<![^\s(\[])[OoОо©](?= ?[-–—a] ?\d[\d.,]*(?![^\s)\]%]))"), "0"),
+    (re.compile(r"(?<![^\s:(\[])[OoОо©](?= ?[-–—a] ?\d[\d.,]*(?![^\s)\]%]))"), "0"),
 )
 # Applied to each word that won the vote.
 WORD_CORRECTIONS = (
@@ -26,6 +32,10 @@ WORD_CORRECTIONS = (
     (re.compile(r"^Uu(?=/)"), "U"),
     # A sans-serif font draws "l" and "I" alike.
     (re.compile(r"l(?=U/)|(?<=U)l(?=/)"), "I"),
+    # The "/l" that ends a unit is read as "/1", or joined into one letter.
+    (re.compile(r"(?:(?<=U)|(?<=UA)|(?<=mol)|(?<=Eq)|(?<=kat))/[1I|]?$"), "/l"),
+    (re.compile(r"^(kUA?|mI?U|[mnpuµ]mol)[NM]$"), r"\1/l"),
+    (re.compile(r"^k[uU]n$"), "kU/l"),
 )
 
 

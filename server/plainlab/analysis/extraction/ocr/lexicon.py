@@ -7,6 +7,7 @@ from itertools import chain, product
 
 from plainlab.analysis.extraction.parsing.vocabulary import load_vocabulary
 from plainlab.catalog.analytes import list_analytes
+from plainlab.catalog.data_files import read_data_file
 from plainlab.catalog.units import parse_unit
 from plainlab.enums import Language
 
@@ -27,7 +28,9 @@ SIMPLE_UNITS = frozenset(("fL", "fl", "pg", "фл", "пг", "сек", "sec", "se
 @cache
 def load_name_words() -> frozenset[str]:
     aliases = (alias for analyte in list_analytes() for alias in analyte.list_aliases())
-    return frozenset(word for alias in aliases for word in WORD.findall(alias.lower()))
+    # Abbreviations such as "HGB" and "Neu" are synonyms of words, not aliases.
+    synonyms = chain.from_iterable(read_data_file("name_words.yaml")["synonyms"].values())
+    return frozenset(word for name in chain(aliases, synonyms) for word in WORD.findall(name.lower()))
 
 
 @cache

@@ -30,6 +30,7 @@ MIN_ROW_OFFSET = 0.2
 # In pixels. The warp is computed on a grid of this pitch and interpolated.
 GRID_STEP = 12
 MIN_BILINEAR_GLYPH_HEIGHT = 18
+MAX_SPREAD_GROWTH_DEGREES = 0.4
 
 
 def deskew_page(gray: Raster, metrics: TextMetrics) -> Raster:
@@ -39,7 +40,9 @@ def deskew_page(gray: Raster, metrics: TextMetrics) -> Raster:
         # Bicubic interpolation is several times slower, and only small glyphs need it.
         interpolation = cv2.INTER_CUBIC if metrics.glyph_height < MIN_BILINEAR_GLYPH_HEIGHT else cv2.INTER_LINEAR
         paper = warp_to_paper(gray, corners, interpolation)
-        if paper_metrics := measure_text(paper):
+        paper_metrics = measure_text(paper)
+        # An outline that follows a shadow's edge instead of the paper's makes the lines less parallel.
+        if paper_metrics and paper_metrics.spread_degrees <= metrics.spread_degrees + MAX_SPREAD_GROWTH_DEGREES:
             gray, metrics = paper, paper_metrics
     rotation = cv2.getRotationMatrix2D((0, 0), metrics.angle_degrees, 1)[:, :2]
     height, width = gray.shape

@@ -23,6 +23,7 @@ MIN_GLYPH_PIXELS = 4
 MIN_WORD_COUNT = 3
 MIN_WORD_ELONGATION = 1.8
 ANGLE_TOLERANCE_DEGREES = 10
+MAX_DEVIATION_DEGREES = 15
 GLYPH_SIZE_TOLERANCE = 0.3
 
 
@@ -30,6 +31,8 @@ GLYPH_SIZE_TOLERANCE = 0.3
 class TextMetrics:
     # Clockwise, from -45 to 135. Whether the text is upside down is not known yet.
     angle_degrees: float
+    # The mean deviation of the words from that angle.
+    spread_degrees: float
     glyph_height: float
     # The x and y of each word's centre.
     word_centers: Vector
@@ -61,8 +64,15 @@ def measure_text(gray: Raster) -> TextMetrics | None:
     glyph_height = compute_weighted_quantile(thicknesses[is_text], lengths[is_text], 0.35)
     is_digit_sized = is_glyph & (np.abs(long_sides / glyph_height - 1) <= GLYPH_SIZE_TOLERANCE)
     centers = np.column_stack([components.lefts + components.widths / 2, components.tops + components.heights / 2])
+    spread = np.average(
+        np.minimum(np.abs(deviations[best_angle] + best_angle - angle), MAX_DEVIATION_DEGREES), weights=lengths**2
+    )
     return TextMetrics(
-        (angle + 45) % 180 - 45, glyph_height / scale, words[is_text, :2] / scale, centers[is_digit_sized] / scale
+        (angle + 45) % 180 - 45,
+        float(spread),
+        glyph_height / scale,
+        words[is_text, :2] / scale,
+        centers[is_digit_sized] / scale,
     )
 
 

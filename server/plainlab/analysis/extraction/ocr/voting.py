@@ -21,7 +21,7 @@ LATIN_ONLY_LETTER = re.compile("[DFGLQRSVWZdfghlqsvwz]")
 # A count or a share of cells, such as "Neu#" or "GRA%".
 ANALYSER_CODE = re.compile(r"\b[A-Z][A-Za-z]{2,5}[#%]")
 # In points of confidence.
-ANALYSER_CODE_BONUS = 25
+ANALYSER_CODE_BONUS = 60
 FIRST_READING_BONUS = 12
 KNOWN_TEXT_BONUS = 70
 # Of two known acronyms the longer is likelier, since letters are dropped more often than invented.

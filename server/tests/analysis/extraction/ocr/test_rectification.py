@@ -58,6 +58,15 @@ def test_outline_that_leaves_text_outside_is_not_the_paper():
     assert find_paper_corners(photo, np.array([(600.0, 500.0), (20.0, 20.0)])) is None
 
 
+def test_outline_that_makes_the_lines_less_parallel_is_not_used():
+    table = draw_table(ROWS * 2)
+    lit_part = np.array([(30, 30), (1470, 200), (1470, 850), (30, 1050)])
+    brightness = cv2.GaussianBlur(cv2.fillPoly(np.full((1080, 1500), 0.3), [lit_part], 1), (0, 0), 3)
+    photo = (np.pad(table, 150, constant_values=255) * brightness).astype(np.uint8)
+
+    assert measure_text(deskew_page(photo, measure_text(photo))).spread_degrees < 1
+
+
 def test_desk_texture_is_smoothed_and_the_text_is_kept():
     grain = cv2.resize(np.random.default_rng(0).integers(60, 150, (130, 250), np.uint8), (1500, 780))
     photo = grain.copy()

@@ -58,6 +58,10 @@ def test_known_test_name_beats_its_cyrillic_look_alike():
     assert vote("ВВС", "RBC", model="rus").winner.text == "RBC"
 
 
+def test_abbreviation_that_is_only_a_synonym_beats_its_cyrillic_look_alike():
+    assert vote("НОВ", "HGB", model="ukr").winner.text == "HGB"
+
+
 def test_longer_of_two_known_acronyms_wins():
     assert vote("МНС", "MCHC", model="rus").winner.text == "MCHC"
 

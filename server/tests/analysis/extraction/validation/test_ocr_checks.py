@@ -27,3 +27,17 @@ def test_bound_with_a_leading_zero_beside_decimals_needs_review():
 
 def test_bounds_padded_with_zeros_are_accepted():
     assert parse_row("Monocytes    4    %    02 - 10", is_ocr=True).review_reason is None
+
+
+def test_micro_prefix_that_could_be_a_doubled_letter_needs_review():
+    row = parse_row("Anti-CCP    5.0    uU/ml    < 7.0", is_ocr=True)
+    assert row.review_reason is RowReviewReason.UNCERTAIN_UNIT
+
+
+def test_micro_prefix_that_the_range_confirms_is_accepted():
+    assert parse_row("TSH    2.1    uU/ml    0.4 - 4.0", is_ocr=True).review_reason is None
+
+
+def test_legible_unit_is_not_silently_replaced_by_an_unrelated_one():
+    row = parse_row("Kreatinin    68    mol    44 - 80", is_ocr=True)
+    assert row.review_reason is RowReviewReason.UNCERTAIN_UNIT

@@ -16,7 +16,7 @@ from plainlab.catalog.analytes import Analyte
 from plainlab.catalog.conversion import convert_to_canonical, is_plausible, is_unit_expected, resolve_unit
 from plainlab.catalog.matching import match_analyte
 from plainlab.catalog.unit_guessing import UnitGuess, guess_unit, is_other_script
-from plainlab.catalog.unit_repair import repair_unit
+from plainlab.catalog.unit_repair import fold_shape, repair_unit
 from plainlab.catalog.units import parse_unit
 from plainlab.enums import Specimen
 
@@ -68,18 +68,35 @@ def restore_unit(
     for text, analyte in product(texts, analytes):
         if (repaired := repair_unit(text, analyte)) and magnitudes.is_likely(repaired, analyte):
             restored = _restore_case(_restore_script(repaired, analyte, style), analyte)
-            return UnitGuess(restored, is_certain=not _may_be_micro(restored, analyte, magnitudes))
+            is_contested = _has_likely_rival(restored, _list_alternatives(result), analyte, magnitudes)
+            return UnitGuess(restored, is_certain=not (is_contested or _may_be_micro(restored, analyte, magnitudes)))
     repaired = repair_unit(unit, analytes[0] if analytes else None)
     if not analytes and repaired is None:
         guess = guess_unit(texts, None, lambda _: True, style.units)
         return UnitGuess(guess.text if guess and guess.is_certain else unit, is_certain=False)
     guess = _guess_for_forms(texts, analytes, magnitudes, style)
     if guess and not _is_complete(repaired):
-        return guess
+        # A reading such as "umol" or "од." is legible, so a guess that does not extend it is no repair.
+        stems = [fold_shape(text) for text in texts if len(text) > 2 and "/" not in text and parse_unit(text)]
+        is_contested = any(stem not in fold_shape(guess.text) for stem in stems)
+        return replace(guess, is_certain=guess.is_certain and not is_contested)
     if guess and guess.is_certain:
         # A legible unit is overruled only by a close look-alike, and a person confirms it.
         return replace(guess, is_certain=False)
     return UnitGuess(repaired or unit, is_certain=repaired is not None and not analytes)
+
+
+def _has_likely_rival(unit: str, alternatives: list[str], analyte: Analyte, magnitudes: Magnitudes) -> bool:
+    """Tell whether another reading gave a different unit that fits as well."""
+    # A letter that looks the same in both cases is sometimes read in both.
+    alternatives = [*alternatives, unit[1:]] if unit.startswith("uU") else alternatives
+    return any(
+        "/" in text
+        and resolve_unit(text, analyte) != resolve_unit(unit, analyte)
+        and magnitudes.is_likely(text, analyte)
+        for text in alternatives
+        if parse_unit(text)
+    )
 
 
 def _may_be_micro(unit: str, analyte: Analyte, magnitudes: Magnitudes) -> bool:
