@@ -148,6 +148,7 @@ test('notes on a report', async ({ page, account, t, capture }) => {
   await page.getByRole('radio', { name: t('trends:phases.luteal') }).click();
   await syncResponse;
   await clickRow(getButton(page, /6[.,]1/).last());
+  await getButton(page, t('review:crop.enlarge')).waitFor();
   await capture('value-detail-diary-notes', { height: 1200 });
 });
 
@@ -175,6 +176,7 @@ test('hormones across the cycle', async ({ page, account, t, capture }) => {
   await page.getByText('Northside Laboratory').click();
   await capture('hormones-report', { height: 1300 });
   await clickRow(getButton(page, /1[.,]1 ng\/mL/).first());
+  await getButton(page, t('review:crop.enlarge')).waitFor();
   await capture('hormones-value', { height: 1500 });
 });
 
