@@ -18,6 +18,7 @@ from plainlab.analysis.extraction.parsing.layout.lines import Line, build_lines
 from plainlab.analysis.extraction.parsing.layout.name_affixes import detach_statuses, drop_row_numbers
 from plainlab.analysis.extraction.parsing.layout.panes import split_panes
 from plainlab.analysis.extraction.parsing.layout.stray_marks import drop_stray_marks
+from plainlab.analysis.extraction.parsing.layout.transposed import transpose_tables
 from plainlab.analysis.extraction.parsing.metadata.date_order import detect_date_order
 from plainlab.analysis.extraction.parsing.metadata.letterhead import detect_language, find_lab_name, find_sex
 from plainlab.analysis.extraction.parsing.metadata.report_dates import (
@@ -70,7 +71,7 @@ def parse_pages(pages: Sequence[Page]) -> PrintedReport:
 
 def _split_regions(page_lines: list[Line]) -> list[list[Line]]:
     """Rearrange a page so that each region is one column of lines, with at most one test on a line."""
-    panes = split_panes(detach_statuses(drop_row_numbers(drop_stray_marks(page_lines))))
+    panes = split_panes(detach_statuses(drop_row_numbers(transpose_tables(drop_stray_marks(page_lines)))))
     return [merge_field_blocks(split_enumerations(lines)) for lines in panes]
 
 

@@ -12,8 +12,7 @@ def mark_conflicting_rows(rows: Sequence[PrintedRow]) -> tuple[PrintedRow, ...]:
     """Only one result of a test joins the history, so a person must say which."""
     rows_by_code: dict[str, list[PrintedRow]] = defaultdict(list)
     for row in rows:
-        if get_analyte(row.analyte_code):
-            rows_by_code[row.analyte_code].append(row)
+        rows_by_code[row.analyte_code].append(row)
     return tuple(
         replace(row, review_reason=row.review_reason or RowReviewReason.UNCERTAIN_VALUE)
         if any(_is_conflict(row, other) for other in rows_by_code[row.analyte_code])
@@ -23,8 +22,9 @@ def mark_conflicting_rows(rows: Sequence[PrintedRow]) -> tuple[PrintedRow, ...]:
 
 
 def _is_conflict(row: PrintedRow, other: PrintedRow) -> bool:
-    """Several results on one page are a series, such as a glucose tolerance test."""
+    """Several results of a known test on one page are a series. An unknown name that repeats may be a method."""
     if row.value is None or other.value is None or row.source is None or other.source is None:
         return False
     is_comparable = row.unit == other.unit or not (row.unit and other.unit)
-    return is_comparable and row.value != other.value and row.source.page_index != other.source.page_index
+    is_series = row.source.page_index == other.source.page_index and get_analyte(row.analyte_code) is not None
+    return is_comparable and row.value != other.value and not is_series

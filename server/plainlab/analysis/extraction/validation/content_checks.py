@@ -4,6 +4,7 @@ import re
 from decimal import Decimal
 
 from plainlab.analysis.extraction.parsing.assembly.rows import ParsedRow
+from plainlab.analysis.extraction.parsing.detection.results import NORMAL_VERDICTS
 from plainlab.analysis.extraction.parsing.layout.columns import Role
 from plainlab.analysis.extraction.parsing.syntax.names import is_condition
 from plainlab.analysis.extraction.parsing.syntax.ranges import split_ranges
@@ -37,7 +38,8 @@ def is_number_overlooked(parsed: ParsedRow) -> bool:
     if row.value is not None or not _is_measured_in_blood(row):
         return False
     if not row.ref_text:
-        return any(is_quantity(cell.text) for cell in parsed.nearby_cells)
+        is_verdict = (row.text_value or "").lower() in NORMAL_VERDICTS
+        return is_verdict or any(is_quantity(cell.text.rpartition(": ")[2]) for cell in parsed.nearby_cells)
     is_status = match_whole("tiers", row.text_value or "") == "normal"
     return any(is_status or None not in (printed.low, printed.high) for printed in list_numeric_ranges(row))
 

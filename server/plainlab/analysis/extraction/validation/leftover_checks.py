@@ -3,6 +3,7 @@
 from plainlab.analysis.extraction.parsing.assembly.rows import ParsedRow
 from plainlab.analysis.extraction.parsing.layout.cells import Cell, measure_overlap, measure_pitch
 from plainlab.analysis.extraction.parsing.layout.columns import Role
+from plainlab.analysis.extraction.parsing.syntax.names import is_known_name
 from plainlab.analysis.extraction.parsing.syntax.ranges import split_ranges
 from plainlab.analysis.extraction.parsing.syntax.tokens import Kind, scan_text
 from plainlab.analysis.extraction.parsing.vocabulary import find_terms
@@ -97,6 +98,13 @@ def is_unknown_outside_columns(parsed: ParsedRow) -> bool:
     result = parsed.result
     is_outside = result.columns.has_role(Role.RESULT) and not result.is_aligned
     return is_outside and not parsed.row.ranges and get_analyte(parsed.row.analyte_code) is None
+
+
+def has_other_test(parsed: ParsedRow) -> bool:
+    """Tell whether the row took "known name: value", which is a row of its own, for its name or its range."""
+    cells = (*parsed.name_parts, *parsed.result.references)
+    labels = (cell.text.partition(": ")[0] for cell in cells if ": " in cell.text)
+    return get_analyte(parsed.row.analyte_code) is None and any(map(is_known_name, labels))
 
 
 def has_unexplained_range(parsed: ParsedRow) -> bool:

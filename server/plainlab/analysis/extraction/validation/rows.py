@@ -38,6 +38,7 @@ _CONTENT_CHECKS: tuple[Check, ...] = (
     (leftover_checks.has_unexplained_limit, RowReviewReason.UNCERTAIN_RANGE),
     (leftover_checks.has_merged_text_value, RowReviewReason.UNCERTAIN_VALUE),
     (leftover_checks.is_annotated_outside_columns, RowReviewReason.UNCERTAIN_VALUE),
+    (leftover_checks.has_other_test, RowReviewReason.UNCERTAIN_NAME),
     (leftover_checks.is_unknown_with_inline_status, RowReviewReason.UNCERTAIN_NAME),
     (leftover_checks.is_unknown_outside_columns, RowReviewReason.UNCERTAIN_NAME),
 )

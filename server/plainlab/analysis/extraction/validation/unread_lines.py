@@ -11,6 +11,7 @@ from plainlab.analysis.extraction.parsing.detection.values import is_named_value
 from plainlab.analysis.extraction.parsing.layout.cells import Cell, measure_pitch
 from plainlab.analysis.extraction.parsing.layout.columns import Columns, Role
 from plainlab.analysis.extraction.parsing.layout.lines import Line, Token
+from plainlab.analysis.extraction.parsing.layout.transposed import find_value_line
 from plainlab.analysis.extraction.parsing.syntax.names import is_known_name, is_label, is_range_label
 from plainlab.analysis.extraction.parsing.syntax.numbers import is_identifier
 from plainlab.analysis.extraction.parsing.syntax.text import LETTER, has_digit
@@ -34,10 +35,7 @@ def find_unread_lines(tables: Sequence[Table], rows: Sequence[ParsedRow]) -> tup
     # Where most names stand above their values, a name on its own is a card whose value was not read.
     has_cards = 2 * sum(parsed.name_parts[0].box.bottom < parsed.result.value.box.top for parsed in rows) > len(rows)
     unused_lines = {
-        line
-        for table in tables
-        for line in table.lines
-        if line not in read_lines and id(line.cells[0].words[0]) not in used_words
+        line for table in tables for line in table.lines if line not in read_lines and not _is_used(line, used_words)
     }
     return tuple(
         UnreadLine(line.text, build_region(line.page, line.box))
@@ -47,6 +45,7 @@ def find_unread_lines(tables: Sequence[Table], rows: Sequence[ParsedRow]) -> tup
         and (
             _looks_like_result(line, table.columns, has_cards)
             or (next_line in unused_lines and _is_name_above_value(line, next_line))
+            or find_value_line(table.lines, table.lines.index(line)) is not None
             or (_is_between_rows(line, table, read_lines) and _has_cell_in_result_column(line, table.columns))
         )
     )
@@ -58,6 +57,14 @@ def find_illegible_pages(pages: Sequence[Page]) -> tuple[UnreadLine, ...]:
         UnreadLine("", build_region(page, page.illegible_boxes[0]))
         for page in pages
         if page.illegible_boxes and not page.words
+    )
+
+
+def _is_used(line: Line, used_words: set[int]) -> bool:
+    """A line that gave a row its range can open with a description, but not with another test."""
+    used_cells = [cell for cell in line.cells if id(cell.words[0]) in used_words]
+    return bool(used_cells) and (
+        used_cells[0] is line.cells[0] or not is_known_name(line.cells[0].text, line.page.is_ocr)
     )
 
 

@@ -33,7 +33,7 @@ from plainlab.analysis.extraction.parsing.assembly.wrapping import (
 )
 from plainlab.analysis.extraction.parsing.detection.blocks import Block
 from plainlab.analysis.extraction.parsing.detection.results import Result
-from plainlab.analysis.extraction.parsing.layout.cells import Cell, merge_boxes
+from plainlab.analysis.extraction.parsing.layout.cells import Cell, measure_pitch, merge_boxes
 from plainlab.analysis.extraction.parsing.layout.lines import Line
 from plainlab.analysis.extraction.parsing.syntax.lab_flags import read_lab_flag
 from plainlab.analysis.printed import PrintedRow, SourceRegion
@@ -42,6 +42,8 @@ from plainlab.catalog.unit_guessing import UnitGuess
 from plainlab.enums import Specimen
 
 NEARBY_LINE_COUNT = 2
+# In heights of the text. The crop of a row shows its ranges up to this far from the value.
+MAX_SOURCE_PITCH = 8
 
 
 @dataclass(frozen=True, slots=True, repr=False)
@@ -122,7 +124,8 @@ def _build_row(
     # A range's unit that OCR read the same way as the row's has the same repair.
     labelled_ranges = [replace(r, unit=row.unit) if r.unit == unit_text != row.unit else r for r in reference.ranges]
     ranges = read_ranges(labelled_ranges, row.value, row.unit, row.analyte_code, style.decimal_separator)
-    box = merge_boxes([result.line.box, *(part.box for part in name_parts)])
+    range_cells = [cell for cell in reference.cells if measure_pitch(cell.box, result.value.box) <= MAX_SOURCE_PITCH]
+    box = merge_boxes([result.line.box, *(cell.box for cell in (*name_parts, *range_cells))])
     row = replace(
         row,
         text_value=text_value,

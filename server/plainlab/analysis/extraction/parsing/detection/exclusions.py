@@ -74,6 +74,9 @@ def _is_remark(result: Result) -> bool:
     is_legend = is_legend or match_whole("labels", result.name.text) == "legend"
     if Kind.DATE in kinds or is_legend or (":" in result.name.text and not kinds.isdisjoint(RANGE_KINDS)):
         return True
+    if result.kind is Kind.QUALITATIVE and not result.is_detached and len(result.line.cells) > 1:
+        # "Supports nerves and red cells" describes the test above it.
+        return not result.is_aligned
     is_in_table = result.columns.get_inferred_box(Role.RESULT) is not None
     is_one_cell = len(result.line.cells) == 1 and result.name.words[0] is result.line.cells[0].words[0]
     return is_in_table and is_one_cell and not (result.unit and result.has_range and result.is_aligned)

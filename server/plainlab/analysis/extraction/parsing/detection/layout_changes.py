@@ -10,12 +10,15 @@ from plainlab.analysis.extraction.parsing.syntax.names import is_known_name
 from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind
 
 MIN_MISFIT_COUNT = 2
+MIN_MISREAD_COUNT = 3
 
 
 def find_foreign_sections(lines: Sequence[Line], columns: Columns) -> list[range]:
     """Return the indexes of each run of lines whose values stand outside the result column."""
     if not columns.has_role(Role.RESULT):
-        return []
+        # Measured tests under a header without a result column show that the header was misread.
+        is_misread = bool(columns.printed) and sum(map(_is_measured_test, lines)) >= MIN_MISREAD_COUNT
+        return [range(len(lines))] if is_misread else []
     verdicts = [(index, fits) for index, line in enumerate(lines) if (fits := _fits_columns(line, columns)) is not None]
     runs = [(fits, [index for index, _ in run]) for fits, run in groupby(verdicts, key=lambda verdict: verdict[1])]
     sections = []
@@ -27,6 +30,12 @@ def find_foreign_sections(lines: Sequence[Line], columns: Columns) -> list[range
         end = len(lines) if is_last else _find_widest_gap(lines, indexes[-1], runs[run_index + 1][1][0])
         sections.append(range(start, end))
     return sections
+
+
+def _is_measured_test(line: Line) -> bool:
+    has_number = any(token.kind is Kind.NUMBER and token.text == token.cell.text for token in line.tokens)
+    has_unit = has_number and any(token.kind is Kind.UNIT for token in line.tokens)
+    return has_unit and any(is_known_name(cell.text, line.page.is_ocr) for cell in line.cells[:2])
 
 
 def _fits_columns(line: Line, columns: Columns) -> bool | None:

@@ -12,6 +12,7 @@ from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind
 MAX_SEARCHED_LINE_COUNT = 5
 MAX_NAME_WORD_COUNT = 12
 MIN_AXIS_NUMBER_COUNT = 3
+MAX_CAPTION_HEIGHT_RATIO = 0.85
 # In heights of the text.
 MAX_CENTRED_PITCH = 1
 MAX_WRAPPED_PITCH = 2
@@ -38,6 +39,16 @@ def find_name_line(result: Result, preceding: Sequence[Line], following: Sequenc
             if is_close and (not must_be_known or is_known_name(line.cells[0].text, line.page.is_ocr)):
                 return line
     return None
+
+
+def is_caption(result: Result, preceding: Sequence[Line]) -> bool:
+    """Tell whether the name beside the value is the method or the specimen, in small type under a known name."""
+    if result.name is None or not preceding or result.has_known_name:
+        return False
+    above, name_box = preceding[-1].cells[0], result.name.box
+    is_smaller = name_box.height <= MAX_CAPTION_HEIGHT_RATIO * min(above.box.height, result.value.box.height)
+    is_close = measure_pitch(above.box, name_box) <= MAX_WRAPPED_PITCH
+    return is_smaller and is_close and is_known_name(above.text, result.line.page.is_ocr)
 
 
 def _stands_alone(result: Result, preceding: Sequence[Line]) -> bool:

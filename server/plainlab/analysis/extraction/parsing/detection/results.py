@@ -21,7 +21,7 @@ from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind
 from plainlab.analysis.extraction.parsing.vocabulary import build_pattern
 from plainlab.catalog.units import parse_unit
 
-_NORMAL_VERDICTS = ("normal", "норма")
+NORMAL_VERDICTS = ("normal", "норма")
 # "Low Normal: 12-15" is a flag that touches the range.
 _RANGE_LABEL_AFTER_FLAG = re.compile(
     rf" (?:{build_pattern('range_labels', 'label')}|{build_pattern('tiers', 'normal')}):"
@@ -214,5 +214,5 @@ def _is_reference(tokens: list[Token], value: Token, columns: Columns) -> bool:
     kinds = {token.kind for token in tokens}
     is_expectation = Kind.QUALITATIVE in kinds and not has_digit(part.text) and not columns.has_role(Role.RANGE)
     # After a number, "normal" or "negative" in the same cell is the lab's verdict.
-    is_verdict = value.kind is Kind.NUMBER and (tokens[0].cell is value.cell or part.text.lower() in _NORMAL_VERDICTS)
+    is_verdict = value.kind is Kind.NUMBER and (tokens[0].cell is value.cell or part.text.lower() in NORMAL_VERDICTS)
     return (is_expectation and not is_verdict) or not kinds.isdisjoint(RANGE_KINDS)

@@ -7,7 +7,7 @@ from itertools import pairwise
 from plainlab.analysis.extraction.parsing.detection.blocks import Block, share_lines
 from plainlab.analysis.extraction.parsing.detection.continuations import continues_worded_row, read_second_unit
 from plainlab.analysis.extraction.parsing.detection.evidence import is_certain, is_result
-from plainlab.analysis.extraction.parsing.detection.name_lines import MAX_CENTRED_PITCH, find_name_line
+from plainlab.analysis.extraction.parsing.detection.name_lines import MAX_CENTRED_PITCH, find_name_line, is_caption
 from plainlab.analysis.extraction.parsing.detection.results import Result, read_results
 from plainlab.analysis.extraction.parsing.detection.tables import Table
 from plainlab.analysis.extraction.parsing.layout.cells import Cell, measure_pitch
@@ -69,7 +69,7 @@ def _read_block(
     name_line = table.lines[index]
     # "Your value: 4.7 %" is a result, whatever the title above it is.
     is_labelled_result = results[0].name is not None and is_certain(results[0])
-    if results[0].name is None or is_generic_name(results[0].name.text):
+    if results[0].name is None or is_generic_name(results[0].name.text) or is_caption(results[0], preceding):
         following = [
             line
             for line in table.lines[index + 1 : index + 2]
@@ -103,7 +103,11 @@ def _is_status_line(table: Table, index: int) -> bool:
 def _is_value_cell(cell: Cell, title: Line) -> bool:
     """OCR often misreads the small unit beside a card's large number."""
     is_large = cell.box.height >= MIN_LARGE_VALUE_RATIO * title.cells[0].box.height
-    return is_quantity(cell.text) or (is_large and scan_text(cell.text)[0].kind in (Kind.NUMBER, Kind.LIMIT))
+    label, _, content = cell.text.rpartition(": ")
+    is_labelled = not label or is_generic_name(label)
+    return (is_labelled and is_quantity(content)) or (
+        is_large and scan_text(cell.text)[0].kind in (Kind.NUMBER, Kind.LIMIT)
+    )
 
 
 def _read_line(line: Line, columns: Columns) -> list[Result]:

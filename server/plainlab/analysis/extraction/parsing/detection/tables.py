@@ -62,7 +62,7 @@ def _split_at_layout_changes(table: Table) -> list[Table]:
     parts = []
     for start, stop in pairwise(edges):
         has_header = table.has_header and start == 0
-        is_foreign = range(start, stop) in sections and not has_header
+        is_foreign = range(start, stop) in sections and not (has_header and learned.columns.has_role(Role.RESULT))
         parts.append(Table(Columns() if is_foreign else table.columns, has_header, table.lines[start:stop]))
     return [_learn_columns(part) for part in parts]
 

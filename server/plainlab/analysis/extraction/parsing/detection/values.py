@@ -41,7 +41,7 @@ def is_candidate(line: Line, index: int, columns: Columns) -> bool:
     token = line.tokens[index]
     if token.kind not in _KIND_SCORES or columns.is_previous(token.box) or _is_inside_phrase(line, index):
         return False
-    is_value_shaped = token.start == 0 and token.kind in (Kind.NUMBER, Kind.QUALITATIVE, *RANGE_KINDS)
+    is_value_shaped = token.start == 0 and token.kind is not Kind.TEXT
     role = columns.get_value_role(token.box) if is_value_shaped else columns.get_role(token.box)
     if token.kind is Kind.NUMBER:
         return _is_number_candidate(line, index, role)
@@ -49,11 +49,14 @@ def is_candidate(line: Line, index: int, columns: Columns) -> bool:
         if role is Role.RESULT and token.start == 0 and token.cell is not line.cells[0]:
             return True
         is_after_colon = index > 0 and line.tokens[index - 1].text.endswith(":")
-        return is_after_colon and role in (Role.RESULT, None) and is_qualitative_test(line.cells[0].text)
+        return (
+            is_after_colon and role in (Role.RESULT, None) and is_qualitative_test(line.cells[0].text.partition(":")[0])
+        )
     if token.kind is Kind.FLAG:
         is_own_word = is_detached(line, index) or token.cell is line.cells[0]
         return role in (Role.RESULT, None) and index > 0 and is_own_word and bool(_PLUS_GRADE.fullmatch(token.text))
-    if token.kind is Kind.QUALITATIVE and token.cell is not line.cells[0] and not is_detached(line, index):
+    is_in_value_text = token.cell is not line.cells[0] or ": " in token.cell.text[: token.start]
+    if token.kind is Kind.QUALITATIVE and is_in_value_text and not is_detached(line, index):
         # The whole cell is the result, as in "A Rh(D) positive".
         return False
     if token.kind is Kind.LIMIT and not token.text[-1].isdecimal():
@@ -135,7 +138,8 @@ def _continues_phrase(line: Line, index: int, following: Token) -> bool:
     if token.kind is Kind.QUALITATIVE:
         # A tier's label, as in "Normal: <150", or a name's first word, as in "Red cells".
         is_tier = following.kind in RANGE_KINDS or following.text == ":"
-        return is_tier or (following.kind is Kind.TEXT and token.cell is line.cells[0])
+        is_after_colon = index > 0 and line.tokens[index - 1].text.endswith(":")
+        return is_tier or (following.kind is Kind.TEXT and token.cell is line.cells[0] and not is_after_colon)
     is_word = following.kind is Kind.TEXT and not _may_be_unit(line, index + 1)
     return is_word and token.kind is not Kind.TEXT and (token.cell is line.cells[0] or not is_detached(line, index))
 

@@ -63,6 +63,18 @@ def move_words(cell: Cell, shift_x: float, shift_y: float) -> list[Word]:
     return words
 
 
+def put_on_one_line(words: Sequence[Word], anchor_index: int) -> list[Word]:
+    """Set `words` side by side. The one at `anchor_index` keeps its true position, which the crop shows."""
+    anchor = words[anchor_index].box
+    space = anchor.height / 4
+    left = anchor.left - sum(word.box.width + space for word in words[:anchor_index])
+    moved_words = []
+    for word in words:
+        moved_words.append(replace(word, box=Box(left, anchor.top, left + word.box.width, anchor.bottom)))
+        left += word.box.width + space
+    return moved_words
+
+
 def merge_boxes(boxes: Iterable[Box]) -> Box:
     first, *others = boxes
     if not others:

@@ -3,10 +3,10 @@
 import re
 from collections.abc import Iterator
 from dataclasses import replace
-from itertools import pairwise
+from itertools import pairwise, zip_longest
 
-from plainlab.analysis.extraction.page import Box, Word
-from plainlab.analysis.extraction.parsing.layout.cells import Cell, build_cell, measure_pitch
+from plainlab.analysis.extraction.page import Word
+from plainlab.analysis.extraction.parsing.layout.cells import Cell, build_cell, measure_pitch, put_on_one_line
 from plainlab.analysis.extraction.parsing.layout.lines import Line
 from plainlab.analysis.extraction.parsing.syntax.names import is_known_name
 from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind, scan_text
@@ -14,6 +14,9 @@ from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind
 MIN_ITEM_COUNT = 2
 # In heights of the text.
 MAX_PARAGRAPH_PITCH = 2
+_NUMBER_KINDS = (Kind.NUMBER, Kind.LIMIT)
+_VALUE_KINDS = (Kind.NUMBER, Kind.QUALITATIVE, *RANGE_KINDS)
+_NUMBER_START = re.compile(r"[<>]?\d")
 _SEPARATOR = re.compile(r"[,;] ")
 
 
@@ -50,7 +53,7 @@ def _split_paragraph(lines: list[Line]) -> list[Line]:
     """Return `lines` unchanged unless they list several results."""
     if not lines or not _may_list_results(lines[0]):
         return lines
-    if sum(token.kind in (Kind.NUMBER, Kind.LIMIT) for line in lines for token in line.tokens) < MIN_ITEM_COUNT:
+    if sum(token.kind in _VALUE_KINDS for line in lines for token in line.tokens) < MIN_ITEM_COUNT:
         return lines
     items = [
         part for item in _split_items(lines) for piece in _split_unseparated(item) for part in _split_lead_in(piece)
@@ -81,21 +84,9 @@ def _split_items(lines: list[Line]) -> Iterator[Cell]:
         is_end = word is words[-1] or (bracket_depth <= 0 and word.text.endswith((",", ";")))
         item_words.append(replace(word, text=word.text.rstrip(",;.") or word.text) if is_end else word)
         if is_end:
-            yield build_cell(_unwrap(item_words))
+            number_index = next((i for i, w in enumerate(item_words) if i and _NUMBER_START.match(w.text)), 0)
+            yield build_cell(put_on_one_line(item_words, number_index))
             item_words, bracket_depth = [], 0
-
-
-def _unwrap(words: list[Word]) -> list[Word]:
-    """Put the words of an item on one line. Its first number keeps its true position, which the crop shows."""
-    anchor_index = next((i for i, word in enumerate(words) if i and re.match(r"[<>]?\d", word.text)), 0)
-    anchor = words[anchor_index].box
-    space = anchor.height / 4
-    left = anchor.left - sum(word.box.width + space for word in words[:anchor_index])
-    unwrapped = []
-    for word in words:
-        unwrapped.append(replace(word, box=Box(left, anchor.top, left + word.box.width, anchor.bottom)))
-        left += word.box.width + space
-    return unwrapped
 
 
 def _split_unseparated(item: Cell) -> Iterator[Cell]:
@@ -118,11 +109,13 @@ def _split_lead_in(item: Cell) -> tuple[Cell, ...]:
 
 
 def _is_result(text: str) -> bool:
-    """Tell whether `text` is a known name and a number, followed by a unit or a range."""
+    """Tell whether `text` is a known name and a number with its unit or range, or a name, a dash and any value."""
     spans = [span for span in scan_text(text) if span.kind not in (Kind.FLAG, Kind.PUNCTUATION)]
-    return any(
-        span.kind in (Kind.NUMBER, Kind.LIMIT)
-        and following.kind in (Kind.UNIT, *RANGE_KINDS)
-        and is_known_name(text[: span.start])
-        for span, following in pairwise(spans)
-    )
+    for span, following in zip_longest(spans, spans[1:]):
+        is_measured = (
+            span.kind in _NUMBER_KINDS and following is not None and following.kind in (Kind.UNIT, *RANGE_KINDS)
+        )
+        is_announced = span.kind in _VALUE_KINDS and text[: span.start].endswith((" - ", " – ", " — ", ": "))
+        if (is_measured or is_announced) and is_known_name(text[: span.start]):
+            return True
+    return False

@@ -61,10 +61,14 @@ def _find_worded_headings(cell: Cell) -> list[Heading]:
     if not terms or count_words(remove_terms("columns", cell.text)) > min(2 * len(terms), MAX_HEADING_WORD_COUNT // 2):
         return []
     categories = {term.category for term in terms}
+    # "Upper limit" can touch "Result", but is part of the heading in "Reference low".
+    bound_categories = ("low", "high") if "result" in categories and terms[-1].category == "result" else ()
     for category in ("previous", "target"):
         if category in categories:
             return [Heading(category, cell.box)]
-    if len(categories) == 1 or (word_count <= MAX_HEADING_WORD_COUNT and not categories <= {"flag", *MAIN_CATEGORIES}):
+    if len(categories) == 1 or (
+        word_count <= MAX_HEADING_WORD_COUNT and not categories <= {"flag", *MAIN_CATEGORIES, *bound_categories}
+    ):
         return [Heading("range" if "range" in categories else terms[0].category, cell.box)]
     return [Heading(term.category, cell.slice(term.start, term.end).box) for term in terms]
 

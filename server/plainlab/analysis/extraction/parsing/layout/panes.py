@@ -4,6 +4,7 @@ from itertools import pairwise
 
 from plainlab.analysis.extraction.parsing.layout.cells import Cell, measure_overlap
 from plainlab.analysis.extraction.parsing.layout.lines import Line
+from plainlab.analysis.extraction.parsing.layout.transposed import find_value_line
 from plainlab.analysis.extraction.parsing.syntax.names import is_known_name
 from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind, scan_text
 from plainlab.analysis.extraction.parsing.vocabulary import match_whole
@@ -18,7 +19,11 @@ _VALUE_KINDS = (Kind.NUMBER, Kind.QUALITATIVE, Kind.LIMIT, Kind.INTERVAL)
 
 def split_panes(lines: list[Line]) -> list[list[Line]]:
     """Return the regions of one page in reading order. The first is full width and can be empty."""
-    second_names = {index: cell for index, line in enumerate(lines) if (cell := _find_second_name(line))}
+    second_names = {
+        index: cell
+        for index, line in enumerate(lines)
+        if (cell := _find_second_name(line)) and find_value_line(lines, index) is None
+    }
     regions: list[list[Line]] = []
     position = 0
     for index, name in second_names.items():
@@ -43,7 +48,11 @@ def split_panes(lines: list[Line]) -> list[list[Line]]:
 
 def _find_second_name(line: Line) -> Cell | None:
     min_left = line.box.left + MIN_PANE_WIDTH * line.page.width
-    candidates = [cell for cell in line.cells if len(cell.words) <= MAX_NAME_WORD_COUNT and cell.text[0].isupper()]
+    candidates = [
+        cell
+        for cell in line.cells
+        if len(cell.words) <= MAX_NAME_WORD_COUNT and not cell.text[:2].islower() and cell.text[0].isalpha()
+    ]
     # Looking a name up in the catalog is the costly step.
     if len(candidates) < 2 or candidates[-1].box.left < min_left:
         return None
@@ -52,7 +61,7 @@ def _find_second_name(line: Line) -> Cell | None:
 
 
 def _is_name(cell: Cell) -> bool:
-    return match_whole("columns", cell.text) == "name" or is_known_name(cell.text)
+    return match_whole("columns", cell.text) == "name" or is_known_name(cell.text.partition(": ")[0])
 
 
 def _is_crossed(line: Line, gutter: float) -> bool:

@@ -70,7 +70,7 @@ _POWER_START = re.compile(r"10(?:\s?[\^*eе³⁴⁵⁶⁹¹]|\s?(?:[369]|12)/)|1
 
 @lru_cache(maxsize=TEXT_CACHE_SIZE)
 def scan_text(text: str) -> tuple[Span, ...]:
-    """Return the spans of `text` from left to right. Adjacent plain words form one TEXT span."""
+    """Return the spans of `text` from left to right. Adjacent plain words form one TEXT span, up to a colon."""
     if text.count(" ") >= MIN_SENTENCE_WORD_COUNT and ":" not in text and not has_digit(text):
         # Sentences are most of the text of many reports, and hold no result.
         return (Span(Kind.TEXT, 0, len(text)),)
@@ -84,7 +84,7 @@ def scan_text(text: str) -> tuple[Span, ...]:
         is_after_text = bool(spans) and spans[-1].kind is Kind.TEXT
         span = fixed_spans.get(position) or _scan_span(text, position, is_after_text)
         position = span.end
-        if is_after_text and span.kind is Kind.TEXT:
+        if is_after_text and span.kind is Kind.TEXT and text[spans[-1].end - 1] != ":":
             span = Span(Kind.TEXT, spans.pop().start, span.end)
         spans.append(span)
     return tuple(spans)

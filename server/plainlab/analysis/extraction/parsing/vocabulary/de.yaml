@@ -11,8 +11,8 @@ columns:
   previous: [vorwert*, vorbefund*, vorergebnis*, letzter wert, voriger, vorherig*]
   other: [methode*, material, bemerkung*, kommentar*, grafik, graphik, kürzel, verlauf, externes labor, datum,
     z log wert, klasse]
-  low: [von, untergrenze, unterer, niedrig]
-  high: [bis, obergrenze, oberer, hoch]
+  low: [von, untergrenze, unterer, niedrig, norm von, referenz von, ref von, ref min]
+  high: [bis, obergrenze, oberer, hoch, norm bis, referenz bis, ref bis, ref max]
   target: [zielbereich, zielwert*, optimalbereich]
 range_labels:
   label: [referenz*, normbereich*, normwert*, normalwert*, normalbereich*, richtwert*, norm, sollwert*, bereich, nb]

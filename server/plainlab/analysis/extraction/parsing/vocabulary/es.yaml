@@ -69,9 +69,10 @@ flags:
   none: [en rango]
 qualitative:
   result: [negativ*, positiv*, negatiu, positiu, ausente*, ausencia, presente*, presencia, indicios, trazas, vestigios,
-    no reactiv*, reactivo, reactiva, no detectado, no detectable, detectado, no se observa*, no se detecta*, no contiene, contiene,
-    escas*, moderad*, abundante*, regular cantidad, algun*, aislad*, amarill*, ambar, claro, clara, transparente,
-    limpido, turbi*, ligeramente, lig, pajizo, oscuro, dudoso, indeterminado, acida, alcalina, no se]
+    no reactiv*, reactivo, reactiva, no detectado, no detectable, detectado, no se observa*, no se detecta*,
+    no contiene, contiene, escas*, moderad*, abundante*, regular cantidad, algun*, aislad*, amarill*, ambar, claro,
+    clara, transparente, limpido, turbi*, ligeramente, lig, pajizo, oscuro, dudoso, indeterminado, acida, alcalina,
+    no se, no se observ*, poco, poca, pocos, pocas]
   missing: [pendiente, en curso, en proceso, no realizado, anulad*, ver nota, ver comentario*, ver informe, no procede]
 labels:
   field: [paciente, nombre, apellido*, edad, sexo, fecha, hora, telefono, fono, pagina, pag, hoja, direccion, domicilio,

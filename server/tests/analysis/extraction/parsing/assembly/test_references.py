@@ -191,3 +191,9 @@ def test_ranges_after_both_values_follow_the_order_of_the_values():
 
 def test_flag_that_touches_the_range_label_is_no_tier():
     assert describe_rows(parse_text("MCV: 79.4 fL      Low Normal: 83 - 101")) == ["MCV | 79.4 | fL | 83..101"]
+
+
+def test_source_of_a_row_covers_all_lines_of_its_range():
+    first_line = "Progesterone    9.1    ng/mL    Follicular: 0.1-0.9"
+    short_row, tall_row = parse_row(first_line), parse_row(first_line + "\n" + " " * 32 + "Luteal: 1.8-24")
+    assert tall_row.source.box.height > 2 * short_row.source.box.height

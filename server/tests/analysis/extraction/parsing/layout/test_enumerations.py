@@ -26,3 +26,8 @@ def test_lead_in_of_a_paragraph_gives_the_specimen():
 def test_results_whose_commas_ocr_lost_are_separate_rows():
     report = parse_text("гемоглобін - 146 г/л гематокрит - 43,5 %", is_ocr=True)
     assert describe_rows(report) == ["гемоглобін | 146 | г/л |", "гематокрит | 43.5 | % |"]
+
+
+def test_worded_results_after_dashes_are_rows():
+    report = parse_text("Серологія: HBsAg – не виявлено, Anti-HCV – не виявлено.")
+    assert [row.printed_name for row in report.rows] == ["HBsAg", "Anti-HCV"]

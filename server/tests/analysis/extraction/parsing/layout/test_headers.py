@@ -45,3 +45,11 @@ def test_table_rule_that_ocr_read_as_a_bracket_is_dropped():
     Sodium      [135-145    [140     /
     """
     assert describe_rows(parse_text(text, is_ocr=True)) == ["Sodium | 140 |  | 135..145"]
+
+
+def test_heading_of_the_upper_bound_can_touch_that_of_the_result():
+    text = """
+    Показатель    Ед. изм.    Норма от    Норма до Результат
+    Альбумин      г/л         35,00       52,00    43,10
+    """
+    assert describe_rows(parse_text(text)) == ["Альбумин | 43.10 | г/л | 35.00..52.00"]

@@ -48,3 +48,17 @@ def test_cards_with_a_status_in_their_title_are_read():
         "Potassium | 3.4 | mmol/L | 3.5..5.2",
         "Sodium | 138 | mmol/L | 135..145",
     ]
+
+
+def test_named_values_in_three_columns_are_rows_of_their_own():
+    text = """
+    Color: Amarillo              Proteínas: Trazas            Leucocitos: 2-4 x campo
+    Aspecto: Lig. turbio         Glucosa: Negativo            Cilindros: No se observó
+    """
+    values = [row.text_value for row in parse_text(text).rows]
+    assert values == ["Amarillo", "Lig. turbio", "Trazas", "Negativo", "2-4", "No se observó"]
+
+
+def test_status_of_a_card_is_not_its_value():
+    text = "Folsäure               normal\nDein Wert: 9,4 ng/ml"
+    assert describe_rows(parse_text(text)) == ["Folsäure | 9.4 | ng/ml |"]

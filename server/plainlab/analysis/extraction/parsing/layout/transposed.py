@@ -1,0 +1,70 @@
+"""Rewrites a table with one test in each column, as discharge letters print it, into one line for each test."""
+
+from plainlab.analysis.extraction.parsing.layout.cells import Cell, build_cell, measure_overlap, put_on_one_line
+from plainlab.analysis.extraction.parsing.layout.lines import Line
+from plainlab.analysis.extraction.parsing.syntax.names import is_known_name
+from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind, scan_text
+
+MIN_COLUMN_COUNT = 3
+MAX_HEADER_LINE_COUNT = 4
+
+
+def transpose_tables(lines: list[Line]) -> list[Line]:
+    """A table with several lines of values stays as it is, because each line has its own date."""
+    result_lines: list[Line] = []
+    index = 0
+    while index < len(lines):
+        value_index = find_value_line(lines, index)
+        if value_index is None or any(map(_is_value_line, lines[value_index + 1 : value_index + 2])):
+            result_lines.append(lines[index])
+            index += 1
+            continue
+        range_lines = [line for line in lines[value_index + 1 : value_index + 2] if _is_range_line(line)]
+        result_lines += _build_lines(lines[index:value_index], lines[value_index], range_lines)
+        index = value_index + 1 + len(range_lines)
+    return result_lines
+
+
+def find_value_line(lines: list[Line], index: int) -> int | None:
+    """Return the index of the first line of values, if `lines[index]` names a test in most of its cells."""
+    cells = lines[index].cells
+    if len(cells) < MIN_COLUMN_COUNT or any(token.kind in (Kind.NUMBER, *RANGE_KINDS) for token in lines[index].tokens):
+        return None
+    candidates = range(index + 1, min(len(lines), index + 1 + MAX_HEADER_LINE_COUNT))
+    value_index = next((candidate for candidate in candidates if _is_value_line(lines[candidate])), None)
+    if value_index is None:
+        return None
+    known_count = sum(is_known_name(cell.text, lines[index].page.is_ocr) for cell in cells)
+    return value_index if known_count >= MIN_COLUMN_COUNT and 2 * known_count > len(cells) else None
+
+
+def _is_value(cell: Cell) -> bool:
+    return [span.kind for span in scan_text(cell.text) if span.kind is not Kind.FLAG] == [Kind.NUMBER]
+
+
+def _is_value_line(line: Line) -> bool:
+    value_count = sum(map(_is_value, line.cells))
+    return value_count >= MIN_COLUMN_COUNT and not is_known_name(line.cells[0].text, line.page.is_ocr)
+
+
+def _is_range_line(line: Line) -> bool:
+    return sum(token.kind in RANGE_KINDS for token in line.tokens) >= MIN_COLUMN_COUNT
+
+
+def _build_lines(header_lines: list[Line], value_line: Line, range_lines: list[Line]) -> list[Line]:
+    lines = []
+    for value in filter(_is_value, value_line.cells):
+        stacked = [
+            cell
+            for line in header_lines + range_lines
+            for cell in line.cells
+            if measure_overlap(cell.box, value.box) > 0
+        ]
+        names, others = stacked[:1], stacked[1:]
+        while others and scan_text(others[0].text)[0].kind is Kind.TEXT:
+            names.append(others.pop(0))
+        if names:
+            words = [word for cell in (*names, value, *others) for word in cell.words]
+            anchor_index = sum(len(cell.words) for cell in names)
+            lines.append(Line(value_line.page, (build_cell(put_on_one_line(words, anchor_index)),)))
+    return lines
