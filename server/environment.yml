@@ -40,6 +40,7 @@ dependencies:
   - types-pyyaml
   - pytest
   - pytest-xdist
+  - threadpoolctl
   - hypothesis
   - httpx
   - time-machine
