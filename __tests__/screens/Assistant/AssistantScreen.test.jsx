@@ -9,6 +9,7 @@ import {
 import { buildAccount, PROFILE, SECOND_PROFILE } from '../../support/fixtures';
 import { buildFerritinReports } from '../../support/history';
 import { renderApp, settleApp } from '../../support/renderApp';
+import { ROW_COUNT, scrollListTo } from '../../support/scrollList';
 
 const getButton = name => screen.getByRole('button', { name });
 
@@ -164,6 +165,30 @@ describe('a stored conversation', () => {
     await user.press(getButton(/^Ferritin, .*, Low$/));
     await settleApp();
     expect(getButton('Set retest reminder')).toBeOnTheScreen();
+  });
+
+  it('keeps an answer expanded after it was scrolled off screen', async () => {
+    const cards = ['cycle', 'diary', 'visit', 'add_report'].map(kind => ({
+      kind,
+    }));
+    const chatMessages = Array.from({ length: ROW_COUNT / 2 }, (_, index) => {
+      const createdAt = new Date(2025, 0, 1, 0, -index).toISOString();
+      const { question, answer } = buildExchange(
+        { id: `message-${index}` },
+        { createdAt, cards: index === 1 ? cards : [] },
+      );
+      return [{ ...question, createdAt }, answer];
+    }).flat();
+    const { user } = await renderChat({ records: { chatMessages } });
+    await scrollListTo(0);
+    await user.press(getButton('Show all'));
+    await scrollListTo(2000);
+    expect(screen.queryByRole('button', { name: 'Cycle' })).toBeNull();
+
+    await scrollListTo(0);
+
+    expect(getButton('Cycle')).toBeOnTheScreen();
+    expect(screen.queryByText('Show all')).toBeNull();
   });
 
   it('adds an answer’s question to the visit', async () => {

@@ -11,7 +11,7 @@ import AnswerCards from './AnswerCards';
 import AnswerFrame from './AnswerFrame';
 import AnswerText from './AnswerText';
 
-function AnswerBubble({ message }) {
+function AnswerBubble({ message, isExpanded, onExpand }) {
   const { tw } = useTheme();
   const { t } = useTranslation('assistant');
   const { text, highlights, cards, caution, doctorQuestion } = message;
@@ -38,7 +38,11 @@ function AnswerBubble({ message }) {
         </View>
       )}
       <AnswerText text={text} highlights={highlights} />
-      <AnswerCards cards={cards} />
+      <AnswerCards
+        cards={cards}
+        isExpanded={isExpanded}
+        onExpand={() => onExpand(message.id)}
+      />
       {doctorQuestion ? <AddToVisitButton question={doctorQuestion} /> : null}
       {caution === 'disclaimer' && (
         <View style={tw`flex-row gap-1.5`}>

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Button from '../../components/Button';
@@ -9,10 +8,9 @@ import ValueCard from './ValueCard';
 // More would push the answer's text out of view.
 const COLLAPSED_CARD_COUNT = 2;
 
-export default function AnswerCards({ cards }) {
+export default function AnswerCards({ cards, isExpanded, onExpand }) {
   const { tw } = useTheme();
   const { t } = useTranslation('assistant');
-  const [isExpanded, setIsExpanded] = useState(false);
   const isCollapsed = !isExpanded && cards.length > COLLAPSED_CARD_COUNT + 1;
   const visibleCards = isCollapsed
     ? cards.slice(0, COLLAPSED_CARD_COUNT)
@@ -34,7 +32,7 @@ export default function AnswerCards({ cards }) {
         <Button
           variant="link"
           label={t('cards.showAll')}
-          onPress={() => setIsExpanded(true)}
+          onPress={onExpand}
           style={tw`-my-1.5`}
         />
       )}

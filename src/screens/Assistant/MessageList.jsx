@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useTheme } from '../../context/ThemeContext';
@@ -19,6 +19,12 @@ export default function MessageList() {
   const windowProps = useListWindow();
   const [listHeight, setListHeight] = useState(Infinity);
   const [newestHeight, setNewestHeight] = useState(0);
+  // Held here, because a row loses its state when it scrolls off screen.
+  const [expandedIds, setExpandedIds] = useState([]);
+  const expandAnswer = useCallback(
+    id => setExpandedIds(ids => [...ids, id]),
+    [],
+  );
   const messages = useSelector(selectChatMessages);
   const unsentMessages = useSelector(selectUnsentMessages);
   const items = useMemo(
@@ -38,7 +44,13 @@ export default function MessageList() {
       return <UnsentMessage message={item} isNewest={index === 0} />;
     }
     if (item.role === 'assistant') {
-      return <AnswerBubble message={item} />;
+      return (
+        <AnswerBubble
+          message={item}
+          isExpanded={expandedIds.includes(item.id)}
+          onExpand={expandAnswer}
+        />
+      );
     }
     const olderMessage = items[index + 1];
     const startsDay =
