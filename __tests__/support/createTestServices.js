@@ -98,6 +98,7 @@ export function createTestServices(overrides = {}) {
       pickPdfs: jest.fn(async () => CANCELLED),
     },
     scanner: { scanPages: jest.fn(async () => CANCELLED) },
+    screenReader: { subscribe: jest.fn(() => () => {}) },
     share: {
       shareText: jest.fn(async () => {}),
       shareFile: jest.fn(async () => {}),

@@ -43,6 +43,14 @@ const network = {
   },
 };
 
+// A browser does not reveal whether a screen reader is on.
+const screenReader = {
+  subscribe(listener) {
+    listener(false);
+    return () => {};
+  },
+};
+
 const clipboard = {
   async copyText(text) {
     device.clipboardText = text;
@@ -91,6 +99,7 @@ export const previewServices = {
   permissions,
   pickers,
   scanner,
+  screenReader,
   share,
   storage,
   tokenStore,

@@ -10,6 +10,7 @@ import { PdfView } from './PdfView';
 import { permissions } from './permissions';
 import { pickers } from './pickers';
 import { scanner } from './scanner';
+import { screenReader } from './screenReader';
 import { share } from './share';
 import { storage } from './storage';
 import { tokenStore } from './tokenStore';
@@ -35,6 +36,7 @@ export function createNativeServices(apiUrl) {
     permissions,
     pickers,
     scanner,
+    screenReader,
     share,
     storage,
     tokenStore,

@@ -3,7 +3,11 @@ import { AppState } from 'react-native';
 import { baseApi } from '../api/baseApi';
 import { createHttpClient } from '../api/httpClient';
 import { createCoalescingRunner } from '../utils/coalesce';
-import { connectivityChanged, foregroundChanged } from './device';
+import {
+  connectivityChanged,
+  foregroundChanged,
+  screenReaderChanged,
+} from './device';
 import { LISTENER_REGISTRATIONS } from './listeners';
 import { createPersistor } from './persistence/createPersistor';
 import { rootReducer } from './rootReducer';
@@ -40,6 +44,9 @@ export function createStore(
         store.dispatch(connectivityChanged(isOnline));
       }
     });
+    const unsubscribeFromScreenReader = services.screenReader.subscribe(
+      isEnabled => store.dispatch(screenReaderChanged(isEnabled)),
+    );
     const appStateSubscription = AppState.addEventListener('change', appState =>
       store.dispatch(foregroundChanged(appState === 'active')),
     );
@@ -48,6 +55,7 @@ export function createStore(
     return () => {
       listeners.clearListeners();
       unsubscribeFromNetwork();
+      unsubscribeFromScreenReader();
       appStateSubscription.remove();
     };
   }

@@ -5,6 +5,7 @@ export const deviceSlice = createSlice({
   initialState: {
     isOnline: true,
     isForeground: true,
+    isScreenReaderEnabled: false,
     hasStorageError: false,
     // Sheets, system pickers and share sheets that are on screen.
     modalCount: 0,
@@ -18,6 +19,9 @@ export const deviceSlice = createSlice({
     },
     foregroundChanged(state, { payload: isForeground }) {
       state.isForeground = isForeground;
+    },
+    screenReaderChanged(state, { payload: isEnabled }) {
+      state.isScreenReaderEnabled = isEnabled;
     },
     modalPresented(state) {
       state.modalCount += 1;
@@ -41,6 +45,7 @@ export const deviceSlice = createSlice({
   selectors: {
     selectIsOnline: state => state.isOnline,
     selectIsForeground: state => state.isForeground,
+    selectIsScreenReaderEnabled: state => state.isScreenReaderEnabled,
     selectHasModal: state => state.modalCount > 0,
     selectIsCapturing: state => state.captureCount > 0,
     selectNotificationPermission: state => state.notificationPermission,
@@ -51,6 +56,7 @@ export const deviceSlice = createSlice({
 export const {
   connectivityChanged,
   foregroundChanged,
+  screenReaderChanged,
   modalPresented,
   modalDismissed,
   captureStarted,
@@ -61,6 +67,7 @@ export const {
 export const {
   selectIsOnline,
   selectIsForeground,
+  selectIsScreenReaderEnabled,
   selectHasModal,
   selectIsCapturing,
   selectNotificationPermission,
