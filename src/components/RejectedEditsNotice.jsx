@@ -11,7 +11,7 @@ import {
   selectRejectedEdits,
 } from '../store/outbox/slice';
 import Button from './Button';
-import CardList from './CardList';
+import CardRow from './CardRow';
 import ListRow from './ListRow';
 import Notice from './Notice';
 import Sheet from './Sheet';
@@ -35,6 +35,25 @@ export default function RejectedEditsNotice() {
     dispatch(action);
   };
 
+  const renderEdit = ({
+    item: { collection, createdAt, errorCode },
+    index,
+  }) => (
+    <CardRow isFirst={index === 0} isLast={index === edits.length - 1}>
+      <ListRow
+        title={t('rejected.edit', {
+          subject: t([
+            `rejected.subjects.${collection}`,
+            'rejected.subjects.other',
+          ]),
+          date: formatDate(createdAt, 'dayMonth'),
+          time: formatDate(createdAt, 'time'),
+        })}
+        subtitle={getErrorText(t, { code: errorCode })}
+      />
+    </CardRow>
+  );
+
   return (
     <>
       <Notice
@@ -50,24 +69,9 @@ export default function RejectedEditsNotice() {
         isVisible={isSheetOpen}
         title={title}
         description={t('rejected.message')}
+        list={{ data: edits, renderItem: renderEdit }}
         onClose={() => setIsSheetOpen(false)}
       >
-        <CardList>
-          {edits.map(({ id, collection, createdAt, errorCode }) => (
-            <ListRow
-              key={id}
-              title={t('rejected.edit', {
-                subject: t([
-                  `rejected.subjects.${collection}`,
-                  'rejected.subjects.other',
-                ]),
-                date: formatDate(createdAt, 'dayMonth'),
-                time: formatDate(createdAt, 'time'),
-              })}
-              subtitle={getErrorText(t, { code: errorCode })}
-            />
-          ))}
-        </CardList>
         <Button
           label={t('common:retry')}
           onPress={() => resolveEdits(rejectedEditsRetried())}

@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 import { useTheme } from '../context/ThemeContext';
 import { modalDismissed, modalPresented } from '../store/device';
+import ScreenList from './ScreenList';
 import Text from './Text';
 
 const ANIMATION_MS = 220;
@@ -40,14 +41,56 @@ function useModalCount(isVisible) {
   return () => setIsPresented(false);
 }
 
+function SheetContent({ title, description, list, children }) {
+  const { tw } = useTheme();
+  const insets = useSafeAreaInsets();
+  const padding = tw.style('px-6', { paddingBottom: insets.bottom + 16 });
+  const heading = (
+    <>
+      {title ? (
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+      ) : null}
+      {description ? (
+        <Text color="muted" style={tw`-mt-1.5`}>
+          {description}
+        </Text>
+      ) : null}
+    </>
+  );
+
+  return list ? (
+    <ScreenList
+      {...list}
+      header={<View style={tw`gap-3 pb-3`}>{heading}</View>}
+      footer={<View style={tw`gap-3 pt-3`}>{children}</View>}
+      refreshControl={undefined}
+      alwaysBounceVertical={false}
+      contentContainerStyle={padding}
+    />
+  ) : (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[tw`gap-3`, padding]}
+    >
+      {heading}
+      {children}
+    </ScrollView>
+  );
+}
+
 /**
  * A bottom sheet, and the only user of react-native-modal. iOS presents one modal at a
- * time, so open a following sheet or system dialog from `onHidden`.
+ * time, so open a following sheet or system dialog from `onHidden`. `list` holds the `data` and
+ * `renderItem` of virtualised rows, which precede `children`.
  */
 export default function Sheet({
   isVisible,
   title,
   description,
+  list,
   onClose,
   onHidden,
   children,
@@ -116,25 +159,9 @@ export default function Sheet({
           >
             <View style={tw`h-1 w-12 rounded-full bg-line`} />
           </View>
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={tw.style('gap-3 px-6', {
-              paddingBottom: insets.bottom + 16,
-            })}
-          >
-            {title ? (
-              <Text role="heading" variant="heading">
-                {title}
-              </Text>
-            ) : null}
-            {description ? (
-              <Text color="muted" style={tw`-mt-1.5`}>
-                {description}
-              </Text>
-            ) : null}
+          <SheetContent title={title} description={description} list={list}>
             {children}
-          </ScrollView>
+          </SheetContent>
         </View>
       </KeyboardAvoidingView>
     </Modal>

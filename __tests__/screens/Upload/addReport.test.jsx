@@ -1,8 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useImperativeHandle } from 'react';
+import { FlatList } from 'react-native';
 import { sessionRejected } from '../../../src/api/baseApi';
 import { selectIsSignedIn } from '../../../src/store/session/slice';
 import { startSession } from '../../../src/store/session/thunks';
+import { selectUploads } from '../../../src/store/uploads/selectors';
 import { apiError } from '../../support/createTestServer';
 import { createTestServices } from '../../support/createTestServices';
 import { buildValue } from '../../support/fixtures';
@@ -211,6 +213,26 @@ describe('without a document scanner', () => {
     expect(getSentPages()).toEqual([['file:///retaken', 'file:///second']]);
   });
 
+  it('scrolls the pages to the end only when they grow by a page', () => {
+    const scrollToEnd = jest.spyOn(FlatList.prototype, 'scrollToEnd');
+    const pageStrip = screen.getAllByTestId('list').at(-1);
+
+    for (const width of [136, 135.5, 136.5, 192]) {
+      fireEvent(pageStrip, 'contentSizeChange', width, 76);
+    }
+
+    expect(scrollToEnd).toHaveBeenCalledTimes(2);
+  });
+
+  it('ends an expired session once the camera is left', async () => {
+    act(() => app.store.dispatch(sessionRejected('session_expired')));
+
+    await press('Close');
+    await press('Discard');
+
+    expect(selectIsSignedIn(app.store.getState())).toBe(false);
+  });
+
   it('asks before discarding the pages', async () => {
     await press('Close');
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
@@ -243,6 +265,26 @@ describe('unsent data', () => {
     expect(
       screen.getByText(/Some of the details weren’t accepted/),
     ).toBeOnTheScreen();
+  });
+
+  it('renders only the first of many rejected edits', async () => {
+    const editCount = 30;
+    serveNotes(app.server).put.mockRejectedValue(
+      apiError(422, 'invalid_request'),
+    );
+    act(() => {
+      for (let index = 0; index < editCount; index += 1) {
+        app.store.dispatch(putNote(`note-${index}`, 'invalid'));
+      }
+    });
+    await settleApp();
+    await press('See why');
+    expect(
+      screen.getByRole('heading', { name: /^30 changes/ }),
+    ).toBeOnTheScreen();
+    expect(screen.getAllByText(/weren’t accepted/).length).toBeLessThan(
+      editCount,
+    );
   });
 });
 
@@ -287,4 +329,19 @@ describe('when the session expires while the picker is open', () => {
     await signInAgain();
     expect(getSentPages()).toEqual([['file:///a', 'file:///b']]);
   });
+});
+
+it('discards a photo that is picked after the account was deleted', async () => {
+  await openAddReport();
+  app.services.pickers.pickPhotos.mockImplementation(async () => {
+    await new Promise(resolve => setTimeout(resolve, PICKER_OPEN_MS));
+    return { status: 'picked', files: [buildPhoto('a')] };
+  });
+  await press(/Photo library/);
+
+  act(() => app.store.dispatch(sessionRejected('account_deleted')));
+  await settleApp(PICKER_OPEN_MS);
+
+  expect(selectUploads(app.store.getState())).toEqual([]);
+  expect(app.services.files.discard).toHaveBeenCalledWith('file:///a');
 });

@@ -8,16 +8,23 @@ import { useTheme } from '../../context/ThemeContext';
 import { useListWindow } from '../../hooks/useListWindow';
 import Thumbnail from './Thumbnail';
 
+const THUMBNAIL_WIDTH = 48;
+
 /** The pages taken so far. Pressing one selects it for a retake. */
 export default function PageStrip({ files, selectedIndex, onSelect }) {
   const { tw } = useTheme();
   const { t } = useTranslation('upload');
   const listRef = useRef(null);
+  const maxWidthRef = useRef(0);
   const windowProps = useListWindow();
 
-  const showLastPage = () => {
+  const showLastPage = width => {
     windowProps.onContentSizeChange();
-    listRef.current.scrollToEnd();
+    // The width also varies as thumbnails are unmounted, which must not interrupt a scroll back.
+    if (width - maxWidthRef.current >= THUMBNAIL_WIDTH) {
+      maxWidthRef.current = width;
+      listRef.current.scrollToEnd();
+    }
   };
 
   return (
@@ -40,7 +47,7 @@ export default function PageStrip({ files, selectedIndex, onSelect }) {
         >
           <Thumbnail
             uri={item.uri}
-            width={48}
+            width={THUMBNAIL_WIDTH}
             style={index === selectedIndex && tw`border-4 border-inRangeFill`}
           />
           <View style={tw`absolute bottom-1 right-1 rounded-full bg-brand p-1`}>

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useStore } from 'react-redux';
 import { useServices } from '../../context/ServicesContext';
 import { presentSystemModal } from '../../store/device';
+import { selectIsSignedIn } from '../../store/session/slice';
 import { queueUploads } from '../../store/uploads/importUploads';
 import {
   MAX_BATCH_FILE_COUNT,
@@ -15,6 +16,7 @@ export function useCapture(replacedReportId) {
   const navigation = useNavigation();
   const { files: fileStore, permissions, pickers, scanner } = useServices();
   const dispatch = useDispatch();
+  const store = useStore();
   const [problem, setProblem] = useState(null);
   const [isBusy, setIsBusy] = useState(false);
   useCaptureCount(isBusy);
@@ -24,14 +26,27 @@ export function useCapture(replacedReportId) {
     navigation.setParams({ replacedReportId: undefined });
   }
 
+  const discardFiles = files =>
+    Promise.allSettled(files.map(file => fileStore.discard(file.uri)));
+
+  /** Files that arrive after their session has ended would pass to the next account. */
+  async function discardIfSignedOut(pickResult) {
+    if (selectIsSignedIn(store.getState())) {
+      return pickResult;
+    }
+    await discardFiles(pickResult.files);
+    return { status: 'cancelled', files: [] };
+  }
+
   /** Resolves with the picked files, or with none after a cancellation or a problem. */
-  async function acceptPick({ status, files }) {
+  async function acceptPick(pickResult) {
+    const { status, files } = await discardIfSignedOut(pickResult);
     if (status === 'denied') {
       setProblem('libraryDenied');
     }
     if (files.length > MAX_BATCH_FILE_COUNT) {
       setProblem('tooManyFiles');
-      await Promise.allSettled(files.map(file => fileStore.discard(file.uri)));
+      await discardFiles(files);
       return [];
     }
     return files;
@@ -45,7 +60,9 @@ export function useCapture(replacedReportId) {
       );
       return;
     }
-    const { status, files } = await scanner.scanPages(MAX_PAGE_COUNT);
+    const { status, files } = await discardIfSignedOut(
+      await scanner.scanPages(MAX_PAGE_COUNT),
+    );
     if (status === 'unavailable') {
       navigation.navigate('Camera', { replacedReportId: reportId });
     } else if (status === 'picked') {
