@@ -6,7 +6,9 @@ from plainlab.assistant.answers.writer import MAX_SUGGESTION_COUNT, AnswerWriter
 from plainlab.assistant.intents import Intent
 from plainlab.assistant.records import ProfileRecords
 from plainlab.assistant.templates import load_texts
+from plainlab.assistant.understanding.concepts import find_concepts
 from plainlab.assistant.understanding.messages import Question
+from plainlab.assistant.understanding.words import split_folded_words
 from plainlab.trends.models import OverallSummary
 
 # In order of precedence: "hi, who are you?" asks who.
@@ -48,8 +50,12 @@ def add_source_notes(writer: AnswerWriter, question: Question) -> None:
         name_numbers = set(NUMBER.findall(" ".join(map(writer.get_name, topic.analyte_codes))))
         if typed_numbers - quoted_numbers - name_numbers:
             writer.prepend_paragraph(writer.render("source.typed_number"))
-    if not question.concepts.isdisjoint(OTHER_PERSON_CONCEPTS):
-        writer.prepend_paragraph(writer.render("source.profile", label=writer.records.profile.label))
+    label = writer.records.profile.label
+    # In the profile "Dad", "dad" and "dad's" are no other person.
+    label_words = {word + ending for word in split_folded_words(label) for ending in ("", "s")}
+    other_words = [word for word in question.words if word not in label_words]
+    if not find_concepts(other_words).isdisjoint(OTHER_PERSON_CONCEPTS):
+        writer.prepend_paragraph(writer.render("source.profile", label=label))
 
 
 def list_watched_codes(records: ProfileRecords) -> list[str]:

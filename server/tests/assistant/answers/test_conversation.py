@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.accounts import PROFILE
 from tests.support.assistant import get_answer
 from tests.support.results import add_results, build_ferritin
 
@@ -15,6 +16,11 @@ def report(account):
 @pytest.mark.parametrize("text", ["what is my dad's ferritin?", "what is my daughter's ferritin?"])
 def test_question_about_a_relative_is_told_whose_result_it_gets(account, text):
     assert get_answer(account, text)["text"].startswith(PROFILE_NOTE)
+
+
+def test_question_about_the_relative_whom_the_profile_is_named_for_needs_no_note(account):
+    account.put(f"/profiles/{account.profile_id}", json=PROFILE | {"label": "Dad"}).raise_for_status()
+    assert "I can see only" not in get_answer(account, "what is my dad's ferritin?")["text"]
 
 
 def test_emergency_of_a_relative_starts_with_the_direction_to_help(account):
