@@ -6,6 +6,7 @@ from typing import Protocol
 
 from plainlab.analysis.extraction.decoding.reader import ProgressCallback
 from plainlab.analysis.extraction.extractor import extract_report
+from plainlab.analysis.extraction.validation.applicability import mark_rows_without_applicable_range
 from plainlab.analysis.patient import Patient
 from plainlab.analysis.printed import PrintedReport, ReportReviewReason
 from plainlab.analysis.review import list_review_reasons
@@ -41,4 +42,4 @@ class LocalLabAnalyzer:
         match_analyte("glucose")
 
     def analyse(self, files: Sequence[bytes], patient: Patient, on_progress: ProgressCallback) -> Analysis:
-        return Analysis(extract_report(files, on_progress), patient)
+        return Analysis(mark_rows_without_applicable_range(extract_report(files, on_progress), patient), patient)

@@ -27,7 +27,6 @@ from plainlab.analysis.extraction.parsing.metadata.report_dates import (
     select_birth_date,
     select_lab_date,
 )
-from plainlab.analysis.extraction.validation.applicability import mark_rows_without_applicable_range
 from plainlab.analysis.extraction.validation.conflicts import mark_conflicting_rows
 from plainlab.analysis.extraction.validation.rows import validate_rows
 from plainlab.analysis.extraction.validation.unread_lines import find_illegible_pages, find_unread_lines
@@ -48,21 +47,19 @@ def parse_pages(pages: Sequence[Page]) -> PrintedReport:
     blocks = find_blocks(tables)
     rows = drop_false_marks(resolve_comparator_flags(build_rows(blocks, detect_style(blocks, language))))
 
-    column_date = max(filter(None, (table.columns.result_date for table in tables)), default=None)
+    column_date = max(filter(None, (block.results[0].columns.result_date for block in blocks)), default=None)
     lab_date, date_review_reason = select_lab_date(dates, date_order, column_date)
     if lab_date and has_unread_collection_date(lines, dates):
         date_review_reason = ReportReviewReason.AMBIGUOUS_DATE
     letterhead = [line for line in lines if not blocks or _is_above(line, blocks[0].line)]
-    sex, birth_date = find_sex(letterhead), select_birth_date(dates, date_order)
-    checked_rows = mark_conflicting_rows(drop_repeated_rows(validate_rows(rows)))
     return PrintedReport(
-        rows=mark_rows_without_applicable_range(checked_rows, sex, birth_date, lab_date),
+        rows=mark_conflicting_rows(drop_repeated_rows(validate_rows(rows))),
         language=language,
         page_count=len(pages),
         lab_date=lab_date,
         lab_name=find_lab_name(letterhead),
-        sex=sex,
-        birth_date=birth_date,
+        sex=find_sex(letterhead),
+        birth_date=select_birth_date(dates, date_order),
         unread_lines=find_unread_lines(tables, rows) + find_illegible_pages(pages),
         date_review_reason=date_review_reason,
         page_images={page.index: page.image for page in pages if page.image},

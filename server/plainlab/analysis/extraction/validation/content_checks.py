@@ -5,11 +5,10 @@ from decimal import Decimal
 
 from plainlab.analysis.extraction.parsing.assembly.rows import ParsedRow
 from plainlab.analysis.extraction.parsing.detection.results import NORMAL_VERDICTS
-from plainlab.analysis.extraction.parsing.layout.columns import Role
 from plainlab.analysis.extraction.parsing.syntax.names import is_condition
 from plainlab.analysis.extraction.parsing.syntax.ranges import split_ranges
 from plainlab.analysis.extraction.parsing.syntax.tokens import Kind, is_quantity, scan_text
-from plainlab.analysis.extraction.parsing.vocabulary import find_terms, match_whole
+from plainlab.analysis.extraction.parsing.vocabulary import match_whole
 from plainlab.analysis.printed import LabFlag, PrintedRange, PrintedRow
 from plainlab.catalog.analytes import get_analyte
 from plainlab.catalog.conversion import is_plausible
@@ -18,10 +17,7 @@ from plainlab.enums import Specimen
 
 # A value this many times beyond a two-sided range is probably in another unit than the range.
 MIN_SCALE_ERROR_FACTOR = 200
-MAX_RANGE_WORD_COUNT = 10
 MAX_PERCENTAGE = 200
-# A stage such as "G1", or a genotype such as "AS".
-_RESULT_CODE = re.compile(r"[A-Z][A-Z\d][ab]?")
 _MALFORMED_UNIT = re.compile(r".*/|[^/%]*\d[^/%]*")
 _SHORT_NUMERIC_TEXT = re.compile(r"(?:.*: )?(?:\S )?[^\s:]*\d[^\s:]*(?: [^\s:]+){0,2}")
 
@@ -35,11 +31,14 @@ def is_value_ambiguous(parsed: ParsedRow) -> bool:
 def is_number_overlooked(parsed: ParsedRow) -> bool:
     """Tell whether a measured blood test has a word for its value, but a numeric range or a quantity nearby."""
     row = parsed.row
-    if row.value is not None or not _is_measured_in_blood(row):
+    if row.value is not None:
         return False
+    is_verdict = (row.text_value or "").lower() in NORMAL_VERDICTS
+    has_quantity = any(is_quantity(cell.text.rpartition(": ")[2]) for cell in parsed.nearby_cells)
+    if not _is_measured_in_blood(row):
+        return is_verdict and has_quantity
     if not row.ref_text:
-        is_verdict = (row.text_value or "").lower() in NORMAL_VERDICTS
-        return is_verdict or any(is_quantity(cell.text.rpartition(": ")[2]) for cell in parsed.nearby_cells)
+        return is_verdict or has_quantity
     is_status = match_whole("tiers", row.text_value or "") == "normal"
     return any(is_status or None not in (printed.low, printed.high) for printed in list_numeric_ranges(row))
 
@@ -54,18 +53,6 @@ def has_only_conditional_remark(parsed: ParsedRow) -> bool:
     """A remark such as "On anticoagulants: 2.0-3.0" may not apply to the patient."""
     ranges = list_numeric_ranges(parsed.row)
     return bool(ranges) and not parsed.result.references and all(printed.special_condition for printed in ranges)
-
-
-def is_unsupported(parsed: ParsedRow) -> bool:
-    """An unknown name with a bare number or a phrase may be a signature or a form field under the table."""
-    row = parsed.row
-    if get_analyte(row.analyte_code):
-        return False
-    if parsed.result.kind is Kind.TEXT:
-        has_own_expectation = bool(find_terms("qualitative", row.ref_text or "")) or row.ref_text == row.text_value
-        return not (has_own_expectation or _RESULT_CODE.fullmatch(parsed.result.value.text))
-    is_in_table = parsed.result.is_aligned and len(parsed.result.line.cells) > 1
-    return row.value is not None and not (row.ranges or (parsed.result.has_known_unit and is_in_table))
 
 
 def is_value_implausible(parsed: ParsedRow) -> bool:
@@ -96,14 +83,6 @@ def is_range_malformed(parsed: ParsedRow) -> bool:
     return has_no_normal_tier or (row.lab_flag is None and all(_is_on_other_scale(row.value, r) for r in ranges))
 
 
-def is_range_overlooked(parsed: ParsedRow) -> bool:
-    """Tell whether a row without a range has one beside or under it, under a label that is not understood."""
-    if parsed.row.value is None or list_numeric_ranges(parsed.row):
-        return False
-    short_cells = (cell for cell in parsed.nearby_cells if len(cell.words) <= MAX_RANGE_WORD_COUNT)
-    return any(split_ranges(cell.text) for cell in short_cells if not parsed.result.columns.is_previous(cell.box))
-
-
 def is_unit_malformed(parsed: ParsedRow) -> bool:
     """A text such as "Class 2" or "mmol/" is another column's cell or a part of a unit."""
     unit = parsed.row.unit
@@ -113,13 +92,6 @@ def is_unit_malformed(parsed: ParsedRow) -> bool:
 def lacks_expected_unit(parsed: ParsedRow) -> bool:
     analyte = get_analyte(parsed.row.analyte_code)
     return parsed.row.value is not None and not parsed.row.unit and analyte is not None and bool(analyte.unit)
-
-
-def lacks_unit_and_range(parsed: ParsedRow) -> bool:
-    """Where the row sits in a table with a unit column, the lab left that cell empty."""
-    is_in_table = parsed.result.is_aligned and parsed.result.columns.has_role(Role.UNIT)
-    has_unit_in_name = "/" in parsed.row.printed_name.partition(",")[2]
-    return lacks_expected_unit(parsed) and (has_unit_in_name or not (parsed.row.ranges or is_in_table))
 
 
 def is_count_or_percentage(parsed: ParsedRow) -> bool:

@@ -13,6 +13,7 @@ from plainlab.analysis.extraction.validation.content_checks import (
     list_numeric_ranges,
 )
 from plainlab.catalog.analytes import get_analyte
+from plainlab.catalog.conversion import is_unit_expected
 from plainlab.catalog.matching import match_analyte
 from plainlab.enums import Specimen
 
@@ -88,8 +89,11 @@ def is_unknown_with_inline_status(parsed: ParsedRow) -> bool:
 def has_unsuitable_unit(parsed: ParsedRow) -> bool:
     """Tell whether the name is that of a blood test which is never measured in the row's unit."""
     row = parsed.row
-    if row.value is None or not row.unit or get_analyte(row.analyte_code) or row.specimen not in (None, Specimen.BLOOD):
+    if row.value is None or not row.unit or row.specimen not in (None, Specimen.BLOOD):
         return False
+    if analyte := get_analyte(row.analyte_code):
+        # "Vitamin D3 2000 IU" is a dose.
+        return bool(analyte.unit) and not row.ranges and not is_unit_expected(row.unit, analyte)
     return match_analyte(row.printed_name, "", row.specimen) is not None
 
 

@@ -4,7 +4,13 @@ from collections.abc import Callable, Sequence
 from dataclasses import replace
 
 from plainlab.analysis.extraction.parsing.assembly.rows import ParsedRow
-from plainlab.analysis.extraction.validation import content_checks, leftover_checks, mark_checks, ocr_checks
+from plainlab.analysis.extraction.validation import (
+    completeness_checks,
+    content_checks,
+    leftover_checks,
+    mark_checks,
+    ocr_checks,
+)
 from plainlab.analysis.printed import PrintedRow, RowReviewReason
 
 type Check = tuple[Callable[[ParsedRow], bool], RowReviewReason]
@@ -22,12 +28,13 @@ _CONTENT_CHECKS: tuple[Check, ...] = (
     (content_checks.is_value_ambiguous, RowReviewReason.UNCERTAIN_VALUE),
     (content_checks.is_number_overlooked, RowReviewReason.UNCERTAIN_VALUE),
     (content_checks.is_name_a_heading, RowReviewReason.UNCERTAIN_NAME),
-    (content_checks.is_unsupported, RowReviewReason.UNCERTAIN_NAME),
+    (completeness_checks.is_unsupported, RowReviewReason.UNCERTAIN_NAME),
     (content_checks.is_count_or_percentage, RowReviewReason.UNCERTAIN_UNIT),
+    (completeness_checks.is_unit_missing, RowReviewReason.UNCERTAIN_UNIT),
     (content_checks.is_unit_malformed, RowReviewReason.UNCERTAIN_UNIT),
     (content_checks.is_value_implausible, RowReviewReason.IMPLAUSIBLE_VALUE),
     (content_checks.is_range_malformed, RowReviewReason.UNCERTAIN_RANGE),
-    (content_checks.is_range_overlooked, RowReviewReason.UNCERTAIN_RANGE),
+    (completeness_checks.is_range_overlooked, RowReviewReason.UNCERTAIN_RANGE),
     (content_checks.has_only_conditional_remark, RowReviewReason.UNCERTAIN_RANGE),
     (content_checks.is_lab_flag_contradicted, RowReviewReason.FLAG_MISMATCH),
     (leftover_checks.has_unexplained_result, RowReviewReason.UNCERTAIN_VALUE),
@@ -49,8 +56,6 @@ MIN_MARKED_SHARE = 0.6
 
 def validate_rows(rows: Sequence[ParsedRow]) -> tuple[PrintedRow, ...]:
     checks = _CONTENT_CHECKS
-    if 2 * sum(bool(parsed.row.unit and parsed.row.ranges) for parsed in rows) > len(rows):
-        checks += ((content_checks.lacks_unit_and_range, RowReviewReason.UNCERTAIN_UNIT),)
     marked_share = mark_checks.measure_marked_share(rows)
     ocr_row_checks = (*_OCR_CHECKS, *checks, _MARK_CHECK) if marked_share else _OCR_CHECKS + checks
     if marked_share >= MIN_MARKED_SHARE:

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Sequence
+from dataclasses import replace
 from itertools import zip_longest
 
 from plainlab.analysis.extraction.page import Page
@@ -9,12 +10,12 @@ from plainlab.analysis.extraction.parsing.assembly.rows import ParsedRow, build_
 from plainlab.analysis.extraction.parsing.detection.tables import Table
 from plainlab.analysis.extraction.parsing.detection.values import is_named_value
 from plainlab.analysis.extraction.parsing.layout.cells import Cell, measure_pitch
-from plainlab.analysis.extraction.parsing.layout.columns import Columns, Role
+from plainlab.analysis.extraction.parsing.layout.columns import RANGE_ROLES, Columns, Role
 from plainlab.analysis.extraction.parsing.layout.lines import Line, Token
 from plainlab.analysis.extraction.parsing.layout.transposed import find_value_line
-from plainlab.analysis.extraction.parsing.syntax.names import is_known_name, is_label, is_range_label
+from plainlab.analysis.extraction.parsing.syntax.names import find_analyte_code, is_known_name, is_label, is_range_label
 from plainlab.analysis.extraction.parsing.syntax.numbers import is_identifier
-from plainlab.analysis.extraction.parsing.syntax.text import LETTER, has_digit
+from plainlab.analysis.extraction.parsing.syntax.text import LETTER, count_words, has_digit
 from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind, is_quantity
 from plainlab.analysis.extraction.parsing.vocabulary import find_category, match_start, match_whole
 from plainlab.analysis.printed import UnreadLine
@@ -34,9 +35,13 @@ def find_unread_lines(tables: Sequence[Table], rows: Sequence[ParsedRow]) -> tup
     used_words = {id(w) for parsed in rows for cell in parsed.name_parts + parsed.reference.cells for w in cell.words}
     # Where most names stand above their values, a name on its own is a card whose value was not read.
     has_cards = 2 * sum(parsed.name_parts[0].box.bottom < parsed.result.value.box.top for parsed in rows) > len(rows)
+    read_codes = {find_analyte_code(parsed.row.printed_name, parsed.is_ocr) for parsed in rows}
     unused_lines = {
         line for table in tables for line in table.lines if line not in read_lines and not _is_used(line, used_words)
     }
+    # Under dated columns that gave no row at all, the header was probably misread.
+    if not any(parsed.result.columns.result_date for parsed in rows):
+        tables = [replace(table, columns=Columns()) if table.columns.result_date else table for table in tables]
     return tuple(
         UnreadLine(line.text, build_region(line.page, line.box))
         for table in tables
@@ -45,6 +50,7 @@ def find_unread_lines(tables: Sequence[Table], rows: Sequence[ParsedRow]) -> tup
         and (
             _looks_like_result(line, table.columns, has_cards)
             or (next_line in unused_lines and _is_name_above_value(line, next_line))
+            or _is_unaccounted_test(line, table, unused_lines, read_codes)
             or find_value_line(table.lines, table.lines.index(line)) is not None
             or (_is_between_rows(line, table, read_lines) and _has_cell_in_result_column(line, table.columns))
         )
@@ -101,6 +107,27 @@ def _has_result_evidence(line: Line, name: Cell, columns: Columns, has_cards: bo
     # In a text layer an empty result cell is empty; OCR may have missed what was there.
     is_value_illegible = any(columns.get_role(box) is Role.RESULT for box in line.list_illegible_boxes())
     return line.page.is_ocr and (evidence_count >= 2 or (is_known and (has_cards or is_value_illegible)))
+
+
+def _is_unaccounted_test(line: Line, table: Table, unused_lines: set[Line], read_codes: set[str | None]) -> bool:
+    """Tell whether a known test gave no row although a value that no row took is level with its name."""
+    index = table.lines.index(line)
+    level_lines = [
+        other
+        for other in table.lines[max(0, index - 1) : index + 2]
+        if other in unused_lines and measure_pitch(other.cells[0].box, line.cells[0].box) < 1
+    ]
+    has_value = any(
+        token.kind in (Kind.NUMBER, Kind.QUALITATIVE) and token.text == token.cell.text
+        for other in level_lines
+        for token in other.tokens
+        if table.columns.get_role(token.box) not in (*RANGE_ROLES, Role.OTHER)
+        and not table.columns.is_previous(token.box)
+    )
+    if not has_value or find_category("qualitative", line.text) == "missing":
+        return False
+    name = line.cells[1] if len(line.cells) > 1 and not count_words(line.cells[0].text) else line.cells[0]
+    return find_analyte_code(name.text, line.page.is_ocr) not in {None, *read_codes}
 
 
 def _is_between_rows(line: Line, table: Table, read_lines: set[Line]) -> bool:

@@ -26,6 +26,10 @@ def separate_unit(name: str, unit: str, is_ocr: bool) -> tuple[str, str]:
     """Return the clean name and unit. A row without a unit takes it from a name such as "Glucose (mg/dL)"."""
     name, unit = clean_name(name), _strip_brackets(unit)
     match = _UNIT_SUFFIX.fullmatch(name)
+    head, _, last_word = name.rpartition(" ")
+    if not unit and head and "/" in last_word and not match and parse_unit(last_word):
+        # The unit stands on a line of its own under the name.
+        return head, last_word
     if unit or match is None:
         return name, unit
     text = match["listed"] or match["bracketed"]

@@ -5,11 +5,12 @@ import re
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 
+from plainlab.analysis.extraction.page import Box
 from plainlab.analysis.extraction.parsing.assembly.remarks import find_remarks, is_labelled_reference, is_range_remark
 from plainlab.analysis.extraction.parsing.detection.blocks import Block
 from plainlab.analysis.extraction.parsing.detection.results import Result
 from plainlab.analysis.extraction.parsing.layout.cells import Cell, join_cells, measure_overlap
-from plainlab.analysis.extraction.parsing.layout.columns import Role
+from plainlab.analysis.extraction.parsing.layout.columns import Columns, Role
 from plainlab.analysis.extraction.parsing.layout.lines import Line
 from plainlab.analysis.extraction.parsing.syntax.conditions import parse_condition
 from plainlab.analysis.extraction.parsing.syntax.names import is_condition, is_known_name, is_label
@@ -98,11 +99,17 @@ def _write_line(cells: list[Cell], result: Result) -> str:
     if role in (Role.LOW, Role.HIGH) and re.fullmatch(NUMBER, text):
         return f"{'≥' if role is Role.LOW else '≤'} {text}"
     labels = [result.columns.get_label(cell.box) for cell in cells]
-    if any(labels) and (len(cells) > 1 or not parse_condition(labels[0]).is_normal_tier):
+    # A range that is centred between the columns of both sexes is for both.
+    is_shared = len(cells) == 1 and Columns(result.columns.printed).get_role(_get_centre(cells[0].box)) is None
+    if any(labels) and not is_shared and (len(cells) > 1 or not parse_condition(labels[0]).is_normal_tier):
         return "; ".join(
             f"{label}: {cell.text}" if label else cell.text for label, cell in zip(labels, cells, strict=True)
         )
     return text
+
+
+def _get_centre(box: Box) -> Box:
+    return Box(box.center_x - box.height / 2, box.top, box.center_x + box.height / 2, box.bottom)
 
 
 def _list_lines_below(block: Block) -> Iterator[Line]:

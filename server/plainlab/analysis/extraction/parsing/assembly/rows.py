@@ -41,7 +41,7 @@ from plainlab.catalog.abbreviations import restore_abbreviations
 from plainlab.catalog.unit_guessing import UnitGuess
 from plainlab.enums import Specimen
 
-NEARBY_LINE_COUNT = 2
+NEARBY_LINE_COUNT = 3
 # In heights of the text. The crop of a row shows its ranges up to this far from the value.
 MAX_SOURCE_PITCH = 8
 

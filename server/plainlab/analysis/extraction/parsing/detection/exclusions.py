@@ -72,7 +72,7 @@ def _is_remark(result: Result) -> bool:
         result.line.tokens[0].kind is Kind.LIMIT and result.value.words[0] not in result.line.cells[0].words
     )
     is_legend = is_legend or match_whole("labels", result.name.text) == "legend"
-    if Kind.DATE in kinds or is_legend or (":" in result.name.text and not kinds.isdisjoint(RANGE_KINDS)):
+    if find_dates(result.name.text) or is_legend or (":" in result.name.text and not kinds.isdisjoint(RANGE_KINDS)):
         return True
     if result.kind is Kind.QUALITATIVE and not result.is_detached and len(result.line.cells) > 1:
         # "Supports nerves and red cells" describes the test above it.

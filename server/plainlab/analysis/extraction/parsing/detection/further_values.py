@@ -25,11 +25,24 @@ def find_value_indexes(line: Line, value_index: int, columns: Columns) -> list[i
 
 def _find_second_pair(line: Line, value_index: int, columns: Columns) -> int | None:
     """Return the index of the second number in "60 | 40-70 | 4.2 | 2.0-7.0", which has a range of its own."""
-    tokens = [token for token in line.tokens[value_index + 1 :] if token.kind is not Kind.FLAG]
+    if (index := _find_second_result_column(line, value_index, columns)) is not None:
+        return index
+    tokens = [token for token in line.tokens[value_index + 1 :] if token.kind not in (Kind.FLAG, Kind.UNIT)]
     for before, token, after in zip(tokens, tokens[1:], tokens[2:], strict=False):
         is_between_ranges = before.kind in RANGE_KINDS and after.kind in RANGE_KINDS
         if is_between_ranges and token.kind is Kind.NUMBER and token.cell not in (before.cell, after.cell):
             return None if columns.has_role(Role.PREVIOUS) else line.tokens.index(token)
+    return None
+
+
+def _find_second_result_column(line: Line, value_index: int, columns: Columns) -> int | None:
+    """Return the index of the number under a second result heading, if a range heading stands between the two."""
+    header, value_box = Columns(columns.printed), line.tokens[value_index].box
+    range_lefts = [column.box.left for column in columns.printed if column.role is Role.RANGE]
+    for index, token in enumerate(line.tokens[value_index + 1 :], start=value_index + 1):
+        is_result = token.kind is Kind.NUMBER and token.start == 0 and header.get_role(token.box) is Role.RESULT
+        if is_result and any(value_box.left < left < token.box.left for left in range_lefts):
+            return index
     return None
 
 

@@ -49,7 +49,8 @@ def _fits_columns(line: Line, columns: Columns) -> bool | None:
     if any(columns.get_value_role(token.box) is Role.RESULT or columns.is_previous(token.box) for token in values):
         return True
     # A row with an empty result cell still has its bounds, or "negative", in the range column.
-    is_expectation = columns.get_role(values[0].box) in RANGE_ROLES and not _has_later_range(values[0], tokens)
+    is_in_range_column = bool(columns.printed) and columns.get_role(values[0].box) in RANGE_ROLES
+    is_expectation = is_in_range_column and not _has_later_range(values[0], tokens)
     is_value = values[0].kind not in RANGE_KINDS and not is_expectation
     return False if is_value and is_known_name(line.cells[0].text, line.page.is_ocr) else None
 

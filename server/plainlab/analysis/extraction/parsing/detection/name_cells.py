@@ -30,7 +30,18 @@ def read_name(line: Line, value_index: int, columns: Columns) -> tuple[Cell | No
     if not groups:
         return None, 0
     best_group = groups[0] if len(groups) == 1 else max(groups, key=lambda group: _rank_name(group, line, columns))
+    if not any(token.kind in RANGE_KINDS for token in line.tokens[value_index + 1 :]):
+        best_group = _strip_bracketed_range(best_group)
     return _join_group(best_group), line.tokens.index(best_group[-1]) + 1
+
+
+def _strip_bracketed_range(tokens: list[Token]) -> list[Token]:
+    """Cut the range off "Sodium [136-145 mmol/L]:". Without a unit or a colon it may be a name, as in "CA (15-3)"."""
+    for index, (bracket, bounds, following) in enumerate(zip(tokens, tokens[1:], tokens[2:], strict=False)):
+        is_range = bracket.text in "([" and bounds.kind in RANGE_KINDS
+        if index and is_range and ("/" in following.text or "%" in following.text or tokens[-1].text.endswith(":")):
+            return tokens[:index]
+    return tokens
 
 
 def _rank_name(tokens: list[Token], line: Line, columns: Columns) -> tuple[float, ...]:

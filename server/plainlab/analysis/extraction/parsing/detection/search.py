@@ -87,11 +87,14 @@ def _read_block(
 
 
 def _is_status_line(table: Table, index: int) -> bool:
-    """Tell whether the line is a name and a badge such as "Normal", with the value on an adjacent line."""
+    """Tell whether the line ends with a badge such as "Normal", with the value on an adjacent line."""
     line = table.lines[index]
-    if len(line.cells) != 2 or not match_whole("tiers", line.cells[1].text) or is_qualitative_test(line.cells[0].text):
+    if len(line.cells) > 2 or not match_whole("tiers", line.cells[-1].text) or is_qualitative_test(line.cells[0].text):
         return False
-    for offset, max_pitch in ((-1, MAX_CENTRED_PITCH), (1, MAX_ROW_PITCH)):
+    for offset, max_pitch in (
+        (-1, MAX_CENTRED_PITCH),
+        (1, MAX_ROW_PITCH if len(line.cells) > 1 else MAX_CENTRED_PITCH),
+    ):
         for other in table.lines[max(0, index + offset) : index + offset + 1]:
             cell = other.cells[0]
             is_close = measure_pitch(cell.box, line.cells[0].box) <= max_pitch

@@ -77,6 +77,10 @@ def _keep_dated_columns(previous: Table, columns: Columns) -> Columns:
     is_adjacent = previous.has_header and len(previous.lines) < MAX_HEADER_LINE_COUNT
     if not (is_adjacent and previous.columns.result_date and columns.result_date is None):
         return columns
+    result_boxes = [column.box for column in columns.printed if column.role is Role.RESULT]
+    if result_boxes and all(previous.columns.get_role(box) not in (Role.RESULT, Role.PREVIOUS) for box in result_boxes):
+        # The dates are fields of the letterhead.
+        return columns
     headings = [column for column in columns.printed if column.role not in (Role.RESULT, Role.PREVIOUS)]
     return replace(previous.columns, printed=(*previous.columns.printed, *headings))
 

@@ -41,7 +41,7 @@ def is_candidate(line: Line, index: int, columns: Columns) -> bool:
     token = line.tokens[index]
     if token.kind not in _KIND_SCORES or columns.is_previous(token.box) or _is_inside_phrase(line, index):
         return False
-    is_value_shaped = token.start == 0 and token.kind is not Kind.TEXT
+    is_value_shaped = token.kind is not Kind.TEXT and token.cell is not line.cells[0] and is_detached(line, index)
     role = columns.get_value_role(token.box) if is_value_shaped else columns.get_role(token.box)
     if token.kind is Kind.NUMBER:
         return _is_number_candidate(line, index, role)
@@ -49,8 +49,11 @@ def is_candidate(line: Line, index: int, columns: Columns) -> bool:
         if role is Role.RESULT and token.start == 0 and token.cell is not line.cells[0]:
             return True
         is_after_colon = index > 0 and line.tokens[index - 1].text.endswith(":")
+        is_second_cell = len(line.cells) == 2 and token.cell is line.cells[1] and token.start == 0
         return (
-            is_after_colon and role in (Role.RESULT, None) and is_qualitative_test(line.cells[0].text.partition(":")[0])
+            (is_after_colon or is_second_cell)
+            and role in (Role.RESULT, None)
+            and is_qualitative_test(line.cells[0].text.partition(":")[0])
         )
     if token.kind is Kind.FLAG:
         is_own_word = is_detached(line, index) or token.cell is line.cells[0]
@@ -83,7 +86,7 @@ def _is_number_candidate(line: Line, index: int, role: Role | None) -> bool:
 
 def is_named_value(line: Line) -> bool:
     """Tell whether the line reads "known name: value", alone or before a range, whatever the table's columns are."""
-    name, _, content = line.text.partition(": ")
+    name, _, content = line.text.rstrip(".").partition(": ")
     if not content or len(line.tokens) == 1:
         return False
     kinds = [span.kind for span in scan_text(content) if span.kind not in (Kind.UNIT, Kind.FLAG, Kind.PUNCTUATION)]
@@ -150,7 +153,7 @@ def _may_be_unit(line: Line, index: int) -> bool:
     if re.search(r"[/%]", words[0]):
         return True
     has_same_cell_range = _has_later_range(line, index) and line.tokens[index].cell is line.cells[-1]
-    return len(words) == 1 and (has_same_cell_range or (line.page.is_ocr and len(line.cells) == 1))
+    return len(words) == 1 and (has_same_cell_range or (line.page.is_ocr and (len(line.cells) == 1 or index == 1)))
 
 
 def _score_candidate(line: Line, index: int, columns: Columns) -> int:

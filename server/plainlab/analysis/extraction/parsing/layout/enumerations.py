@@ -14,6 +14,8 @@ from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind
 MIN_ITEM_COUNT = 2
 # In heights of the text.
 MAX_PARAGRAPH_PITCH = 2
+# A line that is narrower than this share of the first one ends its paragraph.
+MIN_WRAPPED_WIDTH_RATIO = 0.7
 _NUMBER_KINDS = (Kind.NUMBER, Kind.LIMIT)
 _VALUE_KINDS = (Kind.NUMBER, Kind.QUALITATIVE, *RANGE_KINDS)
 _NUMBER_START = re.compile(r"[<>]?\d")
@@ -27,7 +29,8 @@ def split_enumerations(lines: list[Line]) -> list[Line]:
 def _group_paragraphs(lines: list[Line]) -> Iterator[list[Line]]:
     start = 0
     for index, (line, next_line) in enumerate(pairwise(lines), start=1):
-        if not _is_continued(line, next_line):
+        is_short = line.box.width < MIN_WRAPPED_WIDTH_RATIO * lines[start].box.width
+        if is_short or not _is_continued(line, next_line):
             yield lines[start:index]
             start = index
     yield lines[start:]
@@ -52,7 +55,7 @@ def _is_continued(line: Line, next_line: Line) -> bool:
 def _split_paragraph(lines: list[Line]) -> list[Line]:
     """Return `lines` unchanged unless they list several results."""
     if not lines or not _may_list_results(lines[0]):
-        return lines
+        return [part for line in lines for part in _split_named_values(line)]
     if sum(token.kind in _VALUE_KINDS for line in lines for token in line.tokens) < MIN_ITEM_COUNT:
         return lines
     items = [
@@ -61,6 +64,15 @@ def _split_paragraph(lines: list[Line]) -> list[Line]:
     if sum(_is_result(item.text) for item in items) < MIN_ITEM_COUNT:
         return lines
     return [Line(lines[0].page, (item,)) for item in items]
+
+
+def _split_named_values(line: Line) -> list[Line]:
+    """Give each cell of "Density: 1022. | pH: 5.5." a line."""
+    if len(line.cells) < MIN_ITEM_COUNT or not all(
+        ": " in cell.text and _is_result(cell.text) for cell in line.cells[:MIN_ITEM_COUNT]
+    ):
+        return [line]
+    return [Line(line.page, (cell.slice(0, len(cell.text.rstrip(".,;"))),)) for cell in line.cells]
 
 
 def _join_lines(lines: list[Line]) -> list[Word]:
@@ -116,6 +128,6 @@ def _is_result(text: str) -> bool:
             span.kind in _NUMBER_KINDS and following is not None and following.kind in (Kind.UNIT, *RANGE_KINDS)
         )
         is_announced = span.kind in _VALUE_KINDS and text[: span.start].endswith((" - ", " – ", " — ", ": "))
-        if (is_measured or is_announced) and is_known_name(text[: span.start]):
+        if (is_measured or is_announced) and is_known_name(text[: span.start].partition(" [")[0]):
             return True
     return False

@@ -44,7 +44,7 @@ def read_header(lines: Sequence[Line], index: int, is_day_first: bool) -> Column
         return None
     if _has_results(line) and not _has_titled_headings(line):
         return None
-    dated_headings = find_dated_headings(line, is_day_first)
+    dated_headings = _find_column_dates(lines, index, is_day_first)
     headings_by_cell = [find_headings(cell) for cell in line.cells]
     headings = [heading for cell_headings in headings_by_cell for heading in cell_headings]
     categories = {heading.category for heading in headings}
@@ -57,14 +57,24 @@ def read_header(lines: Sequence[Line], index: int, is_day_first: bool) -> Column
     # A sub-table may name its first columns freely, but its header still ends the columns above it.
     is_sub_header = "range" in categories and heading_cell_count >= 2 and len(line.cells) > heading_cell_count
     if (len(categories & MAIN_CATEGORIES) >= 2 or (is_sub_header and not has_digit(line.text))) and is_mostly_headings:
-        for neighbour in lines[max(0, index - 1) : index + 2]:
+        first_index = max(0, index - 1)
+        for neighbour_index, neighbour in enumerate(lines[first_index : index + 2], start=first_index):
             if neighbour is not line and is_header_wrap(neighbour, line):
                 headings = merge_wrapped_headings(headings, neighbour, line)
-                dated_headings += find_dated_headings(neighbour, is_day_first)
+                dated_headings += _find_column_dates(lines, neighbour_index, is_day_first)
         return _assign_roles(headings, dated_headings)
     if _has_dated_rows(dated_headings, lines[index + 1 : index + DATED_ROW_SEARCH_COUNT]):
         return _assign_roles([heading for heading in headings if heading.category != "other"], dated_headings)
     return None
+
+
+def _find_column_dates(lines: Sequence[Line], index: int, is_day_first: bool) -> list[Heading]:
+    """A line with a date under "Date of birth" belongs to the letterhead."""
+    headings = find_dated_headings(lines[index], is_day_first)
+    captions = lines[index - 1].cells if headings and index else ()
+    birth_boxes = [cell.box for cell in captions if match_whole("dates", cell.text) == "birth"]
+    is_letterhead = any(measure_overlap(box, heading.box) > 0 for box in birth_boxes for heading in headings)
+    return [] if is_letterhead else headings
 
 
 def _resembles_row(line: Line, headings_by_cell: list[list[Heading]]) -> bool:

@@ -1,5 +1,7 @@
 """Rewrites a table with one test in each column, as discharge letters print it, into one line for each test."""
 
+from itertools import islice
+
 from plainlab.analysis.extraction.parsing.layout.cells import Cell, build_cell, measure_overlap, put_on_one_line
 from plainlab.analysis.extraction.parsing.layout.lines import Line
 from plainlab.analysis.extraction.parsing.syntax.names import is_known_name
@@ -64,7 +66,9 @@ def _build_lines(header_lines: list[Line], value_line: Line, range_lines: list[L
         while others and scan_text(others[0].text)[0].kind is Kind.TEXT:
             names.append(others.pop(0))
         if names:
-            words = [word for cell in (*names, value, *others) for word in cell.words]
-            anchor_index = sum(len(cell.words) for cell in names)
-            lines.append(Line(value_line.page, (build_cell(put_on_one_line(words, anchor_index)),)))
+            cells = [*names, value, *others]
+            name_length = sum(len(cell.words) for cell in names)
+            words = iter(put_on_one_line([word for cell in cells for word in cell.words], anchor_index=name_length))
+            lengths = [name_length, *(len(cell.words) for cell in (value, *others))]
+            lines.append(Line(value_line.page, tuple(build_cell(list(islice(words, length))) for length in lengths)))
     return lines

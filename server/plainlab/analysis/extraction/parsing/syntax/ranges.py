@@ -86,13 +86,14 @@ def _find_limit_after_unit(number: Span, unit: Span, line: str) -> Bounds | None
 
 def _resolve_spanish_initials(ranges: list[LabelledRange]) -> list[LabelledRange]:
     """Beside "H" (hombre) or "V" (varón), "M" is "mujer" and not "male"."""
-    if not any(labelled.label in ("H", "V") for labelled in ranges):
+    initials = [re.split(r"[ /]", labelled.label)[-1].replace("М", "M") for labelled in ranges]
+    if "H" not in initials and "V" not in initials:
         return ranges
     return [
-        replace(labelled, condition=Condition(sex=_SPANISH_INITIALS[labelled.label], is_recognised=True))
-        if labelled.label in _SPANISH_INITIALS
+        replace(labelled, condition=Condition(sex=_SPANISH_INITIALS[initial], is_recognised=True))
+        if initial in _SPANISH_INITIALS
         else labelled
-        for labelled in ranges
+        for labelled, initial in zip(ranges, initials, strict=True)
     ]
 
 

@@ -47,7 +47,7 @@ MIN_AGE_WORD_LENGTH = 3
 MIN_SENTENCE_WORD_COUNT = 9
 _NUMBER = re.compile(rf"-?{NUMBER}")
 _PLAIN_NUMBER = re.compile(r"\d+(?:[.,]\d+)?")
-_TITRE = re.compile(r"(?:[<>≤≥]\s?)?1\s?[:/]\s?\d*[02468](?![\d.,:])(?<!:00)")
+_TITRE = re.compile(r"(?:(?:[<>≤≥]\s?)?1\s?[:/]\s?\d*[02468]|[<>≤≥]\s?1:\d+)(?![\d.,:])(?<!:00)")
 _TIME = re.compile(
     r"(?<![\d:.,])(?:(?!1:)\d\d?(?::[0-5]\d){1,2}(?:\s?-\s?\d\d?:[0-5]\d)?"
     r"|\d\d?(?:\s?(?:-|a|to)\s?\d\d?)?\s?(?:[ap]\.?\s?m|uhr)\b"
@@ -60,11 +60,13 @@ _FLAG = re.compile(
 _JOINED_FLAG = re.compile(r"[HLН](?=[<>]?\d)")
 _PUNCTUATION = re.compile(r"[()\[\]{};:,=]|^-(?= \D)")
 _WORD = re.compile(r"(?:/\(|[^\s:;(\[<>≤≥])*[^\s;(\[<>≤≥]?|.")
-_WORD_BOUNDARY = re.compile(r"(?<=\S)(?=[\s<>≤≥;]|,\s|[*↑↓▲▼]+(?:\s|$)|$)")
+_WORD_BOUNDARY = re.compile(r"(?<=\S)(?=[\s<>≤≥;]|,\s|(?<=[)\]]):|[*↑↓▲▼]+(?:\s|$)|$)")
 # "L/L" and "H2" are no flags, nor is the blood group in "A positive".
 _WORD_CONTINUATION = re.compile(r"\d|[-/]\w|(?<=\b[AА])\s?[(+]?[^\W\d]")
 _UNIT_CHARACTER = re.compile(r"[^\d\s.,()\[\]]")
 _TRAILING_MARK = re.compile(r"\s[(\[.]+$|\s[HLhl]$")
+# "Creatinine *109 umol/L" would read as a power of ten.
+_NAME_BEFORE_NUMBER = re.compile(r"[^\W\d]{6,} \*\d")
 _POWER_START = re.compile(r"10(?:\s?[\^*eе³⁴⁵⁶⁹¹]|\s?(?:[369]|12)/)|1[,.]?000/|1/\D")
 
 
@@ -174,7 +176,7 @@ def _scan_term(topic: str, kind: Kind, text: str, position: int) -> Span | None:
 
 
 def _scan_unit(text: str, position: int) -> Span | None:
-    if text[position] in ".,:;)]":
+    if text[position] in ".,:;)]" or _NAME_BEFORE_NUMBER.match(text, position):
         return None
     ends = [match.start() for match in _WORD_BOUNDARY.finditer(text, position + 1)][:MAX_UNIT_WORD_COUNT]
     for end in reversed(ends):

@@ -13,7 +13,7 @@ columns:
     z log wert, klasse]
   low: [von, untergrenze, unterer, niedrig, norm von, referenz von, ref von, ref min]
   high: [bis, obergrenze, oberer, hoch, norm bis, referenz bis, ref bis, ref max]
-  target: [zielbereich, zielwert*, optimalbereich]
+  target: [zielbereich, zielwert*, optimalbereich, optimum, idealbereich]
 range_labels:
   label: [referenz*, normbereich*, normwert*, normalwert*, normalbereich*, richtwert*, norm, sollwert*, bereich, nb]
   pointer: [siehe, s u, s text, s bem, siehe unten, siehe text, siehe befund*]

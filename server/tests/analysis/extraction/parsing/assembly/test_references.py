@@ -197,3 +197,21 @@ def test_source_of_a_row_covers_all_lines_of_its_range():
     first_line = "Progesterone    9.1    ng/mL    Follicular: 0.1-0.9"
     short_row, tall_row = parse_row(first_line), parse_row(first_line + "\n" + " " * 32 + "Luteal: 1.8-24")
     assert tall_row.source.box.height > 2 * short_row.source.box.height
+
+
+def test_range_in_brackets_after_the_name_is_read():
+    assert describe_rows(parse_text("Natrium [136-145 mmol/l]: 138")) == ["Natrium | 138 | mmol/l | 136..145"]
+
+
+def test_range_centred_between_the_columns_of_both_sexes_is_for_both():
+    text = """
+    Test        Result    Men           Women
+    ALT         35        0-41          0-31
+    Albumin     41              35-52
+    """
+    assert [printed.sex for printed in parse_text(text).rows[1].ranges] == [None]
+
+
+def test_spanish_initials_of_the_sexes_can_follow_a_label():
+    row = parse_row("Ácido úrico    4.3    mg/dl    V.N. H: 3.4-7.0 M: 2.4-5.7")
+    assert [str(printed.sex) for printed in row.ranges] == ["male", "female"]

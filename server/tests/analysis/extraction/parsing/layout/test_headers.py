@@ -53,3 +53,21 @@ def test_heading_of_the_upper_bound_can_touch_that_of_the_result():
     Альбумин      г/л         35,00       52,00    43,10
     """
     assert describe_rows(parse_text(text)) == ["Альбумин | 43.10 | г/л | 35.00..52.00"]
+
+
+def test_dates_of_the_letterhead_are_no_columns_of_the_table_below():
+    text = """
+    Name         Geburtsdatum                   Probenentnahme    Befund
+    S. Rehfeld   11.06.1976                     24.02.2026        03.03.2026
+    Test                      Ergebnis  Einheit
+    Kupfer                    0,96      mg/l
+    """
+    assert describe_rows(parse_text(text)) == ["Kupfer | 0.96 | mg/l |"]
+
+
+def test_each_result_column_with_a_range_column_gives_a_row():
+    text = """
+    Test    Result    Normal values        Result    Normal values
+    FBS     6.44      3.89-5.83 mmol/L     116.0     70-105 mg/dL
+    """
+    assert describe_rows(parse_text(text)) == ["FBS | 6.44 | mmol/L | 3.89..5.83", "FBS | 116.0 | mg/dL | 70..105"]
