@@ -27,6 +27,7 @@ from plainlab.analysis.extraction.parsing.metadata.report_dates import (
     select_birth_date,
     select_lab_date,
 )
+from plainlab.analysis.extraction.validation.clusters import mark_doubtful_pages
 from plainlab.analysis.extraction.validation.conflicts import mark_conflicting_rows
 from plainlab.analysis.extraction.validation.rows import validate_rows
 from plainlab.analysis.extraction.validation.unread_lines import find_illegible_pages, find_unread_lines
@@ -52,8 +53,9 @@ def parse_pages(pages: Sequence[Page]) -> PrintedReport:
     if lab_date and has_unread_collection_date(lines, dates):
         date_review_reason = ReportReviewReason.AMBIGUOUS_DATE
     letterhead = [line for line in lines if not blocks or _is_above(line, blocks[0].line)]
+    checked_rows = mark_doubtful_pages(validate_rows(rows), {page.index for page in pages if page.is_ocr})
     return PrintedReport(
-        rows=mark_conflicting_rows(drop_repeated_rows(validate_rows(rows))),
+        rows=mark_conflicting_rows(drop_repeated_rows(checked_rows)),
         language=language,
         page_count=len(pages),
         lab_date=lab_date,

@@ -1,12 +1,13 @@
 """Checks that a row's parts agree with each other and with the analyte. They apply to every row."""
 
 import re
+from collections.abc import Sequence
 from decimal import Decimal
 
 from plainlab.analysis.extraction.parsing.assembly.rows import ParsedRow
 from plainlab.analysis.extraction.parsing.detection.results import NORMAL_VERDICTS
 from plainlab.analysis.extraction.parsing.syntax.names import is_condition
-from plainlab.analysis.extraction.parsing.syntax.ranges import split_ranges
+from plainlab.analysis.extraction.parsing.syntax.ranges import LabelledRange, split_ranges
 from plainlab.analysis.extraction.parsing.syntax.tokens import Kind, is_quantity, scan_text
 from plainlab.analysis.extraction.parsing.vocabulary import match_whole
 from plainlab.analysis.printed import LabFlag, PrintedRange, PrintedRow
@@ -76,7 +77,7 @@ def is_range_malformed(parsed: ParsedRow) -> bool:
         texts = (cell.text.replace(row.unit, "") for cell in parsed.reference.cells)
         has_number = any(re.search("[1-9]", text) and not is_condition(text) for text in texts)
         return bool(parsed.reference.ranges) or has_number or any(map(_has_stray_number, parsed.reference.lines))
-    if any(sum(not labelled.label for labelled in split_ranges(line)) > 1 for line in parsed.reference.lines):
+    if any(_has_equal_labels(split_ranges(line)) for line in parsed.reference.lines):
         # Nothing says which of two ranges side by side applies, unless they differ in their unit.
         return len({labelled.unit for labelled in parsed.reference.ranges}) == 1
     has_no_normal_tier = all(r.is_abnormal_tier or (r.special_condition and len(ranges) > 1) for r in ranges)
@@ -121,6 +122,10 @@ def has_unread_number(line: str) -> bool:
     """Tell whether a line of reference text holds a number outside its ranges."""
     is_unlabelled_rest = any(re.search(r"\d[.,]\d", labelled.label) for labelled in split_ranges(line))
     return is_unlabelled_rest or _has_stray_number(line)
+
+
+def _has_equal_labels(ranges: Sequence[LabelledRange]) -> bool:
+    return len({labelled.label for labelled in ranges}) < len(ranges)
 
 
 def _is_measured_in_blood(row: PrintedRow) -> bool:

@@ -109,7 +109,7 @@ def _take_value_cells(lines: Iterable[Line], result: Result) -> Iterator[Cell]:
 def find_unit(block: Block) -> Cell | None:
     """Return the first result's unit, completed from the line above or below it."""
     unit = block.results[0].unit
-    for line in [*block.above[-1:], *block.below[:1]]:
+    for line in [*block.above[-1:], *block.below[:2]]:
         for cell in line.cells:
             if measure_pitch(cell.box, block.results[0].value.box) > MAX_WRAP_PITCH or cell.box.right < _get_left(
                 block

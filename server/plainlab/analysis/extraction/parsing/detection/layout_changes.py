@@ -48,6 +48,10 @@ def _fits_columns(line: Line, columns: Columns) -> bool | None:
         return None
     if any(columns.get_value_role(token.box) is Role.RESULT or columns.is_previous(token.box) for token in values):
         return True
+    has_count = any(token.kind is Kind.INTERVAL and columns.get_role(token.box) is Role.RESULT for token in tokens)
+    if has_count and values[0].kind is not Kind.NUMBER:
+        # A sediment count such as "6-8".
+        return True
     # A row with an empty result cell still has its bounds, or "negative", in the range column.
     is_in_range_column = bool(columns.printed) and columns.get_role(values[0].box) in RANGE_ROLES
     is_expectation = is_in_range_column and not _has_later_range(values[0], tokens)

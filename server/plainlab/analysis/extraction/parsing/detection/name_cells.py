@@ -5,7 +5,7 @@ import re
 from plainlab.analysis.extraction.parsing.layout.cells import Cell, join_cells
 from plainlab.analysis.extraction.parsing.layout.columns import RANGE_ROLES, Columns, Role
 from plainlab.analysis.extraction.parsing.layout.lines import Line, Token, group_by_cell, join_tokens
-from plainlab.analysis.extraction.parsing.syntax.names import is_known_name
+from plainlab.analysis.extraction.parsing.syntax.names import clean_name, is_known_name
 from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind
 
 MIN_NAME_LENGTH = 3
@@ -73,14 +73,15 @@ def _ends_with_flag(tokens: list[Token]) -> bool:
 
 def _can_be_name(tokens: list[Token], line: Line, columns: Columns) -> bool:
     part = join_tokens(tokens)
-    if not _NAME_LETTER.search(part.text):
+    if not _NAME_LETTER.search(clean_name(part.text)):
         return False
     role = columns.get_role(part.box)
-    is_first = tokens[0].cell is line.cells[0]
+    # A service code or a row number can stand in a cell before the name.
+    is_first = tokens[0].cell is next((cell for cell in line.cells if _NAME_LETTER.search(clean_name(cell.text))), None)
     if is_known_name(part.text, line.page.is_ocr):
         return is_first or role in (Role.NAME, None)
     has_words = any(token.kind in (Kind.TEXT, Kind.QUALITATIVE) for token in tokens)
-    if is_first and part.box.left < MAX_FIRST_COLUMN_LEFT * line.page.width:
+    if is_first and (len(line.cells) == 1 or part.box.left < MAX_FIRST_COLUMN_LEFT * line.page.width):
         # In the name column, even "60 min" names a row.
         return role is Role.NAME or (has_words and role not in RANGE_ROLES)
     return has_words and role in (Role.NAME, None) and not any(token.kind in RANGE_KINDS for token in tokens)
@@ -93,11 +94,18 @@ def _merge_close_groups(groups: list[list[Token]]) -> list[list[Token]]:
         previous, box = merged[-1], group[0].box
         is_close = box.left - previous[-1].box.right <= MAX_NAME_GAP * box.height
         is_allergen = _ALLERGEN_CODE.fullmatch(_join_group(previous).text) is not None
-        if is_allergen or (is_close and (_is_known(previous + group) or not _is_known(previous))):
+        if is_allergen or (
+            is_close and (_is_known(previous + group) or not (_is_known(previous) or _is_status(previous, group)))
+        ):
             merged[-1] = previous + group
         else:
             merged.append(group)
     return merged
+
+
+def _is_status(previous: list[Token], group: list[Token]) -> bool:
+    """Tell whether one letter, such as "F" for final, stands before a known name."""
+    return len(_join_group(previous).text) == 1 and _is_known(group)
 
 
 def _is_known(tokens: list[Token]) -> bool:

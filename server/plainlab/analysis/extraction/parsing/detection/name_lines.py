@@ -4,6 +4,7 @@ from collections.abc import Sequence
 
 from plainlab.analysis.extraction.parsing.detection.results import Result
 from plainlab.analysis.extraction.parsing.layout.cells import measure_pitch
+from plainlab.analysis.extraction.parsing.layout.columns import Role
 from plainlab.analysis.extraction.parsing.layout.lines import Line
 from plainlab.analysis.extraction.parsing.syntax.names import is_generic_name, is_known_name, is_label, is_range_label
 from plainlab.analysis.extraction.parsing.syntax.text import count_words
@@ -42,10 +43,13 @@ def find_name_line(result: Result, preceding: Sequence[Line], following: Sequenc
 
 
 def is_caption(result: Result, preceding: Sequence[Line]) -> bool:
-    """Tell whether the name beside the value is the method or the specimen, in small type under a known name."""
+    """Tell whether the name beside the value is the method or the specimen, in a column of its own or in small type."""
     if result.name is None or not preceding or result.has_known_name:
         return False
     above, name_box = preceding[-1].cells[0], result.name.box
+    column = result.columns.get_inferred_box(Role.NAME)
+    if column and name_box.right < column.left and measure_pitch(above.box, name_box) <= MAX_CENTRED_PITCH:
+        return True
     is_smaller = name_box.height <= MAX_CAPTION_HEIGHT_RATIO * min(above.box.height, result.value.box.height)
     is_close = measure_pitch(above.box, name_box) <= MAX_WRAPPED_PITCH
     return is_smaller and is_close and is_known_name(above.text, result.line.page.is_ocr)
@@ -67,7 +71,11 @@ def _stands_alone(result: Result, preceding: Sequence[Line]) -> bool:
 
 def _can_name(line: Line, result: Result) -> bool:
     cell = line.cells[0]
-    if line.page is not result.line.page or cell.box.left > result.value.box.right:
+    # A card can have its value at the left, and its title over the range.
+    is_over_range = any(abs(cell.box.left - part.box.left) < 1 for part in result.references) and is_known_name(
+        cell.text
+    )
+    if line.page is not result.line.page or (cell.box.left > result.value.box.right and not is_over_range):
         return False
     # A line with a number of its own is a row that was not read.
     if any(token.kind is Kind.NUMBER and token.text == token.cell.text for token in line.tokens[1:]):

@@ -6,7 +6,7 @@ from plainlab.analysis.extraction.parsing.layout.columns import Columns, Role
 from plainlab.analysis.extraction.parsing.layout.lines import Line, Token
 from plainlab.analysis.extraction.parsing.syntax.names import is_known_name, is_qualitative_test, is_range_label
 from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind, scan_text
-from plainlab.analysis.extraction.parsing.vocabulary import find_terms
+from plainlab.analysis.extraction.parsing.vocabulary import find_terms, match_start
 
 # Sediment counts such as "2-3".
 _COUNT_INTERVAL = re.compile(r"\d{1,3}\s?(?:\W|a|to)\s?\d{1,3}")
@@ -120,6 +120,8 @@ def _is_inside_phrase(line: Line, index: int) -> bool:
     prefix = token.cell.text[: token.start]
     if prefix.count("(") + prefix.count("[") > prefix.count(")") + prefix.count("]"):
         return True
+    if prefix and match_start("columns", prefix) == "previous" and not is_known_name(prefix):
+        return True
     if token.kind in RANGE_KINDS and _ends_with_range_label(prefix) and not _has_later_range(line, index):
         return True
     if token.kind in RANGE_KINDS and token.cell is not line.cells[0] and prefix and is_range_label(prefix):
@@ -127,7 +129,8 @@ def _is_inside_phrase(line: Line, index: int) -> bool:
     following = line.tokens[index + 1] if index + 1 < len(line.tokens) else None
     if following and following.cell is token.cell and _continues_phrase(line, index, following):
         return True
-    return token.cell is line.cells[0] and len(line.cells) > 1 and is_known_name(token.cell.text, line.page.is_ocr)
+    is_name_end = len(line.cells) > 1 or token.kind is Kind.QUALITATIVE
+    return token.cell is line.cells[0] and is_name_end and is_known_name(token.cell.text, line.page.is_ocr)
 
 
 def _ends_with_range_label(text: str) -> bool:

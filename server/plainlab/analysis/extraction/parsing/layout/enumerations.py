@@ -45,7 +45,8 @@ def _may_list_results(line: Line) -> bool:
 def _is_continued(line: Line, next_line: Line) -> bool:
     if len(next_line.cells) > 1 or not _may_list_results(line):
         return False
-    if line.text.endswith(".") or measure_pitch(line.box, next_line.box) > MAX_PARAGRAPH_PITCH:
+    is_list = line.text.startswith("- ") and next_line.text.startswith("- ")
+    if is_list or line.text.endswith(".") or measure_pitch(line.box, next_line.box) > MAX_PARAGRAPH_PITCH:
         return False
     tail, head = _SEPARATOR.split(f"{line.text} ")[-1], _SEPARATOR.split(next_line.text)[0]
     # A result that opens a line is complete, unless the line above ends with the start of its name.

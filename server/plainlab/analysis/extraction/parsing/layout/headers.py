@@ -22,7 +22,7 @@ from plainlab.analysis.extraction.parsing.syntax.dates import find_dates
 from plainlab.analysis.extraction.parsing.syntax.names import is_known_name
 from plainlab.analysis.extraction.parsing.syntax.text import has_digit
 from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind
-from plainlab.analysis.extraction.parsing.vocabulary import match_whole
+from plainlab.analysis.extraction.parsing.vocabulary import find_category, match_whole
 
 MAX_CELLS_PER_HEADING = 3
 MIN_CELLS_PER_UNKNOWN_WORD = 2
@@ -31,7 +31,6 @@ MAX_RUN_IN_HEADER_WORD_COUNT = 12
 MAX_WRAP_PITCH = 1.6
 MIN_DATED_COLUMN_COUNT = 2
 DATED_ROW_SEARCH_COUNT = 12
-_RESULT_LIKE_CATEGORIES = {"unit_result", "tier", "normal", "abnormal", "low", "high"}
 _ROLES_BESIDE_RESULT = {"normal": Role.RANGE, "abnormal": Role.FLAG}
 _SPLIT_RESULT_CATEGORIES = ("low", "high", "normal", "abnormal")
 
@@ -84,8 +83,9 @@ def _resembles_row(line: Line, headings_by_cell: list[list[Heading]]) -> bool:
         return False
     if line.text[0].isupper() and all(cell.text[0].islower() for cell in cells):
         return True
-    categories = {heading.category for headings in headings_by_cell for heading in headings}
-    return categories <= _RESULT_LIKE_CATEGORIES and is_known_name(line.cells[0].text)
+    has_heading_word = any(find_category("columns", cell.text) in ("name", "result", "unit", "range") for cell in cells)
+    has_sexes = sum(bool(heading.label) and heading.category == "range" for h in headings_by_cell for heading in h) > 1
+    return not (has_heading_word or has_sexes) and any(is_known_name(cell.text) for cell in line.cells[:2])
 
 
 def _has_results(line: Line) -> bool:

@@ -14,6 +14,7 @@ MIN_PAIRED_LINE_COUNT = 2
 MIN_PANE_WIDTH = 0.2
 MAX_NAME_WORD_COUNT = 8
 MAX_HEADER_LINE_COUNT = 2
+GUTTER_LINE_COUNT = 20
 _VALUE_KINDS = (Kind.NUMBER, Kind.QUALITATIVE, Kind.LIMIT, Kind.INTERVAL)
 
 
@@ -30,7 +31,7 @@ def split_panes(lines: list[Line]) -> list[list[Line]]:
         aligned = [cell for cell in second_names.values() if measure_overlap(cell.box, name.box) > 0]
         if index < position or len(aligned) < MIN_PAIRED_LINE_COUNT:
             continue
-        gutter = min(cell.box.left - cell.box.height / 2 for cell in aligned)
+        gutter = _find_gutter(lines[index : index + GUTTER_LINE_COUNT], name, aligned)
         start, end = index, index + 1
         while start > position and _has_divided_line(
             lines[max(position, start - MAX_HEADER_LINE_COUNT) : start], gutter
@@ -44,6 +45,19 @@ def split_panes(lines: list[Line]) -> list[list[Line]]:
             regions += [lines[position:start], left_pane, *split_panes(right_pane)]
             position = end
     return [*regions, lines[position:]]
+
+
+def _find_gutter(lines: list[Line], name: Cell, aligned_names: list[Cell]) -> float:
+    """The gutter is just left of the names, or of the wider lines of a card whose text is centred."""
+    name_left = min(cell.box.left for cell in aligned_names)
+    min_left = max(cell.box.right for cell in lines[0].cells if cell.box.left < name.box.left)
+    cells = (cell for line in lines for cell in line.cells)
+    lefts = [
+        cell.box.left
+        for cell in cells
+        if min_left < cell.box.left < name_left and abs(cell.box.center_x - name.box.center_x) < name.box.height
+    ]
+    return min([name_left, *lefts]) - name.box.height / 2
 
 
 def _find_second_name(line: Line) -> Cell | None:

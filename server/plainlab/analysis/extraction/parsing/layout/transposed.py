@@ -9,6 +9,7 @@ from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind
 
 MIN_COLUMN_COUNT = 3
 MAX_HEADER_LINE_COUNT = 4
+MAX_VALUE_HEIGHT_RATIO = 1.3
 
 
 def transpose_tables(lines: list[Line]) -> list[Line]:
@@ -34,7 +35,8 @@ def find_value_line(lines: list[Line], index: int) -> int | None:
         return None
     candidates = range(index + 1, min(len(lines), index + 1 + MAX_HEADER_LINE_COUNT))
     value_index = next((candidate for candidate in candidates if _is_value_line(lines[candidate])), None)
-    if value_index is None:
+    # Cards in a row also have their titles above their values, but in large type and with more lines below.
+    if value_index is None or lines[value_index].cells[-1].box.height > MAX_VALUE_HEIGHT_RATIO * cells[-1].box.height:
         return None
     known_count = sum(is_known_name(cell.text, lines[index].page.is_ocr) for cell in cells)
     return value_index if known_count >= MIN_COLUMN_COUNT and 2 * known_count > len(cells) else None

@@ -17,7 +17,7 @@ _SEPARATOR = re.compile(r"(?!(?<=\d)\.{3}\d)[.·]{3,}|…{2,}\.*|[-_=─—]{3,}
 _GAUGE = re.compile(r"(?=.*[-.·_])[^\w+]{6,}|\*?[(\[](?=.*\*|---)(?=.*[-.])[-.*]{3,}[)\]]\*?")
 # Most words need no cleaning: they have no superscript, and no two marks in a row.
 _PLAIN_WORD = re.compile(r"[-<>(]?[0-9A-Za-zÀ-ɏЀ-ӿµ%]*(?:[-.,/^:][0-9A-Za-zÀ-ɏЀ-ӿµ%]+)*[,:)]?")
-_BULLET = re.compile(r"[·•_]{1,2}|\.\.")
+_BULLET = re.compile(r"[·•_]{1,2}|\.\.|[●○◦■□▪►▸›]")
 _FOOTNOTE_LABEL = re.compile(r"\d\)(?=[^\W\d]|$)")
 _DIGIT_LOOKALIKES = str.maketrans("OoОоlIЗзбS:;", "0000113365.,")
 _MISREAD_NUMBER = re.compile(r"(?=.*\d)[<>]?[\dOoОоlIЗзбS]+[.,][\dOoОоlIЗзбS]*[\dOoОо]|\d[\dOoОо]+|(?!1:)\d+[:;]\d")

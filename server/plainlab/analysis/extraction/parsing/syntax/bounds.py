@@ -32,6 +32,8 @@ _INTERVAL = (
 _NOT_SINGLE_LETTER = r"(?![^\W\d][\s\d])"
 _LIMIT = (
     rf"(?P<sign>{LESS_SIGN}|{GREATER_SIGN}|{WORD_START}{_NOT_SINGLE_LETTER}{LIMIT_WORD}[.:]?)\s*(?P<limit>{_SIGNED})"
+    # In "выше 3,4 - 20,5" the word is a flag before an interval.
+    r"(?! ?- ?\d+(?:[.,]\d+)?(?:$|[)\]]))"
 )
 _SUFFIXED_LIMIT = (
     rf"{_NUMBER_START}(?P<suffixed>{NUMBER})\s*"

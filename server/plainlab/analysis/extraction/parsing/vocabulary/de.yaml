@@ -8,7 +8,7 @@ columns:
   range: [referenz*, normbereich*, normwert*, normalwert*, normalbereich*, richtwert*, richtgrenze*, sollwert*, bereich,
     ref wert*, grenzwert*]
   flag: [bewertung, hinweis, kennz*, indikator, tendenz]
-  previous: [vorwert*, vorbefund*, vorergebnis*, letzter wert, voriger, vorherig*]
+  previous: [vorwert*, vorbefund*, vorergebnis*, letzter wert, voriger, vorherig*, zuletzt]
   other: [methode*, material, bemerkung*, kommentar*, grafik, graphik, kürzel, verlauf, externes labor, datum,
     z log wert, klasse]
   low: [von, untergrenze, unterer, niedrig, norm von, referenz von, ref von, ref min]
@@ -86,7 +86,8 @@ specimens:
 dates:
   collection: [entnahme*, abnahme*, probenentnahme*, probenahme*, probennahme*, blutentnahme*, blutabnahme*, gewinnung,
     entnommen, abgenommen, probendatum, probe vom, proben vom, material vom]
-  order: [auftrag*, anforderung*, untersuchungsdatum, erfass*, labor vom, laborwerte vom]
+  order: [auftrag*, anforderung*, untersuchungsdatum, erfass*, labor vom, laborwerte vom, laborwerte, laborergebnisse,
+    laborparameter]
   receipt: [eingang*, probeneingang*, laboreingang*, materialeingang, eingegangen, einlangen*, eingelangt]
   report: [befund*, endbefund, bericht*, ausgang*, freigabe*, freigegeben, validiert, erstellt, erzeugt, unterzeichnet, laborbefund*, laborbericht*, teilbefund, erstbefund, gesamtbefund]
   print: [druck*, gedruckt, ausdruck*]

@@ -11,7 +11,7 @@ columns:
     normal limit*, biological, bio, standard range, expected, expected value*, expected result*, limits, norm,
     normals]
   flag: [flag, flags, status, indicator, abn, interpretation]
-  previous: [previous*, prior, prev, last result, last value, historic*, earlier, past]
+  previous: [previous*, prior, prev, last result, last value, historic*, earlier, past, last time]
   other: [method*, comment*, note, notes, remark*, lab, site, code, loinc, specimen, sample, technology, trend, delta,
     change, graph*, performed, date, time, sr no, s no, sl no, analyser, analyzer, class]
   low: [low, min, minimum, lower, lower limit, below, low limit, ref low, from]
@@ -102,7 +102,7 @@ dates:
     date of sample, obtained, sample time, observation date, observed, extracted, withdrawn]
   order: [order*, request*, regist*, reg, referred, date of service, service date, visit, booking, booked, billed,
     test date, date of test, tested, exam date, time of analysis, analysis time, run time, analysed, analyzed,
-    test time]
+    test time, bloods, labs from, labs on]
   receipt: [receiv*, recd, receipt, accession*, entered]
   report: [report*, result*, approved, released, authoris*, authoriz*, verified, validated, issued, signed, completed, final]
   print: [print*, generated, created, filed, downloaded, exported]

@@ -9,7 +9,7 @@ columns:
   range: [referencia*, valor de referencia, valor referencia*, valor ref, valor de ref, valor normal, valores, valors,
     val de referencia, rango*, intervalo*, limites, normalidad, v r, v n, vr]
   flag: [indicador, alerta, estado, marca, interpretacion]
-  previous: [anterior*, previo*, historico*, ultimo]
+  previous: [anterior*, previo*, historico*, ultimo, antes]
   other: [metodo*, tecnica, observacion*, comentario*, muestra, codigo, fecha, nota*, clase]
   low: [bajo, minimo, inferior, limite inferior, desde]
   high: [alto, sobre, maximo, superior, limite superior, hasta]
@@ -94,7 +94,7 @@ specimens:
 dates:
   collection: [toma, extraccion, extraccio, obtencion, recogida, recoleccion, muestreo, fecha de muestra, fecha muestra,
     fecha de la muestra, presa]
-  order: [solicitud, peticion, orden, ingreso, atencion, admision, alta, fecha de analisis, fecha analisis]
+  order: [solicitud, peticion, orden, ingreso, atencion, admision, alta, fecha de analisis, fecha analisis, analitica]
   receipt: [recepcio*, recibid*, entrada]
   report: [informe, validacio*, validado, emision, emitido, entrega, finalizacion, edicion, liberacion, liberado, salida]
   print: [impresion, impreso]

@@ -31,3 +31,13 @@ def test_right_aligned_limit_is_a_value_although_it_reaches_the_units():
     CRP                  <1.0 mg/L
     """
     assert describe_rows(parse_text(text))[-1] == "CRP | <1.0 | mg/L |"
+
+
+def test_sediment_counts_after_their_expectations_stay_in_the_table():
+    text = """
+    Показник            Норма          Результат
+    Білок               до 0,033       0,099
+    Еритроцити          відсутні       10-15
+    Епітелій плоский    поодинокий     1-2
+    """
+    assert [row.text_value for row in parse_text(text).rows[1:]] == ["10-15", "1-2"]

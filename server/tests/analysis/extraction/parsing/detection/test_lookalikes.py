@@ -116,3 +116,33 @@ def test_legend_of_classes_is_neither_rows_nor_unread_lines():
 
 def test_name_that_opens_with_a_letter_is_not_the_range_of_a_sex():
     assert len(parse_text(TABLE + "M-gradient            negative       negative").rows) == 3
+
+
+def test_service_code_is_not_the_name():
+    text = """
+    Код услуги Показатель      Значение    Ед. изм.    Норма
+    A09.05.011   Альбумин      44,1        г/л         35 - 52
+    """
+    assert parse_row(text).printed_name == "Альбумин"
+
+
+def test_status_letter_before_a_name_makes_no_header():
+    text = """
+       NAME          VALUE       REFERENCE RANGE
+    F  Leukocytes    Trace       Negative
+    F  Nitrite       Negative    Negative
+    """
+    assert [row.printed_name for row in parse_text(text).rows] == ["Leukocytes", "Nitrite"]
+
+
+def test_flag_word_before_an_interval_is_no_limit():
+    row = "Билирубин общий    24,6    мкмоль/л выше 3,4 - 20,5"
+    assert describe_rows(parse_text(row)) == ["Билирубин общий | 24.6 | мкмоль/л | 3.4..20.5"]
+
+
+def test_earlier_value_beside_the_range_of_a_card_is_not_a_row():
+    text = """
+    ● Kreatinin                             1,00 mg/dl ›
+    Normbereich 0,70 - 1,20 mg/dl      Zuletzt: 1,09 (11.08.2025)
+    """
+    assert describe_rows(parse_text(text)) == ["Kreatinin | 1.00 | mg/dl | 0.70..1.20"]
