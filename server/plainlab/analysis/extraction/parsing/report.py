@@ -53,7 +53,8 @@ def parse_pages(pages: Sequence[Page]) -> PrintedReport:
     if lab_date and has_unread_collection_date(lines, dates):
         date_review_reason = ReportReviewReason.AMBIGUOUS_DATE
     letterhead = [line for line in lines if not blocks or _is_above(line, blocks[0].line)]
-    checked_rows = mark_doubtful_pages(validate_rows(rows), {page.index for page in pages if page.is_ocr})
+    unread_lines = find_unread_lines(tables, rows)
+    checked_rows = mark_doubtful_pages(validate_rows(rows), unread_lines, {page.index for page in pages if page.is_ocr})
     return PrintedReport(
         rows=mark_conflicting_rows(drop_repeated_rows(checked_rows)),
         language=language,
@@ -62,7 +63,7 @@ def parse_pages(pages: Sequence[Page]) -> PrintedReport:
         lab_name=find_lab_name(letterhead),
         sex=find_sex(letterhead),
         birth_date=select_birth_date(dates, date_order),
-        unread_lines=find_unread_lines(tables, rows) + find_illegible_pages(pages),
+        unread_lines=unread_lines + find_illegible_pages(pages),
         date_review_reason=date_review_reason,
         page_images={page.index: page.image for page in pages if page.image},
     )

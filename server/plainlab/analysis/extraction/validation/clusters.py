@@ -4,17 +4,20 @@ from collections import Counter
 from collections.abc import Sequence
 from dataclasses import replace
 
-from plainlab.analysis.printed import PrintedRow, RowReviewReason
+from plainlab.analysis.printed import PrintedRow, RowReviewReason, UnreadLine
 
 MIN_DOUBTFUL_COUNT = 4
 MIN_DOUBTFUL_SHARE = 0.4
 
 
-def mark_doubtful_pages(rows: Sequence[PrintedRow], ocr_page_indexes: set[int]) -> tuple[PrintedRow, ...]:
+def mark_doubtful_pages(
+    rows: Sequence[PrintedRow], unread_lines: Sequence[UnreadLine], ocr_page_indexes: set[int]
+) -> tuple[PrintedRow, ...]:
     """In a text layer, errors come from the layout and so in clusters. OCR errs row by row."""
-    row_counts = Counter(map(_get_page_index, rows))
+    unread_counts = Counter[int | None](line.source.page_index for line in unread_lines)
+    row_counts = unread_counts + Counter(map(_get_page_index, rows))
     # An unmarked value says nothing about the layout.
-    doubtful_counts = Counter(
+    doubtful_counts = unread_counts + Counter(
         _get_page_index(row) for row in rows if row.review_reason not in (None, RowReviewReason.FLAG_MISMATCH)
     )
     page_indexes = {

@@ -12,6 +12,7 @@ from plainlab.analysis.extraction.validation.content_checks import lacks_expecte
 from plainlab.catalog.analytes import get_analyte
 
 MAX_RANGE_WORD_COUNT = 10
+MIN_NAME_LENGTH = 3
 MAX_RUN_IN_NAME_WORD_COUNT = 4
 # A stage such as "G1", or a genotype such as "AS".
 _RESULT_CODE = re.compile(r"[A-Z][A-Z\d][ab]?")
@@ -22,8 +23,11 @@ def is_unsupported(parsed: ParsedRow) -> bool:
     row, result = parsed.row, parsed.result
     if get_analyte(row.analyte_code):
         return False
-    if not result.is_detached and count_words(row.printed_name) > MAX_RUN_IN_NAME_WORD_COUNT:
-        return not result.is_aligned
+    is_sentence = count_words(row.printed_name) > MAX_RUN_IN_NAME_WORD_COUNT and (
+        row.printed_name.endswith(".") or not (result.is_detached or result.is_aligned)
+    )
+    if is_sentence or len(row.printed_name) < MIN_NAME_LENGTH:
+        return True
     if result.kind is Kind.TEXT:
         has_own_expectation = bool(find_terms("qualitative", row.ref_text or "")) or row.ref_text == row.text_value
         return not (has_own_expectation or _RESULT_CODE.fullmatch(result.value.text))

@@ -17,7 +17,7 @@ from plainlab.analysis.extraction.parsing.syntax.names import find_analyte_code,
 from plainlab.analysis.extraction.parsing.syntax.numbers import is_identifier
 from plainlab.analysis.extraction.parsing.syntax.text import LETTER, count_words, has_digit
 from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind, is_quantity
-from plainlab.analysis.extraction.parsing.vocabulary import find_category, match_start, match_whole
+from plainlab.analysis.extraction.parsing.vocabulary import find_category, find_terms, match_start, match_whole
 from plainlab.analysis.printed import UnreadLine
 
 MAX_VALUE_WORD_COUNT = 3
@@ -50,6 +50,7 @@ def find_unread_lines(tables: Sequence[Table], rows: Sequence[ParsedRow]) -> tup
         and (
             _looks_like_result(line, table.columns, has_cards)
             or (next_line in unused_lines and _is_name_above_value(line, next_line))
+            or (has_cards and _is_unread_title(line, read_codes))
             or _is_unaccounted_test(line, table, unused_lines, read_codes)
             or find_value_line(table.lines, table.lines.index(line)) is not None
             or (_is_between_rows(line, table, read_lines) and _has_cell_in_result_column(line, table.columns))
@@ -128,6 +129,12 @@ def _is_unaccounted_test(line: Line, table: Table, unused_lines: set[Line], read
         return False
     name = line.cells[1] if len(line.cells) > 1 and not count_words(line.cells[0].text) else line.cells[0]
     return find_analyte_code(name.text, line.page.is_ocr) not in {None, *read_codes}
+
+
+def _is_unread_title(line: Line, read_codes: set[str | None]) -> bool:
+    """A title that is left over shows that its card was not read, or that the cards took each other's titles."""
+    is_title = len(line.cells) == 1 and not find_terms("specimens", line.text)
+    return is_title and find_analyte_code(line.text, line.page.is_ocr) not in {None, *read_codes}
 
 
 def _is_between_rows(line: Line, table: Table, read_lines: set[Line]) -> bool:

@@ -20,5 +20,6 @@ def test_dose_of_a_vitamin_needs_review():
     assert report.rows[-1].review_reason is RowReviewReason.UNCERTAIN_UNIT
 
 
-def test_value_printed_before_its_name_is_reported_as_unread():
-    assert [line.text for line in parse_text("17.2      Ferritin").unread_lines] == ["17.2 Ferritin"]
+def test_known_test_with_a_value_that_no_row_took_is_reported_as_unread():
+    text = "17.2      Ferritin      stored iron"
+    assert [line.text for line in parse_text(text).unread_lines] == ["17.2 Ferritin stored iron"]

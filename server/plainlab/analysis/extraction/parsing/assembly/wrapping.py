@@ -144,8 +144,10 @@ def _find_name_cell(line: Line, name: Cell, block: Block) -> Cell | None:
 def _is_part(cell: Cell, neighbour: Cell) -> bool:
     is_range = any(span.kind in RANGE_KINDS for span in scan_text(cell.text)) and not find_analyte_code(cell.text)
     is_text = 0 < count_words(cell.text) <= MAX_PART_WORD_COUNT and ":" not in cell.text and not is_range
+    is_description = cell.text.endswith(".") and len(cell.words) > 2 and not _has_same_style(cell, neighbour)
     return (
         is_text
+        and not is_description
         and measure_pitch(cell.box, neighbour.box) <= MAX_WRAP_PITCH
         and not is_label(cell.text)
         and not is_range_label(cell.text)

@@ -35,6 +35,13 @@ def read_name(line: Line, value_index: int, columns: Columns) -> tuple[Cell | No
     return _join_group(best_group), line.tokens.index(best_group[-1]) + 1
 
 
+def find_name_after_value(line: Line, columns: Columns) -> Cell | None:
+    """Return the title of a card that has its value at the left. In a table, that number would be the row's."""
+    if columns.printed or len(line.cells) != 2 or line.tokens[0].kind not in (Kind.NUMBER, Kind.LIMIT):
+        return None
+    return line.cells[1] if is_known_name(line.cells[1].text, line.page.is_ocr) else None
+
+
 def _strip_bracketed_range(tokens: list[Token]) -> list[Token]:
     """Cut the range off "Sodium [136-145 mmol/L]:". Without a unit or a colon it may be a name, as in "CA (15-3)"."""
     for index, (bracket, bounds, following) in enumerate(zip(tokens, tokens[1:], tokens[2:], strict=False)):

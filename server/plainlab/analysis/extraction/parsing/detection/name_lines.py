@@ -1,18 +1,22 @@
 """Finds the name of a value that has none on its own line."""
 
+import math
 from collections.abc import Sequence
 
 from plainlab.analysis.extraction.parsing.detection.results import Result
-from plainlab.analysis.extraction.parsing.layout.cells import measure_pitch
+from plainlab.analysis.extraction.parsing.layout.cells import Cell, measure_overlap, measure_pitch
 from plainlab.analysis.extraction.parsing.layout.columns import Role
 from plainlab.analysis.extraction.parsing.layout.lines import Line
 from plainlab.analysis.extraction.parsing.syntax.names import is_generic_name, is_known_name, is_label, is_range_label
 from plainlab.analysis.extraction.parsing.syntax.text import count_words
 from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind
+from plainlab.analysis.extraction.parsing.vocabulary import find_terms
 
 MAX_SEARCHED_LINE_COUNT = 5
 MAX_NAME_WORD_COUNT = 12
 MIN_AXIS_NUMBER_COUNT = 3
+MAX_NEAREST_RATIO = 0.7
+MIN_LARGE_VALUE_RATIO = 1.3
 MAX_CAPTION_HEIGHT_RATIO = 0.85
 # In heights of the text.
 MAX_CENTRED_PITCH = 1
@@ -24,8 +28,12 @@ def find_name_line(result: Result, preceding: Sequence[Line], following: Sequenc
     """Return the line whose first cell names `result`: a wrapped name's first line, a heading or a card's title."""
     if result.name is None and not _stands_alone(result, preceding):
         return None
-    above = [line for line in reversed(preceding[-MAX_SEARCHED_LINE_COUNT:]) if _can_name(line, result)]
+    # The lines of the pane to the left precede the result too, but can lie lower on the page.
+    higher = [line for line in preceding[-MAX_SEARCHED_LINE_COUNT:] if line.box.top < result.value.box.bottom]
+    above = [line for line in reversed(higher) if _can_name(line, result)]
     below = [line for line in following if _can_name(line, result)]
+    if below and result.name is None and _is_caption_below(below[0], above, result):
+        return below[0]
     has_companion = result.unit is not None or bool(result.references) or result.name is not None
     rules = [
         (above, MAX_CENTRED_PITCH, False),
@@ -44,7 +52,7 @@ def find_name_line(result: Result, preceding: Sequence[Line], following: Sequenc
 
 def is_caption(result: Result, preceding: Sequence[Line]) -> bool:
     """Tell whether the name beside the value is the method or the specimen, in a column of its own or in small type."""
-    if result.name is None or not preceding or result.has_known_name:
+    if result.name is None or not preceding:
         return False
     above, name_box = preceding[-1].cells[0], result.name.box
     column = result.columns.get_inferred_box(Role.NAME)
@@ -52,7 +60,21 @@ def is_caption(result: Result, preceding: Sequence[Line]) -> bool:
         return True
     is_smaller = name_box.height <= MAX_CAPTION_HEIGHT_RATIO * min(above.box.height, result.value.box.height)
     is_close = measure_pitch(above.box, name_box) <= MAX_WRAPPED_PITCH
-    return is_smaller and is_close and is_known_name(above.text, result.line.page.is_ocr)
+    return is_smaller and is_close and not result.has_known_name and is_known_name(above.text, result.line.page.is_ocr)
+
+
+def is_large(cell: Cell, title: Line) -> bool:
+    """Tell whether `cell` is in the large type of a card's value."""
+    return cell.box.height >= MIN_LARGE_VALUE_RATIO * title.cells[0].box.height
+
+
+def _is_caption_below(line: Line, lines_above: Sequence[Line], result: Result) -> bool:
+    """Tell whether a card has its title right under its value, clearly nearer than any title above."""
+    title, value_box = line.cells[0], result.value.box
+    distances = [value_box.center_y - other.cells[0].box.center_y for other in lines_above]
+    is_nearest = title.box.center_y - value_box.center_y < MAX_NEAREST_RATIO * min(distances, default=math.inf)
+    is_under = measure_overlap(title.box, value_box) > 0 and measure_pitch(title.box, value_box) <= MAX_WRAPPED_PITCH
+    return is_nearest and is_under
 
 
 def _stands_alone(result: Result, preceding: Sequence[Line]) -> bool:
@@ -61,8 +83,11 @@ def _stands_alone(result: Result, preceding: Sequence[Line]) -> bool:
     if is_after_range and result.kind is not Kind.NUMBER and not (result.is_aligned and result.references):
         return False
     if result.kind in RANGE_KINDS:
-        is_tier = any(count_words(part.text) for part in result.remainder + result.references) and not result.is_aligned
-        is_announced = bool(preceding) and is_generic_name(preceding[-1].text)
+        labels = (part for part in result.remainder + result.references if not find_terms("range_labels", part.text))
+        is_tier = any(count_words(part.text) for part in labels) and not result.is_aligned
+        is_announced = bool(preceding) and (
+            is_generic_name(preceding[-1].text) or is_large(result.value, preceding[-1])
+        )
         return not is_tier and (result.is_aligned or is_announced or (result.kind is Kind.LIMIT and bool(result.unit)))
     number_count = sum(token.kind is Kind.NUMBER for token in result.line.tokens)
     is_scale = number_count >= MIN_AXIS_NUMBER_COUNT and not result.references

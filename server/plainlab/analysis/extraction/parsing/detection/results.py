@@ -6,7 +6,11 @@ from dataclasses import dataclass, replace
 from itertools import pairwise
 
 from plainlab.analysis.extraction.parsing.detection.further_values import find_value_indexes
-from plainlab.analysis.extraction.parsing.detection.name_cells import MAX_LETTER_FLAG_LENGTH, read_name
+from plainlab.analysis.extraction.parsing.detection.name_cells import (
+    MAX_LETTER_FLAG_LENGTH,
+    find_name_after_value,
+    read_name,
+)
 from plainlab.analysis.extraction.parsing.detection.unit_cells import follows_range, select_unit
 from plainlab.analysis.extraction.parsing.detection.values import (
     is_detached,
@@ -74,6 +78,8 @@ def read_results(line: Line, columns: Columns) -> list[Result]:
         return []
     value_indexes = find_value_indexes(line, value_index, columns)
     name, name_end = read_name(line, value_indexes[0], columns)
+    if name is None and (name := find_name_after_value(line, columns)):
+        return [_read_result(line, columns, name, value_index, [t for t in line.tokens if t.cell is not name])]
     edges = pairwise([name_end, *value_indexes[1:], len(line.tokens)])
     results = [
         _read_result(line, columns, name, index, line.tokens[start:end])

@@ -7,7 +7,12 @@ from itertools import pairwise
 from plainlab.analysis.extraction.parsing.detection.blocks import Block, share_lines
 from plainlab.analysis.extraction.parsing.detection.continuations import continues_worded_row, read_second_unit
 from plainlab.analysis.extraction.parsing.detection.evidence import is_certain, is_result
-from plainlab.analysis.extraction.parsing.detection.name_lines import MAX_CENTRED_PITCH, find_name_line, is_caption
+from plainlab.analysis.extraction.parsing.detection.name_lines import (
+    MAX_CENTRED_PITCH,
+    find_name_line,
+    is_caption,
+    is_large,
+)
 from plainlab.analysis.extraction.parsing.detection.results import Result, read_results
 from plainlab.analysis.extraction.parsing.detection.tables import Table
 from plainlab.analysis.extraction.parsing.layout.cells import Cell, measure_pitch
@@ -21,7 +26,6 @@ from plainlab.analysis.extraction.parsing.vocabulary import match_whole
 MAX_ROW_PITCH = 4
 MAX_SKIPPED_LINE_COUNT = 3
 MIN_COMPLETE_CELL_COUNT = 3
-MIN_LARGE_VALUE_RATIO = 1.3
 
 
 def find_blocks(tables: Sequence[Table]) -> list[Block]:
@@ -105,11 +109,10 @@ def _is_status_line(table: Table, index: int) -> bool:
 
 def _is_value_cell(cell: Cell, title: Line) -> bool:
     """OCR often misreads the small unit beside a card's large number."""
-    is_large = cell.box.height >= MIN_LARGE_VALUE_RATIO * title.cells[0].box.height
     label, _, content = cell.text.rpartition(": ")
     is_labelled = not label or is_generic_name(label)
     return (is_labelled and is_quantity(content)) or (
-        is_large and scan_text(cell.text)[0].kind in (Kind.NUMBER, Kind.LIMIT)
+        is_large(cell, title) and scan_text(cell.text)[0].kind in (Kind.NUMBER, Kind.LIMIT)
     )
 
 

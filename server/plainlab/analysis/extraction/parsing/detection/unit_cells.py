@@ -48,9 +48,10 @@ def follows_range(token: Token, tokens: list[Token]) -> bool:
 
 
 def _is_test_abbreviation(token: Token, value: Token, columns: Columns) -> bool:
-    """Tell whether `token` is a word left of `value` and outside the table's unit column, as "PG" or "КП" can be."""
+    """Tell whether `token` is a code outside the unit column: "PG" left of `value`, or "S" for serum."""
     is_outside = columns.has_role(Role.UNIT) and columns.get_role(token.box) is None
-    return is_outside and token.text.isalpha() and token.text.isupper() and token.box.right < value.box.left
+    is_code = token.box.right < value.box.left or (len(token.text) == 1 and token.cell is not value.cell)
+    return is_outside and token.text.isalpha() and token.text.isupper() and is_code
 
 
 def _is_whole_unit(tokens: list[Token], role: Role | None, is_ocr: bool) -> bool:

@@ -66,7 +66,8 @@ class Columns:
         if role is not Role.UNIT:
             return role
         result_box = self.get_inferred_box(Role.RESULT)
-        return Role.RESULT if result_box and (self.has_inline_units or measure_overlap(result_box, box) > 0) else role
+        is_overlapping = result_box is not None and measure_overlap(result_box, box) > 0
+        return Role.RESULT if self.has_inline_units or is_overlapping else role
 
     def get_label(self, box: Box) -> str:
         column = _find_nearest([column for column in self.printed if column.role in RANGE_ROLES], box)

@@ -19,6 +19,7 @@ MIN_WRAPPED_WIDTH_RATIO = 0.7
 _NUMBER_KINDS = (Kind.NUMBER, Kind.LIMIT)
 _VALUE_KINDS = (Kind.NUMBER, Kind.QUALITATIVE, *RANGE_KINDS)
 _NUMBER_START = re.compile(r"[<>]?\d")
+_BROKEN_WORD = re.compile(r"(?:/|[^\W\d]-)$")
 _SEPARATOR = re.compile(r"[,;] ")
 
 
@@ -77,11 +78,11 @@ def _split_named_values(line: Line) -> list[Line]:
 
 
 def _join_lines(lines: list[Line]) -> list[Word]:
-    """Return the words of a paragraph, with a unit that breaks after its slash as one word."""
+    """Return the words of a paragraph, with a word that breaks after a slash or a hyphen rejoined."""
     words: list[Word] = []
     for line in lines:
         first, *others = line.cells[0].words
-        if words and words[-1].text.endswith("/"):
+        if words and _BROKEN_WORD.search(words[-1].text):
             first = replace(first, text=words.pop().text + first.text)
         words += [first, *others]
     return words

@@ -69,7 +69,9 @@ def _find_worded_headings(cell: Cell) -> list[Heading]:
     if len(categories) == 1 or (
         word_count <= MAX_HEADING_WORD_COUNT and not categories <= {"flag", *MAIN_CATEGORIES, *bound_categories}
     ):
-        return [Heading("range" if "range" in categories else terms[0].category, cell.box)]
+        # "Code Test name" is two headings that touch.
+        category = "range" if "range" in categories else "name" if terms[-1].category == "name" else terms[0].category
+        return [Heading(category, cell.box)]
     return [Heading(term.category, cell.slice(term.start, term.end).box) for term in terms]
 
 

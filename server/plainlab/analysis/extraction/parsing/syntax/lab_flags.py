@@ -6,7 +6,7 @@ from plainlab.analysis.extraction.parsing.syntax.text import fold_text
 from plainlab.analysis.extraction.parsing.vocabulary import match_whole
 from plainlab.analysis.printed import LabFlag
 
-_SYMBOLS = {LabFlag.HIGH: "+↑▲⬆△⇧>", LabFlag.LOW: "-↓▼⬇▽⇩<", LabFlag.ABNORMAL: "*!#"}
+_SYMBOLS = {LabFlag.HIGH: "+↑▲⬆△⇧>", LabFlag.LOW: "-↓▼⬇▽⇩<", LabFlag.ABNORMAL: "*!#x✗✘"}
 # Cyrillic "Н" stands for "норма" or "ниже", unless OCR made it of a Latin "H".
 _CYRILLIC_EN = ("Н", "н")
 

@@ -87,10 +87,10 @@ dates:
   collection: [entnahme*, abnahme*, probenentnahme*, probenahme*, probennahme*, blutentnahme*, blutabnahme*, gewinnung,
     entnommen, abgenommen, probendatum, probe vom, proben vom, material vom]
   order: [auftrag*, anforderung*, untersuchungsdatum, erfass*, labor vom, laborwerte vom, laborwerte, laborergebnisse,
-    laborparameter]
+    laborparameter, ergebnisse vom, werte vom]
   receipt: [eingang*, probeneingang*, laboreingang*, materialeingang, eingegangen, einlangen*, eingelangt]
   report: [befund*, endbefund, bericht*, ausgang*, freigabe*, freigegeben, validiert, erstellt, erzeugt, unterzeichnet, laborbefund*, laborbericht*, teilbefund, erstbefund, gesamtbefund]
-  print: [druck*, gedruckt, ausdruck*]
+  print: [druck*, gedruckt, ausdruck*, exportiert, heruntergeladen]
   birth: [geb, geboren, geburt*, gebdat*]
   other: [vorwert*, vorbefund*, gültig*, stand, letzte*]
   generic: [datum, den]

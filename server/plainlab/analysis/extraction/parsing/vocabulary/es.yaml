@@ -97,7 +97,7 @@ dates:
   order: [solicitud, peticion, orden, ingreso, atencion, admision, alta, fecha de analisis, fecha analisis, analitica]
   receipt: [recepcio*, recibid*, entrada]
   report: [informe, validacio*, validado, emision, emitido, entrega, finalizacion, edicion, liberacion, liberado, salida]
-  print: [impresion, impreso]
+  print: [impresion, impreso, descargado, exportado, generado]
   birth: [nacimiento, nac, nacido, nacida, naixement, fn, f n, fdn]
   other: [anterior*, previo*, fum, fur, vencimiento, caducidad, vigencia, autorizado no, desde, vigente, certificacion, funcionamiento]
   generic: [fecha, data]

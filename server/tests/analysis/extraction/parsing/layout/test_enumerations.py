@@ -31,3 +31,8 @@ def test_results_whose_commas_ocr_lost_are_separate_rows():
 def test_worded_results_after_dashes_are_rows():
     report = parse_text("Серологія: HBsAg – не виявлено, Anti-HCV – не виявлено.")
     assert [row.printed_name for row in report.rows] == ["HBsAg", "Anti-HCV"]
+
+
+def test_name_that_wraps_after_its_hyphen_is_rejoined():
+    report = parse_text("Natrium 136 mmol/l (135-145); GPT 33 U/l (<50); Gamma-\nGT 72 U/l (<60).")
+    assert describe_rows(report)[-1] == "Gamma-GT | 72 | U/l | ..60"

@@ -1,0 +1,33 @@
+from tests.support.text_pages import describe_rows, parse_text
+
+
+def test_title_under_its_value_is_not_given_to_the_next_card():
+    text = """
+    5,7 Tsd/µl
+    Leukozyten
+    Normalbereich 4,0 – 10,4
+
+    274 Tsd/µl
+    Thrombozyten
+    Normalbereich 176 – 391
+    """
+    assert describe_rows(parse_text(text)) == [
+        "Leukozyten | 5.7 | Tsd/µl | 4.0..10.4",
+        "Thrombozyten | 274 | Tsd/µl | 176..391",
+    ]
+
+
+def test_value_can_stand_left_of_the_title():
+    text = """
+    1,29         Холестерин ЛПВП
+    ммоль/л      Референсные значения: > 1,03
+    """
+    assert describe_rows(parse_text(text)) == ["Холестерин ЛПВП | 1.29 | ммоль/л | 1.03.."]
+
+
+def test_cross_before_an_abnormal_value_is_a_flag_and_no_name():
+    text = """
+    Bilirubin
+    ½                     X 24 umol/L (Range: < 22)
+    """
+    assert describe_rows(parse_text(text)) == ["Bilirubin | 24 | umol/L | ..22"]
