@@ -4,6 +4,7 @@ import re
 
 from plainlab.analysis.extraction.parsing.assembly.rows import ParsedRow
 from plainlab.analysis.extraction.parsing.layout.columns import Role
+from plainlab.analysis.extraction.parsing.syntax.names import is_label
 from plainlab.analysis.extraction.parsing.syntax.ranges import split_ranges
 from plainlab.analysis.extraction.parsing.syntax.text import count_words
 from plainlab.analysis.extraction.parsing.syntax.tokens import Kind
@@ -16,6 +17,7 @@ MIN_NAME_LENGTH = 3
 MAX_RUN_IN_NAME_WORD_COUNT = 4
 # A stage such as "G1", or a genotype such as "AS".
 _RESULT_CODE = re.compile(r"[A-Z][A-Z\d][ab]?")
+_TWO_NUMBERS = re.compile(r"\D{0,20}\d[\d.,]* \D{1,6} \d[\d.,]*(?: \S*[/%]\S*)?")
 
 
 def is_unsupported(parsed: ParsedRow) -> bool:
@@ -53,9 +55,14 @@ def is_range_overlooked(parsed: ParsedRow) -> bool:
         return False
     bracketed_cells = [cell for cell in parsed.name_parts if cell.text.rstrip(": ").endswith("]")]
     cells = (cell for cell in (*parsed.nearby_cells, *bracketed_cells) if len(cell.words) <= MAX_RANGE_WORD_COUNT)
-    if any(split_ranges(cell.text) for cell in cells if not parsed.result.columns.is_previous(cell.box)):
+    if any(_may_be_range(cell.text) for cell in cells if not parsed.result.columns.is_previous(cell.box)):
         return True
     return any(all(token.kind is Kind.NUMBER for token in line.tokens) for line in parsed.lines_below[:1])
+
+
+def _may_be_range(text: str) -> bool:
+    """Two numbers with one word between them are a range whose wording is not in the vocabulary."""
+    return bool(split_ranges(text)) or (_TWO_NUMBERS.fullmatch(text) is not None and not is_label(text))
 
 
 def _is_in_table(parsed: ParsedRow) -> bool:

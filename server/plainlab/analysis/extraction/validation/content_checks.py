@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from decimal import Decimal
 
 from plainlab.analysis.extraction.parsing.assembly.rows import ParsedRow
-from plainlab.analysis.extraction.parsing.detection.results import NORMAL_VERDICTS
+from plainlab.analysis.extraction.parsing.detection.values import NORMAL_VERDICTS
 from plainlab.analysis.extraction.parsing.syntax.names import is_condition
 from plainlab.analysis.extraction.parsing.syntax.ranges import LabelledRange, split_ranges
 from plainlab.analysis.extraction.parsing.syntax.tokens import Kind, is_quantity, scan_text

@@ -41,3 +41,11 @@ def test_micro_prefix_that_the_range_confirms_is_accepted():
 def test_legible_unit_is_not_silently_replaced_by_an_unrelated_one():
     row = parse_row("Kreatinin    68    mol    44 - 80", is_ocr=True)
     assert row.review_reason is RowReviewReason.UNCERTAIN_UNIT
+
+
+def test_milligrams_per_litre_that_could_be_per_decilitre_need_review():
+    assert parse_row("Urea    23    mg/L    17 - 49", is_ocr=True).review_reason is RowReviewReason.UNCERTAIN_UNIT
+
+
+def test_milligrams_per_litre_of_a_test_that_is_measured_so_are_accepted():
+    assert parse_row("CRP    2.3    mg/L    0 - 5", is_ocr=True).review_reason is None

@@ -69,7 +69,7 @@ def restore_unit(
         if (repaired := repair_unit(text, analyte)) and magnitudes.is_likely(repaired, analyte):
             restored = _restore_case(_restore_script(repaired, analyte, style), analyte)
             is_contested = _has_likely_rival(restored, _list_alternatives(result), analyte, magnitudes)
-            return UnitGuess(restored, is_certain=not (is_contested or _may_be_micro(restored, analyte, magnitudes)))
+            return UnitGuess(restored, is_certain=not (is_contested or _has_lookalike(restored, analyte, magnitudes)))
     repaired = repair_unit(unit, analytes[0] if analytes else None)
     if not analytes and repaired is None:
         guess = guess_unit(texts, None, lambda _: True, style.units)
@@ -79,6 +79,7 @@ def restore_unit(
         # A reading such as "umol" or "од." is legible, so a guess that does not extend it is no repair.
         stems = [fold_shape(text) for text in texts if len(text) > 2 and "/" not in text and parse_unit(text)]
         is_contested = any(stem not in fold_shape(guess.text) for stem in stems)
+        is_contested = is_contested or any(_has_lookalike(guess.text, analyte, magnitudes) for analyte in analytes)
         return replace(guess, is_certain=guess.is_certain and not is_contested)
     if guess and guess.is_certain:
         # A legible unit is overruled only by a close look-alike, and a person confirms it.
@@ -99,8 +100,12 @@ def _has_likely_rival(unit: str, alternatives: list[str], analyte: Analyte, magn
     )
 
 
-def _may_be_micro(unit: str, analyte: Analyte, magnitudes: Magnitudes) -> bool:
-    """No OCR model has "µ", and "µg/l" read as "ng/l" is a valid unit that is 1,000 times too small."""
+def _has_lookalike(unit: str, analyte: Analyte, magnitudes: Magnitudes) -> bool:
+    """Tell whether `unit` is a valid unit that OCR makes of another one, which fits the numbers too."""
+    if unit.casefold() == "mg/l":
+        # A test that has a molar unit is otherwise printed in mg/dL far more often.
+        return "mol/" in analyte.unit and magnitudes.is_likely("mg/dL", analyte)
+    # No OCR model has "µ".
     return unit.casefold() == "ng/l" and magnitudes.is_likely("µg/L", analyte)
 
 

@@ -52,7 +52,8 @@ def is_range_remark(text: str) -> bool:
     """Tell whether `text` is ranges with short, known labels, and not a sentence or a form field with numbers."""
     ranges = split_ranges(text)
     if len(ranges) == 1 and not ranges[0].label:
-        return text[0] in "(["
+        # "Between 70 and 100" needs no label.
+        return text[0] in "([" or text[0].isalpha()
     conditions = [labelled.condition for labelled in ranges]
     if not any(condition.is_recognised for condition in conditions):
         return False

@@ -43,7 +43,8 @@ def collect_name_parts(
     if result.name is None:
         return []
     lines = [*block.preceding, block.line, *block.following]
-    index = lines.index(block.name_line)
+    # A title under its value can have become a row of its own.
+    index = lines.index(block.name_line if block.name_line in lines else block.line)
     cells = [_find_name_cell(line, result.name, block) for line in lines]
     above = [cell for cell in reversed(cells[:index]) if cell]
     own_count = next((i for i in range(index + 1, len(lines)) if lines[i] in neighbours), len(lines))

@@ -13,6 +13,7 @@ from plainlab.analysis.extraction.parsing.detection.name_cells import (
 )
 from plainlab.analysis.extraction.parsing.detection.unit_cells import follows_range, select_unit
 from plainlab.analysis.extraction.parsing.detection.values import (
+    NORMAL_VERDICTS,
     is_detached,
     select_value,
 )
@@ -25,7 +26,6 @@ from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind
 from plainlab.analysis.extraction.parsing.vocabulary import build_pattern
 from plainlab.catalog.units import parse_unit
 
-NORMAL_VERDICTS = ("normal", "норма")
 # "Low Normal: 12-15" is a flag that touches the range.
 _RANGE_LABEL_AFTER_FLAG = re.compile(
     rf" (?:{build_pattern('range_labels', 'label')}|{build_pattern('tiers', 'normal')}):"

@@ -20,6 +20,7 @@ _NAMED_VALUE_PATTERNS = (
     [Kind.LIMIT, Kind.INTERVAL],
 )
 
+NORMAL_VERDICTS = ("normal", "норма")
 _KIND_SCORES = {Kind.NUMBER: 6, Kind.QUALITATIVE: 6, Kind.LIMIT: 3, Kind.INTERVAL: 2, Kind.FLAG: 1, Kind.TEXT: 0}
 RESULT_COLUMN_BONUS = 7
 UNIT_BONUS = 2
@@ -62,12 +63,20 @@ def is_candidate(line: Line, index: int, columns: Columns) -> bool:
     if token.kind is Kind.QUALITATIVE and is_in_value_text and not is_detached(line, index):
         # The whole cell is the result, as in "A Rh(D) positive".
         return False
+    if token.kind is Kind.QUALITATIVE and _is_badge(line, token):
+        return False
     if token.kind is Kind.LIMIT and not token.text[-1].isdecimal():
         # "60 or more" and "(45 - )" are ranges only.
         return False
     if token.kind is Kind.INTERVAL and not _COUNT_INTERVAL.fullmatch(token.text):
         return False
     return role in (Role.RESULT, None) or (token.cell is line.cells[0] and not is_detached(line, index))
+
+
+def _is_badge(line: Line, token: Token) -> bool:
+    """Tell whether `token` is a status such as "Normal" beside a card's number."""
+    is_beside_number = len(line.cells) == 2 and line.tokens[0].kind in (Kind.NUMBER, Kind.LIMIT)
+    return is_beside_number and token.text.lower() in NORMAL_VERDICTS and not is_known_name(line.cells[0].text)
 
 
 def _is_number_candidate(line: Line, index: int, role: Role | None) -> bool:

@@ -19,12 +19,14 @@ MAX_TURNAROUND = timedelta(days=14)
 MAX_CAPTION_PITCH = 2.5
 # As a share of the page's height.
 MARGIN_SHARE = 0.03
+WIDE_MARGIN_SHARE = 0.07
 MAX_CAPTION_WORD_COUNT = 6
 # From the best evidence of when the sample was taken to the worst.
 _PRIORITIES = (("collection",), ("receipt", "order"), ("generic",), ("report",), ("print",), (None,))
 _ISSUE_LABELS = ("report", "print")
 _YEAR = re.compile(r"20\d\d|\d[./:]\d")
 _ASIDE = re.compile(r"(?: [^\W\d]+){1,2},? ")
+_TIME_AFTER_COMMA = re.compile(r", \d\d?:\d\d")
 _BIRTH_MARK = re.compile(r"\*\s?$")
 
 
@@ -51,12 +53,12 @@ def find_labelled_dates(lines: Sequence[Line]) -> list[LabelledDate]:
             cell = _find_cell(line, printed.start)
             label_start = max(label_start, _find_field_start(line, cell))
             # The dates over the columns of a cumulative table share the label of their line.
-            if line.text[label_start : printed.start].strip() or inline_label is None:
+            if line.text[label_start : printed.start].strip() or inline_label in (None, "birth"):
                 inline_label = _read_inline_label(line.text[label_start : printed.start], line.text[printed.end :])
             label = inline_label
             if label is None and count_words(cell.text) > MAX_CAPTION_WORD_COUNT:
                 label = "other"
-            elif label is None and _is_in_margin(line):
+            elif label is None and _is_in_margin(line, line.text[printed.end :]):
                 label = "print"
             elif label in (None, "generic"):
                 label = _read_caption(cell, lines[max(0, index - 3) : index + 2], line) or label
@@ -145,9 +147,10 @@ def _select_candidate(candidates: list[LabelledDate], order: DateOrder) -> tuple
     return readings[0], ReportReviewReason.AMBIGUOUS_DATE if is_doubtful else None
 
 
-def _is_in_margin(line: Line) -> bool:
-    """A browser prints the day of printing at the edge of the page."""
-    return not MARGIN_SHARE < line.box.center_y / line.page.height < 1 - MARGIN_SHARE
+def _is_in_margin(line: Line, text_after: str) -> bool:
+    """A browser prints the day of printing at the edge of the page, followed by a comma and the time."""
+    share = WIDE_MARGIN_SHARE if _TIME_AFTER_COMMA.match(text_after) else MARGIN_SHARE
+    return not share < line.box.center_y / line.page.height < 1 - share
 
 
 def _is_disputed(cell: Cell, date_text: str) -> bool:

@@ -108,8 +108,8 @@ def _find_fixed_spans(text: str) -> dict[int, Span]:
 
 
 def _is_age(text: str) -> bool:
-    """Reject "105 A" and "12 d", which are a result with a flag or a unit."""
-    return not re.fullmatch(rf"[\d.,]+\s?\D{{1,{MIN_AGE_WORD_LENGTH - 1}}}|.*[\d+] A", text)
+    """Reject "105 A" and "12 d", which are a result with a flag or a unit, and the Spanish "entre 70 y"."""
+    return not re.fullmatch(rf"[\d.,]+\s?\D{{1,{MIN_AGE_WORD_LENGTH - 1}}}|.*[\d+] A|[Ee]ntre [\d.,]+ y", text)
 
 
 def _scan_span(text: str, position: int, is_after_text: bool) -> Span:

@@ -31,3 +31,12 @@ def test_cross_before_an_abnormal_value_is_a_flag_and_no_name():
     ½                     X 24 umol/L (Range: < 22)
     """
     assert describe_rows(parse_text(text)) == ["Bilirubin | 24 | umol/L | ..22"]
+
+
+def test_badge_beside_the_number_is_not_the_value_and_a_worded_range_needs_no_label():
+    text = """
+    Glucosa
+    87 mg/dL             Normal
+    Entre 70 y 100
+    """
+    assert describe_rows(parse_text(text)) == ["Glucosa | 87 | mg/dL | 70..100"]

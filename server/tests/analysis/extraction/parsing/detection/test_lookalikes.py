@@ -146,3 +146,7 @@ def test_earlier_value_beside_the_range_of_a_card_is_not_a_row():
     Normbereich 0,70 - 1,20 mg/dl      Zuletzt: 1,09 (11.08.2025)
     """
     assert describe_rows(parse_text(text)) == ["Kreatinin | 1.00 | mg/dl | 0.70..1.20"]
+
+
+def test_initial_of_the_specimen_is_not_the_unit():
+    assert parse_row("Albumin     S     g/l     35 - 52     45").unit == "g/l"

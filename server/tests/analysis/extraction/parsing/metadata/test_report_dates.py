@@ -93,3 +93,12 @@ def test_collection_date_of_the_newest_column_wins_over_its_receipt_date():
     Leukozyten    3.0 - 9.6      7.2         8.9
     """
     assert parse_text(text).lab_date == date(2026, 9, 9)
+
+
+def test_date_beside_the_birth_date_keeps_its_own_caption():
+    text = "Maren T.                 Date of service\nborn Jan 3, 1985         May 12, 2026"
+    assert parse_header(text).lab_date == date(2026, 5, 12)
+
+
+def test_date_and_time_that_a_browser_prints_above_the_page_need_review():
+    assert parse_header("21/06/26, 9:14 PM").date_review_reason is ReportReviewReason.AMBIGUOUS_DATE
