@@ -24,6 +24,8 @@ SAMPLE_WIDTH = 10 * GLYPH_HEIGHT
 # Samples are read a few at a time. A choice this far behind the best one skips the round.
 ROUND_SIZE = 3
 MAX_SCRIPT_DEFICIT = 18
+# A choice with a lower score may lead only because the first samples were numbers or smudges.
+MIN_LEADING_SCORE = 50
 # Text that scores this well is upright, so the page is not tried upside down.
 UPRIGHT_SCORE = 75
 # One model for each script, which reads the script's other languages well enough to tell them apart.
@@ -85,7 +87,8 @@ def score_contenders(
     """Score each choice that was not far behind the present best. One that was returns if the best score falls."""
     scores: dict[ModelChoice, float] = {}
     for choice in sorted(last_scores, key=last_scores.__getitem__, reverse=True):
-        if not scores or last_scores[choice] >= max(scores.values()) - MAX_SCRIPT_DEFICIT:
+        best_score = max(scores.values(), default=0)
+        if best_score < MIN_LEADING_SCORE or last_scores[choice] >= best_score - MAX_SCRIPT_DEFICIT:
             scores[choice] = score_choice(choice)
     return scores
 

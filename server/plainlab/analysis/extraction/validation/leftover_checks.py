@@ -42,10 +42,11 @@ def has_unexplained_result(parsed: ParsedRow) -> bool:
 
 def has_unexplained_unit(parsed: ParsedRow) -> bool:
     """Tell whether a row without a unit has one beside or under it."""
-    if parsed.row.value is None or parsed.row.unit:
+    if parsed.result.kind in (Kind.TEXT, Kind.QUALITATIVE, Kind.FLAG) or parsed.row.unit:
         return False
     cells = parsed.result.remainder + parsed.result.references
-    if lacks_expected_unit(parsed) and any("/" in cell.text or "%" in cell.text for cell in cells):
+    needs_unit = lacks_expected_unit(parsed) or parsed.result.kind is Kind.INTERVAL
+    if needs_unit and any("/" in cell.text or "%" in cell.text for cell in cells):
         return True
     return any("/" in cell.text and scan_text(cell.text)[0].kind is Kind.UNIT for cell in parsed.nearby_cells)
 
@@ -82,7 +83,7 @@ def is_annotated_outside_columns(parsed: ParsedRow) -> bool:
 def is_unknown_with_inline_status(parsed: ParsedRow) -> bool:
     """An unknown name that a word such as "Normal" follows with no gap, colon or range may be a heading."""
     result, row = parsed.result, parsed.row
-    is_inline = result.kind is Kind.QUALITATIVE and not (result.is_detached or result.is_aligned)
+    is_inline = result.kind is Kind.QUALITATIVE and not result.is_detached
     return is_inline and not row.ref_text and get_analyte(row.analyte_code) is None
 
 

@@ -89,6 +89,10 @@ def is_range_doubtful(parsed: ParsedRow) -> bool:
     return has_unread_bound or any(_has_misread_bound(printed, row) for printed in list_normal_ranges(row))
 
 
+def lacks_range(parsed: ParsedRow) -> bool:
+    return parsed.row.value is not None and not parsed.row.ranges
+
+
 def _has_other_digits(result: Result) -> bool:
     """Tell whether the value was cut from a word whose other digits belong to neither its unit nor its range."""
     parts = [result.value, *result.references, *filter(None, [result.unit, result.name])]
@@ -113,7 +117,7 @@ def _has_misread_bound(printed: PrintedRange, row: PrintedRow) -> bool:
     numbers = [number for number in (row.value, *_list_bounds(printed)) if number is not None]
     if _ZERO_LED_INTEGER.search(printed.text) and any(map(count_decimals, numbers)):
         return True
-    if not (printed.low and printed.high):
+    if printed.low is None or printed.high is None:
         return False
     has_lost_point = count_decimals(printed.high) == 0 < count_decimals(printed.low)
     return has_lost_point and printed.high > MAX_BOUND_RATIO * printed.low

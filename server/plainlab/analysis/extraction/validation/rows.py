@@ -49,6 +49,9 @@ _CONTENT_CHECKS: tuple[Check, ...] = (
     (leftover_checks.is_unknown_with_inline_status, RowReviewReason.UNCERTAIN_NAME),
     (leftover_checks.is_unknown_outside_columns, RowReviewReason.UNCERTAIN_NAME),
 )
+_MISSING_RANGE_CHECK: Check = (ocr_checks.lacks_range, RowReviewReason.UNCERTAIN_RANGE)
+# Where more rows than this have a range, OCR has probably missed that of another.
+MIN_RANGED_SHARE = 0.6
 _MARK_CHECK: Check = (mark_checks.is_unmarked_and_abnormal, RowReviewReason.FLAG_MISMATCH)
 # OCR misses some marks, so for its rows a single mark in the report is enough.
 MIN_MARKED_SHARE = 0.6
@@ -56,8 +59,11 @@ MIN_MARKED_SHARE = 0.6
 
 def validate_rows(rows: Sequence[ParsedRow]) -> tuple[PrintedRow, ...]:
     checks = _CONTENT_CHECKS
+    ocr_checks_to_run = _OCR_CHECKS
+    if MIN_RANGED_SHARE * len(rows) < sum(bool(parsed.row.ranges) for parsed in rows):
+        ocr_checks_to_run += (_MISSING_RANGE_CHECK,)
     marked_share = mark_checks.measure_marked_share(rows)
-    ocr_row_checks = (*_OCR_CHECKS, *checks, _MARK_CHECK) if marked_share else _OCR_CHECKS + checks
+    ocr_row_checks = (*ocr_checks_to_run, *checks, _MARK_CHECK) if marked_share else ocr_checks_to_run + checks
     if marked_share >= MIN_MARKED_SHARE:
         checks += (_MARK_CHECK,)
     return tuple(_validate_row(parsed, ocr_row_checks if parsed.is_ocr else checks) for parsed in rows)

@@ -8,7 +8,7 @@ from itertools import zip_longest
 from plainlab.analysis.extraction.page import Page
 from plainlab.analysis.extraction.parsing.assembly.rows import ParsedRow, build_region
 from plainlab.analysis.extraction.parsing.detection.tables import Table
-from plainlab.analysis.extraction.parsing.detection.values import is_named_value
+from plainlab.analysis.extraction.parsing.detection.values import is_labelled_value, is_named_value
 from plainlab.analysis.extraction.parsing.layout.cells import Cell, measure_pitch
 from plainlab.analysis.extraction.parsing.layout.columns import RANGE_ROLES, Columns, Role
 from plainlab.analysis.extraction.parsing.layout.lines import Line, Token
@@ -79,7 +79,7 @@ def _looks_like_result(line: Line, columns: Columns, has_cards: bool) -> bool:
     is_plain_text = len(line.tokens) == 1 and not line.page.is_ocr
     if is_plain_text or find_category("qualitative", line.text) == "missing" or _is_guideline(line):
         return False
-    if is_named_value(line):
+    if is_named_value(line) or is_labelled_value(line):
         return True
     if line.tokens[0].kind is Kind.NUMBER and columns.get_role(line.cells[0].box) is Role.RESULT:
         return any(token.kind in RANGE_KINDS and token.start == 0 for token in line.tokens[1:])

@@ -49,3 +49,8 @@ def test_milligrams_per_litre_that_could_be_per_decilitre_need_review():
 
 def test_milligrams_per_litre_of_a_test_that_is_measured_so_are_accepted():
     assert parse_row("CRP    2.3    mg/L    0 - 5", is_ocr=True).review_reason is None
+
+
+def test_whole_upper_bound_after_a_zero_with_decimals_needs_review():
+    row = parse_row("Basophils    0.5    %    0.0 - 15", is_ocr=True)
+    assert row.review_reason is RowReviewReason.UNCERTAIN_RANGE

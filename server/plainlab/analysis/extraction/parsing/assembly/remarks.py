@@ -9,6 +9,7 @@ from plainlab.analysis.extraction.parsing.layout.columns import Role
 from plainlab.analysis.extraction.parsing.syntax.names import find_analyte_code, is_condition, is_label
 from plainlab.analysis.extraction.parsing.syntax.ranges import split_ranges
 from plainlab.analysis.extraction.parsing.syntax.text import count_words, has_digit
+from plainlab.analysis.extraction.parsing.syntax.tokens import Kind, scan_text
 from plainlab.analysis.extraction.parsing.vocabulary import find_category, find_terms, match_start, match_whole
 
 MAX_UNKNOWN_WORD_COUNT = 4
@@ -24,7 +25,8 @@ def find_remarks(block: Block, result_index: int, name_parts: Sequence[Cell]) ->
     own_code = find_analyte_code(result.name.text) if result.name else None
     above = block.above[block.above.index(block.name_line) :] if block.name_line in block.above else []
     skipped_count = 0
-    for line in [*above, *block.below]:
+    lines = [line for line in (*above, *block.below) if line.cells[0] not in name_parts or len(line.cells) > 1]
+    for line in lines:
         cells = [cell for cell in line.cells if cell not in name_parts and not _is_earlier_result(cell, result)]
         if not cells:
             continue
@@ -32,9 +34,13 @@ def find_remarks(block: Block, result_index: int, name_parts: Sequence[Cell]) ->
         if is_other_test and not split_ranges(cells[0].text) and match_start("labels", cells[0].text) != "note":
             return
         remark = join_cells(_select_own_cells(cells, result_index, len(block.results)))
+        is_bare_range = (
+            line is lines[0] and len(cells) == 1 and _is_bare_range(remark.text, is_above_value=line in above)
+        )
         is_comment = is_announced and remark.box.left > result.value.box.right and bool(split_ranges(remark.text))
         if (
             is_comment
+            or is_bare_range
             or is_range_remark(remark.text)
             or is_condition(remark.text)
             or is_labelled_reference(remark.text)
@@ -70,6 +76,12 @@ def is_labelled_reference(text: str) -> bool:
     has_content = has_digit(content) or bool(find_terms("qualitative", content))
     is_short = count_words(content) <= MAX_UNKNOWN_WORD_COUNT
     return has_content and is_short and match_whole("range_labels", label.rpartition(". ")[2]) == "label"
+
+
+def _is_bare_range(text: str, is_above_value: bool) -> bool:
+    """Right under a name, "70 - 100" needs no label. A limit under the value could be another value."""
+    first, *others = (span.kind for span in scan_text(text))
+    return others in ([], [Kind.UNIT]) and (first is Kind.INTERVAL or (first is Kind.LIMIT and is_above_value))
 
 
 def _is_earlier_result(cell: Cell, result: Result) -> bool:

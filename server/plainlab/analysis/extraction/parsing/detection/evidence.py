@@ -27,7 +27,7 @@ def is_certain(result: Result) -> bool:
     if result.kind is not Kind.NUMBER or (result.name and is_excluded(result)):
         return False
     if result.name is None:
-        return result.has_range and result.unit is not None and len(result.line.cells) > 1
+        return result.has_range and result.unit is not None and len(result.line.cells) > 1 and not result.has_rival
     if result.has_range and result.unit is not None:
         return True
     is_named = result.has_known_name or is_generic_name(result.name.text)
@@ -56,7 +56,10 @@ def is_result(result: Result, is_in_table: bool) -> bool:
 def _is_unaligned_result(result: Result, is_in_table: bool) -> bool:
     """Judge a number or a word that stands outside the result column, or in a report without columns."""
     if result.columns.get_inferred_box(Role.RESULT) and not (result.references or result.unit):
-        return result.kind is Kind.QUALITATIVE and result.is_detached and result.has_known_name
+        # A ratio such as INR has no unit, like a worded test.
+        is_unitless = result.name is not None and is_qualitative_test(result.name.text) and result.is_detached
+        is_worded = result.kind is Kind.QUALITATIVE and (result.is_detached or result.is_aligned)
+        return result.has_known_name and (is_worded or is_unitless)
     if result.has_known_name:
         is_whole_line = not result.remainder and len(result.line.cells) == 1
         return result.is_detached or is_in_table or is_whole_line or result.kind is Kind.QUALITATIVE

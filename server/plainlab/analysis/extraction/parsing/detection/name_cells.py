@@ -6,7 +6,9 @@ from plainlab.analysis.extraction.parsing.layout.cells import Cell, join_cells
 from plainlab.analysis.extraction.parsing.layout.columns import RANGE_ROLES, Columns, Role
 from plainlab.analysis.extraction.parsing.layout.lines import Line, Token, group_by_cell, join_tokens
 from plainlab.analysis.extraction.parsing.syntax.names import clean_name, is_known_name
+from plainlab.analysis.extraction.parsing.syntax.text import fold_text
 from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind
+from plainlab.analysis.extraction.parsing.vocabulary import match_whole
 
 MIN_NAME_LENGTH = 3
 MAX_LETTER_FLAG_LENGTH = 2
@@ -87,6 +89,9 @@ def _can_be_name(tokens: list[Token], line: Line, columns: Columns) -> bool:
     is_first = tokens[0].cell is next((cell for cell in line.cells if _NAME_LETTER.search(clean_name(cell.text))), None)
     if is_known_name(part.text, line.page.is_ocr):
         return is_first or role in (Role.NAME, None)
+    if tokens[1:2] and tokens[1].kind in RANGE_KINDS and match_whole("range_labels", tokens[0].text) == "label":
+        # The range of a card, level with its value.
+        return False
     has_words = any(token.kind in (Kind.TEXT, Kind.QUALITATIVE) for token in tokens)
     if is_first and (len(line.cells) == 1 or part.box.left < MAX_FIRST_COLUMN_LEFT * line.page.width):
         # In the name column, even "60 min" names a row.
@@ -101,8 +106,11 @@ def _merge_close_groups(groups: list[list[Token]]) -> list[list[Token]]:
         previous, box = merged[-1], group[0].box
         is_close = box.left - previous[-1].box.right <= MAX_NAME_GAP * box.height
         is_allergen = _ALLERGEN_CODE.fullmatch(_join_group(previous).text) is not None
+        is_repetition = fold_text(_join_group(previous).text) == fold_text(_join_group(group).text)
         if is_allergen or (
-            is_close and (_is_known(previous + group) or not (_is_known(previous) or _is_status(previous, group)))
+            not is_repetition
+            and is_close
+            and (_is_known(previous + group) or not (_is_known(previous) or _is_status(previous, group)))
         ):
             merged[-1] = previous + group
         else:

@@ -15,6 +15,7 @@ from plainlab.analysis.extraction.parsing.detection.name_lines import (
 )
 from plainlab.analysis.extraction.parsing.detection.results import Result, read_results
 from plainlab.analysis.extraction.parsing.detection.tables import Table
+from plainlab.analysis.extraction.parsing.detection.values import is_labelled_value
 from plainlab.analysis.extraction.parsing.layout.cells import Cell, measure_pitch
 from plainlab.analysis.extraction.parsing.layout.columns import Columns, Role
 from plainlab.analysis.extraction.parsing.layout.lines import Line
@@ -69,6 +70,13 @@ def _read_block(
     if above and (second_unit := read_second_unit(results, above, preceding)):
         return second_unit
     if above and continues_worded_row(results[0], above, preceding):
+        return None
+    if (
+        results[0].name is None
+        and results[0].kind is Kind.LIMIT
+        and any(map(is_labelled_value, table.lines[index + 1 : index + 2]))
+    ):
+        # The range of a card, above "Value 14.1".
         return None
     name_line = table.lines[index]
     # "Your value: 4.7 %" is a result, whatever the title above it is.

@@ -32,7 +32,7 @@ def select_unit(tokens: list[Token], value: Token, columns: Columns, is_ocr: boo
         role = columns.get_role(token.box) or (columns.get_role(token.cell.box) if token.start == 0 else None)
         if role is Role.OTHER or (token.start == 0 and is_condition(token.text)):
             continue
-        if _is_test_abbreviation(token, value, columns):
+        if _is_test_abbreviation(token, value, columns) or _ends_axis(token, tokens, columns):
             continue
         rest = [other for other in tokens if other.cell is token.cell and other.start >= token.start]
         if (token.start == 0 or _is_right_after(token, value)) and _is_whole_unit(rest, role, is_ocr):
@@ -47,6 +47,12 @@ def select_unit(tokens: list[Token], value: Token, columns: Columns, is_ocr: boo
 
 def follows_range(token: Token, tokens: list[Token]) -> bool:
     return any(other.cell is token.cell and other.kind in RANGE_KINDS and other.start < token.start for other in tokens)
+
+
+def _ends_axis(token: Token, tokens: list[Token], columns: Columns) -> bool:
+    """Tell whether `token` follows another number outside the table, as on the axis of a chart beside it."""
+    is_outside = columns.has_role(Role.RESULT) and columns.get_role(token.box) is None
+    return is_outside and any(other.kind is Kind.NUMBER and _is_right_after(token, other) for other in tokens)
 
 
 def _is_test_abbreviation(token: Token, value: Token, columns: Columns) -> bool:

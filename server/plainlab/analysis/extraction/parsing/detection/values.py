@@ -4,7 +4,12 @@ import re
 
 from plainlab.analysis.extraction.parsing.layout.columns import Columns, Role
 from plainlab.analysis.extraction.parsing.layout.lines import Line, Token
-from plainlab.analysis.extraction.parsing.syntax.names import is_known_name, is_qualitative_test, is_range_label
+from plainlab.analysis.extraction.parsing.syntax.names import (
+    is_generic_name,
+    is_known_name,
+    is_qualitative_test,
+    is_range_label,
+)
 from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind, scan_text
 from plainlab.analysis.extraction.parsing.vocabulary import find_terms, match_start
 
@@ -100,6 +105,12 @@ def is_named_value(line: Line) -> bool:
         return False
     kinds = [span.kind for span in scan_text(content) if span.kind not in (Kind.UNIT, Kind.FLAG, Kind.PUNCTUATION)]
     return kinds[:2] in _NAMED_VALUE_PATTERNS and is_known_name(name, line.page.is_ocr)
+
+
+def is_labelled_value(line: Line) -> bool:
+    """Tell whether the line is a label such as "Your value" and one number."""
+    kinds = [token.kind for token in line.tokens if token.kind not in (Kind.UNIT, Kind.FLAG)]
+    return kinds == [Kind.TEXT, Kind.NUMBER] and is_generic_name(line.tokens[0].text)
 
 
 def is_detached(line: Line, index: int) -> bool:

@@ -5,7 +5,7 @@ from itertools import pairwise
 from plainlab.analysis.extraction.parsing.layout.cells import Cell, measure_overlap
 from plainlab.analysis.extraction.parsing.layout.lines import Line
 from plainlab.analysis.extraction.parsing.layout.transposed import find_value_line
-from plainlab.analysis.extraction.parsing.syntax.names import is_known_name
+from plainlab.analysis.extraction.parsing.syntax.names import is_known_name, is_label, is_range_label
 from plainlab.analysis.extraction.parsing.syntax.tokens import RANGE_KINDS, Kind, scan_text
 from plainlab.analysis.extraction.parsing.vocabulary import match_whole
 
@@ -71,6 +71,13 @@ def _find_second_name(line: Line) -> Cell | None:
     if len(candidates) < 2 or candidates[-1].box.left < min_left:
         return None
     names = [cell for cell in candidates if _is_name(cell)]
+    if names and names[0].text.endswith(":"):
+        # Beside a known name, a colon marks an unknown one.
+        names = [
+            cell
+            for cell in candidates
+            if cell in names or (cell.text.endswith(":") and not is_label(cell.text) and not is_range_label(cell.text))
+        ]
     return next((second for first, second in pairwise(names) if second.box.left >= min_left), None)
 
 

@@ -26,7 +26,7 @@ range_labels:
 limits:
   less: [less than, lower than, below, under, younger than, lt]
   at_most: [up to, upto, max, maximum, not more than, no more than, less than or equal to, at or below]
-  greater: [greater than, more than, higher than, above, over, older than, gt, after]
+  greater: [greater than, more than, higher than, above, over, older than, after]
   at_least: [at least, min, minimum, greater than or equal to, at or above]
   or_less: [or less, or lower, or below, and below, and under]
   or_more: [or more, or greater, or higher, or above, and above, and over, and older, or older, and up]

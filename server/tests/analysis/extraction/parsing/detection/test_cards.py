@@ -40,3 +40,17 @@ def test_badge_beside_the_number_is_not_the_value_and_a_worded_range_needs_no_la
     Entre 70 y 100
     """
     assert describe_rows(parse_text(text)) == ["Glucosa | 87 | mg/dL | 70..100"]
+
+
+def test_limit_between_the_title_and_a_labelled_value_is_the_range():
+    assert describe_rows(parse_text("RDW\n<16.4 %\nValue 14.1")) == ["RDW | 14.1 | % | ..16.4"]
+
+
+def test_bare_interval_under_the_name_is_the_range():
+    text = "Glucosa                      91 mg/dl\n  70 - 100"
+    assert describe_rows(parse_text(text)) == ["Glucosa | 91 | mg/dl | 70..100"]
+
+
+def test_range_that_is_level_with_the_value_is_not_its_name():
+    text = "Протромбиновое время\nнорма 9,4 - 12,5 сек                 12,0 сек"
+    assert describe_rows(parse_text(text)) == ["Протромбиновое время | 12.0 | сек | 9.4..12.5"]
