@@ -1,5 +1,6 @@
 """Separates tables or cards that stand side by side."""
 
+from collections.abc import Container
 from itertools import pairwise
 
 from plainlab.analysis.extraction.parsing.layout.cells import Cell, measure_overlap
@@ -15,6 +16,8 @@ MIN_PANE_WIDTH = 0.2
 MAX_NAME_WORD_COUNT = 8
 MAX_HEADER_LINE_COUNT = 2
 GUTTER_LINE_COUNT = 20
+# In lines.
+MAX_PAIR_DISTANCE = 4
 _VALUE_KINDS = (Kind.NUMBER, Kind.QUALITATIVE, Kind.LIMIT, Kind.INTERVAL)
 
 
@@ -37,7 +40,7 @@ def split_panes(lines: list[Line]) -> list[list[Line]]:
             lines[max(position, start - MAX_HEADER_LINE_COUNT) : start], gutter
         ):
             start -= 1
-        while end < len(lines) and not _is_full_width(lines[end], gutter):
+        while end < len(lines) and not _ends_panes(lines, end, gutter, second_names):
             end += 1
         left_pane = _crop_lines(lines[start:end], gutter, is_right=False)
         right_pane = _crop_lines(lines[start:end], gutter, is_right=True)
@@ -87,6 +90,12 @@ def _is_name(cell: Cell) -> bool:
 
 def _is_crossed(line: Line, gutter: float) -> bool:
     return any(cell.box.left < gutter < cell.box.right for cell in line.cells)
+
+
+def _ends_panes(lines: list[Line], index: int, gutter: float, paired_indexes: Container[int]) -> bool:
+    """Shortly before another pair of names, a value beyond the gutter is the right pane's, beside a wrapped name."""
+    is_before_pair = any(index + offset in paired_indexes for offset in range(1, MAX_PAIR_DISTANCE + 1))
+    return _is_full_width(lines[index], gutter) and (_is_crossed(lines[index], gutter) or not is_before_pair)
 
 
 def _is_full_width(line: Line, gutter: float) -> bool:

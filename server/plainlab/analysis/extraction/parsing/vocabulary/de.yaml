@@ -85,7 +85,8 @@ specimens:
     endokrinologie, immunologie, serologie, tumormarker]
 dates:
   collection: [entnahme*, abnahme*, probenentnahme*, probenahme*, probennahme*, blutentnahme*, blutabnahme*, gewinnung,
-    entnommen, abgenommen, probendatum, probe vom, proben vom, material vom]
+    entnommen, abgenommen, probendatum, probe vom, proben vom, material vom, probenabnahme*, materialabnahme*,
+    materialentnahme*, probengewinnung]
   order: [auftrag*, anforderung*, untersuchungsdatum, erfass*, labor vom, laborwerte vom, laborwerte, laborergebnisse,
     laborparameter, ergebnisse vom, werte vom]
   receipt: [eingang*, probeneingang*, laboreingang*, materialeingang, eingegangen, einlangen*, eingelangt]

@@ -83,7 +83,8 @@ labels:
     physician, referred, ref by, ordered, ordering, order, account, accession, lab no, id, mrn, uhid, nhs, specimen,
     sample, primary sample, collected, received, reported, printed, registered, report, room, bed, ward, visit, invoice,
     amount, price, total due, weight, height, signed, verified, approved, authorised, authorized, pathologist,
-    technician, technologist, end of report, barcode, status, client, location, requisition, npi, clia, fasting status]
+    technician, technologist, end of report, barcode, status, client, location, requisition, npi, clia, fasting status,
+    birthdate]
   note: [note, notes, comment*, remark*, interpretation*, method*, technique, technology, instrument*, analyser,
     analyzer, source, references, clinical, advice, advise*, disclaimer, please, calculated, performed, legend, key]
   generic: [result, results, value, your value, your result, concentration, activity, level, observed value,

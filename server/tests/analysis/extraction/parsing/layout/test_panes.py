@@ -1,3 +1,5 @@
+from decimal import Decimal
+
 from tests.support.text_pages import describe_rows, parse_text
 
 
@@ -62,3 +64,14 @@ def test_named_values_in_three_columns_are_rows_of_their_own():
 def test_status_of_a_card_is_not_its_value():
     text = "Folsäure               normal\nDein Wert: 9,4 ng/ml"
     assert describe_rows(parse_text(text)) == ["Folsäure | 9.4 | ng/ml |"]
+
+
+def test_value_of_a_wrapped_name_in_the_right_pane_stays_there():
+    text = """
+    Эритроциты   5,09   10*12/л   4,3-5,7       Нитриты          отриц.
+                                                Относительная
+    ½MCV         88,8   фл        80-99                          1018     1010-1025
+    ½                                           плотность
+    Тромбоциты   244    10*9/л    150-400       Реакция (pH)     5,5      5,0-7,0
+    """
+    assert [row.value for row in parse_text(text).rows if row.printed_name == "MCV"] == [Decimal("88.8")]
