@@ -64,6 +64,8 @@ export async function clickRow(row) {
       });
     }
     expect(isRendered, `${row} is rendered`).toBe(true);
+    // The list unmounts an off-screen row of its first render, which must restart the search.
+    await row.scrollIntoViewIfNeeded({ timeout: 2_000 });
   }).toPass({ timeout: 30_000, intervals: [150] });
   await row.click();
 }
