@@ -50,7 +50,7 @@ def find_unread_lines(tables: Sequence[Table], rows: Sequence[ParsedRow]) -> tup
         and (
             _looks_like_result(line, table.columns, has_cards)
             or (next_line in unused_lines and _is_name_above_value(line, next_line))
-            or (has_cards and _is_unread_title(line, read_codes))
+            or (has_cards and (_is_unread_value(line) or _is_unread_title(line, read_codes)))
             or _is_unaccounted_test(line, table, unused_lines, read_codes)
             or find_value_line(table.lines, table.lines.index(line)) is not None
             or (_is_between_rows(line, table, read_lines) and _has_cell_in_result_column(line, table.columns))
@@ -129,6 +129,11 @@ def _is_unaccounted_test(line: Line, table: Table, unused_lines: set[Line], read
         return False
     name = line.cells[1] if len(line.cells) > 1 and not count_words(line.cells[0].text) else line.cells[0]
     return find_analyte_code(name.text, line.page.is_ocr) not in {None, *read_codes}
+
+
+def _is_unread_value(line: Line) -> bool:
+    """A page number such as "1/1" also scans as a quantity, but has no space."""
+    return " " in line.text and is_quantity(line.text)
 
 
 def _is_unread_title(line: Line, read_codes: set[str | None]) -> bool:

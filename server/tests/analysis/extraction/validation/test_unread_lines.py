@@ -47,3 +47,26 @@ def test_known_name_with_a_number_after_its_colon_is_reported():
 def test_known_name_above_an_unread_quantity_is_reported():
     lines = "\n\n\n\nRequested:    Ferritin\nComment:      26 ug/L"
     assert list_unread(lines, is_ocr=False) == ["Requested: Ferritin"]
+
+
+CARDS = """
+Leukozyten
+5,7 Tsd/µl
+Normalbereich 4,0 – 10,4
+
+Thrombozyten
+274 Tsd/µl
+Normalbereich 176 – 391
+
+
+
+
+"""
+
+
+def test_value_without_a_title_among_cards_is_reported():
+    assert [unread.text for unread in parse_text(CARDS + "2,6 mIU/l").unread_lines] == ["2,6 mIU/l"]
+
+
+def test_page_number_among_cards_is_not_reported():
+    assert parse_text(CARDS + "1/1").unread_lines == ()
