@@ -4,13 +4,12 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from plainlab.analysis.extraction.validation.content_checks import list_numeric_ranges
-from plainlab.analysis.interpretation.context import PatientContext
+from plainlab.analysis.interpretation.context import PatientContext, compute_age_years
 from plainlab.analysis.interpretation.ranges import select_range
 from plainlab.analysis.patient import Patient
 from plainlab.analysis.printed import PrintedRange, PrintedReport, RowReviewReason
 from plainlab.enums import Sex
 
-DAYS_PER_YEAR = 365.25
 TYPICAL_AGES_YEARS = (1, 10, 16, 25, 35, 45, 55, 65, 75, 85)
 
 
@@ -19,7 +18,7 @@ def mark_rows_without_applicable_range(report: PrintedReport, patient: Patient) 
     sex, birth_date = report.sex or patient.sex, report.birth_date or patient.birth_date
     ages_years: Sequence[float] = TYPICAL_AGES_YEARS
     if birth_date and report.lab_date:
-        ages_years = [(report.lab_date - birth_date).days / DAYS_PER_YEAR]
+        ages_years = [compute_age_years(birth_date, report.lab_date)]
     contexts = [PatientContext(sex=s, age_years=age) for s in ([sex] if sex else Sex) for age in ages_years]
     rows = (
         replace(row, review_reason=row.review_reason or RowReviewReason.UNCERTAIN_RANGE)
