@@ -58,15 +58,18 @@ MIN_MARKED_SHARE = 0.6
 
 
 def validate_rows(rows: Sequence[ParsedRow]) -> tuple[PrintedRow, ...]:
-    checks = _CONTENT_CHECKS
-    ocr_checks_to_run = _OCR_CHECKS
-    if MIN_RANGED_SHARE * len(rows) < sum(bool(parsed.row.ranges) for parsed in rows):
-        ocr_checks_to_run += (_MISSING_RANGE_CHECK,)
+    has_mostly_ranges = sum(bool(parsed.row.ranges) for parsed in rows) > MIN_RANGED_SHARE * len(rows)
     marked_share = mark_checks.measure_marked_share(rows)
-    ocr_row_checks = (*ocr_checks_to_run, *checks, _MARK_CHECK) if marked_share else ocr_checks_to_run + checks
+    text_row_checks = [*_CONTENT_CHECKS]
+    ocr_row_checks = [*_OCR_CHECKS]
+    if has_mostly_ranges:
+        ocr_row_checks.append(_MISSING_RANGE_CHECK)
+    ocr_row_checks += _CONTENT_CHECKS
+    if marked_share > 0:
+        ocr_row_checks.append(_MARK_CHECK)
     if marked_share >= MIN_MARKED_SHARE:
-        checks += (_MARK_CHECK,)
-    return tuple(_validate_row(parsed, ocr_row_checks if parsed.is_ocr else checks) for parsed in rows)
+        text_row_checks.append(_MARK_CHECK)
+    return tuple(_validate_row(parsed, ocr_row_checks if parsed.is_ocr else text_row_checks) for parsed in rows)
 
 
 def _validate_row(parsed: ParsedRow, checks: Sequence[Check]) -> PrintedRow:

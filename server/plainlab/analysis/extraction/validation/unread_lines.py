@@ -77,7 +77,7 @@ def _is_used(line: Line, used_words: set[int]) -> bool:
 
 def _looks_like_result(line: Line, columns: Columns, has_cards: bool) -> bool:
     is_plain_text = len(line.tokens) == 1 and not line.page.is_ocr
-    if is_plain_text or find_category("qualitative", line.text) == "missing" or _is_guideline(line):
+    if is_plain_text or _reports_missing_result(line) or _is_guideline(line):
         return False
     if is_named_value(line) or is_labelled_value(line):
         return True
@@ -94,7 +94,7 @@ def _has_result_evidence(line: Line, name: Cell, columns: Columns, has_cards: bo
     if kinds == {Kind.TEXT, Kind.DATE} and any(_is_date_in_range_column(token, columns) for token in tokens):
         # A row of a table of specimens, such as "Blood | Venipuncture | 01/13/2023".
         return False
-    if sum(token.kind is Kind.QUALITATIVE and token.text == token.cell.text for token in tokens) == 2:
+    if sum(token.kind is Kind.QUALITATIVE and token.is_whole_cell for token in tokens) == 2:
         # A worded result and its expectation.
         return columns.has_role(Role.RANGE) and not columns.has_role(Role.PREVIOUS)
     evidence_count = is_known + (Kind.UNIT in kinds) + (not kinds.isdisjoint(RANGE_KINDS))
@@ -119,13 +119,13 @@ def _is_unaccounted_test(line: Line, table: Table, unused_lines: set[Line], read
         if other in unused_lines and measure_pitch(other.cells[0].box, line.cells[0].box) < 1
     ]
     has_value = any(
-        token.kind in (Kind.NUMBER, Kind.QUALITATIVE) and token.text == token.cell.text
+        token.kind in (Kind.NUMBER, Kind.QUALITATIVE) and token.is_whole_cell
         for other in level_lines
         for token in other.tokens
         if table.columns.get_role(token.box) not in (*RANGE_ROLES, Role.OTHER)
         and not table.columns.is_previous(token.box)
     )
-    if not has_value or find_category("qualitative", line.text) == "missing":
+    if not has_value or _reports_missing_result(line):
         return False
     name = line.cells[1] if len(line.cells) > 1 and not count_words(line.cells[0].text) else line.cells[0]
     return find_analyte_code(name.text, line.page.is_ocr) not in {None, *read_codes}
@@ -151,7 +151,7 @@ def _is_between_rows(line: Line, table: Table, read_lines: set[Line]) -> bool:
 def _has_cell_in_result_column(line: Line, columns: Columns) -> bool:
     """Tell whether a number, or a word such as "negative" beside a name, stands where the table has its results."""
     kinds = (Kind.NUMBER, Kind.QUALITATIVE) if _find_name(line) and len(line.cells) > 1 else (Kind.NUMBER,)
-    tokens = [token for token in line.tokens if token.kind in kinds and token.text == token.cell.text]
+    tokens = [token for token in line.tokens if token.kind in kinds and token.is_whole_cell]
     return len(tokens) == 1 and columns.get_value_role(tokens[0].box) is Role.RESULT
 
 
@@ -174,9 +174,13 @@ def _find_name(line: Line) -> Cell | None:
     return cell if is_name and not is_other else None
 
 
+def _reports_missing_result(line: Line) -> bool:
+    return find_category("qualitative", line.text) == "missing"
+
+
 def _is_guideline(line: Line) -> bool:
     """Tell whether the line is a row of a table of thresholds, such as "LDL | <100 | 100-129 | 130-159"."""
-    return sum(token.kind in RANGE_KINDS and token.text == token.cell.text for token in line.tokens) > 1
+    return sum(token.kind in RANGE_KINDS and token.is_whole_cell for token in line.tokens) > 1
 
 
 def _is_date_in_range_column(token: Token, columns: Columns) -> bool:

@@ -33,7 +33,7 @@ def find_foreign_sections(lines: Sequence[Line], columns: Columns) -> list[range
 
 
 def _is_measured_test(line: Line) -> bool:
-    has_number = any(token.kind is Kind.NUMBER and token.text == token.cell.text for token in line.tokens)
+    has_number = any(token.kind is Kind.NUMBER and token.is_whole_cell for token in line.tokens)
     has_unit = has_number and any(token.kind is Kind.UNIT for token in line.tokens)
     return has_unit and any(is_known_name(cell.text, line.page.is_ocr) for cell in line.cells[:2])
 

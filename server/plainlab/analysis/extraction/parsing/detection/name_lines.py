@@ -103,7 +103,7 @@ def _can_name(line: Line, result: Result) -> bool:
     if line.page is not result.line.page or (cell.box.left > result.value.box.right and not is_over_range):
         return False
     # A line with a number of its own is a row that was not read.
-    if any(token.kind is Kind.NUMBER and token.text == token.cell.text for token in line.tokens[1:]):
+    if any(token.kind is Kind.NUMBER and token.is_whole_cell for token in line.tokens[1:]):
         return False
     if is_known_name(cell.text, line.page.is_ocr):
         return True

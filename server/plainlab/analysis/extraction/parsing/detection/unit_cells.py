@@ -24,7 +24,7 @@ def select_unit(tokens: list[Token], value: Token, columns: Columns, is_ocr: boo
         role = columns.get_role(token.box)
         is_mark = _FOOTNOTE_LETTER.search(token.cell.text[: token.end + 1]) is not None
         # "S" in a cell of its own is serum more often than seconds.
-        is_mark = is_mark or (token.text == token.cell.text and len(token.text) == 1 and token.text.isupper())
+        is_mark = is_mark or (token.is_whole_cell and len(token.text) == 1 and token.text.isupper())
         return is_mark, role in RANGE_ROLES or follows_range(token, tokens), token.box.left < value.box.left
 
     candidates = [token for token in tokens if token.kind in (Kind.UNIT, Kind.TEXT, Kind.NUMBER, Kind.FLAG)]

@@ -38,6 +38,10 @@ class Token:
     # The span as a cell of its own.
     part: Cell
 
+    @property
+    def is_whole_cell(self) -> bool:
+        return self.text == self.cell.text
+
 
 # No repr: an exception message must not carry the report's text into a log.
 @dataclass(frozen=True, eq=False, repr=False)
